@@ -1,0 +1,70 @@
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+/** What each shipped folder may import, besides itself and packages. */
+const MAY_IMPORT = {
+  rules: [],
+  'src/components': ['rules'],
+  'src/api': ['rules'],
+  'src/app': ['src/api', 'src/components', 'rules'],
+  'src/Root.js': ['src', 'rules'],
+  'index.js': ['src'],
+  server: ['rules'],
+  'server/routes': ['server/domain', 'rules'],
+  'server/jobs': ['server/domain', 'rules'],
+  'server/domain': ['server/db', 'server/feeds', 'rules'],
+  'server/db': ['rules'],
+  'server/feeds': ['rules'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+  target,
+  from: '.',
+  except: [target, ...allowed, 'node_modules'],
+}));
+
+// Node and browsers have these, so no test would notice the crash on a phone.
+const MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'crypto', property: 'randomUUID' },
+].map((entry) => ({ ...entry, message: 'Hermes lacks it.' }));
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
+  ...expo,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/named': 'error',
+      'import/no-unresolved': 'error',
+      'import/extensions': ['error', 'ignorePackages'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.{js,cjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['index.js', 'src/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_FROM_HERMES] },
+  },
+  {
+    files: ['rules/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*', 'expo*'] }],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_FROM_HERMES,
+        { object: 'Date', property: 'now', message: 'Rules take `now` as an argument.' },
+      ],
+    },
+  },
+];
