@@ -7,11 +7,14 @@ import { TRENDS } from './trend.js';
 
 const maybeNumber = z.number().nullable();
 
-// One pass over a long array costs a fraction of a schema per element.
-const values = z.custom(
-  (list) => Array.isArray(list) && list.every((value) => value === null || typeof value === 'number'),
-);
+/** A long array, checked in one pass, which costs a fraction of a schema per element. */
+export const listOf = (isValid) => z.custom((list) => Array.isArray(list) && list.every(isValid));
 
+export const maybeNumbers = listOf((value) => value === null || typeof value === 'number');
+export const trendSchema = z.enum(TRENDS);
+export const statusSchema = z.enum(Object.keys(STATUS_WORDS)).nullable();
+
+/** `timeZone` is an IANA name, such as America/Denver. */
 const gaugeSchema = z.object({
   siteId: siteIdSchema,
   name: z.string(),
@@ -25,9 +28,9 @@ const gaugeSchema = z.object({
   heightAt: wireTime.nullable(),
   medianCfsToday: maybeNumber,
   flowClass: z.enum(FLOW_CLASSES),
-  trend: z.enum(TRENDS),
+  trend: trendSchema,
   risingFast: z.boolean(),
-  status: z.enum(Object.keys(STATUS_WORDS)).nullable(),
+  status: statusSchema,
   fetchedAt: wireTime,
 });
 
@@ -50,9 +53,9 @@ export const seriesSchema = z.object({
   siteId: siteIdSchema,
   start: wireTime,
   stepMinutes: z.number().positive(),
-  flow: values,
-  height: values,
-  temperature: values.default([]),
+  flow: maybeNumbers,
+  height: maybeNumbers,
+  temperature: maybeNumbers.default([]),
   provisional: z.boolean(),
   partial: z.boolean().default(false),
   fetchedAt: wireTime,

@@ -1,0 +1,145 @@
+// The whole country in two answers: the catalog, which changes daily, and the latest values.
+// Each is a set of equally long columns, in the order of its own site ids.
+import { z } from 'zod';
+import { noticeSchema, wireTime } from '../schemas.js';
+import { toIso } from '../time.js';
+import { classifyFlow } from './flowClass.js';
+import { fromSteps, packSiteIds, toLookup, toSteps, unpackSiteIds } from './packing.js';
+import { listOf, maybeNumbers, statusSchema, trendSchema } from './schemas.js';
+
+/** Positions travel in whole hundred-thousandths of a degree, about a meter. */
+const PER_DEGREE = 1e5;
+
+const isText = (value) => typeof value === 'string';
+const wholeNumbers = listOf(Number.isInteger);
+const siteIds = listOf((entry) => typeof entry === 'string' || Number.isInteger(entry)).transform(
+  unpackSiteIds,
+);
+const positions = wholeNumbers.transform(fromSteps);
+
+const lookupOf = (valueSchema) =>
+  z
+    .object({ values: z.array(valueSchema), picks: z.custom(Array.isArray) })
+    .refine(({ values, picks }) => picks.every((pick) => pick >= 0 && values[pick] !== undefined));
+
+const equallyLong = (...columns) => columns.every((column) => column.length === columns[0].length);
+
+export const catalogSchema = z
+  .object({
+    fetchedAt: wireTime,
+    siteIds,
+    names: listOf(isText),
+    lats: positions,
+    lons: positions,
+    regions: lookupOf(z.object({ stateCd: z.string().nullable(), timeZone: z.string().nullable() })),
+  })
+  .refine((all) => equallyLong(all.siteIds, all.names, all.lats, all.lons, all.regions.picks));
+
+export const latestSchema = z
+  .object({
+    fetchedAt: wireTime,
+    notice: noticeSchema,
+    siteIds,
+    flows: maybeNumbers,
+    heights: maybeNumbers,
+    medians: maybeNumbers,
+    ages: lookupOf(z.number()),
+    heightLags: maybeNumbers,
+    conditions: lookupOf(
+      z.object({
+        classWithheld: z.boolean(),
+        trend: trendSchema,
+        risingFast: z.boolean(),
+        status: statusSchema,
+      }),
+    ),
+  })
+  .refine((all) =>
+    equallyLong(
+      all.siteIds,
+      all.flows,
+      all.heights,
+      all.medians,
+      all.ages.picks,
+      all.heightLags,
+      all.conditions.picks,
+    ),
+  );
+
+// Site numbers run down each basin, so in their order neighbors have similar ids, names and positions.
+const inIdOrder = (gauges) => [...gauges].sort((a, b) => (a.siteId < b.siteId ? -1 : 1));
+
+const secondsBetween = (earlier, later) => (earlier === null ? null : (later - earlier) / 1000);
+
+export function encodeCatalog({ gauges, fetchedAt }) {
+  const rows = inIdOrder(gauges);
+  return {
+    fetchedAt: toIso(fetchedAt),
+    siteIds: packSiteIds(rows.map((gauge) => gauge.siteId)),
+    names: rows.map((gauge) => gauge.name),
+    lats: toSteps(rows.map((gauge) => Math.round(gauge.lat * PER_DEGREE))),
+    lons: toSteps(rows.map((gauge) => Math.round(gauge.lon * PER_DEGREE))),
+    regions: toLookup(rows.map(({ stateCd, timeZone }) => ({ stateCd, timeZone }))),
+  };
+}
+
+// The class follows from flow and median, so only the exceptions travel.
+const conditionOfRow = ({ latestCfs, medianCfsToday, flowClass, trend, risingFast, status }) => ({
+  classWithheld: flowClass !== classifyFlow(latestCfs, medianCfsToday),
+  trend,
+  risingFast,
+  status,
+});
+
+export function encodeLatest({ gauges, fetchedAt, notice = null }) {
+  const rows = inIdOrder(gauges);
+  return {
+    fetchedAt: toIso(fetchedAt),
+    notice,
+    siteIds: packSiteIds(rows.map((gauge) => gauge.siteId)),
+    flows: rows.map((gauge) => gauge.latestCfs),
+    heights: rows.map((gauge) => gauge.latestHeightFt),
+    medians: rows.map((gauge) => gauge.medianCfsToday),
+    ages: toLookup(rows.map((gauge) => secondsBetween(gauge.latestAt, fetchedAt))),
+    heightLags: rows.map((gauge) => secondsBetween(gauge.heightAt, gauge.latestAt)),
+    conditions: toLookup(rows.map(conditionOfRow)),
+  };
+}
+
+/** The gauges that both parsed answers hold. They can be a day apart, so rows are matched by site id. */
+export function joinColumns(catalog, latest) {
+  const { siteIds: catalogIds, names, lats, lons, regions } = catalog;
+  const { siteIds: latestIds, fetchedAt, flows, heights, medians, ages, heightLags, conditions } = latest;
+  const readTimes = ages.values.map((age) => Math.round(fetchedAt - age * 1000));
+  const gauges = [];
+  let entry = 0;
+  for (let row = 0; row < latestIds.length; row++) {
+    const siteId = latestIds[row];
+    while (catalogIds[entry] < siteId) entry++;
+    if (catalogIds[entry] !== siteId) continue;
+
+    const region = regions.values[regions.picks[entry]];
+    const condition = conditions.values[conditions.picks[row]];
+    const latestAt = readTimes[ages.picks[row]];
+    gauges.push({
+      siteId,
+      name: names[entry],
+      lat: lats[entry] / PER_DEGREE,
+      lon: lons[entry] / PER_DEGREE,
+      stateCd: region.stateCd,
+      timeZone: region.timeZone,
+      latestCfs: flows[row],
+      latestHeightFt: heights[row],
+      latestAt,
+      heightAt: heightLags[row] === null ? null : latestAt - heightLags[row] * 1000,
+      medianCfsToday: medians[row],
+      flowClass: condition.classWithheld ? 'unknown' : classifyFlow(flows[row], medians[row]),
+      trend: condition.trend,
+      risingFast: condition.risingFast,
+      status: condition.status,
+      fetchedAt,
+    });
+    entry++;
+  }
+  return gauges;
+}
