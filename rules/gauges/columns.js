@@ -3,9 +3,8 @@
 import { z } from 'zod';
 import { noticeSchema, wireTime } from '../schemas.js';
 import { toIso } from '../time.js';
-import { classifyFlow } from './flowClass.js';
 import { fromSteps, packSiteIds, toLookup, toSteps, unpackSiteIds } from './packing.js';
-import { listOf, maybeNumbers, statusSchema, trendSchema } from './schemas.js';
+import { gaugeSchema, listOf, maybeNumbers } from './schemas.js';
 
 /** Positions travel in whole hundred-thousandths of a degree, about a meter. */
 const PER_DEGREE = 1e5;
@@ -31,7 +30,7 @@ export const catalogSchema = z
     names: listOf(isText),
     lats: positions,
     lons: positions,
-    regions: lookupOf(z.object({ stateCd: z.string().nullable(), timeZone: z.string().nullable() })),
+    regions: lookupOf(gaugeSchema.pick({ stateCd: true, timeZone: true })),
   })
   .refine((all) => equallyLong(all.siteIds, all.names, all.lats, all.lons, all.regions.picks));
 
@@ -45,14 +44,7 @@ export const latestSchema = z
     medians: maybeNumbers,
     ages: lookupOf(z.number()),
     heightLags: maybeNumbers,
-    conditions: lookupOf(
-      z.object({
-        classWithheld: z.boolean(),
-        trend: trendSchema,
-        risingFast: z.boolean(),
-        status: statusSchema,
-      }),
-    ),
+    conditions: lookupOf(gaugeSchema.pick({ flowClass: true, trend: true, risingFast: true, status: true })),
   })
   .refine((all) =>
     equallyLong(
@@ -83,14 +75,6 @@ export function encodeCatalog({ gauges, fetchedAt }) {
   };
 }
 
-// The class follows from flow and median, so only the exceptions travel.
-const conditionOfRow = ({ latestCfs, medianCfsToday, flowClass, trend, risingFast, status }) => ({
-  classWithheld: flowClass !== classifyFlow(latestCfs, medianCfsToday),
-  trend,
-  risingFast,
-  status,
-});
-
 export function encodeLatest({ gauges, fetchedAt, notice = null }) {
   const rows = inIdOrder(gauges);
   return {
@@ -102,7 +86,9 @@ export function encodeLatest({ gauges, fetchedAt, notice = null }) {
     medians: rows.map((gauge) => gauge.medianCfsToday),
     ages: toLookup(rows.map((gauge) => secondsBetween(gauge.latestAt, fetchedAt))),
     heightLags: rows.map((gauge) => secondsBetween(gauge.heightAt, gauge.latestAt)),
-    conditions: toLookup(rows.map(conditionOfRow)),
+    conditions: toLookup(
+      rows.map(({ flowClass, trend, risingFast, status }) => ({ flowClass, trend, risingFast, status })),
+    ),
   };
 }
 
@@ -133,7 +119,7 @@ export function joinColumns(catalog, latest) {
       latestAt,
       heightAt: heightLags[row] === null ? null : latestAt - heightLags[row] * 1000,
       medianCfsToday: medians[row],
-      flowClass: condition.classWithheld ? 'unknown' : classifyFlow(flows[row], medians[row]),
+      flowClass: condition.flowClass,
       trend: condition.trend,
       risingFast: condition.risingFast,
       status: condition.status,

@@ -11,11 +11,9 @@ const maybeNumber = z.number().nullable();
 export const listOf = (isValid) => z.custom((list) => Array.isArray(list) && list.every(isValid));
 
 export const maybeNumbers = listOf((value) => value === null || typeof value === 'number');
-export const trendSchema = z.enum(TRENDS);
-export const statusSchema = z.enum(Object.keys(STATUS_WORDS)).nullable();
 
 /** `timeZone` is an IANA name, such as America/Denver. */
-const gaugeSchema = z.object({
+export const gaugeSchema = z.object({
   siteId: siteIdSchema,
   name: z.string(),
   lat: z.number(),
@@ -28,9 +26,9 @@ const gaugeSchema = z.object({
   heightAt: wireTime.nullable(),
   medianCfsToday: maybeNumber,
   flowClass: z.enum(FLOW_CLASSES),
-  trend: trendSchema,
+  trend: z.enum(TRENDS),
   risingFast: z.boolean(),
-  status: statusSchema,
+  status: z.enum(Object.keys(STATUS_WORDS)).nullable(),
   fetchedAt: wireTime,
 });
 
