@@ -1,0 +1,85 @@
+// A camera is `{lat, lon, zoom}`; at zoom 0 the world is 256 dp wide. A size is `{width, height}` in dp.
+import { latOfMercator, lonOfMercator, mercatorX, mercatorY, wrapLon } from '../geo.js';
+
+export const MIN_ZOOM = 2.5;
+export const MAX_ZOOM = 16;
+
+/** From this zoom on, every gauge is drawn and labeled. */
+export const CLOSE_ZOOM = 9;
+
+const WORLD_DP = 256;
+const COUNTRY = { lat: 38, lon: -95.8, lonSpan: 61 };
+
+const zoomToSpan = (lonSpan, width) => Math.log2((360 * width) / (WORLD_DP * lonSpan));
+
+/** The contiguous states, from edge to edge. */
+export const countryCamera = (width) => ({
+  lat: COUNTRY.lat,
+  lon: COUNTRY.lon,
+  zoom: Math.max(MIN_ZOOM, zoomToSpan(COUNTRY.lonSpan, width)),
+});
+
+/** The camera behind a react-native-maps region, whose latitude is the mean of its edges, not its center. */
+export function cameraOfRegion({ latitude, longitude, latitudeDelta, longitudeDelta }, width) {
+  const north = mercatorY(latitude + latitudeDelta / 2);
+  const south = mercatorY(latitude - latitudeDelta / 2);
+  // Across 180°, Android's span is negative and iOS's longitude runs past 180.
+  const zoom = zoomToSpan(longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360, width);
+  // Whole pixels make a map at zoom 9 report 8.998, which would lose its labels.
+  const isWhole = Math.abs(zoom - Math.round(zoom)) < 0.005;
+  return {
+    lat: latOfMercator((north + south) / 2),
+    lon: wrapLon(longitude),
+    zoom: isWhole ? Math.round(zoom) : zoom,
+  };
+}
+
+/** What a camera shows: its center (`x`, `y`) in Mercator, the world's width in dp (`scale`) and its `box`. */
+export function viewOf({ lat, lon, zoom }, { width, height }) {
+  const scale = WORLD_DP * 2 ** zoom;
+  const [x, y] = [mercatorX(lon), mercatorY(lat)];
+  const [halfX, halfY] = [width / 2 / scale, height / 2 / scale];
+  const [west, east] = halfX < 0.5 ? [lonOfMercator(x - halfX), lonOfMercator(x + halfX)] : [-180, 180];
+  const box = [west, latOfMercator(y + halfY), east, latOfMercator(y - halfY)];
+  return { lat, lon, zoom, width, height, scale, x, y, box };
+}
+
+/** Where a Mercator x falls on the screen, going the short way around the world. */
+export function screenX(view, x) {
+  const east = x - view.x;
+  return (east - Math.round(east)) * view.scale + view.width / 2;
+}
+
+export const screenY = (view, y) => (y - view.y) * view.scale + view.height / 2;
+
+export const screenPoint = (view, { lat, lon }) => ({
+  x: screenX(view, mercatorX(lon)),
+  y: screenY(view, mercatorY(lat)),
+});
+
+/** The shift, and the scale about its center, that lay a scene drawn for `view` over a map now at `camera`. */
+export function driftOf(view, camera) {
+  const live = viewOf(camera, view);
+  return {
+    x: screenX(live, view.x) - view.width / 2,
+    y: screenY(live, view.y) - view.height / 2,
+    scale: live.scale / view.scale,
+  };
+}
+
+/** Whether a moving map has left so much of the scene behind that it is worth drawing anew. */
+export function hasOutrun(view, camera) {
+  const { x, y, scale } = driftOf(view, camera);
+  return Math.abs(x) > view.width / 2 || Math.abs(y) > view.height / 3 || scale > 1.5 || scale < 1 / 1.5;
+}
+
+/** The region that shows a camera on Apple's map, which takes the true center. */
+export function regionOfCamera(camera, size) {
+  const { box, scale } = viewOf(camera, size);
+  return {
+    latitude: camera.lat,
+    longitude: camera.lon,
+    latitudeDelta: box[3] - box[1],
+    longitudeDelta: (360 * size.width) / scale,
+  };
+}
