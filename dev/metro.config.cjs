@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app lies outside this Expo root. Without this, Metro never sees an edit to it.
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;

@@ -1,0 +1,38 @@
+// One origin for the API, the dev panel's routes and the web app: the page needs no address and no CORS.
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import express from 'express';
+
+const API_PATHS = /^\/(gauges|playback|flowlines|weather|reports|health)(\/|$)/;
+
+export const isApiPath = (pathname) => API_PATHS.test(pathname);
+
+const wantsPage = (request) =>
+  request.method === 'GET' && (request.path === '/' || request.get('accept')?.includes('text/html'));
+
+// The settings travel inside the page, so that the app starts even when no request gets through.
+function withPageSettings(html, pageSettings) {
+  const json = JSON.stringify(pageSettings).replaceAll('<', '\\u003c');
+  const tag = `<script id="page-settings" type="application/json">${json}</script>`;
+  return html.replace('</head>', () => `${tag}</head>`);
+}
+
+/** The web app as `expo export` wrote it. */
+export const exportedWebApp = (directory) => ({
+  html: () => readFile(path.join(directory, 'index.html'), 'utf8'),
+  files: express.static(directory, { maxAge: '1h', index: false }),
+});
+
+/** `webApp` is `{html(), files}`. dev/browser/pageSettings.js describes `pageSettings`. */
+export function createSite({ api, webApp, pageSettings, panelRoutes }) {
+  const site = express().disable('x-powered-by');
+  if (panelRoutes) site.use('/dev', panelRoutes);
+  site.use(async (request, response, next) => {
+    if (!wantsPage(request)) return next();
+    response.set('Cache-Control', 'no-store').send(withPageSettings(await webApp.html(), pageSettings));
+  });
+  site.use(webApp.files);
+
+  // The API gets its requests untouched, as it does in production.
+  return (request, response) => (isApiPath(request.url.split('?')[0]) ? api : site)(request, response);
+}

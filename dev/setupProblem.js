@@ -1,0 +1,12 @@
+/** Something about the computer or the command that its user has to fix. The message says how. */
+export class SetupProblem extends Error {
+  constructor(...lines) {
+    super(lines.join('\n'));
+    this.name = 'SetupProblem';
+  }
+}
+
+/** A fix is printed alone; anything else is a bug, and keeps its stack. */
+export function printFailure(error) {
+  console.error(error instanceof SetupProblem ? `\n${error.message}\n` : error);
+}
