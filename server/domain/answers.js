@@ -1,0 +1,84 @@
+// What each server keeps in memory, so that most requests cost no query and no compression.
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+import { SECOND } from '../../rules/time.js';
+import { isDatabaseOutage } from '../db/pool.js';
+import { createSharedWork } from './sharedWork.js';
+
+const RECHECK_AFTER = 2 * SECOND;
+const SERVE_DURING_RECHECK = 10 * SECOND;
+const MAX_BYTES = 48 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 1024;
+
+const compress = promisify(gzip);
+
+/** A JSON value made ready to send: `{etag, plain, gzipped}`. */
+async function packAnswer(value, previous) {
+  // Each is an exact copy, because a small Buffer keeps the whole slab that it was cut from in memory.
+  const plain = new TextEncoder().encode(JSON.stringify(value));
+  const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
+  return etag === previous?.etag ? previous : { etag, plain, gzipped: new Uint8Array(await compress(plain)) };
+}
+
+const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + value.gzipped.length;
+
+/**
+ * A source is `{version, build}`. `version()` is a cheap query for a number or text that changes with the
+ * data, asked at most every 2 s. `build(version)` runs when it has changed, or at every check if there is no
+ * `version`. A build that gives null is not kept. While PostgreSQL is down, what is in memory is served.
+ */
+export function createAnswers({ now }) {
+  const packed = new LRUCache({ maxSize: MAX_BYTES, sizeCalculation: sizeOf });
+  const values = new Map();
+  const share = createSharedWork();
+  let generation = 0;
+
+  function isCurrent(entry) {
+    const trustedFor = entry.rechecking ? SERVE_DURING_RECHECK : RECHECK_AFTER;
+    return entry.generation === generation && Math.abs(now() - entry.checkedAt) < trustedFor;
+  }
+
+  async function recheck(store, key, source, pack) {
+    const held = store.get(key);
+    const checked = { generation, checkedAt: now(), rechecking: false };
+    if (held) held.rechecking = true;
+    try {
+      const version = await source.version?.();
+      if (held && source.version && version === held.version) return Object.assign(held, checked).value;
+      const built = await source.build(version);
+      if (built === null) {
+        store.delete(key);
+        return null;
+      }
+      const value = await pack(built, held?.value);
+      store.set(key, { ...checked, version, value });
+      return value;
+    } catch (error) {
+      if (held && isDatabaseOutage(error)) return Object.assign(held, checked).value;
+      throw error;
+    } finally {
+      if (held) held.rechecking = false;
+    }
+  }
+
+  async function read(store, key, source, pack) {
+    const held = store.get(key);
+    if (held && isCurrent(held)) return held.value;
+    return share(`${generation}:${key}`, () => recheck(store, key, source, pack));
+  }
+
+  return {
+    /** The source's JSON, packed for `sendAnswer`, or null. The least used answers give way to new ones. */
+    get: (key, source) => read(packed, key, source, packAnswer),
+
+    /** The source's value as built. It is never evicted, so this is for a few fixed keys. */
+    value: (key, source) => read(values, `value:${key}`, source, (built) => built),
+
+    /** Has every next read check its version, because this server has just stored something. */
+    recheckAll() {
+      generation++;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function createOutlook(_context) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createPlayback(_context) {
+  return {};
+}

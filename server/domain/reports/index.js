@@ -1,0 +1,3 @@
+export function createReports(_context) {
+  return {};
+}

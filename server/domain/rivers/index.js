@@ -1,0 +1,3 @@
+export function createRivers(_context) {
+  return {};
+}

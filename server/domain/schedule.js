@@ -1,0 +1,91 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE, SECOND } from '../../rules/time.js';
+import { readJobs, recordFailure, recordSuccess, registerJob } from '../db/jobs.js';
+import { withLockIfFree } from '../db/locks.js';
+
+const CHECK_EVERY = 2 * SECOND;
+const WAIT_STEP = 25;
+const FIRST_RETRY = 10 * SECOND;
+const SLOWEST_RETRY = 5 * MINUTE;
+
+function retryDelay(job, earlierFailures, error) {
+  const backoff = Math.min(FIRST_RETRY * 2 ** earlierFailures, SLOWEST_RETRY, job.everyMs);
+  return Math.max(backoff, error.retryAfterMs ?? 0);
+}
+
+/**
+ * Runs each job when it is due, once among all servers, and side by side with other jobs.
+ * A job is `{name, everyMs, run}`, and optionally `atStart` (also due whenever a server starts) and
+ * `after` (a job that must have succeeded once). `run()` may give `{againInMs}` to set its next time.
+ * A job stays due until its run is recorded, so one that dies with its server is taken up by another.
+ */
+export async function startSchedule(jobs, { pool, lockPool, answers, logger, now, signal, startedAt }) {
+  const running = new Map();
+  const warn = (err) => logger.warn({ err }, 'The schedule cannot reach the database');
+
+  const isDue = (job, states) =>
+    states.get(job.name).dueAt <= now() && (!job.after || states.get(job.after).hasSucceeded);
+
+  async function runAndRecord(job, { failures }) {
+    const began = now();
+    try {
+      const result = await job.run();
+      const dueAt = result?.againInMs === undefined ? began + job.everyMs : now() + result.againInMs;
+      answers.recheckAll();
+      await recordSuccess(pool, job.name, { at: now(), dueAt });
+      logger.info({ job: job.name, ms: now() - began }, 'Job done');
+    } catch (err) {
+      if (signal.aborted) return;
+      logger.error({ job: job.name, err }, 'Job failed');
+      answers.recheckAll();
+      await recordFailure(pool, job.name, { dueAt: now() + retryDelay(job, failures, err) });
+    }
+  }
+
+  /** Gives false if the job is already running, here or on another server. */
+  async function attempt(job, { evenIfNotDue = false } = {}) {
+    if (running.has(job.name) || signal.aborted) return false;
+    const run = withLockIfFree(lockPool, `job:${job.name}`, async () => {
+      // Another server may have finished it since we last looked.
+      const states = await readJobs(pool);
+      if (evenIfNotDue || isDue(job, states)) await runAndRecord(job, states.get(job.name));
+    }).finally(() => running.delete(job.name));
+    running.set(job.name, run);
+    const hadLock = await run;
+    if (hadLock && jobs.some(({ after }) => after === job.name)) startDueJobs().catch(warn);
+    return hadLock;
+  }
+
+  /** Gives how many were due. */
+  async function startDueJobs() {
+    if (signal.aborted) return 0;
+    const states = await readJobs(pool);
+    const due = jobs.filter((job) => isDue(job, states));
+    for (const job of due) attempt(job).catch(warn);
+    return due.length;
+  }
+
+  for (const job of jobs) await registerJob(pool, job, startedAt);
+  await startDueJobs();
+  const timer = setInterval(() => startDueJobs().catch(warn), CHECK_EVERY);
+
+  return {
+    /** Resolves once no job is due or running. */
+    async idle() {
+      while (running.size > 0 || (await startDueJobs()) > 0) await sleep(WAIT_STEP);
+    },
+
+    /** Runs a job now, after any run in progress. A failure is logged and retried like any other. */
+    async runNow(name) {
+      const job = jobs.find((candidate) => candidate.name === name);
+      if (!job) throw new Error(`There is no job named ${name}.`);
+      while (!signal.aborted && !(await attempt(job, { evenIfNotDue: true }))) await sleep(WAIT_STEP);
+    },
+
+    /** Waits for running jobs, which the shutdown signal has told to give up. */
+    async stop() {
+      clearInterval(timer);
+      await Promise.allSettled(running.values());
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function createWeather(_context) {
+  return {};
+}

@@ -1,0 +1,120 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR, SECOND } from '../../rules/time.js';
+
+const FAILURES = {
+  timeout: 'took too long to answer',
+  unreachable: 'could not be reached, or broke off its answer',
+  serverError: 'is failing',
+  rateLimited: 'asked us to slow down',
+  overBudget: 'has had all the requests that we may send for now',
+  refused: 'refused our key or our request',
+  notFound: 'has no such record',
+  rejected: 'rejected our request',
+  redirected: 'has moved',
+  malformed: 'sent an answer that we cannot read',
+  aborted: 'was not waited for',
+};
+const WORTH_RETRYING = new Set(['unreachable', 'serverError']);
+const FIRST_RETRY_DELAY = 200;
+const LONGEST_PAUSE = HOUR;
+
+/** An outside service failed. Branch on `kind`, a key of FAILURES. The message never holds a URL. */
+export class FeedError extends Error {
+  name = 'FeedError';
+
+  constructor(service, kind, { detail, status = null, body = '', retryAfterMs = null } = {}) {
+    super(`${service} ${FAILURES[kind]}${detail ? ` (${detail})` : ''}.`);
+    Object.assign(this, { service, kind, status, body, retryAfterMs });
+  }
+}
+
+function kindOfStatus(status) {
+  if (status >= 500) return 'serverError';
+  if (status === 429) return 'rateLimited';
+  if (status === 404) return 'notFound';
+  if (status === 401 || status === 403) return 'refused';
+  return status >= 400 ? 'rejected' : 'redirected';
+}
+
+/** Retry-After is seconds or a date. */
+function retryAfterOf(response) {
+  const header = response.headers.get('retry-after');
+  const ms = /^\d+$/.test(header) ? Number(header) * SECOND : Date.parse(header) - Date.now();
+  return Number.isNaN(ms) ? null : Math.min(Math.max(ms, 0), LONGEST_PAUSE);
+}
+
+const failureOf = (service, response, body) =>
+  new FeedError(service, kindOfStatus(response.status), {
+    detail: `HTTP ${response.status}`,
+    status: response.status,
+    body: body.slice(0, 1000),
+    retryAfterMs: retryAfterOf(response),
+  });
+
+/**
+ * The one way out to other services. `getJson(url, options)` and `getText(url, options)` take:
+ * - `service`: its name in messages, such as 'USGS'
+ * - `allowance`: from the request budget. Each try spends one request, and a 429 pauses the service.
+ * - `timeoutMs`: for each try, body included
+ * - `retries`: further tries after a lost connection or a 5xx
+ * - `headers`
+ * - `followRedirects`: never with a key, which a redirect would hand to another host
+ * - `schema` (getJson only): a zod schema that the answer must fit
+ */
+export function createFeedClient({ settings, signal: shutdown }) {
+  const userAgent = settings.contact ? `Creekword/1.0 (${settings.contact})` : 'Creekword/1.0';
+
+  async function download(url, { service, headers, timeoutMs = 30 * SECOND, followRedirects = false }) {
+    if (shutdown.aborted) throw new FeedError(service, 'aborted');
+    const request = new AbortController();
+    const abort = () => request.abort(new FeedError(service, shutdown.aborted ? 'aborted' : 'timeout'));
+    const timer = setTimeout(abort, timeoutMs);
+    shutdown.addEventListener('abort', abort);
+    try {
+      const response = await fetch(url, {
+        headers: { 'User-Agent': userAgent, ...headers },
+        redirect: followRedirects ? 'follow' : 'manual',
+        signal: request.signal,
+      });
+      return { response, body: await response.text() };
+    } catch (error) {
+      throw request.signal.reason ?? new FeedError(service, 'unreachable', { detail: error.cause?.code });
+    } finally {
+      clearTimeout(timer);
+      shutdown.removeEventListener('abort', abort);
+    }
+  }
+
+  async function tryOnce(url, options) {
+    await options.allowance?.take();
+    const { response, body } = await download(url, options);
+    if (response.ok) return body;
+    const failure = failureOf(options.service, response, body);
+    if (failure.kind === 'rateLimited') await options.allowance?.pause(failure.retryAfterMs);
+    throw failure;
+  }
+
+  async function getText(url, { retries = 2, ...options }) {
+    for (let retried = 0; ; retried++) {
+      try {
+        return await tryOnce(url, options);
+      } catch (error) {
+        if (retried >= retries || !WORTH_RETRYING.has(error.kind) || error.retryAfterMs) throw error;
+        await sleep(FIRST_RETRY_DELAY * 3 ** retried);
+      }
+    }
+  }
+
+  async function getJson(url, { schema, headers, ...options }) {
+    const text = await getText(url, { ...options, headers: { Accept: 'application/json', ...headers } });
+    try {
+      const answer = JSON.parse(text);
+      return schema ? schema.parse(answer) : answer;
+    } catch (error) {
+      const detail = error.issues ? `unexpected ${error.issues[0].path.join('.') || 'shape'}` : 'not JSON';
+      throw new FeedError(options.service, 'malformed', { detail });
+    }
+  }
+
+  return { getJson, getText };
+}

@@ -1,0 +1,33 @@
+import express from 'express';
+import helmet from 'helmet';
+import { handleErrors, unknownRoute } from './errors.js';
+import { gaugesRoutes } from './gauges.js';
+import { healthRoutes } from './health.js';
+import { createLimits } from './limits.js';
+import { outlookRoutes } from './outlook.js';
+import { playbackRoutes } from './playback.js';
+import { reportsRoutes } from './reports.js';
+import { logRequests } from './requestLog.js';
+import { riversRoutes } from './rivers.js';
+import { weatherRoutes } from './weather.js';
+
+const AREAS = [
+  gaugesRoutes,
+  riversRoutes,
+  playbackRoutes,
+  reportsRoutes,
+  outlookRoutes,
+  weatherRoutes,
+  healthRoutes,
+];
+
+/** The HTTP API over `domain`. */
+export function createHandler({ domain, settings, logger, areas = AREAS }) {
+  const limits = createLimits(settings);
+  const app = express();
+  app.set('trust proxy', settings.trustProxy);
+  app.use(logRequests(logger), helmet(), limits.everyRequest);
+  for (const routesOf of areas) app.use(routesOf({ domain, limits }));
+  app.use(unknownRoute, handleErrors);
+  return app;
+}

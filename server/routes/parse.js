@@ -1,0 +1,67 @@
+import { json } from 'express';
+import { z } from 'zod';
+import { siteIdSchema } from '../../rules/schemas.js';
+import { Problem } from '../domain/problem.js';
+
+const MAX_BODY_KB = 8;
+
+/** Words for the faults that a schema does not word itself. They follow the field's name. */
+function wordFault(issue) {
+  if (issue.input === undefined) return 'is required';
+  if (issue.code === 'invalid_value') return `must be one of: ${issue.values.join(', ')}`;
+  if (issue.code === 'invalid_type') return `must be a single ${issue.expected}`;
+  return 'is not valid';
+}
+
+/** Parses `req.query`, `req.params` or a body, or throws a 400 that names the field and its fault. */
+export function parse(schema, input) {
+  const result = schema.safeParse(input, { error: wordFault });
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  throw new Problem('badInput', `${path.join('.') || 'The request'} ${message}.`);
+}
+
+// Number() alone would read '' as 0 and '0x10' as 16.
+const toNumber = (text) => (/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text.trim()) ? Number(text) : NaN);
+
+const numberWhere = (isAllowed, message) => z.string().transform(toNumber).refine(isAllowed, message);
+
+export const numberParam = (min, max) =>
+  numberWhere((n) => n >= min && n <= max, `must be a number from ${min} to ${max}`);
+
+export const integerParam = (min, max) =>
+  numberWhere(
+    (n) => Number.isInteger(n) && n >= min && n <= max,
+    `must be a whole number from ${min} to ${max}`,
+  );
+
+export const bboxParam = z
+  .string()
+  .transform((text) => text.split(',').map(toNumber))
+  .refine(
+    (box) => box.length === 4 && box.every(Number.isFinite),
+    'must be four numbers: west,south,east,north',
+  )
+  .refine(
+    ([west, , east]) => Math.abs(west) <= 180 && Math.abs(east) <= 180,
+    'must have longitudes from -180 to 180',
+  )
+  .refine(
+    ([, south, , north]) => Math.abs(south) <= 90 && Math.abs(north) <= 90,
+    'must have latitudes from -90 to 90',
+  )
+  .refine(([, south, , north]) => south <= north, 'must not have south above north');
+
+export const siteParams = z.object({ siteId: siteIdSchema });
+
+// Every body is JSON, so one sent without its Content-Type is read all the same.
+const readJson = json({ limit: `${MAX_BODY_KB}kb`, type: () => true });
+
+/** Middleware that reads a JSON body into `req.body`. */
+export function jsonBody(req, res, next) {
+  readJson(req, res, (error) => {
+    if (!error) next();
+    else if (error.status === 413) next(new Problem('tooLarge', `The body is over ${MAX_BODY_KB} kB.`));
+    else next(new Problem('badInput', 'The body must be a JSON object, in UTF-8.'));
+  });
+}

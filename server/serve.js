@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { SECOND } from '../rules/time.js';
+import { openApp } from './app.js';
+import { createLogger } from './logger.js';
+import { readSettings } from './settings.js';
+import { StartError } from './startError.js';
+
+const SHUTDOWN_GRACE = 10 * SECOND;
+// Longer than a load balancer's usual 60 s, so that it never reuses a connection as we close it.
+const KEEP_ALIVE = 65 * SECOND;
+
+async function listen(handler, port) {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }, handler);
+  try {
+    await once(server.listen(port), 'listening');
+    return server;
+  } catch (error) {
+    const reason = error.code === 'EADDRINUSE' ? 'is already in use' : `cannot be opened (${error.code})`;
+    throw new StartError(`Port ${port} ${reason}. Set PORT to another one.`);
+  }
+}
+
+/** Lets requests in progress finish, then resolves. */
+async function drain(server) {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
+  await once(server.close(), 'close');
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+async function serveUntilStopped() {
+  if (existsSync('.env')) process.loadEnvFile();
+  const settings = readSettings(process.env);
+  const logger = createLogger();
+  const app = await openApp({ settings, logger });
+  try {
+    const server = await listen(app.handler, settings.port);
+    const stopRequest = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    logger.info({ port: server.address().port }, 'Creekword is serving');
+    await stopRequest;
+    logger.info('Creekword is stopping');
+    await drain(server);
+  } finally {
+    await app.close();
+  }
+}
+
+export async function serve() {
+  try {
+    await serveUntilStopped();
+  } catch (error) {
+    console.error(error instanceof StartError ? error.message : error);
+    process.exitCode = 1;
+  }
+}
