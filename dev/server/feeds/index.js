@@ -1,0 +1,76 @@
+import express from 'express';
+import { createFaults } from './shared/faults.js';
+import { listen, readRequest, send } from './shared/http.js';
+import { json, Refusal } from './shared/replies.js';
+import { statisticsService } from './statistics.js';
+import { usgsService } from './usgs/index.js';
+
+const MAX_LOGGED_REQUESTS = 5000;
+
+/** Turns a route, which returns a reply or throws a Refusal, into one that always returns a reply. */
+const replying = (route) => (request) => {
+  try {
+    return route(request);
+  } catch (error) {
+    if (error instanceof Refusal) return error.reply;
+    throw error;
+  }
+};
+
+/**
+ * One loopback server that plays every outside service from `world`, each at its real path.
+ *
+ * A service is `{routes, quota?, paging?, ...}`: `routes` maps an Express path to a function from a request
+ * to a reply, and the rest tells shared/faults.js how that service goes wrong.
+ */
+export async function startFeeds({ world, now = Date.now, port = 0 }) {
+  const services = {
+    usgs: usgsService({ world, now }),
+    statistics: statisticsService({ world, now }),
+  };
+
+  const requests = [];
+  function log(service, { url, headers }) {
+    requests.push({ service, url: url.href, headers });
+    if (requests.length > MAX_LOGGED_REQUESTS) requests.shift();
+  }
+
+  const foreignApp = express().use((req, res) => {
+    log('foreign', readRequest(req));
+    return send(req, res, json({ error: 'This is another host' }, 404));
+  });
+  const app = express().disable('x-powered-by');
+  const main = await listen(app, port);
+  const foreign = await listen(foreignApp, 0);
+  const faults = createFaults({ services, foreignUrl: foreign.url });
+
+  for (const [name, service] of Object.entries(services)) {
+    for (const [path, route] of Object.entries(service.routes)) {
+      app.get(path, (req, res) => {
+        const request = readRequest(req);
+        log(name, request);
+        const answer = () => faults.answer(name, request, replying(route));
+        return send(req, res, service.quota ? service.quota(request, answer) : answer());
+      });
+    }
+  }
+
+  const { url } = main;
+  return {
+    url,
+    env: {
+      USGS_URL: url,
+      FABRIC_URL: `${url}/fabric/pygeoapi`,
+      NLDI_URL: `${url}/nldi`,
+      WEATHER_URL: url,
+      NWPS_URL: `${url}/nwps/v1`,
+      NWPS_GAUGES_CSV_URL: `${url}/resources/downloads/reports/nwps_all_gauges_report.csv`,
+      NWS_URL: url,
+    },
+    requests,
+    setFault: faults.set,
+    async close() {
+      await Promise.all([main.close(), foreign.close()]);
+    },
+  };
+}
