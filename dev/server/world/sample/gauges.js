@@ -1,0 +1,104 @@
+// A sample gauge is `{site, cell, along, kind, quirk, script}`. `quirk`, in [0, 1), sets it apart from others.
+import { distanceMeters } from '../../../../rules/geo.js';
+import { groundAt, stateAt } from '../land.js';
+import { timeZoneOf } from '../timeZones.js';
+import { chooseKind, ONE_OF_EACH } from './kinds.js';
+import { POTOMAC } from './potomac.js';
+import { between, createDice, rollsFor } from './random.js';
+import { noaaSiteId, numberSites } from './siteNumbers.js';
+
+const NOAA_ONLY_SHARE = 0.02;
+const TEMPERATURE_SHARE = 0.2;
+const GAUGES_PER_SLOT = 25_000;
+/** The rank that the last of 15,000 gauges has in the whole country. */
+const USUAL_LAST_RANK = 0.02;
+
+/** Larger rivers and wetter country get more gauges. */
+const appealOf = (cell) => Math.sqrt(Math.min(cell.drainageSqMi, 600) * Math.min(cell.runoff, 1.2));
+
+/** Every place where a gauge could stand, the likeliest first. */
+function rankSpots(cells, slots, dice) {
+  const spots = [];
+  cells.forEach((cell, index) => {
+    for (let slot = 0; slot < slots; slot++) {
+      const rank = dice(index, slot) / appealOf(cell);
+      if (rank > 3 * USUAL_LAST_RANK) continue;
+      spots.push({ cell, rank, along: between(0.1, 0.8, (slot + 0.7 * dice(index, -1)) / slots) });
+    }
+  });
+  return spots.sort((a, b) => a.rank - b.rank);
+}
+
+const nearestToPotomacFirst = (spots) =>
+  spots
+    .filter(({ rank }) => rank <= USUAL_LAST_RANK)
+    .map((spot) => ({ ...spot, meters: distanceMeters(spot.cell, POTOMAC) }))
+    .sort((a, b) => a.meters - b.meters);
+
+function paramsOf(kind, roll) {
+  const params = kind === 'heightOnly' ? ['height'] : ['flow', 'height'];
+  return kind === 'potomac' || roll() < TEMPERATURE_SHARE ? [...params, 'temperature'] : params;
+}
+
+const describeSite = (cell, place, params) => ({
+  siteId: null,
+  name: null,
+  ...place,
+  drainageSqMi: Math.round(cell.drainageSqMi),
+  timeZone: timeZoneOf(place.stateCd, place),
+  params,
+  levelPath: cell.river.levelPath,
+});
+
+/** Stands gauges on the drained `cells`, and returns `{usgs, noaaOnly}`. */
+export function placeGauges({ seed, gaugeCount, isSmall, cells, potomacCell, channels, names }) {
+  const traits = createDice(seed, 'traits');
+  const noaaCount = Math.max(2, Math.round(gaugeCount * NOAA_ONLY_SHARE));
+  const noaaEvery = Math.floor(gaugeCount / noaaCount) || 1;
+  const ranked = rankSpots(cells, Math.ceil(gaugeCount / GAUGES_PER_SLOT), createDice(seed, 'spots'));
+
+  const potomacSite = describeSite(potomacCell, POTOMAC, paramsOf('potomac'));
+  const usgs = [{ site: potomacSite, cell: potomacCell, along: 0, kind: 'potomac', quirk: 0.98 }];
+  const noaaOnly = [];
+  const owed = isSmall ? [...ONE_OF_EACH] : [];
+
+  for (const { cell, along } of isSmall ? nearestToPotomacFirst(ranked) : ranked) {
+    const count = usgs.length + noaaOnly.length;
+    if (count === gaugeCount + noaaCount) break;
+    const point = channels.pointAlong(cell, along);
+    if (cell === potomacCell || !cell.down.river || groundAt(point) !== 'land') continue;
+
+    const place = { ...point, stateCd: stateAt(point) };
+    const roll = rollsFor(traits, count);
+    if (count % noaaEvery === 0 && noaaOnly.length < noaaCount) {
+      // Every other one of NOAA's own gauges measures height alone.
+      const site = describeSite(cell, place, noaaOnly.length % 2 ? ['height'] : ['flow', 'height']);
+      site.siteId = noaaSiteId(noaaOnly.length);
+      site.name = names.noaaName(cell.river, place, roll);
+      noaaOnly.push({ site, cell, along, kind: 'plain', quirk: roll() });
+    } else {
+      const { kind, script } = (cell.river !== potomacCell.river && owed.shift()) || {
+        kind: chooseKind(cell, roll),
+      };
+      const site = describeSite(cell, place, paramsOf(kind, roll));
+      site.name = names.usgsName(cell.river, place, roll);
+      usgs.push({ site, cell, along, kind, quirk: roll(), script });
+    }
+  }
+
+  numberSites(usgs);
+  return { usgs: usgs.sort((a, b) => a.site.siteId - b.site.siteId), noaaOnly };
+}
+
+/** The gauges whose water passes `gauge`, nearest first. */
+export function gaugesAbove(gauge, gauges) {
+  const passes = new Map([[gauge.cell, true]]);
+  function drainsThrough(cell) {
+    if (!cell?.river || cell.drainageSqMi > gauge.cell.drainageSqMi) return false;
+    if (!passes.has(cell)) passes.set(cell, drainsThrough(cell.down));
+    return passes.get(cell);
+  }
+  return gauges
+    .filter((other) => (other.cell === gauge.cell ? other.along < gauge.along : drainsThrough(other.cell)))
+    .sort((a, b) => distanceMeters(a.site, gauge.site) - distanceMeters(b.site, gauge.site));
+}

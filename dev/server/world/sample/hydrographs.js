@@ -1,0 +1,101 @@
+// What a sample gauge reads at any moment: its season, times a slow wet or dry spell, plus storms.
+import { DAY, floorTo, HOUR, MINUTE, QUARTER_HOUR } from '../../../../rules/time.js';
+import { seasonalFlow, seasonalWarmth } from './climate.js';
+import { POTOMAC_LATEST, POTOMAC_MEDIAN_CFS, potomacFlow } from './potomac.js';
+import { createDice, noise } from './random.js';
+import { surge } from './storms.js';
+
+const UPLINK_DELAY = 10 * MINUTE;
+
+const roundTo = (value, perUnit) => Math.round(value * perUnit) / perUnit;
+
+/** Three significant figures and at most two decimals, as USGS publishes flow. */
+function roundFlow(cfs) {
+  if (cfs < 100) return roundTo(cfs, cfs < 10 ? 100 : 10);
+  let unit = 1;
+  while (cfs >= 1000 * unit) unit *= 10;
+  return Math.round(cfs / unit) * unit;
+}
+
+const depthFt = (cfs) => 0.3 * Math.cbrt(cfs);
+
+function medianAt({ kind, cell }, time) {
+  if (kind === 'potomac') return POTOMAC_MEDIAN_CFS;
+  return kind === 'dry' ? 0 : cell.basin.cfs * seasonalFlow(cell.basin.lat, time);
+}
+
+function temperatureAt({ site, quirk }, time) {
+  const afternoon = Math.cos(2 * Math.PI * (time / DAY + site.lon / 360 - 16 / 24));
+  return roundTo(Math.max(1, seasonalWarmth(site.lat, time) + 2 * quirk) + 0.8 * afternoon, 10);
+}
+
+const isIced = ({ kind, site, quirk }, time) =>
+  kind === 'iced' || (kind === 'freezes' && seasonalWarmth(site.lat, time) < -2 * quirk);
+
+/** Most gauges send once an hour, each at its own minute. */
+function lastSentAt({ kind, quirk }, nowMs) {
+  if (kind === 'potomac') return nowMs;
+  const minute = Math.floor(quirk * 60) * MINUTE;
+  const silence = { stale: 5 * HOUR, silent: 3 * DAY }[kind] ?? 0;
+  return floorTo(nowMs - minute, HOUR) + minute - silence;
+}
+
+export function createHydrographs({ seed, storms, now }) {
+  const spells = createDice(seed, 'spells');
+
+  /** Flow as a function of time, good between `from` and `to`. */
+  function flowCurve(gauge, from, to) {
+    const { kind, cell, quirk, script } = gauge;
+    if (kind === 'potomac') return (time) => potomacFlow(time, now);
+    if (script) return (time) => medianAt(gauge, time) * (script.ratio + surge(script.rises, time - now));
+
+    const rises = storms.risesAt(cell, from, to);
+    if (kind === 'dry') return (time) => cell.drainageSqMi * Math.max(0, surge(rises, time) - 1);
+    return (time) => {
+      const spell = noise(spells, cell.basin.lon / 5 - time / (20 * DAY), cell.basin.lat / 4);
+      const drought = Math.max(0, -spell - 0.3);
+      const daily = 0.012 * Math.sin(2 * Math.PI * (time / DAY + quirk));
+      const baseRatio = Math.exp(0.2 * spell - 6 * drought * drought + daily);
+      return medianAt(gauge, time) * (baseRatio + surge(rises, time));
+    };
+  }
+
+  function readingAt(gauge, param, flowAt, t) {
+    if (param === 'temperature') return { t, value: temperatureAt(gauge, t), qualifier: null };
+    if (gauge.kind === 'broken') return { t, value: null, qualifier: 'EQUIP' };
+    if (param === 'height') {
+      const isPotomac = gauge.kind === 'potomac';
+      const bedFt = isPotomac ? POTOMAC_LATEST.height - depthFt(POTOMAC_LATEST.flow) : 0.3 + 3 * gauge.quirk;
+      return { t, value: roundTo(bedFt + depthFt(flowAt(t)), 100), qualifier: null };
+    }
+    if (isIced(gauge, t)) return { t, value: null, qualifier: 'ICE' };
+    return { t, value: roundFlow(flowAt(t)), qualifier: null };
+  }
+
+  function readings(gauge, param, from, to) {
+    if (!gauge?.site.params.includes(param)) return [];
+    const flowAt = flowCurve(gauge, from, to);
+    const found = [];
+    for (let t = Math.ceil(from / QUARTER_HOUR) * QUARTER_HOUR; t <= to; t += QUARTER_HOUR) {
+      found.push(readingAt(gauge, param, flowAt, t));
+    }
+    return found;
+  }
+
+  function latest(gauge, param, nowMs) {
+    if (!gauge?.site.params.includes(param)) return null;
+    const t = floorTo(lastSentAt(gauge, nowMs) - UPLINK_DELAY, QUARTER_HOUR);
+    const [reading] = readings(gauge, param, t, t);
+    // Even on a clock set back before the world was made.
+    return gauge.kind === 'potomac' ? { ...reading, value: POTOMAC_LATEST[param] ?? reading.value } : reading;
+  }
+
+  function normals(gauge, month, day) {
+    if (!gauge?.site.params.includes('flow') || gauge.kind === 'noMedian') return null;
+    const median = medianAt(gauge, Date.UTC(2024, month - 1, day, 12));
+    const [p10, p25, p50, p75, p90] = [0.38, 0.62, 1, 1.6, 2.7].map((ratio) => roundFlow(ratio * median));
+    return { p10, p25, p50, p75, p90, years: 12 + Math.floor(gauge.quirk * 85) };
+  }
+
+  return { readings, latest, normals };
+}

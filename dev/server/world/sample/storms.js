@@ -1,0 +1,85 @@
+import { LRUCache } from 'lru-cache';
+import { DAY, HOUR, SECOND } from '../../../../rules/time.js';
+import { between, createDice, rollsFor } from './random.js';
+
+// Weather is made for a field the size of the lower 48 and repeats beyond it, for Alaska and Hawaii.
+const FIELD = { lon: 60, lat: 26 };
+const STORMS_PER_DAY = 14;
+const WAVE_METERS_PER_SECOND = 1.6;
+const LONGEST_TRAVEL = 7 * DAY;
+const LONGEST_RISE = 36 * HOUR;
+const RISES_UNTIL_SPENT = 10;
+const LONGEST_EFFECT = LONGEST_TRAVEL + RISES_UNTIL_SPENT * LONGEST_RISE;
+
+/** The extra flow, in medians, from rises `{start, riseMs, size}`: each climbs fast and falls slowly. */
+export function surge(rises, time) {
+  let total = 0;
+  for (const { start, riseMs, size } of rises) {
+    const age = (time - start) / riseMs;
+    if (age > 0 && age < RISES_UNTIL_SPENT) total += size * Math.exp(-1.5 * Math.log(age) ** 2);
+  }
+  return total;
+}
+
+const shortestGap = (gap, span) => gap - span * Math.round(gap / span);
+
+/** 1 at a storm's center, fading to 0 at `radius` degrees from it. */
+function closeness(storm, { lat, lon }, radius) {
+  const east = 0.78 * shortestGap(lon - storm.lon, FIELD.lon);
+  const north = shortestGap(lat - storm.lat, FIELD.lat);
+  const inside = Math.max(0, 1 - (east * east + north * north) / (radius * radius));
+  return inside * inside;
+}
+
+export function createStorms(seed) {
+  const dice = createDice(seed, 'storms');
+
+  function stormsOn(day) {
+    const roll = rollsFor(dice, day);
+    return Array.from({ length: STORMS_PER_DAY }, () => ({
+      lat: roll() * FIELD.lat,
+      lon: roll() * FIELD.lon,
+      radius: between(1.2, 3.6, roll()),
+      start: day * DAY + Math.floor(roll() * 24) * HOUR,
+      hours: Math.round(between(3, 14, roll())),
+      depthMm: between(10, 90, roll() ** 3),
+    }));
+  }
+
+  const days = new LRUCache({ max: 400, memoMethod: stormsOn });
+
+  function forEachStorm(from, to, visit) {
+    for (let day = Math.floor(from / DAY); day * DAY <= to; day++) days.memo(day).forEach(visit);
+  }
+
+  return {
+    rainMm(point, hourStart) {
+      let total = 0;
+      forEachStorm(hourStart - DAY, hourStart, (storm) => {
+        const progress = ((hourStart - storm.start) / HOUR + 0.5) / storm.hours;
+        if (progress <= 0 || progress >= 1) return;
+        const share = (2 * Math.sin(Math.PI * progress) ** 2) / storm.hours;
+        total += storm.depthMm * share * closeness(storm, point, storm.radius);
+      });
+      return Math.round(total * 10) / 10;
+    },
+
+    /** The rises that can pass a cell between two times. Downstream they come later, lower and longer. */
+    risesAt({ basin, drainageSqMi }, from, to) {
+      const basinRadius = Math.sqrt(drainageSqMi) / 120;
+      const travelMs = Math.min(LONGEST_TRAVEL, (basin.travelM / WAVE_METERS_PER_SECOND) * SECOND);
+      const rises = [];
+      forEachStorm(from - LONGEST_EFFECT, to, (storm) => {
+        const reach = storm.radius + basinRadius;
+        const rainMm = (storm.depthMm * closeness(storm, basin, reach) * storm.radius) / reach;
+        if (rainMm === 0) return;
+        rises.push({
+          start: storm.start + travelMs,
+          riseMs: Math.min(LONGEST_RISE, (storm.hours + 3) * HOUR + travelMs / 2),
+          size: (rainMm / 20) ** 1.5,
+        });
+      });
+      return rises;
+    },
+  };
+}
