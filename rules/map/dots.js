@@ -1,0 +1,62 @@
+// Which gauges are drawn, and where. These loops run over the whole country on every rebuild.
+import { mercatorX, mercatorY } from '../geo.js';
+import { CLOSE_ZOOM, screenX, screenY } from './camera.js';
+import { dotPath, MARGIN } from './path.js';
+import { remember } from './remember.js';
+
+const positionsOf = remember((gauges) => {
+  const xs = new Float64Array(gauges.length);
+  const ys = new Float64Array(gauges.length);
+  for (let index = 0; index < gauges.length; index++) {
+    xs[index] = mercatorX(gauges[index].lon);
+    ys[index] = mercatorY(gauges[index].lat);
+  }
+  return { xs, ys };
+});
+
+/** From 2.5 dp over the whole country to 7 dp up close. */
+export const dotRadius = (zoom) => Math.max(2.5, Math.min(7, 0.25 + zoom * 0.75));
+
+function indexesInView({ xs, ys }, view, margin) {
+  const halfWidth = (view.width / 2 + margin) / view.scale;
+  const halfHeight = (view.height / 2 + margin) / view.scale;
+  const [centerX, top, bottom] = [view.x, view.y - halfHeight, view.y + halfHeight];
+  const indexes = [];
+  for (let index = 0, count = xs.length; index < count; index++) {
+    if (ys[index] < top || ys[index] > bottom) continue;
+    const away = Math.abs(xs[index] - centerX);
+    if (away <= halfWidth || 1 - away <= halfWidth) indexes.push(index);
+  }
+  return indexes;
+}
+
+// The grid is fixed to the world and changes only at half zooms, so panning never reshuffles the dots.
+function thin(indexes, gauges, zoom, rankOf) {
+  const { xs, ys } = positionsOf(gauges);
+  const gridZoom = Math.floor(zoom * 2) / 2;
+  const cells = Math.round((256 * 2 ** gridZoom) / (dotRadius(gridZoom) + 3.5));
+  const winners = new Map();
+  for (const index of indexes) {
+    const cell = Math.floor(ys[index] * cells) * cells + Math.floor(xs[index] * cells);
+    const rank = rankOf(gauges[index]);
+    const winner = winners.get(cell);
+    if (winner === undefined || rank > winner.rank) winners.set(cell, { index, rank });
+  }
+  return Array.from(winners.values(), (winner) => winner.index);
+}
+
+/** Every gauge on the screen, drawn or not. */
+export const gaugesInView = (gauges, view) =>
+  indexesInView(positionsOf(gauges), view, 0).map((index) => gauges[index]);
+
+/** The dots to draw, as `{gauge, x, y, path}`. Far out, each grid cell keeps its first gauge of the top rank. */
+export function placeDots(gauges, view, rankOf) {
+  const positions = positionsOf(gauges);
+  const near = indexesInView(positions, view, MARGIN);
+  const drawn = view.zoom >= CLOSE_ZOOM ? near : thin(near, gauges, view.zoom, rankOf);
+  return drawn.map((index) => {
+    const x = screenX(view, positions.xs[index]);
+    const y = screenY(view, positions.ys[index]);
+    return { gauge: gauges[index], x, y, path: dotPath(x, y) };
+  });
+}
