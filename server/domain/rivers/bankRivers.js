@@ -8,7 +8,11 @@ const SHARE_OF_SMALL_OUTLINE = 1 / 8;
 export const segmentsOf = (positions) =>
   positions.slice(1).map(([lon, lat], i) => {
     const start = { lon: positions[i][0], lat: positions[i][1] };
-    return { lon: (start.lon + lon) / 2, lat: (start.lat + lat) / 2, meters: distanceMeters(start, { lon, lat }) };
+    return {
+      lon: (start.lon + lon) / 2,
+      lat: (start.lat + lat) / 2,
+      meters: distanceMeters(start, { lon, lat }),
+    };
   });
 
 const boundsOf = (positions) =>
