@@ -1,5 +1,6 @@
 // What a gauge may claim at the moment it is drawn. Saved data ages, so this is judged on every draw.
 import { DAY, HOUR } from '../time.js';
+import { formatAge, formatDate } from '../timeText.js';
 
 export const STALE_AFTER = 2 * HOUR;
 export const OLD_AFTER = DAY;
@@ -59,4 +60,15 @@ export function conditionOf(gauge, now) {
     risingFast: freshness === 'fresh' && gauge.risingFast,
     word: wordFor(gauge, flowClass, freshness),
   };
+}
+
+/** "Rising fast", "Rising", "Falling" or "Steady" for a condition, or null. */
+export const trendWord = ({ trend, risingFast }) =>
+  risingFast ? 'Rising fast' : (TREND_WORDS[trend] ?? null);
+
+/** "15 min ago", "3 h ago · stale" or "Dec 11 · stale". */
+export function ageWords(readAt, now) {
+  const freshness = freshnessOf(readAt, now);
+  if (freshness === 'fresh') return formatAge(readAt, now);
+  return `${freshness === 'old' ? formatDate(readAt, now) : formatAge(readAt, now)} · stale`;
 }

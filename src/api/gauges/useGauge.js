@@ -1,0 +1,35 @@
+import { useResource } from '../useResource.js';
+import { gaugeResource } from './resources.js';
+import { useGauges } from './useGauges.js';
+
+const NO_NORMALS = [];
+
+function statusOf(gauge, own) {
+  if (gauge) return 'ready';
+  return own.error?.kind === 'rejected' ? 'missing' : own.status;
+}
+
+/**
+ * One gauge, at once from the country's list and then from its own answer, whichever is newer.
+ * `status` is 'loading', 'ready', 'error' or 'missing' (no such gauge, or no longer).
+ */
+export function useGauge(siteId) {
+  const own = useResource(gaugeResource(siteId));
+  // Opened from a link, the gauge's own answer goes ahead of the national download.
+  const all = useGauges({ enabled: own.status !== 'loading' });
+  const listed = all.find(siteId);
+  const ownIsNewer = own.data && (!listed || own.data.fetchedAt >= all.fetchedAt);
+  const { gauge, fetchedAt, notice } = ownIsNewer ? own.data : { ...all, gauge: listed };
+  const { savedAt, error } = ownIsNewer || !listed ? own : all;
+
+  return {
+    gauge,
+    normals: own.data?.normals ?? NO_NORMALS,
+    status: statusOf(gauge, own),
+    error,
+    fetchedAt,
+    savedAt,
+    notice,
+    refresh: own.refresh,
+  };
+}

@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { joinColumns } from '../../../rules/gauges/columns.js';
+import { useCore } from '../services/context.js';
+import { useResource } from '../useResource.js';
+import { BOX_PATH, boxResource, CATALOG, LATEST } from './resources.js';
+
+const NO_GAUGES = [];
+const NO_BOX = [0, 0, 0, 0];
+
+// Every screen shares one joined list and one index of it, instead of building its own.
+const joined = new WeakMap();
+const indexes = new WeakMap();
+
+function joinOnce(catalog, latest) {
+  if (joined.get(latest)?.catalog !== catalog)
+    joined.set(latest, { catalog, gauges: joinColumns(catalog, latest) });
+  return joined.get(latest).gauges;
+}
+
+function findIn(gauges, siteId) {
+  if (!indexes.has(gauges)) {
+    const index = new Map();
+    for (const gauge of gauges) index.set(gauge.siteId, gauge);
+    indexes.set(gauges, index);
+  }
+  return indexes.get(gauges).get(siteId) ?? null;
+}
+
+/** The box that the Map loaded last, which is all that other screens have until the country arrives. */
+function newestBox(queryClient) {
+  const boxes = queryClient
+    .getQueriesData({ predicate: ({ queryKey, state }) => state.data && queryKey[0].startsWith(BOX_PATH) })
+    .map(([, data]) => data);
+  return boxes.sort((a, b) => b.savedAt - a.savedAt)[0];
+}
+
+/**
+ * Every gauge in the country. While the phone has no copy, the Map's `firstBox` is loaded ahead of that
+ * download and stands in for it, with `complete` false.
+ */
+export function useGauges({ firstBox = null, enabled = true } = {}) {
+  const { cache, queryClient } = useCore();
+  const isHeld = ({ path }) => cache.has(path) || Boolean(queryClient.getQueryData([path]));
+  const wantsBox = enabled && firstBox !== null && !(isHeld(CATALOG) && isHeld(LATEST));
+  const box = useResource(boxResource(wantsBox ? firstBox : NO_BOX), { enabled: wantsBox });
+  const wantsCountry = enabled && !(wantsBox && box.status === 'loading');
+  const catalog = useResource(CATALOG, { enabled: wantsCountry });
+  const latest = useResource(LATEST, { enabled: wantsCountry });
+
+  const complete = Boolean(catalog.data && latest.data);
+  const source = complete ? { value: latest.data, savedAt: latest.savedAt } : newestBox(queryClient);
+  const gauges = complete ? joinOnce(catalog.data, latest.data) : (source?.value.gauges ?? NO_GAUGES);
+  const error = complete ? latest.error : (latest.error ?? catalog.error);
+  const unready = error ? 'error' : 'loading';
+
+  return {
+    gauges,
+    find: useMemo(() => (siteId) => findIn(gauges, siteId), [gauges]),
+    complete,
+    status: source ? 'ready' : unready,
+    error,
+    fetchedAt: source?.value.fetchedAt ?? null,
+    savedAt: source?.savedAt ?? null,
+    notice: source?.value.notice ?? null,
+    refresh: () => Promise.all([latest.refresh(), !catalog.data && catalog.refresh()]),
+  };
+}

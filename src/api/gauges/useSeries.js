@@ -1,0 +1,12 @@
+import { useFavoritesKept } from '../preferences/useFavoritesKept.js';
+import { KEEP } from '../storage/cache.js';
+import { useResource } from '../useResource.js';
+import { gaugeResource, seriesResource } from './resources.js';
+
+/** A gauge's last 14 days. */
+export const useSeries = (siteId, options) => useResource(seriesResource(siteId), options);
+
+export function useFavoriteChartUpkeep() {
+  useFavoritesKept(seriesResource, KEEP.last);
+  useFavoritesKept(gaugeResource, KEEP.last);
+}

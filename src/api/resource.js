@@ -1,0 +1,57 @@
+// A resource is one GET: `{path, schema, freshMs, saved = true, quiet, deadlineMs}`. Its path is also its
+// query key and its name in the cache.
+import { DAY, SECOND } from '../../rules/time.js';
+import { BackendError } from './services/backend.js';
+
+const RETRY_AFTER = 20 * SECOND;
+// A timer of over 24 days overflows and fires at once.
+const LONGEST_TIMER = DAY;
+
+async function readSaved(cache, { path, schema }) {
+  const saved = await cache.get(path);
+  if (!saved) return null;
+  try {
+    return { value: schema.parse(JSON.parse(saved.text)), savedAt: saved.savedAt };
+  } catch {
+    await cache.remove(path);
+    return null;
+  }
+}
+
+async function download({ connection, cache, clock }, { path, schema, saved = true, quiet, deadlineMs }) {
+  const { body, text } = await connection.request(path, { quiet, deadlineMs });
+  const parsed = schema.safeParse(body);
+  if (!parsed.success)
+    throw new BackendError('server', { message: 'Unexpected answer', cause: parsed.error });
+  const savedAt = clock.now();
+  // Saved after the screen has drawn it.
+  if (saved) setTimeout(() => cache.set(path, text, savedAt), 50);
+  return { value: parsed.data, savedAt };
+}
+
+/** TanStack Query options whose data is `{value, savedAt}`: the saved copy at once, then a fresh one. */
+export function resourceQuery(core, resource) {
+  const queryKey = [resource.path];
+  const freshFor = (data) => (data ? resource.freshMs - Math.abs(core.clock.now() - data.savedAt) : 0);
+  return {
+    queryKey,
+    async queryFn() {
+      if (!core.queryClient.getQueryData(queryKey)) {
+        const saved = await readSaved(core.cache, resource);
+        if (freshFor(saved) > 0) return saved;
+        if (saved) core.queryClient.setQueryData(queryKey, saved);
+      }
+      return download(core, resource);
+    },
+    staleTime: ({ state }) => (freshFor(state.data) > 0 ? Infinity : 0),
+    refetchInterval({ state }) {
+      if (state.error?.kind === 'rejected') return false;
+      if (state.error) return state.error.retryAfterMs ?? RETRY_AFTER;
+      if (!state.data) return false;
+      // Counted from the last update: a value that changed with every render would keep resetting the timer.
+      const sinceUpdate = Date.now() - state.dataUpdatedAt;
+      const seconds = Math.ceil((freshFor(state.data) + sinceUpdate) / SECOND);
+      return Math.min(Math.max(seconds, 1) * SECOND, LONGEST_TIMER);
+    },
+  };
+}

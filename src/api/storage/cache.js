@@ -1,0 +1,105 @@
+import { readIndex, toChunks } from './cacheChunks.js';
+import { createTurns } from './turns.js';
+
+const BUDGET = 16_000_000;
+
+/** How long a resource holds out when room is needed. Within a rank, the least recently used goes first. */
+export const KEEP = { ordinary: 0, longer: 1, essential: 2, last: 3 };
+
+/** Saved server answers as text: bounded by size, never by age. It never throws; at worst it forgets. */
+export function createCache(storage, { budget = BUDGET } = {}) {
+  const inTurn = createTurns();
+  const protectedGroups = new Map();
+  // In order of use, least recent first.
+  let entries = new Map();
+
+  const size = () => [...entries.values()].reduce((sum, entry) => sum + entry.size, 0);
+  const removeKeys = async (keys) => keys.length > 0 && storage.multiRemove(keys).catch(() => {});
+
+  function rankOf(name) {
+    let rank = KEEP.ordinary;
+    for (const group of protectedGroups.values()) {
+      if (group.names.has(name)) rank = Math.max(rank, group.rank);
+    }
+    return rank;
+  }
+
+  function touch(entry) {
+    entries.delete(entry.name);
+    entries.set(entry.name, entry);
+  }
+
+  async function drop(dropped) {
+    for (const entry of dropped) entries.delete(entry.name);
+    await removeKeys(dropped.flatMap((entry) => entry.keys));
+  }
+
+  /** Frees about `wanted` characters from ranks up to `maxRank`, and says whether it freed any. */
+  async function evict(wanted, { maxRank = KEEP.last, sparing } = {}) {
+    const candidates = [...entries.values()]
+      .filter(({ name }) => name !== sparing && rankOf(name) <= maxRank)
+      .sort((a, b) => rankOf(a.name) - rankOf(b.name));
+    const victims = [];
+    for (let freed = 0; freed < wanted && victims.length < candidates.length; freed += victims.at(-1).size) {
+      victims.push(candidates[victims.length]);
+    }
+    await drop(victims);
+    return victims.length > 0;
+  }
+
+  async function read(name) {
+    const entry = entries.get(name);
+    if (!entry) return null;
+    const chunks = new Map(await storage.multiGet(entry.keys).catch(() => []));
+    const text = entry.keys.map((key) => chunks.get(key)).join('');
+    if (text.length !== entry.size) {
+      await drop([entry]);
+      return null;
+    }
+    touch(entry);
+    return { text, savedAt: entry.savedAt };
+  }
+
+  // The previous copy goes only once the new one is whole.
+  async function write(name, text, savedAt) {
+    const previous = entries.get(name);
+    if (previous?.savedAt === savedAt) return;
+    const room = { maxRank: rankOf(name), sparing: name };
+    const excess = () => size() - (previous?.size ?? 0) + text.length - budget;
+    if (excess() > 0) await evict(excess(), room);
+    if (excess() > 0) return;
+
+    const pairs = toChunks(name, text, savedAt);
+    const keys = pairs.map(([key]) => key);
+    do {
+      try {
+        await storage.multiSet(pairs);
+        touch({ name, savedAt, size: text.length, keys });
+        await removeKeys(previous?.keys ?? []);
+        return;
+      } catch {
+        await removeKeys(keys);
+      }
+    } while (await evict(text.length, room));
+  }
+
+  return {
+    load: () =>
+      inTurn(async () => {
+        const index = readIndex(await storage.getAllKeys().catch(() => []));
+        entries = index.entries;
+        await removeKeys(index.strayKeys);
+      }),
+    has: (name) => entries.has(name),
+    size,
+    /** `{text, savedAt}`, or null. */
+    get: (name) => inTurn(() => read(name)),
+    set: (name, text, savedAt) => inTurn(() => write(name, text, Math.round(savedAt))),
+    remove: (name) => inTurn(() => entries.has(name) && drop([entries.get(name)])),
+    clear: () => inTurn(() => drop([...entries.values()])),
+    /** Gives way to the user's own data. False once there is nothing left to give. */
+    makeRoom: (wanted) => inTurn(() => evict(wanted)),
+    /** Replaces the names that `group` holds at `rank`. */
+    protect: (group, names, rank) => void protectedGroups.set(group, { names: new Set(names), rank }),
+  };
+}

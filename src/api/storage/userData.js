@@ -1,0 +1,72 @@
+const PREFIX = 'user:';
+const ROOM_PER_ATTEMPT = 100_000;
+
+/** Its message is fit to show. */
+export class SaveError extends Error {}
+
+/**
+ * The user's own records, each stored as `{version, value}` under `user:NAME`. A format is
+ * `{version, schema}`; a record that is damaged or of another version is unreadable, never empty.
+ */
+export function createUserData(storage, cache) {
+  function parse(text, { version, schema }) {
+    const record = JSON.parse(text);
+    if (record.version !== version) throw new Error(`Unknown format version ${record.version}`);
+    return schema.parse(record.value);
+  }
+
+  async function writeText(key, text) {
+    let cause;
+    do {
+      try {
+        return await storage.setItem(key, text);
+      } catch (error) {
+        cause = error;
+      }
+    } while (await cache.makeRoom(text.length + ROOM_PER_ATTEMPT));
+    throw new SaveError('Couldn’t save. Free up some space on this phone and try again.', { cause });
+  }
+
+  /** `{value}` (null if never stored), or `{unreadable: true}`. */
+  async function read(name, format, texts) {
+    try {
+      const text = texts ? texts.get(PREFIX + name) : await storage.getItem(PREFIX + name);
+      return { value: text === null ? null : parse(text, format) };
+    } catch {
+      return { unreadable: true };
+    }
+  }
+
+  return {
+    read: (name, format) => read(name, format),
+
+    /** Every record whose name starts with `prefix`, as `{name, value}` or `{name, unreadable}`. */
+    async readAll(prefix, format) {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX + prefix));
+      // One bad value fails a whole multiGet on Android, and must not hide the others.
+      const texts = await storage.multiGet(keys).then(
+        (pairs) => new Map(pairs),
+        () => null,
+      );
+      const names = keys.map((key) => key.slice(PREFIX.length));
+      return Promise.all(names.map(async (name) => ({ name, ...(await read(name, format, texts)) })));
+    },
+
+    /** Checked against the schema first, so that nothing is stored that could not be read back. */
+    write: async (name, { version, schema }, value) =>
+      writeText(PREFIX + name, JSON.stringify({ version, value: schema.parse(value) })),
+
+    remove: (name) =>
+      storage.removeItem(PREFIX + name).catch((cause) => {
+        throw new SaveError('Couldn’t delete. Please try again.', { cause });
+      }),
+
+    /** Keeps a copy of an unreadable record, so that its name can be used afresh. */
+    async setAside(name, now) {
+      const text = await storage.getItem(PREFIX + name).catch((cause) => {
+        throw new SaveError('This phone’s storage can’t be read. Restart the app and try again.', { cause });
+      });
+      if (text !== null) await writeText(`unreadable:${now}:${name}`, text);
+    },
+  };
+}
