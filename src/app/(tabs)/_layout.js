@@ -1,0 +1,33 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useOnboarding } from '../../api/preferences/useOnboarding.js';
+import { Onboarding } from '../../components/onboarding/Onboarding.js';
+import { TabBar } from '../../components/ui/TabBar.js';
+
+const TABS = [
+  { name: 'index', title: 'Map', icon: 'map' },
+  { name: 'nearby', title: 'Nearby', icon: 'navigate' },
+  { name: 'week', title: 'Week', icon: 'play-circle' },
+  { name: 'logbook', title: 'Logbook', icon: 'book' },
+  { name: 'settings', title: 'Settings', icon: 'settings' },
+];
+
+const renderTabBar = ({ state, navigation, insets }) => (
+  <TabBar
+    tabs={TABS}
+    current={state.routes[state.index].name}
+    bottomInset={insets.bottom}
+    onSelect={(name) => navigation.navigate(name)}
+  />
+);
+
+export default function TabsLayout() {
+  const { showing, finish } = useOnboarding();
+  if (showing) return <Onboarding onFinish={finish} />;
+  return (
+    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}

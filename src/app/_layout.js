@@ -1,0 +1,37 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useCurrentToast, useToast } from '../api/device/useToast.js';
+import { Upkeep } from '../api/Upkeep.js';
+import { Crash } from '../components/ui/Crash.js';
+import { useTheme } from '../components/ui/theme.js';
+import { Toast } from '../components/ui/Toast.js';
+
+export const ErrorBoundary = Crash;
+
+const SHEET = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+function CurrentToast() {
+  const toast = useCurrentToast();
+  const { dismiss } = useToast();
+  return toast && <Toast toast={toast} onDone={dismiss} />;
+}
+
+export default function RootLayout() {
+  const { isDark, background } = useTheme();
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="post" options={SHEET} />
+        <Stack.Screen name="area" options={SHEET} />
+      </Stack>
+      <CurrentToast />
+      <Upkeep />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import { ageWords, conditionOf, headlineOf, trendWord } from '../../../rules/gauges/condition.js';
+import { displayName } from '../../../rules/gauges/names/index.js';
+import { formatDistance, formatMeasure } from '../../../rules/units.js';
+import { Tag } from '../ui/Tag.js';
+import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+import { ClassDot } from './ClassDot.js';
+import { Measure } from './Measure.js';
+import { TrendArrow, TrendMark } from './TrendMark.js';
+
+const NO_TAGS = [];
+
+const styles = StyleSheet.create({
+  row: { gap: 8, paddingVertical: 12 },
+  main: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  names: { flex: 1 },
+  reading: { alignItems: 'flex-end', maxWidth: '45%' },
+  word: { textAlign: 'right' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  indented: { marginLeft: 22 },
+});
+
+/** A gauge in any list. `meters` is its distance, `tags` are props of Tags, and a child goes beneath. */
+export function GaugeRow({ gauge, meters = null, tags = NO_TAGS, units, now, onPress, children }) {
+  const { river, place } = displayName(gauge.name);
+  const condition = conditionOf(gauge, now);
+  const headline = headlineOf(gauge);
+  const facts = [meters !== null && formatDistance(meters, units), ageWords(gauge.latestAt, now)].filter(
+    Boolean,
+  );
+  const spoken = [
+    river,
+    place,
+    headline && formatMeasure(headline.param, headline.value, units),
+    condition.word,
+    trendWord(condition),
+    ...tags.map((tag) => tag.title),
+    ...facts,
+  ];
+
+  return (
+    <Touchable label={spoken.filter(Boolean).join(', ')} onPress={() => onPress(gauge)} style={styles.row}>
+      <View style={styles.main}>
+        <ClassDot condition={condition} />
+        <View style={styles.names}>
+          <Text variant="strong" numberOfLines={2}>
+            {river}
+          </Text>
+          {Boolean(place) && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {place}
+            </Text>
+          )}
+          <Text variant="caption" color={condition.freshness === 'fresh' ? 'muted' : 'notice'}>
+            {facts.join(' · ')}
+          </Text>
+        </View>
+        <View style={styles.reading}>
+          {headline && (
+            <Measure {...headline} units={units} color={condition.freshness === 'old' ? 'muted' : 'ink'} />
+          )}
+          <Text variant="caption" color="muted" style={styles.word}>
+            {condition.word}
+          </Text>
+        </View>
+        <TrendArrow condition={condition} />
+      </View>
+      {(condition.risingFast || tags.length > 0) && (
+        <View style={[styles.tags, styles.indented]}>
+          {condition.risingFast && <TrendMark condition={condition} />}
+          {tags.map((tag) => (
+            <Tag key={tag.title} {...tag} />
+          ))}
+        </View>
+      )}
+      {children && <View style={styles.indented}>{children}</View>}
+    </Touchable>
+  );
+}

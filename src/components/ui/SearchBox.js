@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { FONTS } from './fonts.js';
+import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
+import { makeStyles, RADIUS, useTheme } from './theme.js';
+
+const PROMPT = 'River, gauge or site number';
+
+const useStyles = makeStyles((theme) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 16,
+    paddingRight: 4,
+    borderWidth: 1,
+    borderColor: theme.line,
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.card,
+  },
+  floating: { boxShadow: theme.shadow },
+  focused: { borderColor: theme.accent },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: 8,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: theme.ink,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+}));
+
+export function SearchBox({ value, onChangeText, onFocus, floating, style, ...inputProps }) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, floating && styles.floating, focused && styles.focused, style]}>
+      <Icon name="search" color="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label="Search gauges"
+        placeholder={PROMPT}
+        placeholderTextColor={theme.muted}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => setFocused(false)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={120}
+        maxFontSizeMultiplier={1.5}
+        style={styles.input}
+        {...inputProps}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          color="muted"
+          size={20}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

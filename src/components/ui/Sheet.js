@@ -1,0 +1,83 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton.js';
+import { Text } from './Text.js';
+import { makeStyles, MARGIN } from './theme.js';
+
+const useStyles = makeStyles((theme) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: theme.background,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: MARGIN,
+    paddingRight: 6,
+    paddingTop: 12,
+  },
+  title: { flex: 1, paddingVertical: 7 },
+  scroll: { flexGrow: 0 },
+  content: { gap: 12, paddingHorizontal: MARGIN, paddingBottom: 4 },
+  footer: { gap: 8, paddingHorizontal: MARGIN, paddingTop: 12 },
+}));
+
+/** A panel at the bottom of a dimmed screen, for a `transparentModal` route. `footer` stays put. */
+export function Sheet({ title, onClose, footer, scroll = true, inModal = false, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + 16 }]}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        {...(!inModal && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, MARGIN) }]}
+      >
+        <View style={styles.header}>
+          <Text variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A Sheet over the current screen, shown for as long as it is rendered. */
+export function ModalSheet(props) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <Sheet {...props} inModal />
+    </Modal>
+  );
+}

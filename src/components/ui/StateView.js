@@ -1,0 +1,48 @@
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from './Button.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { makeStyles, RADIUS, useTheme } from './theme.js';
+
+const useStyles = makeStyles((theme) => ({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  badge: {
+    width: 64,
+    height: 64,
+    marginBottom: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.soft,
+  },
+  text: { maxWidth: 300 },
+  action: { minWidth: 160, marginTop: 12 },
+}));
+
+/** A loading (no `icon`), empty or failed state. `action` is the props of a Button for what to do next. */
+export function StateView({ icon, title, message, action, style }) {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={[styles.state, style]}>
+      <View style={styles.badge}>
+        {icon ? (
+          <Icon name={icon} size={30} color="accent" />
+        ) : (
+          <ActivityIndicator color={theme.accent} aria-label="Loading" />
+        )}
+      </View>
+      {title && (
+        <Text variant="heading" center style={styles.text}>
+          {title}
+        </Text>
+      )}
+      {message && (
+        <Text color="muted" center style={styles.text}>
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { makeStyles, MARGIN, RADIUS } from './theme.js';
+
+const SHORTEST_MS = 3500;
+const MS_PER_CHARACTER = 70;
+// Clear of the tab bar and of a screen's footer.
+const LIFT = 88;
+
+const useStyles = makeStyles((theme) => ({
+  place: { position: 'absolute', left: MARGIN, right: MARGIN, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: 8,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 12,
+    borderRadius: RADIUS.control,
+    backgroundColor: theme.ink,
+    boxShadow: theme.shadow,
+  },
+  message: { flexShrink: 1 },
+}));
+
+export function Toast({ toast, onDone }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(onDone, Math.max(SHORTEST_MS, toast.message.length * MS_PER_CHARACTER));
+    return () => clearTimeout(timer);
+  }, [toast, onDone]);
+
+  return (
+    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <View role="status" style={styles.toast}>
+        <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
+        <Text variant="strong" color="background" style={styles.message}>
+          {toast.message}
+        </Text>
+      </View>
+    </View>
+  );
+}

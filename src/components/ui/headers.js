@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton.js';
+import { Text } from './Text.js';
+import { MARGIN, TOUCH_TARGET } from './theme.js';
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  tab: { minHeight: TOUCH_TARGET + 20, paddingHorizontal: MARGIN, paddingTop: 12, paddingBottom: 8 },
+  back: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
+  backTitle: { flex: 1 },
+  section: { marginTop: 6 },
+});
+
+/** The top of a tab: its title, and its main action as a child. */
+export function TabHeader({ title, children }) {
+  return (
+    <View style={[styles.row, styles.tab]}>
+      <Text variant="display">{title}</Text>
+      {children}
+    </View>
+  );
+}
+
+/** The top of a screen that was opened from another. */
+export function BackHeader({ title, onBack, children }) {
+  return (
+    <View style={styles.back}>
+      <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+      <View style={styles.backTitle}>{title && <Text variant="title">{title}</Text>}</View>
+      {children}
+    </View>
+  );
+}
+
+export function SectionHeader({ title, aside, children }) {
+  return (
+    <View style={[styles.row, styles.section]}>
+      <Text variant="heading">{title}</Text>
+      {aside && (
+        <Text variant="caption" color="muted">
+          {aside}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
