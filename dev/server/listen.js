@@ -21,8 +21,8 @@ export async function listen(handler, { port = 0, host = LOOPBACK } = {}) {
 }
 
 /** A port that was free a moment ago, for a program that has to be told one. */
-export async function freePort() {
-  const { port, close } = await listen();
+export async function freePort(wanted = 0) {
+  const { port, close } = await listen(undefined, { port: wanted });
   close();
   return port;
 }

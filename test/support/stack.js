@@ -1,0 +1,110 @@
+// The real server on a database of its own, fed by stand-in feeds.
+import { startFeeds } from '../../dev/server/feeds/index.js';
+import { listen } from '../../dev/server/listen.js';
+import { standInSettings } from '../../dev/server/standInSettings.js';
+import { createSampleWorld } from '../../dev/server/world/sample.js';
+import { openApp } from '../../server/app.js';
+import { createLogger } from '../../server/logger.js';
+import { readSettings } from '../../server/settings.js';
+import { createClock } from './clock.js';
+import { createTestDatabase } from './database.js';
+
+const SMALL_WORLD_GAUGES = 60;
+
+/** A server that keeps its address while it is stopped, when it cuts every connection. */
+async function createServer({ env, logger, now }) {
+  let app = null;
+  const handler = (request, response) => (app ? app.handler(request, response) : request.socket.destroy());
+  const listener = await listen(handler);
+
+  async function start({ loaded = true } = {}) {
+    app = await openApp({ settings: readSettings(env, { requireUsgsKey: false }), logger, now });
+    if (loaded) await app.schedule.idle();
+  }
+
+  async function stop() {
+    const stopping = app;
+    app = null;
+    await stopping?.close();
+  }
+
+  return {
+    url: listener.url,
+    handler,
+    get app() {
+      return app;
+    },
+    start,
+    stop,
+    async restart(options) {
+      await stop();
+      await start(options);
+    },
+    async close() {
+      listener.close();
+      await stop();
+    },
+  };
+}
+
+/**
+ * Resolves once the server's first jobs are done, or at once with `loaded: false`. `env` overrides
+ * settings, and `faults` (`{service: fault}`) are in force before the server starts.
+ */
+export async function startStack({
+  now = Date.now,
+  world = createSampleWorld({ gaugeCount: SMALL_WORLD_GAUGES, now: now() }),
+  env,
+  faults = {},
+  loaded,
+} = {}) {
+  const clock = createClock(now);
+  const logs = [];
+  const logger = createLogger({ destination: { write: (line) => logs.push(JSON.parse(line)) } });
+  const database = await createTestDatabase();
+  const feeds = await startFeeds({ world, now: clock.now });
+  const stackEnv = { ...standInSettings(feeds), DATABASE_URL: database.url, ...env };
+  const servers = [];
+
+  async function addServer(options = {}) {
+    const server = await createServer({ env: { ...stackEnv, ...options.env }, logger, now: clock.now });
+    servers.push(server);
+    await server.start(options);
+    return server;
+  }
+
+  async function close() {
+    await Promise.all(servers.map((server) => server.close()));
+    await feeds.close();
+    await database.close();
+  }
+
+  try {
+    for (const [service, fault] of Object.entries(faults)) feeds.setFault(service, fault);
+    await addServer({ loaded });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+
+  const [first] = servers;
+  return {
+    ...first,
+    get app() {
+      return first.app;
+    },
+    feeds,
+    world,
+    clock,
+    logs,
+    pool: database.pool,
+    env: stackEnv,
+    addServer,
+    /** Moves the clock, then waits for the jobs that this made due. */
+    async advance(ms) {
+      clock.advance(ms);
+      await Promise.all(servers.map((server) => server.app?.schedule.idle()));
+    },
+    close,
+  };
+}
