@@ -11,23 +11,27 @@ const RECHECK_AFTER = 2 * SECOND;
 const SERVE_DURING_RECHECK = 10 * SECOND;
 const MAX_BYTES = 48 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
+const COMPRESS_FROM_BYTES = 512;
 
 const compress = promisify(gzip);
 
-/** A JSON value made ready to send: `{etag, plain, gzipped}`. */
-async function packAnswer(value, previous) {
-  // Each is an exact copy, because a small Buffer keeps the whole slab that it was cut from in memory.
+/** A JSON value made ready for `sendAnswer`: `{etag, plain, gzipped}`. A small one is not compressed. */
+export async function packAnswer(value, previous) {
+  // Both are exact copies, because a small Buffer keeps the whole slab that it was cut from in memory.
   const plain = new TextEncoder().encode(JSON.stringify(value));
   const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
-  return etag === previous?.etag ? previous : { etag, plain, gzipped: new Uint8Array(await compress(plain)) };
+  if (etag === previous?.etag) return previous;
+  const gzipped = plain.length < COMPRESS_FROM_BYTES ? null : new Uint8Array(await compress(plain));
+  return { etag, plain, gzipped };
 }
 
-const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + value.gzipped.length;
+const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value.gzipped?.length ?? 0);
 
 /**
  * A source is `{version, build}`. `version()` is a cheap query for a number or text that changes with the
  * data, asked at most every 2 s. `build(version)` runs when it has changed, or at every check if there is no
  * `version`. A build that gives null is not kept. While PostgreSQL is down, what is in memory is served.
+ * A source may add `localWrites`, a count of this server's changes to its data, to have those show at once.
  */
 export function createAnswers({ now }) {
   const packed = new LRUCache({ maxSize: MAX_BYTES, sizeCalculation: sizeOf });
@@ -35,14 +39,16 @@ export function createAnswers({ now }) {
   const share = createSharedWork();
   let generation = 0;
 
-  function isCurrent(entry) {
+  const revisionOf = (source) => generation + (source.localWrites ?? 0);
+
+  function isCurrent(entry, revision) {
     const trustedFor = entry.rechecking ? SERVE_DURING_RECHECK : RECHECK_AFTER;
-    return entry.generation === generation && Math.abs(now() - entry.checkedAt) < trustedFor;
+    return entry.revision === revision && Math.abs(now() - entry.checkedAt) < trustedFor;
   }
 
   async function recheck(store, key, source, pack) {
     const held = store.get(key);
-    const checked = { generation, checkedAt: now(), rechecking: false };
+    const checked = { revision: revisionOf(source), checkedAt: now(), rechecking: false };
     if (held) held.rechecking = true;
     try {
       const version = await source.version?.();
@@ -65,8 +71,9 @@ export function createAnswers({ now }) {
 
   async function read(store, key, source, pack) {
     const held = store.get(key);
-    if (held && isCurrent(held)) return held.value;
-    return share(`${generation}:${key}`, () => recheck(store, key, source, pack));
+    const revision = revisionOf(source);
+    if (held && isCurrent(held, revision)) return held.value;
+    return share(`${revision}:${key}`, () => recheck(store, key, source, pack));
   }
 
   return {

@@ -1,1 +1,5 @@
-export const weatherJobs = () => [];
+import { HOUR } from '../../rules/time.js';
+
+export const weatherJobs = ({ domain }) => [
+  { name: 'purgeWeather', everyMs: HOUR, run: domain.weather.purge },
+];

@@ -1,5 +1,48 @@
 import { Router } from 'express';
+import { z } from 'zod';
+import { newReportSchema, uuidSchema } from '../../rules/reports/schemas.js';
+import { siteIdSchema } from '../../rules/schemas.js';
+import { bboxParam, jsonBody, parse } from './parse.js';
+import { sendAnswer, sendJson } from './send.js';
 
-export function reportsRoutes() {
-  return Router();
+const KEY_HEADER = 'X-Author-Key';
+
+const keyHeader = z.object({ [KEY_HEADER]: uuidSchema });
+const idParams = z.object({ id: uuidSchema });
+const listQuery = z
+  .object({ siteId: siteIdSchema.optional(), bbox: bboxParam.optional() })
+  .refine(({ siteId, bbox }) => !siteId !== !bbox, 'needs either siteId or bbox');
+
+const authorKeyOf = (req) => parse(keyHeader, { [KEY_HEADER]: req.get(KEY_HEADER) })[KEY_HEADER];
+
+export function reportsRoutes({ domain: { reports }, limits }) {
+  const router = Router();
+
+  router.get('/reports', async (req, res) => {
+    const { siteId, bbox } = parse(listQuery, req.query);
+    sendAnswer(req, res, await (siteId ? reports.listForSite(siteId) : reports.listInBox(bbox)));
+  });
+
+  router.post('/reports', jsonBody, async (req, res) => {
+    const authorKey = authorKeyOf(req);
+    const draft = parse(newReportSchema, req.body ?? {});
+    const { report, created } = await reports.post(draft, authorKey, () => limits.post(req));
+    sendJson(res.status(created ? 201 : 200), report);
+  });
+
+  router.post('/reports/:id/flag', async (req, res) => {
+    const authorKey = authorKeyOf(req);
+    const { id } = parse(idParams, req.params);
+    await limits.flag(req);
+    await reports.flag(id, authorKey);
+    res.status(204).end();
+  });
+
+  router.delete('/reports/:id', async (req, res) => {
+    const authorKey = authorKeyOf(req);
+    await reports.remove(parse(idParams, req.params).id, authorKey);
+    res.status(204).end();
+  });
+
+  return router;
 }

@@ -7,7 +7,7 @@ export function sendAnswer(req, res, { etag, plain, gzipped }) {
     res.status(304).end();
     return;
   }
-  const body = gzipped.length < plain.length && req.acceptsEncodings('gzip') ? gzipped : plain;
+  const body = gzipped && req.acceptsEncodings('gzip') ? gzipped : plain;
   if (body === gzipped) res.setHeader('Content-Encoding', 'gzip');
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   res.setHeader('Content-Length', body.length);

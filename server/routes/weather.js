@@ -1,5 +1,13 @@
 import { Router } from 'express';
+import { z } from 'zod';
+import { numberParam, parse } from './parse.js';
+import { sendJson } from './send.js';
 
-export function weatherRoutes() {
-  return Router();
+const pointQuery = z.object({ lat: numberParam(-90, 90), lon: numberParam(-180, 180) });
+
+export function weatherRoutes({ domain, limits }) {
+  return Router().get('/weather', async (req, res) => {
+    const point = parse(pointQuery, req.query);
+    sendJson(res, await domain.weather.currentAt(point, () => limits.weather(req)));
+  });
 }

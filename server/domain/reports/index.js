@@ -1,3 +1,77 @@
-export function createReports(_context) {
-  return {};
+import { hash } from 'node:crypto';
+import { isExpired, REPORT_LIFETIME } from '../../../rules/reports/expiry.js';
+import { LIMIT_SPAN } from '../../../rules/reports/limits.js';
+import { toIso } from '../../../rules/time.js';
+import { createReportStore } from '../../db/reports.js';
+import { packAnswer } from '../answers.js';
+import { Problem } from '../problem.js';
+import { storeDraft } from './posting.js';
+
+const LIST_LIMIT = 500;
+
+// Keys are random UUIDs, so a plain hash cannot be turned back into one.
+const hashOf = (text) => hash('sha256', text);
+
+const toWire = ({ authorHash, createdAt, ...report }) => ({
+  ...report,
+  createdAt: toIso(createdAt),
+  expiresAt: toIso(createdAt + REPORT_LIFETIME),
+});
+
+const toList = (reports) => ({
+  reports: reports.slice(0, LIST_LIMIT).map(toWire),
+  truncated: reports.length > LIST_LIMIT,
+});
+
+export function createReports({ pool, now, answers, gauges, store = createReportStore(pool) }) {
+  let writes = 0;
+
+  const liveRange = () => ({ since: now() - REPORT_LIFETIME, limit: LIST_LIMIT + 1 });
+
+  async function findLive(id) {
+    const report = await store.find(id);
+    if (!report || isExpired(report, now()))
+      throw new Problem('notFound', 'There is no report with this id.');
+    return report;
+  }
+
+  return {
+    /** Gives `{report, created}`. `beforeStore()` is awaited only for a report that is about to be stored. */
+    async post(draft, authorKey, beforeStore) {
+      const authorHash = hashOf(authorKey);
+      const gauge = draft.siteId === null ? null : await gauges.find(draft.siteId);
+      const { report, created } = await store.asAuthor(authorHash, (locked) =>
+        storeDraft(locked, { draft, authorHash, gauge, at: now(), beforeStore }),
+      );
+      writes++;
+      return { report: toWire(report), created };
+    },
+
+    /** Never from memory, so that a report shows at once whichever server took it. */
+    listForSite: async (siteId) => packAnswer(toList(await store.listForSite(siteId, liveRange()))),
+
+    listInBox: (box) =>
+      answers.get(`reports:${box}`, {
+        localWrites: writes,
+        build: async () => toList(await store.listInBox(box, liveRange())),
+      }),
+
+    async flag(id, authorKey) {
+      await findLive(id);
+      // Hashed with the id, so that a flag cannot be tied to the install's reports or to its other flags.
+      await store.addFlag(id, hashOf(`${id}:${authorKey}`));
+      writes++;
+    },
+
+    async remove(id, authorKey) {
+      const { authorHash } = await findLive(id);
+      if (authorHash !== hashOf(authorKey)) {
+        throw new Problem('forbidden', 'Only the install that posted a report can delete it.');
+      }
+      await store.remove(id);
+      writes++;
+    },
+
+    purge: () => store.purge({ reportsBefore: now() - REPORT_LIFETIME, deletedBefore: now() - LIMIT_SPAN }),
+  };
 }

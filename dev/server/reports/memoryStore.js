@@ -1,0 +1,43 @@
+import pLimit from 'p-limit';
+import { boxContains } from '../../../rules/geo.js';
+import { FLAGS_TO_HIDE } from '../../../rules/reports/expiry.js';
+
+/** Stands in for server/db/reports.js, and forgets everything when the process ends. */
+export function createMemoryStore() {
+  const reports = new Map();
+  const posts = new Map();
+  const flaggers = new Set();
+  const inTurn = pLimit(1);
+
+  const listShown = ({ since, limit }, isWanted) =>
+    [...reports.values()]
+      .filter((report) => report.createdAt >= since && report.flagCount < FLAGS_TO_HIDE && isWanted(report))
+      .sort((a, b) => b.createdAt - a.createdAt)
+      .slice(0, limit);
+
+  const store = {
+    asAuthor: (_authorHash, work) => inTurn(() => work(store)),
+    find: (id) => reports.get(id) ?? null,
+    findPost: (id) => posts.get(id) ?? null,
+    postsBy: (authorHash) => [...posts.values()].filter((post) => post.authorHash === authorHash),
+    listForSite: (siteId, range) => listShown(range, (report) => report.siteId === siteId),
+    listInBox: (box, range) =>
+      listShown(range, ({ areaLat, areaLon }) => boxContains(box, { lat: areaLat, lon: areaLon })),
+    remove: (id) => reports.delete(id),
+
+    insert(report) {
+      if (posts.has(report.id)) return false;
+      posts.set(report.id, report);
+      reports.set(report.id, report);
+      return true;
+    },
+
+    // A flagger's hash differs from report to report, so one set serves them all.
+    addFlag(id, flaggerHash) {
+      if (flaggers.has(flaggerHash) || !reports.has(id)) return;
+      flaggers.add(flaggerHash);
+      reports.get(id).flagCount++;
+    },
+  };
+  return store;
+}

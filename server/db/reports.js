@@ -1,0 +1,114 @@
+import { FLAGS_TO_HIDE } from '../../rules/reports/expiry.js';
+import { lockForTransaction } from './locks.js';
+import { withTransaction } from './transaction.js';
+
+// A post is what the limits need to know of a report, and is all that outlasts its deletion.
+const POST_COLUMNS = 'id, author_hash, site_id, area_lat, area_lon, created_at';
+const POSTS = `(SELECT ${POST_COLUMNS} FROM reports UNION ALL SELECT ${POST_COLUMNS} FROM deleted_reports) posts`;
+
+const toPost = (row) => ({
+  id: row.id,
+  authorHash: row.author_hash,
+  siteId: row.site_id,
+  areaLat: row.area_lat,
+  areaLon: row.area_lon,
+  createdAt: row.created_at.getTime(),
+});
+
+const toReport = (row) => ({
+  ...toPost(row),
+  areaLabel: row.area_label,
+  clarity: row.clarity,
+  surface: row.surface,
+  level: row.level,
+  debris: row.debris,
+  crowds: row.crowds,
+  wadeable: row.wadeable,
+  weather: row.weather,
+  cfs: row.cfs,
+  heightFt: row.height_ft,
+  flagCount: row.flag_count,
+});
+
+async function listShown(db, { since, limit }, where, values) {
+  const { rows } = await db.query(
+    `SELECT * FROM reports WHERE created_at >= $1 AND flag_count < $2 AND ${where}
+     ORDER BY created_at DESC, id LIMIT $3`,
+    [new Date(since), FLAGS_TO_HIDE, limit, ...values],
+  );
+  return rows.map(toReport);
+}
+
+/** Reports in PostgreSQL. Lists are newest first, and take `{since, limit}`. */
+export const createReportStore = (db) => ({
+  /** Runs `work(store)` in a transaction, one at a time for each author among all servers. */
+  asAuthor: (authorHash, work) =>
+    withTransaction(db, async (client) => {
+      await lockForTransaction(client, `author:${authorHash}`);
+      return work(createReportStore(client));
+    }),
+
+  async find(id) {
+    const { rows } = await db.query('SELECT * FROM reports WHERE id = $1', [id]);
+    return rows.map(toReport)[0] ?? null;
+  },
+
+  async findPost(id) {
+    const { rows } = await db.query(`SELECT * FROM ${POSTS} WHERE id = $1`, [id]);
+    return rows.map(toPost)[0] ?? null;
+  },
+
+  async postsBy(authorHash) {
+    const { rows } = await db.query(`SELECT * FROM ${POSTS} WHERE author_hash = $1`, [authorHash]);
+    return rows.map(toPost);
+  },
+
+  listForSite: (siteId, range) => listShown(db, range, 'site_id = $4', [siteId]),
+
+  listInBox(box, range) {
+    const [west, , east] = box;
+    const longitudes = west <= east ? 'area_lon BETWEEN $4 AND $6' : '(area_lon >= $4 OR area_lon <= $6)';
+    return listShown(db, range, `${longitudes} AND area_lat BETWEEN $5 AND $7`, box);
+  },
+
+  /** Gives false if the id is taken. */
+  async insert(report) {
+    const { id, authorHash, siteId, areaLat, areaLon, createdAt, areaLabel, weather, cfs, heightFt } = report;
+    const { clarity, surface, level, debris, crowds, wadeable } = report;
+    const post = [id, authorHash, siteId, areaLat, areaLon, new Date(createdAt)];
+    const { rowCount } = await db.query(
+      `INSERT INTO reports
+         (${POST_COLUMNS}, area_label, weather, cfs, height_ft, clarity, surface, level, debris, crowds, wadeable)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+       ON CONFLICT DO NOTHING`,
+      [...post, areaLabel, weather, cfs, heightFt, clarity, surface, level, debris, crowds, wadeable],
+    );
+    return rowCount === 1;
+  },
+
+  /** Counts once for each flagger. The row lock keeps a deletion from slipping in between. */
+  async addFlag(id, flaggerHash) {
+    await db.query(
+      `WITH added AS (
+         INSERT INTO report_flags (report_id, flagger_hash)
+         SELECT id, $2 FROM reports WHERE id = $1 FOR NO KEY UPDATE
+         ON CONFLICT DO NOTHING RETURNING report_id
+       )
+       UPDATE reports SET flag_count = flag_count + 1 FROM added WHERE id = report_id`,
+      [id, flaggerHash],
+    );
+  },
+
+  async remove(id) {
+    await db.query(
+      `WITH removed AS (DELETE FROM reports WHERE id = $1 RETURNING ${POST_COLUMNS})
+       INSERT INTO deleted_reports (${POST_COLUMNS}) SELECT * FROM removed ON CONFLICT DO NOTHING`,
+      [id],
+    );
+  },
+
+  async purge({ reportsBefore, deletedBefore }) {
+    await db.query('DELETE FROM reports WHERE created_at < $1', [new Date(reportsBefore)]);
+    await db.query('DELETE FROM deleted_reports WHERE created_at < $1', [new Date(deletedBefore)]);
+  },
+});
