@@ -35,6 +35,7 @@ export function resourceQuery(core, resource) {
   const freshFor = (data) => (data ? resource.freshMs - Math.abs(core.clock.now() - data.savedAt) : 0);
   return {
     queryKey,
+    meta: { isResource: true },
     async queryFn() {
       if (!core.queryClient.getQueryData(queryKey)) {
         const saved = await readSaved(core.cache, resource);

@@ -3,7 +3,7 @@ import { formatMoment } from '../../../rules/timeText.js';
 import { useNow } from '../device/useNow.js';
 import { useOffline } from '../device/useOffline.js';
 
-const DELAYED_AFTER = 30 * MINUTE;
+export const DELAYED_AFTER = 30 * MINUTE;
 
 /** Props for `DataBanner`, from what `useGauges` or `useGauge` gave. */
 export function useBanner({ fetchedAt, savedAt, error, notice = null }) {

@@ -36,9 +36,10 @@ function newestBox(queryClient) {
 
 /**
  * Every gauge in the country. While the phone has no copy, the Map's `firstBox` is loaded ahead of that
- * download and stands in for it, with `complete` false.
+ * download and stands in for it, with `complete` false. A list that would mislead if partial asks for the
+ * `wholeCountry`.
  */
-export function useGauges({ firstBox = null, enabled = true } = {}) {
+export function useGauges({ firstBox = null, wholeCountry = false, enabled = true } = {}) {
   const { cache, queryClient } = useCore();
   const isHeld = ({ path }) => cache.has(path) || Boolean(queryClient.getQueryData([path]));
   const wantsBox = enabled && firstBox !== null && !(isHeld(CATALOG) && isHeld(LATEST));
@@ -48,7 +49,8 @@ export function useGauges({ firstBox = null, enabled = true } = {}) {
   const latest = useResource(LATEST, { enabled: wantsCountry });
 
   const complete = Boolean(catalog.data && latest.data);
-  const source = complete ? { value: latest.data, savedAt: latest.savedAt } : newestBox(queryClient);
+  const meanwhile = complete || wholeCountry ? undefined : newestBox(queryClient);
+  const source = complete ? { value: latest.data, savedAt: latest.savedAt } : meanwhile;
   const gauges = complete ? joinOnce(catalog.data, latest.data) : (source?.value.gauges ?? NO_GAUGES);
   const error = complete ? latest.error : (latest.error ?? catalog.error);
   const unready = error ? 'error' : 'loading';

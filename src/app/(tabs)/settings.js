@@ -1,0 +1,26 @@
+import { APP_VERSION } from '../../api/device/version.js';
+import { useSettings } from '../../api/preferences/useSettings.js';
+import { useUnreadable } from '../../api/preferences/useUnreadable.js';
+import { useCache } from '../../api/storage/useCache.js';
+import { About } from '../../components/settings/About.js';
+import { CacheSettings } from '../../components/settings/CacheSettings.js';
+import { UnitSettings } from '../../components/settings/UnitSettings.js';
+import { UnreadableNotice } from '../../components/settings/UnreadableNotice.js';
+import { TabHeader } from '../../components/ui/headers.js';
+import { Screen } from '../../components/ui/Screen.js';
+
+export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
+export default function SettingsScreen() {
+  const { settings, change } = useSettings();
+  const cache = useCache();
+  const unreadable = useUnreadable();
+  return (
+    <Screen header={<TabHeader title="Settings" />}>
+      <UnreadableNotice records={unreadable.records} onStartOver={unreadable.startOver} />
+      <UnitSettings units={settings} onChange={change} />
+      <CacheSettings size={cache.size} onClear={cache.clear} />
+      <About version={APP_VERSION} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardRow } from '../ui/CardRow.js';
+import { SectionHeader } from '../ui/headers.js';
+import { Icon } from '../ui/Icon.js';
+import { Segmented } from '../ui/Segmented.js';
+import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  words: { flex: 1 },
+  choice: { alignSelf: 'center' },
+});
+
+/** A titled card of rows. */
+export function SettingsGroup({ title, children }) {
+  const rows = Children.toArray(children);
+  return (
+    <View style={styles.group}>
+      <SectionHeader title={title} />
+      <View>
+        {rows.map((row, index) => (
+          <CardRow key={row.key} index={index} count={rows.length}>
+            {row}
+          </CardRow>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Words({ title, detail }) {
+  return (
+    <View style={styles.words}>
+      <Text variant="strong">{title}</Text>
+      {detail && (
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ActionRow({ icon, title, detail, onPress, disabled }) {
+  return (
+    <Touchable
+      label={title}
+      accessibilityHint={detail}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.row}
+    >
+      <Icon name={icon} size={22} color="accent" />
+      <Words title={title} detail={detail} />
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Touchable>
+  );
+}
+
+export function ChoiceRow({ title, detail, ...choice }) {
+  return (
+    <View style={styles.row}>
+      <Words title={title} detail={detail} />
+      <Segmented label={title} style={styles.choice} {...choice} />
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { ChoiceRow, SettingsGroup } from './SettingsGroup.js';
+
+const FLOW_UNITS = [
+  { value: 'cfs', title: 'CFS' },
+  { value: 'cms', title: 'm³/s' },
+];
+
+const HEIGHT_UNITS = [
+  { value: 'ft', title: 'ft' },
+  { value: 'm', title: 'm' },
+];
+
+export function UnitSettings({ units, onChange }) {
+  return (
+    <SettingsGroup title="Units">
+      <ChoiceRow
+        title="Flow"
+        options={FLOW_UNITS}
+        value={units.flowUnit}
+        onChange={(flowUnit) => onChange({ flowUnit })}
+      />
+      <ChoiceRow
+        title="Gage height"
+        detail="Also distance, temperature, wind and rain"
+        options={HEIGHT_UNITS}
+        value={units.heightUnit}
+        onChange={(heightUnit) => onChange({ heightUnit })}
+      />
+    </SettingsGroup>
+  );
+}
