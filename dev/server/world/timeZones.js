@@ -8,6 +8,8 @@ const STATES_BY_ZONE = {
   HST: 'HI',
 };
 
+export const STANDARD_OFFSET_HOURS = { AST: -4, EST: -5, CST: -6, MST: -7, PST: -8, AKST: -9, HST: -10 };
+
 function zoneAt({ lat, lon }) {
   if (lon < -129) return lat < 30 ? 'HST' : 'AKST';
   if (lon < -114.5) return 'PST';

@@ -1,5 +1,6 @@
 // USGS numbers a gauge by its part of the country, then in downstream order within the part.
 import { boxContains } from '../../../../rules/geo.js';
+import { append } from '../lists.js';
 import { POTOMAC } from './potomac.js';
 
 /** A basin belongs to the first part whose box holds its outlet. */
@@ -24,11 +25,6 @@ function listDownstream(cell, branchesOf, list) {
   for (const branch of branchesOf.get(cell) ?? []) listDownstream(branch, branchesOf, list);
   list.push(cell);
   return list;
-}
-
-function append(lists, key, item) {
-  if (!lists.has(key)) lists.set(key, []);
-  lists.get(key).push(item);
 }
 
 function groupByPart(gauges) {
