@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import express from 'express';
+import { geographyTiles } from '../browser/baseMap/tiles/index.js';
 
 const API_PATHS = /^\/(gauges|playback|flowlines|weather|reports|health)(\/|$)/;
 
@@ -26,11 +27,13 @@ export const exportedWebApp = (directory) => ({
 /** `webApp` is `{html(), files}`. dev/browser/pageSettings.js describes `pageSettings`. */
 export function createSite({ api, webApp, pageSettings, panelRoutes }) {
   const site = express().disable('x-powered-by');
+  site.use(geographyTiles());
   if (panelRoutes) site.use('/dev', panelRoutes);
   site.use(async (request, response, next) => {
     if (!wantsPage(request)) return next();
     response.set('Cache-Control', 'no-store').send(withPageSettings(await webApp.html(), pageSettings));
   });
+  site.get('/favicon.ico', (_request, response) => response.sendStatus(204));
   site.use(webApp.files);
 
   // The API gets its requests untouched, as it does in production.

@@ -14,7 +14,14 @@ const SMALL_WORLD_GAUGES = 60;
 /** A server that keeps its address while it is stopped, when it cuts every connection. */
 async function createServer({ env, logger, now }) {
   let app = null;
-  const handler = (request, response) => (app ? app.handler(request, response) : request.socket.destroy());
+
+  function handler(request, response) {
+    if (!app) return request.socket.destroy();
+    // Node would date the answer by the real clock, and the app sets its own by this header.
+    response.setHeader('Date', new Date(now()).toUTCString());
+    app.handler(request, response);
+  }
+
   const listener = await listen(handler);
 
   async function start({ loaded = true } = {}) {

@@ -1,0 +1,25 @@
+import { pageSettings } from '../pageSettings.js';
+import { setSwitches, useSwitches } from '../switches.js';
+import { Section, Switch } from './controls.js';
+import { LocationSection } from './LocationSection.js';
+import { ServerSections } from './ServerSections.js';
+
+export function Panel({ appPath, onClose }) {
+  const offline = useSwitches((switches) => switches.offline);
+  return (
+    <section className="dev-panel" aria-label="Dev panel">
+      <header>
+        <div>
+          <h1>Dev panel</h1>
+          <p>{pageSettings.panel.title}</p>
+        </div>
+        {onClose && <button onClick={onClose}>Done</button>}
+      </header>
+      <LocationSection appPath={appPath} />
+      <Section title="Connection">
+        <Switch label="Offline" on={offline} onChange={(on) => setSwitches({ offline: on })} />
+      </Section>
+      <ServerSections />
+    </section>
+  );
+}

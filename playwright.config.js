@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunchOptions } from './test/support/chromium.js';
+import { PHONE_CONTEXT } from './test/support/phoneContext.js';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/support/globalSetup.js',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 1,
+  // Generous, because other checks share the processor. A passing test never waits these out.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...PHONE_CONTEXT,
+    launchOptions: chromiumLaunchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});
