@@ -89,19 +89,6 @@ export function locateWater({ point, gauges, tiles, preferredSiteId = null }) {
   return { kind: 'tooFar', meters: nearestOf([...waters, ...sites]).meters };
 }
 
-/** `locateWater`, or `{kind: 'loading'}` while one of the tiles in `awaitedKeys` could change its answer. */
-export function locateWaterSoFar({ awaitedKeys, ...known }) {
-  const { point, gauges, preferredSiteId } = known;
-  const place = locateWater(known);
-  let decidingKeys;
-  if (place.kind === 'noRiverMap') decidingKeys = awaitedKeys;
-  else if (place.kind === 'tooFar') decidingKeys = tilesInBox(boxAround(point, place.meters), FINE_ZOOM);
-  else decidingKeys = rivalsOf(place.gauge, { point, gauges, preferredSiteId }).map(fineTileAt);
-  return decidingKeys.some((key) => awaitedKeys.includes(key)) ? { kind: 'loading' } : place;
-}
-
-const fineTileAt = (point) => tileAt(point, FINE_ZOOM);
-
 /** The gauges that would take the report from `chosen`, should they turn out to be on the same river. */
 function rivalsOf(chosen, { point, gauges, preferredSiteId }) {
   const chosenMeters = chosen ? distanceMeters(point, chosen) : GAUGE_REACH_M;
@@ -110,4 +97,14 @@ function rivalsOf(chosen, { point, gauges, preferredSiteId }) {
     (gauge) =>
       distanceMeters(point, gauge) < (gauge.siteId === preferredSiteId ? GAUGE_REACH_M : chosenMeters),
   );
+}
+
+/** Whether one of the tiles in `awaitedKeys` could change `place`, which `locateWater` made of `known`. */
+export function couldChange(place, known, awaitedKeys) {
+  if (place.kind === 'noRiverMap') return awaitedKeys.length > 0;
+  const decidingKeys =
+    place.kind === 'tooFar'
+      ? tilesInBox(boxAround(known.point, place.meters), FINE_ZOOM)
+      : rivalsOf(place.gauge, known).map((gauge) => tileAt(gauge, FINE_ZOOM));
+  return decidingKeys.some((key) => awaitedKeys.includes(key));
 }

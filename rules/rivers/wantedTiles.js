@@ -1,6 +1,6 @@
 // Which tiles the phone asks for. A tile's edge can cut a sliver off a 0.05° cell, so asking for the tile
 // under a point would give away more than the cell. Every list here is worked out from the cell alone.
-import { areaOf, boxAround, distanceMeters, wrapLon } from '../geo.js';
+import { areaOf, boxAround, boxContains, distanceMeters, wrapLon } from '../geo.js';
 import { GAUGE_REACH_M } from './proximity.js';
 import { FINE_ZOOM, isCovered, TILE_ZOOMS, tileAt, tilesInBox } from './tiles.js';
 
@@ -16,7 +16,9 @@ export const tilesAround = (point, meters = SURROUNDINGS_M) =>
 /** The gauges that a report from anywhere in the point's cell could belong to. */
 export function gaugesInReach(point, gauges) {
   const center = areaOf(point);
-  return gauges.filter((gauge) => distanceMeters(center, gauge) <= GAUGE_REACH_M + CELL_HALF_DIAGONAL_M);
+  const meters = GAUGE_REACH_M + CELL_HALF_DIAGONAL_M;
+  const box = boxAround(center, meters);
+  return gauges.filter((gauge) => boxContains(box, gauge) && distanceMeters(center, gauge) <= meters);
 }
 
 /** What judging a fix takes: the water around it, then the tiles that name each nearby gauge's river. */

@@ -2,6 +2,7 @@ import { useFavoriteChartUpkeep } from './gauges/useSeries.js';
 import { useLogbookUpkeep } from './logbook/useLogbookUpkeep.js';
 import { useOutlookUpkeep } from './outlook/useOutlookUpkeep.js';
 import { useOutboxUpkeep } from './reports/useOutboxUpkeep.js';
+import { useRiverUpkeep } from './rivers/useRiverUpkeep.js';
 
 /** The work that goes on whichever screen is open. A component of its own, so that it redraws none. */
 export function Upkeep() {
@@ -9,5 +10,6 @@ export function Upkeep() {
   useOutlookUpkeep();
   useLogbookUpkeep();
   useOutboxUpkeep();
+  useRiverUpkeep();
   return null;
 }

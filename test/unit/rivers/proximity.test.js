@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { judgeFix, locateWater, locateWaterSoFar } from '../../../rules/rivers/proximity.js';
+import { couldChange, judgeFix, locateWater } from '../../../rules/rivers/proximity.js';
 import { tileAt, tileBox } from '../../../rules/rivers/tiles.js';
 import { fineTilesOf, flowline, moved, outline, positionsFrom, tileOf } from './water.js';
 
@@ -156,9 +156,11 @@ test('an answer waits only for tiles that could change it', async () => {
   const [near, acrossEdge] = [gaugeAt('00000001', 5000, 1060), gaugeAt('00000002', -900, 1060)];
   const gauges = [near, acrossEdge];
   const home = await tileOf(HOME, { lines: [bigRiver] }, gauges);
-  const known = { gauges, tiles: [home], awaitedKeys: [tileAt(acrossEdge, 11)] };
-  const kindAt = (east, north, options) =>
-    locateWaterSoFar({ ...known, point: at(east, north), ...options }).kind;
+  function kindAt(east, north, { awaitedKeys = [tileAt(acrossEdge, 11)], ...options } = {}) {
+    const known = { point: at(east, north), gauges, tiles: [home], ...options };
+    const place = locateWater(known);
+    return couldChange(place, known, awaitedKeys) ? 'loading' : place.kind;
+  }
   assert.equal(kindAt(5000, 1060, { tiles: [], awaitedKeys: [HOME] }), 'atWater');
   assert.equal(kindAt(4000, 1000, { tiles: [], awaitedKeys: [HOME] }), 'loading');
   assert.equal(kindAt(4000, 1000), 'atWater');
