@@ -1,27 +1,27 @@
-const ABBREVIATIONS = new Map(
-  Object.entries({ R: 'RIVER', RV: 'RIVER', C: 'CREEK', CK: 'CREEK', NR: 'NEAR', BL: 'BELOW', AB: 'ABOVE' }),
-);
-const LOCATORS = ['AT', 'NEAR', 'BELOW', 'ABOVE'];
+// Agencies publish names such as "PIGEON R BL POWER PLANT NR WATERVILLE, NC".
+import { spellOut } from './abbreviations.js';
+import { caseWord } from './casing.js';
+import { placeStart } from './place.js';
+import { splitState } from './state.js';
+import { splitWords, tidy } from './words.js';
 
-const cased = (word) =>
-  LOCATORS.includes(word) ? word.toLowerCase() : word.charAt(0) + word.slice(1).toLowerCase();
+const join = (parts) => parts.join('').replace(/[ ,-]+$/, '');
 
-/** A gauge's published name as `{river, place}`. `place` is '' when the name has none. */
+/** `{river: 'Pigeon River', place: 'below Power Plant near Waterville, NC'}`. The place can be ''. */
 export function displayName(rawName) {
-  const words = rawName
-    .toUpperCase()
-    .trim()
-    .split(/\s+/)
-    .map((word) => ABBREVIATIONS.get(word) ?? word);
-  const start = words.findIndex((word, index) => index > 0 && LOCATORS.includes(word));
-  const shown = words.map((word, index) =>
-    index === words.length - 1 && word.length === 2 ? word : cased(word),
-  );
-  if (start < 0) return { river: shown.join(' '), place: '' };
-  return { river: shown.slice(0, start).join(' '), place: shown.slice(start).join(' ') };
+  const { rest, state } = splitState(tidy(rawName));
+  const words = spellOut(splitWords(rest));
+  const shown = words.map((word, index) => caseWord(words, index) + (word.dotted ? '.' : '') + word.gap);
+  const start = placeStart(words);
+  return {
+    river: join(shown.slice(0, start)),
+    place: [join(shown.slice(start)), state].filter(Boolean).join(', '),
+  };
 }
 
+/** "Pigeon River below Power Plant near Waterville, NC" */
 export function fullName(rawName) {
   const { river, place } = displayName(rawName);
-  return `${river} ${place}`.trim();
+  if (!place) return river;
+  return /^[A-Z]/.test(place) ? `${river}, ${place}` : `${river} ${place}`;
 }
