@@ -1,9 +1,16 @@
 import express from 'express';
+import { fabricService } from './fabric.js';
+import { nldiService } from './nldi.js';
+import { createNoaaGauges } from './nwps/gauges.js';
+import { nwpsService } from './nwps/index.js';
+import { createAlerts } from './nws/alerts.js';
+import { nwsService } from './nws/index.js';
 import { createFaults } from './shared/faults.js';
 import { listen, readRequest, send } from './shared/http.js';
 import { json, Refusal } from './shared/replies.js';
 import { statisticsService } from './statistics.js';
 import { usgsService } from './usgs/index.js';
+import { weatherService } from './weather.js';
 
 const MAX_LOGGED_REQUESTS = 5000;
 
@@ -24,9 +31,16 @@ const replying = (route) => (request) => {
  * to a reply, and the rest tells shared/faults.js how that service goes wrong.
  */
 export async function startFeeds({ world, now = Date.now, port = 0 }) {
+  const noaaGauges = createNoaaGauges({ world, now });
+  const alerts = createAlerts({ noaaGauges, now });
   const services = {
     usgs: usgsService({ world, now }),
     statistics: statisticsService({ world, now }),
+    fabric: fabricService({ world, now }),
+    nldi: nldiService({ world, now }),
+    weather: weatherService({ world, now }),
+    nwps: nwpsService({ noaaGauges, now }),
+    nws: nwsService({ alerts, now }),
   };
 
   const requests = [];
@@ -69,6 +83,10 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
     },
     requests,
     setFault: faults.set,
+    setAlerts: alerts.set,
+    setForecast: noaaGauges.setForecast,
+    /** Undoes every setFault, setAlerts and setForecast. */
+    reset: () => [faults, alerts, noaaGauges].forEach((part) => part.reset()),
     async close() {
       await Promise.all([main.close(), foreign.close()]);
     },

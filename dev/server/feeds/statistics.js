@@ -1,7 +1,9 @@
 // The USGS Statistics API: day-of-year normals of flow.
 import { DAY, utcDate } from '../../../rules/time.js';
+import { round } from './shared/format.js';
+import { pointGeometry } from './shared/geometry.js';
 import { decodeToken, encodeToken, withParams } from './shared/query.js';
-import { htmlPage, json, notPlayed, pointGeometry, Refusal } from './shared/replies.js';
+import { htmlPage, json, notPlayed, Refusal } from './shared/replies.js';
 import { asUuid, hexId } from './shared/stable.js';
 import { fipsOf, PARAMETERS } from './usgs/collections.js';
 import { gateway } from './usgs/gateway.js';
@@ -32,7 +34,7 @@ const invalid = (detail) => new Refusal(json({ detail }, 422));
 
 function numberText(value, scale) {
   if (value === null) return 'nan';
-  const scaled = Math.round(value * scale * 1e6) / 1e6;
+  const scaled = round(value * scale, 6);
   return Number.isInteger(scaled) ? `${scaled}.0` : String(scaled);
 }
 

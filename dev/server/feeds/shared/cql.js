@@ -1,4 +1,6 @@
 // The part of CQL2 text that OGC clients use on plain fields: comparisons, LIKE, IN, AND, OR and brackets.
+import { invalidParameter } from './ogc.js';
+
 const TOKEN = /'[^']*'|[<>]=|<>|[\w.-]+|\S/g;
 
 const COMPARISONS = {
@@ -11,13 +13,13 @@ const COMPARISONS = {
   LIKE: (a, pattern) => (pattern.endsWith('%') ? String(a).startsWith(pattern.slice(0, -1)) : a === pattern),
 };
 
-/** A test for rows. `fields` maps a name to its reader, and `refusal()` is thrown for a bad filter. */
-export function parseFilter(text, fields, refusal) {
+/** A test for rows. `fields` maps a name to its reader. */
+export function parseFilter(text, fields) {
   const tokens = text.match(TOKEN) ?? [];
   const accept = (word) => tokens[0]?.toUpperCase() === word && tokens.shift();
 
   function expect(found) {
-    if (!found) throw refusal();
+    if (!found) throw invalidParameter(`Bad CQL text: ${text}`);
     return found;
   }
 

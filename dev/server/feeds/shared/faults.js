@@ -1,6 +1,5 @@
 // A service may shape its own faults with:
 //   rateLimited, keyRefused       its replies for those
-//   emptied(body), spoiled(body)  for a body that holds no list of rows
 //   paging                        {sizeParam, pageParams, count(body), leadingTo(body, url, serial)}
 import { withParams } from './query.js';
 import { htmlPage, problem, withHeaders } from './replies.js';
@@ -8,10 +7,10 @@ import { htmlPage, problem, withHeaders } from './replies.js';
 const ROW_LISTS = ['features', 'gauges', 'data'];
 const COUNTS = ['numberReturned', 'numberMatched'];
 
-/** `body` with its list of rows changed, and its counts kept true. */
+/** `body` with its list of rows changed, and its counts kept true. A body with no list is its own one row. */
 function changeRows(body, change) {
   const list = ROW_LISTS.find((name) => body[name]);
-  if (!list) return body;
+  if (!list) return change([body]).at(-1) ?? {};
   const changed = { ...body, [list]: change(body[list]) };
   for (const count of COUNTS.filter((name) => name in body)) {
     changed[count] = changed[list].length && body[count] + changed[list].length - body[list].length;
@@ -28,14 +27,19 @@ function garble(row) {
   return Object.fromEntries(entries);
 }
 
-export function withoutRows(body) {
+const isCsv = (body) => typeof body === 'string';
+
+function withoutRows(body) {
+  if (isCsv(body)) return body.slice(0, body.indexOf('\n') + 1);
   const empty = changeRows(body, () => []);
   return { ...empty, ...(body.links && { links: [] }), ...(body.next && { next: null }) };
 }
 
 /** Every good row stays. */
-export const withMalformedRow = (body) =>
-  changeRows(body, (rows) => rows.toSpliced(Math.ceil(rows.length / 2), 0, garble(rows[0] ?? {})));
+function withMalformedRow(body) {
+  if (isCsv(body)) return body.replace('\r\n', '\r\nA row,that is,too short\r\n');
+  return changeRows(body, (rows) => rows.toSpliced(Math.ceil(rows.length / 2), 0, garble(rows[0] ?? {})));
+}
 
 const changeBody = (reply, change) => (reply.status === 200 ? { ...reply, body: change(reply.body) } : reply);
 const serverError = () => htmlPage(500, 'Internal Server Error');
@@ -62,9 +66,8 @@ const FAULTS = {
   html: () => htmlPage(200, 'Down for maintenance'),
   cutShort: ({ request, answer }) => ({ ...answer(request), delivery: 'half' }),
   refusedKey: ({ service }) => service.keyRefused ?? htmlPage(403, 'Access Denied'),
-  empty: ({ service, request, answer }) => changeBody(answer(request), service.emptied ?? withoutRows),
-  malformedRow: ({ service, request, answer }) =>
-    changeBody(answer(request), service.spoiled ?? withMalformedRow),
+  empty: ({ request, answer }) => changeBody(answer(request), withoutRows),
+  malformedRow: ({ request, answer }) => changeBody(answer(request), withMalformedRow),
 
   rateLimit({ service, fault }) {
     const reply = service.rateLimited ?? problem(429, 'Too Many Requests', 'Rate limit exceeded');
@@ -111,6 +114,8 @@ export function createFaults({ services, foreignUrl }) {
       }
       active.set(name, fault && { ...fault, times: fault.times ?? Infinity });
     },
+
+    reset: () => active.clear(),
 
     /** The reply of `answer(request)`, as the service's fault leaves it. */
     answer(name, request, answer) {

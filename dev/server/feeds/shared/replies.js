@@ -28,6 +28,3 @@ export class Refusal extends Error {
 
 /** For a request that the real service would serve, so that it never gets a plausible wrong answer here. */
 export const notPlayed = (what) => new Refusal(json({ error: `The stand-in does not play ${what}` }, 501));
-
-export const pointGeometry = ({ lat, lon }) =>
-  lat === null ? null : { type: 'Point', coordinates: [lon, lat] };

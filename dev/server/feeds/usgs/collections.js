@@ -2,7 +2,8 @@
 // `readingsOf(series, range, now)` gives one reading for each of that series' rows.
 import { LRUCache } from 'lru-cache';
 import { STATE_BY_CODE } from '../../../../rules/states.js';
-import { DAY, HOUR, toIso } from '../../../../rules/time.js';
+import { DAY, HOUR } from '../../../../rules/time.js';
+import { toIsoSeconds } from '../shared/format.js';
 
 const CATALOG_LAG = 18 * HOUR;
 const REVIEW_LAG = 180 * DAY;
@@ -14,7 +15,7 @@ export const PARAMETERS = {
 };
 
 // A million rows share a few hundred times, and spelling one is the dearest part of a row.
-const timeTexts = new LRUCache({ max: 10000, memoMethod: (time) => `${toIso(time).slice(0, 19)}+00:00` });
+const timeTexts = new LRUCache({ max: 10000, memoMethod: (time) => toIsoSeconds(time, '+00:00') });
 const timeText = (time) => (time ? timeTexts.memo(time) : null);
 
 export const fipsOf = (site) => STATE_BY_CODE.get(site.stateCd)?.fips ?? null;

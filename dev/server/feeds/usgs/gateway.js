@@ -1,4 +1,4 @@
-import { hourlyQuota } from '../shared/quota.js';
+import { rollingQuota } from '../shared/quota.js';
 import { json } from '../shared/replies.js';
 
 const rateLimited = json(
@@ -13,5 +13,5 @@ export function gateway({ now, hourlyWithKey, hourlyWithoutKey }) {
     const key = headers['x-api-key'] || query.get('api_key');
     return { caller: key, limit: key ? hourlyWithKey : hourlyWithoutKey, announced: Boolean(key) };
   }
-  return { quota: hourlyQuota({ now, allowanceOf, rateLimited }), rateLimited, keyRefused };
+  return { quota: rollingQuota({ now, allowanceOf, rateLimited }), rateLimited, keyRefused };
 }

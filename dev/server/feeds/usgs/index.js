@@ -1,9 +1,10 @@
 // The USGS Water Data API, OGC v1.
 import { randomUUID } from 'node:crypto';
 import { toIso } from '../../../../rules/time.js';
+import { pointGeometry } from '../shared/geometry.js';
 import { findCollection, nextLink, pageLinks, propertiesOf } from '../shared/ogc.js';
 import { encodeToken } from '../shared/query.js';
-import { htmlPage, json, pointGeometry, withHeaders } from '../shared/replies.js';
+import { htmlPage, json, withHeaders } from '../shared/replies.js';
 import { lazily } from '../shared/stable.js';
 import { COLLECTIONS } from './collections.js';
 import { gateway } from './gateway.js';

@@ -30,7 +30,7 @@ function readTests(collection, params) {
     tests.push(({ series }) => series.site.lat !== null && boxContains(box, series.site));
   }
   if (params.filter) {
-    tests.push(parseFilter(params.filter, collection.filters, () => invalidParameter('Bad CQL text')));
+    tests.push(parseFilter(params.filter, collection.filters));
   }
   return tests;
 }
