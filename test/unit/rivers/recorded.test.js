@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { distanceMeters } from '../../../rules/geo.js';
 import { locateWater } from '../../../rules/rivers/proximity.js';
 import { tilesAround } from '../../../rules/rivers/wantedTiles.js';

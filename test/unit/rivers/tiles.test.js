@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { locateWater } from '../../../rules/rivers/proximity.js';
 import { tileAt, tileBox } from '../../../rules/rivers/tiles.js';
 import { tileSchema } from '../../../rules/rivers/wire.js';

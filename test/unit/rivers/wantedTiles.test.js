@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { boxAround, distanceMeters } from '../../../rules/geo.js';
 import { GAUGE_REACH_M } from '../../../rules/rivers/proximity.js';
 import { parseTileKey, tileAt, tilesInBox } from '../../../rules/rivers/tiles.js';
