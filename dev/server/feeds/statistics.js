@@ -4,13 +4,14 @@ import { round } from './shared/format.js';
 import { pointGeometry } from './shared/geometry.js';
 import { decodeToken, encodeToken, withParams } from './shared/query.js';
 import { htmlPage, json, notPlayed, Refusal } from './shared/replies.js';
-import { asUuid, hexId } from './shared/stable.js';
+import { asUuid, hexId, lazily } from './shared/stable.js';
 import { fipsOf, PARAMETERS } from './usgs/collections.js';
 import { gateway } from './usgs/gateway.js';
 import { locationIdOf } from './usgs/series.js';
 
 const MAX_QUERY_LENGTH = 2048;
 const MAX_PAGE_SIZE = 10000;
+const COMPUTATIONS = ['median', 'percentile'];
 const PERCENTILES = ['5', '10', '25', '50', '75', '90', '95'];
 const YEARS_FOR_OUTER_PERCENTILES = 20;
 const PARAMS = `monitoring_location_id state_code site_type_code parameter_code computation_type normal_type
@@ -38,15 +39,13 @@ function numberText(value, scale) {
   return Number.isInteger(scaled) ? `${scaled}.0` : String(scaled);
 }
 
-const COMPUTATIONS = {
-  median: ({ p50 }, scale) => ({ value: numberText(p50, scale) }),
-  percentile({ p10, p25, p50, p75, p90, years }, scale) {
-    const outer = (inner, factor) =>
-      numberText(years < YEARS_FOR_OUTER_PERCENTILES ? null : inner, factor * scale);
-    const inner = [p10, p25, p50, p75, p90].map((value) => numberText(value, scale));
-    return { values: [outer(p10, 0.75), ...inner, outer(p90, 1.5)], percentiles: PERCENTILES };
-  },
-};
+function percentileTexts({ p10, p25, p50, p75, p90, years }, scale) {
+  const beyond = (inner, factor) =>
+    years < YEARS_FOR_OUTER_PERCENTILES || inner === null ? null : inner * factor;
+  return [beyond(p10, 0.75), p10, p25, p50, p75, p90, beyond(p90, 1.5)].map((value) =>
+    numberText(value, scale),
+  );
+}
 
 function readDays(query) {
   const [start, end] = [query.get('start_date') ?? '01-01', query.get('end_date') ?? '12-31'].map((text) =>
@@ -62,7 +61,7 @@ function readQuery(query) {
   if (unknown) throw invalid(`Unknown parameter: ${unknown}`);
   if (query.get('normal_type') !== 'DOY') throw notPlayed('monthly normals: send normal_type=DOY');
   const computations = query.getAll('computation_type');
-  if (computations.length === 0 || !computations.every((name) => COMPUTATIONS[name])) {
+  if (computations.length === 0 || !computations.every((name) => COMPUTATIONS.includes(name))) {
     throw notPlayed('a computation_type other than median and percentile');
   }
 
@@ -83,11 +82,8 @@ function readQuery(query) {
     const wanted = new Set(query.getAll(name));
     return (value) => wanted.size === 0 || wanted.has(value);
   });
-  const wants = (site) =>
-    isSite(locationIdOf(site)) &&
-    isState(`US:${fipsOf(site)}`) &&
-    isType('ST') &&
-    isParameter(PARAMETERS.flow.code);
+  const wants = ({ site, locationId }) =>
+    isSite(locationId) && isState(`US:${fipsOf(site)}`) && isType('ST') && isParameter(PARAMETERS.flow.code);
 
   return { days: readDays(query), computations, pageSize, start: { siteIndex, sent }, wants };
 }
@@ -102,6 +98,7 @@ function valuesOf(world, siteIndex, { days, computations }) {
     if (!normals) continue;
     for (const statistic of siteIndex % 20 === 0 ? WITH_DECOYS : [DAILY_MEAN]) {
       for (const computation of computations) {
+        const isMedian = computation === 'median';
         const value = {
           time_of_year: text,
           time_of_year_type: 'day_of_year',
@@ -109,7 +106,9 @@ function valuesOf(world, siteIndex, { days, computations }) {
           approval_status: 'approved',
           computation_id: computationId,
           computation,
-          ...COMPUTATIONS[computation](normals, statistic.scale),
+          value: isMedian ? numberText(normals.p50, statistic.scale) : undefined,
+          values: isMedian ? undefined : percentileTexts(normals, statistic.scale),
+          percentiles: isMedian ? undefined : PERCENTILES,
         };
         values.push({ statistic, value });
       }
@@ -144,11 +143,11 @@ function toFeature(site, values) {
 }
 
 /** The page size counts values, the harsher of its two reported meanings, so a site can span pages. */
-function readPage(world, asked) {
+function readPage(world, places, asked) {
   const features = [];
   let room = asked.pageSize;
   for (let index = asked.start.siteIndex; index < world.sites.length; index++) {
-    if (!asked.wants(world.sites[index])) continue;
+    if (!asked.wants(places[index])) continue;
     const sent = index === asked.start.siteIndex ? asked.start.sent : 0;
     const unsent = valuesOf(world, index, asked).slice(sent);
     const taken = unsent.slice(0, room);
@@ -160,9 +159,11 @@ function readPage(world, asked) {
 }
 
 export function statisticsService({ world, now }) {
+  const places = lazily(() => world.sites.map((site) => ({ site, locationId: locationIdOf(site) })));
+
   function normals({ url, query }) {
     if (url.search.length > MAX_QUERY_LENGTH) return htmlPage(403, 'Forbidden');
-    return json({ type: 'FeatureCollection', ...readPage(world, readQuery(query)) });
+    return json({ type: 'FeatureCollection', ...readPage(world, places(), readQuery(query)) });
   }
 
   return {

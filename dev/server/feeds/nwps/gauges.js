@@ -2,7 +2,6 @@
 // in feet on the world's own datum and in cfs; either can be null.
 import { distanceMeters } from '../../../../rules/geo.js';
 import { DAY, floorTo, HOUR, MINUTE } from '../../../../rules/time.js';
-import { round } from '../shared/format.js';
 import { lazily } from '../shared/stable.js';
 import { listGauges, usgsGauge } from './listing.js';
 
@@ -11,9 +10,10 @@ const FORECAST_STEPS = 12;
 const ISSUE_DELAY = 73 * MINUTE;
 const ICE_FREE_DAY = Date.UTC(2024, 6, 1);
 const LEAST_MEDIAN_FOR_STAGES = 20;
-const MEDIANS_AT_STAGE = { action: 3.5, minor: 6, moderate: 9, major: 13 };
+const MEDIANS_AT_STAGE = { action: 3, minor: 4.5, moderate: 7, major: 10 };
 
 const depthFt = (cfs) => 0.3 * Math.cbrt(cfs);
+const upToTenth = (feet) => Math.ceil(feet * 10) / 10;
 
 /** From the lowest to the highest. */
 export const FLOOD_CATEGORIES = Object.keys(MEDIANS_AT_STAGE);
@@ -67,7 +67,7 @@ export function createNoaaGauges({ world, now }) {
     if (!known?.flow || known.height === null) return null;
     const bedFt = known.height - depthFt(known.flow);
     return Object.fromEntries(
-      FLOOD_CATEGORIES.map((name) => [name, round(bedFt + depthFt(median * MEDIANS_AT_STAGE[name]), 1)]),
+      FLOOD_CATEGORIES.map((name) => [name, upToTenth(bedFt + depthFt(median * MEDIANS_AT_STAGE[name]))]),
     );
   }
 
@@ -100,12 +100,15 @@ export function createNoaaGauges({ world, now }) {
 
     observed: (gauge) => pointsBetween(gauge.site, now() - 30 * DAY, latest(gauge)?.t ?? 0),
 
-    /** The gauge at the site nearest to `point`, or null if none is within `meters`. */
+    /**
+     * The gauge at the site nearest to `point`, or null if none is within `meters`. A river floods whether or
+     * not NOAA publishes its stages and forecast, so this one has both.
+     */
     nearest(point, meters) {
       const [site] = [...world.sites, ...world.noaaOnlySites]
         .filter((candidate) => distanceMeters(point, candidate) <= meters)
         .sort((a, b) => distanceMeters(point, a) - distanceMeters(point, b));
-      return site ? gaugeAt(site) : null;
+      return site ? { ...gaugeAt(site), hasStages: mayInvent, hasForecast: mayInvent } : null;
     },
 
     /**
