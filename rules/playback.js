@@ -1,6 +1,8 @@
 // A state's week in hourly steps. Step `i` is at `start + i * HOUR`.
 import { z } from 'zod';
+import { classifyFlow, FLOW_CLASSES } from './gauges/flowClass.js';
 import { listOf } from './gauges/schemas.js';
+import { trendBetween, valueBefore } from './gauges/trend.js';
 import { noticeSchema, wireTime } from './schemas.js';
 import { floorTo, HOUR } from './time.js';
 
@@ -9,16 +11,44 @@ export const PLAYBACK_STEPS = 168;
 /** The first step's time, for a week that ends at the last whole hour. */
 export const playbackStart = (now) => floorTo(now, HOUR) - (PLAYBACK_STEPS - 1) * HOUR;
 
+const STEP_REACH = 2 * HOUR;
+// With one reading an hour, the one 3 hours earlier is among this many.
+const TREND_READINGS = 4;
+
+/**
+ * One gauge's `{classes, rising}`, from at most one reading an hour in time order, and each step's median.
+ * A step takes the newest reading in the 2 hours up to it.
+ */
+export function playWeek({ param, readings, medians, start }) {
+  const week = { classes: '', rising: '' };
+  let newest = -1;
+  for (let step = 0; step < PLAYBACK_STEPS; step++) {
+    const time = start + step * HOUR;
+    while (readings[newest + 1]?.t <= time) newest++;
+    const reading = readings[newest];
+    const value = reading && time - reading.t <= STEP_REACH ? reading.value : null;
+    const before = readings.slice(Math.max(0, newest - TREND_READINGS), newest);
+    const earlier = value === null ? null : valueBefore(before, reading.t);
+    week.classes += FLOW_CLASSES.indexOf(classifyFlow(param === 'flow' ? value : null, medians[step]));
+    week.rising += trendBetween(param, earlier, value) === 'rising' ? '1' : '0';
+  }
+  return week;
+}
+
 function weeksOf(digits) {
   const pattern = new RegExp(`^[${digits}]{${PLAYBACK_STEPS}}$`);
   return listOf((week) => typeof week === 'string' && pattern.test(week));
 }
 
-/** Per gauge, a character a step: in `classes` an index into FLOW_CLASSES, in `rising` 0 or 1. */
+/**
+ * Per gauge, a character a step: in `classes` an index into FLOW_CLASSES, in `rising` 0 or 1.
+ * `partial` marks a week with days that USGS could not give.
+ */
 export const playbackSchema = z
   .object({
     start: wireTime,
     notice: noticeSchema,
+    partial: z.boolean().default(false),
     siteIds: listOf((siteId) => typeof siteId === 'string'),
     classes: weeksOf('0-5'),
     rising: weeksOf('01'),

@@ -1,1 +1,5 @@
-export const playbackJobs = () => [];
+import { HOUR } from '../../rules/time.js';
+
+export const playbackJobs = ({ domain }) => [
+  { name: 'purgeHistory', everyMs: 6 * HOUR, run: domain.playback.purge },
+];

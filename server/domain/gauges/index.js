@@ -1,3 +1,28 @@
-export function createGauges(_context) {
-  return { summary: async () => ({ count: 0, fetchedAt: null }) };
+import { createSeries } from '../series/index.js';
+import { createUsgs } from '../usgs/index.js';
+import { createSnapshot } from './snapshot.js';
+import { createGaugeStore } from './store.js';
+import { createGaugeAnswers, gaugesInBox } from './wire.js';
+
+/** A Gauge here also has `source`, `drainageSqMi` and `sensorIds: {flow, height}`. */
+export function createGauges(context) {
+  const snapshot = createSnapshot(context);
+  const store = createGaugeStore(context);
+  const series = createSeries({ ...context, snapshot });
+
+  return {
+    store,
+    series,
+    usgs: createUsgs({ ...context, store, series }),
+    answers: createGaugeAnswers({ ...context, snapshot }),
+    snapshot: snapshot.read,
+
+    find: async (siteId) => (await snapshot.read()).bySiteId.get(siteId) ?? null,
+    inBox: async (box) => gaugesInBox(await snapshot.read(), box),
+
+    async summary() {
+      const { gauges, fetchedAt } = await snapshot.peek();
+      return { count: gauges.length, fetchedAt };
+    },
+  };
 }

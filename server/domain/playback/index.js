@@ -1,3 +1,44 @@
-export function createPlayback(_context) {
-  return {};
+import { playbackStart } from '../../../rules/playback.js';
+import { toIso } from '../../../rules/time.js';
+import { createHistory } from './history.js';
+import { readWeeks } from './week.js';
+
+export function createPlayback(context) {
+  const { pool, now, answers, settings, gauges } = context;
+  const history = createHistory(context);
+
+  /** Null while the state is loading. Once a load has failed, the days that are stored are played. */
+  async function versionOf(stateCd) {
+    const { progress, version, failure } = await history.ensure(stateCd);
+    if (failure && progress === 0) throw failure;
+    return progress === 1 || failure ? `${(await gauges.snapshot()).version} ${version}` : null;
+  }
+
+  async function build(stateCd, start) {
+    const inState = (await gauges.snapshot()).gauges.filter((gauge) => gauge.stateCd === stateCd);
+    const { progress } = await history.ensure(stateCd);
+    const weeks = await readWeeks(pool, inState, start);
+    return {
+      start: toIso(start),
+      notice: settings.notice,
+      partial: progress < 1,
+      siteIds: inState.map((gauge) => gauge.siteId),
+      classes: weeks.map((week) => week.classes),
+      rising: weeks.map((week) => week.rising),
+    };
+  }
+
+  return {
+    /** `{answer}`, or `{progress}` while the state's history loads. */
+    async forState(stateCd) {
+      const start = playbackStart(now());
+      const answer = await answers.get(`playback:${stateCd}:${start}`, {
+        version: () => versionOf(stateCd),
+        build: (version) => version && build(stateCd, start),
+      });
+      return answer ? { answer } : { progress: (await history.ensure(stateCd)).progress };
+    },
+
+    purge: history.purge,
+  };
 }

@@ -1,0 +1,59 @@
+// Every live gauge, in memory. It is built anew when anything is stored, and on the hour, when dates change.
+import { describeReadings } from '../../../rules/gauges/readings.js';
+import { DAY, floorTo, HOUR, SECOND } from '../../../rules/time.js';
+import { readGauges } from '../../db/gauges.js';
+import { readRevision, readSource } from '../../db/gaugeSources.js';
+import { Problem } from '../problem.js';
+import { USGS } from '../usgs/connections.js';
+import { monthDayIn, oncePerZone, onDay } from './localDays.js';
+
+async function readLiveGauges(pool, now) {
+  const todayAt = oncePerZone((zone) => monthDayIn(zone, now));
+  const possibleDays = [now - DAY / 2, now + DAY / 2].map((time) => monthDayIn('UTC', time));
+  if (possibleDays.includes('02-29')) possibleDays.push('02-28');
+
+  return (await readGauges(pool, possibleDays)).flatMap((row) => {
+    const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, fetchedAt } = row;
+    const readings = describeReadings(row, onDay(row.medians, todayAt(row)), now);
+    if (!readings) return [];
+    const sensorIds = { flow: row.flowSensorId, height: row.heightSensorId };
+    return {
+      siteId,
+      source,
+      name,
+      lat,
+      lon,
+      stateCd,
+      timeZone,
+      drainageSqMi,
+      sensorIds,
+      fetchedAt,
+      ...readings,
+    };
+  });
+}
+
+export function createSnapshot({ pool, answers, now }) {
+  const source = {
+    version: async () => `${await readRevision(pool)}@${floorTo(now(), HOUR)}`,
+
+    async build(version) {
+      // Read first, so that the time is never newer than the gauges that it is given with.
+      const fetches = await readSource(pool, USGS);
+      const gauges = fetches.fetchedAt === null ? [] : await readLiveGauges(pool, now());
+      return { ...fetches, version, gauges, bySiteId: new Map(gauges.map((gauge) => [gauge.siteId, gauge])) };
+    },
+  };
+
+  /** `{version, gauges, bySiteId}` and USGS's times. `fetchedAt` is null until the first load. */
+  const peek = () => answers.value('gauges', source);
+
+  /** The same, or a 503 until the first load. */
+  async function read() {
+    const snapshot = await peek();
+    if (snapshot.fetchedAt !== null) return snapshot;
+    throw new Problem('notLoaded', 'Gauge data has not been loaded yet.', { retryAfterMs: 5 * SECOND });
+  }
+
+  return { peek, read };
+}

@@ -1,0 +1,68 @@
+// The gauge answers, each built and compressed once for a snapshot.
+import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
+import { CHART_DAYS } from '../../../rules/gauges/slots.js';
+import { boxContains } from '../../../rules/geo.js';
+import { DAY, toIso } from '../../../rules/time.js';
+import { readNormals } from '../../db/normals.js';
+import { Problem } from '../problem.js';
+import { localDaysIn, onDay, zoneOf } from './localDays.js';
+
+// As far as a forecast is drawn.
+const NORMALS_AHEAD = 7 * DAY;
+
+export const noSuchGauge = (siteId) => new Problem('notFound', `There is no live gauge ${siteId}.`);
+
+export const gaugesInBox = ({ gauges }, box) => gauges.filter((gauge) => boxContains(box, gauge));
+
+const toWireGauge = ({ sensorIds, ...gauge }) => ({
+  ...gauge,
+  latestAt: toIso(gauge.latestAt),
+  heightAt: toIso(gauge.heightAt),
+  fetchedAt: toIso(gauge.fetchedAt),
+});
+
+export function createGaugeAnswers({ pool, answers, settings: { notice }, now, snapshot }) {
+  async function answer(name, build) {
+    const current = await snapshot.read();
+    const source = { version: () => current.version, build: () => build(current) };
+    return answers.get(`gauges:${current.version}:${name}`, source);
+  }
+
+  async function normalsOf(gauge) {
+    const normals = (await readNormals(pool, [gauge.siteId])).get(gauge.siteId);
+    const span = { from: now() - (CHART_DAYS + 1) * DAY, to: now() + NORMALS_AHEAD };
+    const days = localDaysIn(zoneOf(gauge), span).map(({ start, monthDay }) => ({
+      start: toIso(start),
+      ...(onDay(normals, monthDay) ?? { p25: null, p50: null, p75: null }),
+    }));
+    return days.some((day) => day.p50 !== null) ? days : [];
+  }
+
+  return {
+    catalog: () =>
+      answer('catalog', ({ gauges, catalogFetchedAt }) =>
+        encodeCatalog({ gauges, fetchedAt: catalogFetchedAt }),
+      ),
+
+    latest: () => answer('latest', ({ gauges, fetchedAt }) => encodeLatest({ gauges, fetchedAt, notice })),
+
+    inBox: (box) =>
+      answer(`box:${box}`, (current) => ({
+        fetchedAt: toIso(current.fetchedAt),
+        notice,
+        gauges: gaugesInBox(current, box).map(toWireGauge),
+      })),
+
+    detail: (siteId) =>
+      answer(`site:${siteId}`, async ({ bySiteId }) => {
+        const gauge = bySiteId.get(siteId);
+        if (!gauge) throw noSuchGauge(siteId);
+        return {
+          fetchedAt: toIso(gauge.fetchedAt),
+          notice,
+          gauge: toWireGauge(gauge),
+          normals: await normalsOf(gauge),
+        };
+      }),
+  };
+}

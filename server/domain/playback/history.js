@@ -1,0 +1,116 @@
+// Keeps a state's week of hourly readings whole. Latest values add to it as they come, so USGS is asked
+// only for the days before they began, the days that an outage touched, and daily for revisions.
+import pLimit from 'p-limit';
+import { playbackStart } from '../../../rules/playback.js';
+import { DAY, HOUR, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
+import { withSourceLock } from '../../db/gaugeSources.js';
+import { deleteHistoryLoadsBefore, readHistoryLoads, recordHistoryLoad } from '../../db/historyLoads.js';
+import {
+  countSensorsOnDay,
+  dayNumberOf,
+  deleteHourlyReadingsBefore,
+  saveHourlyReadings,
+} from '../../db/hourlyReadings.js';
+import { withLockIfFree } from '../../db/locks.js';
+import { SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
+import { createBackgroundLoads } from '../gauges/backgroundLoads.js';
+import { inBatches, twoAtATime } from '../gauges/batches.js';
+import { refuseShortAnswer } from '../gauges/shortAnswer.js';
+import { OUTAGE_AFTER } from '../gauges/store.js';
+import { USGS } from '../usgs/connections.js';
+import { mainSensorOf } from './week.js';
+
+const KEEP = 8 * DAY;
+// The first step's reading can be 2 hours old, and its trend looks 3.5 hours further back.
+const LEAD_IN = 6 * HOUR;
+// Each holds a database connection for its lock, and two answers in memory.
+const STATES_AT_ONCE = 2;
+
+/** The newest first. */
+function daysNeeded(now) {
+  const today = dayNumberOf(now);
+  return Array.from(
+    { length: today - dayNumberOf(playbackStart(now) - LEAD_IN) + 1 },
+    (_, back) => today - back,
+  );
+}
+
+/** Whether latest values, or a load and the latest values since, have given all of a day. */
+function isWhole(day, load, unbrokenSince) {
+  const allReportedAt = (day + 1) * DAY + 2 * HOUR;
+  return day * DAY >= unbrokenSince || load?.loadedAt >= Math.min(unbrokenSince, allReportedAt);
+}
+
+export function createHistory(context) {
+  const { pool, now, answers, gauges } = context;
+  const loads = createBackgroundLoads(context, 'History could not be fetched');
+  const inTurn = pLimit(STATES_AT_ONCE);
+
+  async function survey(stateCd) {
+    const latest = await gauges.snapshot();
+    const outageBegan = now() - OUTAGE_AFTER;
+    const unbrokenSince = latest.fetchedAt >= outageBegan ? latest.unbrokenSince : outageBegan;
+    const loaded = await readHistoryLoads(pool, stateCd);
+    const days = daysNeeded(now());
+    const missing = days.filter((day) => !isWhole(day, loaded.get(day), unbrokenSince));
+    const dueAt = (day) => loaded.get(day)?.dueAt ?? (day + 1) * DAY;
+    return {
+      toLoad: [...missing, ...days.filter((day) => !missing.includes(day) && dueAt(day) <= now())],
+      progress: 1 - missing.length / days.length,
+      version: [...loaded.values()].map((load) => load.loadedAt).join(),
+    };
+  }
+
+  /** Flow and height apart, so that a flow gauge's heights are not downloaded too. */
+  async function sensorBatches(stateCd) {
+    const inState = (await gauges.snapshot()).gauges.filter(
+      (gauge) => gauge.stateCd === stateCd && gauge.source === USGS,
+    );
+    const sensorsOf = (param) => inState.map(mainSensorOf).filter((sensor) => sensor.param === param);
+    return ['flow', 'height'].flatMap((param) => inBatches(sensorsOf(param), SITES_PER_REQUEST));
+  }
+
+  async function loadDay(stateCd, day, batches) {
+    const loadedAt = now();
+    const span = { from: day * DAY + SECOND, to: (day + 1) * DAY };
+    let complete = true;
+    for (const sensors of batches) {
+      const readings = await gauges.usgs.fetchHistory(sensors, span);
+      const expected = await countSensorsOnDay(
+        pool,
+        sensors.map((sensor) => sensor.sensorId),
+        day,
+      );
+      refuseShortAnswer(USGS, 'series', { got: readings.size, expected });
+      await withSourceLock(pool, USGS, (db) => saveHourlyReadings(db, readings, { wholeDays: true }));
+      complete &&= readings.size > 0;
+    }
+    await recordHistoryLoad(pool, stateCd, day, {
+      loadedAt,
+      dueAt: loadedAt + (complete ? DAY : QUARTER_HOUR),
+    });
+  }
+
+  const loadState = (stateCd) =>
+    withLockIfFree(pool, `history:${stateCd}`, async () => {
+      const { toLoad } = await survey(stateCd);
+      const batches = await sensorBatches(stateCd);
+      await twoAtATime(toLoad, (day) => loadDay(stateCd, day, batches));
+      answers.recheckAll();
+    });
+
+  return {
+    /** Starts on what the state lacks, and gives `{progress, version, failure}` without waiting for it. */
+    async ensure(stateCd) {
+      const { toLoad, progress, version } = await survey(stateCd);
+      if (toLoad.length > 0) loads.start(stateCd, () => inTurn(() => loadState(stateCd)));
+      return { progress, version, failure: loads.failureOf(stateCd) };
+    },
+
+    async purge() {
+      const oldestKept = dayNumberOf(now() - KEEP);
+      await deleteHistoryLoadsBefore(pool, oldestKept);
+      await deleteHourlyReadingsBefore(pool, oldestKept);
+    },
+  };
+}

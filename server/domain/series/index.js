@@ -1,0 +1,112 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { frameOf } from '../../../rules/gauges/slots.js';
+import { DAY, MINUTE, QUARTER_HOUR, SECOND, utcDate } from '../../../rules/time.js';
+import {
+  deleteChartsViewedBefore,
+  LIVE,
+  markChartViewed,
+  readCharts,
+  readChartState,
+} from '../../db/charts.js';
+import { readSite } from '../../db/gauges.js';
+import { readHourlyReadings } from '../../db/hourlyReadings.js';
+import { FeedError } from '../../feeds/client.js';
+import { createBackgroundLoads } from '../gauges/backgroundLoads.js';
+import { noSuchGauge } from '../gauges/wire.js';
+import { Problem } from '../problem.js';
+import { toChartSlots, toWireSeries } from './chartSlots.js';
+import { loadChart } from './loadChart.js';
+import { topUpCharts } from './topUp.js';
+
+// A phone that waits much longer takes the server for unreachable. The load goes on behind the answer.
+const LONGEST_WAIT = 6 * SECOND;
+const FRESH_FOR = 20 * MINUTE;
+const KEEP_UNVIEWED = 3 * DAY;
+const PARTIAL = 'partial';
+
+const hasOtherSensors = (stored, gauge) =>
+  Object.entries(gauge.sensorIds).some(
+    ([param, sensorId]) => sensorId && sensorId !== stored.sensorIds[param],
+  );
+
+export function createSeries(context) {
+  const { pool, answers, now, snapshot } = context;
+  const sources = new Map();
+  const loads = createBackgroundLoads(context, 'A chart could not be fetched');
+
+  /** Starts the chart's load if it may, and gives why it has not succeeded after `waitMs`, if it has not. */
+  async function load(chart, { beforeFetch, waitMs }) {
+    const key = `${chart.siteId} ${chart.period}`;
+    const site = await readSite(pool, chart.siteId);
+    if (!site) throw noSuchGauge(chart.siteId);
+    if (loads.canStart(key)) await beforeFetch();
+    loads.start(key, () => loadChart(context, sources.get(site.source), { ...chart, site }));
+    await Promise.race([loads.ended(key), sleep(waitMs, null, { ref: false })]);
+    return loads.failureOf(key) ?? new FeedError(site.source, 'timeout');
+  }
+
+  /** Has the chart stored and up to date, as far as that can be done, and gives the time it was fetched. */
+  async function ensureStored(chart, beforeFetch) {
+    const { siteId, period, gauge } = chart;
+    const stored = await readChartState(pool, siteId, period);
+    if (stored && now() - stored.viewedAt > QUARTER_HOUR) await markChartViewed(pool, siteId, period, now());
+    const isUsable = (state) => state !== null && !(period === LIVE && hasOtherSensors(state, gauge));
+    if (isUsable(stored) && stored.dueAt > now()) return stored.fetchedAt;
+
+    const waitMs = isUsable(stored) && now() - stored.fetchedAt < FRESH_FOR ? 0 : LONGEST_WAIT;
+    const failure = await load(chart, { beforeFetch, waitMs }).catch((error) => error);
+    const loaded = await readChartState(pool, siteId, period);
+    if (!isUsable(loaded)) throw failure;
+    return loaded.fetchedAt;
+  }
+
+  async function chartFromHistory({ siteId, gauge: { sensorIds, fetchedAt }, frame }) {
+    const readings = await readHourlyReadings(pool, Object.values(sensorIds).filter(Boolean));
+    return { siteId, slots: toChartSlots(sensorIds, readings, frame), fetchedAt, partial: true };
+  }
+
+  /** The stored chart that holds `frame`. Any window of the last 14 days is cut from the live one. */
+  async function chartHolding(siteId, frame) {
+    const gauge = (await snapshot.read()).bySiteId.get(siteId);
+    const live = frameOf({}, now());
+    if (gauge && frame.start >= live.start) return { siteId, gauge, period: LIVE, frame: live };
+    return { siteId, gauge, period: `${utcDate(frame.start)} ${frame.count}`, frame };
+  }
+
+  /** `lastDay` is null for the days up to now. `beforeFetch()` may refuse a request to the source. */
+  async function answer({ siteId, days, lastDay }, beforeFetch) {
+    const frame = frameOf({ days, lastDay }, now());
+    if (frame.count < 1) throw new Problem('badInput', 'end puts the whole window in the future.');
+    const chart = await chartHolding(siteId, frame);
+    if (!chart.gauge && lastDay === null) throw noSuchGauge(siteId);
+
+    return answers.get(`series:${siteId}:${frame.start}:${frame.count}`, {
+      version: () =>
+        ensureStored(chart, beforeFetch).then(String, (error) => {
+          const hasHistory = chart.period === LIVE && now() - chart.gauge.latestAt < 7 * DAY;
+          if (error instanceof FeedError && hasHistory) return `${PARTIAL} ${chart.gauge.fetchedAt}`;
+          throw error;
+        }),
+
+      async build(version) {
+        if (version.startsWith(PARTIAL)) return toWireSeries(await chartFromHistory(chart), frame);
+        const [stored] = await readCharts(pool, [siteId], chart.period);
+        return toWireSeries(stored, frame);
+      },
+    });
+  }
+
+  return {
+    answer,
+
+    /**
+     * Says where the charts of a source's gauges come from. `fetchReadings(sensors, {from, to})` takes one
+     * site's `[{siteId, param, sensorId}]` and gives a Map from a sensor id to its readings in time order.
+     * A view has a chart fetched whole again once it is `keepMs` old.
+     */
+    addSource: (name, { keepMs, fetchReadings }) => sources.set(name, { keepMs, fetchReadings }),
+
+    topUp: (source, options) => topUpCharts(context, source, options),
+    purge: () => deleteChartsViewedBefore(pool, now() - KEEP_UNVIEWED),
+  };
+}

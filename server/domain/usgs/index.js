@@ -1,0 +1,68 @@
+// USGS as a source of gauges: what is asked of it, and at which priority.
+import { DAY, MINUTE } from '../../../rules/time.js';
+import { readSensorsWithGaps } from '../../db/sensors.js';
+import { fetchCatalog } from '../../feeds/usgs/catalog.js';
+import { fetchLatest, fetchSeries, fetchSites, SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
+import { inBatches, twoAtATime } from '../gauges/batches.js';
+import { RECENT_SPAN } from '../gauges/sensorUpdates.js';
+import { refuseShortAnswer } from '../gauges/shortAnswer.js';
+import { createConnections, USGS } from './connections.js';
+import { refreshNormals } from './normals.js';
+
+// The next latest values come first. Gaps that are left over are taken up after them.
+const FILL_GAPS_FOR = 3 * MINUTE;
+
+export function createUsgs(context) {
+  const { pool, logger, now, signal, answers, store, series } = context;
+  const connections = createConnections(context);
+
+  series.addSource(USGS, {
+    keepMs: DAY,
+    fetchReadings: (sensors, span) => fetchSeries(connections.charts, sensors, span),
+  });
+
+  async function loadLatest() {
+    const fetchedAt = now();
+    const flows = await fetchLatest(connections.latest, 'flow');
+    const heights = await fetchLatest(connections.latest, 'height');
+    await store.latest(USGS, new Map([...flows, ...heights]), fetchedAt);
+    answers.recheckAll();
+  }
+
+  /** Reads the last hours of the sensors that are new, or back after an outage of theirs or ours. */
+  async function fillGaps() {
+    const span = { from: now() - RECENT_SPAN, to: now() };
+    const sites = await readSensorsWithGaps(pool, USGS, span.from);
+    await twoAtATime(inBatches(sites, SITES_PER_REQUEST), async (batch) => {
+      if (now() - span.to > FILL_GAPS_FOR) return;
+      const sensors = batch.flat();
+      const readings = await fetchSites(connections.trends, sensors, span);
+      refuseShortAnswer(USGS, 'series', { got: readings.size, expected: sensors.length });
+      await store.recent(USGS, sensors, readings);
+    });
+  }
+
+  return {
+    async refreshCatalog() {
+      const fetchedAt = now();
+      await store.catalog(USGS, await fetchCatalog(connections.latest), fetchedAt);
+    },
+
+    async refreshLatest() {
+      await loadLatest();
+      await fillGaps().catch((err) => {
+        if (!signal.aborted) logger.warn({ err }, 'Some gauges have no trend yet');
+      });
+    },
+
+    refreshNormals: () => refreshNormals(context, connections.statistics),
+
+    topUpCharts: () =>
+      series.topUp(USGS, {
+        sitesPerRequest: SITES_PER_REQUEST,
+        fetchReadings: (sensors, span) => fetchSites(connections.topUps, sensors, span),
+      }),
+
+    fetchHistory: (sensors, span) => fetchSites(connections.history, sensors, span),
+  };
+}

@@ -1,0 +1,71 @@
+// What every request to USGS needs: the key, paging that ends, and splitting of what is too much.
+import { z } from 'zod';
+import { SECOND } from '../../../rules/time.js';
+import { FeedError } from '../client.js';
+
+const TIMEOUT = 90 * SECOND;
+const MAX_PAGES = 12;
+const MAX_ROWS_PER_PAGE = 50_000;
+
+/** Rows are checked one by one, so that a bad one costs only itself. */
+export const uncheckedRows = z.custom(Array.isArray);
+
+const itemsSchema = z.object({
+  features: uncheckedRows,
+  links: z.array(z.object({ rel: z.string().optional(), href: z.string() })).default([]),
+});
+
+/**
+ * The rows of every page that fit `rowSchema`. `nextUrl(page)` gives a URL, or null at the end.
+ * A `connection` is `{service, feedClient, baseUrl, apiKey, allowance}`.
+ */
+export async function readPages(connection, firstUrl, { pageSchema, rowSchema, nextUrl }) {
+  const { service, feedClient, apiKey, allowance } = connection;
+  const headers = apiKey ? { 'X-Api-Key': apiKey } : {};
+  const options = { service, allowance, headers, schema: pageSchema, timeoutMs: TIMEOUT };
+  const unreadable = (detail) => new FeedError(service, 'malformed', { detail });
+  const rows = [];
+  const visited = new Set();
+  let url = firstUrl;
+  while (url) {
+    if (url.origin !== firstUrl.origin) throw unreadable('its next page is on another host');
+    if (visited.has(url.href) || visited.size === MAX_PAGES) throw unreadable('its pages never end');
+    visited.add(url.href);
+    const page = await feedClient.getJson(url.href, options);
+    for (const feature of page.features) {
+      const { success, data } = rowSchema.safeParse(feature);
+      if (success) rows.push(data);
+    }
+    url = nextUrl(page);
+  }
+  return rows;
+}
+
+/** The rows of an OGC collection that match `query`. */
+export function readItems(connection, collection, query, rowSchema) {
+  const url = new URL(`${connection.baseUrl}/ogcapi/v1/collections/${collection}/items`);
+  url.search = new URLSearchParams({ f: 'json', limit: MAX_ROWS_PER_PAGE, ...query });
+
+  // A last page that is exactly full links on by offset, and that link leads back to page 2.
+  function nextUrl({ links }) {
+    const next = links.find(({ rel, href }) => rel === 'next' && href.includes('cursor='));
+    return next ? new URL(next.href, url) : null;
+  }
+  return readPages(connection, url, { pageSchema: itemsSchema, rowSchema, nextUrl });
+}
+
+// A query cancelled for its length is a 400, and an overlong URL is a 414 or a firewall's HTML page.
+const askedTooMuch = ({ status, body }) =>
+  status === 414 || (status === 403 && /^\s*</.test(body)) || (status === 400 && /cancel/i.test(body));
+
+/** The rows of `read(ids)`, asked for in halves whenever USGS finds a request too much. */
+export async function readSplitting(ids, read) {
+  try {
+    return await read(ids);
+  } catch (error) {
+    if (ids.length < 2 || !askedTooMuch(error)) throw error;
+    const half = Math.ceil(ids.length / 2);
+    const first = await readSplitting(ids.slice(0, half), read);
+    return first.concat(await readSplitting(ids.slice(half), read));
+  }
+}
