@@ -1,5 +1,5 @@
 // A camera is `{lat, lon, zoom}`; at zoom 0 the world is 256 dp wide. A size is `{width, height}` in dp.
-import { latOfMercator, lonOfMercator, mercatorX, mercatorY, wrapLon } from '../geo.js';
+import { latOfMercator, lonOfMercator, mercatorX, mercatorY, METERS_PER_DEGREE, wrapLon } from '../geo.js';
 
 export const MIN_ZOOM = 2.5;
 export const MAX_ZOOM = 16;
@@ -57,6 +57,9 @@ export const screenPoint = (view, { lat, lon }) => ({
   y: screenY(view, mercatorY(lat)),
 });
 
+export const dpOfMeters = (view, meters) =>
+  (meters * view.scale) / (360 * METERS_PER_DEGREE * Math.cos((view.lat * Math.PI) / 180));
+
 /** The shift, and the scale about its center, that lay a scene drawn for `view` over a map now at `camera`. */
 export function driftOf(view, camera) {
   const live = viewOf(camera, view);
@@ -83,3 +86,14 @@ export function regionOfCamera(camera, size) {
     longitudeDelta: (360 * size.width) / scale,
   };
 }
+
+function dpBetween(a, b) {
+  const { x, y } = screenPoint(viewOf(a, { width: 0, height: 0 }), b);
+  return Math.hypot(x, y);
+}
+
+/** Whether two cameras differ by less than a map's own rounding. */
+export const isSameCamera = (a, b) => Math.abs(a.zoom - b.zoom) < 0.005 && dpBetween(a, b) < 1;
+
+/** Whether a map that went from one camera to the other in a frame is moving too fast to follow. */
+export const isFlung = (before, after) => dpBetween(before, after) > 48;

@@ -1,10 +1,10 @@
 // Labels are placed before they are drawn, so their widths are estimated from Inter's letter widths.
 import { isOnScreen, pointText } from './path.js';
 
-export const LABEL = { height: 22, padding: 6, strongSize: 12.5, quietSize: 11 };
+export const LABEL = { height: 22, padding: 6, strongSize: 12.5, quietSize: 11, maxFontScale: 2 };
 
 const MAX_LABELS = 200;
-const GAP = 4;
+const GAP = 5;
 const ROW_HEIGHT = 32;
 
 function emsOf(character) {
@@ -80,7 +80,7 @@ export function placeLabels({ dots, obstacles, covered, textOf, view, fontScale 
     if (labels.length === MAX_LABELS) break;
     if (!isOnScreen(view, dot.x, dot.y)) continue;
     const text = textOf(dot.gauge);
-    const sides = sidesOf(dot, sizeOf(text, fontScale));
+    const sides = sidesOf(dot, sizeOf(text, Math.min(fontScale, LABEL.maxFontScale)));
     // Half a number reads as a wrong one, so a label is never laid across the screen's edge.
     const box = sides.filter(isWhole).find(occupancy.isFree);
     if (!box) continue;

@@ -1,10 +1,9 @@
-import { METERS_PER_DEGREE } from '../geo.js';
-import { screenPoint } from './camera.js';
+import { dpOfMeters, screenPoint } from './camera.js';
 import { dotRadius } from './dots.js';
 import { isOnScreen, MARGIN } from './path.js';
 
 export const REPORTS_FROM_ZOOM = 7;
-export const BADGE_RADIUS = 11;
+const BADGE_RADIUS = 11;
 
 // Holds the whole 0.05° cell, so the circle never hints at a spot inside it.
 const AREA_RADIUS_M = 4000;
@@ -14,9 +13,6 @@ const CORNERS = [
   [1, 1],
   [-1, 1],
 ];
-
-export const dpOfMeters = (view, meters) =>
-  (meters * view.scale) / (360 * METERS_PER_DEGREE * Math.cos((view.lat * Math.PI) / 180));
 
 // A gauge inside a circle takes the taps near it, so the circle has a badge where there is no gauge.
 function placeBadge({ x, y, radius }, dots) {

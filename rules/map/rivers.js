@@ -76,8 +76,8 @@ function riverWidth(order, zoom) {
   return WIDTHS_DP[Math.max(0, Math.min(WIDTHS_DP.length - 1, size))];
 }
 
-/** `{banks, strokes: [{key, width, pace, path}]}` */
-export function buildRivers({ tiles, gauges, view, now }) {
+/** `{banks, strokes: [{key, width, pace, path}]}`. With no `gauges`, every river runs at its usual pace. */
+export function buildRivers({ tiles, view, gauges = [], now = null }) {
   const pacers = pacersByRiver(tiles, gauges, now);
   const shapes = tiles.map(shapesOf);
   const strokes = new Map();

@@ -1,15 +1,13 @@
 // The Map tab's picture, apart from its rivers: gauges and a view in; paths, labels and tap targets out.
 import { STALE_AFTER } from '../gauges/condition.js';
-import { CLOSE_ZOOM, screenPoint } from './camera.js';
+import { CLOSE_ZOOM } from './camera.js';
 import { dotRadius, placeDots } from './dots.js';
 import { placeLabels } from './labels.js';
 import { labelTextOf } from './labelText.js';
 import { markerLayers, markerOf, markerRadius } from './markers.js';
-import { isOnScreen, MARGIN } from './path.js';
-import { dpOfMeters, placeReportCircles } from './reportCircles.js';
+import { placeReportCircles } from './reportCircles.js';
 
 const FLOOD_LABELS_FROM_ZOOM = 6;
-const POSITION_RADIUS = 7;
 
 const isFloodedOut = (gauge) => gauge.status === 'flood';
 
@@ -43,14 +41,6 @@ function labelsFor(dots, others, { view, now, units, fontScale, favoriteIds, cov
     view,
     fontScale,
   });
-}
-
-/** Where the user is, as `{x, y, radius, accuracyRadius}`, or null when that is unknown or far off. */
-export function placePosition(fix, view) {
-  if (!fix) return null;
-  const { x, y } = screenPoint(view, fix);
-  if (!isOnScreen(view, x, y, MARGIN)) return null;
-  return { x, y, radius: POSITION_RADIUS, accuracyRadius: dpOfMeters(view, fix.accuracyM ?? 0) };
 }
 
 export function buildScene({

@@ -1,6 +1,7 @@
 // The Week tab's picture. Dots are placed once per view; a step only regroups their paths.
 import { FLOW_CLASSES } from '../gauges/flowClass.js';
 import { PLAYBACK_STEPS } from '../playback.js';
+import { STATE_BY_CODE } from '../states.js';
 import { HOUR } from '../time.js';
 import { formatDate, formatHour, formatWeekday, startOfDay } from '../timeText.js';
 import { dotRadius, gaugesInView, placeDots } from './dots.js';
@@ -13,7 +14,7 @@ export const LAST_STEP = PLAYBACK_STEPS - 1;
 export function statesToPlay(gauges, view) {
   const visible = gaugesInView(gauges, view);
   if (visible.length > MAX_PLAYED_GAUGES) return { tooMany: true, states: [] };
-  const states = new Set(visible.map((gauge) => gauge.stateCd).filter(Boolean));
+  const states = new Set(visible.map((gauge) => gauge.stateCd).filter((code) => STATE_BY_CODE.has(code)));
   return { tooMany: false, states: [...states].sort() };
 }
 
@@ -58,7 +59,10 @@ export function frameAt({ dots, radius }, step) {
 export const timeOfStep = (start, step) => start + step * HOUR;
 
 /** "Mon, Dec 8 · 6 PM" */
-export const formatStepTime = (time) => `${formatWeekday(time)}, ${formatDate(time)} · ${formatHour(time)}`;
+export function formatStepTime(start, step) {
+  const time = timeOfStep(start, step);
+  return `${formatWeekday(time)}, ${formatDate(time)} · ${formatHour(time)}`;
+}
 
 /** The local days that a week touches, as `{name, firstStep, steps}`. */
 export function daysOfWeek(start) {

@@ -19,7 +19,7 @@ function drawnTilesUrl({ land, sea, line, muted, river }) {
 
 /** `tilesUrl` is a `{z}/{x}/{y}` template, or null for the tiles that the dev server draws itself. */
 export function createBaseMap({ tilesUrl }) {
-  return function BaseMap({ ref, initialCamera, size, colors, dark, onMove, onSettle, onPress }) {
+  function BaseMap({ ref, initialCamera, size, colors, onMove, onSettle, onPress }) {
     const element = useRef(null);
     const map = useRef(null);
 
@@ -65,7 +65,7 @@ export function createBaseMap({ tilesUrl }) {
       };
     }, [url]);
 
-    const filter = tilesUrl && dark ? DARKEN_TILES : undefined;
+    const filter = tilesUrl && colors.isDark ? DARKEN_TILES : undefined;
     return (
       <div
         ref={element}
@@ -75,5 +75,8 @@ export function createBaseMap({ tilesUrl }) {
         style={{ position: 'absolute', inset: 0, zIndex: 0, background: 'none', filter }}
       />
     );
-  };
+  }
+
+  BaseMap.logoHeight = 0;
+  return BaseMap;
 }

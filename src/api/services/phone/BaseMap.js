@@ -96,3 +96,6 @@ export function BaseMap({ ref, initialCamera, size, colors, onMove, onSettle, on
     />
   );
 }
+
+/** The strip along the bottom that holds the provider's logo, which nothing may cover. */
+BaseMap.logoHeight = 32;

@@ -1,0 +1,25 @@
+import { useMemo, useState } from 'react';
+import { useIsVisible } from '../device/useIsVisible.js';
+import { useGauges } from '../gauges/useGauges.js';
+import { useFavorites } from '../preferences/useFavorites.js';
+import { useRiverTiles } from '../rivers/useRiverTiles.js';
+
+// Farther out, a box holds so much of the country that the national download is as quick.
+const FIRST_BOX_FROM_ZOOM = 8;
+
+/** All that the Map draws. */
+export function useMapContent({ settledView }) {
+  const gaugeData = useGauges({
+    enabled: settledView !== null,
+    firstBox: settledView?.zoom >= FIRST_BOX_FROM_ZOOM ? settledView.box : null,
+  });
+
+  // Rivers and reports wait for the gauges, and for any screen in front, which get a weak signal to themselves.
+  const [view, setView] = useState(null);
+  if (useIsVisible() && gaugeData.status !== 'loading' && view !== settledView) setView(settledView);
+  const tiles = useRiverTiles(view);
+
+  const { favorites } = useFavorites();
+  const favoriteIds = useMemo(() => new Set(favorites.map((favorite) => favorite.siteId)), [favorites]);
+  return { gaugeData, tiles, favoriteIds };
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useIsVisible } from '../../api/device/useIsVisible.js';
+import { useLocation } from '../../api/device/useLocation.js';
+import { useNow } from '../../api/device/useNow.js';
+import { useBanner } from '../../api/gauges/useBanner.js';
+import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
+import { useLocateMe } from '../../api/map/useLocateMe.js';
+import { useMapContent } from '../../api/map/useMapContent.js';
+import { useMapViewport } from '../../api/map/useMapViewport.js';
+import { useUnits } from '../../api/preferences/useSettings.js';
+import { useServices } from '../../api/services/context.js';
+import { LiveMap } from '../../components/map/LiveMap.js';
+
+export default function MapRoute() {
+  const viewport = useMapViewport();
+  const content = useMapContent(viewport);
+  const openGauge = useOpenGauge();
+
+  function findGauge(gauge) {
+    viewport.centerOn(gauge);
+    openGauge(gauge);
+  }
+
+  return (
+    <LiveMap
+      BaseMap={useServices().BaseMap}
+      viewport={viewport}
+      content={content}
+      banner={useBanner(content.gaugeData)}
+      locate={useLocateMe(viewport)}
+      fix={useLocation().fix}
+      now={useNow()}
+      units={useUnits()}
+      visible={useIsVisible()}
+      onOpenGauge={openGauge}
+      onFindGauge={findGauge}
+      onOpenArea={({ lat, lon }) => router.navigate({ pathname: '/area', params: { lat, lon } })}
+      onReport={() => router.navigate('/post')}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import { CLASS_WORDS } from '../../../rules/gauges/condition.js';
+import { Card } from '../ui/Card.js';
+import { Notice } from '../ui/Notice.js';
+import { ModalSheet } from '../ui/Sheet.js';
+import { Text } from '../ui/Text.js';
+import { MarkerSample } from './MarkerSample.js';
+
+const RATIOS = {
+  veryLow: 'Under 0.25× usual',
+  low: '0.25× to 0.75×',
+  normal: '0.75× to 1.5×',
+  high: '1.5× to 3×',
+  veryHigh: 'Over 3× usual',
+};
+
+const MARKS = {
+  live: [
+    { name: 'normal-stale', title: 'Hollow', meaning: 'Stale: the reading is over 2 hours old.' },
+    {
+      name: 'unknown',
+      title: 'Small and gray',
+      meaning: 'Can’t be compared: height only, too few years on record, ice, a fault, or over a day old.',
+    },
+    { name: 'flooded', title: 'Large and gray', meaning: 'A flood has silenced the gauge.' },
+  ],
+  week: [
+    {
+      name: 'high',
+      ringed: true,
+      title: 'Ringed',
+      meaning:
+        'Rising: up more than 5% in 3 hours, or 0.1 ft where only height is measured. Follow the rings to see a rise travel downstream.',
+    },
+    {
+      name: 'unknown',
+      title: 'Small and gray',
+      meaning: 'No flow reading in that hour, or too few years on record to compare it.',
+    },
+  ],
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  row: { flexDirection: 'row', gap: 10 },
+  centered: { alignItems: 'center' },
+  words: { flex: 1 },
+  ratio: { flexShrink: 1, textAlign: 'right' },
+});
+
+export function LegendSheet({ topic, onClose }) {
+  return (
+    <ModalSheet title="What the colors mean" onClose={onClose}>
+      <Text color="muted">
+        Colors compare a river’s flow with what is usual there for the date: its median.
+      </Text>
+      <Notice message="Normal does not mean safe. Verify conditions at the water." />
+      <Card tabIndex={0} style={styles.card}>
+        {Object.entries(RATIOS).map(([flowClass, ratio]) => (
+          <View key={flowClass} style={[styles.row, styles.centered]}>
+            <MarkerSample name={flowClass} />
+            <Text variant="strong" style={styles.words}>
+              {CLASS_WORDS[flowClass]}
+            </Text>
+            <Text variant="caption" color="muted" style={styles.ratio}>
+              {ratio}
+            </Text>
+          </View>
+        ))}
+      </Card>
+      <Card style={styles.card}>
+        {MARKS[topic].map(({ title, meaning, ...marker }) => (
+          <View key={title} style={styles.row}>
+            <MarkerSample {...marker} />
+            <View style={styles.words}>
+              <Text variant="strong">{title}</Text>
+              <Text variant="caption" color="muted">
+                {meaning}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </Card>
+    </ModalSheet>
+  );
+}

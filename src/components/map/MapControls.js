@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../ui/Button.js';
+import { Card } from '../ui/Card.js';
+import { IconButton } from '../ui/IconButton.js';
+import { makeStyles, MARGIN } from '../ui/theme.js';
+import { Legend } from './Legend.js';
+import { LocateButton } from './LocateButton.js';
+
+const GAP = 12;
+
+const useStyles = makeStyles((theme) => ({
+  controls: { justifyContent: 'flex-end', gap: GAP, paddingHorizontal: MARGIN, pointerEvents: 'box-none' },
+  tools: { alignSelf: 'flex-end', gap: GAP, pointerEvents: 'box-none' },
+  report: { alignSelf: 'flex-end', minHeight: 48, boxShadow: theme.shadow },
+  legend: { paddingHorizontal: 10, paddingVertical: 0 },
+}));
+
+/** The buttons and legend within reach of the thumb. Each tells `cover` where it lies. */
+export function MapControls({ logoHeight, locate, cover, onList, onReport }) {
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.controls, { paddingBottom: Math.max(GAP, logoHeight) }]}>
+      <View onLayout={cover('tools')} style={styles.tools}>
+        <IconButton floating icon="list" label="List the gauges in view" onPress={onList} />
+        <LocateButton {...locate} />
+      </View>
+      <Button
+        round
+        title="Report"
+        icon="chatbubble-ellipses"
+        onPress={() => onReport()}
+        onLayout={cover('report')}
+        style={styles.report}
+      />
+      <Card floating onLayout={cover('legend')} style={styles.legend}>
+        <Legend topic="live" />
+      </Card>
+    </View>
+  );
+}

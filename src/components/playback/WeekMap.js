@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { buildRivers } from '../../../rules/map/rivers.js';
+import { buildWeekScene, frameAt } from '../../../rules/map/week.js';
+import { DataBanner } from '../gauges/DataBanner.js';
+import { GaugesPending } from '../map/GaugesPending.js';
+import { Layer } from '../map/layers/Layer.js';
+import { Markers, Rings } from '../map/layers/Markers.js';
+import { Rivers } from '../map/layers/Rivers.js';
+import { MapCanvas } from '../map/MapCanvas.js';
+import { MapList } from '../map/MapList.js';
+import { useMapList } from '../map/useMapList.js';
+import { MARGIN } from '../ui/theme.js';
+import { PlayerControls } from './PlayerControls.js';
+import { usePlayer } from './usePlayer.js';
+import { WeekHeader } from './WeekHeader.js';
+
+const styles = StyleSheet.create({
+  controls: { pointerEvents: 'box-none' },
+  top: { gap: 8, marginHorizontal: MARGIN, pointerEvents: 'box-none' },
+  bottom: { position: 'absolute', left: MARGIN, right: MARGIN },
+});
+
+function Frame({ scene, size, player }) {
+  const step = useStore(player, (state) => state.step);
+  const { markers, rings } = useMemo(() => frameAt(scene, step), [scene, step]);
+  return (
+    <Layer {...size}>
+      <Rings rings={rings} />
+      <Markers markers={markers} />
+    </Layer>
+  );
+}
+
+/** The past week's map. `playback` is what `useWeek` gives, and `rows` are props for a list of gauges. */
+export function WeekMap({
+  BaseMap,
+  viewport,
+  gaugeData,
+  playback,
+  tiles,
+  banner,
+  rows,
+  visible,
+  onOpenGauge,
+}) {
+  const insets = useSafeAreaInsets();
+  const { view, size } = viewport;
+  const { gauges } = gaugeData;
+  const { week } = playback;
+  const player = usePlayer({ visible, playable: week !== null });
+  const list = useMapList({ onOpenGauge });
+
+  const scene = useMemo(() => view && buildWeekScene({ gauges, week, view }), [gauges, week, view]);
+  const rivers = useMemo(() => view && buildRivers({ tiles, view }), [tiles, view]);
+
+  const overlay = (
+    <>
+      <Rivers rivers={rivers} size={size} />
+      <Frame scene={scene} size={size} player={player} />
+    </>
+  );
+
+  return (
+    <MapCanvas
+      testID="week-map"
+      BaseMap={BaseMap}
+      viewport={viewport}
+      overlay={overlay}
+      onPress={(point) => list.tap(scene, point) && player.getState().pause()}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top + 12 }]}>
+        <View style={styles.top}>
+          <WeekHeader
+            playback={playback}
+            player={player}
+            onZoomIn={() => viewport.glideTo({ ...view, zoom: Math.max(6, view.zoom + 1) })}
+          />
+          <DataBanner {...banner} />
+        </View>
+        <GaugesPending {...gaugeData} />
+        {gaugeData.status !== 'error' && (
+          <View style={[styles.bottom, { bottom: Math.max(12, BaseMap.logoHeight) }]}>
+            <PlayerControls player={player} start={week?.start ?? null} />
+          </View>
+        )}
+      </View>
+      {list.shown && <MapList {...list.shown} note="These are their latest readings." rows={rows} />}
+    </MapCanvas>
+  );
+}
