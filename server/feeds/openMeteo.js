@@ -4,6 +4,7 @@ import { floorTo, HOUR, SECOND } from '../../rules/time.js';
 import { MEASURES, METERS_PER_MILE, US_UNITS } from '../../rules/units.js';
 
 export const OPEN_METEO = 'Open-Meteo';
+export const CURRENT_VARIABLES = 'temperature_2m,weather_code,wind_speed_10m,precipitation';
 
 const PAST_HOURS = 24;
 const COMING_HOURS = 48;
@@ -21,7 +22,7 @@ const TO_MM = { mm: asIs, inch: (inches) => inches * 25.4 };
 const converter = (byUnit) => z.enum(Object.keys(byUnit)).transform((unit) => byUnit[unit]);
 const toTenths = (value) => Math.round(value * 10) / 10;
 
-const currentSchema = z
+export const currentSchema = z
   .object({
     current_units: z.object({
       temperature_2m: converter(TO_CELSIUS),
@@ -86,8 +87,7 @@ export function createOpenMeteo({ settings, feedClient, now }) {
   return {
     /** `{tempC, condition, windKph, precipMm}`, with the precipitation of the last 15 minutes. */
     current(area, allowance) {
-      const params = { current: 'temperature_2m,weather_code,wind_speed_10m,precipitation' };
-      return forecast(area, params, { allowance, schema: currentSchema });
+      return forecast(area, { current: CURRENT_VARIABLES }, { allowance, schema: currentSchema });
     },
 
     /** `{last24hMm, next48hMm}`, on either side of the last whole hour. */

@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { gunzipSync } from 'node:zlib';
+import { createAnswers } from '../../../server/domain/answers.js';
+import { Problem } from '../../../server/domain/problem.js';
+import { createSharedWork } from '../../../server/domain/sharedWork.js';
+
+function setUp() {
+  const state = { now: 0, version: 1, checks: 0, builds: 0, failure: null };
+  const answers = createAnswers({ now: () => state.now });
+  const source = {
+    async version() {
+      state.checks++;
+      if (state.failure) throw state.failure;
+      return state.version;
+    },
+    async build(version) {
+      state.builds++;
+      await nextTurn();
+      return { version, padding: 'x'.repeat(1000) };
+    },
+  };
+  const read = async () => JSON.parse(gunzipSync((await answers.get('key', source)).gzipped)).version;
+  return { state, answers, read };
+}
+
+test('simultaneous misses share one build, and an unchanged version needs no other', async () => {
+  const { state, read } = setUp();
+  await Promise.all(Array.from({ length: 100 }, read));
+  state.now = 1999;
+  await read();
+  assert.deepEqual([state.checks, state.builds], [1, 1]);
+  state.now = 2000;
+  await read();
+  assert.deepEqual([state.checks, state.builds], [2, 1]);
+});
+
+test('only one request waits for a rebuild, unless the old answer has long gone unchecked', async () => {
+  const { state, read } = setUp();
+  await read();
+  Object.assign(state, { now: 2000, version: 2 });
+  assert.deepEqual(await Promise.all([read(), read()]), [2, 1]);
+  Object.assign(state, { now: 60_000, version: 3 });
+  assert.deepEqual(await Promise.all([read(), read()]), [3, 3]);
+});
+
+test("this server's own change shows at once, even during an older build", async () => {
+  const { state, answers, read } = setUp();
+  const older = read();
+  state.version = 2;
+  answers.recheckAll();
+  assert.deepEqual(await Promise.all([older, read()]), [1, 2]);
+  assert.equal(await read(), 2);
+});
+
+test('what is in memory outlasts a database outage, but hides no other failure', async () => {
+  const { state, read } = setUp();
+  await read();
+  Object.assign(state, { now: 60_000, failure: Object.assign(new Error(), { code: '57P01' }) });
+  assert.equal(await read(), 1);
+  Object.assign(state, { now: 120_000, failure: new TypeError('a bug') });
+  await assert.rejects(read, TypeError);
+});
+
+test('the least used answers give way when memory is full', async () => {
+  const { state, answers, read } = setUp();
+  await read();
+  const large = 'x'.repeat(5_200_000);
+  for (let i = 0; i < 10; i++) await answers.get(`large ${i}`, { build: () => large });
+  await read();
+  assert.equal(state.builds, 2);
+});
+
+test('one address over its limit does not fail the others who wait for the same thing', async () => {
+  const share = createSharedWork();
+  const refused = share('tile', () => Promise.reject(new Problem('tooManyRequests', 'Too many.')));
+  const other = share('tile', () => 'a tile');
+  await assert.rejects(refused, { status: 429 });
+  assert.equal(await other, 'a tile');
+});
