@@ -1,18 +1,21 @@
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { SECOND } from '../rules/time.js';
 import { openApp } from './app.js';
+import { readEnvironment } from './environment.js';
 import { createLogger } from './logger.js';
+import { refuseUnreadableRequest } from './routes/errors.js';
 import { readSettings } from './settings.js';
 import { StartError } from './startError.js';
 
-const SHUTDOWN_GRACE = 10 * SECOND;
+// Under the 10 s after which Docker kills a process.
+const SHUTDOWN_GRACE = 8 * SECOND;
 // Longer than a load balancer's usual 60 s, so that it never reuses a connection as we close it.
 const KEEP_ALIVE = 65 * SECOND;
 
 async function listen(handler, port) {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE }, handler);
+  server.on('clientError', refuseUnreadableRequest);
   try {
     await once(server.listen(port), 'listening');
     return server;
@@ -32,8 +35,7 @@ async function drain(server) {
 }
 
 async function serveUntilStopped() {
-  if (existsSync('.env')) process.loadEnvFile();
-  const settings = readSettings(process.env);
+  const settings = readSettings(readEnvironment('.env'));
   const logger = createLogger();
   const app = await openApp({ settings, logger });
   try {

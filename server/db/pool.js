@@ -22,6 +22,8 @@ export function createPool(databaseUrl, logger) {
     connectionTimeoutMillis: 5 * SECOND,
     query_timeout: 120 * SECOND,
     keepAlive: true,
+    // By default PostgreSQL takes two hours to free the locks of a host that has vanished.
+    onConnect: (client) => client.query('SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 5'),
   });
   // An unheard 'error' event ends the process. The pool only listens to idle connections, and repeats theirs.
   pool.on('connect', (client) =>

@@ -8,7 +8,7 @@ import { isDatabaseOutage } from '../db/pool.js';
 import { createSharedWork } from './sharedWork.js';
 
 const RECHECK_AFTER = 2 * SECOND;
-const SERVE_DURING_RECHECK = 10 * SECOND;
+const RECENTLY = 10 * SECOND;
 const MAX_BYTES = 48 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
 const COMPRESS_FROM_BYTES = 512;
@@ -41,15 +41,17 @@ export function createAnswers({ now }) {
 
   const revisionOf = (source) => generation + (source.localWrites ?? 0);
 
+  const checkedWithin = (entry, ms) => Math.abs(now() - entry.checkedAt) < ms;
+
   function isCurrent(entry, revision) {
-    const trustedFor = entry.rechecking ? SERVE_DURING_RECHECK : RECHECK_AFTER;
-    return entry.revision === revision && Math.abs(now() - entry.checkedAt) < trustedFor;
+    return entry.revision === revision && (entry.servedMeanwhile || checkedWithin(entry, RECHECK_AFTER));
   }
 
   async function recheck(store, key, source, pack) {
     const held = store.get(key);
-    const checked = { revision: revisionOf(source), checkedAt: now(), rechecking: false };
-    if (held) held.rechecking = true;
+    const checked = { revision: revisionOf(source), checkedAt: now(), servedMeanwhile: false };
+    // One request waits for the check. For an answer in steady use, the others need not.
+    if (held) held.servedMeanwhile = checkedWithin(held, RECENTLY);
     try {
       const version = await source.version?.();
       if (held && source.version && version === held.version) return Object.assign(held, checked).value;
@@ -65,7 +67,7 @@ export function createAnswers({ now }) {
       if (held && isDatabaseOutage(error)) return Object.assign(held, checked).value;
       throw error;
     } finally {
-      if (held) held.rechecking = false;
+      if (held) held.servedMeanwhile = false;
     }
   }
 

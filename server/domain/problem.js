@@ -9,6 +9,7 @@ const STATUS_BY_CODE = {
   tooLarge: 413,
   tooManyRequests: 429,
   reportLimit: 429,
+  headersTooLarge: 431,
   internal: 500,
   feedDown: 502,
   notLoaded: 503,

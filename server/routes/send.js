@@ -3,7 +3,8 @@ export function sendAnswer(req, res, { etag, plain, gzipped }) {
   res.setHeader('ETag', etag);
   res.setHeader('Cache-Control', 'no-cache');
   res.setHeader('Vary', 'Accept-Encoding');
-  if (req.fresh) {
+  // Not `req.fresh`, which is false whenever fetch() sends the tag, because fetch() adds "no-cache".
+  if (req.headers['if-none-match']?.includes(etag)) {
     res.status(304).end();
     return;
   }

@@ -2,7 +2,7 @@ import pg from 'pg';
 import { flowRatio } from '../../../rules/gauges/flowClass.js';
 import { TREND_SPAN, trendBetween } from '../../../rules/gauges/trend.js';
 import { REPORT_LIFETIME } from '../../../rules/reports/expiry.js';
-import { DAY, floorTo, MINUTE } from '../../../rules/time.js';
+import { DAY, floorTo, HOUR, MINUTE } from '../../../rules/time.js';
 import { createReportStore } from '../../../server/db/reports.js';
 import { withTransaction } from '../../../server/db/transaction.js';
 import { placeOf } from '../../../server/domain/reports/place.js';
@@ -43,11 +43,12 @@ function reportAt(world, site, createdAt) {
   };
 }
 
-/** One visit a day, at a time that stays the same from run to run. */
-function visitTimes({ siteId }, now) {
+/** One visit a day, in daylight, at a time that stays the same from run to run. */
+function visitTimes({ siteId, lon }, now) {
+  const utcHourOn = (day) => 8 + 9 * fraction(siteId, day) - lon / 15;
   const days = [0, 1, 2, 3].map((daysAgo) => floorTo(now, DAY) - daysAgo * DAY);
   return days
-    .map((day) => floorTo(day + fraction(siteId, day) * DAY, MINUTE))
+    .map((day) => floorTo(day + utcHourOn(day) * HOUR, MINUTE))
     .filter((time) => time <= now && now - time < REPORT_LIFETIME);
 }
 
