@@ -3,6 +3,7 @@ import { feature } from 'topojson-client';
 import { STATE_BY_FIPS } from '../../../rules/states.js';
 
 const require = createRequire(import.meta.url);
+const atlas = require('us-atlas/states-10m.json');
 const BANDS_PER_DEGREE = 10;
 
 const layer = (topology, name) => feature(topology, topology.objects[name]).features;
@@ -47,7 +48,7 @@ function indexPolygons(features) {
     )?.shape;
 }
 
-const findState = indexPolygons(layer(require('us-atlas/states-10m.json'), 'states'));
+const findState = indexPolygons(layer(atlas, 'states'));
 const findLake = indexPolygons(continent('lakes'));
 const findNeighbor = indexPolygons(continent('countries').filter(({ id }) => id === 'CAN' || id === 'MEX'));
 
@@ -57,8 +58,18 @@ export const stateAt = (point) => STATE_BY_FIPS.get(findState(point)?.id)?.code 
 /** 'land', 'lake', 'abroad' or 'sea'. The Great Lakes count as sea. */
 export function groundAt(point) {
   if (findState(point)) return findLake(point) ? 'lake' : 'land';
-  return findNeighbor(point) && !findLake(point) ? 'abroad' : 'sea';
+  // The two atlases draw the border a little apart, and the strip between is no sea.
+  const isAbroad = [0, -0.04, 0.04].some((gap) =>
+    findNeighbor({ lat: point.lat + gap, lon: point.lon + gap }),
+  );
+  return isAbroad && !findLake(point) ? 'abroad' : 'sea';
 }
 
-/** The rough courses of the continent's great rivers, each a list of `[lon, lat]`. */
-export const greatRivers = () => continent('rivers').flatMap(partsOf);
+/** The country's shores and borders, each a list of `[lon, lat]`. */
+export const outlines = () => layer(atlas, 'nation').flatMap(partsOf).flat();
+
+/** The rough courses of the country's great rivers, each a list of `[lon, lat]`. */
+export const greatRivers = () =>
+  continent('rivers')
+    .flatMap(partsOf)
+    .filter((course) => course.some(([lon, lat]) => findState({ lat, lon })));

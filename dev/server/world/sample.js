@@ -30,9 +30,9 @@ export function createSampleWorld({ seed = 1, gaugeCount = 15000, now = Date.now
   potomacCell.river.name = 'Potomac River';
 
   const names = createNames(seed);
-  const channels = createChannels(seed, names.riverName);
+  const channels = createChannels({ seed, terrain: mapped, nameRiver: names.riverName });
   const storms = createStorms(seed);
-  const hydrographs = createHydrographs({ seed, storms, now });
+  const hydrographs = createHydrographs({ seed, storms, potomacCell, now });
   const { usgs, noaaOnly } = placeGauges({ seed, gaugeCount, isSmall, cells, potomacCell, channels, names });
   const gauges = new Map([...usgs, ...noaaOnly].map((gauge) => [gauge.site.siteId, gauge]));
 
@@ -45,8 +45,8 @@ export function createSampleWorld({ seed = 1, gaugeCount = 15000, now = Date.now
     readings: (siteId, param, fromMs, toMs) => hydrographs.readings(gauges.get(siteId), param, fromMs, toMs),
     latest: (siteId, param, nowMs) => hydrographs.latest(gauges.get(siteId), param, nowMs),
     normals: (siteId, month, day) => hydrographs.normals(gauges.get(siteId), month, day),
-    reaches: (box, minOrder = 1) => channels.reaches(mapped, box, minOrder),
-    banks: (box) => channels.banks(mapped, box),
+    reaches: channels.reaches,
+    banks: channels.banks,
     upstream: (siteId) =>
       gauges.has(siteId) ? gaugesAbove(gauges.get(siteId), usgs).map(({ site }) => site.siteId) : [],
     rainMm: storms.rainMm,

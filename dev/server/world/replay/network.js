@@ -44,9 +44,10 @@ function link(lines) {
     const ways =
       starts.get(endOf(line)) ?? passing.get(spotOf(line.coords.at(-1))).filter((way) => !feeds(way, line));
     ways.forEach(follow);
-    // Where a river braids, the longest way is the main one. A way with no length yet is a loop.
+    // Where a river braids, the main way is the gauged one, else the longest. An unmeasured way is a loop.
     const open = ways.filter((way) => way.metersToEnd >= 0);
-    [line.down = null] = open.sort((a, b) => b.metersToEnd - a.metersToEnd);
+    [line.down = null] = open.sort((a, b) => b.gaugesToEnd - a.gaugesToEnd || b.metersToEnd - a.metersToEnd);
+    line.gaugesToEnd = (line.siteId ? 1 : 0) + (line.down?.gaugesToEnd ?? 0);
     line.metersToEnd = lengthOf(line) + (line.down?.metersToEnd ?? 0);
     uphill.push(line);
   }

@@ -1,10 +1,14 @@
 import { number, orBlank, utcTime } from './fields.js';
 import { readTable } from './table.js';
 
-const PARAM_BY_CODE = { 60: 'flow', 65: 'height', 10: 'temperature' };
+const PARAM_BY_CODE = new Map([
+  ['00060', 'flow'],
+  ['00065', 'height'],
+  ['00010', 'temperature'],
+]);
 
 function parameter(text) {
-  const param = PARAM_BY_CODE[Number(text)];
+  const param = PARAM_BY_CODE.get(text.padStart(5, '0'));
   if (!param) throw new Error('Expected 00060 (cfs), 00065 (ft) or 00010 (°C).');
   return param;
 }
@@ -50,16 +54,11 @@ class Series {
 export async function loadReadings(path, listedSite, wantedIds) {
   // Millions of rows share a few thousand times.
   const timeByText = new Map();
-  const fields = {
-    site_no: listedSite,
-    parameter,
-    time: (text) => timeByText.get(text) ?? timeByText.set(text, utcTime(text)).get(text),
-    value: orBlank(number),
-  };
+  const time = (text) => timeByText.get(text) ?? timeByText.set(text, utcTime(text)).get(text);
+  const fields = { site_no: listedSite, parameter, time, value: orBlank(number) };
 
   const seriesBySite = new Map();
-  await readTable(path, { fields }, (row) => {
-    if (!wantedIds.has(row.site_no)) return;
+  await readTable(path, { fields, wantedIds }, (row) => {
     if (!seriesBySite.has(row.site_no)) seriesBySite.set(row.site_no, {});
     const series = (seriesBySite.get(row.site_no)[row.parameter] ??= new Series());
     series.add(row.time, row.value ?? NaN);

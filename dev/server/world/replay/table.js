@@ -32,8 +32,9 @@ function forEachRow(path, onRow) {
 /**
  * Streams a CSV file, gzipped or not, to `onRecord`. `fields` maps each column to a function that reads
  * its text or throws what it expected. Columns named in `optional` may be left out of the file.
+ * With `wantedIds`, other sites' rows are passed over unread.
  */
-export async function readTable(path, { fields, optional = [] }, onRecord) {
+export async function readTable(path, { fields, optional = [], wantedIds }, onRecord) {
   if (!existsSync(path)) throw new ReplayError(`${path} is missing.`);
   const required = Object.keys(fields).filter((name) => !optional.includes(name));
   const noHeader = new ReplayError(`${path} needs a header row with the columns ${required.join(', ')}.`);
@@ -60,15 +61,16 @@ export async function readTable(path, { fields, optional = [] }, onRecord) {
       } catch (error) {
         throw new ReplayError(`${path}, row ${row}: ${name} is "${text.slice(0, 60)}". ${error.message}`);
       }
+      if (name === 'site_no' && wantedIds?.has(record.site_no) === false) return;
     }
-    return record;
+    onRecord(record);
   }
 
   try {
     await forEachRow(path, (cells) => {
       row++;
       if (cells.every((cell) => cell.trim() === '')) return;
-      if (header) onRecord(readRecord(cells));
+      if (header) readRecord(cells);
       else header = readHeader(cells);
     });
   } catch (error) {

@@ -1,6 +1,18 @@
 import { distanceMeters } from '../../../../rules/geo.js';
+import { groundAt } from '../land.js';
+import { streamOrderOf } from '../streamOrder.js';
+import { pointBetween } from './meanders.js';
 
 const EROSION_PASSES = 3;
+
+function canDrain(from, to) {
+  if (from.mustDrainTo) return from.mustDrainTo === to;
+  if (to.ground === 'sea') return true;
+  const crossesInlet =
+    (from.isCoastal || to.isCoastal) &&
+    [0.1, 0.3, 0.5, 0.7, 0.9].some((share) => groundAt(pointBetween(from, to, share)) === 'sea');
+  return to.takesBranches && !crossesInlet;
+}
 
 /** Climbs inland from the sea by the easiest ways. Returns the land, each cell after the one it drains to. */
 function climbFromSea(terrain, shore) {
@@ -10,7 +22,7 @@ function climbFromSea(terrain, shore) {
   for (let height = 0; height < byHeight.length; height++) {
     for (const cell of byHeight[height] ?? []) {
       for (const next of terrain.neighborsOf(cell)) {
-        if (next?.ground !== 'land' || next.down || (next.mustDrainTo ?? cell) !== cell) continue;
+        if (next?.ground !== 'land' || next.down || !canDrain(next, cell)) continue;
         next.down = cell;
         reached.push(next);
         // A big river has worn its bed flat, so on the next pass it draws its neighbors in as branches.
@@ -55,14 +67,16 @@ function gatherBasins(downhill) {
 }
 
 /**
- * Gives each cell that drains to the sea its `down`, `mainUp`, `drainageSqMi`, `basin` and `river`, and
- * returns those cells, each after the one it drains to. A river keeps to the larger branch at every fork.
+ * Works out where each cell drains and what it gathers. A river keeps to the larger branch at every fork.
+ * Returns the cells that reach the sea, each after the one it drains to.
  */
 export function drain(terrain, firstLevelPath) {
   const downhill = erode(terrain);
   gatherBasins(downhill);
   const uphill = downhill.reverse();
   for (const cell of uphill) {
+    // Dry country needs more land to make a stream of the same order.
+    cell.order = streamOrderOf(Math.sqrt(cell.drainageSqMi * cell.basin.cfs));
     const continues = cell.down.mainUp === cell;
     cell.river = continues
       ? cell.down.river

@@ -11,10 +11,14 @@ const NOAA_ONLY_SHARE = 0.02;
 const TEMPERATURE_SHARE = 0.2;
 const GAUGES_PER_SLOT = 25_000;
 /** The rank that the last of 15,000 gauges has in the whole country. */
-const USUAL_LAST_RANK = 0.02;
+const USUAL_LAST_RANK = 0.1;
 
-/** Larger rivers and wetter country get more gauges. */
-const appealOf = (cell) => Math.sqrt(Math.min(cell.drainageSqMi, 600) * Math.min(cell.runoff, 1.2));
+/** Larger rivers, wetter country and towns get more gauges. The smallest streams get none. */
+function appealOf({ order, runoff, towns, down }) {
+  if (order < 3) return 0;
+  const nearbyTowns = Math.min(2, towns + down.towns / 2);
+  return ({ 3: 1, 4: 2.6, 5: 3.8 }[order] ?? 2.6) * Math.min(runoff, 1.2) ** 0.35 * (1 + 1.5 * nearbyTowns);
+}
 
 /** Every place where a gauge could stand, the likeliest first. */
 function rankSpots(cells, slots, dice) {
@@ -22,7 +26,7 @@ function rankSpots(cells, slots, dice) {
   cells.forEach((cell, index) => {
     for (let slot = 0; slot < slots; slot++) {
       const rank = dice(index, slot) / appealOf(cell);
-      if (rank > 3 * USUAL_LAST_RANK) continue;
+      if (rank > 4 * USUAL_LAST_RANK) continue;
       spots.push({ cell, rank, along: between(0.1, 0.8, (slot + 0.7 * dice(index, -1)) / slots) });
     }
   });

@@ -3,7 +3,7 @@ import { DAY, floorTo, HOUR, MINUTE, QUARTER_HOUR } from '../../../../rules/time
 import { seasonalFlow, seasonalWarmth } from './climate.js';
 import { POTOMAC_LATEST, POTOMAC_MEDIAN_CFS, potomacFlow } from './potomac.js';
 import { createDice, noise } from './random.js';
-import { surge } from './storms.js';
+import { surge, travelTime } from './storms.js';
 
 const UPLINK_DELAY = 10 * MINUTE;
 
@@ -18,11 +18,6 @@ function roundFlow(cfs) {
 }
 
 const depthFt = (cfs) => 0.3 * Math.cbrt(cfs);
-
-function medianAt({ kind, cell }, time) {
-  if (kind === 'potomac') return POTOMAC_MEDIAN_CFS;
-  return kind === 'dry' ? 0 : cell.basin.cfs * seasonalFlow(cell.basin.lat, time);
-}
 
 function temperatureAt({ site, quirk }, time) {
   const afternoon = Math.cos(2 * Math.PI * (time / DAY + site.lon / 360 - 16 / 24));
@@ -40,24 +35,41 @@ function lastSentAt({ kind, quirk }, nowMs) {
   return floorTo(nowMs - minute, HOUR) + minute - silence;
 }
 
-export function createHydrographs({ seed, storms, now }) {
+export function createHydrographs({ seed, storms, potomacCell, now }) {
   const spells = createDice(seed, 'spells');
+
+  // The whole Potomac keeps step with its one fixed gauge, whatever the season and the weather.
+  const isOnPotomac = (cell) => cell.river === potomacCell.river;
+  const shareOfPotomac = (cell) => cell.basin.cfs / potomacCell.basin.cfs;
+
+  function medianAt({ kind, cell }, time) {
+    if (isOnPotomac(cell)) return POTOMAC_MEDIAN_CFS * shareOfPotomac(cell);
+    return kind === 'dry' ? 0 : cell.basin.cfs * seasonalFlow(cell.basin.lat, time);
+  }
+
+  /** Flow over the median between storms. Droughts drift east, and a small river has moods of its own. */
+  function baseRatioAt({ basin, river }, time) {
+    const x = basin.lon / 5 - time / (20 * DAY);
+    const y = basin.lat / 4;
+    const spell =
+      0.85 * noise(spells, x - 0.4 * y, y - 0.3 * x) + 0.35 * noise(spells, 2 * (x + y), 2 * (y - x));
+    const drought = Math.max(0, -spell - 0.22);
+    const mood = noise(spells, time / (30 * DAY), river.levelPath) / (river.mouth.order - 1);
+    const daily = 0.015 * Math.sin(2 * Math.PI * (time / DAY + basin.lon / 360));
+    return Math.exp(0.2 * spell - 6 * drought * drought + mood + daily);
+  }
 
   /** Flow as a function of time, good between `from` and `to`. */
   function flowCurve(gauge, from, to) {
-    const { kind, cell, quirk, script } = gauge;
-    if (kind === 'potomac') return (time) => potomacFlow(time, now);
+    const { kind, cell, script } = gauge;
     if (script) return (time) => medianAt(gauge, time) * (script.ratio + surge(script.rises, time - now));
-
+    if (isOnPotomac(cell)) {
+      const lead = travelTime(potomacCell.basin) - travelTime(cell.basin);
+      return (time) => shareOfPotomac(cell) * potomacFlow(time + lead, now);
+    }
     const rises = storms.risesAt(cell, from, to);
     if (kind === 'dry') return (time) => cell.drainageSqMi * Math.max(0, surge(rises, time) - 1);
-    return (time) => {
-      const spell = noise(spells, cell.basin.lon / 5 - time / (20 * DAY), cell.basin.lat / 4);
-      const drought = Math.max(0, -spell - 0.3);
-      const daily = 0.012 * Math.sin(2 * Math.PI * (time / DAY + quirk));
-      const baseRatio = Math.exp(0.2 * spell - 6 * drought * drought + daily);
-      return medianAt(gauge, time) * (baseRatio + surge(rises, time));
-    };
+    return (time) => medianAt(gauge, time) * (baseRatioAt(cell, time) + surge(rises, time));
   }
 
   function readingAt(gauge, param, flowAt, t) {

@@ -5,7 +5,7 @@ const SHARES = { heightOnly: 0.17, noMedian: 0.06, freezes: 0.2, stale: 0.015, s
 const DRY_SHARE_OF_DESERT_CREEKS = 0.45;
 
 export function chooseKind(cell, roll) {
-  const isDesertCreek = cell.runoff < 0.1 && cell.basin.cfs < 40;
+  const isDesertCreek = cell.runoff < 0.12 && cell.basin.cfs < 50;
   if (isDesertCreek && roll() < DRY_SHARE_OF_DESERT_CREEKS) return 'dry';
   let left = roll();
   return Object.keys(SHARES).find((kind) => (left -= SHARES[kind]) < 0) ?? 'plain';

@@ -4,7 +4,7 @@ import { between, createDice, rollsFor } from './random.js';
 
 // Weather is made for a field the size of the lower 48 and repeats beyond it, for Alaska and Hawaii.
 const FIELD = { lon: 60, lat: 26 };
-const STORMS_PER_DAY = 14;
+const STORMS_PER_DAY = 18;
 const WAVE_METERS_PER_SECOND = 1.6;
 const LONGEST_TRAVEL = 7 * DAY;
 const LONGEST_RISE = 36 * HOUR;
@@ -20,6 +20,10 @@ export function surge(rises, time) {
   }
   return total;
 }
+
+/** How long rain takes, on average, to reach the foot of a basin. */
+export const travelTime = ({ travelM }) =>
+  Math.min(LONGEST_TRAVEL, (travelM / WAVE_METERS_PER_SECOND) * SECOND);
 
 const shortestGap = (gap, span) => gap - span * Math.round(gap / span);
 
@@ -42,7 +46,7 @@ export function createStorms(seed) {
       radius: between(1.2, 3.6, roll()),
       start: day * DAY + Math.floor(roll() * 24) * HOUR,
       hours: Math.round(between(3, 14, roll())),
-      depthMm: between(10, 90, roll() ** 3),
+      depthMm: between(10, 90, roll() ** 2.5),
     }));
   }
 
@@ -67,7 +71,7 @@ export function createStorms(seed) {
     /** The rises that can pass a cell between two times. Downstream they come later, lower and longer. */
     risesAt({ basin, drainageSqMi }, from, to) {
       const basinRadius = Math.sqrt(drainageSqMi) / 120;
-      const travelMs = Math.min(LONGEST_TRAVEL, (basin.travelM / WAVE_METERS_PER_SECOND) * SECOND);
+      const travelMs = travelTime(basin);
       const rises = [];
       forEachStorm(from - LONGEST_EFFECT, to, (storm) => {
         const reach = storm.radius + basinRadius;

@@ -1,9 +1,12 @@
 // The land as a shaken honeycomb of cells. Its links never cross, and it shows no rows once shaken.
 import { METERS_PER_DEGREE } from '../../../../rules/geo.js';
-import { greatRivers, groundAt } from '../land.js';
+import { greatRivers, groundAt, outlines } from '../land.js';
+import { append } from '../lists.js';
 import { runoffAt } from './climate.js';
+import { DIVIDES } from './divides.js';
 import { POTOMAC, POTOMAC_COURSE } from './potomac.js';
 import { between, createDice, noise } from './random.js';
+import { TOWNS } from './towns.js';
 
 const SQ_MI_PER_SQ_DEGREE = (METERS_PER_DEGREE / 1609.344) ** 2;
 const SHAKE = 0.36;
@@ -26,19 +29,24 @@ function createLattice({ box: [west, south, east, north], step }, seed) {
     const lat = south + step * (row + between(-SHAKE, SHAKE, shake(id, 0)));
     const lon = west + lonStep * ((id % columns) + (row % 2) / 2 + between(-SHAKE, SHAKE, shake(id, 1)));
     const relief = noise(hills, lon * 1.1, lat * 1.3) + noise(hills, lon * 3.5, lat * 4.3) + 2 * shake(id, 2);
+    const sqDegrees = step * lonStep * Math.cos((lat * Math.PI) / 180);
     return {
       id,
       lat,
       lon,
       ground: groundAt({ lat, lon }),
       resistance: Math.exp(relief),
-      areaSqMi: step * lonStep * Math.cos((lat * Math.PI) / 180) * SQ_MI_PER_SQ_DEGREE,
+      areaSqMi: sqDegrees * SQ_MI_PER_SQ_DEGREE * between(0.45, 1.55, shake(id, 3)),
       runoff: runoffAt({ lat, lon }),
+      towns: 0,
+      isCoastal: false,
+      takesBranches: true,
       mustDrainTo: null,
       // What draining the land works out:
       down: null,
       mainUp: null,
       drainageSqMi: 0,
+      order: 0,
       basin: null,
       river: null,
     };
@@ -76,8 +84,8 @@ function createLattice({ box: [west, south, east, north], step }, seed) {
   };
 }
 
-/** Moves the cells that a course passes onto it and makes them easy going. Returns them in order. */
-function carveValley(terrain, course) {
+/** A Map from each cell that a course passes, in order, to points of the course inside it. */
+function cellsAlong(terrain, course) {
   const passes = new Map();
   for (let i = 1; i < course.length; i++) {
     const [from, to] = [course[i - 1], course[i]];
@@ -88,9 +96,15 @@ function carveValley(terrain, course) {
         lat: between(from[1], to[1], step / steps),
       };
       const cell = terrain.cellAt(point);
-      if (cell) passes.set(cell, [...(passes.get(cell) ?? []), point]);
+      if (cell) append(passes, cell, point);
     }
   }
+  return passes;
+}
+
+/** Moves the cells that a course passes onto it and makes them easy going. Returns them in order. */
+function carveValley(terrain, course) {
+  const passes = cellsAlong(terrain, course);
   for (const [cell, points] of passes) {
     Object.assign(cell, points[Math.floor(points.length / 2)], { resistance: VALLEY_RESISTANCE });
     // A great river runs on through its reservoirs and along the border.
@@ -103,11 +117,19 @@ function carveValley(terrain, course) {
 export function createTerrain(region, seed) {
   const terrain = createLattice(region, seed);
   for (const course of greatRivers()) carveValley(terrain, course);
+  for (const divide of DIVIDES) {
+    for (const cell of cellsAlong(terrain, divide).keys()) cell.takesBranches = false;
+  }
+  for (const outline of outlines()) {
+    for (const cell of cellsAlong(terrain, outline).keys()) cell.isCoastal = true;
+  }
+  for (const cell of TOWNS.map(terrain.cellAt).filter(Boolean)) cell.towns++;
 
   const potomac = carveValley(terrain, POTOMAC_COURSE);
   potomac.forEach((cell, i) => {
     cell.mustDrainTo = potomac[i + 1] ?? null;
-    if (cell === terrain.cellAt(POTOMAC)) Object.assign(cell, { lat: POTOMAC.lat, lon: POTOMAC.lon });
+    if (cell === terrain.cellAt(POTOMAC))
+      Object.assign(cell, { lat: POTOMAC.lat, lon: POTOMAC.lon, takesBranches: false });
   });
   return terrain;
 }
