@@ -1,4 +1,5 @@
 import express from 'express';
+import { listen } from '../listen.js';
 import { fabricService } from './fabric.js';
 import { nldiService } from './nldi.js';
 import { createNoaaGauges } from './nwps/gauges.js';
@@ -6,7 +7,7 @@ import { nwpsService } from './nwps/index.js';
 import { createAlerts } from './nws/alerts.js';
 import { nwsService } from './nws/index.js';
 import { createFaults } from './shared/faults.js';
-import { listen, readRequest, send } from './shared/http.js';
+import { readRequest, send } from './shared/http.js';
 import { json, Refusal } from './shared/replies.js';
 import { statisticsService } from './statistics.js';
 import { usgsService } from './usgs/index.js';
@@ -54,8 +55,8 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
     return send(req, res, json({ error: 'This is another host' }, 404));
   });
   const app = express().disable('x-powered-by');
-  const main = await listen(app, port);
-  const foreign = await listen(foreignApp, 0);
+  const main = await listen(app, { port });
+  const foreign = await listen(foreignApp);
   const faults = createFaults({ services, foreignUrl: foreign.url });
 
   for (const [name, service] of Object.entries(services)) {
@@ -88,7 +89,8 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
     /** Undoes every setFault, setAlerts and setForecast. */
     reset: () => [faults, alerts, noaaGauges].forEach((part) => part.reset()),
     async close() {
-      await Promise.all([main.close(), foreign.close()]);
+      main.close();
+      foreign.close();
     },
   };
 }

@@ -1,4 +1,5 @@
 // Open-Meteo, in its default units and in UTC.
+import { boxContains } from '../../../rules/geo.js';
 import { DAY, floorTo, HOUR, QUARTER_HOUR, SECOND, toIso } from '../../../rules/time.js';
 import { round } from './shared/format.js';
 import { numberIn } from './shared/query.js';
@@ -7,6 +8,7 @@ import { json, notPlayed, Refusal } from './shared/replies.js';
 
 const YEAR = 365.25 * DAY;
 const MIDSUMMER = 200 * DAY;
+const MILD_PACIFIC_COAST = [-137, 32, -121.5, 60];
 const UNITS = { temperature_2m: '°C', weather_code: 'wmo code', wind_speed_10m: 'km/h', precipitation: 'mm' };
 const PLAYED_OPTIONS = {
   temperature_unit: ['celsius'],
@@ -36,7 +38,8 @@ function weatherAt(world, point, time, intervalMs) {
   const unsettled = falling ? 1 : (1 + cycle(time / (5 * DAY) - point.lon / 30 + point.lat / 50)) / 2;
 
   const degreesFromTropics = Math.max(0, Math.abs(point.lat) - 20);
-  const season = cycle((time - MIDSUMMER) / YEAR) * Math.min(15, 2 + degreesFromTropics * 0.55);
+  const inlandSeason = cycle((time - MIDSUMMER) / YEAR) * Math.min(15, 2 + degreesFromTropics * 0.55);
+  const season = boxContains(MILD_PACIFIC_COAST, point) ? 2 + inlandSeason / 2.5 : inlandSeason;
   const afternoon = cycle((time - 15 * HOUR) / DAY + point.lon / 360) * (6 - 4 * unsettled);
   const celsius = 26 - degreesFromTropics * 0.66 + season + afternoon;
 

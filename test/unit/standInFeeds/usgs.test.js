@@ -83,7 +83,7 @@ test('bad and long queries are refused', async (t) => {
   const bad = `limit=50001 limit=0 offset=40001 properties=monitoring_location_name colour=red bbox=1,2,3
     time=2027-01-01/P7D datetime=PT2H time=P1101D time=../2027-01-01 cursor=x filter=colour=1`;
   for (const query of bad.split(/\s+/)) assert.equal(await status(usgsPath('continuous', query)), 400, query);
-  assert.equal(await status(usgsPath('continuous', `time_series_id=${'a'.repeat(20000)}`)), 414);
+  assert.equal(await status(usgsPath('continuous', `time_series_id=${'a'.repeat(8200)}`)), 414);
 });
 
 test('time is an instant, an interval or a duration', () => {

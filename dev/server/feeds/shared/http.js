@@ -1,27 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
 
-const LOOPBACK = '127.0.0.1';
-// Above every service's own URL limit, so that a long URL gets that service's refusal and not Node's.
-const MAX_HEADER_BYTES = 256 * 1024;
-
 const compress = promisify(gzip);
-
-export async function listen(handler, port) {
-  // Idle connections stay open: closing one while a busy client reuses it would be a fault nobody asked for.
-  const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES, keepAliveTimeout: 0 }, handler);
-  await once(server.listen(port, LOOPBACK), 'listening');
-  return {
-    url: `http://${LOOPBACK}:${server.address().port}`,
-    close: () =>
-      new Promise((resolve) => {
-        server.close(() => resolve());
-        server.closeAllConnections();
-      }),
-  };
-}
 
 /** What a route is handed: `{url, query, params, headers}`. */
 export function readRequest(req) {
