@@ -17,7 +17,8 @@ function roundFlow(cfs) {
   return Math.round(cfs / unit) * unit;
 }
 
-const depthFt = (cfs) => 0.3 * Math.cbrt(cfs);
+/** The depth of water that carries a flow. */
+export const depthFt = (cfs) => 0.3 * Math.cbrt(cfs);
 
 function temperatureAt({ site, quirk }, time) {
   const afternoon = Math.cos(2 * Math.PI * (time / DAY + site.lon / 360 - 16 / 24));

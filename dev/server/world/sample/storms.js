@@ -50,10 +50,30 @@ export function createStorms(seed) {
     }));
   }
 
-  const days = new LRUCache({ max: 400, memoMethod: stormsOn });
+  const stormsByDay = new LRUCache({ max: 400, memoMethod: stormsOn });
+  // A refresh asks every gauge about the same day, over and over.
+  const lastRises = new Map();
 
   function forEachStorm(from, to, visit) {
-    for (let day = Math.floor(from / DAY); day * DAY <= to; day++) days.memo(day).forEach(visit);
+    for (let day = Math.floor(from / DAY); day * DAY <= to; day++) stormsByDay.memo(day).forEach(visit);
+  }
+
+  /** The rises that can pass a cell between two times. Downstream they come later, lower and longer. */
+  function findRises({ basin, drainageSqMi }, from, to) {
+    const basinRadius = Math.sqrt(drainageSqMi) / 120;
+    const travelMs = travelTime(basin);
+    const rises = [];
+    forEachStorm(from - LONGEST_EFFECT, to, (storm) => {
+      const reach = storm.radius + basinRadius;
+      const rainMm = (storm.depthMm * closeness(storm, basin, reach) * storm.radius) / reach;
+      if (rainMm === 0) return;
+      rises.push({
+        start: storm.start + travelMs,
+        riseMs: Math.min(LONGEST_RISE, (storm.hours + 3) * HOUR + travelMs / 2),
+        size: (rainMm / 20) ** 1.5,
+      });
+    });
+    return rises;
   }
 
   return {
@@ -68,22 +88,10 @@ export function createStorms(seed) {
       return Math.round(total * 10) / 10;
     },
 
-    /** The rises that can pass a cell between two times. Downstream they come later, lower and longer. */
-    risesAt({ basin, drainageSqMi }, from, to) {
-      const basinRadius = Math.sqrt(drainageSqMi) / 120;
-      const travelMs = travelTime(basin);
-      const rises = [];
-      forEachStorm(from - LONGEST_EFFECT, to, (storm) => {
-        const reach = storm.radius + basinRadius;
-        const rainMm = (storm.depthMm * closeness(storm, basin, reach) * storm.radius) / reach;
-        if (rainMm === 0) return;
-        rises.push({
-          start: storm.start + travelMs,
-          riseMs: Math.min(LONGEST_RISE, (storm.hours + 3) * HOUR + travelMs / 2),
-          size: (rainMm / 20) ** 1.5,
-        });
-      });
-      return rises;
+    risesAt(cell, from, to) {
+      const days = `${Math.floor(from / DAY)} ${Math.floor(to / DAY)}`;
+      if (lastRises.get(cell)?.days !== days) lastRises.set(cell, { days, rises: findRises(cell, from, to) });
+      return lastRises.get(cell).rises;
     },
   };
 }
