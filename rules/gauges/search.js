@@ -75,7 +75,7 @@ export function searchGauges(gauges, query, { near = null, limit = 30 } = {}) {
     const isSite = site?.begun.test(gauges[at].siteId);
     if (missing[at] > 0 && !isSite) continue;
     const gauge = gauges[at];
-    const score = isSite ? (site.whole.test(gauge.siteId) ? WHOLE_SITE : BEGUN_SITE) : scores[at];
+    const score = isSite ? (site.whole?.test(gauge.siteId) ? WHOLE_SITE : BEGUN_SITE) : scores[at];
     // The gap in latitude is a cheap lower bound on the distance.
     const leastMeters = near ? Math.abs(gauge.lat - near.lat) * METERS_PER_DEGREE : 0;
     if (best.length === limit && !outranks(score, leastMeters, best[limit - 1])) continue;

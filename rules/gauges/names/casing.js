@@ -15,7 +15,7 @@ const BEFORE_A_NAME = new Set([
 
 // A word with no vowel is taken for initials. These are the exceptions, both ways.
 const INITIALS = wordSet(`US USA USAF USGS USACE COE TVA NOAA NOS GLRI SCE WMA AFB GIWW AIW IWW ICWW IH
-  SE NNE ENE ESE SSE II III`);
+  USCG YNP SE NNE ENE ESE SSE II III`);
 const NOT_INITIALS = wordSet('ST DR MT FT PK PL CT BR CH CR TR SP JR LT CTY');
 
 const STATE_CODES_THAT_ARE_WORDS = wordSet('AL CO CT DE HI IN LA ME MI MT OR');

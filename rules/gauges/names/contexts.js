@@ -1,13 +1,14 @@
 // Tests of where a word stands in a name. `before` and `after` are its neighbors in capitals, '' across
 // punctuation, with `before` already spelled out. `inRiver` holds until the place begins.
-import { DIRECTIONS, LOCATORS, WATERS, isNumber, wordSet } from './words.js';
+import { DIRECTIONS, FORKS, LOCATORS, SIDES, WATERS, isNumber, wordSet } from './words.js';
 
-const SIDES = wordSet('NORTH SOUTH EAST WEST MIDDLE');
-const FORKS = wordSet('F FK FRK FORK B BR BRANCH PRONG');
 const ROADS = wordSet('HWY HW HIGHWAY RT RTE ROUTE RD ROAD STREET AVENUE TURNPIKE');
 const LEADS_IN = wordSet('OF TO IN ON AND');
 const NAME_OPENERS = new Set([...WATERS, ...DIRECTIONS, 'PORT', 'OLD']);
 const ENDS_A_NAME = wordSet('AT NR NEAR AB ABV ABOVE BL BLW BELOW IN BR BRDG BRIDGE NE NW SE SW');
+const LANDMARKS = wordSet('STREET ROAD AVENUE BRIDGE PARK BEACH RESERVOIR');
+// As in Unit A Canal, Roche A Cri and Howard A Hanson.
+const NOT_A_PLACE = wordSet('AT NR NEAR CANAL CRI HANSON');
 
 export const anyOf =
   (...tests) =>
@@ -42,10 +43,11 @@ export const opensRiver = (context) =>
 
 /** A in "EEL R A FERNBRIDGE" */
 export const linksRiverToPlace = (context) =>
-  context.inRiver &&
-  context.before !== '' &&
-  context.after !== 'CANAL' &&
-  /^(?!NR$|NEAR$|AT$)./.test(context.after);
+  context.inRiver && context.before !== '' && context.after !== '' && !NOT_A_PLACE.has(context.after);
+
+/** A in "AB MAIN ST A CORONA" */
+export const linksLandmarkToTown = (context) =>
+  beforeName(context) && (afterNumber(context) || LANDMARKS.has(context.before));
 
 /** US in "NOONDAY CR US CHASTAIN RD" */
 export const linksRiverToName = (context) =>

@@ -6,18 +6,13 @@ import { wordSet } from './words.js';
 // Longer than any gauge's name.
 const MAX_QUERY_LENGTH = 200;
 
+// NOAA's have five characters.
+const SHORTEST_SITE_NUMBER = 5;
+
 // People say "at" where the name says "near", so these help a match but never prevent one.
 const LINKS = wordSet('AT NEAR NR IN ON OF AND THE');
 
 const STATE_WORDS = STATES.map(({ code, name }) => ({ code, words: name.toUpperCase().split(' ') }));
-
-/** NF is two words. A closing EF is left alone, as it may be on its way to Effingham. */
-function splitPhrase(word, index, words) {
-  const meanings = possibleMeanings(word);
-  const isPhrase = meanings.length === 1 && meanings[0].includes(' ');
-  const mayGoOn = index === words.length - 1 && /[AEIOU]/.test(word);
-  return isPhrase && !mayGoOn ? meanings[0].split(' ') : word;
-}
 
 /** The states that `word` may mean. "North" means North Dakota only beside the start of "Dakota". */
 function statesFor(word, typed) {
@@ -43,12 +38,13 @@ function parseSite(query, words) {
   // A full number counts wherever it stands, as in a pasted page title.
   const typed = words.find((word) => /^\d{7,}$/.test(word)) ?? words.join('').replace(/^USGS(?=\d)/, '');
   const pattern = `^(?:\\w+-|0)?${[...typed].join('-?')}`;
-  return { whole: new RegExp(`${pattern}$`, 'i'), begun: new RegExp(pattern, 'i') };
+  const whole = typed.length >= SHORTEST_SITE_NUMBER ? new RegExp(`${pattern}$`, 'i') : null;
+  return { whole, begun: new RegExp(pattern, 'i') };
 }
 
 /** What was typed as `{terms, site}`: a term for each word, and patterns for a site number or null. */
 export function parseQuery(text) {
   const query = text.trim().slice(0, MAX_QUERY_LENGTH);
   const words = plainTokens(query.replaceAll("'", '')).filter((token) => /\w/.test(token));
-  return { terms: [...new Set(words.flatMap(splitPhrase))].map(parseTerm), site: parseSite(query, words) };
+  return { terms: [...new Set(words)].map(parseTerm), site: parseSite(query, words) };
 }

@@ -2,7 +2,7 @@
 // fraction of working out every display name.
 import { STATE_BY_CODE } from '../../states.js';
 import { possibleMeanings } from './abbreviations.js';
-import { LOCATORS, wordSet } from './words.js';
+import { FORKS, LOCATORS, LOCK_AND_DAM, SIDES, wordSet } from './words.js';
 
 // Names disagree about the space after these: McHenry and MC HENRY, DuPage and DU PAGE.
 const PREFIXES = wordSet('MC D O DE DU LA LE');
@@ -14,6 +14,7 @@ export const plainTokens = (text) =>
     .replace(/[\u0300-\u036f`‘’ʻ]/g, '')
     .toUpperCase()
     .replaceAll('U.S', 'US')
+    .replace(LOCK_AND_DAM, 'LOCK AND DAM ')
     .match(/[A-Z][A-Z']*|\d[A-Z\d]*|[,@\n]/g) ?? [];
 
 /** D'ARBONNE is also DARBONNE and ARBONNE, and NF is also NORTH and FORK. */
@@ -23,6 +24,12 @@ function spellingsOf(token) {
     : [token];
   possibleMeanings(token).forEach((meaning) => spellings.push(...meaning.split(' ')));
   return spellings;
+}
+
+/** Two words as the one that people also type, or null: MCHENRY, and NF for NORTH FORK. */
+function asOneWord(first, second) {
+  if (PREFIXES.has(first)) return first + second;
+  return FORKS.has(second) ? first[0] + second[0] : null;
 }
 
 function append(lists, key, value) {
@@ -42,7 +49,8 @@ export function buildWordIndex(gauges) {
   function addEntry(token) {
     const spellings = spellingsOf(token);
     const endsRiver = token === ',' || token === '@' || LOCATORS.has(spellings.at(-1));
-    const entry = { inRivers: [], inPlaces: [], endsRiver, isPrefix: PREFIXES.has(token) };
+    const mayJoin = PREFIXES.has(token) || SIDES.has(spellings.at(-1));
+    const entry = { inRivers: [], inPlaces: [], endsRiver, mayJoin };
     entries.set(token, entry);
     spellings.forEach((spelling) => append(byInitial, spelling[0], { spelling, entry }));
     return entry;
@@ -54,9 +62,10 @@ export function buildWordIndex(gauges) {
       const entry = entries.get(tokens[at]) ?? addEntry(tokens[at]);
       if (entry.endsRiver && at > start) inRiver = false;
       (inRiver ? entry.inRivers : entry.inPlaces).push(position);
-      if (!entry.isPrefix) continue;
-      const joined = tokens[at] + tokens[at + 1];
-      (entries.get(joined) ?? addEntry(joined))[inRiver ? 'inRivers' : 'inPlaces'].push(position);
+      const joined = entry.mayJoin && asOneWord(tokens[at], tokens[at + 1]);
+      if (!joined) continue;
+      const pair = entries.get(joined) ?? addEntry(joined);
+      (inRiver ? pair.inRivers : pair.inPlaces).push(position);
     }
   }
 

@@ -1,13 +1,15 @@
 // A word is `{text, key, dotted, gap}`: as published, in capitals, whether a period ends it, and the
 // punctuation and space that follow it.
 
+export const LOCK_AND_DAM = /\bL ?[&/] ?D(?![A-Z])\.?/gi;
+
 /** Applied in order, so that every name is spaced and punctuated the same way. */
 const TIDYING = [
   [/[`’]/g, "'"],
   [/@/g, ' at '],
   [/\bU\. ?S\b\.?/gi, 'US '],
   [/\b([NS])\.([EW])\./g, '$1$2 '],
-  [/\bL ?[&/] ?D(?![A-Z])/gi, 'L&D '],
+  [LOCK_AND_DAM, 'Lock and Dam '],
   [/\b(HWY|RTE|RT)-?(?=\d)/gi, '$1 '],
   [/\b(MC) (?=[A-Z]{3})/gi, '$1'],
   [/\bD[ ']?ALENE\b/gi, "d'Alene"],
@@ -38,5 +40,9 @@ export const isNumber = (key) => /^[\d.]*\d$/.test(key);
 export const LOCATORS = wordSet('AT NEAR ABOVE BELOW UPSTREAM DOWNSTREAM');
 
 export const DIRECTIONS = wordSet('NORTH SOUTH EAST WEST NORTHEAST NORTHWEST SOUTHEAST SOUTHWEST');
+
+export const SIDES = wordSet('NORTH SOUTH EAST WEST MIDDLE');
+
+export const FORKS = wordSet('F FK FRK FORK B BR BRANCH PRONG');
 
 export const WATERS = wordSet('RIVER CREEK BROOK STREAM RUN FORK BRANCH BAYOU CANAL LAKE BAY');
