@@ -1,12 +1,13 @@
+import { StartError } from '../server/startError.js';
+
 /** Something about the computer or the command that its user has to fix. The message says how. */
-export class SetupProblem extends Error {
+export class SetupProblem extends StartError {
   constructor(...lines) {
     super(lines.join('\n'));
-    this.name = 'SetupProblem';
   }
 }
 
 /** A fix is printed alone; anything else is a bug, and keeps its stack. */
 export function printFailure(error) {
-  console.error(error instanceof SetupProblem ? `\n${error.message}\n` : error);
+  console.error(error instanceof StartError ? `\n${error.message}\n` : error);
 }

@@ -4,6 +4,7 @@ import { boxAround, distanceMeters } from '../../rules/geo.js';
 import { GAUGE_REACH_M, locateWater } from '../../rules/rivers/proximity.js';
 import { FINE_ZOOM, tileAt, tilesInBox } from '../../rules/rivers/tiles.js';
 import { tileSchema } from '../../rules/rivers/wire.js';
+import { Problem } from '../../server/domain/problem.js';
 
 const SEARCH_RADII_M = [2000, 12_000];
 const INLAND_M = 200;
@@ -12,7 +13,7 @@ const INLAND_SLACK_M = 5;
 async function read(url, schema) {
   const response = await fetch(url);
   const body = await response.json();
-  if (!response.ok) throw new Error(body.error.message);
+  if (!response.ok) throw new Problem(body.error.code, body.error.message);
   return schema.parse(body);
 }
 

@@ -3,8 +3,6 @@ import { test as base, expect } from '@playwright/test';
 import { createAppDriver } from './appDriver.js';
 import { startWebStack } from './webStack.js';
 
-const FEED_SERVICES = ['usgs', 'statistics', 'fabric', 'nldi', 'weather', 'nwps', 'nws'];
-
 export { expect };
 
 export const test = base.extend({
@@ -22,10 +20,15 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** The stack that a worker's tests share. Each finds it with no reports and no faults. */
+  /** The stack that a worker's tests share. Each finds it with no reports, stored weather or faults. */
   async stack({ workerStack }, provide) {
+    await workerStack.stop();
+    workerStack.feeds.reset();
+    await workerStack.pool.query(
+      'TRUNCATE reports, deleted_reports, area_weather, budget_requests, budget_pauses CASCADE',
+    );
+    await workerStack.start();
     await provide(workerStack);
-    for (const service of FEED_SERVICES) workerStack.feeds.setFault(service, null);
   },
 
   /** Starts a stack for this test alone: for another world, other settings or a moved clock. */

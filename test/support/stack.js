@@ -103,6 +103,7 @@ export async function startStack({
     feeds,
     world,
     clock,
+    logger,
     logs,
     pool: database.pool,
     env: stackEnv,

@@ -1,10 +1,8 @@
 // The exported web build that browser tests and benchmarks run.
-import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { EXPO_CLI, EXPO_OFFLINE } from '../../dev/expo.js';
+import { exportBundles } from '../../dev/expo.js';
 import { projectPath } from '../../dev/paths.js';
 
 export const WEB_BUILD = projectPath('dev/dist');
@@ -39,9 +37,6 @@ function hashSources() {
 export async function ensureWebBuild() {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
-  await promisify(execFile)(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
-    cwd: projectPath('dev'),
-    env: { ...process.env, ...EXPO_OFFLINE },
-  });
+  await exportBundles(projectPath('dev'), ['--platform', 'web']);
   writeFileSync(STAMP, sources);
 }

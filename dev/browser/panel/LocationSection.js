@@ -30,7 +30,7 @@ export function LocationSection({ appPath }) {
   if (openSiteId && openSiteId !== siteId) setSiteId(openSiteId);
 
   useEffect(() => {
-    if (!needsSpot(choice)) return;
+    if (!needsSpot(choice) || !siteId) return;
     let wanted = true;
     askServer(`spot?${new URLSearchParams({ kind: choice, siteId })}`).then(
       (found) => {
@@ -54,7 +54,7 @@ export function LocationSection({ appPath }) {
   return (
     <Section
       title="Location"
-      note={describeSpot(location, spot)}
+      note={needsSpot(choice) && !siteId ? 'Open a gauge to be put there.' : describeSpot(location, spot)}
       problem={settingsAsked ? SETTINGS_NOTE : problem}
     >
       {Object.entries(CHOICES).map(([value, label]) => (

@@ -1,0 +1,37 @@
+import { openApp } from '../../server/app.js';
+import { readSettings } from '../../server/settings.js';
+import { dropDatabase, ensureDatabase } from '../server/databases.js';
+import { createPanel } from '../server/panel.js';
+import { storeReports } from '../server/reports/sampleReports.js';
+import { createSite } from '../server/site.js';
+import { waitForColoredMap } from './coloredMap.js';
+import { createTerminalLogger } from './logger.js';
+import { chooseMode } from './modes.js';
+
+async function prepareDatabase(mode, env) {
+  const name = `${env.DATABASE_PREFIX || 'creekword_dev'}_${mode.name}`;
+  if (mode.freshDatabase) await dropDatabase(name);
+  return ensureDatabase(name);
+}
+
+/** Puts the real server and the site behind `door`. Resolves with the mode once the map has colors. */
+export async function startBackend({ options, env, door, webApp, keep }) {
+  const mode = chooseMode(options, env);
+  const [feeds, databaseUrl] = await Promise.all([mode.startFeeds().then(keep), prepareDatabase(mode, env)]);
+  const settings = readSettings({ ...feeds.settings, DATABASE_URL: databaseUrl }, { requireUsgsKey: false });
+  const logger = createTerminalLogger();
+  const app = keep(await openApp({ settings, logger }));
+
+  const panel = createPanel({ app, apiUrl: door.url, settings, logger });
+  const { storageName, tilesUrl, title } = mode;
+  const pageSettings = { storageName, tilesUrl, panel: { title } };
+  door.serve(createSite({ api: panel.api, panelRoutes: panel.routes, webApp, pageSettings }));
+
+  if (feeds.reports) await storeReports(databaseUrl, feeds.reports);
+  await waitForColoredMap(app, () =>
+    console.log(
+      `The map has no colors yet, and the server keeps trying. The app is at ${door.pageUrl} meanwhile.`,
+    ),
+  );
+  return mode;
+}

@@ -1,0 +1,53 @@
+// The server's side of the dev panel: its routes, and the API as its switches make it behave.
+import { json, Router } from 'express';
+import { z } from 'zod';
+import { SECOND } from '../../rules/time.js';
+import { Problem } from '../../server/domain/problem.js';
+import { handleErrors } from '../../server/routes/errors.js';
+import { createHandler } from '../../server/routes/index.js';
+import { parse } from '../../server/routes/parse.js';
+import { createMemoryReports } from './reports/memoryServer.js';
+import { findSpot } from './spots.js';
+
+// Longer than the app waits for an answer.
+const REPORTS_DELAY = 12 * SECOND;
+
+const SPOT_WORDS = { creek: 'ungauged creek', inland: 'spot 200 m from water' };
+
+const spotQuery = z.object({ kind: z.enum(['gauge', 'creek', 'inland']), siteId: z.string() });
+
+function failWeather() {
+  throw new Problem('feedDown', 'The dev panel has switched the weather off.');
+}
+
+/** `apiUrl` is where `app` is served. Gives the `api` to serve in its place, and the panel's `routes`. */
+export function createPanel({ app, apiUrl, settings, logger }) {
+  const switches = { memoryReports: false, rateLimited: false, delayed: false, weatherFails: false };
+  const changesSchema = z.partialRecord(z.enum(Object.keys(switches)), z.boolean());
+  const memoryReports = createMemoryReports({ gauges: app.domain.gauges, settings, logger });
+  // A failing feed would not do: the server keeps an area's weather for 15 minutes.
+  const failingWeather = createHandler({ settings, logger, areas: [() => failWeather] });
+
+  function handlerFor({ url }) {
+    if (switches.memoryReports && url.startsWith('/reports')) return memoryReports.handler;
+    return switches.weatherFails && url.startsWith('/weather') ? failingWeather : app.handler;
+  }
+
+  const routes = Router()
+    .get('/switches', (_request, response) => response.json(switches))
+    .patch('/switches', json(), (request, response) => {
+      Object.assign(switches, parse(changesSchema, request.body));
+      memoryReports.switches.rateLimited = switches.rateLimited;
+      memoryReports.switches.delayMs = switches.delayed ? REPORTS_DELAY : 0;
+      response.json(switches);
+    })
+    .get('/spot', async (request, response) => {
+      const { kind, siteId } = parse(spotQuery, request.query);
+      const spot = await findSpot(apiUrl, kind, siteId);
+      if (!spot) throw new Problem('notFound', `No ${SPOT_WORDS[kind]} is mapped near this gauge.`);
+      response.json(spot);
+    })
+    .use(handleErrors);
+
+  return { routes, api: (request, response) => handlerFor(request)(request, response) };
+}
