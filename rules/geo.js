@@ -32,12 +32,15 @@ export function boxAround({ lat, lon }, meters) {
 }
 
 /** Boxes leave the phone only in this form, so that a view does not give away a position. */
-export const widenToWholeDegrees = ([west, south, east, north]) => [
-  Math.floor(west),
-  Math.floor(south),
-  Math.ceil(east),
-  Math.ceil(north),
-];
+export function widenToWholeDegrees([west, south, east, north]) {
+  const endsMeet = west > east && Math.floor(west) <= Math.ceil(east);
+  return [
+    endsMeet ? -180 : Math.floor(west),
+    Math.floor(south),
+    endsMeet ? 180 : Math.ceil(east),
+    Math.ceil(north),
+  ];
+}
 
 // Adding 0 turns -0 into 0.
 const roundToCell = (degrees) => Math.round(degrees * AREA_CELLS_PER_DEGREE) / AREA_CELLS_PER_DEGREE + 0;

@@ -59,10 +59,10 @@ export function formatMeasure(param, value, units) {
 /** "650 ft", "3.7 mi" or "120 mi", or their metric kin. */
 export function formatDistance(meters, units) {
   const metric = isMetric(units);
-  if (metric && meters < 1000) return `${formatNumber(meters)} m`;
+  if (metric && meters < 999.5) return `${formatNumber(meters)} m`;
   if (!metric && meters < 1000 * METERS_PER_FOOT) return `${formatNumber(meters / METERS_PER_FOOT)} ft`;
   const far = meters / (metric ? 1000 : METERS_PER_MILE);
-  return `${formatNumber(far, far < 100 ? 1 : 0)} ${metric ? 'km' : 'mi'}`;
+  return `${formatNumber(far, far < 99.95 ? 1 : 0)} ${metric ? 'km' : 'mi'}`;
 }
 
 export const formatAirTemperature = (celsius, units) =>
@@ -71,5 +71,8 @@ export const formatAirTemperature = (celsius, units) =>
 export const formatWind = (kph, units) =>
   isMetric(units) ? `${formatNumber(kph)} km/h` : `${formatNumber((kph * 1000) / METERS_PER_MILE)} mph`;
 
-export const formatRain = (mm, units) =>
-  isMetric(units) ? `${formatNumber(mm, mm < 10 ? 1 : 0)} mm` : `${formatNumber(mm / MM_PER_INCH, 2)} in`;
+/** "0.35 in" or "9.0 mm". Rain too slight to show is "a trace". */
+export function formatRain(mm, units) {
+  const amount = isMetric(units) ? formatNumber(mm, mm < 10 ? 1 : 0) : formatNumber(mm / MM_PER_INCH, 2);
+  return mm > 0 && Number(amount) === 0 ? 'a trace' : `${amount} ${isMetric(units) ? 'mm' : 'in'}`;
+}

@@ -1,5 +1,5 @@
 // A resource is one GET: `{path, schema, freshMs, saved = true, quiet, deadlineMs}`. Its path is also its
-// query key and its name in the cache.
+// query key and its name in the cache. `freshMs` may be a function of the parsed answer.
 import { DAY, SECOND } from '../../rules/time.js';
 import { BackendError } from './services/backend.js';
 
@@ -32,7 +32,8 @@ async function download({ connection, cache, clock }, { path, schema, saved = tr
 /** TanStack Query options whose data is `{value, savedAt}`: the saved copy at once, then a fresh one. */
 export function resourceQuery(core, resource) {
   const queryKey = [resource.path];
-  const freshFor = (data) => (data ? resource.freshMs - Math.abs(core.clock.now() - data.savedAt) : 0);
+  const lifeOf = typeof resource.freshMs === 'function' ? resource.freshMs : () => resource.freshMs;
+  const freshFor = (data) => (data ? lifeOf(data.value) - Math.abs(core.clock.now() - data.savedAt) : 0);
   return {
     queryKey,
     meta: { isResource: true },
