@@ -1,4 +1,4 @@
-// Which gauges are drawn, and where. These loops run over the whole country on every rebuild.
+// Which gauges are drawn, and where. These loops cover the country on every rebuild, so they avoid calls.
 import { mercatorX, mercatorY } from '../geo.js';
 import { CLOSE_ZOOM, screenX, screenY } from './camera.js';
 import { dotPath, MARGIN } from './path.js';
@@ -24,7 +24,7 @@ function indexesInView({ xs, ys }, view, margin) {
   const indexes = [];
   for (let index = 0, count = xs.length; index < count; index++) {
     if (ys[index] < top || ys[index] > bottom) continue;
-    const away = Math.abs(xs[index] - centerX);
+    const away = xs[index] > centerX ? xs[index] - centerX : centerX - xs[index];
     if (away <= halfWidth || 1 - away <= halfWidth) indexes.push(index);
   }
   return indexes;
@@ -36,8 +36,9 @@ function thin(indexes, gauges, zoom, rankOf) {
   const gridZoom = Math.floor(zoom * 2) / 2;
   const cells = Math.round((256 * 2 ** gridZoom) / (dotRadius(gridZoom) + 3.5));
   const winners = new Map();
-  for (const index of indexes) {
-    const cell = Math.floor(ys[index] * cells) * cells + Math.floor(xs[index] * cells);
+  for (let at = 0; at < indexes.length; at++) {
+    const index = indexes[at];
+    const cell = ((ys[index] * cells) | 0) * cells + ((xs[index] * cells) | 0);
     const rank = rankOf(gauges[index]);
     const winner = winners.get(cell);
     if (winner === undefined || rank > winner.rank) winners.set(cell, { index, rank });

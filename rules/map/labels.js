@@ -1,11 +1,12 @@
 // Labels are placed before they are drawn, so their widths are estimated from Inter's letter widths.
+import { createOccupancy } from './occupancy.js';
 import { isOnScreen, pointText } from './path.js';
 
-export const LABEL = { height: 22, padding: 6, strongSize: 12.5, quietSize: 11, maxFontScale: 2 };
+export const LABEL = { height: 21, padding: 5, strongSize: 12.5, quietSize: 11, maxFontScale: 2 };
 
 const MAX_LABELS = 200;
-const GAP = 5;
-const ROW_HEIGHT = 32;
+const GAP = 4;
+const SLIDES = [0.5, 0.8, 0.2];
 
 function emsOf(character) {
   if (character >= '0' && character <= '9') return 0.65;
@@ -30,39 +31,23 @@ const squareAround = ({ x, y, radius }) => ({
   height: 2 * radius,
 });
 
-/** Right, left, above and below. */
-function sidesOf({ x, y, radius }, { width, height }) {
+/** Right, left, above and below; then each of those slid along its side. */
+function placesAround({ x, y, radius }, { width, height }) {
   const reach = radius + GAP;
-  return [
-    { left: x + reach, top: y - height / 2, width, height },
-    { left: x - reach - width, top: y - height / 2, width, height },
-    { left: x - width / 2, top: y - reach - height, width, height },
-    { left: x - width / 2, top: y + reach, width, height },
-  ];
+  const [right, left] = [x + reach, x - reach - width];
+  const [above, below] = [y - reach - height, y + reach];
+  return SLIDES.flatMap((slide) => [
+    { left: right, top: y - height * slide, width, height },
+    { left, top: y - height * slide, width, height },
+    { left: x - width * slide, top: above, width, height },
+    { left: x - width * slide, top: below, width, height },
+  ]);
 }
 
-const touches = (a, b) =>
-  a.left < b.left + b.width + 1 &&
-  b.left < a.left + a.width + 1 &&
-  a.top < b.top + b.height + 1 &&
-  b.top < a.top + a.height + 1;
+const within = (value, from, length) => Math.max(from + GAP, Math.min(from + length - GAP, value));
 
-/** The boxes in use, filed by row so that a test looks only at its neighbors. */
-function createOccupancy() {
-  const rows = new Map();
-  function rowsOf({ top, height }) {
-    const crossed = [];
-    for (let row = Math.floor((top - 1) / ROW_HEIGHT); row * ROW_HEIGHT <= top + height + 1; row++) {
-      if (!rows.has(row)) rows.set(row, []);
-      crossed.push(rows.get(row));
-    }
-    return crossed;
-  }
-  return {
-    take: (box) => rowsOf(box).forEach((row) => row.push(box)),
-    isFree: (box) => !rowsOf(box).some((row) => row.some((other) => touches(box, other))),
-  };
-}
+const stemOf = ({ x, y }, { left, top, width, height }) =>
+  `M${pointText(x, y)}L${pointText(within(x, left, width), within(y, top, height))}`;
 
 /**
  * Gives each dot (`{gauge, x, y, radius}`, most important first) the first of its sides that is free.
@@ -80,13 +65,12 @@ export function placeLabels({ dots, obstacles, covered, textOf, view, fontScale 
     if (labels.length === MAX_LABELS) break;
     if (!isOnScreen(view, dot.x, dot.y)) continue;
     const text = textOf(dot.gauge);
-    const sides = sidesOf(dot, sizeOf(text, Math.min(fontScale, LABEL.maxFontScale)));
+    const places = placesAround(dot, sizeOf(text, Math.min(fontScale, LABEL.maxFontScale)));
     // Half a number reads as a wrong one, so a label is never laid across the screen's edge.
-    const box = sides.filter(isWhole).find(occupancy.isFree);
+    const box = places.find((place) => isWhole(place) && occupancy.isFree(place));
     if (!box) continue;
     occupancy.take(box);
-    const stem = `M${pointText(dot.x, dot.y)}L${pointText(box.left + box.width / 2, box.top + box.height / 2)}`;
-    labels.push({ gauge: dot.gauge, ...text, box, stem });
+    labels.push({ gauge: dot.gauge, ...text, box, stem: stemOf(dot, box) });
   }
   return labels;
 }

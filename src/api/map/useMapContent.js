@@ -6,6 +6,7 @@ import { useRiverTiles } from '../rivers/useRiverTiles.js';
 
 // Farther out, a box holds so much of the country that the national download is as quick.
 const FIRST_BOX_FROM_ZOOM = 8;
+const NO_AREAS = [];
 
 /** All that the Map draws. */
 export function useMapContent({ settledView }) {
@@ -21,5 +22,5 @@ export function useMapContent({ settledView }) {
 
   const { favorites } = useFavorites();
   const favoriteIds = useMemo(() => new Set(favorites.map((favorite) => favorite.siteId)), [favorites]);
-  return { gaugeData, tiles, favoriteIds };
+  return { gaugeData, tiles, areas: NO_AREAS, favoriteIds };
 }

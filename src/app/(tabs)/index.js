@@ -14,12 +14,6 @@ import { LiveMap } from '../../components/map/LiveMap.js';
 export default function MapRoute() {
   const viewport = useMapViewport();
   const content = useMapContent(viewport);
-  const openGauge = useOpenGauge();
-
-  function findGauge(gauge) {
-    viewport.centerOn(gauge);
-    openGauge(gauge);
-  }
 
   return (
     <LiveMap
@@ -32,8 +26,7 @@ export default function MapRoute() {
       now={useNow()}
       units={useUnits()}
       visible={useIsVisible()}
-      onOpenGauge={openGauge}
-      onFindGauge={findGauge}
+      onOpenGauge={useOpenGauge()}
       onOpenArea={({ lat, lon }) => router.navigate({ pathname: '/area', params: { lat, lon } })}
       onReport={() => router.navigate('/post')}
     />

@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { buildRivers } from '../../../rules/map/rivers.js';
 import { buildScene } from '../../../rules/map/scene.js';
 import { Current } from './layers/Current.js';
 import { Gauges } from './layers/Gauges.js';
-import { Position } from './layers/Position.js';
 import { Rivers } from './layers/Rivers.js';
 import { MapCanvas } from './MapCanvas.js';
 import { MapControls } from './MapControls.js';
@@ -22,19 +21,26 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
   const { fontScale } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
   const { covered, cover } = useCoveredBoxes();
+  const [foundId, setFoundId] = useState(null);
   const list = useMapList(events);
 
   const scene = useMemo(
-    () => view && buildScene({ gauges, view, now, units, areas, favoriteIds, fontScale, covered }),
-    [gauges, view, now, units, areas, favoriteIds, fontScale, covered],
+    () =>
+      view && buildScene({ gauges, view, now, units, areas, fix, favoriteIds, foundId, fontScale, covered }),
+    [gauges, view, now, units, areas, fix, favoriteIds, foundId, fontScale, covered],
   );
   const rivers = useMemo(() => view && buildRivers({ tiles, gauges, view, now }), [tiles, gauges, view, now]);
+
+  function handlePick(gauge) {
+    setFoundId(gauge.siteId);
+    viewport.centerOn(gauge);
+    events.onOpenGauge(gauge);
+  }
 
   const overlay = (
     <>
       <Rivers rivers={rivers} size={size} />
       <Current rivers={rivers} size={size} moving={visible && !reducedMotion} />
-      <Position fix={fix} view={view} />
       <Gauges scene={scene} size={size} />
     </>
   );
@@ -60,7 +66,7 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
         banner={banner}
         near={fix ?? viewport.settledView}
         rows={{ from: fix, units, now }}
-        onPick={events.onFindGauge}
+        onPick={handlePick}
         onLayout={cover('header')}
       />
       {list.shown && <MapList {...list.shown} rows={{ from: fix, units, now }} />}

@@ -43,6 +43,6 @@ export function drawTile(tile, { land, sea, line, muted, river }) {
 <path d="${lines(tile.z < 7 ? geography.rivers : [])}" stroke="${river}"/>
 <path d="${area(geography.lakes)}" fill="${sea}"/>
 <path d="${lines(geography.states)}" stroke="${muted}" stroke-opacity="0.35"/>
-<g fill="${muted}" font-family="Inter, system-ui, sans-serif" font-size="11" text-anchor="middle">${townNames(tile)}</g>
+<g fill="${muted}" fill-opacity="0.8" font-family="Inter, Helvetica, Arial, sans-serif" font-size="11" text-anchor="middle">${townNames(tile)}</g>
 </svg>`;
 }

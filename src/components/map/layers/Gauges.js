@@ -1,22 +1,23 @@
 import { memo } from 'react';
-import { Path } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import { useTheme } from '../../ui/theme.js';
-import { Labels } from './Labels.js';
+import { Labels, LabelStems } from './Labels.js';
 import { Layer } from './Layer.js';
 import { Markers } from './Markers.js';
+import { Position } from './Position.js';
 import { ReportBadges, ReportCircles } from './ReportCircles.js';
 
-/** A scene from `buildScene`: report areas, then gauges, then their labels. */
+/** A scene from `buildScene`. */
 export const Gauges = memo(function Gauges({ scene, size }) {
-  const { muted } = useTheme();
-  const { circles, markers, labels } = scene;
+  const { accent } = useTheme();
+  const { position, circles, found, radius, markers, labels } = scene;
   return (
     <>
+      {position && <Position position={position} />}
       <Layer {...size}>
         <ReportCircles circles={circles} />
-        {labels.length > 0 && (
-          <Path d={labels.map((label) => label.stem).join('')} stroke={muted} strokeWidth={1.5} />
-        )}
+        {found && <Circle cx={found.x} cy={found.y} r={radius + 11} fill={accent} fillOpacity={0.3} />}
+        <LabelStems labels={labels} />
         <Markers markers={markers} />
       </Layer>
       <ReportBadges circles={circles} />

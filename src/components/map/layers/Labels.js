@@ -1,8 +1,12 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
+import { Path } from 'react-native-svg';
 import { LABEL } from '../../../../rules/map/labels.js';
 import { FONTS } from '../../ui/fonts.js';
-import { makeStyles } from '../../ui/theme.js';
+import { makeStyles, useTheme } from '../../ui/theme.js';
+
+// In the dark a card is the color of the land.
+const groundOf = (theme) => (theme.isDark ? theme.line : theme.card);
 
 const useStyles = makeStyles((theme) => ({
   label: {
@@ -11,7 +15,7 @@ const useStyles = makeStyles((theme) => ({
     borderRadius: 7,
     borderWidth: 1,
     borderColor: theme.line,
-    backgroundColor: theme.card,
+    backgroundColor: groundOf(theme),
   },
   strong: {
     // The label's width is an estimate, and a number must never wrap or lose a digit to it.
@@ -36,6 +40,19 @@ const Words = memo(function Words({ strong, quiet }) {
     </Text>
   );
 });
+
+/** Thick and in the label's own color: a thin dark stem would read as a minus sign. */
+export function LabelStems({ labels }) {
+  const theme = useTheme();
+  if (labels.length === 0) return null;
+  const path = labels.map((label) => label.stem).join('');
+  return (
+    <>
+      <Path d={path} stroke={theme.line} strokeWidth={8} />
+      <Path d={path} stroke={groundOf(theme)} strokeWidth={6} />
+    </>
+  );
+}
 
 /** Ordinary text, because Android lays out SVG text a glyph at a time. */
 export function Labels({ labels }) {
