@@ -5,6 +5,9 @@ import { stripVTControlCharacters } from 'node:util';
 const GREETING =
   /^(Starting|Waiting on|Logs for your project|Networking has been disabled|Skipping dependency|$)/;
 
+// React and React Native print these at every page load.
+const PAGE_LOAD_CHATTER = /React DevTools|Running application|"rootTag"|^Development-level|^Performance opt/;
+
 // Leaflet's style sheet names three icons that the app never shows, and Metro quotes each one.
 const LEAFLET_ICON_WARNING = /Importing local resources in CSS.*leaflet\.css/;
 const QUOTED_SOURCE = /^\|[\s>\d]*(\||$)/;
@@ -15,6 +18,6 @@ export function printMetroOutput(stream) {
   createInterface({ input: stream }).on('line', (line) => {
     const text = stripVTControlCharacters(line);
     inIconWarning = LEAFLET_ICON_WARNING.test(text) || (inIconWarning && QUOTED_SOURCE.test(text));
-    if (!inIconWarning && !GREETING.test(text)) console.log(line);
+    if (!inIconWarning && !GREETING.test(text) && !PAGE_LOAD_CHATTER.test(text)) console.log(line);
   });
 }

@@ -1,6 +1,7 @@
 // The server's side of the dev panel: its routes, and the API as its switches make it behave.
 import { json, Router } from 'express';
 import { z } from 'zod';
+import { distanceMeters } from '../../rules/geo.js';
 import { SECOND } from '../../rules/time.js';
 import { Problem } from '../../server/domain/problem.js';
 import { handleErrors } from '../../server/routes/errors.js';
@@ -8,6 +9,7 @@ import { createHandler } from '../../server/routes/index.js';
 import { parse } from '../../server/routes/parse.js';
 import { createMemoryReports } from './reports/memoryServer.js';
 import { findSpot } from './spots.js';
+import { POTOMAC } from './world/sample/potomac.js';
 
 // Longer than the app waits for an answer.
 const REPORTS_DELAY = 12 * SECOND;
@@ -15,6 +17,13 @@ const REPORTS_DELAY = 12 * SECOND;
 const SPOT_WORDS = { creek: 'ungauged creek', inland: 'spot 200 m from water' };
 
 const spotQuery = z.object({ kind: z.enum(['gauge', 'creek', 'inland']), siteId: z.string() });
+
+/** Where a spot is before any gauge has been opened: at the Potomac, or as near to it as there are gauges. */
+async function firstSiteId(gauges) {
+  const metersTo = (gauge) => distanceMeters(POTOMAC, gauge);
+  const all = await gauges.inBox([-180, -90, 180, 90]);
+  return all.reduce((nearest, gauge) => (metersTo(gauge) < metersTo(nearest) ? gauge : nearest)).siteId;
+}
 
 function failWeather() {
   throw new Problem('feedDown', 'The dev panel has switched the weather off.');
@@ -43,7 +52,7 @@ export function createPanel({ app, apiUrl, settings, logger }) {
     })
     .get('/spot', async (request, response) => {
       const { kind, siteId } = parse(spotQuery, request.query);
-      const spot = await findSpot(apiUrl, kind, siteId);
+      const spot = await findSpot(apiUrl, kind, siteId || (await firstSiteId(app.domain.gauges)));
       if (!spot) throw new Problem('notFound', `No ${SPOT_WORDS[kind]} is mapped near this gauge.`);
       response.json(spot);
     })

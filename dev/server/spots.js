@@ -72,7 +72,7 @@ export async function findSpot(apiUrl, kind, siteId) {
     const known = await readSurroundings(apiUrl, gauge, meters);
     const found = riverPointsNear(gauge, meters, known.tiles)
       .flatMap((riverPoint) => candidates(riverPoint))
-      .find((point) => fits(locateWater({ point, ...known })));
+      .find((point) => fits(locateWater({ point, preferredSiteId: siteId, ...known })));
     if (found) return spotAt(found);
   }
   return null;

@@ -19,7 +19,7 @@ const needsSpot = (choice) => choice !== 'browser' && choice !== 'denied';
 const describeSpot = (location, spot) =>
   needsSpot(location) && `${location === 'gauge' ? 'At' : 'Near'} ${fullName(spot.gaugeName)}.`;
 
-/** A spot follows the gauge that was opened last. */
+/** A spot follows the gauge that was opened last. Until one is, the server chooses. */
 export function LocationSection({ appPath }) {
   const { location, spot, settingsAsked } = useSwitches();
   const [choice, setChoice] = useState(location);
@@ -30,7 +30,7 @@ export function LocationSection({ appPath }) {
   if (openSiteId && openSiteId !== siteId) setSiteId(openSiteId);
 
   useEffect(() => {
-    if (!needsSpot(choice) || !siteId) return;
+    if (!needsSpot(choice)) return;
     let wanted = true;
     askServer(`spot?${new URLSearchParams({ kind: choice, siteId })}`).then(
       (found) => {
@@ -54,7 +54,7 @@ export function LocationSection({ appPath }) {
   return (
     <Section
       title="Location"
-      note={needsSpot(choice) && !siteId ? 'Open a gauge to be put there.' : describeSpot(location, spot)}
+      note={describeSpot(location, spot)}
       problem={settingsAsked ? SETTINGS_NOTE : problem}
     >
       {Object.entries(CHOICES).map(([value, label]) => (

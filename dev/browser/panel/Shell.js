@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { pageSettings } from '../pageSettings.js';
 import { Desk } from './Desk.js';
 import { Drawer } from './Drawer.js';
@@ -6,15 +6,16 @@ import './panel.css';
 
 const roomForBoth = window.matchMedia('(min-width: 780px)');
 
-function onRoomChange(listener) {
-  roomForBoth.addEventListener('change', listener);
-  return () => roomForBoth.removeEventListener('change', listener);
-}
+function WithPanel({ app }) {
+  const [wide] = useState(roomForBoth.matches);
 
-/** Puts the dev panel beside the app in a wide window, and behind a handle in a narrow one. */
-export function Shell({ children: app }) {
-  const wide = useSyncExternalStore(onRoomChange, () => roomForBoth.matches);
-  if (!pageSettings.panel || window.frameElement) return app;
+  // The app moves into or out of a frame, and its router reads the address only when a page loads.
+  useEffect(() => {
+    const reload = () => window.location.reload();
+    roomForBoth.addEventListener('change', reload);
+    return () => roomForBoth.removeEventListener('change', reload);
+  }, []);
+
   if (wide) return <Desk />;
   return (
     <>
@@ -22,4 +23,9 @@ export function Shell({ children: app }) {
       <Drawer />
     </>
   );
+}
+
+/** Puts the dev panel beside the app in a wide window, and behind a handle in a narrow one. */
+export function Shell({ children }) {
+  return pageSettings.panel && !window.frameElement ? <WithPanel app={children} /> : children;
 }

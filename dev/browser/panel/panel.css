@@ -1,4 +1,4 @@
-/* The variables are the app's theme colors (useThemeVariables.js). */
+/* The variables are the app's colors and fonts (useThemeVariables.js). */
 .dev-desk {
   display: flex;
   flex: 1;
@@ -67,7 +67,7 @@
   overflow-y: auto;
   color: var(--ink);
   font:
-    14px/20px system-ui,
+    14px/20px var(--regular),
     sans-serif;
 }
 
@@ -79,8 +79,7 @@
 
 .dev-panel h1 {
   margin: 0;
-  font-size: 18px;
-  line-height: 24px;
+  font: 22px/28px var(--title);
 }
 
 .dev-panel button {
@@ -90,7 +89,7 @@
   background: none;
   color: var(--accent);
   font: inherit;
-  font-weight: 600;
+  font-family: var(--strong);
   cursor: pointer;
 }
 
@@ -124,7 +123,7 @@
   padding: 0;
   color: var(--muted);
   font-size: 13px;
-  font-weight: 600;
+  font-family: var(--strong);
 }
 
 .dev-card {
