@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadReplayWorld } from '../../../dev/server/world/replay.js';
 import { DAY, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
@@ -125,6 +125,7 @@ test('files as spreadsheets save them give the same world', async () => {
     (text) => `\uFEFF${text.replaceAll('\n', '\r\n')}`,
     (text) => `\uFEFF${text.replace(/[^,\n]+/g, '"$&"')}`,
     (text) => `Rivers, 2020\n\n${text.replaceAll(',', ';').replaceAll('\n', '\n;;\n\n')}`,
+    (text) => text.replace('\n', '\r\n').replace(/\n$/, '\r'),
     (text) => text.replace(/^0|(?<=,)000/gm, ''),
     (text) => text.replace(/T(\d\d:\d\d):00Z/g, ' $1'),
   ]) {

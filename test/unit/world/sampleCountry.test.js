@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { groundAt } from '../../../dev/server/world/land.js';
 import { createSampleWorld } from '../../../dev/server/world/sample.js';
 import { classifyFlow } from '../../../rules/gauges/flowClass.js';

@@ -12,7 +12,7 @@ export function siteNumber(text) {
 
 export function words(text) {
   if (text === '' || text.includes('\uFFFD')) throw new Error('Expected text, saved as UTF-8.');
-  return text;
+  return text.replace(/\s+/g, ' ');
 }
 
 export function number(text) {

@@ -1,5 +1,5 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { pipeline } from 'node:stream';
+import { pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import Papa from 'papaparse';
 
@@ -12,12 +12,24 @@ export class ReplayError extends Error {
 
 const delimiterOfHeader = (text) => text.match(/^.*site_no.*$/im)?.[0].match(/[,;\t|]/)?.[0] ?? ',';
 
+/** The file's text in pieces, with every kind of line end as \n. */
+async function* textOf(path) {
+  const file = createReadStream(path);
+  const bytes = path.endsWith('.gz') ? pipeline(file, createGunzip({ chunkSize: 65_536 }), () => {}) : file;
+  let previous = '';
+  for await (const piece of bytes.setEncoding('utf8')) {
+    const endsSplitLineEnd = previous.endsWith('\r') && piece.startsWith('\n');
+    yield piece.slice(endsSplitLineEnd ? 1 : 0).replace(/\r\n?/g, '\n');
+    previous = piece;
+  }
+}
+
 function forEachRow(path, onRow) {
   return new Promise((resolve, reject) => {
-    const file = createReadStream(path);
-    const text = path.endsWith('.gz') ? pipeline(file, createGunzip({ chunkSize: 65_536 }), () => {}) : file;
-    Papa.parse(text.setEncoding('utf8'), {
+    const text = Readable.from(textOf(path));
+    Papa.parse(text, {
       delimiter: delimiterOfHeader,
+      newline: '\n',
       beforeFirstChunk: (chunk) => chunk.replace(/^\uFEFF/, ''),
       chunk: ({ data }) => data.forEach(onRow),
       complete: resolve,

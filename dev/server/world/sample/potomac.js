@@ -23,11 +23,13 @@ export const POTOMAC_COURSE = [
 
 const FORTNIGHT = 14 * DAY;
 const RISES = [
-  { start: 1.5 * DAY, riseMs: 22 * HOUR, size: 0.55 },
-  { start: 6 * DAY, riseMs: 34 * HOUR, size: 1.5 },
+  { start: 0, riseMs: 4 * DAY, size: 0.15 },
+  { start: 1.5 * DAY, riseMs: 22 * HOUR, size: 0.45 },
+  { start: 6 * DAY, riseMs: 34 * HOUR, size: 1.4 },
+  { start: 10.5 * DAY, riseMs: 20 * HOUR, size: 0.18 },
 ];
 
-/** Two rises a fortnight, the last of which has just eased to 8,120 cfs at `now`. It then stays there. */
+/** The same rises each fortnight, the last of which has just eased to 8,120 cfs at `now`. It then stays there. */
 export function potomacFlow(time, now) {
   const age = Math.max(0, now - HOUR - time);
   const intoFortnight = FORTNIGHT - (age % FORTNIGHT);

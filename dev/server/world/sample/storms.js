@@ -67,11 +67,11 @@ export function createStorms(seed) {
       const reach = storm.radius + basinRadius;
       const rainMm = (storm.depthMm * closeness(storm, basin, reach) * storm.radius) / reach;
       if (rainMm === 0) return;
-      rises.push({
-        start: storm.start + travelMs,
-        riseMs: Math.min(LONGEST_RISE, (storm.hours + 3) * HOUR + travelMs / 2),
-        size: (rainMm / 20) ** 1.5,
-      });
+      const start = storm.start + travelMs;
+      const size = (rainMm / 20) ** 1.5;
+      rises.push({ start, riseMs: Math.min(LONGEST_RISE, (storm.hours + 3) * HOUR + travelMs / 2), size });
+      // What soaks in seeps out over the next week.
+      rises.push({ start, riseMs: LONGEST_RISE, size: size / 10 });
     });
     return rises;
   }
