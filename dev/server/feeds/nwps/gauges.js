@@ -2,6 +2,7 @@
 // in feet on the world's own datum and in cfs; either can be null.
 import { distanceMeters } from '../../../../rules/geo.js';
 import { DAY, floorTo, HOUR, MINUTE } from '../../../../rules/time.js';
+import { depthFt } from '../../world/sample/hydrographs.js';
 import { lazily } from '../shared/stable.js';
 import { listGauges, usgsGauge } from './listing.js';
 
@@ -12,7 +13,6 @@ const ICE_FREE_DAY = Date.UTC(2024, 6, 1);
 const LEAST_MEDIAN_FOR_STAGES = 20;
 const MEDIANS_AT_STAGE = { action: 3, minor: 4.5, moderate: 7, major: 10 };
 
-const depthFt = (cfs) => 0.3 * Math.cbrt(cfs);
 const upToTenth = (feet) => Math.ceil(feet * 10) / 10;
 
 /** From the lowest to the highest. */
