@@ -1,0 +1,54 @@
+// What belongs on a gauge's chart, before it has a size. Values are in cfs, feet and °C.
+import { DAY } from '../time.js';
+import { endOfSeries, latestOf, readingsOf } from './readings.js';
+
+export const SPANS_IN_DAYS = [2, 7, 14];
+const PARAMS = ['flow', 'height', 'temperature'];
+
+export const PARAM_WORDS = { flow: 'Flow', height: 'Gage height', temperature: 'Water temperature' };
+
+/** What the gauge has a chart of. `series` is null until it has loaded. */
+export const chartedParams = (gauge, series) =>
+  PARAMS.filter((param) => latestOf(gauge, param) || series?.[param].some((value) => value !== null));
+
+/** Each day's percentiles with its `from` and `to`, cut to the chart's own. */
+function normalsWithin(normals, from, to) {
+  return normals
+    .map(({ start, ...percentiles }, day) => ({
+      ...percentiles,
+      from: Math.max(start, from),
+      to: Math.min(normals[day + 1]?.start ?? start + DAY, to),
+    }))
+    .filter((day) => day.from < day.to);
+}
+
+/**
+ * The last `days` of `param`, and as many again of the `forecast` readings at most. The days are counted back
+ * from where the data ends, so that a saved chart is still whole long after its download.
+ */
+export function chartContent({ gauge, series, param, days, now, ...context }) {
+  const { normals = [], range = null, forecast = [], stages = [] } = context;
+  const readings = readingsOf(series, param, gauge);
+  const end = Math.max(endOfSeries(series), readings.at(-1)?.t ?? -Infinity);
+  const ahead = forecast.filter(({ t }) => t > Math.max(now, end) && t <= now + days * DAY);
+  const from = end - days * DAY;
+  const to = ahead.at(-1)?.t ?? end;
+  return {
+    param,
+    days,
+    from,
+    to,
+    now,
+    readings: readings.filter(({ t }) => t >= from),
+    forecast: ahead,
+    normals: param === 'flow' ? normalsWithin(normals, from, to) : [],
+    range: range?.param === param ? range : null,
+    stages: param === 'height' ? stages : [],
+  };
+}
+
+/** The 25th to 75th percentile of the last measured day as a range, or null. */
+export function usualRangeOf({ normals, now }) {
+  const day = normals.findLast(({ from }) => from <= now);
+  return day && day.p25 !== null && day.p75 !== null ? { param: 'flow', low: day.p25, high: day.p75 } : null;
+}

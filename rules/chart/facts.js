@@ -1,0 +1,25 @@
+// The numbers under a chart, as `{title, value}`.
+import { freshnessOf } from '../gauges/condition.js';
+import { formatChange, paceOf } from '../gauges/pace.js';
+import { formatAge } from '../timeText.js';
+import { formatMeasure } from '../units.js';
+import { latestOf, readingsOf } from './readings.js';
+
+function paceFacts({ gauge, series, param, units, now }) {
+  if (gauge.status === 'unconfirmed') return [];
+  return paceOf(readingsOf(series, param, gauge), latestOf(gauge, param), now).map(({ hours, change }) => ({
+    title: `Last ${hours} h`,
+    value: formatChange(param, change, units),
+  }));
+}
+
+function temperatureFacts({ gauge, series, units, now }) {
+  const latest = readingsOf(series, 'temperature', gauge).at(-1);
+  const freshness = latest && freshnessOf(latest.t, now);
+  if (!latest || freshness === 'old') return [];
+  const title = freshness === 'fresh' ? 'Water' : `Water, ${formatAge(latest.t, now)}`;
+  return [{ title, value: formatMeasure('temperature', latest.value, units) }];
+}
+
+/** How fast `param`, flow or height, is changing, and the water's temperature. */
+export const chartFacts = (chart) => [...paceFacts(chart), ...temperatureFacts(chart)];

@@ -1,0 +1,59 @@
+// What a reading is compared with: the usual range and median, the user's range and the flood stages.
+import { area, line } from 'd3-shape';
+
+// The readings keep at least a quarter of the height, unless they hardly move.
+const REACH_IN_SPREADS = 1.5;
+const LEAST_REACH = { flow: (cfs) => Math.abs(cfs) / 2, height: () => 2, temperature: () => 0 };
+
+/** `[low, high]` widened to the guides that are near enough to show without flattening the line. */
+export function withNearGuides([low, high], { param, normals, range, stages }) {
+  const reach = Math.max((high - low) * REACH_IN_SPREADS, LEAST_REACH[param](high));
+  const near = [
+    ...normals.map(({ p50 }) => p50),
+    ...(range ? [range.low, range.high] : []),
+    ...stages.map(({ value }) => value),
+  ].filter((level) => level !== null && level >= low - reach && level <= high + reach);
+  return [Math.min(low, ...near), Math.max(high, ...near)];
+}
+
+/** The paths of the usual range and the median, through the middle of each day. They may leave the plot. */
+export function traceNormals(normals, { x, y }) {
+  const points = normals.flatMap((day, index) => {
+    const times = [(day.from + day.to) / 2];
+    if (index === 0) times.unshift(day.from);
+    if (index === normals.length - 1) times.push(day.to);
+    return times.map((t) => ({ ...day, x: x(t) }));
+  });
+  const usual = area()
+    .defined(({ p25, p75 }) => p25 !== null && p75 !== null)
+    .x((point) => point.x)
+    .y0(({ p25 }) => y(p25))
+    .y1(({ p75 }) => y(p75));
+  const median = line()
+    .defined(({ p50 }) => p50 !== null)
+    .x((point) => point.x)
+    .y(({ p50 }) => y(p50));
+  return { usual: usual.digits(1)(points) ?? '', median: median.digits(1)(points) ?? '' };
+}
+
+/** `{top, bottom}` of the user's range, just past the plot's edge where it goes on, or null. */
+export function placeRange(range, { y, floor }) {
+  if (!range) return null;
+  const [above, below] = [-2, floor + 2];
+  const top = range.high === null ? above : Math.max(y(range.high), above);
+  const bottom = range.low === null ? below : Math.min(y(range.low), below);
+  return top <= bottom ? { top, bottom } : null;
+}
+
+/** The flood stages inside the plot, lowest first. One too close to the last has no room for its name. */
+export function placeStages(stages, { y, floor }, lineHeight) {
+  let lastNamedY = Infinity;
+  return stages
+    .map(({ name, value }) => ({ name, y: y(value) }))
+    .filter((stage) => stage.y >= 0 && stage.y <= floor)
+    .map((stage) => {
+      const named = lastNamedY - stage.y >= lineHeight;
+      if (named) lastNamedY = stage.y;
+      return { ...stage, named };
+    });
+}

@@ -1,0 +1,9 @@
+import { Text } from '../ui/Text.js';
+
+export function FinePrint() {
+  return (
+    <Text variant="caption" color="muted">
+      Gauge data is provisional. Verify conditions at the water.
+    </Text>
+  );
+}

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { displayName } from '../../../rules/gauges/names/index.js';
+import { siteLabel } from '../../../rules/gauges/readingWords.js';
+import { Text } from '../ui/Text.js';
+
+export function GaugeName({ name, siteId }) {
+  const { river, place } = displayName(name);
+  const unbrokenSite = siteLabel(siteId).replace(' ', '\u00a0');
+  return (
+    <View>
+      <Text variant="display">{river}</Text>
+      <Text color="muted" selectable>
+        {[place, unbrokenSite].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}

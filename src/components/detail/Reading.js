@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { conditionOf, freshnessOf, headlineOf } from '../../../rules/gauges/condition.js';
+import { readAtWords, standingOf } from '../../../rules/gauges/readingWords.js';
+import { ClassDot } from '../gauges/ClassDot.js';
+import { Measure } from '../gauges/Measure.js';
+import { TrendMark } from '../gauges/TrendMark.js';
+import { Tag } from '../ui/Tag.js';
+import { Text } from '../ui/Text.js';
+
+const WARNING_STATUSES = ['unconfirmed', 'flood'];
+
+const styles = StyleSheet.create({
+  reading: { gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, rowGap: 4 },
+  numbers: { alignItems: 'baseline', marginBottom: -4 },
+  standing: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
+  words: { flexShrink: 1 },
+  height: { fontSize: 22, lineHeight: 28 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
+});
+
+const inkFor = (readAt, now) => (freshnessOf(readAt, now) === 'old' ? 'muted' : 'ink');
+
+function ReadAt({ what, readAt, now, timeZone }) {
+  return (
+    <Text variant="caption" color={freshnessOf(readAt, now) === 'fresh' ? 'muted' : 'notice'}>
+      {`${what} ${readAtWords(readAt, now, timeZone)}`}
+    </Text>
+  );
+}
+
+/** The big number, what it means and when it was read. `tags` are props of Tags. */
+export function Reading({ gauge, tags, units, now }) {
+  const { latestAt, heightAt, latestHeightFt, timeZone } = gauge;
+  const condition = conditionOf(gauge, now);
+  const headline = headlineOf(gauge);
+  const { word, note } = standingOf(gauge, condition);
+  const hasBoth = headline?.param === 'flow' && latestHeightFt !== null;
+  const measure = { units, unitVariant: 'body' };
+
+  return (
+    <View testID="reading" style={styles.reading}>
+      {headline && (
+        <View style={[styles.row, styles.numbers]}>
+          <Measure {...measure} {...headline} variant="hero" color={inkFor(latestAt, now)} />
+          {hasBoth && (
+            <Measure
+              {...measure}
+              param="height"
+              value={latestHeightFt}
+              color={inkFor(heightAt, now)}
+              style={styles.height}
+            />
+          )}
+        </View>
+      )}
+      <View style={styles.row}>
+        <View style={styles.standing}>
+          <ClassDot condition={condition} />
+          <Text
+            variant={headline ? 'strong' : 'figure'}
+            color={WARNING_STATUSES.includes(gauge.status) ? 'notice' : 'ink'}
+            style={styles.words}
+          >
+            {word}
+            {note && <Text color="muted">{`\u2002${note}`}</Text>}
+          </Text>
+        </View>
+        <TrendMark condition={condition} />
+      </View>
+      <ReadAt what="Updated" readAt={latestAt} now={now} timeZone={timeZone} />
+      {hasBoth && heightAt !== latestAt && (
+        <ReadAt what="Height updated" readAt={heightAt} now={now} timeZone={timeZone} />
+      )}
+      {tags.length > 0 && (
+        <View style={styles.tags}>
+          {tags.map((tag) => (
+            <Tag key={tag.title} {...tag} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
