@@ -13,7 +13,9 @@ export function metersToPath({ lat, lon }, coords, skipSegment) {
     const runY = coords[i + 3] - coords[i + 1];
     const along = -(startX * runX + startY * runY) / (runX * runX + runY * runY || 1);
     const share = Math.max(0, Math.min(1, along));
-    leastSquared = Math.min(leastSquared, (startX + share * runX) ** 2 + (startY + share * runY) ** 2);
+    const x = startX + share * runX;
+    const y = startY + share * runY;
+    leastSquared = Math.min(leastSquared, x * x + y * y);
   }
   return Math.sqrt(leastSquared) * METERS_PER_DEGREE;
 }

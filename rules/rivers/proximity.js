@@ -9,6 +9,7 @@ export const AT_WATER_M = 30.5;
 export const GAUGE_REACH_M = 10 * METERS_PER_MILE;
 export const FIX_MAX_AGE_MS = 30 * SECOND;
 const FIX_MAX_ERROR_M = 50;
+const CLOSE_BY_M = 1000;
 
 /** 'good', 'searching' (no recent fix) or 'rough'. Phones give an unknown accuracy as null, 0 or less. */
 export function judgeFix(fix, deviceNow) {
@@ -16,6 +17,8 @@ export function judgeFix(fix, deviceNow) {
   if (!isRecent) return 'searching';
   return fix.accuracyM > 0 && fix.accuracyM <= FIX_MAX_ERROR_M ? 'good' : 'rough';
 }
+
+const fineKeysWithin = (point, meters) => tilesInBox(boxAround(point, meters), FINE_ZOOM);
 
 /** Every line and bank as `{meters, levelPath, name}`. A bank takes the nearest river that runs along it. */
 function measureWaters(point, tiles) {
@@ -33,6 +36,14 @@ function measureWaters(point, tiles) {
     }),
   );
   return [...banks, ...lines];
+}
+
+/** Farther tiles are measured only when the close ones show no water close by. */
+function measureNearestWaters(point, tiles) {
+  const closeKeys = fineKeysWithin(point, CLOSE_BY_M);
+  const closeTiles = tiles.filter((tile) => closeKeys.includes(tile.key));
+  const waters = measureWaters(point, closeTiles);
+  return waters.some(({ meters }) => meters <= CLOSE_BY_M) ? waters : measureWaters(point, tiles);
 }
 
 /** Every gauge as `{gauge, meters, levelPath, preferred}`; `levelPath` is undefined where no tile names it. */
@@ -64,7 +75,7 @@ function onRiver(waters, sites) {
 }
 
 function isMapped(point, tiles) {
-  const needed = tilesInBox(boxAround(point, AT_WATER_M), FINE_ZOOM);
+  const needed = fineKeysWithin(point, AT_WATER_M);
   const isWhole = (key) => tiles.some((tile) => tile.key === key && !tile.partial);
   return needed.length > 0 && needed.every(isWhole) && tiles.some((tile) => tile.lines.length > 0);
 }
@@ -76,7 +87,7 @@ function isMapped(point, tiles) {
 export function locateWater({ point, gauges, tiles, preferredSiteId = null }) {
   const fineTiles = tiles.filter((tile) => isFineTile(tile.key));
   const sites = measureGauges({ point, gauges, preferredSiteId }, fineTiles);
-  const waters = measureWaters(point, fineTiles);
+  const waters = measureNearestWaters(point, fineTiles);
 
   const sitesHere = within(AT_WATER_M, sites);
   const site = sitesHere.find(({ preferred }) => preferred) ?? nearestOf(sitesHere);
@@ -104,7 +115,7 @@ export function couldChange(place, known, awaitedKeys) {
   if (place.kind === 'noRiverMap') return awaitedKeys.length > 0;
   const decidingKeys =
     place.kind === 'tooFar'
-      ? tilesInBox(boxAround(known.point, place.meters), FINE_ZOOM)
+      ? fineKeysWithin(known.point, place.meters)
       : rivalsOf(place.gauge, known).map((gauge) => tileAt(gauge, FINE_ZOOM));
   return decidingKeys.some((key) => awaitedKeys.includes(key));
 }

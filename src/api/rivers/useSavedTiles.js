@@ -30,6 +30,8 @@ export function useSavedTiles(keys) {
   useQuery({
     queryKey: ['savedTiles', keys.join()],
     queryFn: () => saveTiles(core, keys),
+    // Has it run again once the cache is cleared.
+    meta: { isResource: true },
     enabled: keys.length > 0,
     staleTime: HOUR,
     refetchInterval: ({ state }) => state.error !== null && retryDelay(state),
