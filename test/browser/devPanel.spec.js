@@ -16,7 +16,7 @@ test('a wide window shows the app at phone size, steered by the panel beside it'
   expect(await page.locator('iframe').boundingBox()).toMatchObject({ width: 390, height: 844 });
 
   await page.getByLabel('At the open gauge').check();
-  await expect(phone.getByRole('button', { name: /Potomac River/ }).first()).toContainText(/\b0 ft/);
+  await expect(phone.getByRole('button', { name: /Potomac River.*, 0 ft/ })).toBeVisible();
   await page.getByLabel('Denied').check();
   await expect(phone.getByText(DENIED)).toBeVisible();
 
