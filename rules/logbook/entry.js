@@ -1,0 +1,62 @@
+// A logbook entry, as stored on the phone and in a backup. Every later release must read this shape.
+import { z } from 'zod';
+import { weatherSchema } from '../reports/weather.js';
+import { NO_WORDS, wordsSchema } from '../reports/words.js';
+import { siteIdSchema } from '../schemas.js';
+
+export const NOTE_LIMIT = 1000;
+export const RATINGS = [1, 2, 3, 4, 5];
+
+/** In code points, so that a fish emoji is one character and not two. */
+export const noteLength = (note) => [...note].length;
+
+const fitsNote = (note) => note.length <= NOTE_LIMIT || noteLength(note) <= NOTE_LIMIT;
+
+// Always as `toISOString` writes it, so that times sort as text.
+const storedTime = z.iso.datetime({ precision: 3 });
+
+/**
+ * `gaugeName` is the gauge's name as the server gives it, or the river's where there is no gauge.
+ * `cfs` and `heightFt` are the snapshot for `at`; once `snapshotFinal`, no better one is looked for.
+ */
+export const entrySchema = z.object({
+  id: z.string().regex(/^[\w-]{1,64}$/),
+  kind: z.enum(['visit', 'report']),
+  siteId: siteIdSchema.nullable(),
+  gaugeName: z.string().max(500).nullable(),
+  at: storedTime,
+  cfs: z.number().nullable(),
+  heightFt: z.number().nullable(),
+  snapshotFinal: z.boolean(),
+  note: z.string().refine(fitsNote),
+  rating: z.literal(RATINGS).nullable(),
+  words: wordsSchema,
+  weather: weatherSchema.nullable(),
+  reportId: z.guid().nullable(),
+  sharing: z.enum(['private', 'waiting', 'shared', 'notShared']),
+  createdAt: storedTime,
+  updatedAt: storedTime,
+});
+
+export const BLANK_ENTRY = {
+  kind: 'visit',
+  siteId: null,
+  gaugeName: null,
+  cfs: null,
+  heightFt: null,
+  snapshotFinal: false,
+  note: '',
+  rating: null,
+  words: NO_WORDS,
+  weather: null,
+  reportId: null,
+  sharing: 'private',
+};
+
+/** Whether the server has a copy of this entry's report, or may be about to. */
+export const mayBeShared = ({ sharing }) => sharing === 'waiting' || sharing === 'shared';
+
+const descending = (a, b) => Number(a < b) - Number(a > b);
+
+export const newestFirst = (a, b) =>
+  descending(a.at, b.at) || descending(a.createdAt, b.createdAt) || descending(a.id, b.id);

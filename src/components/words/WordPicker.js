@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import {
+  chosenWords,
+  toggleWord,
+  WORD_PAIRS,
+  WORD_TOGGLES,
+  wordLabel,
+} from '../../../rules/reports/words.js';
+import { Icon } from '../ui/Icon.js';
+import { Text } from '../ui/Text.js';
+import { Field } from '../ui/TextField.js';
+import { makeStyles, RADIUS } from '../ui/theme.js';
+import { Touchable } from '../ui/Touchable.js';
+
+const GROUPS = [...WORD_PAIRS, { label: 'Also', words: WORD_TOGGLES }];
+
+const useStyles = makeStyles((theme) => ({
+  picker: { gap: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: {
+    flexGrow: 1,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderWidth: 1,
+    borderColor: theme.line,
+    borderRadius: RADIUS.control,
+    backgroundColor: theme.card,
+  },
+  chosen: { borderWidth: 2, borderColor: theme.accent, backgroundColor: theme.soft },
+}));
+
+function Chip({ word, chosen, share, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={chosen}
+      label={wordLabel(word)}
+      onPress={onPress}
+      style={[styles.chip, { minWidth: share }, chosen && styles.chosen]}
+    >
+      {chosen && <Icon name="checkmark" size={16} color="accent" />}
+      <Text variant="strong" color={chosen ? 'accent' : 'ink'}>
+        {wordLabel(word)}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Three exclusive pairs and three toggles. `onChange` gets all the words after a tap. */
+export function WordPicker({ words, onChange }) {
+  const styles = useStyles();
+  const chosen = chosenWords(words);
+  return (
+    <View style={styles.picker}>
+      {GROUPS.map((group) => (
+        <Field key={group.label} label={group.label}>
+          <View role="group" aria-label={group.label} style={styles.row}>
+            {group.words.map((word) => (
+              <Chip
+                key={word}
+                word={word}
+                chosen={chosen.includes(word)}
+                // Equal widths that still wrap when the text is large.
+                share={`${92 / group.words.length}%`}
+                onPress={() => onChange(toggleWord(words, word))}
+              />
+            ))}
+          </View>
+        </Field>
+      ))}
+    </View>
+  );
+}
