@@ -41,6 +41,14 @@ export const checkDatabaseServer = () =>
     if (!rows[0].allowed) throw cannotCreateDatabases(client);
   });
 
+export const listOwnDatabases = () =>
+  onServer(async (client) => {
+    const { rows } = await client.query(
+      'SELECT datname FROM pg_database WHERE pg_get_userbyid(datdba) = current_user',
+    );
+    return rows.map((row) => row.datname);
+  });
+
 /** Creates the database unless it exists, and gives its address. */
 export const ensureDatabase = (name) =>
   onServer(async (client) => {

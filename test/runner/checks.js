@@ -1,11 +1,15 @@
 // Each check is one Node command. `count` reads its tests from what it printed; without that it is one test.
+// Its `needs` run once before any check starts, so that a missing program is one message and not a hundred failures.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { projectPath } from '../../dev/paths.js';
 import { checkDatabaseServer } from '../../dev/server/databases.js';
 import { SetupProblem } from '../../dev/setupProblem.js';
 import { findChromium } from '../support/chromium.js';
+import { dropAbandonedTestDatabases } from '../support/database.js';
 import { countJest, countNodeTest, countPlaywright } from './counts.js';
+
+const DATABASE = [checkDatabaseServer, dropAbandonedTestDatabases];
 
 const program = (name) => projectPath('node_modules/.bin', name);
 
@@ -27,13 +31,13 @@ const nodeTests = (folder) => ({
 /** Longest first, so that the short ones fill the gaps. `args` takes words that choose files by name. */
 export const CHECKS = {
   browser: {
-    needs: [checkDatabaseServer, findChromium],
+    needs: [...DATABASE, findChromium],
     args: (words) => [program('playwright'), 'test', ...words],
     count: countPlaywright,
   },
-  server: { ...nodeTests('test/server'), needs: [checkDatabaseServer] },
+  server: { ...nodeTests('test/server'), needs: DATABASE },
   bundles: nodeTests('test/bundles'),
-  dev: { ...nodeTests('test/dev'), needs: [checkDatabaseServer, findChromium] },
+  dev: { ...nodeTests('test/dev'), needs: [...DATABASE, findChromium] },
   phone: { args: (words) => [program('jest'), '--runInBand', ...words], count: countJest },
   unit: nodeTests('test/unit'),
   lint: { args: () => [program('eslint'), '.', '--max-warnings', '0'] },
