@@ -13,7 +13,8 @@ const MAX_BYTES = 48 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
 const COMPRESS_FROM_BYTES = 512;
 
-const compress = promisify(gzip);
+// A low memLevel makes short blocks, so each column of an answer gets a code table of its own.
+const compress = (bytes) => promisify(gzip)(bytes, { level: 9, memLevel: 4 });
 
 /** A JSON value made ready for `sendAnswer`: `{etag, plain, gzipped}`. A small one is not compressed. */
 export async function packAnswer(value, previous) {

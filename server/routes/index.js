@@ -1,5 +1,5 @@
 import express from 'express';
-import helmet from 'helmet';
+import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { handleErrors, unknownRoute } from './errors.js';
 import { gaugesRoutes } from './gauges.js';
 import { healthRoutes } from './health.js';
@@ -21,12 +21,24 @@ const AREAS = [
   healthRoutes,
 ];
 
+// Helmet's other headers guard HTML pages, and would add half a kilobyte to every answer.
+const secureHeaders = [
+  contentSecurityPolicy({
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  }),
+  strictTransportSecurity(),
+  xContentTypeOptions(),
+];
+
 /** The HTTP API over `domain`. */
 export function createHandler({ domain, settings, logger, areas = AREAS }) {
   const limits = createLimits(settings);
   const app = express();
+  app.disable('x-powered-by');
   app.set('trust proxy', settings.trustProxy);
-  app.use(logRequests(logger), helmet(), limits.everyRequest);
+  app.use(logRequests(logger), secureHeaders);
+  app.use((req, _res, next) => limits.request(req).then(next));
   for (const routesOf of areas) app.use(routesOf({ domain, limits }));
   app.use(unknownRoute, handleErrors);
   return app;

@@ -1,37 +1,33 @@
-import { promisify } from 'node:util';
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, MemoryStore } from 'express-rate-limit';
 import { HOUR, MINUTE } from '../../rules/time.js';
 import { Problem } from '../domain/problem.js';
 
 const USUAL_REQUESTS_PER_MINUTE = 600;
 
-const limiter = (what, limit, windowMs) =>
-  rateLimit({
-    limit,
-    windowMs,
-    legacyHeaders: false,
-    // Its checks print to the console, with the client's address.
-    validate: false,
-    handler(req, _res, next) {
-      const retryAfterMs = req.rateLimit.resetTime - Date.now();
-      next(new Problem('tooManyRequests', `Too many ${what} from this address.`, { retryAfterMs }));
-    },
-  });
+// An IPv6 client counts by its network. Unwrapping an IPv4 one first spares it that slow parse.
+const clientOf = ({ ip = '' }) => ipKeyGenerator(ip.replace(/^::ffff:(?=\d+\.)/, ''));
+
+function limiter(what, limit, windowMs) {
+  const counts = new MemoryStore();
+  counts.init({ windowMs });
+  return async (req) => {
+    const { totalHits, resetTime } = await counts.increment(clientOf(req));
+    if (totalHits <= limit) return;
+    const retryAfterMs = resetTime - Date.now();
+    throw new Problem('tooManyRequests', `Too many ${what} from this address.`, { retryAfterMs });
+  };
+}
 
 /**
- * Limits per client address, counted in this server's memory so that no address is ever stored.
- * `everyRequest` is middleware. The others are called as `await limits.chart(req)` just before the
- * costly thing is done, and throw a 429 Problem past the limit.
+ * Limits per client address, counted in this server's memory so that no address is ever stored. Each is
+ * called as `await limits.chart(req)` just before the costly thing is done, and throws a 429 past its limit.
  */
 export function createLimits({ requestsPerMinute }) {
-  function hourly(what, usualLimit) {
-    const limit = Math.ceil((usualLimit * requestsPerMinute) / USUAL_REQUESTS_PER_MINUTE);
-    const count = promisify(limiter(what, limit, HOUR));
-    return (req) => count(req, req.res);
-  }
+  const hourly = (what, usualLimit) =>
+    limiter(what, Math.ceil((usualLimit * requestsPerMinute) / USUAL_REQUESTS_PER_MINUTE), HOUR);
 
   return {
-    everyRequest: limiter('requests', requestsPerMinute, MINUTE),
+    request: limiter('requests', requestsPerMinute, MINUTE),
     chart: hourly('new charts', 120),
     tile: hourly('new river tiles', 600),
     weather: hourly('weather lookups', 120),

@@ -1,4 +1,4 @@
-import pg from 'pg';
+import { Pool } from 'pg';
 import { flowRatio } from '../../../rules/gauges/flowClass.js';
 import { TREND_SPAN, trendBetween } from '../../../rules/gauges/trend.js';
 import { REPORT_LIFETIME } from '../../../rules/reports/expiry.js';
@@ -61,7 +61,7 @@ export const sampleReports = (world, now = Date.now()) =>
 
 /** Adds to a migrated database those of the reports that it lacks. */
 export async function storeReports(databaseUrl, reports) {
-  const pool = new pg.Pool({ connectionString: databaseUrl });
+  const pool = new Pool({ connectionString: databaseUrl });
   try {
     await withTransaction(pool, async (client) => {
       const store = createReportStore(client);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import pg from 'pg';
+import { Pool } from 'pg';
 import { databaseUrl } from '../../../dev/server/databases.js';
 import { MINUTE } from '../../../rules/time.js';
 import { startStack } from '../../support/stack.js';
@@ -10,7 +10,7 @@ import { waitFor } from './waitFor.js';
 const stack = await startStack();
 const potomac = stack.world.site('01646500');
 const name = new URL(stack.env.DATABASE_URL).pathname.slice(1);
-const admin = new pg.Pool({ connectionString: databaseUrl('postgres') });
+const admin = new Pool({ connectionString: databaseUrl('postgres') });
 after(() => Promise.all([admin.end(), stack.close()]));
 
 const dropConnections = () =>

@@ -6,6 +6,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { PG_MIGRATE_LOCK_ID } from 'node-pg-migrate';
 import { projectPath } from '../../../dev/paths.js';
 import { startFeeds } from '../../../dev/server/feeds/index.js';
 import { freePort } from '../../../dev/server/listen.js';
@@ -29,8 +30,8 @@ after(async () => {
 });
 
 function run(settings, nodeFlags = []) {
-  const { DATABASE_URL, PORT, ...inherited } = process.env;
-  const env = { ...inherited, ...standInSettings(feeds), ...settings };
+  const leftToEnvFile = { DATABASE_URL: undefined, PORT: undefined };
+  const env = { ...process.env, ...leftToEnvFile, ...standInSettings(feeds), ...settings };
   const child = spawn(process.execPath, [...nodeFlags, projectPath('server', 'main.js')], {
     cwd: folder,
     env,
@@ -60,21 +61,24 @@ async function assertRefusesToStart(server, message) {
   assert.doesNotMatch(stderr, /^\s+at /m, 'no stack trace');
 }
 
-/** Starts `post()`, and calls `interrupt()` while its INSERT waits on a lock. Gives the post's outcome. */
-async function inMidPost(post, interrupt) {
-  const blocker = await database.pool.connect();
+/** Runs `start()` into a lock, which is let go after `count` queries `like` this wait and `meanwhile()` ends. */
+async function heldAtLock({ lock, like, count }, start, meanwhile) {
+  const holder = await database.pool.connect();
   try {
-    await blocker.query('BEGIN; LOCK TABLE reports IN SHARE MODE');
-    const outcome = post().catch((error) => error);
+    await holder.query(lock);
+    const outcome = start().catch((error) => error);
     const waiting = `SELECT FROM pg_stat_activity
-      WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE 'INSERT INTO reports%'`;
-    await waitFor(async () => (await database.pool.query(waiting)).rowCount);
-    await interrupt();
+      WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE $1`;
+    await waitFor(async () => (await database.pool.query(waiting, [like])).rowCount === count);
+    await meanwhile?.();
     return outcome;
   } finally {
-    blocker.release(true);
+    holder.release(true);
   }
 }
+
+const MIGRATING = { lock: `SELECT pg_advisory_lock(${PG_MIGRATE_LOCK_ID})`, like: '%advisory%', count: 2 };
+const MID_POST = { lock: 'BEGIN; LOCK TABLE reports IN SHARE MODE', like: 'INSERT INTO reports%', count: 1 };
 
 test('an old Node, bad settings and a missing database each end the start with their fix', async () => {
   const oldNode = 'data:text/javascript,Object.defineProperty(process.versions,"node",{value:"20.9.0"})';
@@ -91,7 +95,7 @@ test('an old Node, bad settings and a missing database each end the start with t
 });
 
 test('two servers on an empty database', async (t) => {
-  const [first, second] = await Promise.all([serve(), serve()]);
+  const [first, second] = await heldAtLock(MIGRATING, () => Promise.all([serve(), serve()]));
 
   await t.test('run each job once between them, and both serve the result', async () => {
     const { rows: jobs } = await database.pool.query('SELECT name FROM jobs');
@@ -114,7 +118,8 @@ test('two servers on an empty database', async (t) => {
   await t.test('store a post once when one is killed in the middle of it', async () => {
     const me = createInstall(first.url);
     const draft = draftAt(world.site('01646500'));
-    const lost = await inMidPost(
+    const lost = await heldAtLock(
+      MID_POST,
       () => me.post(draft),
       () => first.child.kill('SIGKILL') && first.ended,
     );
@@ -126,7 +131,7 @@ test('two servers on an empty database', async (t) => {
 
   await t.test('finish a post in progress on SIGTERM, then exit cleanly', async () => {
     const post = () => createInstall(second.url).post(draftAt(world.site('01646500')));
-    const answer = await inMidPost(post, () => {
+    const answer = await heldAtLock(MID_POST, post, () => {
       second.child.kill('SIGTERM');
       return waitFor(() => second.logged('Creekword is stopping').length);
     });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isShown } from '../../../rules/reports/expiry.js';
 import { limitOnPosting } from '../../../rules/reports/limits.js';
 import { hasRisenSince, readingsAtPosting } from '../../../rules/reports/rise.js';
