@@ -33,23 +33,23 @@ export async function readSites(db, source) {
   return (await db.query(`SELECT ${SITE} FROM gauges WHERE source = $1 ORDER BY site_id`, [source])).rows;
 }
 
-/** Every gauge with a sensor: its place, its sensors' summaries, and its `medians` on each of `monthDays`. */
-export async function readGauges(db, monthDays) {
+/** Each site's place, its sensors' summaries, and its `medians` on each of `monthDays`. */
+export async function readGauges(db, siteIds, monthDays) {
   const { rows } = await db.query(
     `SELECT g.site_id AS "siteId", g.source, g.name, g.lat, g.lon, g.state_cd AS "stateCd",
        g.time_zone AS "timeZone", g.drainage_sq_mi AS "drainageSqMi",
        round(extract(epoch FROM s.latest_fetched_at) * 1000)::float8 AS "fetchedAt",
        flow.summary AS flow, flow.sensor_id AS "flowSensorId",
        height.summary AS height, height.sensor_id AS "heightSensorId",
-       (SELECT json_object_agg(day, n.days -> day -> 'p50') FROM unnest($1::text[]) AS day) AS medians
+       (SELECT json_object_agg(day, n.days -> day -> 'p50') FROM unnest($2::text[]) AS day) AS medians
      FROM gauges g
      JOIN gauge_sources s USING (source)
      LEFT JOIN sensors flow ON flow.site_id = g.site_id AND flow.param = 'flow'
      LEFT JOIN sensors height ON height.site_id = g.site_id AND height.param = 'height'
      LEFT JOIN normals n ON n.site_id = g.site_id
-     WHERE flow.site_id IS NOT NULL OR height.site_id IS NOT NULL
+     WHERE g.site_id = ANY($1)
      ORDER BY g.site_id`,
-    [monthDays],
+    [siteIds, monthDays],
   );
   return rows;
 }

@@ -51,3 +51,8 @@ export async function deleteSensorsSilentSince(db, source, since) {
     [source, since],
   );
 }
+
+export async function readSiteIdsWithSensors(db) {
+  const { rows } = await db.query('SELECT DISTINCT site_id FROM sensors ORDER BY site_id');
+  return rows.map((row) => row.site_id);
+}

@@ -32,7 +32,7 @@ export function createBackgroundLoads({ logger, now, signal }, failureMessage) {
     /** Resolves when the key's load has ended, in success or failure. */
     ended: async (key) => running.get(key),
 
-    /** The error of the key's last load to end, or null. */
-    failureOf: (key) => failures.get(key)?.err ?? null,
+    /** The error of the key's last load to end, if that was at `since` or later, else null. */
+    failureOf: (key, since = 0) => (failures.get(key)?.at >= since ? failures.get(key).err : null),
   };
 }

@@ -8,7 +8,7 @@ import { createGaugeAnswers, gaugesInBox } from './wire.js';
 export function createGauges(context) {
   const snapshot = createSnapshot(context);
   const store = createGaugeStore(context);
-  const series = createSeries({ ...context, snapshot });
+  const series = createSeries({ ...context, snapshot, store });
 
   return {
     store,

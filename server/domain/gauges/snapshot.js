@@ -3,34 +3,45 @@ import { describeReadings } from '../../../rules/gauges/readings.js';
 import { DAY, floorTo, HOUR, SECOND } from '../../../rules/time.js';
 import { readGauges } from '../../db/gauges.js';
 import { readRevision, readSource } from '../../db/gaugeSources.js';
+import { readSiteIdsWithSensors } from '../../db/sensors.js';
 import { Problem } from '../problem.js';
 import { USGS } from '../usgs/connections.js';
+import { inBatches } from './batches.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
+
+const SITES_PER_BATCH = 2000;
+
+function toGauge(row, readings) {
+  const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, fetchedAt } = row;
+  const sensorIds = { flow: row.flowSensorId, height: row.heightSensorId };
+  return {
+    siteId,
+    source,
+    name,
+    lat,
+    lon,
+    stateCd,
+    timeZone,
+    drainageSqMi,
+    sensorIds,
+    fetchedAt,
+    ...readings,
+  };
+}
 
 async function readLiveGauges(pool, now) {
   const todayAt = oncePerZone((zone) => monthDayIn(zone, now));
   const possibleDays = [now - DAY / 2, now + DAY / 2].map((time) => monthDayIn('UTC', time));
   if (possibleDays.includes('02-29')) possibleDays.push('02-28');
 
-  return (await readGauges(pool, possibleDays)).flatMap((row) => {
-    const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, fetchedAt } = row;
-    const readings = describeReadings(row, onDay(row.medians, todayAt(row)), now);
-    if (!readings) return [];
-    const sensorIds = { flow: row.flowSensorId, height: row.heightSensorId };
-    return {
-      siteId,
-      source,
-      name,
-      lat,
-      lon,
-      stateCd,
-      timeZone,
-      drainageSqMi,
-      sensorIds,
-      fetchedAt,
-      ...readings,
-    };
-  });
+  const gauges = [];
+  for (const siteIds of inBatches(await readSiteIdsWithSensors(pool), SITES_PER_BATCH)) {
+    for (const row of await readGauges(pool, siteIds, possibleDays)) {
+      const readings = describeReadings(row, onDay(row.medians, todayAt(row)), now);
+      if (readings) gauges.push(toGauge(row, readings));
+    }
+  }
+  return gauges;
 }
 
 export function createSnapshot({ pool, answers, now }) {

@@ -19,6 +19,8 @@ import { refuseShortAnswer } from './shortAnswer.js';
 /** Latest values fetched further apart than this may leave an hour of history empty. */
 export const OUTAGE_AFTER = 40 * MINUTE;
 
+export const KEEP_HISTORY = 8 * DAY;
+
 const PARAMS = ['flow', 'height'];
 // Small enough that no batch holds up requests, or takes much memory.
 const SITES_PER_BATCH = 500;
@@ -56,7 +58,7 @@ async function refuseShortLatest(db, source, latestOf) {
   refuseShortAnswer(source, 'readings', { got: total, expected: 1 });
 }
 
-export function createGaugeStore({ pool }) {
+export function createGaugeStore({ pool, now }) {
   /**
    * `sites` are `{siteId, name, lat, lon, stateCd, timeZone, drainageSqMi, sensorIds}`. `sensorIds[param]`
    * lists ids that no other site or source uses, the preferred first.
@@ -111,5 +113,12 @@ export function createGaugeStore({ pool }) {
       await markChanged(db, source);
     });
 
-  return { catalog, latest, recent };
+  /** Revises the hourly history of `sensorIds` with readings that were fetched for a chart. */
+  function history(source, sensorIds, readingsBySensor) {
+    const since = now() - KEEP_HISTORY;
+    const kept = sensorIds.map((id) => [id, readingsBySensor.get(id)?.filter(({ t }) => t > since) ?? []]);
+    return withSourceLock(pool, source, (db) => saveHourlyReadings(db, kept));
+  }
+
+  return { catalog, latest, recent, history };
 }

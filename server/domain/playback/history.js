@@ -16,11 +16,10 @@ import { SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
 import { createBackgroundLoads } from '../gauges/backgroundLoads.js';
 import { inBatches, twoAtATime } from '../gauges/batches.js';
 import { refuseShortAnswer } from '../gauges/shortAnswer.js';
-import { OUTAGE_AFTER } from '../gauges/store.js';
+import { KEEP_HISTORY, OUTAGE_AFTER } from '../gauges/store.js';
 import { USGS } from '../usgs/connections.js';
 import { mainSensorOf } from './week.js';
 
-const KEEP = 8 * DAY;
 // The first step's reading can be 2 hours old, and its trend looks 3.5 hours further back.
 const LEAD_IN = 6 * HOUR;
 // Each holds a database connection for its lock, and two answers in memory.
@@ -57,7 +56,7 @@ export function createHistory(context) {
     return {
       toLoad: [...missing, ...days.filter((day) => !missing.includes(day) && dueAt(day) <= now())],
       progress: 1 - missing.length / days.length,
-      version: [...loaded.values()].map((load) => load.loadedAt).join(),
+      loadTimes: [...loaded.values()].map((load) => load.loadedAt),
     };
   }
 
@@ -102,13 +101,15 @@ export function createHistory(context) {
   return {
     /** Starts on what the state lacks, and gives `{progress, version, failure}` without waiting for it. */
     async ensure(stateCd) {
-      const { toLoad, progress, version } = await survey(stateCd);
+      const { toLoad, progress, loadTimes } = await survey(stateCd);
       if (toLoad.length > 0) loads.start(stateCd, () => inTurn(() => loadState(stateCd)));
-      return { progress, version, failure: loads.failureOf(stateCd) };
+      // A failure is over once a later try has stored a day.
+      const failure = loads.failureOf(stateCd, Math.max(0, ...loadTimes));
+      return { progress, version: loadTimes.join(), failure };
     },
 
     async purge() {
-      const oldestKept = dayNumberOf(now() - KEEP);
+      const oldestKept = dayNumberOf(now() - KEEP_HISTORY);
       await deleteHistoryLoadsBefore(pool, oldestKept);
       await deleteHourlyReadingsBefore(pool, oldestKept);
     },

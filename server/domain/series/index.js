@@ -24,15 +24,25 @@ const FRESH_FOR = 20 * MINUTE;
 const KEEP_UNVIEWED = 3 * DAY;
 const PARTIAL = 'partial';
 
+const sensorIdsOf = (gauge) => Object.values(gauge.sensorIds).filter(Boolean);
+
 const hasOtherSensors = (stored, gauge) =>
   Object.entries(gauge.sensorIds).some(
     ([param, sensorId]) => sensorId && sensorId !== stored.sensorIds[param],
   );
 
 export function createSeries(context) {
-  const { pool, answers, now, snapshot } = context;
+  const { pool, answers, now, snapshot, store } = context;
   const sources = new Map();
   const loads = createBackgroundLoads(context, 'A chart could not be fetched');
+
+  async function fetchAndStore(chart) {
+    const { siteId, source } = chart.site;
+    const readings = await loadChart(context, sources.get(source), chart);
+    if (chart.period !== LIVE) return;
+    // A refresh in progress would hold this up for seconds, so the chart does not wait for it.
+    loads.start(`${siteId} history`, () => store.history(source, sensorIdsOf(chart.gauge), readings));
+  }
 
   /** Starts the chart's load if it may, and gives why it has not succeeded after `waitMs`, if it has not. */
   async function load(chart, { beforeFetch, waitMs }) {
@@ -40,7 +50,7 @@ export function createSeries(context) {
     const site = await readSite(pool, chart.siteId);
     if (!site) throw noSuchGauge(chart.siteId);
     if (loads.canStart(key)) await beforeFetch();
-    loads.start(key, () => loadChart(context, sources.get(site.source), { ...chart, site }));
+    loads.start(key, () => fetchAndStore({ ...chart, site }));
     await Promise.race([loads.ended(key), sleep(waitMs, null, { ref: false })]);
     return loads.failureOf(key) ?? new FeedError(site.source, 'timeout');
   }
@@ -60,9 +70,14 @@ export function createSeries(context) {
     return loaded.fetchedAt;
   }
 
-  async function chartFromHistory({ siteId, gauge: { sensorIds, fetchedAt }, frame }) {
-    const readings = await readHourlyReadings(pool, Object.values(sensorIds).filter(Boolean));
-    return { siteId, slots: toChartSlots(sensorIds, readings, frame), fetchedAt, partial: true };
+  async function chartFromHistory({ siteId, gauge, frame }) {
+    const readings = await readHourlyReadings(pool, sensorIdsOf(gauge));
+    return {
+      siteId,
+      slots: toChartSlots(gauge.sensorIds, readings, frame),
+      fetchedAt: gauge.fetchedAt,
+      partial: true,
+    };
   }
 
   /** The stored chart that holds `frame`. Any window of the last 14 days is cut from the live one. */

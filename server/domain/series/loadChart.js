@@ -20,7 +20,7 @@ function knownReadings(stored, candidates, { period, frame }) {
   return Math.max(countValues(values), period === LIVE ? 1 : 0);
 }
 
-/** Fetches a whole chart, `{site, gauge, period, frame}`, from its source and stores it. */
+/** Fetches a whole chart, `{site, gauge, period, frame}`, stores it, and gives its readings. */
 export async function loadChart({ pool, now }, source, chart) {
   const { site, period, frame } = chart;
   const { siteId } = site;
@@ -42,4 +42,5 @@ export async function loadChart({ pool, now }, source, chart) {
   const slots = toChartSlots(sensorIds, readings, frame);
   const dueAt = fetchedAt + (got > 0 ? source.keepMs : QUARTER_HOUR);
   await saveChart(pool, { siteId, period, sensorIds, slots, fetchedAt, dueAt });
+  return readings;
 }

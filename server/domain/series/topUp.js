@@ -27,7 +27,11 @@ function withTail({ slots, sensorIds }, readingsBySensor, frame, tail) {
 }
 
 /** Adds the last hours to each of a source's charts that was viewed in the last day. */
-export async function topUpCharts({ pool, now, snapshot }, source, { sitesPerRequest, fetchReadings }) {
+export async function topUpCharts(
+  { pool, now, snapshot, store },
+  source,
+  { sitesPerRequest, fetchReadings },
+) {
   const watched = await readWatchedSiteIds(pool, source, now() - DAY);
   await twoAtATime(inBatches(watched, sitesPerRequest), async (siteIds) => {
     const { bySiteId } = await snapshot.read();
@@ -36,7 +40,8 @@ export async function topUpCharts({ pool, now, snapshot }, source, { sitesPerReq
     const oldest = Math.min(fetchedAt, ...charts.map((chart) => chart.fetchedAt));
     const tail = frameBetween(floorTo(oldest - OVERLAP, QUARTER_HOUR), fetchedAt);
 
-    const readings = await fetchReadings(charts.flatMap(sensorsOf), spanOf(tail));
+    const sensors = charts.flatMap(sensorsOf);
+    const readings = await fetchReadings(sensors, spanOf(tail));
     const reporting = siteIds.filter((siteId) => bySiteId.get(siteId)?.latestAt >= tail.start);
     refuseShortAnswer(source, 'series', { got: readings.size, expected: reporting.length });
 
@@ -44,5 +49,11 @@ export async function topUpCharts({ pool, now, snapshot }, source, { sitesPerReq
     for (const chart of charts) {
       await saveTopUp(pool, chart, { slots: withTail(chart, readings, frame, tail), fetchedAt });
     }
+    // What these hours revise in a chart, they revise in its gauge's trend and history too.
+    await store.recent(
+      source,
+      sensors.filter(({ sensorId }) => readings.has(sensorId)),
+      readings,
+    );
   });
 }
