@@ -101,8 +101,10 @@ export function joinColumns(catalog, latest) {
   let entry = 0;
   for (let row = 0; row < latestIds.length; row++) {
     const siteId = latestIds[row];
-    while (catalogIds[entry] < siteId) entry++;
-    if (catalogIds[entry] !== siteId) continue;
+    if (catalogIds[entry] !== siteId) {
+      while (catalogIds[entry] < siteId) entry++;
+      if (catalogIds[entry] !== siteId) continue;
+    }
 
     const region = regions.values[regions.picks[entry]];
     const condition = conditions.values[conditions.picks[row]];

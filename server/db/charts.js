@@ -56,6 +56,8 @@ export async function readWatchedSiteIds(db, source, since) {
   return rows.map((row) => row.site_id);
 }
 
-export async function deleteChartsViewedBefore(db, before) {
-  await db.query('DELETE FROM charts WHERE viewed_at < $1', [new Date(before)]);
+/** Deletes the past windows that are due, and the charts that nobody has viewed since `unviewedSince`. */
+export async function deleteUnusedCharts(db, { now, unviewedSince }) {
+  const sql = 'DELETE FROM charts WHERE (period <> $1 AND due_at < $2) OR viewed_at < $3';
+  await db.query(sql, [LIVE, new Date(now), new Date(unviewedSince)]);
 }

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../rules/time.js';
+import { DAY, MINUTE, QUARTER_HOUR } from '../../rules/time.js';
 
 export const gaugesJobs = ({ domain: { gauges }, settings }) => [
   { name: 'usgsCatalog', everyMs: DAY, run: gauges.usgs.refreshCatalog },
@@ -9,8 +9,8 @@ export const gaugesJobs = ({ domain: { gauges }, settings }) => [
     after: 'usgsCatalog',
     run: gauges.usgs.refreshLatest,
   },
-  // Each site's normals are due weekly. Looking every hour takes in new sites and short answers.
-  { name: 'usgsNormals', everyMs: HOUR, after: 'usgsCatalog', run: gauges.usgs.refreshNormals },
+  // Each site's normals are due weekly. Looking more often takes in new sites and short answers.
+  { name: 'usgsNormals', everyMs: 5 * MINUTE, after: 'usgsCatalog', run: gauges.usgs.refreshNormals },
   { name: 'usgsCharts', everyMs: QUARTER_HOUR, run: gauges.usgs.topUpCharts },
   { name: 'purgeCharts', everyMs: DAY, run: gauges.series.purge },
 ];

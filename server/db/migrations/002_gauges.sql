@@ -51,6 +51,8 @@ CREATE TABLE hourly_readings (
 CREATE TABLE normals (
   site_id text COLLATE "C" PRIMARY KEY REFERENCES gauges ON DELETE CASCADE,
   days jsonb NOT NULL,
+  -- How many doubtfully short answers have come in a row. Each doubles the wait for the next try.
+  short_answers integer NOT NULL,
   due_at timestamptz NOT NULL
 );
 

@@ -1,6 +1,6 @@
 // How new readings change a stored sensor, `{siteId, param, sensorId, recent, hasGap}`.
 import { chooseSensor, SILENT_AFTER, summarize } from '../../../rules/gauges/readings.js';
-import { HOUR, MINUTE } from '../../../rules/time.js';
+import { HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
 
 export const RECENT_SPAN = 6 * HOUR;
 
@@ -32,7 +32,11 @@ export function withLatest({ siteId, sensorIds }, param, stored, latestOf, now) 
   const last = lastStored(sensorId);
   if (!last) return withReadings({ siteId, param, sensorId, recent: [] }, [latest], true);
   if (isSameReading(last, latest)) return null;
-  return withReadings(stored, [latest], stored.hasGap || latest.t - last.t > LONGEST_USUAL_GAP);
+
+  const sensor = withReadings(stored, [latest], stored.hasGap);
+  // The readings that came in between may already confirm a drop.
+  const harmlessGap = sensor.summary.status === 'unconfirmed' ? QUARTER_HOUR : LONGEST_USUAL_GAP;
+  return latest.t - last.t > harmlessGap ? { ...sensor, hasGap: true } : sensor;
 }
 
 /** The sensor with the readings that led up to its latest. Newer ones wait for the next latest values. */

@@ -2,7 +2,7 @@
 // only for the days before they began, the days that an outage touched, and daily for revisions.
 import pLimit from 'p-limit';
 import { playbackStart } from '../../../rules/playback.js';
-import { DAY, HOUR, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
+import { DAY, HOUR, SECOND } from '../../../rules/time.js';
 import { withSourceLock } from '../../db/gaugeSources.js';
 import { deleteHistoryLoadsBefore, readHistoryLoads, recordHistoryLoad } from '../../db/historyLoads.js';
 import {
@@ -24,6 +24,9 @@ import { mainSensorOf } from './week.js';
 const LEAD_IN = 6 * HOUR;
 // Each holds a database connection for its lock, and two answers in memory.
 const STATES_AT_ONCE = 2;
+const TOO_MANY_TO_BE_SILENT = 10;
+
+const allReportedAt = (day) => (day + 1) * DAY + 2 * HOUR;
 
 /** The newest first. */
 function daysNeeded(now) {
@@ -36,8 +39,7 @@ function daysNeeded(now) {
 
 /** Whether latest values, or a load and the latest values since, have given all of a day. */
 function isWhole(day, load, unbrokenSince) {
-  const allReportedAt = (day + 1) * DAY + 2 * HOUR;
-  return day * DAY >= unbrokenSince || load?.loadedAt >= Math.min(unbrokenSince, allReportedAt);
+  return day * DAY >= unbrokenSince || load?.loadedAt >= Math.min(unbrokenSince, allReportedAt(day));
 }
 
 export function createHistory(context) {
@@ -69,25 +71,22 @@ export function createHistory(context) {
     return ['flow', 'height'].flatMap((param) => inBatches(sensorsOf(param), SITES_PER_REQUEST));
   }
 
+  /** How many of the sensors are known to have readings on a day. */
+  async function expectedOn(day, sensors) {
+    const sensorIds = sensors.map((sensor) => sensor.sensorId);
+    const someMust = sensors.length >= TOO_MANY_TO_BE_SILENT && now() >= allReportedAt(day);
+    return Math.max(await countSensorsOnDay(pool, sensorIds, day), someMust ? 1 : 0);
+  }
+
   async function loadDay(stateCd, day, batches) {
     const loadedAt = now();
     const span = { from: day * DAY + SECOND, to: (day + 1) * DAY };
-    let complete = true;
     for (const sensors of batches) {
       const readings = await gauges.usgs.fetchHistory(sensors, span);
-      const expected = await countSensorsOnDay(
-        pool,
-        sensors.map((sensor) => sensor.sensorId),
-        day,
-      );
-      refuseShortAnswer(USGS, 'series', { got: readings.size, expected });
+      refuseShortAnswer(USGS, 'series', { got: readings.size, expected: await expectedOn(day, sensors) });
       await withSourceLock(pool, USGS, (db) => saveHourlyReadings(db, readings, { wholeDays: true }));
-      complete &&= readings.size > 0;
     }
-    await recordHistoryLoad(pool, stateCd, day, {
-      loadedAt,
-      dueAt: loadedAt + (complete ? DAY : QUARTER_HOUR),
-    });
+    await recordHistoryLoad(pool, stateCd, day, { loadedAt, dueAt: loadedAt + DAY });
   }
 
   const loadState = (stateCd) =>

@@ -1,13 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { frameOf } from '../../../rules/gauges/slots.js';
+import { CHART_DAYS, frameOf } from '../../../rules/gauges/slots.js';
 import { DAY, MINUTE, QUARTER_HOUR, SECOND, utcDate } from '../../../rules/time.js';
-import {
-  deleteChartsViewedBefore,
-  LIVE,
-  markChartViewed,
-  readCharts,
-  readChartState,
-} from '../../db/charts.js';
+import { deleteUnusedCharts, LIVE, markChartViewed, readCharts, readChartState } from '../../db/charts.js';
 import { readSite } from '../../db/gauges.js';
 import { readHourlyReadings } from '../../db/hourlyReadings.js';
 import { FeedError } from '../../feeds/client.js';
@@ -21,7 +15,6 @@ import { topUpCharts } from './topUp.js';
 // A phone that waits much longer takes the server for unreachable. The load goes on behind the answer.
 const LONGEST_WAIT = 6 * SECOND;
 const FRESH_FOR = 20 * MINUTE;
-const KEEP_UNVIEWED = 3 * DAY;
 const PARTIAL = 'partial';
 
 const sensorIdsOf = (gauge) => Object.values(gauge.sensorIds).filter(Boolean);
@@ -122,6 +115,6 @@ export function createSeries(context) {
     addSource: (name, { keepMs, fetchReadings }) => sources.set(name, { keepMs, fetchReadings }),
 
     topUp: (source, options) => topUpCharts(context, source, options),
-    purge: () => deleteChartsViewedBefore(pool, now() - KEEP_UNVIEWED),
+    purge: () => deleteUnusedCharts(pool, { now: now(), unviewedSince: now() - CHART_DAYS * DAY }),
   };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { seriesSchema } from '../../../rules/gauges/schemas.js';
-import { DAY, HOUR, MINUTE, QUARTER_HOUR, toIso } from '../../../rules/time.js';
+import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
 import { isForReadings, pick, START, startGauges, valueAt } from './gaugeStack.js';
 
 const distinct = (values) => [...new Set(values)];

@@ -74,7 +74,7 @@ test('one server through a run of bad luck', async (t) => {
 
   await t.test('flows without heights are not stored as a refresh', async () => {
     const before = await mapOf(stack);
-    setAll(scripts, { flow: 110 });
+    setAll(scripts, { flow: (time) => (time > START ? 110 : 100) });
     stack.feeds.setFault('usgs', { kind: 'empty', match: 'parameter_code=00065' });
     await stack.advance(QUARTER_HOUR);
     assert.deepEqual(await mapOf(stack), before);

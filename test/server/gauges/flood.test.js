@@ -10,7 +10,9 @@ const isAscending = (numbers) => numbers.every((number, index) => index === 0 ||
 
 test('the December 2025 flood', needsShared, async (t) => {
   const at = Date.parse('2025-12-15T22:00Z');
-  const world = await loadReplayWorld(sharedPath('rivers', 'pnw-2025-12'), at);
+  const world = await loadReplayWorld(sharedPath('rivers', 'pnw-2025-12'), at, {
+    siteFilter: (site) => site.stateCd === 'WA',
+  });
   const stack = await startGauges(t, {}, { world, at });
 
   await t.test('the Skagit is very high and steady, and the dip on the Puyallup is doubted', async () => {

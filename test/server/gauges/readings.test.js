@@ -106,6 +106,16 @@ test('gauges show what their sensors say, and no more', async (t) => {
   });
 });
 
+test('a drop that readings between two refreshes agree on is not doubted', async (t) => {
+  const stack = await startGauges(t, { 10000001: { flow: (time) => (time <= START ? 3000 : 100) } });
+  await stack.advance(HOUR);
+  assert.deepEqual(pick(await stack.gauge('10000001'), 'latestCfs', 'status', 'trend'), [
+    100,
+    null,
+    'falling',
+  ]);
+});
+
 const byDate = (month, day) => month * 100 + day;
 
 test("the median is for the gauge's local date, through a leap day and with USGS down", async (t) => {

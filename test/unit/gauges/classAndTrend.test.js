@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { classifyFlow } from '../../../rules/gauges/flowClass.js';
 import { isFastRise, trendBetween, valueBefore } from '../../../rules/gauges/trend.js';
 import { HOUR, MINUTE } from '../../../rules/time.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { frameOf, reframe, toSlots } from '../../../rules/gauges/slots.js';
 import { playWeek } from '../../../rules/playback.js';
 import { HOUR, MINUTE, nearestInTime, QUARTER_HOUR, SECOND } from '../../../rules/time.js';

@@ -124,7 +124,6 @@ describe('recorded answers', needsShared, () => {
   test('every flow, height and temperature is read as published', async () => {
     const params = { '00060': 'flow', '00065': 'height', '00010': 'temperature' };
     const names = [
-      'v1_latest-continuous_national_sample',
       'v0_latest-continuous_01646500',
       'v0_latest-continuous_07374000',
       'v0_continuous_15484000_2days',
@@ -146,6 +145,21 @@ describe('recorded answers', needsShared, () => {
       }
     }
     assert.equal((await fetchSeries(answering(recording('v0_continuous_empty')), [FLOW], SPAN)).size, 0);
+  });
+
+  test('the national sample keeps its numbers, and a reason for each missing one', async () => {
+    const { features } = recording('v1_latest-continuous_national_sample');
+    const published = features.map(({ properties }, index) => ({
+      ...properties,
+      time_series_id: `${index}`,
+    }));
+    const latest = [...(await fetchLatest(answering(rows(...published)), 'flow')).values()].flat();
+    assert.deepEqual(
+      latest.map(({ value }) => value),
+      published.map(({ value }) => value && Number(value)),
+    );
+    assert.ok(latest.every(({ value, status }) => (value === null) === (status !== null)));
+    assert.ok(latest.some(({ status }) => status === 'ice'));
   });
 
   test('the catalog keeps leading zeros, and only rivers', async () => {
