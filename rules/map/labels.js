@@ -6,6 +6,7 @@ export const LABEL = { height: 21, padding: 5, strongSize: 12.5, quietSize: 11, 
 
 const MAX_LABELS = 200;
 const GAP = 4;
+const WIDE_GAP = 16;
 const SLIDES = [0.5, 0.8, 0.2];
 
 function emsOf(character) {
@@ -32,25 +33,34 @@ const squareAround = ({ x, y, radius }) => ({
 });
 
 /** Right, left, above and below; then each of those slid along its side. */
-function placesAround({ x, y, radius }, { width, height }) {
-  const reach = radius + GAP;
+function placesAround({ x, y, radius }, { width, height }, gap) {
+  const reach = radius + gap;
   const [right, left] = [x + reach, x - reach - width];
   const [above, below] = [y - reach - height, y + reach];
-  return SLIDES.flatMap((slide) => [
-    { left: right, top: y - height * slide, width, height },
-    { left, top: y - height * slide, width, height },
-    { left: x - width * slide, top: above, width, height },
-    { left: x - width * slide, top: below, width, height },
-  ]);
+  const places = [];
+  for (const slide of SLIDES) {
+    places.push(
+      { left: right, top: y - height * slide, width, height },
+      { left, top: y - height * slide, width, height },
+      { left: x - width * slide, top: above, width, height },
+      { left: x - width * slide, top: below, width, height },
+    );
+  }
+  return places;
 }
 
-const within = (value, from, length) => Math.max(from + GAP, Math.min(from + length - GAP, value));
+const within = (value, from, to) => Math.max(from, Math.min(to, value));
 
-const stemOf = ({ x, y }, { left, top, width, height }) =>
-  `M${pointText(x, y)}L${pointText(within(x, left, width), within(y, top, height))}`;
+/** From just inside a dot's rim to just under its label. */
+function stemOf({ x, y, radius }, { left, top, width, height }) {
+  const endX = within(x, left + 2, left + width - 2);
+  const endY = within(y, top + 2, top + height - 2);
+  const rim = radius - 1;
+  return `M${pointText(within(endX, x - rim, x + rim), within(endY, y - rim, y + rim))}L${pointText(endX, endY)}`;
+}
 
 /**
- * Gives each dot (`{gauge, x, y, radius}`, most important first) the first of its sides that is free.
+ * Gives each dot (`{gauge, x, y, radius, featured}`, most important first) the first free place around it.
  * No label lies on another, on the round `obstacles`, or under the boxes that controls have `covered`.
  * A label's `stem` ties it to its own dot in a crowd.
  */
@@ -63,9 +73,10 @@ export function placeLabels({ dots, obstacles, covered, textOf, view, fontScale 
   const labels = [];
   for (const dot of dots) {
     if (labels.length === MAX_LABELS) break;
-    if (!isOnScreen(view, dot.x, dot.y)) continue;
     const text = textOf(dot.gauge);
-    const places = placesAround(dot, sizeOf(text, Math.min(fontScale, LABEL.maxFontScale)));
+    const size = sizeOf(text, Math.min(fontScale, LABEL.maxFontScale));
+    const places = placesAround(dot, size, GAP);
+    if (dot.featured) places.push(...placesAround(dot, size, WIDE_GAP));
     // Half a number reads as a wrong one, so a label is never laid across the screen's edge.
     const box = places.find((place) => isWhole(place) && occupancy.isFree(place));
     if (!box) continue;

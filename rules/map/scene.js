@@ -1,14 +1,12 @@
 // The Map tab's picture, apart from its rivers: gauges and a view in; paths, labels and tap targets out.
 import { STALE_AFTER } from '../gauges/condition.js';
-import { CLOSE_ZOOM, dpOfMeters, screenPoint } from './camera.js';
+import { dpOfMeters, screenPoint } from './camera.js';
 import { dotRadius, placeDots } from './dots.js';
-import { placeLabels } from './labels.js';
-import { labelTextOf } from './labelText.js';
-import { markerLayers, markerOf, markerRadius } from './markers.js';
+import { labelGauges } from './gaugeLabels.js';
+import { markerLayers, markerOf } from './markers.js';
 import { isOnScreen, MARGIN } from './path.js';
 import { placeReportCircles } from './reportCircles.js';
 
-const FLOOD_LABELS_FROM_ZOOM = 6;
 const ROOM_FOR_POSITION = 9;
 
 // Never by class: keeping each cell's highest river would make the whole country look flooded.
@@ -20,37 +18,6 @@ const thinningRank =
     if (gauge.status === 'flood') return 2;
     return gauge.flowClass !== 'unknown' && now - gauge.latestAt <= STALE_AFTER ? 1 : 0;
   };
-
-function labelRank(gauge, { foundId, favoriteIds }) {
-  if (gauge.siteId === foundId) return 5;
-  if (gauge.status === 'flood') return 4;
-  return (gauge.latestCfs === null ? 0 : 2) + (favoriteIds.has(gauge.siteId) ? 1 : 0);
-}
-
-function labelsFor(dots, otherMarks, inputs) {
-  const { view, now, units, fontScale, covered } = inputs;
-  if (view.zoom < FLOOD_LABELS_FROM_ZOOM) return [];
-  const wanted = view.zoom >= CLOSE_ZOOM ? dots : dots.filter((dot) => dot.gauge.status === 'flood');
-  if (wanted.length === 0) return [];
-
-  const fullRadius = dotRadius(view.zoom);
-  const sized = ({ gauge, x, y }) => ({
-    gauge,
-    x,
-    y,
-    radius: markerRadius(markerOf(gauge, now), fullRadius),
-  });
-  const byImportance = ({ gauge: a }, { gauge: b }) =>
-    labelRank(b, inputs) - labelRank(a, inputs) || b.latestCfs - a.latestCfs;
-  return placeLabels({
-    dots: wanted.map(sized).sort(byImportance),
-    obstacles: [...dots.map(sized), ...otherMarks],
-    covered,
-    textOf: (gauge) => labelTextOf(gauge, units, now),
-    view,
-    fontScale,
-  });
-}
 
 function placePosition(fix, view) {
   const { x, y } = screenPoint(view, fix);
@@ -72,7 +39,9 @@ export function buildScene(given) {
   const dots = placeDots(gauges, view, thinningRank(inputs));
   const circles = placeReportCircles(areas, view, dots);
   const position = fix && placePosition(fix, view);
-  const otherMarks = [position, ...circles.map((circle) => circle.badge)].filter(Boolean);
+  const labels = labelGauges({ dots, circles, position }, inputs);
+  const stems = labels.map(({ gauge, stem }) => ({ gauge, path: stem }));
+  const nameOf = ({ gauge }) => markerOf(gauge, now);
   return {
     view,
     radius,
@@ -80,7 +49,8 @@ export function buildScene(given) {
     circles,
     position,
     found: dots.find((dot) => dot.gauge.siteId === foundId) ?? null,
-    markers: markerLayers(dots, (dot) => markerOf(dot.gauge, now), radius),
-    labels: labelsFor(dots, otherMarks, inputs),
+    markers: markerLayers(dots, nameOf, radius),
+    stems: markerLayers(stems, nameOf, radius),
+    labels,
   };
 }

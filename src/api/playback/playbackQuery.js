@@ -1,5 +1,5 @@
 import { playbackProgressSchema, playbackSchema } from '../../../rules/playback.js';
-import { QUARTER_HOUR, SECOND } from '../../../rules/time.js';
+import { MINUTE, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 import { resourceQuery } from '../resource.js';
 
 const STILL_LOADING = 202;
@@ -22,7 +22,11 @@ const patient = (connection, { signal, onProgress }) => ({
 
 /** Query options for a state's week, saved and refreshed like any other resource. */
 export function playbackQuery(core, state, onProgress) {
-  const resource = { path: `/playback?state=${state}`, schema: playbackSchema, freshMs: QUARTER_HOUR };
+  const resource = {
+    path: `/playback?state=${state}`,
+    schema: playbackSchema,
+    freshMs: ({ partial }) => (partial ? MINUTE : QUARTER_HOUR),
+  };
   return {
     ...resourceQuery(core, resource),
     queryFn(context) {

@@ -40,6 +40,7 @@ export function useWeek(gauges, view) {
     freshness: week && { fetchedAt: end, savedAt: end, error },
     tooMany,
     empty: view !== null && gauges.length > 0 && !tooMany && states.length === 0,
+    partial: playbacks.some((playback) => playback.partial),
     loading,
     failed: statesThat((query) => query.isError),
     progress: 1 - remaining / Math.max(1, states.length),

@@ -67,7 +67,7 @@ function Loading({ states, progress }) {
 /** The moment being shown, or why there is none. */
 export function WeekHeader({ playback, player, onZoomIn }) {
   const styles = useStyles();
-  const { tooMany, empty, loading, failed, progress, retry } = playback;
+  const { tooMany, empty, partial, loading, failed, progress, retry } = playback;
   return (
     <Card floating style={styles.card}>
       <Text variant="caption" color="muted">
@@ -81,6 +81,7 @@ export function WeekHeader({ playback, player, onZoomIn }) {
         />
       )}
       {empty && <Advice message="Zoom out or move the map to find a gauge." />}
+      {partial && <Advice color="notice" message="Some of this week is missing, and shows as gray." />}
       {loading.length > 0 && <Loading states={loading} progress={progress} />}
       {failed.length > 0 && (
         <Advice

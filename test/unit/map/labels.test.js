@@ -62,6 +62,19 @@ test('with room for one label, flow beats height, even a favorite’s', () => {
   assert.deepEqual(idsOf(labels), [flow.siteId]);
 });
 
+test('the gauge where the user stands reaches past a crowd for its label', () => {
+  const here = gaugeAt(CENTER, { latestCfs: 1 });
+  const crowd = [
+    [207, 390],
+    [183, 390],
+    [195, 378],
+    [195, 402],
+  ].map(([x, y]) => gaugeAt(under(x, y)));
+  const isLabeled = (inputs) => idsOf(sceneOf([...crowd, here], inputs).labels).includes(here.siteId);
+  assert.equal(isLabeled({}), false);
+  assert.equal(isLabeled({ fix: CENTER }), true);
+});
+
 test('labels stay whole on the screen and cover no dot or other label, at any text size', () => {
   const spot = fc.tuple(
     fc.integer({ min: -20, max: 410 }),

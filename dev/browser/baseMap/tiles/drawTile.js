@@ -5,6 +5,8 @@ import { townsAt } from './towns.js';
 
 const SIZE = 256;
 const BLEED = 0.02;
+// The two atlases disagree along the borders by up to this many pixels at zoom 0.
+const BORDER_GAP = 0.025;
 const geography = loadGeography();
 
 function pathOf(shapes, { z, x, y }, clip) {
@@ -37,12 +39,13 @@ export function drawTile(tile, { land, sea, line, muted, river }) {
   const lines = (shapes) => pathOf(shapes, tile, clipPolyline);
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${SIZE} ${SIZE}" fill="none" stroke-linejoin="round">
 <rect width="${SIZE}" height="${SIZE}" fill="${sea}"/>
-<path d="${area(geography.neighbors)}" fill="${land}" fill-opacity="0.6"/>
+<path d="${area(geography.neighbors)}" fill="${land}"/>
+<path d="${lines(geography.countries)}" stroke="${land}" stroke-width="${2 ** tile.z * BORDER_GAP}"/>
 <path d="${area(geography.nation)}" fill="${land}"/>
 <path d="${lines(tile.z >= 6 ? geography.counties : [])}" stroke="${line}" stroke-width="0.8"/>
 <path d="${lines(tile.z < 7 ? geography.rivers : [])}" stroke="${river}"/>
 <path d="${area(geography.lakes)}" fill="${sea}"/>
-<path d="${lines(geography.states)}" stroke="${muted}" stroke-opacity="0.35"/>
+<path d="${lines([...geography.states, ...geography.countries])}" stroke="${muted}" stroke-opacity="0.35"/>
 <g fill="${muted}" fill-opacity="0.8" font-family="Inter, Helvetica, Arial, sans-serif" font-size="11" text-anchor="middle">${townNames(tile)}</g>
 </svg>`;
 }

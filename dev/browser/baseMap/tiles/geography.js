@@ -31,6 +31,7 @@ export function loadGeography() {
     nation: outlines(us, 'nation'),
     lakes: outlines(continent, 'lakes'),
     rivers: outlines(continent, 'rivers'),
+    countries: borders(continent, 'countries'),
     states: borders(us, 'states'),
     counties: borders(us, 'counties'),
   };

@@ -41,17 +41,12 @@ const Words = memo(function Words({ strong, quiet }) {
   );
 });
 
-/** Thick and in the label's own color: a thin dark stem would read as a minus sign. */
-export function LabelStems({ labels }) {
-  const theme = useTheme();
-  if (labels.length === 0) return null;
-  const path = labels.map((label) => label.stem).join('');
-  return (
-    <>
-      <Path d={path} stroke={theme.line} strokeWidth={8} />
-      <Path d={path} stroke={groundOf(theme)} strokeWidth={6} />
-    </>
-  );
+/** Stems are stout and in their dot's color: a thin dark one would read as a minus sign. */
+export function LabelStems({ stems }) {
+  const { flow } = useTheme();
+  return stems.map(({ name, flowClass, path }) => (
+    <Path key={name} d={path} stroke={flow[flowClass]} strokeWidth={3.5} strokeLinecap="butt" />
+  ));
 }
 
 /** Ordinary text, because Android lays out SVG text a glyph at a time. */

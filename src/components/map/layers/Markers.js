@@ -26,10 +26,16 @@ export function Rings({ rings }) {
   return (
     <>
       {rings.map(({ name, radius, path }) => (
-        <Dots key={name} path={path} radius={radius + 4} color={theme.ink} testID="rising-rings" />
+        <Dots
+          key={name}
+          path={path}
+          radius={radius + haloOf(radius) + 2}
+          color={theme.ink}
+          testID="rising-rings"
+        />
       ))}
       {rings.map(({ name, radius, path }) => (
-        <Dots key={name} path={path} radius={radius + 2.25} color={theme.card} />
+        <Dots key={name} path={path} radius={radius + haloOf(radius) + 0.5} color={theme.card} />
       ))}
     </>
   );

@@ -1,0 +1,169 @@
+import { expect, test } from '../support/browser.js';
+import { drawnMap } from '../support/drawnMap.js';
+
+const POTOMAC = { lat: 38.9495, lon: -77.1276 };
+const CLOSE = { ...POTOMAC, zoom: 9 };
+const [NORMAL, HIGH, GRAY] = ['#35B6C4', '#1F6FD6', '#8E8E88'];
+
+const labelOf = (page, { siteId = '01646500' } = {}) => page.getByTestId(`label-${siteId}`);
+const button = (page, name) => page.getByRole('button', { name });
+
+const expectColor = (page, camera, place, color) =>
+  expect.poll(() => drawnMap(page, 'live-map', camera).colorsAt([place])).toEqual([color]);
+
+async function search(page, words) {
+  await page.getByRole('searchbox').fill(words);
+  await button(page, /ago|stale/)
+    .first()
+    .click();
+}
+
+test('a fresh install opens at the user on labeled gauges, and afterwards where it was left', async ({
+  page,
+  app,
+}) => {
+  await app.open({ fresh: true, location: POTOMAC });
+  await button(page, 'Next').click();
+  await button(page, 'Next').click();
+  await button(page, /location/i).click();
+
+  await expect(labelOf(page)).toHaveText('8,120 cfs');
+  await expectColor(page, CLOSE, POTOMAC, NORMAL);
+  await expect(page.getByTestId('user-position')).toBeVisible();
+  expect(app.requests.find((request) => request.url().includes('/gauges')).url()).toContain(
+    'bbox=-78,38,-76,40',
+  );
+
+  await drawnMap(page, 'live-map', CLOSE).drag(-60, 90);
+  await expect.poll(async () => (await app.storage.read('user:camera')).lat).toBeGreaterThan(39.1);
+  const leftAt = await app.storage.read('user:camera');
+  expect(leftAt.zoom).toBe(9);
+  await expectColor(page, leftAt, POTOMAC, NORMAL);
+
+  await app.restart();
+  await expectColor(page, leftAt, POTOMAC, NORMAL);
+  await button(page, 'Show my location').click();
+  await expect.poll(async () => (await app.storage.read('user:camera')).lat).toBeCloseTo(POTOMAC.lat, 2);
+});
+
+test('search opens a gauge and leaves the map on it, colored by its flow and age', async ({
+  page,
+  app,
+  stack,
+}) => {
+  const { high, silent } = stack.world.examples;
+  await app.open({ location: 'denied' });
+  await expect(page.getByTestId(/^markers-/).first()).toBeAttached();
+  await expect(page.getByTestId(/^label-/)).toHaveCount(0);
+
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('No gauge matches')).toBeVisible();
+  await search(page, 'little falls potomac');
+  await expect(page).toHaveURL(/gauge\/01646500/);
+
+  for (const [site, color] of [
+    [high, HIGH],
+    [silent, GRAY],
+  ]) {
+    await page.goBack();
+    await search(page, site.siteId);
+    await expect(page).toHaveURL(new RegExp(`gauge/${site.siteId}`));
+    await page.goBack();
+    await expectColor(page, { ...site, zoom: 10 }, site, color);
+    await expect(labelOf(page, site)).toContainText('cfs');
+    await drawnMap(page, 'live-map', { ...site, zoom: 10 }).tap(site);
+    await expect(page).toHaveURL(new RegExp(`gauge/${site.siteId}`));
+  }
+});
+
+test.describe('with every tile failing', () => {
+  test.use({ expectedErrors: /dev\/tiles/ });
+
+  test('gauges still draw, and two on one spot can each be reached', async ({ page, app, stack }) => {
+    const { high } = stack.world.examples;
+    await page.route(/\/dev\/tiles\/|\/flowlines\/|\/gauges\/catalog/, (route) => route.abort());
+    await page.route(/\/gauges\?bbox/, async (route) => {
+      const json = await (await route.fetch()).json();
+      Object.assign(
+        json.gauges.find(({ siteId }) => siteId === high.siteId),
+        POTOMAC,
+      );
+      await route.fulfill({ json });
+    });
+    const tileFailed = page.waitForEvent('requestfailed', (request) => request.url().includes('/dev/tiles/'));
+    await app.open({ camera: CLOSE });
+    await tileFailed;
+    await expectColor(page, CLOSE, POTOMAC, HIGH);
+
+    for (const [row, siteId] of [
+      [/8,120 cfs/, '01646500'],
+      [/, High/, high.siteId],
+    ]) {
+      await drawnMap(page, 'live-map', CLOSE).tap(POTOMAC);
+      await page.getByRole('dialog', { name: '2 gauges here' }).getByRole('button', { name: row }).click();
+      await expect(page).toHaveURL(new RegExp(`gauge/${siteId}`));
+      await page.goBack();
+      await expect(page.getByRole('searchbox')).toBeVisible();
+    }
+  });
+});
+
+test('with no data the map offers a retry, and with saved data it says how old that is', async ({
+  page,
+  app,
+}) => {
+  await app.open({ camera: { ...POTOMAC, zoom: 12 }, offline: true, location: 'denied' });
+  await expect(page.getByText('Gauge data unavailable, retry')).toBeVisible();
+  await app.goOnline();
+  await expect(labelOf(page)).toHaveText('8,120 cfs');
+  await app.goOffline();
+  await expect(page.getByText(/^Offline – showing data from .*\d:\d\d [AP]M$/)).toBeVisible();
+
+  await button(page, /^Legend/).click();
+  await expect(page.getByRole('dialog')).toContainText(/Normal does not mean safe.*Hollow.*gray/);
+  await button(page, 'Close').click();
+
+  await button(page, 'Show my location').click();
+  await button(page, 'Open Settings').click();
+  expect(await app.openedSettings()).toBe(true);
+
+  await button(page, 'List the gauges in view').click();
+  await button(page, /^Potomac River.*8,120 cfs, Normal/).click();
+  await expect(page).toHaveURL(/gauge\/01646500/);
+});
+
+/** Runs in the page: how far along the river the most visible dashes are, at four moments of a cycle. */
+function dashAdvances(phases) {
+  return [0, 0.25, 0.5, 0.75].map((share) => {
+    for (const [animation] of phases.map((phase) => phase.getAnimations())) {
+      animation.currentTime = share * animation.effect.getTiming().duration;
+    }
+    const shown = phases.find((phase) => getComputedStyle(phase).opacity > 0.9);
+    return -Number(shown.querySelector('path').getAttribute('stroke-dashoffset'));
+  });
+}
+
+test('rivers move downstream, and stop when hidden or when motion is reduced', async ({ page, app }) => {
+  const phases = page.getByTestId('current-phase');
+  const expectAnimations = (count) =>
+    expect
+      .poll(() => page.getByTestId('live-map').evaluate((map) => map.getAnimations({ subtree: true }).length))
+      .toBe(count);
+  await app.open({ camera: CLOSE });
+  await expectAnimations(4);
+
+  const advances = await phases.evaluateAll(dashAdvances);
+  for (const moment of [1, 2, 3]) expect(advances[moment]).toBeGreaterThan(advances[moment - 1]);
+
+  await app.toBackground();
+  await expectAnimations(0);
+  await app.toForeground();
+  await expectAnimations(4);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(phases).toHaveCount(0);
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expectAnimations(4);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await expectAnimations(0);
+  await expect(page.getByTestId(/^river-/).first()).toBeAttached();
+});

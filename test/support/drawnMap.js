@@ -1,0 +1,50 @@
+// Reads a map as it is drawn, and taps it as a finger would. Positions are worked out here, not by the app's rules.
+
+const mercator = ({ lat, lon }) => ({
+  x: lon / 360,
+  y: -Math.log(Math.tan(Math.PI / 4 + (lat * Math.PI) / 360)) / (2 * Math.PI),
+});
+
+/** Runs in the page: the color of the topmost path whose stroke covers each point, or null. */
+function strokesAt(paths, points) {
+  return points.map(({ x, y }) => {
+    const covers = (path) =>
+      path.isPointInStroke(new DOMPoint(x, y).matrixTransform(path.getScreenCTM().inverse()));
+    return paths.findLast(covers)?.getAttribute('stroke') ?? null;
+  });
+}
+
+/** The map with the test id 'live-map' or 'week-map', which is expected to be at `camera`. */
+export function drawnMap(page, testId, camera) {
+  const map = page.getByTestId(testId);
+
+  async function pixelsOf(places) {
+    const box = await map.boundingBox();
+    const scale = 256 * 2 ** camera.zoom;
+    return places.map((place) => ({
+      x: box.x + box.width / 2 + (mercator(place).x - mercator(camera).x) * scale,
+      y: box.y + box.height / 2 + (mercator(place).y - mercator(camera).y) * scale,
+    }));
+  }
+
+  const strokesOf = async (id, places) => map.getByTestId(id).evaluateAll(strokesAt, await pixelsOf(places));
+
+  return {
+    colorsAt: (places) => strokesOf(/^markers-/, places),
+    ringsAt: async (places) => (await strokesOf('rising-rings', places)).map(Boolean),
+
+    async tap(place) {
+      const [{ x, y }] = await pixelsOf([place]);
+      await page.touchscreen.tap(x, y);
+    },
+
+    /** Drags the map, and rests before letting go so that it does not coast. */
+    async drag(right, down) {
+      await page.mouse.move(195, 300);
+      await page.mouse.down();
+      await page.mouse.move(195 + right, 300 + down, { steps: 4 });
+      await page.waitForTimeout(100);
+      await page.mouse.up();
+    },
+  };
+}
