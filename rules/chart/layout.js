@@ -12,11 +12,14 @@ import { valueAxis } from './valueAxis.js';
 const textSizes = (fontScale) => ({ digit: 7 * fontScale, line: 15 * fontScale, date: 50 * fontScale });
 
 const GAP = 6;
+// In feet and °C. A hundredth of a foot must not fill the chart like a flood.
+const LEAST_SPREAD = { flow: 0, height: 0.3, temperature: 1 };
 
 function axisFor(content, toShown) {
   const { lowest, highest } = extremesOf([...content.readings, ...content.forecast]);
   const [low, high] = withNearGuides([lowest.value, highest.value], content);
-  return valueAxis(toShown(low), toShown(high));
+  const room = Math.max(LEAST_SPREAD[content.param] - (high - low), 0) / 2;
+  return valueAxis(toShown(low - room), toShown(high + room));
 }
 
 function plotWithin({ width, height }, ticks, text) {

@@ -24,7 +24,8 @@ export function readingsOf(series, param, gauge) {
   });
   const latest = latestOf(gauge, param);
   const coveredUntil = (readings.at(-1)?.t ?? -Infinity) + QUARTER_HOUR / 2;
-  if (latest && latest.t > coveredUntil) readings.push(latest);
+  const wasWithdrawn = series.fetchedAt > gauge.fetchedAt;
+  if (latest && latest.t > coveredUntil && !wasWithdrawn) readings.push(latest);
   return readings;
 }
 

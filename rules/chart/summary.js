@@ -14,7 +14,7 @@ export function summarizeChart({ param, days, now, readings, forecast }, units) 
     `Highest ${say(highest)}`,
     `Lowest ${say(lowest)}`,
     gaps > 0 && `${gaps} ${gaps === 1 ? 'gap' : 'gaps'} in the readings`,
-    forecast.length > 0 && `Forecast to reach ${say(forecast.at(-1))}`,
+    forecast.length > 0 && `Highest forecast ${say(extremesOf(forecast).highest)}`,
   ];
   return `${sentences.filter(Boolean).join('. ')}.`;
 }

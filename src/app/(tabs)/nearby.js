@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { nearbyReach } from '../../../rules/gauges/nearby.js';
-import { verdictOf } from '../../../rules/gauges/verdict.js';
 import { useLocation } from '../../api/device/useLocation.js';
 import { useNow } from '../../api/device/useNow.js';
 import { useBanner } from '../../api/gauges/useBanner.js';
 import { useFlowingNear } from '../../api/gauges/useFlowingNear.js';
 import { useGauges } from '../../api/gauges/useGauges.js';
 import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
+import { useRefreshGauges } from '../../api/gauges/useRefreshGauges.js';
+import { useSeries } from '../../api/gauges/useSeries.js';
+import { useAlerts } from '../../api/outlook/useAlerts.js';
 import { useFavorites } from '../../api/preferences/useFavorites.js';
 import { useRanges } from '../../api/preferences/useRanges.js';
 import { useSettings, useUnits } from '../../api/preferences/useSettings.js';
+import { Sparkline } from '../../components/chart/Sparkline.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { GaugeRow } from '../../components/gauges/GaugeRow.js';
-import { VERDICT_TAGS } from '../../components/gauges/verdictTags.js';
+import { alertTags, rangeTags } from '../../components/gauges/tags.js';
 import { FavoritesList } from '../../components/nearby/FavoritesList.js';
 import { NearbyList } from '../../components/nearby/NearbyList.js';
 import { TabHeader } from '../../components/ui/headers.js';
@@ -26,8 +29,17 @@ export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 const styles = StyleSheet.create({ controls: { gap: 6, paddingHorizontal: MARGIN, paddingBottom: 8 } });
 
 function RowWithRange({ tags = [], ...row }) {
-  const verdict = verdictOf(row.gauge, useRanges().ranges[row.gauge.siteId], row.now);
-  return <GaugeRow {...row} tags={verdict ? [...tags, VERDICT_TAGS[verdict]] : tags} />;
+  const range = useRanges().ranges[row.gauge.siteId];
+  return <GaugeRow {...row} tags={[...tags, ...rangeTags({ ...row, range })]} />;
+}
+
+function FavoriteRow(row) {
+  const series = useSeries(row.gauge.siteId).data;
+  return (
+    <RowWithRange {...row} tags={alertTags(useAlerts(row.gauge.siteId))}>
+      {series && <Sparkline gauge={row.gauge} series={series} now={row.now} />}
+    </RowWithRange>
+  );
 }
 
 function Flowing({ country, ...list }) {
@@ -36,6 +48,7 @@ function Flowing({ country, ...list }) {
   return (
     <NearbyList
       {...list}
+      {...usePullToRefresh(country.refresh)}
       gauges={gauges}
       location={location}
       onRetry={country.refresh}
@@ -46,14 +59,16 @@ function Flowing({ country, ...list }) {
 
 function Favorites({ country, ...list }) {
   const { favorites, unreadable, toggle } = useFavorites();
+  const refreshRows = useRefreshGauges(favorites.map(({ siteId }) => siteId));
   return (
     <FavoritesList
       {...list}
+      {...usePullToRefresh(() => Promise.all([country.refresh(), refreshRows()]))}
       favorites={favorites}
       unreadable={unreadable}
       find={country.find}
       onRemove={toggle}
-      renderRow={(row) => <RowWithRange {...row} />}
+      renderRow={(row) => <FavoriteRow {...row} />}
     />
   );
 }
@@ -68,7 +83,6 @@ export default function NearbyScreen() {
     status: country.status,
     now: useNow(),
     onPress: useOpenGauge(),
-    ...usePullToRefresh(country.refresh),
   };
   const lists = [
     { value: 'nearby', title: `Flowing within ${nearbyReach(units)}` },

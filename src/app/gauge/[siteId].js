@@ -1,72 +1,73 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
-import { verdictOf } from '../../../rules/gauges/verdict.js';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { useDetail } from '../../api/detail/useDetail.js';
 import { useGoBack } from '../../api/device/useGoBack.js';
-import { useNow } from '../../api/device/useNow.js';
-import { useBanner } from '../../api/gauges/useBanner.js';
-import { useGauge } from '../../api/gauges/useGauge.js';
-import { useSeries } from '../../api/gauges/useSeries.js';
-import { useFavorites } from '../../api/preferences/useFavorites.js';
-import { useRanges } from '../../api/preferences/useRanges.js';
-import { useUnits } from '../../api/preferences/useSettings.js';
-import { useSaveRiversAround } from '../../api/rivers/useSaveRiversAround.js';
+import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
+import { useVisits } from '../../api/logbook/useVisits.js';
 import { AfterFirstDraw } from '../../components/detail/AfterFirstDraw.js';
+import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
-import { FavoriteStar } from '../../components/detail/FavoriteStar.js';
+import { DetailHeader } from '../../components/detail/DetailHeader.js';
 import { FinePrint } from '../../components/detail/FinePrint.js';
 import { GaugeName } from '../../components/detail/GaugeName.js';
 import { MyRange } from '../../components/detail/MyRange.js';
 import { NoGauge } from '../../components/detail/NoGauge.js';
+import { Outlook } from '../../components/detail/Outlook.js';
 import { Reading } from '../../components/detail/Reading.js';
+import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
-import { VERDICT_TAGS } from '../../components/gauges/verdictTags.js';
 import { Button } from '../../components/ui/Button.js';
-import { BackHeader } from '../../components/ui/headers.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
+const styles = StyleSheet.create({ action: { flex: 1 } });
+
+function Actions({ gauge }) {
+  const router = useRouter();
+  const addEntry = () => router.push(`/entry/new?siteId=${gauge.siteId}`);
+  return <Button title="Add to logbook" variant="soft" onPress={addEntry} style={styles.action} />;
+}
+
+function Sections({ detail: { view, series, normals, check, saveRange }, onScrub }) {
+  const router = useRouter();
+  const visits = useVisits(view.gauge.siteId);
+  return (
+    <>
+      <ChartCard {...view} series={series} normals={normals} onScrub={onScrub} />
+      <Outlook {...view} onOpenGauge={useOpenGauge()} />
+      <MyRange {...view} visits={visits} onSave={saveRange} />
+      <Visits {...view} visits={visits} onPress={({ id }) => router.push(`/entry/${id}`)} />
+      <FinePrint {...view} check={check} />
+    </>
+  );
+}
 
 export default function GaugeScreen() {
   const { siteId } = useLocalSearchParams();
   const router = useRouter();
-  const series = useSeries(siteId);
-  const detail = useGauge(siteId);
-  const { gauge, normals } = detail;
-  const { favorites, toggle } = useFavorites();
-  const { ranges, setRange } = useRanges();
+  const detail = useDetail(siteId);
+  const { named, view, check } = detail;
   const [scrubbing, setScrubbing] = useState(false);
-  useSaveRiversAround(gauge);
-
-  const favorite = favorites.find((each) => each.siteId === siteId);
-  const named = gauge ?? favorite;
-  const view = { gauge, range: ranges[siteId], units: useUnits(), now: useNow() };
-  const verdict = gauge && verdictOf(gauge, view.range, view.now);
-
-  const header = (
-    <BackHeader onBack={useGoBack()}>
-      {named && <FavoriteStar isFavorite={Boolean(favorite)} onPress={() => toggle(named)} />}
-    </BackHeader>
-  );
-  const footer = gauge && (
-    <Button
-      title="Add to logbook"
-      variant="soft"
-      onPress={() => router.push(`/entry/new?siteId=${siteId}`)}
-      style={{ flex: 1 }}
-    />
-  );
 
   return (
-    <Screen header={header} footer={footer} scrollEnabled={!scrubbing}>
-      <DataBanner {...useBanner(detail)} />
+    <Screen
+      key={siteId}
+      header={<DetailHeader {...detail} onBack={useGoBack()} />}
+      footer={view.gauge && <Actions gauge={view.gauge} />}
+      refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} enabled={!scrubbing} />}
+      scrollEnabled={!scrubbing}
+    >
+      <Alerts alerts={check.alerts} now={view.now} timeZone={view.gauge?.timeZone} />
+      <DataBanner {...detail.banner} />
       {named && <GaugeName name={named.name} siteId={siteId} />}
-      {gauge ? (
+      {view.gauge ? (
         <>
-          <Reading {...view} tags={verdict ? [VERDICT_TAGS[verdict]] : []} />
+          <Reading {...view} />
           <AfterFirstDraw>
-            <ChartCard {...view} series={series} normals={normals} onScrub={setScrubbing} />
-            <MyRange {...view} visits={[]} onSave={(range) => setRange(siteId, range)} />
-            <FinePrint />
+            <Sections detail={detail} onScrub={setScrubbing} />
           </AfterFirstDraw>
         </>
       ) : (

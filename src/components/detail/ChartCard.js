@@ -1,7 +1,5 @@
-import { useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { chartContent, chartedParams, PARAM_WORDS } from '../../../rules/chart/content.js';
-import { chartFacts } from '../../../rules/chart/facts.js';
+import { PARAM_WORDS } from '../../../rules/chart/content.js';
 import { HOUR } from '../../../rules/time.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { Chart } from '../chart/Chart.js';
@@ -13,12 +11,14 @@ import { Text } from '../ui/Text.js';
 import { useTheme } from '../ui/theme.js';
 import { ChartControls } from './ChartControls.js';
 import { Facts } from './Facts.js';
+import { useChart } from './useChart.js';
 
 const CHART_HEIGHT = 190;
 
 const styles = StyleSheet.create({
   card: { paddingTop: 8, paddingHorizontal: 12, paddingBottom: 12 },
-  blank: { minHeight: CHART_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  chart: { minHeight: CHART_HEIGHT },
+  blank: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
   caveat: { paddingTop: 8 },
 });
 
@@ -58,49 +58,33 @@ function Caveat({ series: { partial, fetchedAt }, now }) {
 }
 
 /** `series` is what `useSeries` gave. `onScrub` says when a finger is sliding along the chart. */
-export function ChartCard({ gauge, series, normals, range, units, now, onScrub }) {
-  const [chosenParam, setChosenParam] = useState(null);
-  const [days, setDays] = useState(14);
+export function ChartCard({ series, onScrub, ...view }) {
+  const { gauge, units, now } = view;
+  const { controls, content, facts } = useChart({ ...view, series: series.data });
   const [width, onLayout] = useWidth();
-  const { data } = series;
-  const params = chartedParams(gauge, data);
-  const firstParam = params[0] ?? 'flow';
-  const param = params.includes(chosenParam) ? chosenParam : firstParam;
-  const paceParam = param === 'temperature' ? firstParam : param;
-
-  const content = useMemo(
-    () => data && chartContent({ gauge, series: data, param, days, now, normals, range }),
-    [gauge, data, param, days, now, normals, range],
-  );
-  const facts = useMemo(
-    () => (data ? chartFacts({ gauge, series: data, param: paceParam, units, now }) : []),
-    [gauge, data, paceParam, units, now],
-  );
+  const hasReadings = content?.readings.length > 0;
 
   return (
     <Card style={styles.card}>
-      <ChartControls params={params} param={param} onParam={setChosenParam} days={days} onDays={setDays} />
-      <View onLayout={onLayout}>
-        {content?.readings.length > 0 ? (
-          <>
-            <View style={{ height: CHART_HEIGHT }}>
-              {width > 0 && (
-                <Chart
-                  key={days}
-                  {...{ content, units, width, onScrub }}
-                  height={CHART_HEIGHT}
-                  timeZone={gauge.timeZone}
-                />
-              )}
-            </View>
-            <ChartKey content={content} units={units} />
-          </>
-        ) : (
-          <Blank {...blankFor(series, { param, days })} />
-        )}
-      </View>
-      {data && <Caveat series={data} now={now} />}
-      <Facts testID="chart-facts" facts={facts} ruled />
+      <ChartControls {...controls}>
+        <View onLayout={onLayout} style={styles.chart}>
+          {!hasReadings && <Blank {...blankFor(series, controls)} />}
+          {hasReadings && width > 0 && (
+            <Chart
+              key={controls.days}
+              content={content}
+              units={units}
+              timeZone={gauge.timeZone}
+              width={width}
+              height={CHART_HEIGHT}
+              onScrub={onScrub}
+            />
+          )}
+        </View>
+      </ChartControls>
+      {hasReadings && <ChartKey content={content} units={units} />}
+      {series.data && <Caveat series={series.data} now={now} />}
+      <Facts facts={facts} />
     </Card>
   );
 }

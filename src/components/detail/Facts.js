@@ -3,17 +3,25 @@ import { Text } from '../ui/Text.js';
 import { makeStyles } from '../ui/theme.js';
 
 const useStyles = makeStyles((theme) => ({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
-  ruled: { marginTop: 10, paddingTop: 10, borderTopWidth: 1, borderColor: theme.line },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 12,
+    rowGap: 8,
+    marginTop: 10,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: theme.line,
+  },
   fact: { flexGrow: 1 },
 }));
 
-/** A row of `{title, value}`. A `ruled` one is set off from what is above it. */
-export function Facts({ facts, ruled, testID }) {
+/** The row of `{title, value}` under a chart. */
+export function Facts({ facts }) {
   const styles = useStyles();
   if (facts.length === 0) return null;
   return (
-    <View testID={testID} style={[styles.facts, ruled && styles.ruled]}>
+    <View testID="chart-facts" style={styles.facts}>
       {facts.map(({ title, value }) => (
         <View key={title} accessible style={styles.fact}>
           <Text variant="caption" color="muted">

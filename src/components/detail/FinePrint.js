@@ -1,9 +1,20 @@
+import { View } from 'react-native';
+import { alertCheckWords, uncheckedWords } from '../../../rules/outlook/words.js';
+import { Link } from '../ui/Link.js';
 import { Text } from '../ui/Text.js';
 
-export function FinePrint() {
+/** `check` is the gauge's `currentAlerts`. */
+export function FinePrint({ gauge, outlook, check, now }) {
+  const checks = [alertCheckWords(check, now, gauge.timeZone), uncheckedWords(outlook)];
   return (
-    <Text variant="caption" color="muted">
-      Gauge data is provisional. Verify conditions at the water.
-    </Text>
+    <View testID="fine-print" style={{ gap: 8 }}>
+      <Text variant="caption" color="muted">
+        {checks.filter(Boolean).join(' ')}
+      </Text>
+      <Text variant="caption" color="muted">
+        Gauge data is provisional. Verify conditions at the water. Weather by{' '}
+        <Link url="https://open-meteo.com/">Open-Meteo</Link>.
+      </Text>
+    </View>
   );
 }

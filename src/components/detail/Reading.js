@@ -3,6 +3,7 @@ import { conditionOf, freshnessOf, headlineOf } from '../../../rules/gauges/cond
 import { readAtWords, standingOf } from '../../../rules/gauges/readingWords.js';
 import { ClassDot } from '../gauges/ClassDot.js';
 import { Measure } from '../gauges/Measure.js';
+import { outlookTags, rangeTags } from '../gauges/tags.js';
 import { TrendMark } from '../gauges/TrendMark.js';
 import { Tag } from '../ui/Tag.js';
 import { Text } from '../ui/Text.js';
@@ -13,7 +14,7 @@ const styles = StyleSheet.create({
   reading: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, rowGap: 4 },
   numbers: { alignItems: 'baseline', marginBottom: -4 },
-  standing: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
+  standing: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: '50%', gap: 6 },
   words: { flexShrink: 1 },
   height: { fontSize: 22, lineHeight: 28 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
@@ -29,13 +30,14 @@ function ReadAt({ what, readAt, now, timeZone }) {
   );
 }
 
-/** The big number, what it means and when it was read. `tags` are props of Tags. */
-export function Reading({ gauge, tags, units, now }) {
+/** The big number, what it means and when it was read. */
+export function Reading({ gauge, range, outlook, units, now }) {
   const { latestAt, heightAt, latestHeightFt, timeZone } = gauge;
   const condition = conditionOf(gauge, now);
   const headline = headlineOf(gauge);
   const { word, note } = standingOf(gauge, condition);
   const hasBoth = headline?.param === 'flow' && latestHeightFt !== null;
+  const tags = [...outlookTags(outlook, now), ...rangeTags({ gauge, range, now })];
   const measure = { units, unitVariant: 'body' };
 
   return (
@@ -66,7 +68,9 @@ export function Reading({ gauge, tags, units, now }) {
             {note && <Text color="muted">{`\u2002${note}`}</Text>}
           </Text>
         </View>
-        <TrendMark condition={condition} />
+        <View>
+          <TrendMark condition={condition} />
+        </View>
       </View>
       <ReadAt what="Updated" readAt={latestAt} now={now} timeZone={timeZone} />
       {hasBoth && heightAt !== latestAt && (
