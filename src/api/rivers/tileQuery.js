@@ -27,7 +27,7 @@ export const retryDelay = ({ error, errorUpdateCount }) =>
 export function tileQuery(core, key) {
   const options = resourceQuery(
     { ...core, connection: laneOf(core) },
-    { path: tilePath(key), schema: tileSchema, freshMs: DAY, deadlineMs: DEADLINE, quiet: true },
+    { path: tilePath(key), schema: tileSchema, freshMs: tileFreshMs, deadlineMs: DEADLINE, quiet: true },
   );
   return {
     ...options,
