@@ -47,8 +47,8 @@ export function chartContent({ gauge, series, param, days, now, ...context }) {
   };
 }
 
-/** The 25th to 75th percentile of the last measured day as a range, or null. */
-export function usualRangeOf({ normals, now }) {
-  const day = normals.findLast(({ from }) => from <= now);
-  return day && day.p25 !== null && day.p75 !== null ? { param: 'flow', low: day.p25, high: day.p75 } : null;
+/** `{usual, median}` of the last measured day. `usual` is the 25th to 75th percentile, as a range. */
+export function latestNormals({ normals, now }) {
+  const { p25 = null, p50 = null, p75 = null } = normals.findLast(({ from }) => from <= now) ?? {};
+  return { usual: p25 === null || p75 === null ? null : { param: 'flow', low: p25, high: p75 }, median: p50 };
 }

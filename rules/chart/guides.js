@@ -1,15 +1,21 @@
 // What a reading is compared with: the usual range and median, the user's range and the flood stages.
 import { area, line } from 'd3-shape';
+import { CHART_DAYS } from '../gauges/slots.js';
 
-// The readings keep at least a quarter of the height, unless they hardly move.
+// How far from the readings a guide may be and still be shown. A river that hardly moved is allowed to look
+// level among its guides, less so on the shorter spans, which people choose for a closer look.
 const REACH_IN_SPREADS = 1.5;
-const LEAST_REACH = { flow: (cfs) => Math.abs(cfs) / 2, height: () => 2, temperature: () => 0 };
+const LEAST_REACH = {
+  flow: (cfs, days) => (Math.abs(cfs) * days) / CHART_DAYS,
+  height: () => 2,
+  temperature: () => 0,
+};
 
-/** `[low, high]` widened to the guides that are near enough to show without flattening the line. */
-export function withNearGuides([low, high], { param, normals, range, stages }) {
-  const reach = Math.max((high - low) * REACH_IN_SPREADS, LEAST_REACH[param](high));
+/** `[low, high]` widened to the guides that are near enough. */
+export function withNearGuides([low, high], { param, days, normals, range, stages }) {
+  const reach = Math.max((high - low) * REACH_IN_SPREADS, LEAST_REACH[param](high, days));
   const near = [
-    ...normals.map(({ p50 }) => p50),
+    ...normals.flatMap(({ p25, p50, p75 }) => [p25, p50, p75]),
     ...(range ? [range.low, range.high] : []),
     ...stages.map(({ value }) => value),
   ].filter((level) => level !== null && level >= low - reach && level <= high + reach);

@@ -96,10 +96,10 @@ export function rainLine({ rain }, { gauge, units, now }) {
   };
 }
 
-/** "Couldn’t be checked: river forecast, rain." or null. */
+/** "Unavailable right now: river forecast, rain." or null. */
 export function uncheckedWords({ unchecked }) {
   const parts = unchecked.map((part) => PART_WORDS[part]).filter(Boolean);
-  return parts.length > 0 ? `Couldn’t be checked: ${parts.join(', ')}.` : null;
+  return parts.length > 0 ? `Unavailable right now: ${parts.join(', ')}.` : null;
 }
 
 /** "Until 6:00 PM today", with its start if that is still ahead. */

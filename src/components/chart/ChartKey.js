@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { usualRangeOf } from '../../../rules/chart/content.js';
+import { latestNormals } from '../../../rules/chart/content.js';
 import { formatRange } from '../../../rules/gauges/range.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { Text } from '../ui/Text.js';
@@ -17,11 +17,11 @@ const styles = StyleSheet.create({
 });
 
 function entriesOf(content, units) {
-  const { param, normals, range, forecast, stages } = content;
-  const usual = usualRangeOf(content);
+  const { param, range, forecast, stages } = content;
+  const { usual, median } = latestNormals(content);
   return [
     usual && { mark: 'usual', shape: BAND, title: `Usual ${formatRange(usual, units)}` },
-    normals.some(({ p50 }) => p50 !== null) && { mark: 'median', shape: RULE, title: 'Median' },
+    median !== null && { mark: 'median', shape: RULE, title: `Median ${formatMeasure(param, median, units)}` },
     range && { mark: 'range', shape: BAND, title: 'My range' },
     forecast.length > 0 && { mark: 'forecast', shape: RULE, title: 'Forecast' },
     ...stages.map(({ name, value }) => ({

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { chartedParams, usualRangeOf } from '../../../rules/chart/content.js';
+import { chartedParams, latestNormals } from '../../../rules/chart/content.js';
 import { readingsOf } from '../../../rules/chart/readings.js';
 import { layOutSparkline } from '../../../rules/chart/sparkline.js';
 import { summarizeChart } from '../../../rules/chart/summary.js';
@@ -118,7 +118,7 @@ test('near guides widen the axis, and far ones do not flatten the line', () => {
   const far = { normals: normalsOf(4000, 5000, 6000), range: { param: 'flow', low: 800, high: 1200 } };
   assert.equal(layoutOf([118, 120], far).valueTicks.at(-1).value, 120);
   assert.equal(layoutOf([118, 120], far).range, null);
-  assert.deepEqual(usualRangeOf(contentOf([118, 120], far)), { param: 'flow', low: 4000, high: 6000 });
+  assert.deepEqual(latestNormals(contentOf([118, 120], far)).usual, { param: 'flow', low: 4000, high: 6000 });
 });
 
 test('each guide is drawn only on the chart that shares its measure', () => {

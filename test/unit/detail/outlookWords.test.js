@@ -88,7 +88,7 @@ test('a part that failed keeps its saved copy, one that is gone does not, and on
   assert.deepEqual([kept.forecast, kept.upstream], [OUTLOOK.forecast, null]);
   assert.equal(
     uncheckedWords(currentOutlook(kept, { failed: false, now: NOW })),
-    'Couldn’t be checked: rain.',
+    'Unavailable right now: rain.',
   );
 });
 
