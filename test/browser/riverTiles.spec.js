@@ -1,0 +1,34 @@
+import { GAUGE_REACH_M } from '../../rules/rivers/proximity.js';
+import { tilesAround } from '../../rules/rivers/wantedTiles.js';
+import { expect, test } from '../support/browser.js';
+
+const POTOMAC = { siteId: '01646500', lat: 38.9495, lon: -77.1276 };
+
+function expectSaved(app, keys) {
+  async function unsaved() {
+    const stored = Object.keys(await app.storage.all());
+    return keys.filter((key) => !stored.some((name) => name.endsWith(`/flowlines/${key}`)));
+  }
+  return expect.poll(unsaved, { timeout: 30000 }).toEqual([]);
+}
+
+test('opening a gauge saves the rivers around it, and starring it saves 10 miles', async ({ app, page }) => {
+  await app.open({ path: `/gauge/${POTOMAC.siteId}` });
+  await expectSaved(app, tilesAround(POTOMAC));
+  await page.getByRole('button', { name: 'Add to favorites' }).click();
+  await expectSaved(app, tilesAround(POTOMAC, GAUGE_REACH_M));
+});
+
+test('failing tiles leave the map working, with no offline banner, and load later', async ({ app, page }) => {
+  await page.route('**/flowlines/**', (route) => route.abort());
+  const failure = page.waitForEvent('requestfailed', (request) => request.url().includes('/flowlines/'));
+  await app.open({ camera: { ...POTOMAC, zoom: 11 } });
+  await failure;
+  await expect(page.getByText('8,120').first()).toBeVisible();
+  expect(await page.getByText(/^Offline/).count()).toBe(0);
+
+  await page.unroute('**/flowlines/**');
+  await app.toBackground();
+  await app.toForeground();
+  await expectSaved(app, tilesAround(POTOMAC));
+});
