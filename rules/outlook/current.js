@@ -6,7 +6,12 @@ import { OUTLOOK_PARTS } from './schemas.js';
 
 const RAIN_LAPSES_AFTER = 2 * DAY;
 
-const NO_OUTLOOK = { ...Object.fromEntries(OUTLOOK_PARTS.map((part) => [part, null])), checkedAt: null };
+const NO_OUTLOOK = {
+  ...Object.fromEntries(OUTLOOK_PARTS.map((part) => [part, null])),
+  checkedAt: null,
+  pending: [],
+  failed: [],
+};
 
 /** An answer, with the `saved` one's part wherever the server could not give its own. */
 export function keepSavedParts(answer, saved) {
@@ -26,7 +31,7 @@ function newestOf(upstreamGauge, listed) {
 
 /**
  * The parts of an outlook, which can be null, that still hold. `unchecked` names those that are missing because
- * of a failure. `findGauge(siteId)` gives the map's reading of an upstream gauge, in case it is newer.
+ * their service failed or is slow. `findGauge(siteId)` gives the map's reading of an upstream gauge, in case it is newer.
  */
 export function currentOutlook(answer, { failed, findGauge, now }) {
   const outlook = answer ?? NO_OUTLOOK;
@@ -37,7 +42,7 @@ export function currentOutlook(answer, { failed, findGauge, now }) {
     rain: outlook.rain && now - outlook.rain.at <= RAIN_LAPSES_AFTER ? outlook.rain : null,
     upstream: outlook.upstream?.map((gauge) => newestOf(gauge, findGauge(gauge.siteId))) ?? null,
   };
-  const failedParts = failed ? OUTLOOK_PARTS : (outlook.failed ?? []);
+  const failedParts = failed ? OUTLOOK_PARTS : [...outlook.failed, ...outlook.pending];
   return {
     ...parts,
     checkedAt: outlook.checkedAt,

@@ -21,7 +21,11 @@ function entriesOf(content, units) {
   const { usual, median } = latestNormals(content);
   return [
     usual && { mark: 'usual', shape: BAND, title: `Usual ${formatRange(usual, units)}` },
-    median !== null && { mark: 'median', shape: RULE, title: `Median ${formatMeasure(param, median, units)}` },
+    median !== null && {
+      mark: 'median',
+      shape: RULE,
+      title: `Median ${formatMeasure(param, median, units)}`,
+    },
     range && { mark: 'range', shape: BAND, title: 'My range' },
     forecast.length > 0 && { mark: 'forecast', shape: RULE, title: 'Forecast' },
     ...stages.map(({ name, value }) => ({
