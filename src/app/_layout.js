@@ -27,6 +27,8 @@ export default function RootLayout() {
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        {/* iOS would swipe back from anywhere, and steal the chart's crosshair. */}
+        <Stack.Screen name="gauge/[siteId]" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="post" options={SHEET} />
         <Stack.Screen name="area" options={SHEET} />
       </Stack>
