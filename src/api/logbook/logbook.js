@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { BLANK_ENTRY, entrySchema, newestFirst } from '../../../rules/logbook/entry.js';
+import { entriesToRestore } from '../../../rules/logbook/merge.js';
 import { toIso } from '../../../rules/time.js';
 import { createTurns } from '../storage/turns.js';
 import { SaveError } from '../storage/userData.js';
@@ -15,18 +16,18 @@ export function createLogbook({ userData, clock, newId }) {
   const store = createStore(() => ({ status: 'loading', entries: [], damagedIds: [] }));
   const inTurn = createTurns();
 
+  const isReady = () => store.getState().status === 'ready';
   const find = (id) => store.getState().entries.find((entry) => entry.id === id) ?? null;
+  const entriesBut = (id) => store.getState().entries.filter((entry) => entry.id !== id);
 
-  async function readOnce() {
-    if (store.getState().status === 'ready') return;
+  async function readStorage() {
     try {
       const records = await userData.readAll(PREFIX, FORMAT);
+      const damaged = records.filter(({ unreadable }) => unreadable);
       store.setState({
         status: 'ready',
         entries: records.flatMap(({ value }) => value ?? []).sort(newestFirst),
-        damagedIds: records
-          .filter(({ unreadable }) => unreadable)
-          .map(({ name }) => name.slice(PREFIX.length)),
+        damagedIds: damaged.map(({ name }) => name.slice(PREFIX.length)),
       });
     } catch {
       store.setState({ status: 'error' });
@@ -35,13 +36,10 @@ export function createLogbook({ userData, clock, newId }) {
 
   const whenRead = (task) =>
     inTurn(async () => {
-      await readOnce();
-      if (store.getState().status !== 'ready')
-        throw new SaveError('Couldn’t open your logbook. Please try again.');
+      if (!isReady()) await readStorage();
+      if (!isReady()) throw new SaveError('Couldn’t open your logbook. Please try again.');
       return task();
     });
-
-  const entriesBut = (id) => store.getState().entries.filter((entry) => entry.id !== id);
 
   async function save(fields) {
     const entry = entrySchema.parse(fields);
@@ -50,20 +48,36 @@ export function createLogbook({ userData, clock, newId }) {
     return entry;
   }
 
+  async function restore(inBackup) {
+    const { entries, damagedIds } = store.getState();
+    const restored = new Map(entriesToRestore(entries, inBackup).map((entry) => [PREFIX + entry.id, entry]));
+    for (const name of damagedIds.map((id) => PREFIX + id).filter((each) => restored.has(each))) {
+      // A damaged record is replaced only if a copy of it can be kept.
+      await userData.setAside(name, clock.now()).catch(() => restored.delete(name));
+    }
+    try {
+      for (const [name, entry] of restored) await userData.write(name, FORMAT, entry);
+      return restored.size;
+    } finally {
+      // After a failure too, since some will have been saved.
+      await readStorage();
+    }
+  }
+
   return {
     ...store,
     /** Never rejects: a failure shows in `status`, and loading again tries again. */
-    load: () => inTurn(readOnce),
+    load: () => whenRead(() => {}).catch(() => {}),
+    /** The state, once the logbook is loaded and earlier writes are done. */
+    read: () => whenRead(store.getState),
     find,
 
     /** Saves a new entry and gives it back. What `fields` leave out is blank, or now. */
     add: (fields) =>
       whenRead(() => {
         const now = toIso(clock.now());
-        return (
-          find(fields.id) ??
-          save({ ...BLANK_ENTRY, id: newId(), at: now, ...fields, createdAt: now, updatedAt: now })
-        );
+        const blank = { ...BLANK_ENTRY, id: newId(), at: now, createdAt: now, updatedAt: now };
+        return find(fields.id) ?? save({ ...blank, ...fields });
       }),
 
     /**
@@ -82,5 +96,8 @@ export function createLogbook({ userData, clock, newId }) {
         await userData.remove(PREFIX + id);
         store.setState({ entries: entriesBut(id) });
       }),
+
+    /** Merges a backup's entries in, and gives how many it saved. */
+    restore: (inBackup) => whenRead(() => restore(inBackup)),
   };
 }

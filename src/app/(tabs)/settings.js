@@ -1,7 +1,9 @@
 import { APP_VERSION } from '../../api/device/version.js';
+import { useBackup } from '../../api/logbook/useBackup.js';
 import { useSettings } from '../../api/preferences/useSettings.js';
 import { useUnreadable } from '../../api/preferences/useUnreadable.js';
 import { useCache } from '../../api/storage/useCache.js';
+import { BackupSettings } from '../../components/logbook/BackupSettings.js';
 import { About } from '../../components/settings/About.js';
 import { CacheSettings } from '../../components/settings/CacheSettings.js';
 import { UnitSettings } from '../../components/settings/UnitSettings.js';
@@ -19,6 +21,7 @@ export default function SettingsScreen() {
     <Screen header={<TabHeader title="Settings" />}>
       <UnreadableNotice records={unreadable.records} onStartOver={unreadable.startOver} />
       <UnitSettings units={settings} onChange={change} />
+      <BackupSettings {...useBackup()} />
       <CacheSettings size={cache.size} onClear={cache.clear} />
       <About version={APP_VERSION} />
     </Screen>

@@ -1,0 +1,33 @@
+import { displayName } from '../gauges/names/index.js';
+import { formatNumber } from '../units.js';
+
+const SHARING_WORDS = {
+  private: 'private report',
+  waiting: 'waiting to be shared',
+  shared: 'shared report',
+  notShared: 'report not shared',
+};
+
+/** "1 entry" or "1,200 entries". */
+export const countOf = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+export const countOfEntries = (count) => countOf(count, 'entry', 'entries');
+
+/** "a", "a and b" or "a, b and c". */
+export const listed = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+
+/** "visit", "shared report" and so on. */
+export const kindWords = (entry) => (entry.kind === 'report' ? SHARING_WORDS[entry.sharing] : 'visit');
+
+/** `{river, place}`. Without a gauge, the name is a river's and is shown as it stands. */
+export function titleOf({ siteId, gaugeName }) {
+  if (siteId === null) return { river: gaugeName || 'On the water', place: '' };
+  return gaugeName ? displayName(gaugeName) : { river: `Gauge ${siteId}`, place: '' };
+}
+
+/** A snapshot's numbers as `{param, value}`, flow first. */
+export const measuresOf = ({ cfs, heightFt }) =>
+  [
+    { param: 'flow', value: cfs },
+    { param: 'height', value: heightFt },
+  ].filter(({ value }) => value !== null);

@@ -1,0 +1,48 @@
+import { ActionRow, SettingsGroup } from '../settings/SettingsGroup.js';
+import { Button } from '../ui/Button.js';
+import { ModalSheet } from '../ui/Sheet.js';
+import { Text } from '../ui/Text.js';
+
+const ROWS = [
+  {
+    task: 'backUp',
+    icon: 'share-outline',
+    title: 'Back up',
+    detail: 'Your logbook, favorites and ranges in one file. Phone backups leave them out.',
+  },
+  {
+    task: 'restore',
+    icon: 'download-outline',
+    title: 'Restore',
+    detail: 'Adds a backup to what is here. Nothing is deleted.',
+  },
+  { task: 'exportCsv', icon: 'grid-outline', title: 'Export CSV', detail: 'Your logbook for a spreadsheet.' },
+];
+
+/** Takes what `useBackup` gives. */
+export function BackupSettings({ running, outcome, run, dismiss }) {
+  return (
+    <>
+      <SettingsGroup title="Your logbook">
+        {ROWS.map(({ task, detail, ...row }) => (
+          <ActionRow
+            key={task}
+            {...row}
+            detail={running === task ? 'Working…' : detail}
+            disabled={running !== null}
+            onPress={() => run(task)}
+          />
+        ))}
+      </SettingsGroup>
+      {outcome && (
+        <ModalSheet
+          title={outcome.title}
+          onClose={dismiss}
+          footer={<Button title="OK" variant="soft" onPress={dismiss} />}
+        >
+          <Text color="muted">{outcome.message}</Text>
+        </ModalSheet>
+      )}
+    </>
+  );
+}
