@@ -1,0 +1,76 @@
+// An entry's snapshot, `{cfs, heightFt, snapshotFinal}`, belongs to its moment, `{siteId, at}`.
+import { endOfSeries, latestOf } from '../chart/readings.js';
+import { CHART_DAYS } from '../gauges/slots.js';
+import { DAY, floorTo, HOUR, MINUTE, nearestInTime, QUARTER_HOUR, utcDate } from '../time.js';
+
+const REACH = 2 * HOUR;
+const WEEK = 7 * DAY;
+// A gauge that loses its link sends the missed readings afterwards.
+const LATE_READINGS_WITHIN = 2 * DAY;
+
+export const NO_SNAPSHOT = { cfs: null, heightFt: null, snapshotFinal: false };
+
+export const hasReading = ({ cfs, heightFt }) => cfs !== null || heightFt !== null;
+
+export const isSameMoment = (a, b) => a.siteId === b.siteId && a.at === b.at;
+
+export const wantsSnapshot = (entry) => entry.siteId !== null && !entry.snapshotFinal;
+
+/**
+ * The chart windows that hold the readings around `at`, the likeliest first. They are the usual chart or
+ * whole fixed weeks, so that a request does not tell the server when someone was at the river.
+ */
+export function windowsAround(at, now) {
+  const time = Date.parse(at);
+  if (time > now - (CHART_DAYS - 1) * DAY) return [{ days: CHART_DAYS }];
+  const weekStarts = new Set([time, time - REACH, time + REACH].map((t) => floorTo(t, WEEK)));
+  return [...weekStarts].map((start) => ({ days: 7, end: utcDate(start + WEEK - DAY) }));
+}
+
+/** What the first chart that covers `t` has there. A `settled` slot is not worth asking for again. */
+function slotAt(t, param, charts) {
+  const chart = charts.find((each) => each.start <= t && t <= endOfSeries(each));
+  if (!chart) return { t, value: null, settled: false };
+  const value = chart[param][(t - chart.start) / (chart.stepMinutes * MINUTE)] ?? null;
+  const isComplete = value !== null || chart.fetchedAt - t > LATE_READINGS_WITHIN;
+  return { t, value, settled: isComplete && !chart.partial };
+}
+
+function readingAt(time, param, charts, gauge) {
+  const slots = [];
+  for (let t = floorTo(time - REACH, QUARTER_HOUR); t <= time + REACH; t += QUARTER_HOUR) {
+    slots.push(slotAt(t, param, charts));
+  }
+  const latest = gauge && latestOf(gauge, param);
+  const readings = [...slots.filter(({ value }) => value !== null), ...(latest ? [latest] : [])];
+  const stillPossible = slots.filter(({ value, settled }) => value !== null || !settled);
+  return {
+    value: nearestInTime(readings, time, REACH)?.value ?? null,
+    isFinal: nearestInTime(stillPossible, time, REACH)?.settled ?? true,
+  };
+}
+
+/**
+ * The nearest flow and height within 2 hours, final once no nearer reading can turn up. The `gauge`'s
+ * latest readings count too, since they can be newer than its chart.
+ */
+export function snapshotAt({ siteId, at }, charts, gauge = null) {
+  const bestFirst = charts
+    .filter((chart) => chart.siteId === siteId)
+    .sort((a, b) => a.partial - b.partial || b.fetchedAt - a.fetchedAt);
+  if (bestFirst.length === 0) return NO_SNAPSHOT;
+  const ownGauge = gauge?.siteId === siteId ? gauge : null;
+  const flow = readingAt(Date.parse(at), 'flow', bestFirst, ownGauge);
+  const height = readingAt(Date.parse(at), 'height', bestFirst, ownGauge);
+  return { cfs: flow.value, heightFt: height.value, snapshotFinal: flow.isFinal && height.isFinal };
+}
+
+/** One snapshot from two of the same moment. Only a final one replaces a number, and none erases one. */
+export function betterSnapshot(kept, found) {
+  const [first, second] = found.snapshotFinal && !kept.snapshotFinal ? [found, kept] : [kept, found];
+  return {
+    cfs: first.cfs ?? second.cfs,
+    heightFt: first.heightFt ?? second.heightFt,
+    snapshotFinal: first.snapshotFinal,
+  };
+}

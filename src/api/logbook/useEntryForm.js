@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+import { draftOf, editOf, isChanged, problemsOf } from '../../../rules/logbook/draft.js';
+import { useNow } from '../device/useNow.js';
+import { useCore } from '../services/context.js';
+import { SaveError } from '../storage/userData.js';
+import { deleteEntry } from './deleteEntry.js';
+import { useLeaveGuard } from './useLeaveGuard.js';
+import { useSnapshot } from './useSnapshot.js';
+
+/** The state and actions of an entry's form. The screen closes only once a save or delete is done. */
+export function useEntryForm({ entry, isNew }) {
+  const core = useCore();
+  const { logbook, clock, toasts } = core;
+  const [draft, setDraft] = useState(() => draftOf(entry));
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState(null);
+  // A second tap can come before `busy` is drawn.
+  const isFinishing = useRef(false);
+  const reading = useSnapshot(entry, draft);
+  const guard = useLeaveGuard(isChanged(entry, draft), '/logbook');
+  const problems = problemsOf(entry, draft, useNow());
+
+  async function finish(write, doneMessage) {
+    if (isFinishing.current) return;
+    isFinishing.current = true;
+    setBusy(true);
+    setFailure(null);
+    try {
+      await write();
+      toasts.success(doneMessage);
+      guard.leave();
+    } catch (error) {
+      isFinishing.current = false;
+      setBusy(false);
+      setFailure(error instanceof SaveError ? error.message : 'That didn’t work. Please try again.');
+    }
+  }
+
+  const add = () => logbook.add({ id: entry.id, ...draft, ...reading.snapshot });
+  const edit = () =>
+    logbook.update(entry.id, (current) => editOf(current, draft, reading.snapshot, clock.now()));
+
+  return {
+    draft,
+    reading,
+    problems,
+    busy,
+    failure,
+    guard,
+    change(changes) {
+      setDraft((current) => ({ ...current, ...changes }));
+      setFailure(null);
+    },
+    save() {
+      // The field at fault may be scrolled out of view.
+      const problem = problems.at ?? problems.note;
+      if (problem) setFailure(`Not saved yet. ${problem}`);
+      else finish(isNew ? add : edit, 'Saved to your logbook');
+    },
+    remove: () => finish(() => deleteEntry(core, entry.id), 'Entry deleted'),
+  };
+}

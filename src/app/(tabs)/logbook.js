@@ -1,0 +1,23 @@
+import { useRouter } from 'expo-router';
+import { useNow } from '../../api/device/useNow.js';
+import { useLogbook } from '../../api/logbook/useLogbook.js';
+import { useUnits } from '../../api/preferences/useSettings.js';
+import { EntryList } from '../../components/logbook/EntryList.js';
+import { LogbookHeader } from '../../components/logbook/LogbookHeader.js';
+import { Screen } from '../../components/ui/Screen.js';
+
+export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
+export default function LogbookScreen() {
+  const router = useRouter();
+  return (
+    <Screen scroll={false} header={<LogbookHeader onNewEntry={() => router.navigate('/entry/new')} />}>
+      <EntryList
+        {...useLogbook()}
+        units={useUnits()}
+        now={useNow()}
+        onOpen={({ id }) => router.navigate(`/entry/${id}`)}
+      />
+    </Screen>
+  );
+}

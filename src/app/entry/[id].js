@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useGoBack } from '../../api/device/useGoBack.js';
+import { useLocation } from '../../api/device/useLocation.js';
+import { useNow } from '../../api/device/useNow.js';
+import { useGauges } from '../../api/gauges/useGauges.js';
+import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
+import { useEntryForm } from '../../api/logbook/useEntryForm.js';
+import { useLogbook } from '../../api/logbook/useLogbook.js';
+import { useNewEntry, useSavedEntry } from '../../api/logbook/useOpenedEntry.js';
+import { useFavorites } from '../../api/preferences/useFavorites.js';
+import { useUnits } from '../../api/preferences/useSettings.js';
+import { useServices } from '../../api/services/context.js';
+import { EntryForm } from '../../components/logbook/EntryForm.js';
+import { GaugePicker } from '../../components/logbook/GaugePicker.js';
+import { NoEntry } from '../../components/logbook/NoEntry.js';
+
+export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
+// A component of its own, so that location is on only while a gauge is being chosen.
+function Picker(props) {
+  const country = useGauges({ wholeCountry: true });
+  const { favorites } = useFavorites();
+  const { entries } = useLogbook();
+  const { fix } = useLocation();
+  return <GaugePicker {...props} country={country} favorites={favorites} entries={entries} fix={fix} />;
+}
+
+function Form({ entry, isNew = false }) {
+  const { DateTimeField } = useServices();
+  const units = useUnits();
+  return (
+    <EntryForm
+      entry={entry}
+      isNew={isNew}
+      form={useEntryForm({ entry, isNew })}
+      units={units}
+      now={useNow()}
+      DateTimeField={DateTimeField}
+      renderPicker={(picker) => <Picker {...picker} units={units} />}
+      onOpenGauge={useOpenGauge()}
+    />
+  );
+}
+
+function NewEntry({ siteId, onBack }) {
+  const entry = useNewEntry(siteId);
+  return entry ? <Form entry={entry} isNew /> : <NoEntry status="loading" onBack={onBack} />;
+}
+
+function SavedEntry({ id, onBack }) {
+  const { entry, status, retry } = useSavedEntry(id);
+  return entry ? <Form entry={entry} /> : <NoEntry status={status} onRetry={retry} onBack={onBack} />;
+}
+
+export default function EntryScreen() {
+  const { id, siteId } = useLocalSearchParams();
+  const goBack = useGoBack('/logbook');
+  return id === 'new' ? (
+    <NewEntry siteId={siteId} onBack={goBack} />
+  ) : (
+    <SavedEntry key={id} id={id} onBack={goBack} />
+  );
+}

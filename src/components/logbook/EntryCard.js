@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { countOf, kindWords, measuresOf, titleOf } from '../../../rules/logbook/text.js';
+import { chosenWords } from '../../../rules/reports/words.js';
+import { formatDayAndTime } from '../../../rules/timeText.js';
+import { formatMeasure } from '../../../rules/units.js';
+import { Card } from '../ui/Card.js';
+import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+import { WordTags } from '../words/WordTags.js';
+import { Stars } from './Stars.js';
+
+const styles = StyleSheet.create({
+  target: { marginBottom: 12 },
+  card: { gap: 8, paddingVertical: 14 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  fill: { flex: 1 },
+});
+
+export function EntryCard({ entry, units, now, onPress }) {
+  const { river, place } = titleOf(entry);
+  const [headline] = measuresOf(entry);
+  const reading = headline && formatMeasure(headline.param, headline.value, units);
+  const time = formatDayAndTime(Date.parse(entry.at), now);
+  const facts = entry.kind === 'report' ? [time, kindWords(entry)] : [time];
+  const note = entry.note.trim();
+  const stars = entry.rating && countOf(entry.rating, 'star');
+  const spoken = [river, place, ...facts, reading, stars, ...chosenWords(entry.words), note];
+
+  return (
+    <Touchable
+      testID="entry"
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onPress(entry)}
+      style={styles.target}
+    >
+      <Card style={styles.card}>
+        <View>
+          <View style={styles.line}>
+            <Text variant="strong" numberOfLines={2} style={styles.fill}>
+              {river}
+            </Text>
+            {reading && <Text variant="strong">{reading}</Text>}
+          </View>
+          {place !== '' && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {place}
+            </Text>
+          )}
+          <View style={styles.line}>
+            <Text variant="caption" color="muted" style={styles.fill}>
+              {facts.join(' · ')}
+            </Text>
+            {stars && <Stars rating={entry.rating} />}
+          </View>
+        </View>
+        <WordTags words={entry.words} />
+        {note !== '' && <Text numberOfLines={5}>{note}</Text>}
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,62 @@
+import { weatherAfter } from '../../../rules/logbook/draft.js';
+import { mayBeShared, NOTE_LIMIT, noteLength } from '../../../rules/logbook/entry.js';
+import { formatWeather } from '../../../rules/reports/weather.js';
+import { toIso } from '../../../rules/time.js';
+import { formatNumber } from '../../../rules/units.js';
+import { SectionHeader } from '../ui/headers.js';
+import { Link } from '../ui/Link.js';
+import { Text } from '../ui/Text.js';
+import { Field, TextField } from '../ui/TextField.js';
+import { WordPicker } from '../words/WordPicker.js';
+import { GaugeField } from './GaugeField.js';
+import { PostedReport } from './PostedReport.js';
+import { Snapshot } from './Snapshot.js';
+import { RatingField } from './Stars.js';
+
+export function EntryFields({ entry, form, units, now, DateTimeField, renderPicker }) {
+  const { draft, problems, change } = form;
+  const isPosted = mayBeShared(entry);
+  const weather = weatherAfter(entry, draft);
+  return (
+    <>
+      {isPosted ? (
+        <PostedReport entry={entry} now={now} />
+      ) : (
+        <>
+          <GaugeField draft={draft} onChange={change} renderPicker={renderPicker} />
+          <Field label="Date and time" error={problems.at}>
+            <DateTimeField
+              label="Date and time"
+              value={Date.parse(draft.at)}
+              maximum={Math.max(now, Date.parse(entry.at))}
+              onChange={(time) => change({ at: toIso(time) })}
+            />
+          </Field>
+        </>
+      )}
+      {draft.siteId && !problems.at && <Snapshot {...form.reading} units={units} />}
+      {weather && (
+        <Text variant="caption" color="muted">
+          {formatWeather(weather, units)} · Weather by <Link url="https://open-meteo.com">Open-Meteo</Link>
+        </Text>
+      )}
+      <RatingField rating={draft.rating} onChange={(rating) => change({ rating })} />
+      {/* No maxLength, which would cut pasted text without a word. */}
+      <TextField
+        label="Note"
+        multiline
+        placeholder="How was it?"
+        value={draft.note}
+        onChangeText={(note) => change({ note })}
+        aside={`${formatNumber(noteLength(draft.note))} / ${formatNumber(NOTE_LIMIT)}`}
+        error={problems.note}
+      />
+      {!isPosted && (
+        <>
+          <SectionHeader title="The water" aside="Never shared" />
+          <WordPicker words={draft.words} onChange={(words) => change({ words })} />
+        </>
+      )}
+    </>
+  );
+}

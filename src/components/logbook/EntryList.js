@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { countOfEntries } from '../../../rules/logbook/text.js';
+import { Notice } from '../ui/Notice.js';
+import { StateView } from '../ui/StateView.js';
+import { MARGIN } from '../ui/theme.js';
+import { EntryCard } from './EntryCard.js';
+import { Unopened } from './Unopened.js';
+
+// Left on, a new entry would be hidden above the old top one.
+const FOLLOW_THE_TOP = { disabled: true };
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN, paddingTop: 4 },
+  notice: { marginBottom: 12 },
+  alone: { marginHorizontal: MARGIN },
+});
+
+function DamageNotice({ count, style }) {
+  if (count === 0) return null;
+  const message = `${countOfEntries(count)} can’t be read. Nothing was deleted. Updating Creekword or restoring a backup may help.`;
+  return <Notice message={message} style={style} />;
+}
+
+export function EntryList({ status, entries, damagedIds, retry, units, now, onOpen }) {
+  if (status !== 'ready') return <Unopened status={status} onRetry={retry} />;
+  if (entries.length === 0 && damagedIds.length > 0)
+    return <DamageNotice count={damagedIds.length} style={styles.alone} />;
+  if (entries.length === 0) {
+    return (
+      <StateView
+        icon="book-outline"
+        title="No entries yet"
+        message="Log a day on the water and Creekword adds that day’s flow, so you learn which levels suit you."
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item }) => <EntryCard entry={item} units={units} now={now} onPress={onOpen} />}
+      ListHeaderComponent={<DamageNotice count={damagedIds.length} style={styles.notice} />}
+      extraData={[units, now]}
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      contentContainerStyle={styles.content}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { ActivityIndicator, View } from 'react-native';
+import { measuresOf } from '../../../rules/logbook/text.js';
+import { Measure } from '../gauges/Measure.js';
+import { Text } from '../ui/Text.js';
+import { makeStyles, RADIUS, useTheme } from '../ui/theme.js';
+
+const TITLES = { flow: 'Flow at that time', height: 'Gage height' };
+
+const WHY_EMPTY = {
+  loading: 'Looking up the flow at that time…',
+  offline: 'You’re offline. The flow at that time will be filled in later.',
+  failed: 'The flow at that time couldn’t be loaded. It will be filled in later.',
+  notYet: 'No reading within 2 hours of that time yet. If one arrives, it will be filled in.',
+  none: 'This gauge has no reading within 2 hours of that time.',
+};
+
+const useStyles = makeStyles((theme) => ({
+  snapshot: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.control,
+    backgroundColor: theme.soft,
+  },
+  fill: { flex: 1 },
+}));
+
+export function Snapshot({ snapshot, status, units }) {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <View testID="snapshot" aria-live="polite" style={styles.snapshot}>
+      {status === 'loading' && <ActivityIndicator color={theme.accent} aria-hidden />}
+      {status !== 'found' && (
+        <Text variant="caption" color="muted" style={styles.fill}>
+          {WHY_EMPTY[status]}
+        </Text>
+      )}
+      {measuresOf(snapshot).map((measure) => (
+        <View key={measure.param} style={styles.fill}>
+          <Text variant="caption" color="muted">
+            {TITLES[measure.param]}
+          </Text>
+          <Measure {...measure} units={units} />
+        </View>
+      ))}
+    </View>
+  );
+}
