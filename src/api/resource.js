@@ -7,7 +7,8 @@ const RETRY_AFTER = 20 * SECOND;
 // A timer of over 24 days overflows and fires at once.
 const LONGEST_TIMER = DAY;
 
-async function readSaved(cache, { path, schema }) {
+/** The cache's copy as `{value, savedAt}`, however old, or null. */
+export async function readSaved(cache, { path, schema }) {
   const saved = await cache.get(path);
   if (!saved) return null;
   try {

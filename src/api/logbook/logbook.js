@@ -56,7 +56,7 @@ export function createLogbook({ userData, clock, newId }) {
       await userData.setAside(name, clock.now()).catch(() => restored.delete(name));
     }
     try {
-      for (const [name, entry] of restored) await userData.write(name, FORMAT, entry);
+      await userData.writeAll([...restored], FORMAT);
       return restored.size;
     } finally {
       // After a failure too, since some will have been saved.

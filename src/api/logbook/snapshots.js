@@ -1,15 +1,9 @@
 import { snapshotAt, windowsAround } from '../../../rules/logbook/snapshot.js';
 import { seriesResource } from '../gauges/resources.js';
-import { resourceQuery } from '../resource.js';
+import { readSaved, resourceQuery } from '../resource.js';
 
 const resourcesFor = ({ clock }, { siteId, at }) =>
   windowsAround(at, clock.now()).map((window) => seriesResource(siteId, window));
-
-const readSaved = (cache, { path, schema }) =>
-  cache
-    .get(path)
-    .then((saved) => saved && { value: schema.parse(JSON.parse(saved.text)) })
-    .catch(() => null);
 
 async function savedCharts(core, moment) {
   const resources = [seriesResource(moment.siteId), ...resourcesFor(core, moment)];

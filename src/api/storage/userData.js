@@ -1,8 +1,14 @@
 const PREFIX = 'user:';
 const ROOM_PER_ATTEMPT = 100_000;
+// Screens get their turn between batches, and iOS rewrites its whole index once a call.
+const BATCH_SIZE = 200;
 
 /** Its message is fit to show. */
 export class SaveError extends Error {}
+
+function* batchesOf(list) {
+  for (let start = 0; start < list.length; start += BATCH_SIZE) yield list.slice(start, start + BATCH_SIZE);
+}
 
 /**
  * The user's own records, each stored as `{version, value}` under `user:NAME`. A format is
@@ -15,15 +21,19 @@ export function createUserData(storage, cache) {
     return schema.parse(record.value);
   }
 
-  async function writeText(key, text) {
+  // Checked against the schema first, so that nothing is stored that could not be read back.
+  const toText = (value, { version, schema }) => JSON.stringify({ version, value: schema.parse(value) });
+
+  async function writeTexts(pairs) {
+    const length = pairs.reduce((sum, [, text]) => sum + text.length, 0);
     let cause;
     do {
       try {
-        return await storage.setItem(key, text);
+        return await storage.multiSet(pairs);
       } catch (error) {
         cause = error;
       }
-    } while (await cache.makeRoom(text.length + ROOM_PER_ATTEMPT));
+    } while (await cache.makeRoom(length + ROOM_PER_ATTEMPT));
     throw new SaveError('Couldn’t save. Free up some space on this phone and try again.', { cause });
   }
 
@@ -37,24 +47,35 @@ export function createUserData(storage, cache) {
     }
   }
 
+  async function readBatch(keys, format) {
+    // One bad value fails a whole multiGet on Android, and must not hide the others.
+    const texts = await storage.multiGet(keys).then(
+      (pairs) => new Map(pairs),
+      () => null,
+    );
+    const names = keys.map((key) => key.slice(PREFIX.length));
+    return Promise.all(names.map(async (name) => ({ name, ...(await read(name, format, texts)) })));
+  }
+
   return {
     read: (name, format) => read(name, format),
 
     /** Every record whose name starts with `prefix`, as `{name, value}` or `{name, unreadable}`. */
     async readAll(prefix, format) {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX + prefix));
-      // One bad value fails a whole multiGet on Android, and must not hide the others.
-      const texts = await storage.multiGet(keys).then(
-        (pairs) => new Map(pairs),
-        () => null,
-      );
-      const names = keys.map((key) => key.slice(PREFIX.length));
-      return Promise.all(names.map(async (name) => ({ name, ...(await read(name, format, texts)) })));
+      const records = [];
+      for (const batch of batchesOf(keys)) records.push(...(await readBatch(batch, format)));
+      return records;
     },
 
-    /** Checked against the schema first, so that nothing is stored that could not be read back. */
-    write: async (name, { version, schema }, value) =>
-      writeText(PREFIX + name, JSON.stringify({ version, value: schema.parse(value) })),
+    write: async (name, format, value) => writeTexts([[PREFIX + name, toText(value, format)]]),
+
+    /** Saves `[name, value]` pairs. A failure can leave some saved, but each is whole. */
+    async writeAll(records, format) {
+      for (const batch of batchesOf(records)) {
+        await writeTexts(batch.map(([name, value]) => [PREFIX + name, toText(value, format)]));
+      }
+    },
 
     remove: (name) =>
       storage.removeItem(PREFIX + name).catch((cause) => {
@@ -66,7 +87,7 @@ export function createUserData(storage, cache) {
       const text = await storage.getItem(PREFIX + name).catch((cause) => {
         throw new SaveError('This phone’s storage can’t be read. Restart the app and try again.', { cause });
       });
-      if (text !== null) await writeText(`unreadable:${now}:${name}`, text);
+      if (text !== null) await writeTexts([[`unreadable:${now}:${name}`, text]]);
     },
   };
 }

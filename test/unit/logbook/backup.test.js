@@ -81,7 +81,7 @@ test('a wrong, damaged, newer or oversized file changes nothing and says why', a
 for (const fault of ['failWrites', 'cutOff']) {
   test(`${fault} at any step of a restore loses nothing, and restoring again finishes it`, async () => {
     const own = entryWith({ note: 'mine' });
-    const text = backupOf(Array.from({ length: 6 }, () => entryWith()));
+    const text = backupOf(Array.from({ length: 300 }, () => entryWith()));
     const phone = () => launch(createAndroidStorage({ entries: asStored([own]) }));
     const unharmed = await phone();
     await restoreText(unharmed, text);
