@@ -5,7 +5,7 @@ const SHARING_WORDS = {
   private: 'private report',
   waiting: 'waiting to be shared',
   shared: 'shared report',
-  notShared: 'report not shared',
+  notShared: 'not shared',
 };
 
 /** "1 entry" or "1,200 entries". */

@@ -8,7 +8,7 @@ import { useLeaveGuard } from './useLeaveGuard.js';
 import { useSnapshot } from './useSnapshot.js';
 
 /** The state and actions of an entry's form. The screen closes only once a save or delete is done. */
-export function useEntryForm({ entry, isNew }) {
+export function useEntryForm(entry) {
   const core = useCore();
   const { logbook, clock, toasts } = core;
   const [draft, setDraft] = useState(() => draftOf(entry));
@@ -36,9 +36,12 @@ export function useEntryForm({ entry, isNew }) {
     }
   }
 
-  const add = () => logbook.add({ id: entry.id, ...draft, ...reading.snapshot });
-  const edit = () =>
-    logbook.update(entry.id, (current) => editOf(current, draft, reading.snapshot, clock.now()));
+  // The logbook lacks a new entry, and also one that was deleted while this form was open.
+  async function store() {
+    const edit = (current) => editOf(current, draft, reading.snapshot, clock.now());
+    const edited = await logbook.update(entry.id, edit);
+    if (!edited) await logbook.add({ id: entry.id, ...draft, ...reading.snapshot });
+  }
 
   return {
     draft,
@@ -55,7 +58,7 @@ export function useEntryForm({ entry, isNew }) {
       // The field at fault may be scrolled out of view.
       const problem = problems.at ?? problems.note;
       if (problem) setFailure(`Not saved yet. ${problem}`);
-      else finish(isNew ? add : edit, 'Saved to your logbook');
+      else finish(store, 'Saved to your logbook');
     },
     remove: () => finish(() => deleteEntry(core, entry.id), 'Entry deleted'),
   };

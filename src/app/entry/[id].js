@@ -32,7 +32,7 @@ function Form({ entry, isNew = false }) {
     <EntryForm
       entry={entry}
       isNew={isNew}
-      form={useEntryForm({ entry, isNew })}
+      form={useEntryForm(entry)}
       units={units}
       now={useNow()}
       DateTimeField={DateTimeField}

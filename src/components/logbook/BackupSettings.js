@@ -8,15 +8,15 @@ const ROWS = [
     task: 'backUp',
     icon: 'share-outline',
     title: 'Back up',
-    detail: 'Your logbook, favorites and ranges in one file. Phone backups leave them out.',
+    detail: 'Your logbook, favorites and ranges, which cloud backups leave out',
   },
   {
     task: 'restore',
     icon: 'download-outline',
     title: 'Restore',
-    detail: 'Adds a backup to what is here. Nothing is deleted.',
+    detail: 'Adds to what is here, and deletes nothing',
   },
-  { task: 'exportCsv', icon: 'grid-outline', title: 'Export CSV', detail: 'Your logbook for a spreadsheet.' },
+  { task: 'exportCsv', icon: 'grid-outline', title: 'Export CSV', detail: 'Your logbook for a spreadsheet' },
 ];
 
 /** Takes what `useBackup` gives. */

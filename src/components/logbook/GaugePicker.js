@@ -33,7 +33,7 @@ function Group({ title, gauges, fix, units, onPick }) {
               <PlaceName {...displayName(gauge.name)} />
               {fix && gauge.lat !== undefined && (
                 <Text variant="caption" color="muted">
-                  {formatDistance(distanceMeters(fix, gauge), units)}
+                  {formatDistance(distanceMeters(fix, gauge), units)} away
                 </Text>
               )}
             </Touchable>

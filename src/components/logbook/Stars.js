@@ -6,7 +6,7 @@ import { IconButton } from '../ui/IconButton.js';
 import { Field } from '../ui/TextField.js';
 
 const styles = StyleSheet.create({
-  stars: { flexDirection: 'row' },
+  stars: { flexDirection: 'row', alignItems: 'center', minHeight: 18 },
   field: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,15 +24,18 @@ const useStyles = makeStyles((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: theme.line,
     borderRadius: RADIUS.control,
     backgroundColor: theme.card,
   },
-  chosen: { borderWidth: 2, borderColor: theme.accent, backgroundColor: theme.soft },
+  half: { flexBasis: '40%' },
+  // The check mark takes the place of padding, so that a tap moves nothing.
+  chosen: { paddingHorizontal: 4, borderWidth: 2, borderColor: theme.accent, backgroundColor: theme.soft },
 }));
 
-function Chip({ word, chosen, share, onPress }) {
+function Chip({ word, chosen, isHalf, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -40,7 +43,7 @@ function Chip({ word, chosen, share, onPress }) {
       aria-checked={chosen}
       label={wordLabel(word)}
       onPress={onPress}
-      style={[styles.chip, { minWidth: share }, chosen && styles.chosen]}
+      style={[styles.chip, isHalf && styles.half, chosen && styles.chosen]}
     >
       {chosen && <Icon name="checkmark" size={16} color="accent" />}
       <Text variant="strong" color={chosen ? 'accent' : 'ink'}>
@@ -64,8 +67,7 @@ export function WordPicker({ words, onChange }) {
                 key={word}
                 word={word}
                 chosen={chosen.includes(word)}
-                // Equal widths that still wrap when the text is large.
-                share={`${92 / group.words.length}%`}
+                isHalf={group.words.length === 2}
                 onPress={() => onChange(toggleWord(words, word))}
               />
             ))}
