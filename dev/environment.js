@@ -1,9 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
+import { readEnvironment } from '../server/environment.js';
 import { projectPath } from './paths.js';
 
-/** The process's environment, over what `.env` sets. */
-export function readEnvironment() {
-  const file = projectPath('.env');
-  return { ...(existsSync(file) && parseEnv(readFileSync(file, 'utf8'))), ...process.env };
-}
+/** The environment with the project's `.env`, whichever folder a command runs in. */
+export const projectEnvironment = () => readEnvironment(projectPath('.env'));

@@ -11,7 +11,7 @@ async function hasColors(app) {
 
 /** Waits for the first jobs, which bring medians and trends. Calls `onDelay` if they leave the map gray. */
 export async function waitForColoredMap(app, onDelay) {
-  await app.schedule.idle();
+  await app.schedule.idle({ skipOptional: true });
   if (!(await hasColors(app))) onDelay();
   while (!(await hasColors(app))) await sleep(SECOND);
 }

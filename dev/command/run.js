@@ -1,4 +1,4 @@
-import { readEnvironment } from '../environment.js';
+import { projectEnvironment } from '../environment.js';
 import { checkDatabaseServer } from '../server/databases.js';
 import { printFailure } from '../setupProblem.js';
 import { openFrontDoor } from './frontDoor.js';
@@ -11,7 +11,7 @@ const STOP_WITHIN_MS = 5000;
 
 /** `keep` takes each part that has to be closed at the end. */
 async function start(args, keep) {
-  const env = readEnvironment();
+  const env = projectEnvironment();
   const options = readOptions(args, env);
   if (options.help) return console.log(USAGE);
   const phoneAddress = options.phone && localNetworkAddress(env);

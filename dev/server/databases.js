@@ -1,14 +1,14 @@
 // Development, tests and benchmarks each make their own databases on the server that DATABASE_URL names.
 import os from 'node:os';
 import pg from 'pg';
-import { readEnvironment } from '../environment.js';
+import { projectEnvironment } from '../environment.js';
 import { badAddress, cannotCreateDatabases, explainDatabaseError } from './databaseFixes.js';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 
 /** The address of the database `name` on that server. */
 export function databaseUrl(name) {
-  const address = readEnvironment().DATABASE_URL?.trim() || 'postgres://localhost';
+  const address = projectEnvironment().DATABASE_URL?.trim() || 'postgres://localhost';
   if (!/^postgres(ql)?:\/\//.test(address) || !URL.canParse(address)) throw badAddress();
   const url = new URL(address);
   url.hostname ||= 'localhost';

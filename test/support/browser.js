@@ -20,12 +20,12 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** The stack that a worker's tests share. Each finds it with no reports, stored weather or faults. */
+  /** The stack that a worker's tests share. Each finds it with no reports, faults, or stored weather and outlooks. */
   async stack({ workerStack }, provide) {
     await workerStack.stop();
     workerStack.feeds.reset();
     await workerStack.pool.query(
-      'TRUNCATE reports, deleted_reports, area_weather, budget_requests, budget_pauses CASCADE',
+      'TRUNCATE reports, deleted_reports, area_weather, gauge_lookups, budget_requests, budget_pauses CASCADE',
     );
     await workerStack.start();
     await provide(workerStack);

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { readEnvironment } from '../../dev/environment.js';
+import { projectEnvironment } from '../../dev/environment.js';
 import { SetupProblem } from '../../dev/setupProblem.js';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
@@ -10,7 +10,7 @@ const MAC_APPLICATIONS = [
 ];
 
 /** CHROMIUM_PATH, else the installed Chromium or Chrome. No browser is ever downloaded. */
-export function findChromium({ CHROMIUM_PATH, PATH = '' } = readEnvironment()) {
+export function findChromium({ CHROMIUM_PATH, PATH = '' } = projectEnvironment()) {
   if (CHROMIUM_PATH) {
     if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
     throw new SetupProblem(`CHROMIUM_PATH is ${CHROMIUM_PATH}, and there is no such file.`);
