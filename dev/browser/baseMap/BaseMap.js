@@ -4,7 +4,7 @@ import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { wrapLon } from '../../../rules/geo.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../rules/map/camera.js';
-import './seamlessTiles.css';
+import './baseMap.css';
 import { zoomFrameByFrame } from './zoomFrameByFrame.js';
 
 // A browser opens six connections to a host, and the first gauges must not queue behind tiles.

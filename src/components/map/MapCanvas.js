@@ -7,8 +7,8 @@ import { useTheme } from '../ui/theme.js';
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },
-  // Gives the scene a layer of its own, so that moving it repaints nothing.
-  scene: { backfaceVisibility: 'hidden' },
+  // Phones move a view without repainting it. A browser has to be asked.
+  scene: { willChange: 'transform' },
   flung: { opacity: 0.5 },
 });
 

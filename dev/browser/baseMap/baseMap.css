@@ -4,3 +4,8 @@
   height: 257px !important;
   mix-blend-mode: normal;
 }
+
+/* Lets a pan move the tiles without repainting the page. */
+.leaflet-map-pane {
+  will-change: transform;
+}
