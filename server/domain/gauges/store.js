@@ -28,20 +28,25 @@ const SITES_PER_BATCH = 500;
 const KEEP_UNLISTED = 2.5 * DAY;
 const CLOCK_TOLERANCE = HOUR;
 
+const siteIdsOf = (rows) => rows.map((row) => row.siteId);
+
 async function updateSites(db, sites, latestOf, fetchedAt) {
-  const before = await readSensors(
-    db,
-    sites.map((site) => site.siteId),
+  function changesTo(someSites, storedSensors) {
+    const stored = new Map(storedSensors.map((sensor) => [`${sensor.siteId} ${sensor.param}`, sensor]));
+    const update = (site, param) =>
+      withLatest(site, param, stored.get(`${site.siteId} ${param}`), latestOf, fetchedAt);
+    return someSites.flatMap((site) => PARAMS.flatMap((param) => update(site, param) ?? []));
+  }
+
+  // Most sites have nothing new, which their last readings show without reading all their hours.
+  const withNews = new Set(
+    siteIdsOf(changesTo(sites, await readSensors(db, siteIdsOf(sites), { lastOnly: true }))),
   );
-  const stored = new Map(before.map((sensor) => [`${sensor.siteId} ${sensor.param}`, sensor]));
-  const update = (site, param) =>
-    withLatest(site, param, stored.get(`${site.siteId} ${param}`), latestOf, fetchedAt);
-  const changed = sites.flatMap((site) => PARAMS.flatMap((param) => update(site, param) ?? []));
+  const sitesWithNews = sites.filter((site) => withNews.has(site.siteId));
+  const changed = changesTo(sitesWithNews, await readSensors(db, [...withNews]));
+  const newReadings = changed.map(({ sensorId, recent }) => [sensorId, recent.slice(-1)]);
   await saveSensors(db, changed);
-  await saveHourlyReadings(
-    db,
-    changed.map(({ sensorId, recent }) => [sensorId, recent.slice(-1)]),
-  );
+  await saveHourlyReadings(db, newReadings);
 }
 
 /** Fails unless the answer speaks of half of the live flow sensors, half of the height ones, and at least one. */
@@ -97,12 +102,7 @@ export function createGaugeStore({ pool, now }) {
   const recent = (source, sensors, readingsBySensor) =>
     withSourceLock(pool, source, async (db) => {
       const asked = new Set(sensors.map((sensor) => sensor.sensorId));
-      const filled = (
-        await readSensors(
-          db,
-          sensors.map((sensor) => sensor.siteId),
-        )
-      )
+      const filled = (await readSensors(db, siteIdsOf(sensors)))
         .filter((sensor) => asked.has(sensor.sensorId))
         .map((sensor) => withGapFilled(sensor, readingsBySensor.get(sensor.sensorId) ?? []));
       await saveSensors(db, filled);
