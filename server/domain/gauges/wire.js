@@ -14,7 +14,7 @@ export const noSuchGauge = (siteId) => new Problem('notFound', `There is no live
 
 export const gaugesInBox = ({ gauges }, box) => gauges.filter((gauge) => boxContains(box, gauge));
 
-const toWireGauge = ({ sensorIds, ...gauge }) => ({
+export const toWireGauge = ({ sensorIds, ...gauge }) => ({
   ...gauge,
   latestAt: toIso(gauge.latestAt),
   heightAt: toIso(gauge.heightAt),
