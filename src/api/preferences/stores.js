@@ -5,6 +5,7 @@ import {
   rangesSchema,
   settingsSchema,
 } from '../../../rules/preferences.js';
+import { EMPTY_OUTBOX, outboxSchema } from '../../../rules/reports/outbox.js';
 import { createUserStore } from '../storage/userStore.js';
 
 const cameraSchema = z.object({ lat: z.number(), lon: z.number(), zoom: z.number() });
@@ -15,6 +16,7 @@ const RECORDS = [
   { name: 'ranges', version: 1, schema: rangesSchema, initial: {} },
   { name: 'camera', version: 1, schema: cameraSchema.nullable(), initial: null },
   { name: 'authorKey', version: 1, schema: z.uuid().nullable(), initial: null },
+  { name: 'outbox', version: 1, schema: outboxSchema, initial: EMPTY_OUTBOX },
 ];
 
 /** The small records that are read at launch, by name. */

@@ -10,6 +10,7 @@ export function useUnreadable() {
     usePreference('settings').unreadable && 'settings',
     usePreference('camera').unreadable && 'last map view',
     usePreference('authorKey').unreadable && 'key for posting reports',
+    usePreference('outbox').unreadable && 'reports waiting to be sent',
   ].filter(Boolean);
 
   const startOver = () =>

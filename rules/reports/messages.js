@@ -1,0 +1,93 @@
+// What the app says about posting.
+import { displayName, fullName } from '../gauges/names/index.js';
+import { MINUTE } from '../time.js';
+import { formatAge, formatMoment } from '../timeText.js';
+import { formatDistance, formatMeasure } from '../units.js';
+import { formatWeather } from './weather.js';
+
+const OBSTACLES = {
+  denied: {
+    title: 'Turn on location to post',
+    detail: 'It shows that you’re at the water. Your exact spot stays on this phone.',
+  },
+  approximate: {
+    title: 'Turn on precise location to post',
+    detail: 'An approximate location can’t show that you’re at the water.',
+  },
+  searching: { title: 'Finding your location', detail: 'It’s quickest with a clear view of the sky.' },
+  rough: {
+    title: 'Your location is too rough to post',
+    detail: 'Give it a moment, away from trees and cliffs if you can.',
+  },
+  loading: { title: 'Checking the river map', detail: 'Pick your words meanwhile.' },
+  noRiverMap: {
+    title: 'No river map is saved for this spot',
+    detail: 'You can still post at a gauge, or keep this private.',
+  },
+};
+
+/** "the Potomac River", but "Rock Creek". */
+const withArticle = (river) => (/\b(River|Rio|Canal)\b/.test(river) ? `the ${river}` : river);
+
+function atWaterWords({ gauge, riverName }) {
+  if (!gauge) {
+    return {
+      title: `You’re at ${riverName ? withArticle(riverName) : 'the water'}`,
+      detail: 'No gauge here, so it shows on the Map as a general area, with no river’s name.',
+    };
+  }
+  const { river, place } = displayName(gauge.name);
+  const which = /^[a-z]/.test(place) ? `the gauge ${place}` : `the ${fullName(gauge.name)} gauge`;
+  return { title: `You’re at ${withArticle(river)}`, detail: `Posts to ${which}.` };
+}
+
+function tooFarWords({ meters }, units) {
+  const reach = units.heightUnit === 'm' ? '30 m' : '100 ft';
+  return {
+    title: `Move within about ${reach} of the river or gauge to post`,
+    detail: `You’re about ${formatDistance(meters, units)} from the nearest water.`,
+  };
+}
+
+/** `{title, detail}` for what `standingOf` gave. */
+export function standingWords(standing, units) {
+  if (standing.kind === 'atWater') return atWaterWords(standing);
+  return standing.kind === 'tooFar' ? tooFarWords(standing, units) : OBSTACLES[standing.kind];
+}
+
+// Rounded up, so that trying at the stated minute works.
+export const retryWords = (retryAt, now) =>
+  retryAt ? `Try again at ${formatMoment(Math.ceil(retryAt / MINUTE) * MINUTE, now)}.` : 'Try again later.';
+
+export const queuedWords = (deadline, now) =>
+  `Saved in your logbook. It will be shared only if Creekword is open with signal before ${formatMoment(deadline, now)}.`;
+
+const yourReport = (river) => (river ? `Your report from ${withArticle(river)}` : 'Your report');
+
+export const sharedLateWords = (river) => `${yourReport(river)} is now shared.`;
+
+const DISCARD_REASONS = {
+  expired: 'It couldn’t be sent within 30 minutes.',
+  leftArea: 'You left the area before it could be sent.',
+  rateLimited: 'It was over a posting limit.',
+  rejected: 'The server didn’t accept it.',
+};
+
+/** `{title, detail}` for one of the outbox's notices. */
+export function discardWords({ reason, river, at, retryAt }, now) {
+  const sentences = [
+    DISCARD_REASONS[reason],
+    Date.parse(retryAt) > now && retryWords(Date.parse(retryAt), now),
+    `It’s still in your logbook, at ${formatMoment(Date.parse(at), now)}.`,
+  ];
+  return { title: `${yourReport(river)} wasn’t shared`, detail: sentences.filter(Boolean).join(' ') };
+}
+
+function readingWords({ cfs, heightFt }, units) {
+  if (cfs !== null) return ` at ${formatMeasure('flow', cfs, units)}`;
+  return heightFt === null ? '' : ` at ${formatMeasure('height', heightFt, units)}`;
+}
+
+/** "2 h ago at 5,120 cfs · 52°F, light rain, wind 9 mph" */
+export const stampWords = (report, units, now) =>
+  `${formatAge(report.createdAt, now)}${readingWords(report, units)} · ${formatWeather(report.weather, units)}`;
