@@ -1,7 +1,9 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useCurrentToast, useToast } from '../api/device/useToast.js';
+import { useDiscardNotice } from '../api/reports/useDiscardNotice.js';
 import { Upkeep } from '../api/Upkeep.js';
+import { DiscardNotice } from '../components/reports/DiscardNotice.js';
 import { Crash } from '../components/ui/Crash.js';
 import { useTheme } from '../components/ui/theme.js';
 import { Toast } from '../components/ui/Toast.js';
@@ -13,6 +15,11 @@ const SHEET = {
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 };
+
+function CurrentDiscardNotice() {
+  const notice = useDiscardNotice();
+  return notice && <DiscardNotice {...notice} />;
+}
 
 function CurrentToast() {
   const toast = useCurrentToast();
@@ -32,6 +39,7 @@ export default function RootLayout() {
         <Stack.Screen name="post" options={SHEET} />
         <Stack.Screen name="area" options={SHEET} />
       </Stack>
+      <CurrentDiscardNotice />
       <CurrentToast />
       <Upkeep />
     </ThemeProvider>

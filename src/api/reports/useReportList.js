@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { reportsToShow } from '../../../rules/reports/lists.js';
+import { MINUTE } from '../../../rules/time.js';
+import { useIsVisible } from '../device/useIsVisible.js';
+import { useNow } from '../device/useNow.js';
+import { useOffline } from '../device/useOffline.js';
+import { usePreference } from '../preferences/usePreference.js';
+import { resourceQuery } from '../resource.js';
+import { useCore } from '../services/context.js';
+
+const REFRESH_EVERY = 2 * MINUTE;
+
+function statusOf(list, isCutOff) {
+  if (list) return isCutOff ? 'saved' : 'ready';
+  return isCutOff ? 'error' : 'loading';
+}
+
+/**
+ * A list as `reportsToShow` makes it, so with the user's own reports from anywhere: filter it by place.
+ * `status` is 'loading', 'ready', 'saved' (cannot be renewed) or 'error'. `meanwhile()` may give another list's
+ * data, which stands in until this one has its own.
+ */
+export function useReportList(resource, { enabled = true, meanwhile } = {}) {
+  const options = resourceQuery(useCore(), resource);
+  const query = useQuery({
+    ...options,
+    enabled: useIsVisible() && enabled,
+    refetchInterval: (self) => (self.state.error ? options.refetchInterval(self) : REFRESH_EVERY),
+  });
+  const list = query.data ?? meanwhile?.();
+  const outbox = usePreference('outbox').value;
+  const now = useNow();
+  const { lagMs } = resource;
+
+  const reports = useMemo(() => {
+    const listed = { reports: list?.value.reports ?? [], listedAt: list ? list.savedAt - lagMs : 0 };
+    return reportsToShow(listed, outbox, now);
+  }, [list, lagMs, outbox, now]);
+
+  return {
+    reports,
+    status: statusOf(list, useOffline() || query.isError),
+    savedAt: list?.savedAt ?? null,
+    retry: () => query.refetch(),
+  };
+}

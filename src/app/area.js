@@ -1,0 +1,29 @@
+import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { areaOf } from '../../rules/geo.js';
+import { useGoBack } from '../api/device/useGoBack.js';
+import { useNow } from '../api/device/useNow.js';
+import { useGauges } from '../api/gauges/useGauges.js';
+import { useUnits } from '../api/preferences/useSettings.js';
+import { useAreaReports } from '../api/reports/useAreaReports.js';
+import { AreaSheet } from '../components/reports/AreaSheet.js';
+
+function Area({ area }) {
+  const router = useRouter();
+  return (
+    <AreaSheet
+      list={useAreaReports(area)}
+      findGauge={useGauges().find}
+      units={useUnits()}
+      now={useNow()}
+      onOpenGauge={({ siteId }) => router.replace(`/gauge/${siteId}`)}
+      onClose={useGoBack()}
+    />
+  );
+}
+
+export default function AreaRoute() {
+  const { lat, lon } = useLocalSearchParams();
+  const area = areaOf({ lat: Number(lat), lon: Number(lon) });
+  const isOnEarth = Math.abs(area.lat) <= 90 && Math.abs(area.lon) <= 180;
+  return isOnEarth ? <Area area={area} /> : <Redirect href="/" />;
+}

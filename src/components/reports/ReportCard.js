@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { stampWords } from '../../../rules/reports/messages.js';
+import { hasRisenSince } from '../../../rules/reports/rise.js';
+import { formatMoment } from '../../../rules/timeText.js';
+import { Card } from '../ui/Card.js';
+import { IconButton } from '../ui/IconButton.js';
+import { Tag } from '../ui/Tag.js';
+import { Text } from '../ui/Text.js';
+import { WordTags } from '../words/WordTags.js';
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingVertical: 14 },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  words: { flex: 1 },
+  // The target keeps its size without making the card taller.
+  flag: { marginVertical: -9, marginRight: -12 },
+  own: { paddingVertical: 4 },
+});
+
+/** `gauge` is the report's own, as it reads now. Children go at the foot of the card. */
+export function ReportCard({ report, gauge, units, now, onFlag, children }) {
+  return (
+    <Card testID="report" style={styles.card}>
+      <View style={styles.top}>
+        <WordTags words={report} style={styles.words} />
+        {report.isOwn ? (
+          <Text variant="caption" color="muted" style={styles.own}>
+            Yours
+          </Text>
+        ) : (
+          <IconButton
+            icon="flag-outline"
+            label="Flag this report"
+            size={18}
+            color="muted"
+            onPress={onFlag}
+            style={styles.flag}
+          />
+        )}
+      </View>
+      <Text variant="caption" color="muted">
+        {stampWords(report, units, now)}
+      </Text>
+      {hasRisenSince(report, gauge) && <Tag tone="notice" icon="trending-up" title="River has risen since" />}
+      {report.waitingUntil && (
+        <Tag
+          tone="notice"
+          icon="time-outline"
+          title={`Not shared yet · needs signal by ${formatMoment(report.waitingUntil, now)}`}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}
