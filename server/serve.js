@@ -40,7 +40,8 @@ async function serveUntilStopped() {
   const app = await openApp({ settings, logger });
   try {
     const server = await listen(app.handler, settings.port);
-    const stopRequest = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    // The listeners stay, because Ctrl-C arrives twice under npm and the second must not cut the stop short.
+    const stopRequest = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
     logger.info({ port: server.address().port }, 'Creekword is serving');
     await stopRequest;
     logger.info('Creekword is stopping');
