@@ -62,8 +62,8 @@ const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_match, letter)
  * The checked settings, named in camelCase (`USGS_API_KEY` is `usgsApiKey`), and null where unset.
  * Throws one StartError that lists every fault.
  */
-export function readSettings(env, { requireUsgsKey = true } = {}) {
-  const schema = requireUsgsKey ? environmentSchema : environmentSchema.partial({ USGS_API_KEY: true });
+export function readSettings(env, { requireUsgsKey = true, requireDatabase = true } = {}) {
+  const schema = environmentSchema.partial({ USGS_API_KEY: !requireUsgsKey, DATABASE_URL: !requireDatabase });
   const names = Object.keys(schema.shape);
   const given = names.map((name) => [name, String(env[name] ?? '').trim() || undefined]);
   const { data, error } = schema.safeParse(Object.fromEntries(given));

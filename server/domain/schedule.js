@@ -15,8 +15,9 @@ function retryDelay(job, earlierFailures, error) {
 
 /**
  * Runs each job when it is due, once among all servers, and side by side with other jobs.
- * A job is `{name, everyMs, run}`, and optionally `atStart` (also due whenever a server starts) and
- * `after` (a job that must have succeeded once). `run()` may give `{againInMs}` to set its next time.
+ * A job is `{name, everyMs, run}`, and optionally `atStart` (also due whenever a server starts),
+ * `after` (a job that must have succeeded once) and `optional` (the map is usable without it).
+ * `run()` may give `{againInMs}` to set its next time.
  * A job stays due until its run is recorded, so one that dies with its server is taken up by another.
  */
 export async function startSchedule(jobs, { pool, lockPool, answers, logger, now, signal, startedAt }) {
@@ -56,13 +57,13 @@ export async function startSchedule(jobs, { pool, lockPool, answers, logger, now
     return hadLock;
   }
 
-  /** Gives how many were due. */
+  /** Gives the jobs that were due. */
   async function startDueJobs() {
-    if (signal.aborted) return 0;
+    if (signal.aborted) return [];
     const states = await readJobs(pool);
     const due = jobs.filter((job) => isDue(job, states));
     for (const job of due) attempt(job).catch(warn);
-    return due.length;
+    return due;
   }
 
   for (const job of jobs) await registerJob(pool, job, startedAt);
@@ -71,8 +72,10 @@ export async function startSchedule(jobs, { pool, lockPool, answers, logger, now
 
   return {
     /** Resolves once no job is due or running. */
-    async idle() {
-      while (running.size > 0 || (await startDueJobs()) > 0) await sleep(WAIT_STEP);
+    async idle({ skipOptional = false } = {}) {
+      const isAwaited = (job) => !(skipOptional && job.optional);
+      const anyRunning = () => jobs.some((job) => isAwaited(job) && running.has(job.name));
+      while (anyRunning() || (await startDueJobs()).some(isAwaited)) await sleep(WAIT_STEP);
     },
 
     /** Runs a job now, after any run in progress. A failure is logged and retried like any other. */

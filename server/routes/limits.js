@@ -30,6 +30,8 @@ export function createLimits({ requestsPerMinute }) {
     request: limiter('requests', requestsPerMinute, MINUTE),
     chart: hourly('new charts', 120),
     tile: hourly('new river tiles', 600),
+    outlook: hourly('new outlooks', 240),
+    alerts: hourly('alert checks', 1200),
     weather: hourly('weather lookups', 120),
     post: hourly('reports', 60),
     flag: hourly('flags', 20),

@@ -24,10 +24,12 @@ test('TRUST_PROXY is a count of proxies or a list of subnets', () => {
   assert.throws(() => read('true'), /TRUST_PROXY must be the number of proxies/);
 });
 
-test('the USGS key is required unless the caller waives it', () => {
+test('the USGS key and the database are required unless the caller waives them', () => {
   const env = { DATABASE_URL: REQUIRED.DATABASE_URL };
   assert.throws(() => readSettings(env), /USGS_API_KEY is required: get a free key/);
   assert.equal(readSettings(env, { requireUsgsKey: false }).usgsApiKey, null);
+  assert.throws(() => readSettings({}, { requireUsgsKey: false }), /DATABASE_URL is required/);
+  assert.equal(readSettings({ USGS_API_KEY: 'key' }, { requireDatabase: false }).databaseUrl, null);
 });
 
 test('every fault is named at once, without repeating a value', () => {
