@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import Papa from 'papaparse';
+import { endOfAlert } from '../../../rules/outlook/alerts.js';
+import { crestAhead } from '../../../rules/outlook/forecast.js';
+import { toIso } from '../../../rules/time.js';
+import { toRegions } from '../../../server/domain/noaa/regions.js';
+import { twinOf, withoutTwins } from '../../../server/domain/noaa/twins.js';
+import { needsShared, sharedPath } from '../../support/shared.js';
+import { answering, recorded, recordedText } from './adapters.js';
+
+const noaa = (name) => answering(recorded('noaa', name));
+const POINT = { lat: 30, lon: -98 };
+
+test('the recorded forecast crests at 7.5 ft and 3,590 cfs', needsShared, async () => {
+  const forecast = await noaa('stageflow-forecast-AMAT2').forecast('AMAT2');
+  assert.equal(forecast.issuedAt, Date.parse('2026-10-02T07:13Z'));
+  assert.equal(forecast.points.length, 20);
+  assert.deepEqual(crestAhead(forecast, forecast.issuedAt), {
+    t: Date.parse('2026-10-03T06:00Z'),
+    height: 7.5,
+    flow: 3590,
+    isFirst: false,
+    isLast: false,
+  });
+  assert.equal(await noaa('stageflow-forecast-empty').forecast('HNFT2'), null);
+});
+
+test('recorded gauges give their reading, category and stages', needsShared, async () => {
+  const potomac = await noaa('gauge-01646500-BRKM2').detail('01646500');
+  assert.deepEqual(potomac.floodStages, { action: 5, minor: 10, moderate: 12, major: 14 });
+  const t = Date.parse('2026-08-19T11:45Z');
+  assert.deepEqual(potomac.observed, { t, flow: 2950, height: 3.02, floodCategory: 'no_flooding' });
+  assert.deepEqual([potomac.lid, potomac.isRiver, potomac.hasForecast], ['BRKM2', true, true]);
+
+  const { observed, floodStages, hasForecast } = await noaa('gauge-HUTW1-non-usgs-no-thresholds').detail(
+    'HUTW1',
+  );
+  assert.deepEqual([observed.height, observed.flow, observed.floodCategory], [0.97, null, null]);
+  assert.deepEqual([floodStages, hasForecast], [null, false]);
+});
+
+test('the recorded list is read by its units', needsShared, async () => {
+  const latest = await noaa('gauges-bbox-skagit-nooksack').latestInBox([]);
+  const values = [...latest].map(([lid, observed]) => [lid, observed && [observed.flow, observed.height]]);
+  assert.deepEqual(Object.fromEntries(values), {
+    HUTW1: [null, 0.97],
+    MFNW1: [273, 3.32],
+    MVEW1: [7690, 11.16],
+    NKSW1: [1010, 4.33],
+    NRKW1: [851, 138.15],
+    NSFW1: null,
+    NSSW1: [181, 0.61],
+    SMRW1: [29.4, 4.4],
+  });
+});
+
+test('of a day of national alerts, only river floods are kept, the worst first', needsShared, async () => {
+  const sent = Date.parse('2026-07-15T20:00Z');
+  const text = recordedText('noaa', 'EDITED-alerts-national-2026-07-15.json').replace(
+    /date:now ([+-]\d+) seconds/g,
+    (_token, seconds) => toIso(sent + seconds * 1000),
+  );
+  const alerts = await answering(JSON.parse(text)).floodAlertsAt(POINT);
+  const counts = { emergency: 2, warning: 44, advisory: 12, watch: 15 };
+  const levels = Object.entries(counts).flatMap(([level, count]) => Array(count).fill(level));
+  assert.deepEqual(
+    alerts.map((alert) => alert.level),
+    levels,
+  );
+
+  const { description } = alerts.find((alert) => alert.description.includes('Pedernales River At Johnson'));
+  assert.match(description, /has issued a Flood Warning/);
+  assert.match(description, /\n\n\* WHERE\.\.\.Pedernales[^]*\n- Flood stage is 14\.0 feet\./);
+});
+
+test('a recorded watch with no outline, and no alerts at all', needsShared, async () => {
+  const [{ properties }] = recorded('noaa', 'alerts-zone-flood-watch-2019').features;
+  const [watch] = await noaa('alerts-zone-flood-watch-2019').floodAlertsAt(POINT);
+  assert.deepEqual([watch.event, watch.level], ['Flood Watch', 'watch']);
+  assert.equal(endOfAlert(watch), Date.parse(properties.ends));
+  for (const city of ['nyc', 'anchorage']) {
+    assert.deepEqual(await noaa(`alerts-point-empty-${city}`).floodAlertsAt(POINT), []);
+  }
+});
+
+test('recorded sites upstream keep their zeros and leave out the site itself', needsShared, async () => {
+  const upstream = (name, siteId) => answering(recorded('rivers', name)).sitesUpstream(siteId);
+  const rioGrande = await upstream('nldi-UM-nwissite-08279500-100km', '08279500');
+  assert.equal(rioGrande.length, 10);
+  assert.ok(rioGrande.includes('08276500') && rioGrande.includes('363207105423010'));
+  assert.deepEqual(await upstream('nldi-UM-nwissite-08279500-1km', '08279500'), []);
+  assert.equal((await upstream('nldi-upstream-nwissite-01646500', '01646500')).length, 21);
+});
+
+test("NOAA's report adds about 2,200 river gauges to USGS's, and none twice", needsShared, async () => {
+  const stations = await answering(recordedText('noaa', 'EDITED-all-gauges-report-2024-07.csv')).stations();
+  const sites = readFileSync(sharedPath('rivers', 'national', 'sites.csv'), 'utf8');
+  const gauges = Papa.parse(sites, { header: true, skipEmptyLines: true }).data.map((site) => ({
+    siteId: site.site_no,
+    name: site.name,
+    lat: Number(site.lat),
+    lon: Number(site.lon),
+  }));
+  const own = withoutTwins(stations, gauges);
+  assert.ok(own.length > 2200 && own.length < 2300, `${own.length}`);
+
+  const isIn = (list, name) => list.some((station) => station.name === name);
+  const twins = [
+    'Williamson Creek at Manchaca Road at Austin', // its number has lost a zero
+    'Sand Creek (CO) near Commerce City', // its number is 3.94839E+14
+    'Mustinka River at Wheaton', // its number is mistyped
+    'Guyandotte River at Pineville', // it has no number
+    'Columbia River at Vancouver', // no number, and placed 2 km off
+  ];
+  for (const name of twins) assert.ok(isIn(stations, name) && !isIn(own, name), name);
+  const neighbors = ['South Fork Powell River at Big Stone Gap', 'Muddy Creek below Paonia Reservoir'];
+  for (const name of neighbors) assert.ok(isIn(own, name), name);
+  assert.ok(!own.some(({ name }) => /tide gau?ge|^Lake Champlain/i.test(name)));
+
+  assert.equal(
+    twinOf(
+      gauges.find(({ siteId }) => siteId === '01646500'),
+      stations,
+    ).lid,
+    'BRKM2',
+  );
+  assert.equal(toRegions(own).length, 7);
+});
