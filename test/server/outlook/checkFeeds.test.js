@@ -1,0 +1,53 @@
+// The real `npm run check:feeds` process, with every feed address set to a stand-in.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { after, test } from 'node:test';
+import { projectPath } from '../../../dev/paths.js';
+import { startFeeds } from '../../../dev/server/feeds/index.js';
+import { createSampleWorld } from '../../../dev/server/world/sample.js';
+
+const SERVICES = ['usgs', 'statistics', 'fabric', 'nldi', 'nwps', 'weather', 'nws'];
+
+const feeds = await startFeeds({ world: createSampleWorld({ gaugeCount: 60 }) });
+after(feeds.close);
+
+/** It runs with no database and no key, in a folder that has no .env file. */
+const check = (settings) =>
+  new Promise((resolve) => {
+    const options = { cwd: import.meta.dirname, env: { ...feeds.env, ...settings } };
+    execFile(process.execPath, [projectPath('server', 'check-feeds.js')], options, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    );
+  });
+
+test('it asks every service about one gauge, and says that the answers fit', async () => {
+  const { code, stdout } = await check();
+  assert.equal(code, 0, stdout);
+  assert.match(stdout, /^ok +NOAA gauge +floods at 10 ft$/m);
+  assert.match(stdout, /14 of 14 answers fit/);
+  assert.deepEqual(new Set(feeds.requests.map(({ service }) => service)), new Set(SERVICES));
+  assert.equal(feeds.requests.length, 16);
+  for (const { url } of feeds.requests.filter(({ service }) => service === 'usgs')) {
+    assert.match(url, /monitoring_location_id=USGS-01646500|[?&]time_series_id=/);
+  }
+});
+
+test('it names each answer that does not fit, an empty one too, and carries on', async () => {
+  for (const service of SERVICES) feeds.setFault(service, { kind: 'empty' });
+  feeds.setFault('usgs', { kind: 'refusedKey', match: 'latest-continuous' });
+  feeds.setFault('nws', { kind: 'html' });
+  const { code, stdout } = await check({ USGS_API_KEY: 'not-to-be-printed' });
+  assert.equal(code, 1);
+  assert.match(stdout, /^FAIL +USGS latest values +USGS refused our key/m);
+  assert.match(stdout, /^FAIL +NOAA station report +No stations could be read/m);
+  assert.match(stdout, /^FAIL +NWS alerts .*not JSON/m);
+  assert.match(stdout, /\b2 of 14 answers fit/);
+  assert.doesNotMatch(stdout, /not-to-be-printed/);
+});
+
+test('it names a bad setting, and asks nothing', async () => {
+  feeds.requests.length = 0;
+  const { code, stderr } = await check({ NWS_URL: 'not an address' });
+  assert.deepEqual([code, feeds.requests.length], [1, 0]);
+  assert.match(stderr, /NWS_URL must be an http or https address/);
+});
