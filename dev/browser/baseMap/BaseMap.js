@@ -7,8 +7,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../../rules/map/camera.js';
 import './baseMap.css';
 import { zoomFrameByFrame } from './zoomFrameByFrame.js';
 
-// A browser opens six connections to a host, and the first gauges must not queue behind tiles.
-const TILES_AFTER_MS = 100;
+const TILES_WAIT_MS = 1000;
 const DARKEN_TILES = 'invert(1) hue-rotate(180deg) brightness(0.8) saturate(0.5)';
 
 const pointOf = ({ lat, lng }) => ({ lat, lon: wrapLon(lng) });
@@ -16,6 +15,17 @@ const cameraOf = (map) => ({ ...pointOf(map.getCenter()), zoom: map.getZoom() })
 
 function drawnTilesUrl({ land, sea, line, muted, river }) {
   return `/dev/tiles/{z}/{x}/{y}.svg?${new URLSearchParams({ land, sea, line, muted, river })}`;
+}
+
+/** Unlike a phone's, these tiles share a thread and six connections with the gauges, so they go second. */
+function afterFirstMarkers(callback) {
+  const deadline = performance.now() + TILES_WAIT_MS;
+  const timer = setInterval(() => {
+    if (performance.now() < deadline && !document.querySelector('[data-testid^="markers-"]')) return;
+    clearInterval(timer);
+    callback();
+  }, 50);
+  return () => clearInterval(timer);
 }
 
 /** `tilesUrl` is a `{z}/{x}/{y}` template, or null for the tiles that the dev server draws itself. */
@@ -59,9 +69,9 @@ export function createBaseMap({ tilesUrl }) {
     const url = tilesUrl ?? drawnTilesUrl(colors);
     useEffect(() => {
       const tiles = Leaflet.tileLayer(url, { updateWhenZooming: false, updateWhenIdle: false });
-      const timer = setTimeout(() => tiles.addTo(map.current), TILES_AFTER_MS);
+      const cancel = afterFirstMarkers(() => tiles.addTo(map.current));
       return () => {
-        clearTimeout(timer);
+        cancel();
         tiles.remove();
       };
     }, [url]);

@@ -1,4 +1,6 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { viewOf } from '../../../rules/map/camera.js';
 import { useIsVisible } from '../device/useIsVisible.js';
 import { useGauges } from '../gauges/useGauges.js';
 import { useFavorites } from '../preferences/useFavorites.js';
@@ -9,10 +11,12 @@ const FIRST_BOX_FROM_ZOOM = 8;
 const NO_AREAS = [];
 
 /** All that the Map draws. */
-export function useMapContent({ settledView }) {
+export function useMapContent({ ready, settledCamera, settledView }) {
+  // The window stands in for the map's own size, so that loading does not wait for layout.
+  const screen = useWindowDimensions();
   const gaugeData = useGauges({
-    enabled: settledView !== null,
-    firstBox: settledView?.zoom >= FIRST_BOX_FROM_ZOOM ? settledView.box : null,
+    enabled: ready,
+    firstBox: settledCamera?.zoom >= FIRST_BOX_FROM_ZOOM ? viewOf(settledCamera, screen).box : null,
   });
 
   // Rivers and reports wait for the gauges, and for any screen in front, which get a weak signal to themselves.

@@ -35,5 +35,5 @@ export function useViewport(opening, { ready = true } = {}) {
 
   const view = useView(camera, ready ? size : null);
   const settledView = useView(settledCamera, ready ? size : null);
-  return { size, view, settledView, command, ...actions };
+  return { ready, size, view, settledCamera, settledView, command, ...actions };
 }

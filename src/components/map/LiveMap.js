@@ -53,14 +53,17 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
       overlay={overlay}
       onPress={(point) => list.tap(scene, point)}
     >
-      <MapControls
-        key={`${size?.width} ${size?.height}`}
-        logoHeight={BaseMap.logoHeight}
-        locate={locate}
-        cover={cover}
-        onList={() => scene && list.showAll(scene, gauges)}
-        onReport={events.onReport}
-      />
+      {size && (
+        <MapControls
+          // A browser reports a new layout only to views whose own size changed.
+          key={`${size.width} ${size.height}`}
+          logoHeight={BaseMap.logoHeight}
+          locate={locate}
+          cover={cover}
+          onList={() => scene && list.showAll(scene, gauges)}
+          onReport={events.onReport}
+        />
+      )}
       <MapHeader
         gaugeData={gaugeData}
         banner={banner}
