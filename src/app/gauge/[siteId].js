@@ -5,6 +5,8 @@ import { useDetail } from '../../api/detail/useDetail.js';
 import { useGoBack } from '../../api/device/useGoBack.js';
 import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
 import { useVisits } from '../../api/logbook/useVisits.js';
+import { useGaugeReports } from '../../api/reports/useGaugeReports.js';
+import { useIsAtWater } from '../../api/reports/useIsAtWater.js';
 import { AfterFirstDraw } from '../../components/detail/AfterFirstDraw.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
@@ -17,6 +19,7 @@ import { Outlook } from '../../components/detail/Outlook.js';
 import { Reading } from '../../components/detail/Reading.js';
 import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
+import { GaugeReports } from '../../components/reports/GaugeReports.js';
 import { Button } from '../../components/ui/Button.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
@@ -28,7 +31,14 @@ const styles = StyleSheet.create({ action: { flex: 1 } });
 function Actions({ gauge }) {
   const router = useRouter();
   const addEntry = () => router.push(`/entry/new?siteId=${gauge.siteId}`);
-  return <Button title="Add to logbook" variant="soft" onPress={addEntry} style={styles.action} />;
+  const post = () => router.navigate(`/post?siteId=${gauge.siteId}`);
+  const postLook = useIsAtWater(gauge) ? 'primary' : 'muted';
+  return (
+    <>
+      <Button title="Add to logbook" variant="soft" onPress={addEntry} style={styles.action} />
+      <Button title="Post report" variant={postLook} onPress={post} style={styles.action} />
+    </>
+  );
 }
 
 function Sections({ detail: { view, series, normals, check, saveRange }, onScrub }) {
@@ -37,6 +47,7 @@ function Sections({ detail: { view, series, normals, check, saveRange }, onScrub
   return (
     <>
       <ChartCard {...view} series={series} normals={normals} onScrub={onScrub} />
+      <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} />
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
       <MyRange {...view} visits={visits} onSave={saveRange} />
       <Visits {...view} visits={visits} onPress={({ id }) => router.push(`/entry/${id}`)} />

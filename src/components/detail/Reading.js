@@ -14,8 +14,9 @@ const styles = StyleSheet.create({
   reading: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, rowGap: 4 },
   numbers: { alignItems: 'baseline', marginBottom: -4 },
-  standing: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: '50%', gap: 6 },
-  words: { flexShrink: 1 },
+  standing: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexBasis: '50%', columnGap: 8 },
+  class: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
+  word: { flexShrink: 1 },
   height: { fontSize: 22, lineHeight: 28 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
 });
@@ -30,12 +31,30 @@ function ReadAt({ what, readAt, now, timeZone }) {
   );
 }
 
+function Standing({ gauge, condition }) {
+  const { word, note } = standingOf(gauge, condition);
+  return (
+    <View style={styles.standing}>
+      <View style={styles.class}>
+        <ClassDot condition={condition} />
+        <Text
+          variant={headlineOf(gauge) ? 'strong' : 'figure'}
+          color={WARNING_STATUSES.includes(gauge.status) ? 'notice' : 'ink'}
+          style={styles.word}
+        >
+          {word}
+        </Text>
+      </View>
+      {note && <Text color="muted">{note}</Text>}
+    </View>
+  );
+}
+
 /** The big number, what it means and when it was read. */
 export function Reading({ gauge, range, outlook, units, now }) {
   const { latestAt, heightAt, latestHeightFt, timeZone } = gauge;
   const condition = conditionOf(gauge, now);
   const headline = headlineOf(gauge);
-  const { word, note } = standingOf(gauge, condition);
   const hasBoth = headline?.param === 'flow' && latestHeightFt !== null;
   const tags = [...outlookTags(outlook, now), ...rangeTags({ gauge, range, now })];
   const measure = { units, unitVariant: 'body' };
@@ -57,17 +76,7 @@ export function Reading({ gauge, range, outlook, units, now }) {
         </View>
       )}
       <View style={styles.row}>
-        <View style={styles.standing}>
-          <ClassDot condition={condition} />
-          <Text
-            variant={headline ? 'strong' : 'figure'}
-            color={WARNING_STATUSES.includes(gauge.status) ? 'notice' : 'ink'}
-            style={styles.words}
-          >
-            {word}
-            {note && <Text color="muted">{`\u2002${note}`}</Text>}
-          </Text>
-        </View>
+        <Standing gauge={gauge} condition={condition} />
         <View>
           <TrendMark condition={condition} />
         </View>
