@@ -4,7 +4,7 @@ import { conditionOf } from '../../../rules/gauges/condition.js';
 import { classifyFlow } from '../../../rules/gauges/flowClass.js';
 import { readAtWords, siteLabel, standingOf } from '../../../rules/gauges/readingWords.js';
 import { DAY, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
-import { zoneSuffix } from '../../../rules/zoneText.js';
+import { ZONES, zoneSuffix } from '../../../rules/zoneText.js';
 import { gaugeWith, NOW } from '../chart/support.js';
 
 function standing(latestCfs, medianCfsToday, fields) {
@@ -45,12 +45,23 @@ test('a time shows its date when it is not today, and is stale past 2 hours', ()
   assert.equal(words(3 * DAY), 'Jan 4, 2:00 PM · 3 days ago · stale');
 });
 
-test('the phone’s zone is named unless the gauge is known to keep the same time', () => {
-  for (let hour = 0; hour < 24; hour += 1) assert.equal(zoneSuffix(NOW + hour * HOUR, 'America/Detroit'), '');
-  assert.equal(zoneSuffix(NOW, 'America/Denver'), ' EST');
-  assert.equal(zoneSuffix(NOW, null), ' EST');
-  assert.equal(zoneSuffix(NOW, 'America/Puerto_Rico'), ' EST');
-  assert.equal(zoneSuffix(NOW + 180 * DAY, 'America/Puerto_Rico'), '');
+test('the phone’s zone is named as Intl names it, unless it is the gauge’s', (t) => {
+  t.after(() => (process.env.TZ = 'America/New_York'));
+  for (const timeZone of Object.keys(ZONES).filter((zone) => !/Guam|Pago/.test(zone))) {
+    process.env.TZ = timeZone;
+    for (const time of [NOW, NOW + 180 * DAY]) {
+      const name = new Date(time)
+        .toLocaleString('en-US', { timeZone, timeZoneName: 'short' })
+        .split(' ')
+        .at(-1);
+      const suffixes = [timeZone, 'Pacific/Guam', null].map((gaugeZone) => zoneSuffix(time, gaugeZone));
+      assert.deepEqual(suffixes, ['', ` ${name}`, ` ${name}`]);
+    }
+  }
+  for (const [timeZone, suffix] of Object.entries({ 'Europe/Paris': ' UTC+1', UTC: ' UTC' })) {
+    process.env.TZ = timeZone;
+    assert.equal(zoneSuffix(NOW, 'America/Denver'), suffix);
+  }
 });
 
 test('a site number carries its agency and its leading zeros', () => {
