@@ -23,7 +23,7 @@ export function localNetworkAddress(env, interfaces = os.networkInterfaces()) {
 export async function startPhoneApp({ address, apiPort, env }) {
   const port = await freePort(USUAL_METRO_PORT).catch(() => freePort());
   const apiUrl = `http://${address}:${apiPort}`;
-  console.log(`On a phone on this network, open exp://${address}:${port}. It uses the API at ${apiUrl}.\n`);
+  console.log(`Scan the QR code with a phone on this network. It uses the API at ${apiUrl}.\n`);
   return startMetro(['--port', String(port)], {
     cwd: PROJECT_ROOT,
     env: {

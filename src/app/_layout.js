@@ -1,5 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useCurrentToast, useToast } from '../api/device/useToast.js';
 import { useDiscardNotice } from '../api/reports/useDiscardNotice.js';
 import { Upkeep } from '../api/Upkeep.js';
@@ -29,6 +31,7 @@ function CurrentToast() {
 
 export default function RootLayout() {
   const { isDark, background } = useTheme();
+  useEffect(() => hideSplashScreen(), []);
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />

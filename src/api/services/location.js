@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { MINUTE, SECOND } from '../../../rules/time.js';
 import { onForegroundChange } from './foreground.js';
 
@@ -16,6 +17,11 @@ const toFix = ({ coords, timestamp }) => ({
   accuracyM: coords.accuracy,
   at: timestamp,
 });
+
+// Android can date a fix by the satellites' clock, so on a phone that is a minute off none would seem fresh.
+// iOS uses its own clock, and begins a watch with an old fix.
+const toWatchedFix = (position) =>
+  toFix(Platform.OS === 'android' ? { ...position, timestamp: Date.now() } : position);
 
 async function toPermission({ status, canAskAgain, ios, android }) {
   // Location switched off for the whole phone is, like a denial, mended in Settings.
@@ -42,13 +48,22 @@ export const deviceLocation = {
     let stopped = false;
     let subscription = null;
 
+    const onPosition = (position) => onFix(toWatchedFix(position));
+
+    // iOS ends a watch for good at its first error.
+    function restartSoon() {
+      subscription?.remove();
+      subscription = null;
+      setTimeout(start, RETRY_AFTER);
+    }
+
     async function start() {
       if (stopped) return;
       try {
-        subscription = await Location.watchPositionAsync(options, (position) => onFix(toFix(position)));
+        subscription = await Location.watchPositionAsync(options, onPosition, restartSoon);
         if (stopped) subscription.remove();
       } catch {
-        setTimeout(start, RETRY_AFTER);
+        restartSoon();
       }
     }
 

@@ -3,10 +3,12 @@ import { mayBeShared, NOTE_LIMIT, noteLength } from '../../../rules/logbook/entr
 import { formatWeather } from '../../../rules/reports/weather.js';
 import { toIso } from '../../../rules/time.js';
 import { formatNumber } from '../../../rules/units.js';
+import { Button } from '../ui/Button.js';
 import { SectionHeader } from '../ui/headers.js';
 import { Link } from '../ui/Link.js';
 import { Text } from '../ui/Text.js';
 import { Field, TextField } from '../ui/TextField.js';
+import { useTheme } from '../ui/theme.js';
 import { WordPicker } from '../words/WordPicker.js';
 import { GaugeField } from './GaugeField.js';
 import { PostedReport } from './PostedReport.js';
@@ -14,6 +16,7 @@ import { Snapshot } from './Snapshot.js';
 import { RatingField } from './Stars.js';
 
 export function EntryFields({ entry, form, units, now, DateTimeField, renderPicker }) {
+  const theme = useTheme();
   const { draft, problems, change } = form;
   const isPosted = mayBeShared(entry);
   const weather = weatherAfter(entry, draft);
@@ -29,6 +32,8 @@ export function EntryFields({ entry, form, units, now, DateTimeField, renderPick
               label="Date and time"
               value={Date.parse(draft.at)}
               maximum={Math.max(now, Date.parse(entry.at))}
+              colors={theme}
+              Button={Button}
               onChange={(time) => change({ at: toIso(time) })}
             />
           </Field>

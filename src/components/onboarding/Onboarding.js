@@ -5,6 +5,7 @@ import { Button } from '../ui/Button.js';
 import { Screen } from '../ui/Screen.js';
 import { Text } from '../ui/Text.js';
 import { makeStyles, RADIUS } from '../ui/theme.js';
+import { useBackButton } from '../ui/useBackButton.js';
 import { GaugesPicture, ReportsPicture, StaffGaugePicture } from './pictures.js';
 
 const PANELS = [
@@ -51,10 +52,12 @@ export function Onboarding({ onFinish }) {
   const insets = useSafeAreaInsets();
   const [step, setStep] = useState(0);
   const { Picture, title, message, aside } = PANELS[step];
+  const goBack = () => setStep(step - 1);
+  useBackButton(step > 0, goBack);
   const isLast = step === PANELS.length - 1;
   const minor = isLast
     ? { title: 'Not now', onPress: () => onFinish({ askForLocation: false }) }
-    : { title: 'Back', onPress: () => setStep(step - 1) };
+    : { title: 'Back', onPress: goBack };
   const major = isLast
     ? { title: 'Allow location', onPress: () => onFinish({ askForLocation: true }) }
     : { title: 'Next', onPress: () => setStep(step + 1) };

@@ -58,6 +58,8 @@ export function TextField({ label, aside, error, style, ...inputProps }) {
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={2}
+        // A long note grows. If it scrolled instead, iOS would leave it under the keyboard.
+        scrollEnabled={!inputProps.multiline}
         placeholderTextColor={theme.muted}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE } from 'react-native-maps';
 import { cameraOfRegion, MAX_ZOOM, MIN_ZOOM, regionOfCamera } from '../../../../rules/map/camera.js';
 import { googleMapStyle } from './googleMapStyle.js';
+import { useMapReady } from './useMapReady.js';
 
 // Android reads pitch and heading without checking that they are there.
 const googleCamera = ({ lat, lon, zoom }) => ({
@@ -46,10 +47,11 @@ export function BaseMap({ ref, initialCamera, size, colors, onMove, onSettle, on
   const move = useRef({ region: null, frame: null });
   const style = useMemo(() => googleMapStyle(colors), [colors]);
   const provider = chooseProvider();
+  const { whenReady, onReady } = useMapReady();
 
   useImperativeHandle(ref, () => ({
-    glideTo: (camera) => provider.glide(map.current, camera, size),
-    jumpTo: (camera) => provider.jump(map.current, camera, size),
+    glideTo: (camera) => whenReady(() => provider.glide(map.current, camera, size)),
+    jumpTo: (camera) => whenReady(() => provider.jump(map.current, camera, size)),
   }));
 
   function dropPendingMove() {
@@ -88,6 +90,7 @@ export function BaseMap({ ref, initialCamera, size, colors, onMove, onSettle, on
       toolbarEnabled={false}
       showsIndoors={false}
       showsPointsOfInterests={false}
+      onMapReady={onReady}
       // A map that is not laid out yet reports an empty region.
       onRegionChange={(region) => region.latitudeDelta > 0 && handleMove(region)}
       onRegionChangeComplete={(region) => region.latitudeDelta > 0 && handleSettle(region)}
