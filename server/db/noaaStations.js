@@ -28,3 +28,13 @@ export async function readStations(db, { south = -90, north = 90 } = {}) {
   );
   return rows;
 }
+
+/** `{siteId, name, lat, lon}` for the gauges of every other source that were live when it last answered. */
+export async function readGaugesNotFrom(db, source) {
+  const { rows } = await db.query(
+    `SELECT site_id AS "siteId", name, lat, lon FROM gauges
+     WHERE source <> $1 AND site_id IN (SELECT site_id FROM sensors)`,
+    [source],
+  );
+  return rows;
+}

@@ -1,6 +1,6 @@
 // Keeps NOAA's own gauges on the map, with their latest values.
 import { QUARTER_HOUR } from '../../../rules/time.js';
-import { readStations } from '../../db/noaaStations.js';
+import { readGaugesNotFrom, readStations } from '../../db/noaaStations.js';
 import { readSensors } from '../../db/sensors.js';
 import { NOAA } from '../../feeds/noaa/nwps.js';
 import { refuseShortAnswer } from '../gauges/shortAnswer.js';
@@ -39,11 +39,9 @@ export function createLatestRefresh({ pool, now, gauges, nwps, allowances }) {
   // The regions that answered in a sweep that failed elsewhere. The next try asks only for the rest.
   const answered = new Map();
 
-  /** Worked out at each sweep, because a USGS gauge can fall silent or come back at any time. */
-  async function ownStations() {
-    const others = (await gauges.snapshot()).gauges.filter((gauge) => gauge.source !== NOAA);
-    return withoutTwins(await readStations(pool), others);
-  }
+  // Worked out at each sweep, because a USGS gauge can fall silent or come back at any time. It does not go
+  // by the map, where every gauge looks silent after a long outage of ours.
+  const ownStations = async () => withoutTwins(await readStations(pool), await readGaugesNotFrom(pool, NOAA));
 
   async function readRegion({ key, box, stations }) {
     const at = now();
