@@ -10,6 +10,8 @@ export const CLOSE_ZOOM = 9;
 const WORLD_DP = 256;
 const COUNTRY = { lat: 38, lon: -95.8, lonSpan: 61 };
 
+export const scaleAt = (zoom) => WORLD_DP * 2 ** zoom;
+
 const zoomToSpan = (lonSpan, width) => Math.log2((360 * width) / (WORLD_DP * lonSpan));
 
 /** The contiguous states, from edge to edge. */
@@ -36,7 +38,7 @@ export function cameraOfRegion({ latitude, longitude, latitudeDelta, longitudeDe
 
 /** What a camera shows: its center (`x`, `y`) in Mercator, the world's width in dp (`scale`) and its `box`. */
 export function viewOf({ lat, lon, zoom }, { width, height }) {
-  const scale = WORLD_DP * 2 ** zoom;
+  const scale = scaleAt(zoom);
   const [x, y] = [mercatorX(lon), mercatorY(lat)];
   const [halfX, halfY] = [width / 2 / scale, height / 2 / scale];
   const [west, east] = halfX < 0.5 ? [lonOfMercator(x - halfX), lonOfMercator(x + halfX)] : [-180, 180];

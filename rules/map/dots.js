@@ -1,6 +1,6 @@
 // Which gauges are drawn, and where. These loops cover the country on every rebuild, so they avoid calls.
 import { mercatorX, mercatorY } from '../geo.js';
-import { CLOSE_ZOOM, screenX, screenY } from './camera.js';
+import { CLOSE_ZOOM, scaleAt, screenX, screenY } from './camera.js';
 import { dotPath, MARGIN } from './path.js';
 import { remember } from './remember.js';
 
@@ -15,7 +15,7 @@ const positionsOf = remember((gauges) => {
 });
 
 /** From 2.5 dp over the whole country to 7 dp up close. */
-export const dotRadius = (zoom) => Math.max(2.5, Math.min(7, 0.25 + zoom * 0.75));
+export const dotRadius = (zoom) => Math.max(2.5, Math.min(7, 7 * 0.8 ** (CLOSE_ZOOM - zoom)));
 
 function indexesInView({ xs, ys }, view, margin) {
   const halfWidth = (view.width / 2 + margin) / view.scale;
@@ -34,7 +34,8 @@ function indexesInView({ xs, ys }, view, margin) {
 function thin(indexes, gauges, zoom, rankOf) {
   const { xs, ys } = positionsOf(gauges);
   const gridZoom = Math.floor(zoom * 2) / 2;
-  const cells = Math.round((256 * 2 ** gridZoom) / (dotRadius(gridZoom) + 3.5));
+  const cellDp = Math.min(9, 2 * dotRadius(gridZoom) + 1.5);
+  const cells = Math.round(scaleAt(gridZoom) / cellDp);
   const winners = new Map();
   for (let at = 0; at < indexes.length; at++) {
     const index = indexes[at];
@@ -51,9 +52,9 @@ export const gaugesInView = (gauges, view) =>
   indexesInView(positionsOf(gauges), view, 0).map((index) => gauges[index]);
 
 /** The dots to draw, as `{gauge, x, y, path}`. Far out, each grid cell keeps its first gauge of the top rank. */
-export function placeDots(gauges, view, rankOf) {
+export function placeDots(gauges, view, rankOf, margin = MARGIN) {
   const positions = positionsOf(gauges);
-  const near = indexesInView(positions, view, MARGIN);
+  const near = indexesInView(positions, view, margin);
   const drawn = view.zoom >= CLOSE_ZOOM ? near : thin(near, gauges, view.zoom, rankOf);
   return drawn.map((index) => {
     const x = screenX(view, positions.xs[index]);

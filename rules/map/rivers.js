@@ -6,7 +6,7 @@ import { remember } from './remember.js';
 import { paceAt, pacersByRiver } from './riverPace.js';
 
 // Vertices closer than this add cost and no shape.
-const MIN_STEP_DP = 3;
+const MIN_STEP_DP = 4;
 const WIDTHS_DP = [1.2, 1.8, 2.6, 3.4, 4.4, 5.5];
 const NO_PACERS = [];
 
@@ -32,11 +32,11 @@ const shapesOf = remember(({ lines, banks }) => ({
   rings: banks.flatMap((bank) => bank.rings.map(project)),
 }));
 
-const isNear = (view, shape) =>
-  screenX(view, shape.right) >= -MARGIN &&
-  screenX(view, shape.left) <= view.width + MARGIN &&
-  screenY(view, shape.bottom) >= -MARGIN &&
-  screenY(view, shape.top) <= view.height + MARGIN;
+const isNear = (view, shape, margin) =>
+  screenX(view, shape.right) >= -margin &&
+  screenX(view, shape.left) <= view.width + margin &&
+  screenY(view, shape.bottom) >= -margin &&
+  screenY(view, shape.top) <= view.height + margin;
 
 /** Calls `visit(text, index)` for both ends of a shape and the vertices between that are worth drawing. */
 function trace({ xs, ys }, view, visit) {
@@ -76,20 +76,25 @@ function riverWidth(order, zoom) {
   return WIDTHS_DP[Math.max(0, Math.min(WIDTHS_DP.length - 1, size))];
 }
 
-/** `{banks, strokes: [{key, width, pace, path}]}`. With no `gauges`, every river runs at its usual pace. */
+/**
+ * `{banks, strokes: [{key, width, pace, path, dashedPath}]}`. Dashes are costly to paint, so `dashedPath` has
+ * only the running water in sight. With no `gauges`, every river runs at its usual pace.
+ */
 export function buildRivers({ tiles, view, gauges = [], now = null }) {
   const pacers = pacersByRiver(tiles, gauges, now);
   const shapes = tiles.map(shapesOf);
   const strokes = new Map();
   for (const { order, levelPath, shape } of shapes.flatMap((tile) => tile.lines)) {
-    if (!isNear(view, shape)) continue;
+    if (!isNear(view, shape, MARGIN)) continue;
+    const inSight = isNear(view, shape, 0);
     const width = riverWidth(order, view.zoom);
     for (const { pace, path } of stretchesOf(shape, pacers.get(levelPath) ?? NO_PACERS, view)) {
       const key = `${width} ${pace}`;
-      if (!strokes.has(key)) strokes.set(key, { key, width, pace, path: '' });
+      if (!strokes.has(key)) strokes.set(key, { key, width, pace, path: '', dashedPath: '' });
       strokes.get(key).path += path;
+      if (inSight && pace !== 'still') strokes.get(key).dashedPath += path;
     }
   }
-  const rings = shapes.flatMap((tile) => tile.rings).filter((ring) => isNear(view, ring));
+  const rings = shapes.flatMap((tile) => tile.rings).filter((ring) => isNear(view, ring, MARGIN));
   return { banks: rings.map((ring) => outlineOf(ring, view)).join(''), strokes: [...strokes.values()] };
 }

@@ -10,6 +10,9 @@ import { markerLayers } from './markers.js';
 export const MAX_PLAYED_GAUGES = 2000;
 export const LAST_STEP = PLAYBACK_STEPS - 1;
 
+/** Every step repaints the whole scene, so little is drawn past the screen's edges. */
+export const WEEK_MARGIN = 16;
+
 /** The states whose weeks a view needs: none when it holds too many gauges to play. */
 export function statesToPlay(gauges, view) {
   const visible = gaugesInView(gauges, view);
@@ -38,7 +41,7 @@ export function joinWeeks(playbacks) {
 
 export function buildWeekScene({ gauges, week, view }) {
   const trackOf = (gauge) => week?.tracks.get(gauge.siteId);
-  const dots = placeDots(gauges, view, (gauge) => (trackOf(gauge)?.ranked ? 1 : 0));
+  const dots = placeDots(gauges, view, (gauge) => (trackOf(gauge)?.ranked ? 1 : 0), WEEK_MARGIN);
   return {
     view,
     radius: dotRadius(view.zoom),

@@ -1,14 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { viewOf } from '../../../rules/map/camera.js';
+import { REPORTS_FROM_ZOOM } from '../../../rules/map/reportCircles.js';
 import { useIsVisible } from '../device/useIsVisible.js';
 import { useGauges } from '../gauges/useGauges.js';
 import { useFavorites } from '../preferences/useFavorites.js';
+import { useReportAreas } from '../reports/useReportAreas.js';
 import { useRiverTiles } from '../rivers/useRiverTiles.js';
 
 // Farther out, a box holds so much of the country that the national download is as quick.
 const FIRST_BOX_FROM_ZOOM = 8;
-const NO_AREAS = [];
 
 /** All that the Map draws. */
 export function useMapContent({ ready, settledCamera, settledView }) {
@@ -23,8 +24,9 @@ export function useMapContent({ ready, settledCamera, settledView }) {
   const [view, setView] = useState(null);
   if (useIsVisible() && gaugeData.status !== 'loading' && view !== settledView) setView(settledView);
   const tiles = useRiverTiles(view);
+  const areas = useReportAreas(view?.zoom >= REPORTS_FROM_ZOOM ? view.box : null);
 
   const { favorites } = useFavorites();
   const favoriteIds = useMemo(() => new Set(favorites.map((favorite) => favorite.siteId)), [favorites]);
-  return { gaugeData, tiles, areas: NO_AREAS, favoriteIds };
+  return { gaugeData, tiles, areas, favoriteIds };
 }

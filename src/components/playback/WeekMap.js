@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { buildRivers } from '../../../rules/map/rivers.js';
-import { buildWeekScene, frameAt } from '../../../rules/map/week.js';
+import { buildWeekScene, frameAt, WEEK_MARGIN } from '../../../rules/map/week.js';
 import { DataBanner } from '../gauges/DataBanner.js';
 import { GaugesPending } from '../map/GaugesPending.js';
 import { Layer } from '../map/layers/Layer.js';
@@ -27,7 +27,7 @@ function Frame({ scene, size, player }) {
   const step = useStore(player, (state) => state.step);
   const { markers, rings } = useMemo(() => frameAt(scene, step), [scene, step]);
   return (
-    <Layer {...size}>
+    <Layer {...size} margin={WEEK_MARGIN}>
       <Rings rings={rings} />
       <Markers markers={markers} />
     </Layer>

@@ -50,6 +50,10 @@ test('each stretch follows the nearest gauge on its own river, and no other rive
   ];
   const strokes = strokesOf([riverAt(100), riverAt(105, { levelPath: 2 })], gauges);
   assert.deepEqual(
+    strokes.map((stroke) => stroke.dashedPath),
+    ['', strokes[1].path, strokes[2].path],
+  );
+  assert.deepEqual(
     strokes.map(({ pace, path }) => [pace, path]),
     [
       ['still', 'M400 100L300 100L200 100'],

@@ -36,11 +36,11 @@ function Dashes({ strokes, size, phase }) {
   const { dash } = useTheme();
   return (
     <Layer {...size} margin={0}>
-      {strokes.map(({ key, pace, width, path }) => (
+      {strokes.map(({ key, pace, width, dashedPath }) => (
         <Path
           key={key}
           testID={`dashes-${pace}`}
-          d={path}
+          d={dashedPath}
           stroke={dash}
           strokeWidth={0.4 + width * 0.35}
           strokeLinecap="butt"
@@ -55,7 +55,7 @@ function Dashes({ strokes, size, phase }) {
 
 /** Dashes on every river that runs. They travel downstream while `moving`. */
 export const Current = memo(function Current({ rivers, size, moving }) {
-  const strokes = rivers.strokes.filter((stroke) => stroke.pace !== 'still');
+  const strokes = rivers.strokes.filter((stroke) => stroke.dashedPath !== '');
   if (strokes.length === 0) return null;
   if (!moving) return <Dashes strokes={strokes} size={size} phase={0} />;
   return PHASES.map((phase) => (

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
+import { CLOSE_ZOOM } from '../../../../rules/map/camera.js';
 import { useTheme } from '../../ui/theme.js';
 import { Labels, LabelStems } from './Labels.js';
 import { Layer } from './Layer.js';
@@ -11,15 +12,19 @@ import { ReportBadges, ReportCircles } from './ReportCircles.js';
 export const Gauges = memo(function Gauges({ scene, size }) {
   const { accent } = useTheme();
   const { position, circles, found, radius, markers, stems, labels } = scene;
+  const user = position && <Position position={position} gaugeRadius={radius} />;
+  // Up close the user must not hide the gauge beside them; far out, a crowd of gauges must not hide the user.
+  const isClose = scene.view.zoom >= CLOSE_ZOOM;
   return (
     <>
-      {position && <Position position={position} />}
+      {isClose && user}
       <Layer {...size}>
         <ReportCircles circles={circles} />
         {found && <Circle cx={found.x} cy={found.y} r={radius + 11} fill={accent} fillOpacity={0.3} />}
         <Markers markers={markers} />
         <LabelStems stems={stems} />
       </Layer>
+      {!isClose && user}
       <ReportBadges circles={circles} />
       <Labels labels={labels} />
     </>

@@ -3,10 +3,6 @@ import { Icon } from '../../ui/Icon.js';
 import { makeStyles } from '../../ui/theme.js';
 import { discAt } from './discAt.js';
 
-// Wider than a gauge, so that it shows from beneath one.
-const RADIUS = 13;
-const SMALLEST_GLOW = 22;
-
 const useStyles = makeStyles((theme) => ({
   glow: { backgroundColor: theme.ink, opacity: 0.14 },
   dot: {
@@ -19,13 +15,15 @@ const useStyles = makeStyles((theme) => ({
 }));
 
 /** The user, as a figure: the customary blue dot would pass for a gauge running high. */
-export function Position({ position }) {
+export function Position({ position, gaugeRadius }) {
   const styles = useStyles();
+  // Wider than a gauge, so that it shows from beneath one.
+  const radius = gaugeRadius + 6;
   return (
     <>
-      <View style={[styles.glow, discAt(position, Math.max(SMALLEST_GLOW, position.accuracyRadius))]} />
-      <View testID="user-position" style={[styles.dot, discAt(position, RADIUS)]}>
-        <Icon name="person" size={13} color="card" />
+      <View style={[styles.glow, discAt(position, Math.max(1.7 * radius, position.accuracyRadius))]} />
+      <View testID="user-position" style={[styles.dot, discAt(position, radius)]}>
+        <Icon name="person" size={radius} color="card" />
       </View>
     </>
   );
