@@ -21,14 +21,14 @@ const REFUSALS = {
 
 /** `kind` is a key of REFUSALS. Its message is fit to show. */
 export class BackupError extends Error {
-  constructor(kind) {
-    super(`${REFUSALS[kind]} Nothing was changed.`);
+  constructor(kind, reason = REFUSALS[kind]) {
+    super(`${reason} Nothing was changed.`);
     this.kind = kind;
   }
 }
 
 const contentSchema = z.object({
-  entries: z.array(entrySchema),
+  entries: z.array(z.unknown()),
   favorites: favoritesSchema,
   ranges: rangesSchema,
 });
@@ -47,15 +47,24 @@ function parseJson(text) {
   }
 }
 
+const damageIn = (part) =>
+  new BackupError('damaged', `That backup is damaged: its ${part} can’t be read. Try another copy.`);
+
+// One at a time, so that the first fault ends the reading: listing thousands of them takes seconds.
+function parseEntry(entry, index) {
+  const { data } = entrySchema.safeParse(entry);
+  if (!data) throw damageIn(`entry ${index + 1}`);
+  return data;
+}
+
 /** `{entries, favorites, ranges}`, all of it sound, or a BackupError. */
 export function readBackup(text) {
   if (text.length > BACKUP_LIMIT_BYTES) throw new BackupError('tooLarge');
   const backup = parseJson(text);
   if (backup?.format !== FORMAT) throw new BackupError('wrong');
   if (Number.isInteger(backup.version) && backup.version > VERSION) throw new BackupError('newer');
-  const content = contentSchema.safeParse(backup);
-  if (backup.version !== VERSION || !content.success || text.includes(REPLACEMENT_CHARACTER)) {
-    throw new BackupError('damaged');
-  }
-  return content.data;
+  if (backup.version !== VERSION || text.includes(REPLACEMENT_CHARACTER)) throw new BackupError('damaged');
+  const { data, error } = contentSchema.safeParse(backup);
+  if (error) throw damageIn(error.issues[0].path[0]);
+  return { ...data, entries: data.entries.map(parseEntry) };
 }

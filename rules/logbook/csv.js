@@ -28,6 +28,9 @@ function measureColumn(title, param, field, units) {
   ];
 }
 
+// The word keeps "-5°C, snow" from starting like a formula.
+const weatherText = (weather, units) => `Air ${formatWeather(weather, units)}`;
+
 const columnsIn = (units) => [
   ['Date', ({ at }) => localDate(Date.parse(at))],
   ['Time', ({ at }) => localIso(Date.parse(at)).slice(11, 16)],
@@ -42,9 +45,6 @@ const columnsIn = (units) => [
   ['Kind', kindWords],
   ['Time (UTC)', ({ at }) => at],
 ];
-
-// The word keeps "-5°C, snow" from starting like a formula.
-const weatherText = (weather, units) => `Air ${formatWeather(weather, units)}`;
 
 /** The logbook for a spreadsheet, in the user's units and the phone's zone. */
 export function writeCsv(entries, units) {

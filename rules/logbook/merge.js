@@ -1,6 +1,6 @@
 // How a backup joins what is on the phone: nothing is deleted, and nothing comes twice.
 
-// The queue of reports is not in a backup, so the phone knows better how one fared, and no one will send it.
+// The phone knows best how its report fared. A backup has no outbox, so nothing would send a waiting one.
 function sharingOf(restored, kept) {
   if (kept) return kept.sharing;
   return restored.sharing === 'waiting' ? 'notShared' : restored.sharing;

@@ -1,12 +1,10 @@
 import { weatherAfter } from '../../../rules/logbook/draft.js';
 import { mayBeShared, NOTE_LIMIT, noteLength } from '../../../rules/logbook/entry.js';
-import { formatWeather } from '../../../rules/reports/weather.js';
 import { toIso } from '../../../rules/time.js';
 import { formatNumber } from '../../../rules/units.js';
+import { WeatherLine } from '../reports/WeatherLine.js';
 import { Button } from '../ui/Button.js';
 import { SectionHeader } from '../ui/headers.js';
-import { Link } from '../ui/Link.js';
-import { Text } from '../ui/Text.js';
 import { Field, TextField } from '../ui/TextField.js';
 import { useTheme } from '../ui/theme.js';
 import { WordPicker } from '../words/WordPicker.js';
@@ -40,11 +38,7 @@ export function EntryFields({ entry, form, units, now, DateTimeField, renderPick
         </>
       )}
       {draft.siteId && !problems.at && <Snapshot {...form.reading} units={units} />}
-      {weather && (
-        <Text variant="caption" color="muted">
-          {formatWeather(weather, units)} · Weather by <Link url="https://open-meteo.com">Open-Meteo</Link>
-        </Text>
-      )}
+      {weather && <WeatherLine weather={weather} units={units} />}
       <RatingField rating={draft.rating} onChange={(rating) => change({ rating })} />
       {/* No maxLength, which would cut pasted text without a word. */}
       <TextField

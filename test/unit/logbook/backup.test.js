@@ -62,7 +62,6 @@ test('a wrong, damaged, newer or oversized file changes nothing and says why', a
     ['wrong', '{"version":1,"entries":[]}'],
     ['wrong', writeCsv(entries, US_UNITS)],
     ['damaged', good.slice(0, -40)],
-    ['damaged', good.replace('"rating":4', '"rating":40')],
     ['damaged', good.replace('2026-05-02', '2026-02-30')],
     ['damaged', good.replace('"favorites"', '"favourites"')],
     ['damaged', good.replace('"version":1,', '')],
@@ -75,6 +74,10 @@ test('a wrong, damaged, newer or oversized file changes nothing and says why', a
   for (const [kind, text, sizeBytes] of files) {
     await assert.rejects(restoreText(app, text, sizeBytes), { kind, message: /Nothing was changed/ });
   }
+  await assert.rejects(
+    restoreText(app, good.replace('"rating":4', '"rating":40')),
+    /its entry 2 can’t be read/,
+  );
   assert.equal(app.storage.writeCount(), 0);
 });
 
