@@ -1,0 +1,183 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { fullName } from '../../rules/gauges/names/index.js';
+import { NO_WORDS } from '../../rules/reports/words.js';
+import { DAY, floorTo, HOUR, nearestInTime, toIso, utcDate } from '../../rules/time.js';
+import { formatMeasure, US_UNITS } from '../../rules/units.js';
+import { expect, test } from '../support/browser.js';
+import { asStored, entryWith, POTOMAC, POTOMAC_FAVORITE } from '../support/entries.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const noteField = (page) => page.getByRole('textbox', { name: 'Note' });
+
+const daysAgo = (days) => floorTo(Date.now() - days * DAY, DAY) + 16 * HOUR;
+
+function setTime(page, time) {
+  const local = new Date(time).toLocaleString('sv', { timeZone: 'America/New_York' });
+  return page.getByLabel('Date and time').fill(local.replace(' ', 'T').slice(0, 16));
+}
+
+function flowAt({ world }, siteId, time) {
+  const readings = world.readings(siteId, 'flow', time - 2 * HOUR, time + 2 * HOUR);
+  return formatMeasure('flow', nearestInTime(readings, time, 2 * HOUR).value, US_UNITS);
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+}
+
+test('an entry is added, edited and deleted, and the logbook is empty again', async ({ page, app }) => {
+  await app.open({ path: '/logbook' });
+  const entries = page.getByTestId('entry');
+  await expect(page.getByText('No entries yet')).toBeVisible();
+
+  await button(page, 'New entry').click();
+  await noteField(page).fill('Knee deep');
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  for (const name of ['Clear', 'Muddy', 'Debris']) await page.getByRole('checkbox', { name }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(entries).toHaveAccessibleName(/M, 4 stars, muddy, debris, Knee deep$/);
+
+  await entries.click();
+  await noteField(page).fill('Waist deep');
+  await button(page, 'Save').click();
+  await expect(entries).toContainText('Waist deep');
+  await app.restart('/logbook');
+  await expect(entries).toHaveAccessibleName(/4 stars, muddy, debris, Waist deep$/);
+  await expectAccessible(page);
+
+  await entries.click();
+  await button(page, 'Delete entry').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Delete entry').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No entries yet')).toBeVisible();
+  expect(Object.keys(await app.storage.all()).filter((key) => key.includes('entry'))).toEqual([]);
+});
+
+test('the form loses nothing to leaving, a long paste or a failed save, and saves once', async ({
+  page,
+  app,
+}) => {
+  await app.open({ path: '/logbook', offline: true });
+  await button(page, 'New entry').click();
+  await button(page, 'Back').click();
+  await button(page, 'New entry').click();
+
+  await noteField(page).focus();
+  await page.keyboard.insertText('🐟'.repeat(1005));
+  await expect(page.getByText('1,005 / 1,000')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Not saved yet. Shorten your note by 5 characters.')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(noteField(page)).toHaveValue('🐟'.repeat(1005));
+
+  await noteField(page).fill('Short');
+  await app.storage.failWrites(true);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Couldn’t save.')).toBeVisible();
+  await app.storage.failWrites(false);
+  await button(page, 'Save').evaluate((save) => [save.click(), save.click()]);
+  await expect(page.getByTestId('entry')).toHaveText([/Short$/]);
+
+  await page.getByTestId('entry').click();
+  await noteField(page).fill('Never mind');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(noteField(page)).toBeHidden();
+  await expect(page.getByTestId('entry')).toHaveText([/Short$/]);
+});
+
+test('the snapshot follows the entry’s time and gauge', async ({ page, app, stack }) => {
+  const other = stack.world.examples.high;
+  const [saturday, spring] = [daysAgo(5), floorTo(daysAgo(250), 7 * DAY) + 2 * DAY + 16 * HOUR];
+  const snapshot = page.getByTestId('snapshot');
+  await app.open({
+    path: `/gauge/${POTOMAC.siteId}`,
+    location: other,
+    stored: { 'user:favorites': [POTOMAC_FAVORITE] },
+  });
+  await button(page, 'Add to logbook').click();
+  await expect(snapshot).toHaveText(/8,120 cfs.*4\.61 ft/);
+
+  for (const time of [saturday, spring]) {
+    await setTime(page, time);
+    await expect(snapshot).toContainText(flowAt(stack, POTOMAC.siteId, time));
+  }
+  const datesSent = app.requests.flatMap((request) => request.url().match(/\d{4}-\d\d-\d\d.*/) ?? []);
+  expect(datesSent).toEqual([utcDate(spring + 4 * DAY)]);
+
+  await page.getByRole('button', { name: 'Change gauge' }).click();
+  const offered = page.getByRole('dialog').getByRole('group').getByRole('button');
+  await expect(offered.nth(0)).toHaveAccessibleName(fullName(POTOMAC.gaugeName));
+  await expect(offered.nth(1)).toHaveAccessibleName(fullName(other.name));
+  await page.getByRole('searchbox').fill(other.siteId);
+  await expect(offered).toHaveCount(1);
+
+  const held = new Promise((resolve) => page.route(`**/${other.siteId}/series*`, resolve, { times: 1 }));
+  await offered.click();
+  await expect(snapshot).toHaveText('Looking up the flow at that time…');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('snapshot')).toBeHidden();
+  await (await held).continue();
+  await app.restart('/logbook');
+  await expect(page.getByTestId('entry')).toContainText(flowAt(stack, other.siteId, spring));
+});
+
+test('offline, a saved chart gives the snapshot, and any other is filled in later', async ({
+  page,
+  app,
+  stack,
+}) => {
+  await app.open({ path: `/gauge/${POTOMAC.siteId}` });
+  const savedNames = async () => Object.keys(await app.storage.all()).join();
+  for (const name of ['/series', '/catalog', '/latest']) await expect.poll(savedNames).toContain(name);
+  await app.goOffline();
+  await app.restart(`/entry/new?siteId=${POTOMAC.siteId}`);
+
+  await setTime(page, daysAgo(5));
+  await expect(page.getByTestId('snapshot')).toContainText(flowAt(stack, POTOMAC.siteId, daysAgo(5)));
+  await setTime(page, daysAgo(40));
+  await expect(page.getByTestId('snapshot')).toHaveText(/^You’re offline\..*later\.$/);
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('entry')).toContainText('Potomac River');
+  await expect(page.getByTestId('entry')).not.toContainText('cfs');
+
+  await app.goOnline();
+  await expect(page.getByTestId('entry')).toContainText(flowAt(stack, POTOMAC.siteId, daysAgo(40)));
+});
+
+test('a long logbook shows its newest entries, a posted report, and that one is damaged', async ({
+  page,
+  app,
+}) => {
+  const entries = Array.from({ length: 2000 }, (_, days) =>
+    entryWith({ at: toIso(daysAgo(days + 2)), note: `Trip ${days}` }),
+  );
+  const report = entryWith({
+    ...POTOMAC,
+    at: toIso(daysAgo(1)),
+    kind: 'report',
+    sharing: 'shared',
+    cfs: 353,
+    snapshotFinal: true,
+    words: { ...NO_WORDS, level: 'rising' },
+    weather: { tempC: 11, condition: 'fog', windKph: 4, precipMm: 0 },
+  });
+  const stored = { ...asStored([...entries, report]), 'user:entry:cut': '{"version":1,"val' };
+  await app.open({ path: '/logbook', stored, units: { flowUnit: 'cms', heightUnit: 'm' } });
+  const cards = page.getByTestId('entry');
+  await expect(page.getByText('1 entry can’t be read.')).toBeVisible();
+  await expect(cards.nth(0)).toHaveText(/^Potomac River10 m³\/s.*shared reportRising$/);
+  await expect(cards.nth(1)).toHaveText(/Trip 0$/);
+  expect(await cards.count()).toBeLessThan(40);
+
+  await cards.first().click();
+  await expect(page.getByText('11°C, fog, wind 4 km/h')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Open-Meteo' })).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+  await button(page, 'Delete entry').click();
+  await expect(page.getByText('its shared report will be removed too')).toBeVisible();
+});
