@@ -54,8 +54,10 @@ export function createLatestRefresh({ pool, now, gauges, nwps, allowances }) {
 
   async function store(stations) {
     const observations = [...answered.values()].flatMap((region) => region.observations);
+    const readings = await toLatestReadings(pool, observations);
+    if (readings.size === 0) return;
     await gauges.store.catalog(NOAA, stations.map(toSite), now(), { keepUnlistedMs: 0 });
-    await gauges.store.latest(NOAA, await toLatestReadings(pool, observations), now());
+    await gauges.store.latest(NOAA, readings, now());
   }
 
   /** One region at a time, which is all that NOAA can take. One that fails costs only its own gauges. */
@@ -63,7 +65,7 @@ export function createLatestRefresh({ pool, now, gauges, nwps, allowances }) {
     const stations = await ownStations();
     const failures = [];
     for (const region of toRegions(stations)) await readRegion(region).catch((error) => failures.push(error));
-    if (answered.size > 0) await store(stations).catch((error) => failures.push(error));
+    await store(stations).catch((error) => failures.push(error));
     if (failures.length > 0) throw failures[0];
     answered.clear();
   };

@@ -120,6 +120,12 @@ test("no fault of NOAA's loses a gauge, shows a wrong number or touches USGS's",
   assert.deepEqual(await heights(), [20, 20]);
 });
 
+test('stations that are listed but give no reading are no gauges, and no failure', async (t) => {
+  const silent = { lat: 46, height: undefined };
+  const stack = await startOutlook(t, { moreScripts: { [OWN]: silent, [HEIGHT_ONLY]: silent } });
+  assert.deepEqual([await stack.siteIds(), stack.warnings()], [USGS_IDS, []]);
+});
+
 test('a region that fails is asked for again alone, and the others are kept', async (t) => {
   const stack = await startOutlook(t, { faults: { nwps: { kind: 'html', match: 'xmin=-100' } } });
   assert.deepEqual(await stack.siteIds(), [...USGS_IDS, OWN]);
