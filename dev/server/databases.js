@@ -62,5 +62,12 @@ export const ensureDatabase = (name) =>
 /** Refuses a database that is in use, unless `force` is set. */
 export const dropDatabase = (name, { force = false } = {}) =>
   onServer(async (client) => {
-    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} ${force ? 'WITH (FORCE)' : ''}`);
+    // Not WITH (FORCE), which fails for an ordinary role while autovacuum is at work in the database.
+    if (force) {
+      await client.query(
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+        [name],
+      );
+    }
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
   });
