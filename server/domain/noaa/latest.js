@@ -1,4 +1,5 @@
 // Keeps NOAA's own gauges on the map, with their latest values.
+import { SILENT_AFTER } from '../../../rules/gauges/readings.js';
 import { QUARTER_HOUR } from '../../../rules/time.js';
 import { readGaugesNotFrom, readStations } from '../../db/noaaStations.js';
 import { readSensors } from '../../db/sensors.js';
@@ -55,7 +56,8 @@ export function createLatestRefresh({ pool, now, gauges, nwps, allowances }) {
   async function store(stations) {
     const observations = [...answered.values()].flatMap((region) => region.observations);
     const readings = await toLatestReadings(pool, observations);
-    if (readings.size === 0) return;
+    const isSilent = ([{ t }]) => now() - t > SILENT_AFTER;
+    if ([...readings.values()].every(isSilent)) return;
     await gauges.store.catalog(NOAA, stations.map(toSite), now(), { keepUnlistedMs: 0 });
     await gauges.store.latest(NOAA, readings, now());
   }

@@ -120,9 +120,10 @@ test("no fault of NOAA's loses a gauge, shows a wrong number or touches USGS's",
   assert.deepEqual(await heights(), [20, 20]);
 });
 
-test('stations that are listed but give no reading are no gauges, and no failure', async (t) => {
+test('stations that are listed but silent are no gauges, and no failure', async (t) => {
   const silent = { lat: 46, height: undefined };
-  const stack = await startOutlook(t, { moreScripts: { [OWN]: silent, [HEIGHT_ONLY]: silent } });
+  const longSilent = { lat: 45, height: (time) => (time < START - 20 * DAY ? 3 : undefined) };
+  const stack = await startOutlook(t, { moreScripts: { [OWN]: silent, [HEIGHT_ONLY]: longSilent } });
   assert.deepEqual([await stack.siteIds(), stack.warnings()], [USGS_IDS, []]);
 });
 
