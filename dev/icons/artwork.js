@@ -4,18 +4,13 @@ import { DARK, LIGHT } from '../../src/components/ui/colors.js';
 const BUBBLE =
   'M362 222H662A190 190 0 0 1 852 412V552A190 190 0 0 1 662 742H462L318 850Q286 872 288 832L292 729A190 190 0 0 1 172 552V412A190 190 0 0 1 362 222Z';
 
-const CREST = 'c38 0 62 -40 106 -40';
-const TROUGH = 'c44 0 68 40 106 40';
-const RIPPLES = [
-  `M300 382${CREST}${TROUGH}${CREST}${TROUGH}`,
-  `M300 502${CREST}${TROUGH}${CREST}${TROUGH}`,
-  `M300 622${CREST}${TROUGH}`,
-];
+const WAVE = 'q68 -54 136 0t136 0';
+const RIPPLES = [`M308 366${WAVE}t136 0`, `M308 486${WAVE}t136 0`, `M308 606${WAVE}`];
 
 const ripples = (colors) =>
   RIPPLES.map(
     (path, i) =>
-      `<path d="${path}" fill="none" stroke="${colors[i]}" stroke-width="58" stroke-linecap="round"/>`,
+      `<path d="${path}" fill="none" stroke="${colors[i]}" stroke-width="54" stroke-linecap="round"/>`,
   ).join('');
 
 const scaled = (scale, drawing) => `<g transform-origin="512 512" transform="scale(${scale})">${drawing}</g>`;
