@@ -29,7 +29,7 @@ function project(coords) {
 
 const shapesOf = remember(({ lines, banks }) => ({
   lines: lines.map(({ order, levelPath, coords }) => ({ order, levelPath, shape: project(coords) })),
-  rings: banks.flatMap((bank) => bank.rings.map(project)),
+  banks: banks.map((bank) => bank.rings.map(project)),
 }));
 
 const isNear = (view, shape, margin) =>
@@ -77,7 +77,7 @@ function riverWidth(order, zoom) {
 }
 
 /**
- * `{banks, strokes: [{key, width, pace, path, dashedPath}]}`. Dashes are costly to paint, so `dashedPath` has
+ * `{banks: [path], strokes: [{key, width, pace, path, dashedPath}]}`. Dashes are costly to paint, so `dashedPath` has
  * only the running water in sight. With no `gauges`, every river runs at its usual pace.
  */
 export function buildRivers({ tiles, view, gauges = [], now = null }) {
@@ -95,6 +95,9 @@ export function buildRivers({ tiles, view, gauges = [], now = null }) {
       if (inSight && pace !== 'still') strokes.get(key).dashedPath += path;
     }
   }
-  const rings = shapes.flatMap((tile) => tile.rings).filter((ring) => isNear(view, ring, MARGIN));
-  return { banks: rings.map((ring) => outlineOf(ring, view)).join(''), strokes: [...strokes.values()] };
+  const banks = shapes
+    .flatMap((tile) => tile.banks)
+    .filter((rings) => rings.some((ring) => isNear(view, ring, MARGIN)))
+    .map((rings) => rings.map((ring) => outlineOf(ring, view)).join(''));
+  return { banks, strokes: [...strokes.values()] };
 }

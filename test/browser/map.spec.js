@@ -65,10 +65,10 @@ test('search opens a gauge and leaves the map on it, colored by its flow and age
     [high, HIGH],
     [silent, GRAY],
   ]) {
-    await page.goBack();
+    await button(page, /^Back$/).click();
     await search(page, site.siteId);
     await expect(page).toHaveURL(new RegExp(`gauge/${site.siteId}`));
-    await page.goBack();
+    await button(page, /^Back$/).click();
     await expectColor(page, { ...site, zoom: 10 }, site, color);
     await expect(labelOf(page, site)).toContainText('cfs');
     await drawnMap(page, 'live-map', { ...site, zoom: 10 }).tap(site);
@@ -102,7 +102,7 @@ test.describe('with every tile failing', () => {
       await drawnMap(page, 'live-map', CLOSE).tap(POTOMAC);
       await page.getByRole('dialog', { name: '2 gauges here' }).getByRole('button', { name: row }).click();
       await expect(page).toHaveURL(new RegExp(`gauge/${siteId}`));
-      await page.goBack();
+      await button(page, /^Back$/).click();
       await expect(page.getByRole('searchbox')).toBeVisible();
     }
   });

@@ -111,11 +111,14 @@ test('a pan keeps the place, and opening a gauge or leaving the tab pauses', asy
     .filter(Boolean);
   expect(['DC', 'MD', 'VA']).toEqual(expect.arrayContaining(states));
 
+  await scrubTo(page, 20);
+  await page.getByRole('radio', { name: '1×', exact: true }).click();
   await button(page, 'Play').click();
   await map.tap(POTOMAC);
   await expect(page).toHaveURL(/gauge\/01646500/);
-  await page.goBack();
+  await button(page, 'Back').click();
   await button(page, 'Play').click();
+  expect(await stepOf(page)).toBeGreaterThanOrEqual(20);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('tab', { name: 'Week' }).click();
   await expect(button(page, 'Play')).toBeVisible();

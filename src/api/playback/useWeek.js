@@ -37,7 +37,7 @@ export function useWeek(gauges, view) {
 
   return {
     week,
-    freshness: week && { fetchedAt: end, savedAt: end, error },
+    freshness: { fetchedAt: end, savedAt: end, error },
     tooMany,
     empty: view !== null && gauges.length > 0 && !tooMany && states.length === 0,
     partial: playbacks.some((playback) => playback.partial),

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CLASS_WORDS } from '../../../rules/gauges/condition.js';
 import { Card } from '../ui/Card.js';
+import { Icon } from '../ui/Icon.js';
 import { Notice } from '../ui/Notice.js';
 import { ModalSheet } from '../ui/Sheet.js';
 import { Text } from '../ui/Text.js';
@@ -23,6 +24,7 @@ const MARKS = {
       meaning: 'Can’t be compared: height only, too few years on record, ice, a fault, or over a day old.',
     },
     { name: 'flooded', title: 'Large and gray', meaning: 'A flood has silenced the gauge.' },
+    { icon: 'chatbubble-ellipses', title: 'Dashed circle', meaning: 'Reports from somewhere in this area.' },
   ],
   week: [
     {
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   row: { flexDirection: 'row', gap: 10 },
   centered: { alignItems: 'center' },
+  icon: { margin: 3 },
   words: { flex: 1 },
   ratio: { flexShrink: 1, textAlign: 'right' },
 });
@@ -69,9 +72,13 @@ export function LegendSheet({ topic, onClose }) {
         ))}
       </Card>
       <Card style={styles.card}>
-        {MARKS[topic].map(({ title, meaning, ...marker }) => (
+        {MARKS[topic].map(({ title, meaning, icon, ...marker }) => (
           <View key={title} style={styles.row}>
-            <MarkerSample {...marker} />
+            {icon ? (
+              <Icon name={icon} size={18} color="accent" style={styles.icon} />
+            ) : (
+              <MarkerSample {...marker} />
+            )}
             <View style={styles.words}>
               <Text variant="strong">{title}</Text>
               <Text variant="caption" color="muted">

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { buildRivers } from '../../../rules/map/rivers.js';
 import { buildScene } from '../../../rules/map/scene.js';
 import { Current } from './layers/Current.js';
@@ -23,6 +23,7 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
   const { covered, cover } = useCoveredBoxes();
   const [foundId, setFoundId] = useState(null);
   const list = useMapList(events);
+  const rows = { from: fix, units, now };
 
   const scene = useMemo(
     () =>
@@ -30,6 +31,11 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
     [gauges, view, now, units, areas, fix, favoriteIds, foundId, fontScale, covered],
   );
   const rivers = useMemo(() => view && buildRivers({ tiles, gauges, view, now }), [tiles, gauges, view, now]);
+
+  function handlePress(point) {
+    Keyboard.dismiss();
+    list.tap(scene, point);
+  }
 
   function handlePick(gauge) {
     setFoundId(gauge.siteId);
@@ -51,7 +57,7 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
       BaseMap={BaseMap}
       viewport={viewport}
       overlay={overlay}
-      onPress={(point) => list.tap(scene, point)}
+      onPress={handlePress}
     >
       {size && (
         <MapControls
@@ -68,11 +74,12 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
         gaugeData={gaugeData}
         banner={banner}
         near={fix ?? viewport.settledView}
-        rows={{ from: fix, units, now }}
+        rows={rows}
+        visible={visible}
         onPick={handlePick}
         onLayout={cover('header')}
       />
-      {list.shown && <MapList {...list.shown} rows={{ from: fix, units, now }} />}
+      {list.shown && <MapList {...list.shown} rows={rows} />}
     </MapCanvas>
   );
 }

@@ -4,6 +4,8 @@ import { createStore, useStore } from 'zustand';
 import { driftOf, hasOutrun, isFlung } from '../../../rules/map/camera.js';
 import { useTheme } from '../ui/theme.js';
 
+const REDRAW_AT_MOST_EVERY_MS = 250;
+
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },
@@ -32,6 +34,7 @@ function MapWithOverlay({ BaseMap, viewport, onPress, children }) {
   const theme = useTheme();
   const { view, size, command } = viewport;
   const baseMap = useRef(null);
+  const redrawnAt = useRef(0);
   const [opening] = useState({ camera: view, command });
   const [motion] = useState(() => createStore(() => ({ camera: null, flung: false })));
 
@@ -44,7 +47,9 @@ function MapWithOverlay({ BaseMap, viewport, onPress, children }) {
   function handleMove(camera) {
     // The overlay trails a fast map by a few frames, so it dims rather than point at the wrong creek.
     motion.setState((last) => ({ camera, flung: isFlung(last.camera ?? view, camera) }));
-    if (hasOutrun(view, camera)) viewport.onOutrun(camera);
+    if (!hasOutrun(view, camera) || performance.now() - redrawnAt.current < REDRAW_AT_MOST_EVERY_MS) return;
+    redrawnAt.current = performance.now();
+    viewport.onOutrun(camera);
   }
 
   function handleSettle(camera) {

@@ -4,6 +4,7 @@ import { prepareSearch } from '../../../rules/gauges/search.js';
 import { DataBanner } from '../gauges/DataBanner.js';
 import { SearchBox } from '../ui/SearchBox.js';
 import { makeStyles, MARGIN } from '../ui/theme.js';
+import { useBackButton } from '../ui/useBackButton.js';
 import { GaugesPending } from './GaugesPending.js';
 import { SearchResults } from './SearchResults.js';
 import { useSearch } from './useSearch.js';
@@ -15,10 +16,11 @@ const useStyles = makeStyles((theme) => ({
 }));
 
 /** The search box and banners at the top of the map. Search results take the map's place beneath them. */
-export function MapHeader({ gaugeData, banner, near, rows, onPick, onLayout }) {
+export function MapHeader({ gaugeData, banner, near, rows, visible, onPick, onLayout }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { query, setQuery, matches, end } = useSearch(gaugeData.gauges, near);
+  useBackButton(visible && matches !== null, end);
 
   function pick(gauge) {
     end();
@@ -26,7 +28,7 @@ export function MapHeader({ gaugeData, banner, near, rows, onPick, onLayout }) {
   }
 
   return (
-    <View style={[styles.screen, matches && styles.searching]}>
+    <View accessibilityViewIsModal={matches !== null} style={[styles.screen, matches && styles.searching]}>
       <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + 12 }]}>
         <SearchBox
           floating={!matches}
