@@ -39,7 +39,7 @@ export function resourceQuery(core, resource) {
     queryKey,
     meta: { isResource: true },
     async queryFn() {
-      if (!core.queryClient.getQueryData(queryKey)) {
+      if (!core.queryClient.getQueryData(queryKey) && core.cache.has(resource.path)) {
         const saved = await readSaved(core.cache, resource);
         if (freshFor(saved) > 0) return saved;
         if (saved) core.queryClient.setQueryData(queryKey, saved);

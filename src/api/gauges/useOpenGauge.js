@@ -1,7 +1,18 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
+import { resourceQuery } from '../resource.js';
+import { useCore } from '../services/context.js';
+import { seriesResource } from './resources.js';
 
 export function useOpenGauge() {
+  const core = useCore();
   const router = useRouter();
-  return useCallback(({ siteId }) => router.push(`/gauge/${siteId}`), [router]);
+  return useCallback(
+    ({ siteId }) => {
+      // The chart travels while the screen is being drawn.
+      core.queryClient.prefetchQuery(resourceQuery(core, seriesResource(siteId)));
+      router.push(`/gauge/${siteId}`);
+    },
+    [core, router],
+  );
 }
