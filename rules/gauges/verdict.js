@@ -1,11 +1,15 @@
+import { formatMeasure, US_UNITS } from '../units.js';
 import { freshnessOf } from './condition.js';
 
 /** Where a gauge stands against the user's range: 'within', 'above' or 'below'. A stale or doubted reading gives null. */
-export function verdictOf(gauge, range, now) {
+export function verdictOf(gauge, range, now, units = US_UNITS) {
   if (!range || gauge.status === 'unconfirmed') return null;
   const [value, readAt] =
     range.param === 'flow' ? [gauge.latestCfs, gauge.latestAt] : [gauge.latestHeightFt, gauge.heightAt];
   if (value === null || freshnessOf(readAt, now) !== 'fresh') return null;
+  // 229.9 m³/s is shown as 230, and must not be called below a low of 230.
+  const shown = (level) => level !== null && formatMeasure(range.param, level, units);
+  if ([range.low, range.high].map(shown).includes(shown(value))) return 'within';
   if (range.high !== null && value > range.high) return 'above';
   return range.low !== null && value < range.low ? 'below' : 'within';
 }

@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { formatRange, rangeOfGoodVisits } from '../../../rules/gauges/range.js';
 import { readNumber, readRangeForm, toRangeForm } from '../../../rules/gauges/rangeForm.js';
+import { verdictOf } from '../../../rules/gauges/verdict.js';
 import { rangesSchema } from '../../../rules/preferences.js';
 import { formatNumber, US_UNITS } from '../../../rules/units.js';
-import { METRIC, SEEDED } from '../chart/support.js';
+import { gaugeWith, METRIC, NOW, SEEDED } from '../chart/support.js';
 
 const UNSET = { param: 'flow', low: null, high: null };
 
@@ -103,6 +104,12 @@ test('a range is stored in cfs, and an end that is not retyped does not drift in
   const form = toRangeForm(range, METRIC);
   assert.deepEqual(form, { param: 'flow', low: '22.7', high: '34' });
   assert.deepEqual(readRangeForm(form, range, METRIC), { range });
+});
+
+test('a reading that is shown as one of the ends is in the range', () => {
+  const verdictFrom = (low) =>
+    verdictOf(gaugeWith({ latestCfs: 8120 }), readFlows(low, '', METRIC).range, NOW, METRIC);
+  assert.deepEqual(['230', '231'].map(verdictFrom), ['within', 'below']);
 });
 
 test('a range reads naturally with either end open', () => {
