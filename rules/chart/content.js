@@ -30,7 +30,8 @@ export function chartContent({ gauge, series, param, days, now, ...context }) {
   const { normals = [], range = null, forecast = [], stages = [] } = context;
   const readings = readingsOf(series, param, gauge);
   const end = Math.max(endOfSeries(series), readings.at(-1)?.t ?? -Infinity);
-  const ahead = forecast.filter(({ t }) => t > Math.max(now, end) && t <= now + days * DAY);
+  const isAhead = ({ t }) => t > Math.max(now, end) && t <= now + days * DAY;
+  const ahead = param === 'temperature' ? [] : forecast.filter(isAhead);
   const from = end - days * DAY;
   const to = ahead.at(-1)?.t ?? end;
   return {

@@ -80,8 +80,8 @@ export function forecastLine({ forecast, floodStages }, { gauge, units, now }) {
 
 export function categoryLine({ floodCategory, floodStages }, { units }) {
   const floodsAt = floodStages?.minor ?? null;
-  const level = floodsAt === null ? '' : ` Flooding begins at ${formatMeasure('height', floodsAt, units)}.`;
-  return { title: CATEGORY_WORDS[floodCategory], detail: `NOAA’s category now.${level}` };
+  const level = floodsAt === null ? '' : ` Flood stage is ${formatMeasure('height', floodsAt, units)}.`;
+  return { title: `${CATEGORY_WORDS[floodCategory]} now`, detail: `From NOAA.${level}` };
 }
 
 export function rainLine({ rain }, { gauge, units, now }) {
@@ -111,6 +111,13 @@ export function alertPeriod(alert, now, gaugeZone) {
     ? `From ${formatAhead(alert.onset, now, gaugeZone)} until ${until}`
     : `Until ${until}`;
 }
+
+/** An alert's text, with the teletype headings ("* WHAT...") as plain ones ("What: "). */
+export const alertStory = ({ description, headline }) =>
+  (description ?? headline ?? '').replace(
+    /^\* ([A-Z])([A-Z ]+)\.\.\. ?/gm,
+    (_, first, rest) => `${first}${rest.toLowerCase()}: `,
+  );
 
 /** The distinct events among some alerts, most serious first. */
 export const eventsOf = (alerts) => [...new Set(alerts.map(({ event }) => event))];

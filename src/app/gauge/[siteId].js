@@ -7,7 +7,6 @@ import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
 import { useVisits } from '../../api/logbook/useVisits.js';
 import { useGaugeReports } from '../../api/reports/useGaugeReports.js';
 import { useIsAtWater } from '../../api/reports/useIsAtWater.js';
-import { AfterFirstDraw } from '../../components/detail/AfterFirstDraw.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
 import { DetailHeader } from '../../components/detail/DetailHeader.js';
@@ -17,6 +16,7 @@ import { MyRange } from '../../components/detail/MyRange.js';
 import { NoGauge } from '../../components/detail/NoGauge.js';
 import { Outlook } from '../../components/detail/Outlook.js';
 import { Reading } from '../../components/detail/Reading.js';
+import { useStages } from '../../components/detail/useStages.js';
 import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { GaugeReports } from '../../components/reports/GaugeReports.js';
@@ -26,13 +26,13 @@ import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
 
-function Actions({ gauge }) {
+function Actions({ gauge, mayLocate }) {
   const router = useRouter();
   const addEntry = () => router.push(`/entry/new?siteId=${gauge.siteId}`);
   const post = () => router.navigate(`/post?siteId=${gauge.siteId}`);
-  const postLook = useIsAtWater(gauge) ? 'primary' : 'muted';
+  const postLook = useIsAtWater(gauge, { enabled: mayLocate }) ? 'primary' : 'muted';
   return (
     <>
       <Button title="Add to logbook" variant="soft" onPress={addEntry} style={styles.action} />
@@ -41,15 +41,14 @@ function Actions({ gauge }) {
   );
 }
 
-function Sections({ detail: { view, series, normals, check, saveRange }, onScrub }) {
+function Sections({ view, check, saveRange }) {
   const router = useRouter();
   const visits = useVisits(view.gauge.siteId);
   return (
     <>
-      <ChartCard {...view} series={series} normals={normals} onScrub={onScrub} />
       <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} />
-      <Outlook {...view} onOpenGauge={useOpenGauge()} />
       <MyRange {...view} visits={visits} onSave={saveRange} />
+      <Outlook {...view} onOpenGauge={useOpenGauge()} />
       <Visits {...view} visits={visits} onPress={({ id }) => router.push(`/entry/${id}`)} />
       <FinePrint {...view} check={check} />
     </>
@@ -60,14 +59,15 @@ export default function GaugeScreen() {
   const { siteId } = useLocalSearchParams();
   const router = useRouter();
   const detail = useDetail(siteId);
-  const { named, view, check } = detail;
+  const { named, view, series, normals, check } = detail;
+  const { showsChart, showsRest } = useStages(series.status === 'loading');
   const [scrubbing, setScrubbing] = useState(false);
 
   return (
     <Screen
       key={siteId}
       header={<DetailHeader {...detail} onBack={useGoBack()} />}
-      footer={view.gauge && <Actions gauge={view.gauge} />}
+      footer={view.gauge && <Actions gauge={view.gauge} mayLocate={showsRest} />}
       refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} enabled={!scrubbing} />}
       scrollEnabled={!scrubbing}
     >
@@ -77,9 +77,8 @@ export default function GaugeScreen() {
       {view.gauge ? (
         <>
           <Reading {...view} />
-          <AfterFirstDraw>
-            <Sections detail={detail} onScrub={setScrubbing} />
-          </AfterFirstDraw>
+          {showsChart && <ChartCard {...view} series={series} normals={normals} onScrub={setScrubbing} />}
+          {showsRest && <Sections {...detail} />}
         </>
       ) : (
         <NoGauge

@@ -8,7 +8,7 @@ import { useTheme } from '../ui/theme.js';
 import { marksFor } from './marks.js';
 
 const BAND = 'M-1 .5H17V9.5H-1Z';
-const RULE = 'M1 5H16';
+const RULE = 'M1 5.5H16';
 
 const styles = StyleSheet.create({
   key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4, paddingTop: 10 },

@@ -31,7 +31,7 @@ export function Crosshair({ reading, plot, param, units, timeZone }) {
   const { t, value, x, y, isForecast } = reading;
   const onTheLeft = x > plot.width / 2;
   const nearTheMiddle = Math.abs(x - plot.width / 2) < plot.width / 10;
-  const end = nearTheMiddle && y < plot.height / 3 ? { bottom: 4 } : { top: -plot.top / 2 };
+  const end = nearTheMiddle && y < plot.height / 3 ? { bottom: 4 } : { top: -plot.top };
   return (
     <View style={[styles.plot, plot]}>
       <View style={[styles.rule, { left: x - 0.5 }]} />

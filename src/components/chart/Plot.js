@@ -5,6 +5,7 @@ import { FORECAST_DASH, marksFor } from './marks.js';
 import { Line, Trace } from './Trace.js';
 
 const across = (levels, plot) => levels.map(({ y }) => `M0 ${y}H${plot.width}`).join('');
+const notches = (times, plot) => times.map(({ x }) => `M${x} ${plot.height}v4`).join('');
 
 function Guides({ layout: { plot, normals, range, stages } }) {
   const marks = marksFor(useTheme());
@@ -35,11 +36,12 @@ function Guides({ layout: { plot, normals, range, stages } }) {
 /** A chart's shapes. Its text is drawn apart, because Android lays out SVG text glyph by glyph. */
 export const Plot = memo(function Plot({ layout, width, height }) {
   const theme = useTheme();
-  const { plot, valueTicks, measured, last, forecast } = layout;
+  const { plot, valueTicks, timeTicks, measured, last, forecast } = layout;
   return (
     <Svg width={width} height={height}>
       <G transform={`translate(${plot.left} ${plot.top})`}>
         <Path d={across(valueTicks, plot)} stroke={theme.line} />
+        <Path d={notches(timeTicks, plot)} stroke={theme.muted} strokeOpacity={0.5} />
         <Guides layout={layout} />
         {forecast && (
           <>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { alertPeriod, eventsOf } from '../../../rules/outlook/words.js';
+import { alertPeriod, alertStory, eventsOf } from '../../../rules/outlook/words.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { ModalSheet } from '../ui/Sheet.js';
@@ -27,7 +27,7 @@ const useStyles = makeStyles(() => ({
 
 function AlertText({ alert, now, timeZone }) {
   const styles = useStyles();
-  const story = alert.description ?? alert.headline;
+  const story = alertStory(alert);
   return (
     <Card style={styles.text}>
       <View>

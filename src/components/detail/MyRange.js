@@ -12,18 +12,18 @@ const UNSET = { title: 'Set my range', detail: 'See when the level suits you' };
 /** The user's range for a gauge, and the one that their best visits suggest. */
 export function MyRange({ gauge, range, visits, units, onSave }) {
   const [editing, setEditing] = useState(false);
-  const line = range ? { title: 'My range', detail: formatRange(range, units) } : UNSET;
+  const line = range ? { title: formatRange(range, units), detail: 'The levels that suit you here' } : UNSET;
   const offer = rangeOfGoodVisits(visits);
   const offered = offer && formatRange(offer.range, units);
   return (
     <>
-      <Section testID="my-range">
-        <Touchable label={`${line.title}, ${line.detail}`} onPress={() => setEditing(true)}>
+      <Section testID="my-range" title="My range">
+        <Touchable label={range ? `My range, ${line.title}` : line.title} onPress={() => setEditing(true)}>
           <IconLine icon="options-outline" {...line}>
             <Icon name="chevron-forward" color="muted" />
           </IconLine>
         </Touchable>
-        {offer && offered !== line.detail && (
+        {offer && offered !== line.title && (
           <IconLine
             icon="star-outline"
             title={offered}

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { latestOf } from '../../../rules/chart/readings.js';
-import { readRangeForm, toRangeForm } from '../../../rules/gauges/rangeForm.js';
 import { formatMeasure, MEASURES } from '../../../rules/units.js';
 import { Button } from '../ui/Button.js';
-import { Confirm } from '../ui/Confirm.js';
+import { confirmSheet } from '../ui/Confirm.js';
 import { Notice } from '../ui/Notice.js';
 import { Segmented } from '../ui/Segmented.js';
 import { ModalSheet } from '../ui/Sheet.js';
 import { Text } from '../ui/Text.js';
 import { TextField } from '../ui/TextField.js';
 import { paramOptions } from './ChartControls.js';
+import { useRangeForm } from './useRangeForm.js';
 
 const PARAMS = ['flow', 'height'];
 const ENDS = { low: 'Low', high: 'High' };
@@ -20,36 +20,14 @@ const KEYPADS = {
   height: Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' }),
 };
 
-const styles = StyleSheet.create({ ends: { flexDirection: 'row', gap: 10 }, end: { flex: 1 } });
+const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'The range that you typed hasn’t been saved.',
+  confirmTitle: 'Discard',
+  cancelTitle: 'Keep editing',
+};
 
-/** Flow and height each keep their own text, so that 800 cfs never turns into 800 ft. */
-function useRangeForm({ range, firstParam, units }) {
-  const sourceOf = (param) => (range?.param === param ? range : { param, low: null, high: null });
-  const [param, setParam] = useState(range?.param ?? firstParam);
-  const [typed, setTyped] = useState({});
-  const [errors, setErrors] = useState({});
-  const untouched = toRangeForm(sourceOf(param), units);
-  const form = { ...untouched, ...typed[param] };
-  return {
-    form,
-    errors,
-    isChanged: form.low !== untouched.low || form.high !== untouched.high,
-    choose(chosen) {
-      setParam(chosen);
-      setErrors({});
-    },
-    type(end, text) {
-      setTyped({ ...typed, [param]: { ...typed[param], [end]: text } });
-      setErrors({ ...errors, [end]: null });
-    },
-    /** The range, or undefined with `errors` set. */
-    read() {
-      const result = readRangeForm(form, sourceOf(param), units);
-      setErrors(result.errors ?? {});
-      return result.range;
-    },
-  };
-}
+const styles = StyleSheet.create({ ends: { flexDirection: 'row', gap: 10 }, end: { flex: 1 } });
 
 /** `onSave(range | null)` resolves with whether it was saved. */
 export function RangeSheet({ gauge, range, units, onSave, onClose }) {
@@ -69,6 +47,12 @@ export function RangeSheet({ gauge, range, units, onSave, onClose }) {
     if (typedRange) save(typedRange);
   }
 
+  if (leaving) {
+    return (
+      <ModalSheet {...confirmSheet({ ...DISCARD, onConfirm: onClose, onCancel: () => setLeaving(false) })} />
+    );
+  }
+
   const footer = (
     <>
       {saveFailed && <Notice message="Your range couldn’t be saved." />}
@@ -81,14 +65,13 @@ export function RangeSheet({ gauge, range, units, onSave, onClose }) {
 
   return (
     <ModalSheet title="My range" onClose={isChanged ? () => setLeaving(true) : onClose} footer={footer}>
-      <Text color="muted">The levels that suit you here. Either end can stay blank.</Text>
+      <Text color="muted">The levels that suit you. One end is enough.</Text>
       <Segmented label="Measured by" options={paramOptions(PARAMS)} value={form.param} onChange={choose} />
       <View style={styles.ends}>
         {Object.entries(ENDS).map(([end, label]) => (
           <TextField
             key={end}
-            label={label}
-            aside={MEASURES[form.param].unit(units)}
+            label={`${label} (${MEASURES[form.param].unit(units)})`}
             value={form[end]}
             error={errors[end]}
             onChangeText={(text) => type(end, text)}
@@ -105,16 +88,6 @@ export function RangeSheet({ gauge, range, units, onSave, onClose }) {
           ? `The latest reading is ${formatMeasure(form.param, latest.value, units)}.`
           : `This gauge has no ${form.param} reading to compare with.`}
       </Text>
-      {leaving && (
-        <Confirm
-          title="Discard your changes?"
-          message="The range that you typed hasn’t been saved."
-          confirmTitle="Discard"
-          cancelTitle="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setLeaving(false)}
-        />
-      )}
     </ModalSheet>
   );
 }

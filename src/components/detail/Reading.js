@@ -56,7 +56,7 @@ export function Reading({ gauge, range, outlook, units, now }) {
   const condition = conditionOf(gauge, now);
   const headline = headlineOf(gauge);
   const hasBoth = headline?.param === 'flow' && latestHeightFt !== null;
-  const tags = [...outlookTags(outlook, now), ...rangeTags({ gauge, range, now })];
+  const tags = [...outlookTags(outlook, now), ...rangeTags({ gauge, range, units, now })];
   const measure = { units, unitVariant: 'body' };
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { headlineOf } from '../../../rules/gauges/condition.js';
-import { formatDayAndTime } from '../../../rules/timeText.js';
+import { formatDate, formatWeekday } from '../../../rules/timeText.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { Button } from '../ui/Button.js';
 import { Text } from '../ui/Text.js';
@@ -18,7 +18,8 @@ const styles = StyleSheet.create({
 });
 
 function Visit({ visit, units, now, onPress }) {
-  const when = formatDayAndTime(Date.parse(visit.at), now);
+  const at = Date.parse(visit.at);
+  const when = `${formatWeekday(at)}, ${formatDate(at, now)}`;
   const headline = headlineOf({ latestCfs: visit.cfs, latestHeightFt: visit.heightFt });
   const level = headline && formatMeasure(headline.param, headline.value, units);
   const spoken = [when, level, visit.rating && `${visit.rating} of 5 stars`].filter(Boolean);

@@ -17,11 +17,10 @@ const styles = StyleSheet.create({
   names: { flex: 1 },
   reading: { alignItems: 'flex-end', maxWidth: '45%' },
   word: { textAlign: 'right' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  indented: { marginLeft: 22 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginLeft: 22 },
 });
 
-/** A gauge in any list. `meters` is its distance, `tags` are props of Tags, and a child goes beneath. */
+/** A gauge in any list. `meters` is its distance, `tags` are props of Tags, and a child goes under the reading. */
 export function GaugeRow({ gauge, meters = null, tags = NO_TAGS, units, now, onPress, children }) {
   const { river, place } = displayName(gauge.name);
   const condition = conditionOf(gauge, now);
@@ -63,18 +62,18 @@ export function GaugeRow({ gauge, meters = null, tags = NO_TAGS, units, now, onP
           <Text variant="caption" color="muted" style={styles.word}>
             {condition.word}
           </Text>
+          {children}
         </View>
         <TrendArrow condition={condition} />
       </View>
       {(condition.risingFast || tags.length > 0) && (
-        <View style={[styles.tags, styles.indented]}>
+        <View style={styles.tags}>
           {condition.risingFast && <TrendMark condition={condition} />}
           {tags.map((tag) => (
             <Tag key={tag.title} {...tag} />
           ))}
         </View>
       )}
-      {children && <View style={styles.indented}>{children}</View>}
     </Touchable>
   );
 }

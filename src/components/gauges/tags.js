@@ -13,13 +13,16 @@ const UPSTREAM_RISE_TAG = { title: 'Rising fast upstream', icon: 'trending-up', 
 
 const warningTag = (title) => ({ title, icon: 'warning', tone: 'notice' });
 
-export function rangeTags({ gauge, range, now }) {
-  const verdict = verdictOf(gauge, range, now);
+export function rangeTags({ gauge, range, units, now }) {
+  const verdict = verdictOf(gauge, range, now, units);
   return verdict ? [VERDICT_TAGS[verdict]] : [];
 }
 
-export const alertTags = ({ alerts, state }) =>
-  [...eventsOf(alerts).map(warningTag), state === 'notChecked' && NOT_CHECKED_TAG].filter(Boolean);
+export function alertTags({ alerts, state }) {
+  const [worst, ...others] = eventsOf(alerts);
+  const title = others.length > 0 ? `${worst} +${others.length}` : worst;
+  return [worst && warningTag(title), state === 'notChecked' && NOT_CHECKED_TAG].filter(Boolean);
+}
 
 export function outlookTags({ floodCategory, upstream }, now) {
   const isHigh = floodCategory !== null && floodCategory !== 'no_flooding';

@@ -107,6 +107,7 @@ test('a forecast lies beyond now, on the axis, and is never taken for a reading'
   const layout = layoutOf([390, 400], { forecast, days: 2 });
   const [stroke] = strokesOf(layout.forecast.line);
   assert.equal(layout.last.value, 400);
+  assert.equal(layoutOf([12, 13], { forecast, param: 'temperature' }).forecast, null);
   assert.equal(stroke.length, 2);
   assert.ok(stroke.every(([x, y]) => x > layout.forecast.nowX && y >= 0));
   assert.equal(layout.readingAt(layout.plot.width).isForecast, true);

@@ -1,0 +1,17 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+
+const CHART_HEAD_START_MS = 600;
+
+/** The screen is built in stages, so that nothing slows what is above it: numbers, chart, then the rest. */
+export function useStages(chartIsLoading) {
+  const [headStartIsOver, setHeadStartIsOver] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHeadStartIsOver(true), CHART_HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const showsChart = useDeferredValue(true, false);
+  const showsRest = useDeferredValue(headStartIsOver || !chartIsLoading, false);
+  return { showsChart, showsRest };
+}
