@@ -1,0 +1,124 @@
+import { DAY, QUARTER_HOUR } from '../../rules/time.js';
+import { expect, test } from '../support/browser.js';
+import { button, choose, POTOMAC, storedFavorites } from './detailSupport.js';
+
+const inNewYork = (time, options) =>
+  new Date(time).toLocaleString('en-US', { timeZone: 'America/New_York', ...options }).replace(/\s/g, ' ');
+const clockOf = (time) => inNewYork(time, { timeStyle: 'short' });
+const bubbleOf = ({ t, value }) =>
+  `${value.toLocaleString('en-US')} cfs${inNewYork(t, { month: 'short', day: 'numeric' })}, ${clockOf(t)}`;
+
+async function drag(page, from, by) {
+  const touch = await page.context().newCDPSession(page);
+  const at = (share) => [{ x: from.x + by.x * share, y: from.y + by.y * share }];
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+  for (const share of [0.25, 0.5, 0.75, 1]) {
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a link opens the feed’s latest reading and its 14 days, 15 minutes apart', async ({
+  page,
+  app,
+  stack,
+}) => {
+  await app.open({ path: `/gauge/${POTOMAC}` });
+  const reading = page.getByTestId('reading');
+  await expect(page.getByRole('heading', { name: 'Potomac River' })).toBeVisible();
+  await expect(page.getByText(/USGS\s01646500/)).toBeVisible();
+  await expect(reading).toContainText(/8,120 cfs4\.61 ftNormal1\.1× today’s median.*Steady/);
+  const { fetchedAt } = await stack.app.domain.gauges.find(POTOMAC);
+  await expect(reading).toContainText(`${clockOf(stack.world.latest(POTOMAC, 'flow', fetchedAt).t)} · `);
+
+  const feed = stack.world.readings(POTOMAC, 'flow', Date.now() - 15 * DAY, Date.now());
+  const bubbles = feed.map(bubbleOf);
+  const chart = page.getByRole('img', { name: /^Flow chart/ });
+  async function readingAt(x) {
+    await chart.hover({ position: { x, y: 80 } });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    const bubble = await page.getByTestId('crosshair').textContent();
+    expect(bubbles).toContain(bubble);
+    return feed[bubbles.indexOf(bubble)];
+  }
+  expect(Math.abs(Date.now() - 14 * DAY - (await readingAt(2)).t)).toBeLessThan(2 * QUARTER_HOUR);
+
+  await choose(page, '2 days');
+  await expect(chart).toHaveAccessibleName(/^Flow chart, 2 days\. Latest .* Highest .* Lowest /);
+  const times = new Set();
+  for (let x = 150; x < 156; x += 1) times.add((await readingAt(x)).t);
+  const [first, second, third] = times;
+  expect([second - first, third - second]).toEqual([QUARTER_HOUR, QUARTER_HOUR]);
+  await reading.hover();
+  await expect(page.getByTestId('crosshair')).toBeHidden();
+
+  await expect(page.getByText('Gauge data is provisional. Verify conditions at the water.')).toBeVisible();
+  await button(page, 'Add to favorites').click();
+  await expect(button(page, 'Remove from favorites')).toBeVisible();
+  expect(await app.storage.read('user:favorites')).toMatchObject([{ siteId: POTOMAC }]);
+  await button(page, 'Add to logbook').click();
+  await expect(page).toHaveURL(/\/entry\/new\?siteId=01646500$/);
+});
+
+test.describe('on a small phone in Denver', () => {
+  test.use({ timezoneId: 'America/Denver', viewport: { width: 320, height: 640 } });
+
+  test('times name the zone, a sideways drag moves the crosshair and an upward one scrolls', async ({
+    page,
+    app,
+  }) => {
+    await app.open({ path: `/gauge/${POTOMAC}` });
+    await expect(page.getByTestId('reading')).toContainText(/Updated .*[AP]M M[SD]T · /);
+    await expect(page.getByTestId('upstream')).toBeVisible();
+    const chart = page.getByTestId('chart');
+    const crosshair = page.getByTestId('crosshair');
+    const { y } = await chart.boundingBox();
+
+    await page.touchscreen.tap(80, y + 60);
+    const tapped = await crosshair.textContent();
+    expect(tapped).toMatch(/ M[SD]T$/);
+    await drag(page, { x: 80, y: y + 60 }, { x: 160, y: -30 });
+    await expect(crosshair).not.toHaveText(tapped);
+    expect((await chart.boundingBox()).y).toBe(y);
+
+    await drag(page, { x: 160, y: y + 60 }, { x: 4, y: -160 });
+    await expect(crosshair).toBeHidden();
+    await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(y - 50);
+  });
+});
+
+test('a gauge with no ordinary reading says why', async ({ page, app, stack }) => {
+  const { stale, silent, iced, dry, heightOnly, risingFast } = stack.world.examples;
+  const cases = [
+    [stale, /today’s medianUpdated .* · \d h ago · stale/],
+    [silent, /Old readingUpdated \w{3} \d+, .* · 3 days ago · stale/],
+    [iced, /^[\d.]+ ftIced over/],
+    [dry, /^0 cfs.*Usually dry/],
+    [heightOnly, /^[\d.]+ ftHeight only/],
+    [risingFast, /Rising fast/],
+  ];
+  await app.open({ path: '/nearby', stored: storedFavorites(cases.map(([site]) => site)) });
+  for (const [row, [site, words]] of cases.entries()) {
+    await button(page, /(ago|stale)$/)
+      .nth(row)
+      .click();
+    await expect(page).toHaveURL(new RegExp(site.siteId));
+    await expect(page.getByTestId('reading')).toContainText(words);
+    const charted = [iced, heightOnly].includes(site) ? /^Gage height chart/ : /^Flow chart/;
+    await expect(page.getByTestId('chart')).toHaveAccessibleName(charted);
+    await button(page, 'Back').click();
+  }
+});
+
+test('a favorite outlives its gauge, and any other missing gauge is not found', async ({ page, app }) => {
+  const gone = { siteId: '09999999', name: 'LOST CR NR NOWHERE, CO', lat: 39, lon: -105 };
+  await app.open({ path: `/gauge/${gone.siteId}`, stored: storedFavorites([gone]), offline: true });
+  await expect(page.getByText('Gauge data unavailable, retry')).toBeVisible();
+  await app.goOnline();
+  await expect(page.getByText('This gauge no longer reports')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Lost Creek' })).toBeVisible();
+  await button(page, 'Remove from favorites').click();
+  await expect(page.getByText('Gauge not found')).toBeVisible();
+  await button(page, 'Open the map').click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});

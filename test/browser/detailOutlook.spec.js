@@ -1,0 +1,148 @@
+import { HOUR } from '../../rules/time.js';
+import { expect, test } from '../support/browser.js';
+import { button, choose, POTOMAC, storedFavorites, UNITS } from './detailSupport.js';
+
+const NOT_CHECKED = 'Flood alerts not checked';
+
+function forecastAFlood({ feeds, world }) {
+  const inHours = (hours) => Date.now() + hours * HOUR;
+  feeds.setForecast(POTOMAC, {
+    points: [
+      { t: inHours(6), height: 6, flow: 30_000 },
+      { t: inHours(30), height: 11.2, flow: 140_000 },
+      { t: inHours(46), height: 8, flow: 70_000 },
+    ],
+  });
+  feeds.setAlerts(world.site(POTOMAC), [
+    { event: 'Flood Watch', ends: inHours(40) },
+    { event: 'Flash Flood Warning', ends: inHours(3), instruction: 'Move to higher ground now.' },
+  ]);
+}
+
+const IN_EACH_SYSTEM = {
+  US: {
+    flow: 'cfs',
+    height: 'ft',
+    degrees: '°F',
+    rain: 'in',
+    crest: '140,000 cfs (11.20 ft)',
+    minor: '10.00 ft',
+    median: '7,400',
+  },
+  metric: {
+    flow: 'm³/s',
+    height: 'm',
+    degrees: '°C',
+    rain: 'mm',
+    crest: '3,964 m³/s (3.41 m)',
+    minor: '3.05 m',
+    median: '210',
+  },
+};
+
+for (const [system, shown] of Object.entries(IN_EACH_SYSTEM)) {
+  test(`a gauge with every extra shows them in ${system} units`, async ({ page, app, stack }) => {
+    forecastAFlood(stack);
+    await app.open({ path: `/gauge/${POTOMAC}`, units: UNITS[system] });
+    const [chart, key, facts, outlook] = ['chart', 'chart-key', 'chart-facts', 'outlook'].map((id) =>
+      page.getByTestId(id),
+    );
+
+    await button(page, /^Flash Flood Warning\. Until .*Also Flood Watch/).click();
+    await expect(page.getByText('Move to higher ground now.')).toBeVisible();
+    await expect(page.getByText(/^What: A Flood Watch/)).toBeVisible();
+    await button(page, 'Close').click();
+
+    await expect(outlook).toContainText(`Crest of ${shown.crest}`);
+    await expect(outlook).toContainText(/in minor flood stage\. NOAA forecast, issued /);
+    await expect(outlook).toContainText('Below flood stage');
+    await expect(outlook).toContainText(new RegExp(`(No|A trace of|\\d ${shown.rain} of) rain forecast`));
+    await expect(page.getByTestId('fine-print').getByRole('link', { name: 'Open-Meteo' })).toBeVisible();
+
+    await expect(page.getByTestId('chart-forecast')).toHaveAttribute('stroke-dasharray', /\d/);
+    await expect(page.getByTestId('chart-usual')).toBeVisible();
+    await expect(key).toContainText(`${shown.flow}Median ${shown.median} ${shown.flow}`);
+    await expect(facts).toContainText(
+      new RegExp(`Last 3 h.*Last 24 h−[\\d.]+ ${shown.flow}Water[\\d.]+${shown.degrees}`),
+    );
+
+    await choose(page, 'Height');
+    await choose(page, '7 days');
+    await expect(chart).toHaveAccessibleName(
+      new RegExp(`^Gage height chart, 7 days\\. Latest [\\d.]+ ${shown.height} `),
+    );
+    await expect(chart).toContainText('Minor flood');
+    await expect(key).toContainText(`Minor flood ${shown.minor}`);
+    await choose(page, 'Temp');
+    await expect(chart).toHaveAccessibleName(new RegExp(`^Water temperature chart.*${shown.degrees}`));
+    await expect(page.locator('body')).not.toContainText(/\bsafe|null|NaN|undefined/i);
+
+    await page
+      .getByTestId('upstream')
+      .getByRole('button', { name: new RegExp(`${shown.flow}, .*(Rising|Falling|Steady)`) })
+      .first()
+      .click();
+    await expect(page).toHaveURL(new RegExp(stack.world.upstream(POTOMAC).join('|')));
+  });
+}
+
+for (const kind of ['serverError', 'hang']) {
+  test(`the reading and an hourly chart outlast every outside service (${kind})`, async ({
+    page,
+    app,
+    stack,
+  }) => {
+    await stack.pool.query('DELETE FROM charts');
+    for (const service of ['usgs', 'nwps', 'nws', 'nldi', 'weather']) stack.feeds.setFault(service, { kind });
+    await app.open({ path: `/gauge/${POTOMAC}` });
+
+    await expect(page.getByTestId('reading')).toContainText('cfs');
+    await expect(page.getByText(NOT_CHECKED)).toBeVisible();
+    await expect(page.getByText('Hourly readings only')).toBeVisible();
+    await expect(page.getByTestId('chart')).toBeVisible();
+    await expect(page.getByTestId('fine-print')).toContainText(/: river forecast, rain, upstream gauges\./);
+    await expect(page.locator('body')).not.toContainText(/No flood alerts|No rain|What’s coming|Offline/);
+  });
+}
+
+test('one failing part leaves the others, and stages from another datum are left out', async ({
+  page,
+  app,
+  stack,
+}) => {
+  stack.feeds.setForecast(POTOMAC, { datumFt: 120 });
+  stack.feeds.setFault('weather', { kind: 'serverError' });
+  await app.open({ path: `/gauge/${POTOMAC}` });
+  await expect(page.getByTestId('fine-print')).toContainText('Unavailable right now: rain.');
+  await expect(page.getByTestId('fine-print')).toContainText('No flood alerts at the gauge as of');
+  await expect(page.getByTestId('upstream')).toBeVisible();
+  await expect(page.getByTestId('chart-key')).toContainText('Forecast');
+  await choose(page, 'Height');
+  await expect(page.getByTestId('chart-key')).toBeHidden();
+});
+
+test('a favorite’s line, alerts and outlook are saved unopened, and an alert lasts until it ends', async ({
+  page,
+  app,
+  stack,
+}) => {
+  forecastAFlood(stack);
+  await app.open({ path: '/nearby', stored: storedFavorites([stack.world.site(POTOMAC)]) });
+  const row = button(page, /^Potomac River/);
+  await expect(row).toHaveAccessibleName(/Flash Flood Warning \+1, \d/);
+  const savedKeys = async () => Object.keys(await app.storage.all());
+  await expect
+    .poll(async () => (await savedKeys()).filter((key) => /outlook|alerts|series|catalog|latest/.test(key)))
+    .toHaveLength(5);
+
+  await app.goOffline();
+  await page.clock.setSystemTime(Date.now() + 4 * HOUR);
+  await app.restart();
+  await expect(row).toHaveAccessibleName(new RegExp(`Normal, Flood Watch, ${NOT_CHECKED}`));
+  await expect(row.getByTestId('sparkline')).toBeAttached();
+  await row.click();
+  await expect(page.getByTestId('alerts')).toContainText('Flood Watch');
+  await expect(page.getByTestId('outlook')).toContainText(/checked .*Crest of 140,000 cfs/);
+  await expect(page.getByTestId('fine-print')).toContainText('Flood alerts were last checked at');
+  await expect(page.getByText(/^Chart as of /)).toBeVisible();
+});
