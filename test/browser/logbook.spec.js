@@ -161,6 +161,7 @@ test('a long logbook shows its newest entries, a posted report, and that one is 
     at: toIso(daysAgo(1)),
     kind: 'report',
     sharing: 'shared',
+    reportId: '6f1c3a52-8e7b-4d19-b0a4-92c5d7e8f301',
     cfs: 353,
     snapshotFinal: true,
     words: { ...NO_WORDS, level: 'rising' },
@@ -180,4 +181,9 @@ test('a long logbook shows its newest entries, a posted report, and that one is 
   await expect(page.getByRole('checkbox')).toHaveCount(0);
   await button(page, 'Delete entry').click();
   await expect(page.getByText('its shared report will be removed too')).toBeVisible();
+  expect(await cards.count()).toBeLessThan(40);
+  await button(page, 'Delete').click();
+  await expect(cards.first()).toHaveText(/Trip 0$/);
+  const deletions = () => app.requests.filter((request) => request.method() === 'DELETE');
+  await expect.poll(() => deletions()[0]?.url() ?? '').toContain(report.reportId);
 });

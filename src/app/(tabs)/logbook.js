@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useNow } from '../../api/device/useNow.js';
 import { useLogbook } from '../../api/logbook/useLogbook.js';
 import { useUnits } from '../../api/preferences/useSettings.js';
@@ -14,6 +14,7 @@ export default function LogbookScreen() {
     <Screen scroll={false} header={<LogbookHeader onNewEntry={() => router.navigate('/entry/new')} />}>
       <EntryList
         {...useLogbook()}
+        isCovered={!useIsFocused()}
         units={useUnits()}
         now={useNow()}
         onOpen={({ id }) => router.navigate(`/entry/${id}`)}

@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOfEntries } from '../../../rules/logbook/text.js';
+import { List } from '../ui/List.js';
 import { Notice } from '../ui/Notice.js';
 import { StateView } from '../ui/StateView.js';
 import { MARGIN } from '../ui/theme.js';
 import { EntryCard } from './EntryCard.js';
 import { Unopened } from './Unopened.js';
-
-// Left on, a new entry would be hidden above the old top one.
-const FOLLOW_THE_TOP = { disabled: true };
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: MARGIN, paddingTop: 4 },
@@ -22,7 +20,7 @@ function DamageNotice({ count, style }) {
   return <Notice message={message} style={style} />;
 }
 
-export function EntryList({ status, entries, damagedIds, retry, units, now, onOpen }) {
+function Entries({ status, entries, damagedIds, retry, units, now, onOpen }) {
   if (status !== 'ready') return <Unopened status={status} onRetry={retry} />;
   if (entries.length === 0 && damagedIds.length > 0)
     return <DamageNotice count={damagedIds.length} style={styles.alone} />;
@@ -36,14 +34,16 @@ export function EntryList({ status, entries, damagedIds, retry, units, now, onOp
     );
   }
   return (
-    <FlashList
+    <List
       data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => <EntryCard entry={item} units={units} now={now} onPress={onOpen} />}
       ListHeaderComponent={<DamageNotice count={damagedIds.length} style={styles.notice} />}
       extraData={[units, now]}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={styles.content}
     />
   );
 }
+
+/** Not redrawn while another screen covers it, when its rows could not be measured. */
+export const EntryList = memo(Entries, (_previous, { isCovered }) => isCovered);

@@ -1,0 +1,40 @@
+import { FlashList } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+// Left on, a new or re-sorted top row would be hidden above the old one.
+const FOLLOW_THE_TOP = { disabled: true };
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+/**
+ * A FlashList that steps out while its screen is hidden with `display: none`, and comes back at the same row.
+ * Every row measures 0 there, so it would draw them all in trying to fill the view.
+ */
+export function List({ ref, ...listProps }) {
+  const list = useRef(null);
+  const [place, setPlace] = useState({ hasRoom: true, topRow: 0 });
+  useImperativeHandle(ref, () => list.current);
+
+  function onLayout({ nativeEvent: { layout } }) {
+    const hasRoom = layout.width > 0;
+    if (hasRoom === place.hasRoom) return;
+    setPlace({ hasRoom, topRow: list.current?.getFirstVisibleIndex() ?? place.topRow });
+  }
+
+  const topRow = Math.min(place.topRow, listProps.data.length - 1);
+  return (
+    <View style={styles.fill}>
+      {/* Ahead of the list, so that it hears of a change first. */}
+      <View style={StyleSheet.absoluteFill} onLayout={onLayout} />
+      {place.hasRoom && (
+        <FlashList
+          ref={list}
+          initialScrollIndex={topRow > 0 ? topRow : undefined}
+          maintainVisibleContentPosition={FOLLOW_THE_TOP}
+          {...listProps}
+        />
+      )}
+    </View>
+  );
+}
