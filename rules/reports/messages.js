@@ -78,7 +78,7 @@ export function discardWords({ reason, river, at, retryAt }, now) {
   const sentences = [
     DISCARD_REASONS[reason],
     Date.parse(retryAt) > now && retryWords(Date.parse(retryAt), now),
-    `It’s still in your logbook, at ${formatMoment(Date.parse(at), now)}.`,
+    `Your logbook still has it, from ${formatMoment(Date.parse(at), now)}.`,
   ];
   return { title: `${yourReport(river)} wasn’t shared`, detail: sentences.filter(Boolean).join(' ') };
 }

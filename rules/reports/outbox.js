@@ -7,7 +7,7 @@ import { REPORT_LIFETIME } from './expiry.js';
 import { limitOnPosting } from './limits.js';
 import { newReportSchema, reportSchema, uuidSchema } from './schemas.js';
 
-export const QUEUE_LIFETIME = 30 * MINUTE;
+const QUEUE_LIFETIME = 30 * MINUTE;
 const LEFT_AREA_M = 5000;
 const REMEMBERED_FOR = REPORT_LIFETIME + HOUR;
 

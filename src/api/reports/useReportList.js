@@ -18,17 +18,20 @@ function statusOf(list, isCutOff) {
 
 /**
  * A list as `reportsToShow` makes it, so with the user's own reports from anywhere: filter it by place.
- * `status` is 'loading', 'ready', 'saved' (cannot be renewed) or 'error'. `meanwhile()` may give another list's
- * data, which stands in until this one has its own.
+ * `status` is 'loading', 'ready', 'saved' (cannot be renewed) or 'error'. `chooseList(queryClient, own)` gives
+ * the data to show.
  */
-export function useReportList(resource, { enabled = true, meanwhile } = {}) {
-  const options = resourceQuery(useCore(), resource);
+export function useReportList(resource, { enabled = true, chooseList }) {
+  const core = useCore();
+  const isVisible = useIsVisible();
+  const options = resourceQuery(core, resource);
   const query = useQuery({
     ...options,
-    enabled: useIsVisible() && enabled,
+    // A screen behind another loads its list once, and renews it on coming back.
+    enabled: ({ state }) => enabled && (isVisible || !state.data),
     refetchInterval: (self) => (self.state.error ? options.refetchInterval(self) : REFRESH_EVERY),
   });
-  const list = query.data ?? meanwhile?.();
+  const list = chooseList(core.queryClient, query.data);
   const outbox = usePreference('outbox').value;
   const now = useNow();
   const { lagMs } = resource;

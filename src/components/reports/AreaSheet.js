@@ -47,8 +47,8 @@ export function AreaSheet({ list, findGauge, units, now, onOpenGauge, onClose })
       </Text>
       <ReportList list={list} gaugeOf={gaugeOf} footOf={footOf} units={units} now={now} />
       <Text variant="caption" color="muted">
-        Reports show a general area for 72 hours, never an exact spot. Verify conditions at the water. Weather
-        by <WeatherCredit />.
+        Reports show a general area, for 72 hours. Verify conditions at the water. Weather by{' '}
+        <WeatherCredit />.
       </Text>
     </Sheet>
   );
