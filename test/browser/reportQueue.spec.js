@@ -1,0 +1,84 @@
+import { MINUTE } from '../../rules/time.js';
+import { expect, test } from '../support/browser.js';
+import {
+  BESIDE_THE_GAUGE,
+  button,
+  DETAIL,
+  post,
+  POST_SHEET,
+  reportCards,
+  sentPosts,
+  sheet,
+  standing,
+  storedReports,
+} from '../support/reportScreens.js';
+
+const entries = (page) => page.getByTestId('entry');
+const notice = (page) => page.getByTestId('discard-notice');
+
+async function postWithoutSignal({ app, page }) {
+  await app.open({ path: POST_SHEET, location: BESIDE_THE_GAUGE });
+  await expect(standing(page)).toContainText('You’re at');
+  await app.goOffline();
+  await post(page, 'Muddy');
+  await expect(page.getByText(/^Saved in your logbook.*open with signal before .*[AP]M\.$/)).toBeVisible();
+  await expect(reportCards(page)).toHaveText([/^Muddy.*Not shared yet/]);
+}
+
+test('a queued post outlives a restart, and so does its deletion, which gives no allowance back', async ({
+  app,
+  page,
+  stack,
+}) => {
+  await postWithoutSignal({ app, page });
+  await app.restart('/logbook');
+  await expect(entries(page)).toHaveText([/waiting to be shared/]);
+  await app.goOnline();
+  await expect(entries(page)).toHaveText([/· shared report/]);
+  expect(await storedReports(stack)).toMatchObject([{ clarity: 'muddy' }]);
+
+  await app.goOffline();
+  await entries(page).click();
+  await button(page, 'Delete entry').click();
+  await expect(sheet(page)).toContainText('its shared report will be removed too');
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No entries yet')).toBeVisible();
+  await app.restart(DETAIL);
+  await expect(page.getByTestId('reports')).toBeVisible();
+  await expect(reportCards(page)).toHaveCount(0);
+  expect(await storedReports(stack)).toHaveLength(1);
+
+  await app.goOnline();
+  await expect.poll(() => storedReports(stack)).toEqual([]);
+  await button(page, 'Post report').click();
+  await expect(sheet(page)).toContainText('one report per gauge every 30 minutes');
+});
+
+test('after 30 minutes a post is discarded, with a notice that stays until it is answered', async ({
+  app,
+  page,
+}) => {
+  await postWithoutSignal({ app, page });
+  await page.clock.setSystemTime(Date.now() + 31 * MINUTE);
+  await app.toBackground();
+  await app.toForeground();
+  await expect(notice(page)).toContainText(/Potomac River wasn’t shared.*within 30 minutes/);
+  await expect(reportCards(page)).toHaveCount(0);
+
+  await app.restart('/logbook');
+  await expect(entries(page)).toHaveText([/not sharedMuddy/]);
+  await button(notice(page), 'OK').click();
+  await expect(notice(page)).toHaveCount(0);
+  expect(await app.storage.read('user:outbox')).toMatchObject({ posts: [], notices: [] });
+});
+
+test('a post is discarded when signal returns far from where it was made', async ({ app, page }) => {
+  await postWithoutSignal({ app, page });
+  await app.toBackground();
+  await app.setLocation({ ...BESIDE_THE_GAUGE, lat: BESIDE_THE_GAUGE.lat + 0.05 });
+  await app.goOnline();
+  await app.restart('/logbook');
+  await expect(notice(page)).toContainText('You left the area');
+  await expect(entries(page)).toHaveText([/not shared/]);
+  expect(sentPosts(app)).toEqual([]);
+});
