@@ -1,5 +1,5 @@
 // `npm run dev`
-import { requireCurrentNode } from './command/nodeVersion.js';
+import { requireCurrentNode } from '../server/nodeVersion.js';
 
 requireCurrentNode();
 import('./command/run.js').then(({ runDev }) => runDev(process.argv.slice(2)));

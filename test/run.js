@@ -1,5 +1,5 @@
 // `npm test`
-import { requireCurrentNode } from '../dev/command/nodeVersion.js';
+import { requireCurrentNode } from '../server/nodeVersion.js';
 
 requireCurrentNode();
 import('./runner/runChecks.js').then(({ runChecks }) => runChecks(process.argv.slice(2)));

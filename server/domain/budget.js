@@ -9,7 +9,7 @@ export function createBudget({ pool, now }) {
   const inTurn = pLimit(2);
 
   /**
-   * Leave to call `service`, for the feed client. `windows` is its quota, as `[{ms, limit}]`.
+   * Permission to call `service`, for the feed client. `windows` is its quota, as `[{ms, limit}]`.
    * `share` sets priority: with 0.6, requests stop once 60% of a window is spent, by anyone, which
    * saves the rest for allowances with a larger share. `pauseMs` follows a 429 that names no wait.
    */

@@ -1,5 +1,6 @@
 import { createGauges } from './gauges/index.js';
 import { createHealth } from './health.js';
+import { createNoaa } from './noaa/index.js';
 import { createOutlook } from './outlook/index.js';
 import { createPlayback } from './playback/index.js';
 import { createReports } from './reports/index.js';
@@ -8,6 +9,7 @@ import { createWeather } from './weather/index.js';
 
 const AREAS = {
   gauges: createGauges,
+  noaa: createNoaa,
   playback: createPlayback,
   rivers: createRivers,
   weather: createWeather,

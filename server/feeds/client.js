@@ -28,6 +28,12 @@ export class FeedError extends Error {
   }
 }
 
+/** For a request's `catch`, where a 404 only means that the service does not cover the gauge. */
+export function nullIfNotFound(error) {
+  if (error.kind === 'notFound') return null;
+  throw error;
+}
+
 function kindOfStatus(status) {
   if (status >= 500) return 'serverError';
   if (status === 429) return 'rateLimited';
@@ -58,13 +64,12 @@ const failureOf = (service, response, body) =>
  * - `timeoutMs`: for each try, body included
  * - `retries`: further tries after a lost connection or a 5xx
  * - `headers`
- * - `followRedirects`: never with a key, which a redirect would hand to another host
  * - `schema` (getJson only): a zod schema that the answer must fit
  */
 export function createFeedClient({ settings, signal: shutdown }) {
   const userAgent = settings.contact ? `Creekword/1.0 (${settings.contact})` : 'Creekword/1.0';
 
-  async function download(url, { service, headers, timeoutMs = 30 * SECOND, followRedirects = false }) {
+  async function download(url, { service, headers, timeoutMs = 30 * SECOND }) {
     if (shutdown.aborted) throw new FeedError(service, 'aborted');
     const request = new AbortController();
     const abort = () => request.abort(new FeedError(service, shutdown.aborted ? 'aborted' : 'timeout'));
@@ -73,7 +78,8 @@ export function createFeedClient({ settings, signal: shutdown }) {
     try {
       const response = await fetch(url, {
         headers: { 'User-Agent': userAgent, ...headers },
-        redirect: followRedirects ? 'follow' : 'manual',
+        // A redirect could hand our key to another host.
+        redirect: 'manual',
         signal: request.signal,
       });
       return { response, body: await response.text() };

@@ -1,8 +1,7 @@
 // USGS's Network Linked Data Index, which knows how sites lie along rivers.
 import { z } from 'zod';
 import { SECOND } from '../../rules/time.js';
-import { FeedError } from './client.js';
-import { nullIfNotFound } from './notFound.js';
+import { FeedError, nullIfNotFound } from './client.js';
 import { readableRows } from './rows.js';
 import { toLocationId, toSiteId } from './usgs/ids.js';
 

@@ -1,10 +1,38 @@
-import { gaugesJobs } from './gauges.js';
-import { outlookJobs } from './outlook.js';
-import { playbackJobs } from './playback.js';
-import { reportsJobs } from './reports.js';
-import { riversJobs } from './rivers.js';
-import { weatherJobs } from './weather.js';
+// Everything that the server does unasked. domain/schedule.js says what a job's fields mean.
+import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../rules/time.js';
 
-const AREAS = [gaugesJobs, playbackJobs, riversJobs, weatherJobs, reportsJobs, outlookJobs];
+const usgsJobs = (usgs, settings) => [
+  { name: 'usgsCatalog', everyMs: DAY, run: usgs.refreshCatalog },
+  {
+    name: 'usgsLatest',
+    everyMs: settings.usgsApiKey ? 5 * MINUTE : QUARTER_HOUR,
+    atStart: true,
+    after: 'usgsCatalog',
+    run: usgs.refreshLatest,
+  },
+  // Each site's normals are due weekly. Looking more often takes in new sites and short answers.
+  { name: 'usgsNormals', everyMs: 5 * MINUTE, after: 'usgsCatalog', run: usgs.refreshNormals },
+  { name: 'usgsCharts', everyMs: QUARTER_HOUR, run: usgs.topUpCharts },
+];
 
-export const allJobs = ({ domain, settings }) => AREAS.flatMap((jobsOf) => jobsOf({ domain, settings }));
+const noaaJobs = (noaa) =>
+  [
+    // USGS comes first: until its gauges are in, there is no telling which stations are NOAA's own.
+    { name: 'noaaStations', everyMs: DAY, after: 'usgsLatest', run: noaa.refreshStations },
+    { name: 'noaaLatest', everyMs: QUARTER_HOUR, after: 'noaaStations', run: noaa.refreshLatest },
+    { name: 'noaaHistory', everyMs: 5 * MINUTE, after: 'noaaLatest', run: noaa.fillHistory },
+  ].map((job) => ({ ...job, optional: true }));
+
+const purgeJobs = ({ gauges, playback, rivers, weather, reports }) => [
+  { name: 'purgeCharts', everyMs: DAY, run: gauges.series.purge },
+  { name: 'purgeHistory', everyMs: 6 * HOUR, run: playback.purge },
+  { name: 'purgeRiverTiles', everyMs: DAY, run: rivers.purge },
+  { name: 'purgeWeather', everyMs: HOUR, run: weather.purge },
+  { name: 'purgeReports', everyMs: HOUR, run: reports.purge },
+];
+
+export const allJobs = ({ domain, settings }) => [
+  ...usgsJobs(domain.gauges.usgs, settings),
+  ...noaaJobs(domain.noaa),
+  ...purgeJobs(domain),
+];

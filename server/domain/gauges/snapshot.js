@@ -6,7 +6,7 @@ import { readRevision, readSource } from '../../db/gaugeSources.js';
 import { readSiteIdsWithSensors } from '../../db/sensors.js';
 import { Problem } from '../problem.js';
 import { USGS } from '../usgs/connections.js';
-import { inBatches } from './batches.js';
+import { inBatches } from '../batches.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
 
 const SITES_PER_BATCH = 2000;

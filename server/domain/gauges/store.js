@@ -12,9 +12,9 @@ import {
 } from '../../db/gaugeSources.js';
 import { saveHourlyReadings } from '../../db/hourlyReadings.js';
 import { deleteSensorsSilentSince, readSensorIds, readSensors, saveSensors } from '../../db/sensors.js';
-import { inBatches } from './batches.js';
+import { inBatches } from '../batches.js';
 import { withGapFilled, withLatest } from './sensorUpdates.js';
-import { refuseShortAnswer } from './shortAnswer.js';
+import { refuseShortAnswer } from '../shortAnswer.js';
 
 /** Latest values fetched further apart than this may leave an hour of history empty. */
 export const OUTAGE_AFTER = 40 * MINUTE;

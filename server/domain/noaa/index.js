@@ -1,8 +1,9 @@
 // NOAA as a second source of gauges: its river stations that USGS does not carry.
 import { DAY, QUARTER_HOUR } from '../../../rules/time.js';
 import { countStations, deleteStationsListedBefore, saveStations } from '../../db/noaaStations.js';
-import { NOAA } from '../../feeds/noaa/nwps.js';
-import { refuseShortAnswer } from '../gauges/shortAnswer.js';
+import { createNwps, NOAA } from '../../feeds/noaa/nwps.js';
+import { refuseShortAnswer } from '../shortAnswer.js';
+import { createAllowances } from './allowances.js';
 import { createHistoryFill } from './history.js';
 import { createLatestRefresh } from './latest.js';
 import { lidOf, toReadingsBySensor } from './sensors.js';
@@ -11,8 +12,10 @@ import { lidOf, toReadingsBySensor } from './sensors.js';
 const KEEP_UNLISTED = 1.5 * DAY;
 const NOAA_KEEPS = 31 * DAY;
 
-export function createNoaaGauges(context) {
-  const { pool, now, gauges, nwps, allowances } = context;
+export function createNoaa(context) {
+  const { pool, now, gauges } = context;
+  const nwps = createNwps(context);
+  const allowances = createAllowances(context);
 
   const readingsWithin = (allowance) => async (sensors, span) => {
     if (span.to < now() - NOAA_KEEPS) return new Map();
@@ -23,6 +26,9 @@ export function createNoaaGauges(context) {
   gauges.series.addSource(NOAA, { keepMs: QUARTER_HOUR, fetchReadings: readingsWithin(allowances.charts) });
 
   return {
+    nwps,
+    allowances,
+
     async refreshStations() {
       const fetchedAt = now();
       const stations = await nwps.stations();
@@ -34,7 +40,7 @@ export function createNoaaGauges(context) {
       await deleteStationsListedBefore(pool, fetchedAt - KEEP_UNLISTED);
     },
 
-    refreshLatest: createLatestRefresh(context),
+    refreshLatest: createLatestRefresh({ ...context, nwps, allowances }),
     fillHistory: createHistoryFill(context, readingsWithin(allowances.history)),
   };
 }

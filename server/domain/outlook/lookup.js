@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../../../rules/time.js';
 import { readLookup, saveLookup } from '../../db/lookups.js';
-import { createBackgroundLoads } from '../gauges/backgroundLoads.js';
+import { createBackgroundLoads } from '../backgroundLoads.js';
 
 // Leaves time to answer within 3 s.
 const LONGEST_WAIT = 2.3 * SECOND;

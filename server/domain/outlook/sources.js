@@ -20,12 +20,12 @@ const NLDI_QUOTA = [{ ms: HOUR, limit: 1000 }];
 
 /** What NOAA says of the gauge today: its reading, flood category and flood stages. */
 function stationSource(context) {
-  const { pool, nwps, allowances } = context;
+  const { nwps, allowances } = context.noaa;
 
   async function fetchAnswer(gauge) {
     if (gauge.source === NOAA) return nwps.detail(lidOf(gauge.siteId), allowances.outlooks);
     const [, south, , north] = boxAround(gauge, SAME_NUMBER_WITHIN_M);
-    const twin = twinOf(gauge, await readStations(pool, { south, north }));
+    const twin = twinOf(gauge, await readStations(context.pool, { south, north }));
     if (!twin && !toUsgsNumber(gauge.siteId)) return null;
     // NOAA also knows its stations by USGS number, which finds those that its report lacks or garbles.
     const station = await nwps.detail(twin?.lid ?? gauge.siteId, allowances.outlooks);
@@ -38,7 +38,7 @@ function stationSource(context) {
 
 /** Most stations have no forecast, and say so, which saves asking for it. */
 function forecastSource(context, station) {
-  const { nwps, allowances } = context;
+  const { nwps, allowances } = context.noaa;
   const forecast = createLookup(context, {
     kind: 'forecast',
     keepMs: () => NOAA_KEPT,

@@ -13,9 +13,9 @@ import {
 } from '../../db/hourlyReadings.js';
 import { withLockIfFree } from '../../db/locks.js';
 import { SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
-import { createBackgroundLoads } from '../gauges/backgroundLoads.js';
-import { inBatches, twoAtATime } from '../gauges/batches.js';
-import { refuseShortAnswer } from '../gauges/shortAnswer.js';
+import { createBackgroundLoads } from '../backgroundLoads.js';
+import { inBatches, twoAtATime } from '../batches.js';
+import { refuseShortAnswer } from '../shortAnswer.js';
 import { KEEP_HISTORY, OUTAGE_AFTER } from '../gauges/store.js';
 import { USGS } from '../usgs/connections.js';
 import { mainSensorOf } from './week.js';

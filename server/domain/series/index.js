@@ -5,7 +5,7 @@ import { deleteUnusedCharts, LIVE, markChartViewed, readCharts, readChartState }
 import { readSite } from '../../db/gauges.js';
 import { readHourlyReadings } from '../../db/hourlyReadings.js';
 import { FeedError } from '../../feeds/client.js';
-import { createBackgroundLoads } from '../gauges/backgroundLoads.js';
+import { createBackgroundLoads } from '../backgroundLoads.js';
 import { noSuchGauge } from '../gauges/wire.js';
 import { Problem } from '../problem.js';
 import { toChartSlots, toWireSeries } from './chartSlots.js';

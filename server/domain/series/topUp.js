@@ -1,8 +1,8 @@
 import { frameBetween, frameOf, reframe, spanOf, toSlots } from '../../../rules/gauges/slots.js';
 import { DAY, floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { LIVE, readCharts, readWatchedSiteIds, saveTopUp } from '../../db/charts.js';
-import { inBatches, twoAtATime } from '../gauges/batches.js';
-import { refuseShortAnswer } from '../gauges/shortAnswer.js';
+import { inBatches, twoAtATime } from '../batches.js';
+import { refuseShortAnswer } from '../shortAnswer.js';
 import { CHART_PARAMS, perParam } from './chartSlots.js';
 
 // Readings arrive late, and new ones are the likeliest to be withdrawn.

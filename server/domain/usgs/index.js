@@ -3,9 +3,9 @@ import { DAY, MINUTE } from '../../../rules/time.js';
 import { readSensorsWithGaps } from '../../db/sensors.js';
 import { fetchCatalog } from '../../feeds/usgs/catalog.js';
 import { fetchLatest, fetchSeries, fetchSites, SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
-import { inBatches, twoAtATime } from '../gauges/batches.js';
+import { inBatches, twoAtATime } from '../batches.js';
 import { RECENT_SPAN } from '../gauges/sensorUpdates.js';
-import { refuseShortAnswer } from '../gauges/shortAnswer.js';
+import { refuseShortAnswer } from '../shortAnswer.js';
 import { createConnections, USGS } from './connections.js';
 import { refreshNormals } from './normals.js';
 

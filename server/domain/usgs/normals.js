@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '../../../rules/time.js';
 import { markChanged } from '../../db/gaugeSources.js';
 import { readNormals, readSitesDueNormals, saveNormals } from '../../db/normals.js';
 import { fetchNormals, SITES_PER_REQUEST } from '../../feeds/usgs/statistics.js';
-import { inBatches, twoAtATime } from '../gauges/batches.js';
+import { inBatches, twoAtATime } from '../batches.js';
 import { localDaysIn } from '../gauges/localDays.js';
 import { USGS } from './connections.js';
 

@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { FLOOD_CATEGORIES } from '../../../rules/outlook/schemas.js';
 import { wireTime } from '../../../rules/schemas.js';
+import { isPossible } from '../possible.js';
 import { readableRows } from '../rows.js';
-import { PARAMETERS } from '../usgs/ids.js';
 
 const NO_DATA = [-999, -9999];
 
@@ -19,7 +19,7 @@ export function measure(number, unit) {
   const { param, factor } = UNITS.get(unit);
   // Unrounded, 1.001 kcfs comes to 1000.9999999999999.
   const value = Number((number * factor).toPrecision(12));
-  return value >= PARAMETERS[param].least && value <= PARAMETERS[param].most ? { [param]: value } : {};
+  return isPossible(param, value) ? { [param]: value } : {};
 }
 
 /** The primary value is stage at most gauges and flow at some, so only the units tell them apart. */

@@ -32,7 +32,7 @@ const TIME_ZONES = new Map([
 
 export const measuresRiver = (code) => RIVER_CODE.test(code);
 
-export function namesRiver(name) {
+function namesRiver(name) {
   const water = name.replace(PLACE, '');
   return !TIDE_GAUGE.test(name) && (!STILL_WATER.test(water) || RUNNING_WATER.test(water));
 }

@@ -2,12 +2,11 @@
 // A sensor is `{sensorId, siteId, param}`, where `sensorId` is USGS's series id.
 import { z } from 'zod';
 import { toIso } from '../../../rules/time.js';
+import { isPossible } from '../possible.js';
 import { parameterCodes, PARAMETERS, toLocationId } from './ids.js';
 import { readItems, readSplitting } from './requests.js';
 
 export const SITES_PER_REQUEST = 200;
-
-const NO_DATA = -999999;
 
 // Of several qualifiers, the first one here is the one that matters most at the water.
 const STATUS_BY_QUALIFIER = Object.entries({
@@ -35,14 +34,15 @@ const statusOf = (qualifiers) =>
   STATUS_BY_QUALIFIER.find(([word]) => qualifiers?.includes(word))?.[1] ?? 'unavailable';
 
 /** Null for anything but a possible number in the expected unit. Number() alone reads null and '' as 0. */
-function valueOf(row, { unit, least, most }) {
+function valueOf(row, param) {
+  const { unit } = PARAMETERS[param];
   if (String(row.value ?? '').trim() === '' || (row.unit_of_measure ?? unit) !== unit) return null;
   const value = Number(row.value);
-  return value !== NO_DATA && value >= least && value <= most ? value : null;
+  return isPossible(param, value) ? value : null;
 }
 
 function toReading(row, param) {
-  const value = valueOf(row, PARAMETERS[param]);
+  const value = valueOf(row, param);
   return {
     t: Date.parse(row.time),
     value,

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { SECOND } from '../../../rules/time.js';
+import { SECOND } from '../../rules/time.js';
 
 const RETRY_AFTER = 10 * SECOND;
 

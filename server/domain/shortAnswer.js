@@ -1,4 +1,4 @@
-import { FeedError } from '../../feeds/client.js';
+import { FeedError } from '../feeds/client.js';
 
 /** A feed in trouble can answer 200 with little or nothing. Under half of what is expected is a failure. */
 export function refuseShortAnswer(service, what, { got, expected }) {
