@@ -1,10 +1,20 @@
 // SVG path text, in dp. A dot is a very short segment, and its round cap makes the circle.
-const tenths = (value) => Math.round(value * 10) / 10;
+
+// Spelling out a fraction is the dearest part of a path, so those from -200 to 1,600 dp are spelled only once.
+const LEAST_KEPT_TENTHS = -2000;
+const spellings = Array(18_000).fill(null);
+
+function numberText(value) {
+  const tenths = Math.round(value * 10);
+  const slot = tenths - LEAST_KEPT_TENTHS;
+  const isKept = slot >= 0 && slot < spellings.length;
+  return isKept ? (spellings[slot] ??= String(tenths / 10)) : String(tenths / 10);
+}
 
 /** How far past each edge of the screen a scene is drawn, so that a short pan finds it ready. */
 export const MARGIN = 96;
 
-export const pointText = (x, y) => `${tenths(x)} ${tenths(y)}`;
+export const pointText = (x, y) => `${numberText(x)} ${numberText(y)}`;
 
 export const dotPath = (x, y) => `M${pointText(x, y)}h.01`;
 

@@ -39,17 +39,43 @@ export function pacersByRiver(tiles, gauges, now) {
   return pacers;
 }
 
-/** 'still', 'slow', 'usual' or 'fast' at a Mercator point, after the nearest of its river's gauges. */
-export function paceAt(pacers, x, y) {
+/** The nearest of the pacers whose pace is not `exceptPace`, as `{pace, distance}`. */
+function nearestPacer(pacers, x, y, exceptPace) {
   let pace = 'usual';
-  let nearest = Infinity;
+  let least = Infinity;
   for (let index = 0; index < pacers.length; index++) {
     const pacer = pacers[index];
-    const away = Math.abs(pacer.x - x) + Math.abs(pacer.y - y);
-    if (away < nearest) {
-      nearest = away;
+    const east = pacer.x - x;
+    const south = pacer.y - y;
+    const squared = east * east + south * south;
+    if (squared < least && pacer.pace !== exceptPace) {
+      least = squared;
       pace = pacer.pace;
     }
   }
-  return pace;
+  return { pace, distance: Math.sqrt(least) };
+}
+
+/** 'still', 'slow', 'usual' or 'fast' after the nearest gauge, and the `radius` in which no other pace can win. */
+function paceAround(pacers, x, y) {
+  const { pace, distance } = nearestPacer(pacers, x, y);
+  return { x, y, pace, radius: (nearestPacer(pacers, x, y, pace).distance - distance) / 2 };
+}
+
+/** A line's vertices as `{pace, first, last}`: one river can be iced at one gauge and in flood at the next. */
+export function stretchesOf({ xs, ys }, pacers) {
+  const last = xs.length - 1;
+  if (!pacers) return [{ pace: 'usual', first: 0, last }];
+  let known = paceAround(pacers, xs[0], ys[0]);
+  const stretches = [{ pace: known.pace, first: 0, last }];
+  for (let index = 1; index < last && known.radius < Infinity; index++) {
+    const east = xs[index] - known.x;
+    const south = ys[index] - known.y;
+    if (east * east + south * south < known.radius * known.radius) continue;
+    known = paceAround(pacers, xs[index], ys[index]);
+    if (known.pace === stretches.at(-1).pace) continue;
+    stretches.at(-1).last = index;
+    stretches.push({ pace: known.pace, first: index, last });
+  }
+  return stretches;
 }

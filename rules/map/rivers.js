@@ -1,14 +1,12 @@
 // River tiles as a few long paths, one for each width and pace, with every line running downstream.
 import { mercatorX, mercatorY } from '../geo.js';
-import { screenX, screenY } from './camera.js';
 import { MARGIN, pointText } from './path.js';
 import { remember } from './remember.js';
-import { paceAt, pacersByRiver } from './riverPace.js';
+import { pacersByRiver, stretchesOf } from './riverPace.js';
 
-// Vertices closer than this add cost and no shape.
-const MIN_STEP_DP = 4;
+// Vertices closer than 4 dp add cost and no shape.
+const MIN_STEP_SQUARED = 4 * 4;
 const WIDTHS_DP = [1.2, 1.8, 2.6, 3.4, 4.4, 5.5];
-const NO_PACERS = [];
 
 function project(coords) {
   const xs = [];
@@ -32,42 +30,33 @@ const shapesOf = remember(({ lines, banks }) => ({
   banks: banks.map((bank) => bank.rings.map(project)),
 }));
 
-const isNear = (view, shape, margin) =>
-  screenX(view, shape.right) >= -margin &&
-  screenX(view, shape.left) <= view.width + margin &&
-  screenY(view, shape.bottom) >= -margin &&
-  screenY(view, shape.top) <= view.height + margin;
+/** Gives a test of whether a shape comes within `margin` dp of the screen. No river data lies across 180°. */
+function nearScreen({ x, y, width, height, scale }, margin) {
+  const [halfX, halfY] = [(width / 2 + margin) / scale, (height / 2 + margin) / scale];
+  return ({ left, right, top, bottom }) =>
+    right >= x - halfX && left <= x + halfX && bottom >= y - halfY && top <= y + halfY;
+}
 
-/** Calls `visit(text, index)` for both ends of a shape and the vertices between that are worth drawing. */
-function trace({ xs, ys }, view, visit) {
-  const minStep = MIN_STEP_DP / view.scale;
-  const last = xs.length - 1;
-  for (let index = 0, kept = 0; index <= last; index++) {
-    const step = Math.abs(xs[index] - xs[kept]) + Math.abs(ys[index] - ys[kept]);
-    if (step < minStep && index > 0 && index < last) continue;
-    kept = index;
-    visit(pointText(screenX(view, xs[index]), screenY(view, ys[index])), index);
+/**
+ * The path from one vertex of a shape to another, through those between that are worth drawing.
+ * A rebuild passes some 15,000 vertices, so this loop avoids calls.
+ */
+function trace({ xs, ys }, view, first = 0, last = xs.length - 1) {
+  const { scale } = view;
+  const left = view.x * scale - view.width / 2;
+  const top = view.y * scale - view.height / 2;
+  let keptX = xs[first] * scale;
+  let keptY = ys[first] * scale;
+  let path = `M${pointText(keptX - left, keptY - top)}`;
+  for (let index = first + 1; index <= last; index++) {
+    const east = xs[index] * scale - keptX;
+    const south = ys[index] * scale - keptY;
+    if (east * east + south * south < MIN_STEP_SQUARED && index < last) continue;
+    keptX += east;
+    keptY += south;
+    path += `L${pointText(keptX - left, keptY - top)}`;
   }
-}
-
-/** A line as `{pace, path}` stretches: one river can be iced at one gauge and in flood at the next. */
-function stretchesOf(shape, pacers, view) {
-  const stretches = [];
-  let stretch = null;
-  trace(shape, view, (point, index) => {
-    const pace = paceAt(pacers, shape.xs[index], shape.ys[index]);
-    if (stretch) stretch.path += `L${point}`;
-    if (pace === stretch?.pace || index === shape.xs.length - 1) return;
-    stretch = { pace, path: `M${point}` };
-    stretches.push(stretch);
-  });
-  return stretches;
-}
-
-function outlineOf(ring, view) {
-  const points = [];
-  trace(ring, view, (point) => points.push(point));
-  return `M${points.join('L')}Z`;
+  return path;
 }
 
 /** Every two zooms closer, a stream is drawn as wide as the next order was. */
@@ -83,12 +72,14 @@ function riverWidth(order, zoom) {
 export function buildRivers({ tiles, view, gauges = [], now = null }) {
   const pacers = pacersByRiver(tiles, gauges, now);
   const shapes = tiles.map(shapesOf);
+  const [isNear, isInSight] = [nearScreen(view, MARGIN), nearScreen(view, 0)];
   const strokes = new Map();
   for (const { order, levelPath, shape } of shapes.flatMap((tile) => tile.lines)) {
-    if (!isNear(view, shape, MARGIN)) continue;
-    const inSight = isNear(view, shape, 0);
+    if (!isNear(shape)) continue;
+    const inSight = isInSight(shape);
     const width = riverWidth(order, view.zoom);
-    for (const { pace, path } of stretchesOf(shape, pacers.get(levelPath) ?? NO_PACERS, view)) {
+    for (const { pace, first, last } of stretchesOf(shape, pacers.get(levelPath))) {
+      const path = trace(shape, view, first, last);
       const key = `${width} ${pace}`;
       if (!strokes.has(key)) strokes.set(key, { key, width, pace, path: '', dashedPath: '' });
       strokes.get(key).path += path;
@@ -97,7 +88,7 @@ export function buildRivers({ tiles, view, gauges = [], now = null }) {
   }
   const banks = shapes
     .flatMap((tile) => tile.banks)
-    .filter((rings) => rings.some((ring) => isNear(view, ring, MARGIN)))
-    .map((rings) => rings.map((ring) => outlineOf(ring, view)).join(''));
+    .filter((rings) => rings.some(isNear))
+    .map((rings) => rings.map((ring) => `${trace(ring, view)}Z`).join(''));
   return { banks, strokes: [...strokes.values()] };
 }
