@@ -73,19 +73,14 @@ function readQuery(query) {
   if (!(siteIndex >= 0 && sent >= 0)) throw invalid('Invalid next_token');
 
   // Several values take a repeated key. A comma list is one value that matches nothing.
-  const [isSite, isState, isType, isParameter] = [
-    'monitoring_location_id',
-    'state_code',
-    'site_type_code',
-    'parameter_code',
-  ].map((name) => {
+  const [isState, isType, isParameter] = ['state_code', 'site_type_code', 'parameter_code'].map((name) => {
     const wanted = new Set(query.getAll(name));
     return (value) => wanted.size === 0 || wanted.has(value);
   });
-  const wants = ({ site, locationId }) =>
-    isSite(locationId) && isState(`US:${fipsOf(site)}`) && isType('ST') && isParameter(PARAMETERS.flow.code);
+  const wants = (site) => isState(`US:${fipsOf(site)}`) && isType('ST') && isParameter(PARAMETERS.flow.code);
+  const locationIds = new Set(query.getAll('monitoring_location_id'));
 
-  return { days: readDays(query), computations, pageSize, start: { siteIndex, sent }, wants };
+  return { days: readDays(query), computations, pageSize, start: { siteIndex, sent }, locationIds, wants };
 }
 
 /** Every `{statistic, value}` that a site has for the query. */
@@ -143,11 +138,11 @@ function toFeature(site, values) {
 }
 
 /** The page size counts values, the harsher of its two reported meanings, so a site can span pages. */
-function readPage(world, places, asked) {
+function readPage(world, siteIndexes, asked) {
   const features = [];
   let room = asked.pageSize;
-  for (let index = asked.start.siteIndex; index < world.sites.length; index++) {
-    if (!asked.wants(places[index])) continue;
+  for (const index of siteIndexes) {
+    if (index < asked.start.siteIndex || !asked.wants(world.sites[index])) continue;
     const sent = index === asked.start.siteIndex ? asked.start.sent : 0;
     const unsent = valuesOf(world, index, asked).slice(sent);
     const taken = unsent.slice(0, room);
@@ -159,11 +154,17 @@ function readPage(world, places, asked) {
 }
 
 export function statisticsService({ world, now }) {
-  const places = lazily(() => world.sites.map((site) => ({ site, locationId: locationIdOf(site) })));
+  const indexById = lazily(() => new Map(world.sites.map((site, index) => [locationIdOf(site), index])));
+
+  function siteIndexesOf({ locationIds }) {
+    if (locationIds.size === 0) return world.sites.keys();
+    return [...locationIds].flatMap((id) => indexById().get(id) ?? []).sort((a, b) => a - b);
+  }
 
   function normals({ url, query }) {
     if (url.search.length > MAX_QUERY_LENGTH) return htmlPage(403, 'Forbidden');
-    return json({ type: 'FeatureCollection', ...readPage(world, places(), readQuery(query)) });
+    const asked = readQuery(query);
+    return json({ type: 'FeatureCollection', ...readPage(world, siteIndexesOf(asked), asked) });
   }
 
   return {

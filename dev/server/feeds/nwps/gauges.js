@@ -15,6 +15,9 @@ const MEDIANS_AT_STAGE = { action: 3, minor: 4.5, moderate: 7, major: 10 };
 
 const upToTenth = (feet) => Math.ceil(feet * 10) / 10;
 
+const byEitherId = (gauges) =>
+  new Map(gauges.flatMap((gauge) => [gauge.lid, gauge.usgsId].map((id) => [id, gauge])));
+
 /** From the lowest to the highest. */
 export const FLOOD_CATEGORIES = Object.keys(MEDIANS_AT_STAGE);
 
@@ -31,7 +34,12 @@ export function createNoaaGauges({ world, now }) {
   const listed = lazily(() => listGauges(world, mayInvent));
   const changed = new Map();
   const all = () => [...listed().filter(({ lid }) => !changed.has(lid)), ...changed.values()];
-  const find = (id) => all().find(({ lid, usgsId }) => lid === id.toUpperCase() || usgsId === id) ?? null;
+  const listedById = lazily(() => byEitherId(listed()));
+
+  function find(anyCaseId) {
+    const id = anyCaseId.toUpperCase();
+    return byEitherId([...changed.values()]).get(id) ?? listedById().get(id) ?? null;
+  }
 
   /** The site's gauge, or the one it would have if NOAA listed it. */
   const gaugeAt = (site) =>

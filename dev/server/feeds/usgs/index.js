@@ -9,15 +9,15 @@ import { lazily } from '../shared/stable.js';
 import { COLLECTIONS } from './collections.js';
 import { gateway } from './gateway.js';
 import { readItemsQuery } from './itemsQuery.js';
-import { listSeries } from './series.js';
+import { indexSeries, listSeries } from './series.js';
 
 const MAX_URL_BYTES = 8200;
 
 /** One page, by series id and then time. A cursor names the last row sent, so no earlier series is read again. */
-function readPage(allSeries, collection, { wants, range, after, offset, limit }, now) {
+function readPage(candidates, collection, { wants, range, after, offset, limit }, now) {
   const end = offset + limit;
   const rows = [];
-  for (const series of allSeries) {
+  for (const series of candidates) {
     if (rows.length > end) break;
     if ((after && series.id < after.seriesId) || !wants(series)) continue;
 
@@ -37,14 +37,14 @@ function nextPageParams({ rows, more }, { offset, limit }) {
 }
 
 export function usgsService({ world, now }) {
-  const allSeries = lazily(() => listSeries(world));
+  const series = lazily(() => indexSeries(listSeries(world)));
 
   function items({ url, query, params }) {
     if (url.href.length > MAX_URL_BYTES) return htmlPage(414, 'Request-URI Too Large');
     const time = now();
     const collection = findCollection(COLLECTIONS, params.collection);
     const asked = readItemsQuery(collection, query, time);
-    const page = readPage(allSeries(), collection, asked, time);
+    const page = readPage(series().among(asked.ids), collection, asked, time);
 
     // A reading's feature id changes between requests.
     const idPrefix = randomUUID().slice(0, -6);

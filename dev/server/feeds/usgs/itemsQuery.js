@@ -69,6 +69,7 @@ export function readItemsQuery(collection, query, now) {
     offset,
     after: params.cursor ? readCursor(params.cursor) : null,
     range: readRange(collection, params, now),
+    ids: (params.time_series_id ?? params.monitoring_location_id)?.split(','),
     wants: (series) => tests.every((test) => test({ series })),
     fields: readFields(params, collection.fields),
     skipGeometry: params.skipGeometry === 'true',

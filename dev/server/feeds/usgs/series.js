@@ -92,3 +92,21 @@ export function listSeries(world) {
     ...sites.slice(0, 1).flatMap((site) => decoySites(world, site)),
   ].sort((a, b) => (a.id < b.id ? -1 : 1));
 }
+
+/** Spares a request for a few sites a pass over the whole country. */
+export function indexSeries(all) {
+  const positionsById = new Map();
+  all.forEach((series, position) => {
+    for (const id of [series.id, series.locationId]) {
+      positionsById.set(id, [...(positionsById.get(id) ?? []), position]);
+    }
+  });
+
+  /** The series that have one of `ids` as their own or their location's, in order. With no `ids`, all. */
+  function among(ids) {
+    if (!ids) return all;
+    const positions = new Set(ids.flatMap((id) => positionsById.get(id) ?? []));
+    return [...positions].sort((a, b) => a - b).map((position) => all[position]);
+  }
+  return { among };
+}
