@@ -4,7 +4,10 @@ import { SECOND } from '../../../rules/time.js';
 import { FeedError } from '../client.js';
 
 const TIMEOUT = 90 * SECOND;
-const MAX_PAGES = 12;
+// Room for over ten times today's catalog, whose pages are full. Pages that bring few rows are given up on sooner.
+const MAX_PAGES = 60;
+const MAX_THIN_PAGES = 12;
+const THIN_UNDER_ROWS = 10_000;
 const MAX_ROWS_PER_PAGE = 50_000;
 
 /** Rows are checked one by one, so that a bad one costs only itself. */
@@ -26,12 +29,16 @@ export async function readPages(connection, firstUrl, { pageSchema, rowSchema, n
   const unreadable = (detail) => new FeedError(service, 'malformed', { detail });
   const rows = [];
   const visited = new Set();
+  let thinPages = 0;
   let url = firstUrl;
   while (url) {
     if (url.origin !== firstUrl.origin) throw unreadable('its next page is on another host');
-    if (visited.has(url.href) || visited.size === MAX_PAGES) throw unreadable('its pages never end');
+    if (visited.has(url.href) || visited.size === MAX_PAGES || thinPages === MAX_THIN_PAGES) {
+      throw unreadable('its pages never end');
+    }
     visited.add(url.href);
     const page = await feedClient.getJson(url.href, options);
+    if (page.features.length < THIN_UNDER_ROWS) thinPages++;
     for (const feature of page.features) {
       const { success, data } = rowSchema.safeParse(feature);
       if (success) rows.push(data);
