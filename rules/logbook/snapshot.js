@@ -1,5 +1,6 @@
 // An entry's snapshot, `{cfs, heightFt, snapshotFinal}`, belongs to its moment, `{siteId, at}`.
 import { endOfSeries, latestOf } from '../chart/readings.js';
+import { isUnconfirmedDrop } from '../gauges/readings.js';
 import { CHART_DAYS } from '../gauges/slots.js';
 import { DAY, floorTo, HOUR, MINUTE, nearestInTime, QUARTER_HOUR, utcDate } from '../time.js';
 
@@ -36,17 +37,29 @@ function slotAt(t, param, charts) {
   return { t, value, settled: isComplete && !chart.partial };
 }
 
-function readingAt(time, param, charts, gauge) {
+function slotsAround(time, param, charts) {
   const slots = [];
   for (let t = floorTo(time - REACH, QUARTER_HOUR); t <= time + REACH; t += QUARTER_HOUR) {
     slots.push(slotAt(t, param, charts));
   }
+  return slots;
+}
+
+function readingAt(time, param, charts, gauge) {
+  const slots = slotsAround(time, param, charts);
+  const readings = slots.filter(({ value }) => value !== null);
   const latest = gauge && latestOf(gauge, param);
-  const readings = [...slots.filter(({ value }) => value !== null), ...(latest ? [latest] : [])];
-  const stillPossible = slots.filter(({ value, settled }) => value !== null || !settled);
+  if (latest && readings.every(({ t }) => latest.t - t > QUARTER_HOUR / 2))
+    readings.push({ ...latest, settled: false });
+  // A sensor's glitch in a flood must not be logged as low water.
+  const isDoubted = param === 'flow' && readings.length > 0 && isUnconfirmedDrop(readings);
+  if (isDoubted) readings.pop();
+
+  const open = slots.filter(({ settled }) => !settled);
+  const nearestPossible = nearestInTime(isDoubted ? open : [...readings, ...open], time, REACH);
   return {
     value: nearestInTime(readings, time, REACH)?.value ?? null,
-    isFinal: nearestInTime(stillPossible, time, REACH)?.settled ?? true,
+    isFinal: nearestPossible?.settled ?? true,
   };
 }
 

@@ -50,6 +50,15 @@ test('it is not final while a nearer reading can still come', () => {
   }
 });
 
+test('a sudden drop does not count while it is the last reading', () => {
+  const flood = { 0: 2580, 15: 2670, 30: 938 };
+  const fresh = { untilMinutes: 45, fetchedAt: NOON + HOUR };
+  const doubted = at(30, [chartOf(flood, fresh)]);
+  assert.deepEqual([doubted.cfs, doubted.snapshotFinal], [2670, false]);
+  const agreed = at(30, [chartOf({ ...flood, 45: 930 }, fresh)]);
+  assert.deepEqual([agreed.cfs, agreed.snapshotFinal], [938, true]);
+});
+
 test('a later chart overrules an earlier one, and another gauge’s numbers never count', () => {
   const withdrawn = chartOf({ 0: 9000 }, { fetchedAt: NOON });
   assert.equal(at(0, [withdrawn, chartOf({ 30: 510 })]).cfs, 510);
