@@ -8,15 +8,17 @@ import { useWidth } from '../chart/useWidth.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
-import { useTheme } from '../ui/theme.js';
+import { MARGIN, useTheme } from '../ui/theme.js';
 import { ChartControls } from './ChartControls.js';
 import { Facts } from './Facts.js';
 import { useChart } from './useChart.js';
 
 const CHART_HEIGHT = 190;
+const PADDING = 12;
+const BORDER = 1;
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 8, paddingHorizontal: 12, paddingBottom: 12 },
+  card: { paddingTop: 8, paddingHorizontal: PADDING, paddingBottom: PADDING },
   chart: { minHeight: CHART_HEIGHT },
   blank: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
   caveat: { paddingTop: 8 },
@@ -61,7 +63,7 @@ function Caveat({ series: { partial, fetchedAt }, now }) {
 export function ChartCard({ series, onScrub, ...view }) {
   const { gauge, units, now } = view;
   const { controls, content, facts } = useChart({ ...view, series: series.data });
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useWidth(2 * (MARGIN + BORDER + PADDING));
   const hasReadings = content?.readings.length > 0;
 
   return (
@@ -69,7 +71,7 @@ export function ChartCard({ series, onScrub, ...view }) {
       <ChartControls {...controls}>
         <View onLayout={onLayout} style={styles.chart}>
           {!hasReadings && <Blank {...blankFor(series, controls)} />}
-          {hasReadings && width > 0 && (
+          {hasReadings && (
             <Chart
               key={controls.days}
               content={content}

@@ -12,6 +12,6 @@ export function useStages(chartIsLoading) {
   }, []);
 
   const showsChart = useDeferredValue(true, false);
-  const showsRest = useDeferredValue(headStartIsOver || !chartIsLoading, false);
+  const showsRest = useDeferredValue(showsChart && (headStartIsOver || !chartIsLoading));
   return { showsChart, showsRest };
 }
