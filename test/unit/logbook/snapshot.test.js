@@ -31,11 +31,11 @@ function chartOf(flows, { untilMinutes = 360, ...fields } = {}) {
 const at = (minutes, ...rest) => snapshotAt({ siteId, at: toIso(NOON + minutes * MINUTE) }, ...rest);
 
 test('the snapshot is the nearest reading within 2 hours', () => {
-  const charts = [chartOf({ 0: 500, 60: 0 })];
-  assert.deepEqual(at(29, charts), { cfs: 500, heightFt: 5, snapshotFinal: true });
-  assert.equal(at(31, charts).cfs, 0);
-  assert.equal(at(-120, charts).cfs, 500);
-  assert.equal(at(180, charts).cfs, 0);
+  const charts = [chartOf({ 0: 0, 60: 500 })];
+  assert.deepEqual(at(29, charts), { cfs: 0, heightFt: 0, snapshotFinal: true });
+  assert.equal(at(31, charts).cfs, 500);
+  assert.equal(at(-120, charts).cfs, 0);
+  assert.equal(at(180, charts).cfs, 500);
   assert.deepEqual(at(-121, charts), { ...NO_SNAPSHOT, snapshotFinal: true });
   assert.deepEqual(at(181, charts), { ...NO_SNAPSHOT, snapshotFinal: true });
 });
