@@ -35,7 +35,7 @@ export function createPanel({ app, apiUrl, settings, logger }) {
   const changesSchema = z.partialRecord(z.enum(Object.keys(switches)), z.boolean());
   const memoryReports = createMemoryReports({ gauges: app.domain.gauges, settings, logger });
   // A failing feed would not do: the server keeps an area's weather for 15 minutes.
-  const failingWeather = createHandler({ settings, logger, areas: [() => failWeather] });
+  const failingWeather = createHandler({ settings, logger, areas: [(router) => router.use(failWeather)] });
 
   function handlerFor({ url }) {
     if (switches.memoryReports && url.startsWith('/reports')) return memoryReports.handler;

@@ -26,6 +26,8 @@ export async function packAnswer(value, previous) {
   return { etag, plain, gzipped };
 }
 
+const asBuilt = (built) => built;
+
 const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value.gzipped?.length ?? 0);
 
 /**
@@ -37,6 +39,7 @@ const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value
 export function createAnswers({ now }) {
   const packed = new LRUCache({ maxSize: MAX_BYTES, sizeCalculation: sizeOf });
   const values = new Map();
+  const valueSources = new Map();
   const share = createSharedWork();
   let generation = 0;
 
@@ -72,11 +75,12 @@ export function createAnswers({ now }) {
     }
   }
 
+  const recheckOnce = (store, key, source, pack) =>
+    share(`${revisionOf(source)}:${key}`, () => recheck(store, key, source, pack));
+
   async function read(store, key, source, pack) {
     const held = store.get(key);
-    const revision = revisionOf(source);
-    if (held && isCurrent(held, revision)) return held.value;
-    return share(`${revision}:${key}`, () => recheck(store, key, source, pack));
+    return held && isCurrent(held, revisionOf(source)) ? held.value : recheckOnce(store, key, source, pack);
   }
 
   return {
@@ -84,10 +88,23 @@ export function createAnswers({ now }) {
     get: (key, source) => read(packed, key, source, packAnswer),
 
     /** The source's value as built. It is never evicted, so this is for a few fixed keys. */
-    value: (key, source) => read(values, `value:${key}`, source, (built) => built),
+    value(key, source) {
+      valueSources.set(`value:${key}`, source);
+      return read(values, `value:${key}`, source, asBuilt);
+    },
 
     /** Has every next read check its version, because this server has just stored something. */
     recheckAll() {
+      generation++;
+    },
+
+    /** The same, after building the values in steady use anew, so that no request has to wait for that. */
+    async renewAll() {
+      for (const [key, held] of values) {
+        if (!checkedWithin(held, RECENTLY)) continue;
+        // The next read meets the same failure, and reports it.
+        await recheckOnce(values, key, valueSources.get(key), asBuilt).catch(() => {});
+      }
       generation++;
     },
   };

@@ -32,13 +32,13 @@ export async function startSchedule(jobs, { pool, lockPool, answers, logger, now
     try {
       const result = await job.run();
       const dueAt = result?.againInMs === undefined ? began + job.everyMs : now() + result.againInMs;
-      answers.recheckAll();
+      await answers.renewAll();
       await recordSuccess(pool, job.name, { at: now(), dueAt });
       logger.info({ job: job.name, ms: now() - began }, 'Job done');
     } catch (err) {
       if (signal.aborted) return;
       logger.error({ job: job.name, err }, 'Job failed');
-      answers.recheckAll();
+      await answers.renewAll();
       await recordFailure(pool, job.name, { dueAt: now() + retryDelay(job, failures, err) });
     }
   }

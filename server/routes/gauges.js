@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { z } from 'zod';
 import { CHART_DAYS } from '../../rules/gauges/slots.js';
 import { bboxParam, integerParam, parse, siteParams } from './parse.js';
@@ -15,8 +14,7 @@ const seriesQuery = z.object({
     .default(null),
 });
 
-export function gaugesRoutes({ domain: { gauges }, limits }) {
-  const router = Router();
+export function gaugesRoutes(router, { domain: { gauges }, limits }) {
   const serve = (path, answerTo) =>
     router.get(path, async (req, res) => sendAnswer(req, res, await answerTo(req)));
 
@@ -29,5 +27,4 @@ export function gaugesRoutes({ domain: { gauges }, limits }) {
     const { days, end } = parse(seriesQuery, req.query);
     return gauges.series.answer({ siteId, days, lastDay: end }, () => limits.chart(req));
   });
-  return router;
 }

@@ -39,7 +39,8 @@ export function createHandler({ domain, settings, logger, areas = AREAS }) {
   app.set('trust proxy', settings.trustProxy);
   app.use(logRequests(logger), secureHeaders);
   app.use((req, _res, next) => limits.request(req).then(next));
-  for (const routesOf of areas) app.use(routesOf({ domain, limits }));
+  // All on one router: passing through a nested one that has no match costs a turn of the event loop.
+  for (const addRoutes of areas) addRoutes(app, { domain, limits });
   app.use(unknownRoute, handleErrors);
   return app;
 }

@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { parse, siteParams } from './parse.js';
 import { sendAnswer } from './send.js';
 
-export function outlookRoutes({ domain: { outlook }, limits }) {
-  const router = Router();
-
+export function outlookRoutes(router, { domain: { outlook }, limits }) {
   router.get('/gauges/:siteId/outlook', async (req, res) => {
     const { siteId } = parse(siteParams, req.params);
     sendAnswer(req, res, await outlook.outlookAt(siteId, () => limits.outlook(req)));
@@ -14,6 +11,4 @@ export function outlookRoutes({ domain: { outlook }, limits }) {
     const { siteId } = parse(siteParams, req.params);
     sendAnswer(req, res, await outlook.alertsAt(siteId, () => limits.alerts(req)));
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { z } from 'zod';
 import { STATE_BY_CODE } from '../../rules/states.js';
 import { parse } from './parse.js';
@@ -12,8 +11,8 @@ const playbackQuery = z.object({
     .refine((code) => STATE_BY_CODE.has(code), 'must be a postal code such as WA'),
 });
 
-export function playbackRoutes({ domain }) {
-  return Router().get('/playback', async (req, res) => {
+export function playbackRoutes(router, { domain }) {
+  router.get('/playback', async (req, res) => {
     const { answer, progress } = await domain.playback.forState(parse(playbackQuery, req.query).state);
     if (answer) sendAnswer(req, res, answer);
     else sendJson(res.status(202), { progress });

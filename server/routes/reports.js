@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { z } from 'zod';
 import { newReportSchema, uuidSchema } from '../../rules/reports/schemas.js';
 import { siteIdSchema } from '../../rules/schemas.js';
@@ -15,9 +14,7 @@ const listQuery = z
 
 const authorKeyOf = (req) => parse(keyHeader, { [KEY_HEADER]: req.get(KEY_HEADER) })[KEY_HEADER];
 
-export function reportsRoutes({ domain: { reports }, limits }) {
-  const router = Router();
-
+export function reportsRoutes(router, { domain: { reports }, limits }) {
   router.get('/reports', async (req, res) => {
     const { siteId, bbox } = parse(listQuery, req.query);
     sendAnswer(req, res, await (siteId ? reports.listForSite(siteId) : reports.listInBox(bbox)));
@@ -43,6 +40,4 @@ export function reportsRoutes({ domain: { reports }, limits }) {
     await reports.remove(parse(idParams, req.params).id, authorKey);
     res.status(204).end();
   });
-
-  return router;
 }

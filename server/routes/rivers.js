@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { z } from 'zod';
 import { TILE_ZOOMS, tileKey } from '../../rules/rivers/tiles.js';
 import { integerParam, parse } from './parse.js';
@@ -13,8 +12,8 @@ const placeParams = new Map(
   }),
 );
 
-export function riversRoutes({ domain, limits }) {
-  return Router().get('/flowlines/:z/:x/:y', async (req, res) => {
+export function riversRoutes(router, { domain, limits }) {
+  router.get('/flowlines/:z/:x/:y', async (req, res) => {
     const { z: zoom } = parse(zoomParams, req.params);
     const key = tileKey({ z: zoom, ...parse(placeParams.get(zoom), req.params) });
     sendAnswer(req, res, await domain.rivers.tile(key, () => limits.tile(req)));

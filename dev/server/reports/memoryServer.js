@@ -29,6 +29,6 @@ export function createMemoryReports({ gauges, settings, logger, now = Date.now }
   const switches = { rateLimited: false, delayMs: 0 };
   const store = createMemoryStore();
   const reports = createReports({ store, gauges, now, answers: createAnswers({ now }) });
-  const areas = [() => switchRoutes(switches), reportsRoutes];
+  const areas = [(router) => router.use(switchRoutes(switches)), reportsRoutes];
   return { handler: createHandler({ domain: { reports }, settings, logger, areas }), switches, store };
 }

@@ -26,7 +26,7 @@ export function createUsgs(context) {
     const flows = await fetchLatest(connections.latest, 'flow');
     const heights = await fetchLatest(connections.latest, 'height');
     await store.latest(USGS, new Map([...flows, ...heights]), fetchedAt);
-    answers.recheckAll();
+    await answers.renewAll();
   }
 
   /** Reads the last hours of the sensors that are new, or back after an outage of theirs or ours. */

@@ -22,7 +22,7 @@ function setUp() {
     },
   };
   const read = async () => JSON.parse(gunzipSync((await answers.get('key', source)).gzipped)).version;
-  return { state, answers, read };
+  return { state, answers, source, read };
 }
 
 test('simultaneous misses share one build, and an unchanged version needs no other', async () => {
@@ -52,6 +52,17 @@ test("this server's own change shows at once, even during an older build", async
   answers.recheckAll();
   assert.deepEqual(await Promise.all([older, read()]), [1, 2]);
   assert.equal(await read(), 2);
+});
+
+test('no read waits for a value that is being renewed, and every later one sees it', async () => {
+  const { state, answers, source } = setUp();
+  const read = async () => (await answers.value('key', source)).version;
+  await read();
+  state.version = 2;
+  const renewed = answers.renewAll();
+  assert.equal(await read(), 1);
+  await renewed;
+  assert.deepEqual([await read(), state.builds], [2, 2]);
 });
 
 test('what is in memory outlasts a database outage, but hides no other failure', async () => {
