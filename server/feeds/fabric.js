@@ -10,6 +10,7 @@ const MAX_PAGES = 40;
 const TIMEOUT = 20 * SECOND;
 const SQ_KM_PER_SQ_MI = 2.589988;
 const NOT_RIVERS = ['Pipeline', 'Coastline'];
+const WIDE_RIVER = 'StreamRiver';
 const LAKES = ['LakePond', 'Reservoir'];
 
 const pageSchema = z.object({ features: z.array(z.unknown()), numberMatched: z.number() });
@@ -55,11 +56,16 @@ const FLOWLINES = collection('nhdflowline_network', partsOf('LineString', positi
   levelpathi: amount,
   totdasqkm: amount,
   divdasqkm: amount,
+  wbareatype: name,
 });
 
 const isRiver = ({ properties }) => !NOT_RIVERS.includes(properties.ftype);
-const isWideRiver = ({ properties }) => properties.ftype === 'StreamRiver';
+const isWideRiver = ({ properties }) => properties.ftype === WIDE_RIVER;
 const isDammedReach = ({ properties }) => LAKES.includes(properties.ftype) && properties.onoffnet === 1;
+
+/** A reach names the kind of water that it runs through, which shows when an empty list of outlines is wrong. */
+const lacksOutlines = (lines, outlines, kinds) =>
+  outlines.rows.length === 0 && lines.rows.some(({ properties }) => kinds.includes(properties.wbareatype));
 
 function toReaches({ geometry, properties }) {
   // By total area, a side channel drains as much as the river that it leaves, and would win its gauge.
@@ -108,7 +114,7 @@ export function createFabric({ baseUrl, feedClient, allowance }) {
 
   /**
    * The water that touches `box`: `reaches` with their `positions` running downstream, `outlines` as lists of
-   * rings, and the count of `lostRows`, which could not be read.
+   * rings, and the count of `lostRows`, which could not be read or did not come.
    */
   async function readWater(box, { minOrder, withOutlines }) {
     const bbox = box.map((degrees) => degrees.toFixed(5)).join(',');
@@ -119,10 +125,11 @@ export function createFabric({ baseUrl, feedClient, allowance }) {
       readOutlines(WATERBODIES),
     ]);
     const outlined = [...areas.rows.filter(isWideRiver), ...waterbodies.rows.filter(isDammedReach)];
+    const isShort = lacksOutlines(lines, areas, [WIDE_RIVER]) || lacksOutlines(lines, waterbodies, LAKES);
     return {
       reaches: lines.rows.filter(isRiver).flatMap(toReaches),
       outlines: outlined.flatMap(({ geometry }) => geometry),
-      lostRows: lines.lost + areas.lost + waterbodies.lost,
+      lostRows: lines.lost + areas.lost + waterbodies.lost + (withOutlines && isShort ? 1 : 0),
     };
   }
 

@@ -62,6 +62,7 @@ const COLLECTIONS = {
       levelpathi: (reach) => reach.levelPath,
       totdasqkm: drainageSqKm,
       divdasqkm: drainageSqKm,
+      wbareatype: () => BLANK,
     },
     find: (world, box, filter) => world.reaches(box, leastOrderIn(filter)),
     firstVertex: (reach) => reach.coords[0],

@@ -7,38 +7,27 @@ import { buildTile, fetchBox } from './buildTile.js';
 
 // The fabric publishes no quota, so this is the one that USGS sets for lookups on the same host.
 const QUOTA = [{ ms: HOUR, limit: 3600 }];
-// Coarse tiles are only drawn, while posting depends on the fine ones.
 const COARSE_SHARE = 0.6;
-const TILES_AT_ONCE = 4;
+const TILES_AT_ONCE = 3;
 const MAX_WAITING = 100;
 const LONGEST_WAIT = 20 * SECOND;
 
 const tooBusy = () => new FeedError(FABRIC_SERVICE, 'overBudget', { retryAfterMs: LONGEST_WAIT });
 
-/** Gives `fetchTile(key)`, which builds a tile from the feed, a few at a time. */
-export function createTileFetcher({ settings, feedClient, budget, logger, now }) {
-  const fabricWith = (share) =>
-    createFabric({
-      baseUrl: settings.fabricUrl,
-      feedClient,
-      allowance: budget.allowance({ service: FABRIC_SERVICE, windows: QUOTA, share }),
-    });
-  const fineFabric = fabricWith(1);
-  const coarseFabric = fabricWith(COARSE_SHARE);
+function createQueue({ settings, feedClient, budget, logger, now }, share) {
+  const allowance = budget.allowance({ service: FABRIC_SERVICE, windows: QUOTA, share });
+  const fabric = createFabric({ baseUrl: settings.fabricUrl, feedClient, allowance });
   const inTurn = pLimit(TILES_AT_ONCE);
 
   async function fetchNow(key) {
     const { minOrder } = LEVELS[parseTileKey(key).z];
-    const fabric = isFineTile(key) ? fineFabric : coarseFabric;
-    const { lostRows, ...water } = await fabric.readWater(fetchBox(key), {
-      minOrder,
-      withOutlines: isFineTile(key),
-    });
-    if (lostRows > 0) logger.warn({ lostRows }, 'Skipped unreadable rows of a river tile');
+    const withOutlines = isFineTile(key);
+    const { lostRows, ...water } = await fabric.readWater(fetchBox(key), { minOrder, withOutlines });
+    if (lostRows > 0) logger.warn({ lostRows }, 'Some rows of a river tile are unreadable or missing');
     return { key, fetchedAt: now(), partial: lostRows > 0, ...buildTile(key, water) };
   }
 
-  return async function fetchTile(key) {
+  return async function fetchInTurn(key) {
     if (inTurn.pendingCount >= MAX_WAITING) throw tooBusy();
     const giveUpAt = now() + LONGEST_WAIT;
     return inTurn(() => {
@@ -46,4 +35,12 @@ export function createTileFetcher({ settings, feedClient, budget, logger, now })
       return fetchNow(key);
     });
   };
+}
+
+/** Gives `fetchTile(key)`, which builds a tile from the feed, a few at a time. */
+export function createTileFetcher(context) {
+  // Coarse tiles are slow and only drawn, while posting depends on the fine ones.
+  const fetchFine = createQueue(context, 1);
+  const fetchCoarse = createQueue(context, COARSE_SHARE);
+  return (key) => (isFineTile(key) ? fetchFine(key) : fetchCoarse(key));
 }
