@@ -7,7 +7,6 @@ import { sendAnswer, sendJson } from './send.js';
 const KEY_HEADER = 'X-Author-Key';
 
 const keyHeader = z.object({ [KEY_HEADER]: uuidSchema });
-const idParams = z.object({ id: uuidSchema });
 const listQuery = z
   .object({ siteId: siteIdSchema.optional(), bbox: bboxParam.optional() })
   .refine(({ siteId, bbox }) => !siteId !== !bbox, 'needs either siteId or bbox');
@@ -29,15 +28,14 @@ export function reportsRoutes(router, { domain: { reports }, limits }) {
 
   router.post('/reports/:id/flag', async (req, res) => {
     const authorKey = authorKeyOf(req);
-    const { id } = parse(idParams, req.params);
     await limits.flag(req);
-    await reports.flag(id, authorKey);
+    await reports.flag(req.params.id, authorKey);
     res.status(204).end();
   });
 
   router.delete('/reports/:id', async (req, res) => {
     const authorKey = authorKeyOf(req);
-    await reports.remove(parse(idParams, req.params).id, authorKey);
+    await reports.remove(req.params.id, authorKey);
     res.status(204).end();
   });
 }

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { isExpired, REPORT_LIFETIME } from '../../../rules/reports/expiry.js';
 import { LIMIT_SPAN } from '../../../rules/reports/limits.js';
+import { uuidSchema } from '../../../rules/reports/schemas.js';
 import { toIso } from '../../../rules/time.js';
 import { createReportStore } from '../../db/reports.js';
 import { packAnswer } from '../answers.js';
@@ -28,11 +29,11 @@ export function createReports({ pool, now, answers, gauges, store = createReport
 
   const liveRange = () => ({ since: now() - REPORT_LIFETIME, limit: LIST_LIMIT + 1 });
 
-  async function findLive(id) {
-    const report = await store.find(id);
-    if (!report || isExpired(report, now()))
-      throw new Problem('notFound', 'There is no report with this id.');
-    return report;
+  async function findLive(anyText) {
+    const id = uuidSchema.safeParse(anyText).data;
+    const report = id && (await store.find(id));
+    if (report && !isExpired(report, now())) return report;
+    throw new Problem('notFound', 'There is no report with this id.');
   }
 
   return {
@@ -56,15 +57,15 @@ export function createReports({ pool, now, answers, gauges, store = createReport
         build: async () => toList(await store.listInBox(box, liveRange())),
       }),
 
-    async flag(id, authorKey) {
-      await findLive(id);
+    async flag(reportId, authorKey) {
+      const { id } = await findLive(reportId);
       // Hashed with the id, so that a flag cannot be tied to the install's reports or to its other flags.
       await store.addFlag(id, hashOf(`${id}:${authorKey}`));
       writes++;
     },
 
-    async remove(id, authorKey) {
-      const { authorHash } = await findLive(id);
+    async remove(reportId, authorKey) {
+      const { id, authorHash } = await findLive(reportId);
       if (authorHash !== hashOf(authorKey)) {
         throw new Problem('forbidden', 'Only the install that posted a report can delete it.');
       }

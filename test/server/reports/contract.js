@@ -128,7 +128,7 @@ export function testReportsContract(name, { url, world, clock }) {
     assert.equal((await me.list({ bbox }))[0].flagCount, 2);
     await createInstall(url).flag(id);
     assert.deepEqual(await idsIn(bbox), []);
-    assert.equal((await me.flag(randomUUID())).status, 404);
+    for (const unknown of [randomUUID(), 'no-such-id']) assert.equal((await me.flag(unknown)).status, 404);
   });
 
   check('the limits say when to try again, and lift at that time', async (me) => {
