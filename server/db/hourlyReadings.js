@@ -39,8 +39,9 @@ export async function readHourlyReadings(db, sensorIds) {
   return readings;
 }
 
-export async function countSensorsOnDay(db, sensorIds, day) {
-  const sql = 'SELECT count(*)::int FROM hourly_readings WHERE sensor_id = ANY($1) AND day = $2';
+export async function countSensorsWithValues(db, sensorIds, day) {
+  const sql = `SELECT count(DISTINCT sensor_id)::int FROM hourly_readings, jsonb_each(hours) AS reading
+     WHERE sensor_id = ANY($1) AND day = $2 AND reading.value ->> 1 IS NOT NULL`;
   return (await db.query(sql, [sensorIds, day])).rows[0].count;
 }
 

@@ -1,10 +1,10 @@
-/** `{siteId, shortAnswers}` for a source's flow sites whose normals are missing or due, the live ones first. */
+/** `{siteId, shortAnswers}` for a source's live flow sites whose normals are missing or due, the longest due first. */
 export async function readSitesDueNormals(db, source, now) {
   const { rows } = await db.query(
-    `SELECT g.site_id AS "siteId", coalesce(n.short_answers, 0) AS "shortAnswers"
-     FROM gauges g LEFT JOIN normals n USING (site_id)
-     WHERE g.source = $1 AND json_array_length(g.sensor_ids -> 'flow') > 0 AND coalesce(n.due_at <= $2, true)
-     ORDER BY EXISTS (SELECT FROM sensors s WHERE s.site_id = g.site_id) DESC, g.site_id`,
+    `SELECT site_id AS "siteId", coalesce(short_answers, 0) AS "shortAnswers"
+     FROM gauges JOIN sensors USING (site_id) LEFT JOIN normals USING (site_id)
+     WHERE source = $1 AND param = 'flow' AND coalesce(due_at <= $2, true)
+     ORDER BY due_at NULLS FIRST, site_id`,
     [source, new Date(now)],
   );
   return rows;
@@ -19,6 +19,15 @@ export async function saveNormals(db, sites) {
      ON CONFLICT (site_id) DO UPDATE
        SET days = excluded.days, short_answers = excluded.short_answers, due_at = excluded.due_at`,
     [JSON.stringify(sites)],
+  );
+}
+
+/** Leaves the sites due, but behind all that were due before `at`. */
+export async function putOffNormals(db, siteIds, at) {
+  await db.query(
+    `INSERT INTO normals (site_id, days, short_answers, due_at) SELECT unnest($1::text[]), '{}', 0, $2
+     ON CONFLICT (site_id) DO UPDATE SET due_at = $2`,
+    [siteIds, new Date(at)],
   );
 }
 

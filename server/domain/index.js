@@ -5,10 +5,12 @@ import { createOutlook } from './outlook/index.js';
 import { createPlayback } from './playback/index.js';
 import { createReports } from './reports/index.js';
 import { createRivers } from './rivers/index.js';
+import { createUsgs } from './usgs/index.js';
 import { createWeather } from './weather/index.js';
 
 const AREAS = {
   gauges: createGauges,
+  usgs: createUsgs,
   noaa: createNoaa,
   playback: createPlayback,
   rivers: createRivers,

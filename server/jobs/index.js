@@ -11,7 +11,8 @@ const usgsJobs = (usgs, settings) => [
     run: usgs.refreshLatest,
   },
   // Each site's normals are due weekly. Looking more often takes in new sites and short answers.
-  { name: 'usgsNormals', everyMs: 5 * MINUTE, after: 'usgsCatalog', run: usgs.refreshNormals },
+  // It follows the first trends, so that a sensor's dip is recognized before any gauge gets a class.
+  { name: 'usgsNormals', everyMs: 5 * MINUTE, after: 'usgsLatest', run: usgs.refreshNormals },
   { name: 'usgsCharts', everyMs: QUARTER_HOUR, run: usgs.topUpCharts },
 ];
 
@@ -32,7 +33,7 @@ const purgeJobs = ({ gauges, playback, rivers, weather, reports }) => [
 ];
 
 export const allJobs = ({ domain, settings }) => [
-  ...usgsJobs(domain.gauges.usgs, settings),
+  ...usgsJobs(domain.usgs, settings),
   ...noaaJobs(domain.noaa),
   ...purgeJobs(domain),
 ];

@@ -1,5 +1,4 @@
 import { createSeries } from '../series/index.js';
-import { createUsgs } from '../usgs/index.js';
 import { createSnapshot } from './snapshot.js';
 import { createGaugeStore } from './store.js';
 import { createGaugeAnswers, gaugesInBox } from './wire.js';
@@ -13,7 +12,6 @@ export function createGauges(context) {
   return {
     store,
     series,
-    usgs: createUsgs({ ...context, store, series }),
     answers: createGaugeAnswers({ ...context, snapshot }),
     snapshot: snapshot.read,
 

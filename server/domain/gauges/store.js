@@ -1,5 +1,6 @@
 // Stores what a source of gauges has published. Nothing here is particular to one source.
 // `readingsBySensor` is a Map from a sensor id to `[{t, value, status}]` in time order.
+import pLimit from 'p-limit';
 import { SILENT_AFTER } from '../../../rules/gauges/readings.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 import { countSitesListedSince, deleteSitesListedBefore, readSites, saveSites } from '../../db/gauges.js';
@@ -64,6 +65,9 @@ async function refuseShortLatest(db, source, latestOf) {
 }
 
 export function createGaugeStore({ pool, now }) {
+  // Every new chart revises history. If each waited for a refresh on a connection, none would be left for reads.
+  const inTurn = pLimit(1);
+
   /**
    * `sites` are `{siteId, name, lat, lon, stateCd, timeZone, drainageSqMi, sensorIds}`. `sensorIds[param]`
    * lists ids that no other site or source uses, the preferred first.
@@ -113,11 +117,11 @@ export function createGaugeStore({ pool, now }) {
       await markChanged(db, source);
     });
 
-  /** Revises the hourly history of `sensorIds` with readings that were fetched for a chart. */
-  function history(source, sensorIds, readingsBySensor) {
+  /** Revises the hourly history. `options` are those of `saveHourlyReadings`. */
+  function history(source, readingsBySensor, options) {
     const since = now() - KEEP_HISTORY;
-    const kept = sensorIds.map((id) => [id, readingsBySensor.get(id)?.filter(({ t }) => t > since) ?? []]);
-    return withSourceLock(pool, source, (db) => saveHourlyReadings(db, kept));
+    const kept = [...readingsBySensor].map(([id, readings]) => [id, readings.filter(({ t }) => t > since)]);
+    return inTurn(() => withSourceLock(pool, source, (db) => saveHourlyReadings(db, kept, options)));
   }
 
   return { catalog, latest, recent, history };

@@ -1,4 +1,5 @@
 // The gauge answers, each built and compressed once for a snapshot.
+import pLimit from 'p-limit';
 import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
 import { CHART_DAYS } from '../../../rules/gauges/slots.js';
 import { boxContains } from '../../../rules/geo.js';
@@ -9,6 +10,9 @@ import { localDaysIn, onDay, zoneOf } from './localDays.js';
 
 // As far as a forecast is drawn.
 const NORMALS_AHEAD = 7 * DAY;
+const WIDE_FROM_DEGREES = 20;
+
+const isWide = ([west, , east]) => (west <= east ? east - west : east - west + 360) >= WIDE_FROM_DEGREES;
 
 export const noSuchGauge = (siteId) => new Problem('notFound', `There is no live gauge ${siteId}.`);
 
@@ -22,11 +26,21 @@ export const toWireGauge = ({ sensorIds, ...gauge }) => ({
 });
 
 export function createGaugeAnswers({ pool, answers, settings: { notice }, now, snapshot }) {
+  // A box around the country is megabytes, so hundreds built at once would fill the memory.
+  const inTurn = pLimit(1);
+
   async function answer(name, build) {
     const current = await snapshot.read();
     const source = { version: () => current.version, build: () => build(current) };
     return answers.get(`gauges:${current.version}:${name}`, source);
   }
+
+  const boxAnswer = (box) =>
+    answer(`box:${box}`, (current) => ({
+      fetchedAt: toIso(current.fetchedAt),
+      notice,
+      gauges: gaugesInBox(current, box).map(toWireGauge),
+    }));
 
   async function normalsOf(gauge) {
     const normals = (await readNormals(pool, [gauge.siteId])).get(gauge.siteId);
@@ -46,12 +60,7 @@ export function createGaugeAnswers({ pool, answers, settings: { notice }, now, s
 
     latest: () => answer('latest', ({ gauges, fetchedAt }) => encodeLatest({ gauges, fetchedAt, notice })),
 
-    inBox: (box) =>
-      answer(`box:${box}`, (current) => ({
-        fetchedAt: toIso(current.fetchedAt),
-        notice,
-        gauges: gaugesInBox(current, box).map(toWireGauge),
-      })),
+    inBox: (box) => (isWide(box) ? inTurn(() => boxAnswer(box)) : boxAnswer(box)),
 
     detail: (siteId) =>
       answer(`site:${siteId}`, async ({ bySiteId }) => {

@@ -1,16 +1,15 @@
 // Latest values build up a gauge's trend and its week of playback. What they missed, before the first sweep
 // or in an outage, NOAA gives only one large answer per gauge at a time, so it is filled in little by little.
-import { DAY, HOUR } from '../../../rules/time.js';
-import { readSource, withSourceLock } from '../../db/gaugeSources.js';
-import { saveHourlyReadings } from '../../db/hourlyReadings.js';
+import { HOUR } from '../../../rules/time.js';
+import { readSource } from '../../db/gaugeSources.js';
 import { readSitesLookedUp, saveLookup } from '../../db/lookups.js';
 import { readSensorsWithGaps } from '../../db/sensors.js';
 import { NOAA } from '../../feeds/noaa/nwps.js';
 import { RECENT_SPAN } from '../gauges/sensorUpdates.js';
+import { KEEP_HISTORY } from '../gauges/store.js';
 
 const KIND = 'history';
 const GAUGES_PER_RUN = 20;
-const HISTORY_SPAN = 8 * DAY;
 
 /** `fetchReadings(sensors, span)` gives one gauge's readings by sensor. */
 export function createHistoryFill({ pool, now, gauges }, fetchReadings) {
@@ -30,7 +29,7 @@ export function createHistoryFill({ pool, now, gauges }, fetchReadings) {
   async function fetchGauge(sensors) {
     const [{ siteId }] = sensors;
     lastTried = siteId;
-    const readings = await fetchReadings(sensors, { from: now() - HISTORY_SPAN, to: now() });
+    const readings = await fetchReadings(sensors, { from: now() - KEEP_HISTORY, to: now() });
     return { siteId, sensors, readings };
   }
 
@@ -38,7 +37,7 @@ export function createHistoryFill({ pool, now, gauges }, fetchReadings) {
   async function store(fetched) {
     const sensors = fetched.flatMap((gauge) => gauge.sensors);
     const readings = new Map(fetched.flatMap((gauge) => [...gauge.readings]));
-    await withSourceLock(pool, NOAA, (db) => saveHourlyReadings(db, readings));
+    await gauges.store.history(NOAA, readings);
     await gauges.store.recent(NOAA, sensors, readings);
     for (const { siteId } of fetched)
       await saveLookup(pool, siteId, KIND, { answer: null, fetchedAt: now() });

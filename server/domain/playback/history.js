@@ -1,16 +1,11 @@
 // Keeps a state's week of hourly readings whole. Latest values add to it as they come, so USGS is asked
 // only for the days before they began, the days that an outage touched, and daily for revisions.
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { playbackStart } from '../../../rules/playback.js';
 import { DAY, HOUR, SECOND } from '../../../rules/time.js';
-import { withSourceLock } from '../../db/gaugeSources.js';
 import { deleteHistoryLoadsBefore, readHistoryLoads, recordHistoryLoad } from '../../db/historyLoads.js';
-import {
-  countSensorsOnDay,
-  dayNumberOf,
-  deleteHourlyReadingsBefore,
-  saveHourlyReadings,
-} from '../../db/hourlyReadings.js';
+import { countSensorsWithValues, dayNumberOf, deleteHourlyReadingsBefore } from '../../db/hourlyReadings.js';
 import { withLockIfFree } from '../../db/locks.js';
 import { SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
 import { createBackgroundLoads } from '../backgroundLoads.js';
@@ -43,19 +38,23 @@ function isWhole(day, load, unbrokenSince) {
 }
 
 export function createHistory(context) {
-  const { pool, now, answers, gauges } = context;
+  const { pool, now, answers, gauges, usgs } = context;
   const loads = createBackgroundLoads(context, 'History could not be fetched');
   const inTurn = pLimit(STATES_AT_ONCE);
+  // A day that the quota cuts short goes on where it stopped, or it would spend each free request on its start.
+  const begunDays = new LRUCache({ max: 200 });
 
   async function survey(stateCd) {
     const latest = await gauges.snapshot();
     const outageBegan = now() - OUTAGE_AFTER;
-    const unbrokenSince = latest.fetchedAt >= outageBegan ? latest.unbrokenSince : outageBegan;
+    const inOutage = latest.fetchedAt < outageBegan;
+    const unbrokenSince = inOutage ? outageBegan : latest.unbrokenSince;
     const loaded = await readHistoryLoads(pool, stateCd);
     const days = daysNeeded(now());
     const missing = days.filter((day) => !isWhole(day, loaded.get(day), unbrokenSince));
     const dueAt = (day) => loaded.get(day)?.dueAt ?? (day + 1) * DAY;
     return {
+      inOutage,
       toLoad: [...missing, ...days.filter((day) => !missing.includes(day) && dueAt(day) <= now())],
       progress: 1 - missing.length / days.length,
       loadTimes: [...loaded.values()].map((load) => load.loadedAt),
@@ -71,22 +70,28 @@ export function createHistory(context) {
     return ['flow', 'height'].flatMap((param) => inBatches(sensorsOf(param), SITES_PER_REQUEST));
   }
 
-  /** How many of the sensors are known to have readings on a day. */
+  /** How many of the sensors are known to have values on a day. */
   async function expectedOn(day, sensors) {
     const sensorIds = sensors.map((sensor) => sensor.sensorId);
     const someMust = sensors.length >= TOO_MANY_TO_BE_SILENT && now() >= allReportedAt(day);
-    return Math.max(await countSensorsOnDay(pool, sensorIds, day), someMust ? 1 : 0);
+    return Math.max(await countSensorsWithValues(pool, sensorIds, day), someMust ? 1 : 0);
   }
 
   async function loadDay(stateCd, day, batches) {
-    const loadedAt = now();
+    const key = `${stateCd} ${day}`;
+    const { loadedAt, done } = begunDays.get(key) ?? { loadedAt: now(), done: new Set() };
     const span = { from: day * DAY + SECOND, to: (day + 1) * DAY };
-    for (const sensors of batches) {
-      const readings = await gauges.usgs.fetchHistory(sensors, span);
+    for (const batch of batches) {
+      const sensors = batch.filter(({ sensorId }) => !done.has(sensorId));
+      const readings = await usgs.fetchHistory(sensors, span);
       refuseShortAnswer(USGS, 'series', { got: readings.size, expected: await expectedOn(day, sensors) });
-      await withSourceLock(pool, USGS, (db) => saveHourlyReadings(db, readings, { wholeDays: true }));
+      // Latest values may have added to a day that is still going on, so only a finished one is replaced.
+      await gauges.store.history(USGS, readings, { wholeDays: loadedAt >= allReportedAt(day) });
+      for (const { sensorId } of sensors) done.add(sensorId);
+      begunDays.set(key, { loadedAt, done });
     }
     await recordHistoryLoad(pool, stateCd, day, { loadedAt, dueAt: loadedAt + DAY });
+    begunDays.delete(key);
   }
 
   const loadState = (stateCd) =>
@@ -98,13 +103,13 @@ export function createHistory(context) {
     });
 
   return {
-    /** Starts on what the state lacks, and gives `{progress, version, failure}` without waiting for it. */
+    /** Starts on what the state lacks, and gives `{progress, version, failure, inOutage}` at once. */
     async ensure(stateCd) {
-      const { toLoad, progress, loadTimes } = await survey(stateCd);
+      const { inOutage, toLoad, progress, loadTimes } = await survey(stateCd);
       if (toLoad.length > 0) loads.start(stateCd, () => inTurn(() => loadState(stateCd)));
       // A failure is over once a later try has stored a day.
       const failure = loads.failureOf(stateCd, Math.max(0, ...loadTimes));
-      return { progress, version: loadTimes.join(), failure };
+      return { progress, version: loadTimes.join(), failure, inOutage };
     },
 
     async purge() {

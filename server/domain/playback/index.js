@@ -7,11 +7,12 @@ export function createPlayback(context) {
   const { pool, now, answers, settings, gauges } = context;
   const history = createHistory(context);
 
-  /** Null while the state is loading. Once a load has failed, the days that are stored are played. */
+  /** Null while the state is loading. When USGS is failing, the days that are stored are played. */
   async function versionOf(stateCd) {
-    const { progress, version, failure } = await history.ensure(stateCd);
+    const { progress, version, failure, inOutage } = await history.ensure(stateCd);
     if (failure && progress === 0) throw failure;
-    return progress === 1 || failure ? `${(await gauges.snapshot()).version} ${version}` : null;
+    const isPlayable = progress === 1 || failure || (inOutage && progress > 0);
+    return isPlayable ? `${(await gauges.snapshot()).version} ${progress} ${version}` : null;
   }
 
   async function build(stateCd, start) {

@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CHART_DAYS, frameOf } from '../../../rules/gauges/slots.js';
-import { DAY, MINUTE, QUARTER_HOUR, SECOND, utcDate } from '../../../rules/time.js';
+import { DAY, HOUR, MINUTE, QUARTER_HOUR, SECOND, utcDate } from '../../../rules/time.js';
 import { deleteUnusedCharts, LIVE, markChartViewed, readCharts, readChartState } from '../../db/charts.js';
 import { readSite } from '../../db/gauges.js';
-import { readHourlyReadings } from '../../db/hourlyReadings.js';
 import { FeedError } from '../../feeds/client.js';
 import { createBackgroundLoads } from '../backgroundLoads.js';
 import { noSuchGauge } from '../gauges/wire.js';
 import { Problem } from '../problem.js';
-import { toChartSlots, toWireSeries } from './chartSlots.js';
+import { toWireSeries } from './chartSlots.js';
 import { loadChart } from './loadChart.js';
+import { hasOtherSensors, partialChart, sensorIdsOf } from './partialChart.js';
 import { topUpCharts } from './topUp.js';
 
 // A phone that waits much longer takes the server for unreachable. The load goes on behind the answer.
@@ -17,12 +17,7 @@ const LONGEST_WAIT = 6 * SECOND;
 const FRESH_FOR = 20 * MINUTE;
 const PARTIAL = 'partial';
 
-const sensorIdsOf = (gauge) => Object.values(gauge.sensorIds).filter(Boolean);
-
-const hasOtherSensors = (stored, gauge) =>
-  Object.entries(gauge.sensorIds).some(
-    ([param, sensorId]) => sensorId && sensorId !== stored.sensorIds[param],
-  );
+const isBehindGauge = ({ period, gauge }, fetchedAt) => period === LIVE && gauge.fetchedAt - fetchedAt > HOUR;
 
 export function createSeries(context) {
   const { pool, answers, now, snapshot, store } = context;
@@ -33,8 +28,9 @@ export function createSeries(context) {
     const { siteId, source } = chart.site;
     const readings = await loadChart(context, sources.get(source), chart);
     if (chart.period !== LIVE) return;
+    const revised = sensorIdsOf(chart.gauge).map((sensorId) => [sensorId, readings.get(sensorId) ?? []]);
     // A refresh in progress would hold this up for seconds, so the chart does not wait for it.
-    loads.start(`${siteId} history`, () => store.history(source, sensorIdsOf(chart.gauge), readings));
+    loads.start(`${siteId} history`, () => store.history(source, new Map(revised)));
   }
 
   /** Starts the chart's load if it may, and gives why it has not succeeded after `waitMs`, if it has not. */
@@ -63,14 +59,16 @@ export function createSeries(context) {
     return loaded.fetchedAt;
   }
 
-  async function chartFromHistory({ siteId, gauge, frame }) {
-    const readings = await readHourlyReadings(pool, sensorIdsOf(gauge));
-    return {
-      siteId,
-      slots: toChartSlots(gauge.sensorIds, readings, frame),
-      fetchedAt: gauge.fetchedAt,
-      partial: true,
-    };
+  /** Starts with PARTIAL when hourly history has to make up for a chart that is missing or behind. */
+  async function versionOf(chart, beforeFetch) {
+    try {
+      const fetchedAt = await ensureStored(chart, beforeFetch);
+      if (!isBehindGauge(chart, fetchedAt)) return String(fetchedAt);
+    } catch (error) {
+      const hasHistory = chart.period === LIVE && now() - chart.gauge.latestAt < 7 * DAY;
+      if (!(error instanceof FeedError && hasHistory)) throw error;
+    }
+    return `${PARTIAL} ${chart.gauge.fetchedAt}`;
   }
 
   /** The stored chart that holds `frame`. Any window of the last 14 days is cut from the live one. */
@@ -89,17 +87,11 @@ export function createSeries(context) {
     if (!chart.gauge && lastDay === null) throw noSuchGauge(siteId);
 
     return answers.get(`series:${siteId}:${frame.start}:${frame.count}`, {
-      version: () =>
-        ensureStored(chart, beforeFetch).then(String, (error) => {
-          const hasHistory = chart.period === LIVE && now() - chart.gauge.latestAt < 7 * DAY;
-          if (error instanceof FeedError && hasHistory) return `${PARTIAL} ${chart.gauge.fetchedAt}`;
-          throw error;
-        }),
-
+      version: () => versionOf(chart, beforeFetch),
       async build(version) {
-        if (version.startsWith(PARTIAL)) return toWireSeries(await chartFromHistory(chart), frame);
         const [stored] = await readCharts(pool, [siteId], chart.period);
-        return toWireSeries(stored, frame);
+        const shown = version.startsWith(PARTIAL) ? await partialChart(pool, chart, stored) : stored;
+        return toWireSeries(shown, frame);
       },
     });
   }

@@ -8,9 +8,10 @@ const WITH_KEY = {
   shares: { latest: 1, trends: 0.95, topUps: 0.95, charts: 0.85, history: 0.6 },
 };
 // Latest values take 8 of the 50 and history stops at 17, which leaves half for charts.
+// Trends get the least, because 3 hours of latest values give them anyway.
 const WITHOUT_KEY = {
   limit: 50,
-  shares: { latest: 1, trends: 0.34, topUps: 0.84, charts: 0.84, history: 0.34 },
+  shares: { latest: 1, trends: 0.2, topUps: 0.84, charts: 0.84, history: 0.34 },
 };
 const STATISTICS_LIMIT = 4000;
 

@@ -13,7 +13,8 @@ import { refreshNormals } from './normals.js';
 const FILL_GAPS_FOR = 3 * MINUTE;
 
 export function createUsgs(context) {
-  const { pool, logger, now, signal, answers, store, series } = context;
+  const { pool, logger, now, signal, answers } = context;
+  const { store, series } = context.gauges;
   const connections = createConnections(context);
 
   series.addSource(USGS, {

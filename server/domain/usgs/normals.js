@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '../../../rules/time.js';
 import { markChanged } from '../../db/gaugeSources.js';
-import { readNormals, readSitesDueNormals, saveNormals } from '../../db/normals.js';
+import { putOffNormals, readNormals, readSitesDueNormals, saveNormals } from '../../db/normals.js';
 import { fetchNormals, SITES_PER_REQUEST } from '../../feeds/usgs/statistics.js';
 import { inBatches, twoAtATime } from '../batches.js';
 import { localDaysIn } from '../gauges/localDays.js';
@@ -35,7 +35,11 @@ export async function refreshNormals({ pool, logger, now }, connection) {
   const due = await readSitesDueNormals(pool, USGS, startedAt);
   await twoAtATime(inBatches(due, SITES_PER_REQUEST), async (sites) => {
     const siteIds = sites.map((site) => site.siteId);
-    const fetched = await fetchNormals(connection, siteIds, span);
+    const fetched = await fetchNormals(connection, siteIds, span).catch(async (error) => {
+      // A batch that always fails would otherwise come first at every try, and keep the rest gray.
+      await putOffNormals(pool, siteIds, startedAt);
+      throw error;
+    });
     const stored = await readNormals(pool, siteIds);
     const wasShort = isShort(fetched, stored, monthDays);
     if (wasShort) logger.warn({ asked: sites.length, got: fetched.size }, 'USGS Statistics gave few normals');
