@@ -66,8 +66,8 @@ function riverWidth(order, zoom) {
 }
 
 /**
- * `{banks: [path], strokes: [{key, width, pace, path, dashedPath}]}`. Dashes are costly to paint, so `dashedPath` has
- * only the running water in sight. With no `gauges`, every river runs at its usual pace.
+ * `{banks: [path], strokes: [{key, width, pace, path, dashedPath}]}`. Dashes are costly to paint, so
+ * `dashedPath` has only the running water in sight. With no `gauges`, every river runs at its usual pace.
  */
 export function buildRivers({ tiles, view, gauges = [], now = null }) {
   const pacers = pacersByRiver(tiles, gauges, now);

@@ -41,6 +41,19 @@ async function openWeek(page, app) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
+/** The first hour of the week that the app was sent, and a gauge's rises. The hour may turn between states. */
+async function weekReceived(app, siteId) {
+  const asked = app.requests.filter((request) => request.url().includes('/playback'));
+  const answers = await Promise.all(asked.map(async (request) => (await request.response()).json()));
+  const weeks = answers.filter((answer) => answer.start);
+  const start = Math.max(...weeks.map((week) => Date.parse(week.start)));
+  const own = weeks.findLast((week) => week.siteIds.includes(siteId));
+  return {
+    start,
+    rising: own.rising[own.siteIds.indexOf(siteId)].slice((start - Date.parse(own.start)) / HOUR),
+  };
+}
+
 async function scrubTo(page, step) {
   const { x, y, width } = await page.getByRole('slider').boundingBox();
   await page.touchscreen.tap(x + 11 + ((width - 22) * step) / 167, y + 16);
@@ -64,12 +77,11 @@ test('play recolors the markers through all 168 hours, and a loaded week plays o
   const sites = [world.site('01646500'), world.examples.high, world.examples.low];
   const map = drawnMap(page, 'week-map', CAMERA);
   await openWeek(page, app);
-  const week = await (await fetch(`${stack.url}/playback?state=MD`)).json();
-  const rising = week.rising[week.siteIds.indexOf('01646500')];
+  const { start, rising } = await weekReceived(app, '01646500');
 
   const potomacColors = new Set();
   async function expectStep(step) {
-    const time = Date.parse(week.start) + step * HOUR;
+    const time = start + step * HOUR;
     const colors = sites.map((site) => colorAt(world, site, time));
     await expect(page.getByTestId('week-moment')).toHaveText(momentAt(time));
     await expect.poll(() => map.colorsAt(sites)).toEqual(colors);
