@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { formatRange, rangeOfGoodVisits } from '../../../rules/gauges/range.js';
 import { Button } from '../ui/Button.js';
 import { Icon } from '../ui/Icon.js';
+import { Section } from '../ui/Section.js';
 import { Touchable } from '../ui/Touchable.js';
 import { IconLine } from './IconLine.js';
 import { RangeSheet } from './RangeSheet.js';
-import { Section } from './Section.js';
 
 const UNSET = { title: 'Set my range', detail: 'See when the level suits you' };
 

@@ -1,8 +1,8 @@
 import { categoryLine, forecastLine, rainLine } from '../../../rules/outlook/words.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { GaugeRow } from '../gauges/GaugeRow.js';
+import { Section } from '../ui/Section.js';
 import { IconLine } from './IconLine.js';
-import { Section } from './Section.js';
 
 /** The forecast, the rain and the gauges upstream, as far as the `currentOutlook` has them. */
 export function Outlook({ outlook, gauge, units, now, onOpenGauge }) {

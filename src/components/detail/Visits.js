@@ -4,9 +4,9 @@ import { headlineOf } from '../../../rules/gauges/condition.js';
 import { formatDate, formatWeekday } from '../../../rules/timeText.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { Button } from '../ui/Button.js';
+import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
-import { Section } from './Section.js';
 
 const SHOWN_AT_FIRST = 3;
 const MORE_AT_A_TIME = 20;

@@ -2,7 +2,12 @@
 import { conditionOf } from '../../../rules/gauges/condition.js';
 import { verdictOf } from '../../../rules/gauges/verdict.js';
 import { CATEGORY_WORDS, eventsOf } from '../../../rules/outlook/words.js';
-import { VERDICT_TAGS } from './verdictTags.js';
+
+const VERDICT_TAGS = {
+  within: { title: 'In your range', icon: 'checkmark', tone: 'accent' },
+  above: { title: 'Above your range', icon: 'arrow-up', tone: 'notice' },
+  below: { title: 'Below your range', icon: 'arrow-down', tone: 'muted' },
+};
 
 export const NOT_CHECKED_TAG = {
   title: 'Flood alerts not checked',

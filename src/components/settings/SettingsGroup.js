@@ -1,35 +1,16 @@
-import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardRow } from '../ui/CardRow.js';
-import { SectionHeader } from '../ui/headers.js';
 import { Icon } from '../ui/Icon.js';
 import { Segmented } from '../ui/Segmented.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
 const styles = StyleSheet.create({
-  group: { gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   words: { flex: 1 },
   choice: { alignSelf: 'center' },
 });
 
-/** A titled card of rows. */
-export function SettingsGroup({ title, children }) {
-  const rows = Children.toArray(children);
-  return (
-    <View style={styles.group}>
-      <SectionHeader title={title} />
-      <View>
-        {rows.map((row, index) => (
-          <CardRow key={row.key} index={index} count={rows.length}>
-            {row}
-          </CardRow>
-        ))}
-      </View>
-    </View>
-  );
-}
+export { Section as SettingsGroup } from '../ui/Section.js';
 
 function Words({ title, detail }) {
   return (

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardRow } from '../ui/CardRow.js';
-import { SectionHeader } from '../ui/headers.js';
+import { CardRow } from './CardRow.js';
+import { SectionHeader } from './headers.js';
 
 const styles = StyleSheet.create({ section: { gap: 8 } });
 
