@@ -28,9 +28,12 @@ export class FeedError extends Error {
   }
 }
 
-/** For a request's `catch`, where a 404 only means that the service does not cover the gauge. */
+/** An HTML page comes from a gateway or firewall, and not from the service. */
+export const isHtmlPage = ({ body }) => /^\s*</.test(body);
+
+/** For a request's `catch`, where the service's own 404 only means that it does not cover the gauge. */
 export function nullIfNotFound(error) {
-  if (error.kind === 'notFound') return null;
+  if (error.kind === 'notFound' && !isHtmlPage(error)) return null;
   throw error;
 }
 

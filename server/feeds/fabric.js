@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { SECOND } from '../../rules/time.js';
 import { FeedError } from './client.js';
+import { rowsThatFit, uncheckedRows } from './rows.js';
 
 export const FABRIC_SERVICE = 'The USGS river map';
 
@@ -13,7 +14,7 @@ const NOT_RIVERS = ['Pipeline', 'Coastline'];
 const WIDE_RIVER = 'StreamRiver';
 const LAKES = ['LakePond', 'Reservoir'];
 
-const pageSchema = z.object({ features: z.array(z.unknown()), numberMatched: z.number() });
+const pageSchema = z.object({ features: uncheckedRows, numberMatched: z.number() });
 
 const isPosition = (position) =>
   Number.isFinite(position?.[0]) &&
@@ -106,9 +107,7 @@ export function createFabric({ baseUrl, feedClient, allowance }) {
     const features = await readFeatures(source, query);
     // A row that comes on two pages has taken the place of another.
     const distinct = new Map(features.map((feature, index) => [feature?.id ?? `row ${index}`, feature]));
-    const rows = [...distinct.values()]
-      .map((feature) => source.rowSchema.safeParse(feature).data)
-      .filter(Boolean);
+    const rows = rowsThatFit(source.rowSchema, [...distinct.values()]);
     return { rows, lost: features.length - rows.length };
   }
 

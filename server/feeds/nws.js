@@ -4,7 +4,7 @@ import { ALERT_LEVELS } from '../../rules/outlook/schemas.js';
 import { wireTime } from '../../rules/schemas.js';
 import { SECOND } from '../../rules/time.js';
 import { FeedError } from './client.js';
-import { readableRows } from './rows.js';
+import { rowsThatFit, uncheckedRows } from './rows.js';
 
 export const NWS = 'The National Weather Service';
 
@@ -36,8 +36,8 @@ const propertiesSchema = z.object({
     .catch({ VTEC: [], flashFloodDamageThreat: [] }),
 });
 
-const floodRows = readableRows(z.object({ properties: propertiesSchema }).transform((row) => row.properties));
-const answerSchema = z.object({ features: z.array(z.unknown()) });
+const floodSchema = z.object({ properties: propertiesSchema }).transform((row) => row.properties);
+const answerSchema = z.object({ features: uncheckedRows });
 
 function mayBeFlood(feature) {
   const event = feature?.properties?.event;
@@ -69,7 +69,7 @@ export function createNws({ settings, feedClient }) {
     });
 
     const candidates = features.filter(mayBeFlood);
-    const readable = floodRows.parse(candidates);
+    const readable = rowsThatFit(floodSchema, candidates);
     const alerts = readable.filter((row) => !isCancelled(row)).map(toAlert);
     // The row that could not be read may be the one warning.
     if (alerts.length === 0 && readable.length < candidates.length) {

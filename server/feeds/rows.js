@@ -1,5 +1,10 @@
+// A feed's rows are checked one by one, so that a bad one costs only itself.
 import { z } from 'zod';
 
-/** A list whose rows are checked one by one, so that a bad one costs only itself. */
-export const readableRows = (rowSchema) =>
-  z.array(z.unknown()).transform((rows) => rows.flatMap((row) => rowSchema.safeParse(row).data ?? []));
+export const uncheckedRows = z.custom(Array.isArray);
+
+export const rowsThatFit = (rowSchema, rows) =>
+  rows.map((row) => rowSchema.safeParse(row).data).filter(Boolean);
+
+/** The schema of a list that drops its bad rows. */
+export const readableRows = (rowSchema) => uncheckedRows.transform((rows) => rowsThatFit(rowSchema, rows));

@@ -1,4 +1,5 @@
 import { ipKeyGenerator, MemoryStore } from 'express-rate-limit';
+import { LRUCache } from 'lru-cache';
 import { HOUR, MINUTE } from '../../rules/time.js';
 import { Problem } from '../domain/problem.js';
 
@@ -18,6 +19,17 @@ function limiter(what, limit, windowMs) {
   };
 }
 
+/** Counts a gauge once in `ms`, so that a phone which keeps trying one failing service is not shut out of the rest. */
+function oncePerGauge(ms, limit) {
+  const counted = new LRUCache({ max: 50_000, ttl: ms });
+  return async (req) => {
+    const key = `${clientOf(req)} ${req.params.siteId}`;
+    if (counted.has(key)) return;
+    await limit(req);
+    counted.set(key, true);
+  };
+}
+
 /**
  * Limits per client address, counted in this server's memory so that no address is ever stored. Each is
  * called as `await limits.chart(req)` just before the costly thing is done, and throws a 429 past its limit.
@@ -30,8 +42,8 @@ export function createLimits({ requestsPerMinute }) {
     request: limiter('requests', requestsPerMinute, MINUTE),
     chart: hourly('new charts', 120),
     tile: hourly('new river tiles', 600),
-    outlook: hourly('new outlooks', 240),
-    alerts: hourly('alert checks', 1200),
+    outlook: oncePerGauge(10 * MINUTE, hourly('new outlooks', 240)),
+    alerts: oncePerGauge(2 * MINUTE, hourly('alert checks', 1200)),
     weather: hourly('weather lookups', 120),
     post: hourly('reports', 60),
     flag: hourly('flags', 20),

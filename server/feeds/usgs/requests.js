@@ -1,7 +1,8 @@
 // What every request to USGS needs: the key, paging that ends, and splitting of what is too much.
 import { z } from 'zod';
 import { SECOND } from '../../../rules/time.js';
-import { FeedError } from '../client.js';
+import { FeedError, isHtmlPage } from '../client.js';
+import { rowsThatFit, uncheckedRows } from '../rows.js';
 
 const TIMEOUT = 90 * SECOND;
 // Room for over ten times today's catalog, whose pages are full. Pages that bring few rows are given up on sooner.
@@ -9,9 +10,6 @@ const MAX_PAGES = 60;
 const MAX_THIN_PAGES = 12;
 const THIN_UNDER_ROWS = 10_000;
 const MAX_ROWS_PER_PAGE = 50_000;
-
-/** Rows are checked one by one, so that a bad one costs only itself. */
-export const uncheckedRows = z.custom(Array.isArray);
 
 const itemsSchema = z.object({
   features: uncheckedRows,
@@ -27,7 +25,7 @@ export async function readPages(connection, firstUrl, { pageSchema, rowSchema, n
   const headers = apiKey ? { 'X-Api-Key': apiKey } : {};
   const options = { service, allowance, headers, schema: pageSchema, timeoutMs: TIMEOUT };
   const unreadable = (detail) => new FeedError(service, 'malformed', { detail });
-  const rows = [];
+  let rows = [];
   const visited = new Set();
   let thinPages = 0;
   let url = firstUrl;
@@ -39,10 +37,7 @@ export async function readPages(connection, firstUrl, { pageSchema, rowSchema, n
     visited.add(url.href);
     const page = await feedClient.getJson(url.href, options);
     if (page.features.length < THIN_UNDER_ROWS) thinPages++;
-    for (const feature of page.features) {
-      const { success, data } = rowSchema.safeParse(feature);
-      if (success) rows.push(data);
-    }
+    rows = rows.concat(rowsThatFit(rowSchema, page.features));
     url = nextUrl(page);
   }
   return rows;
@@ -63,7 +58,7 @@ export function readItems(connection, collection, query, rowSchema) {
 
 // A query cancelled for its length is a 400, and an overlong URL is a 414 or a firewall's HTML page.
 const askedTooMuch = ({ status, body }) =>
-  status === 414 || (status === 403 && /^\s*</.test(body)) || (status === 400 && /cancel/i.test(body));
+  status === 414 || (status === 403 && isHtmlPage({ body })) || (status === 400 && /cancel/i.test(body));
 
 /** The rows of `read(ids)`, asked for in halves whenever USGS finds a request too much. */
 export async function readSplitting(ids, read) {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { utcDate } from '../../../rules/time.js';
+import { uncheckedRows } from '../rows.js';
 import { PARAMETERS, toLocationId, toSiteId } from './ids.js';
-import { readPages, readSplitting, uncheckedRows } from './requests.js';
+import { readPages, readSplitting } from './requests.js';
 
 /** Keeps a URL under the 2,000 characters or so that the service's firewall lets through. */
 export const SITES_PER_REQUEST = 40;

@@ -142,3 +142,12 @@ test('outside services in trouble', async (t) => {
     assert.ok(stack.warnings().some(({ err }) => /Weather Service took too long/.test(err.message)));
   });
 });
+
+test('a phone that keeps asking while one service fails does not use up its limit', async (t) => {
+  const stack = await startOutlook(t, { env: { REQUESTS_PER_MINUTE: '10' } });
+  stack.feeds.setFault('weather', { kind: 'html' });
+  for (let tries = 0; tries < 8; tries++) {
+    assert.deepEqual((await stack.outlook()).failed, ['rain']);
+    stack.clock.advance(3 * SECOND);
+  }
+});

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { z } from 'zod';
 import { listen } from '../../../dev/server/listen.js';
-import { createFeedClient } from '../../../server/feeds/client.js';
+import { createFeedClient, nullIfNotFound } from '../../../server/feeds/client.js';
 
 /** A service that gives these replies in turn, and the last one from then on. */
 async function serviceReplying(t, ...replies) {
@@ -45,6 +45,12 @@ const NOT_RETRIED = [
   ['malformed', reply(200, '<html>Down for maintenance</html>')],
   ['malformed', reply(200, '{"flow": null}')],
 ];
+
+test("a gateway's 404 page is a failure, and not word that a gauge has no record", async (t) => {
+  const { get } = await serviceReplying(t, reply(404, '<html>Not Found</html>'), reply(404, '{"code": 5}'));
+  await assert.rejects(get().catch(nullIfNotFound), { kind: 'notFound' });
+  assert.equal(await get().catch(nullIfNotFound), null);
+});
 
 test('other failures are named, and neither retried nor followed', async (t) => {
   for (const [kind, failure] of NOT_RETRIED) {
