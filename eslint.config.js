@@ -29,9 +29,27 @@ const MISSING_FROM_HERMES = [
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
-  { object: 'Intl', property: 'RelativeTimeFormat' },
-  { object: 'crypto', property: 'randomUUID' },
 ].map((entry) => ({ ...entry, message: 'Hermes lacks it.' }));
+
+const SLOW_IN_HERMES = [
+  { object: 'Intl' },
+  { property: 'localeCompare' },
+  { property: 'toLocaleString' },
+  { property: 'toLocaleDateString' },
+  { property: 'toLocaleTimeString' },
+].map((entry) => ({ ...entry, message: 'Hermes is slow at this, and has only part of it. See rules/.' }));
+
+const NOT_ON_PHONES = [...MISSING_FROM_HERMES, ...SLOW_IN_HERMES];
+
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'indexedDB',
+  'crypto',
+].map((name) => ({ name, message: 'Only a browser has it.' }));
 
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
@@ -53,8 +71,11 @@ export default [
   },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['index.js', 'src/**'],
-    rules: { 'no-restricted-properties': ['error', ...MISSING_FROM_HERMES] },
+    files: ['index.js', 'src/**', 'rules/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_ON_PHONES],
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+    },
   },
   {
     files: ['rules/**'],
@@ -62,7 +83,7 @@ export default [
       'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*', 'expo*'] }],
       'no-restricted-properties': [
         'error',
-        ...MISSING_FROM_HERMES,
+        ...NOT_ON_PHONES,
         { object: 'Date', property: 'now', message: 'Rules take `now` as an argument.' },
       ],
     },

@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -24,7 +24,13 @@ export function StateView({ icon, title, message, action, style }) {
   const theme = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.state, style]}>
+    // With large text, its button can lie below the fold.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={style}
+      contentContainerStyle={styles.state}
+    >
       <View style={styles.badge}>
         {icon ? (
           <Icon name={icon} size={30} color="accent" />
@@ -43,6 +49,6 @@ export function StateView({ icon, title, message, action, style }) {
         </Text>
       )}
       {action && <Button {...action} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }

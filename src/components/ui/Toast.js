@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { makeStyles, MARGIN, RADIUS } from './theme.js';
@@ -26,6 +27,12 @@ const useStyles = makeStyles((theme) => ({
   message: { flexShrink: 1 },
 }));
 
+// iOS presents a sheet above the app's whole view, where it would hide the toast.
+function AboveSheets({ children }) {
+  if (Platform.OS !== 'ios') return children;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
 export function Toast({ toast, onDone }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,13 +44,15 @@ export function Toast({ toast, onDone }) {
   }, [toast, onDone]);
 
   return (
-    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
-      <View role="status" style={styles.toast}>
-        <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
-        <Text variant="strong" color="background" style={styles.message}>
-          {toast.message}
-        </Text>
+    <AboveSheets key={toast.message}>
+      <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+        <View role="status" style={styles.toast}>
+          <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
+          <Text variant="strong" color="background" style={styles.message}>
+            {toast.message}
+          </Text>
+        </View>
       </View>
-    </View>
+    </AboveSheets>
   );
 }
