@@ -38,7 +38,7 @@ export const CHECKS = {
   server: { ...nodeTests('test/server'), needs: DATABASE },
   bundles: nodeTests('test/bundles'),
   dev: { ...nodeTests('test/dev'), needs: [...DATABASE, findChromium] },
-  phone: { args: (words) => [program('jest'), '--runInBand', ...words], count: countJest },
+  phone: { needs: DATABASE, args: (words) => [program('jest'), '--runInBand', ...words], count: countJest },
   unit: nodeTests('test/unit'),
   lint: { args: () => [program('eslint'), '.', '--max-warnings', '0'] },
   format: { args: () => [program('prettier'), '--check', '.'] },

@@ -1,0 +1,108 @@
+// Reads the native projects that Expo would make from app.config.js.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+import { EXPO_CLI, EXPO_OFFLINE } from '../../dev/expo.js';
+import { PROJECT_ROOT, projectPath } from '../../dev/paths.js';
+
+const UNSET = {
+  EAS_BUILD_PROFILE: '',
+  EXPO_PUBLIC_API_URL: '',
+  GOOGLE_MAPS_IOS_KEY: '',
+  GOOGLE_MAPS_ANDROID_KEY: '',
+};
+const RELEASE = {
+  EAS_BUILD_PROFILE: 'production',
+  EXPO_PUBLIC_API_URL: 'https://api.creekword.test',
+  GOOGLE_MAPS_IOS_KEY: 'ios-key',
+  GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+};
+
+async function introspect(settings) {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [EXPO_CLI, 'config', '--type', 'introspect', '--json'],
+    { cwd: PROJECT_ROOT, env: { ...process.env, ...EXPO_OFFLINE, EXPO_NO_DOTENV: '1', ...settings } },
+  );
+  const { _internal, ...config } = JSON.parse(stdout);
+  const { ios, android } = _internal.modResults;
+  const { manifest } = android.manifest;
+  return { config, ios, android, manifest, application: manifest.application[0] };
+}
+
+const nameOf = ({ $ }) => $['android:name'];
+const androidMapKey = ({ application }) =>
+  application['meta-data'].find((item) => nameOf(item) === 'com.google.android.geo.API_KEY').$[
+    'android:value'
+  ];
+
+const release = await introspect(RELEASE);
+
+test('iOS may ask for location while in use, and says why', () => {
+  const { infoPlist, entitlements } = release.ios;
+  assert.deepEqual(
+    Object.keys(infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+    // The first belongs to the development launcher, whose Xcode step takes it out of a release.
+    ['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'],
+  );
+  assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /gauges near you.*stays on this phone/);
+  assert.match(infoPlist.NSMotionUsageDescription, /does not use motion/);
+  assert.equal(infoPlist.UIBackgroundModes, undefined);
+  assert.deepEqual(entitlements, {});
+});
+
+test('Android asks for the internet and location, and nothing else', () => {
+  const kept = release.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+  assert.deepEqual(kept.map(nameOf).sort(), [
+    'android.permission.ACCESS_COARSE_LOCATION',
+    'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.INTERNET',
+  ]);
+});
+
+test('saved data stays out of cloud backups, and has room on Android', () => {
+  assert.equal(release.application.$['android:allowBackup'], 'false');
+  assert.equal(release.ios.infoPlist.RCTAsyncStorageExcludeFromBackup, true);
+  const room = release.android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
+  assert.equal(room.value, '64');
+});
+
+test('a release has its map keys and its link scheme, and allows no plain http', () => {
+  const { infoPlist } = release.ios;
+  assert.equal(infoPlist.GMSApiKey, 'ios-key');
+  assert.equal(androidMapKey(release), 'android-key');
+  assert.deepEqual(release.config.extra.hasGoogleMapsKey, { ios: true, android: true });
+
+  const links = release.application.activity[0]['intent-filter'].flatMap((filter) => filter.data ?? []);
+  assert.deepEqual(links, [{ $: { 'android:scheme': 'creekword' } }]);
+  assert.deepEqual(infoPlist.CFBundleURLTypes, [{ CFBundleURLSchemes: ['creekword', 'app.creekword'] }]);
+
+  assert.ok(Object.values(infoPlist.NSAppTransportSecurity).every((exception) => exception === false));
+  assert.equal(release.application.$['android:usesCleartextTraffic'], undefined);
+});
+
+test('every icon and splash picture exists', () => {
+  const pictures = new Set(JSON.stringify(release.config).match(/assets\/[\w-]+\.png/g));
+  assert.equal(pictures.size, 5);
+  for (const picture of pictures) assert.ok(existsSync(projectPath(picture)), picture);
+});
+
+test('a release is refused without map keys and an https address, each by name', async () => {
+  await assert.rejects(introspect({ ...UNSET, EAS_BUILD_PROFILE: 'production' }), {
+    stderr: /GOOGLE_MAPS_IOS_KEY.*GOOGLE_MAPS_ANDROID_KEY.*EXPO_PUBLIC_API_URL/s,
+  });
+  await assert.rejects(introspect({ ...RELEASE, EXPO_PUBLIC_API_URL: 'http://api.creekword.test' }), {
+    stderr: /EXPO_PUBLIC_API_URL must be the https address/,
+  });
+});
+
+test('any other build needs no settings, and Android still gets the key entry that it crashes without', async () => {
+  const development = await introspect(UNSET);
+  assert.deepEqual(development.config.extra.hasGoogleMapsKey, { ios: false, android: false });
+  assert.equal(development.ios.infoPlist.GMSApiKey, undefined);
+  assert.equal(androidMapKey(development), 'unset');
+});

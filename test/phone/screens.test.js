@@ -1,0 +1,165 @@
+// Every screen, from index.js through the real routes and phone services to the real server.
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native';
+import { gps } from './support/gps.js';
+import { nativeFaults } from './support/nativeFaults.js';
+import { launch, layOut, POTOMAC, pressAndroidBack, tap } from './support/phone.js';
+import { testOn } from './support/testOn.js';
+
+jest.mock('expo-splash-screen');
+
+const DETAIL = `/gauge/${POTOMAC.siteId}`;
+const DRAWN = { includeHiddenElements: true };
+
+const complaints = [];
+for (const level of ['error', 'warn']) {
+  jest.spyOn(console, level).mockImplementation((...parts) => complaints.push(parts.join(' ')));
+}
+
+async function sees(text) {
+  await screen.findAllByText(text);
+  expect(nativeFaults(screen.toJSON())).toEqual([]);
+}
+
+afterEach(() => {
+  // The server answers in its own time, which React would like to be told of.
+  expect(complaints.splice(0).filter((line) => !line.includes('not wrapped in act'))).toEqual([]);
+});
+
+test('the splash screen gives way to onboarding, which asks for location', async () => {
+  await launch('/', { onboarded: false, permission: { status: 'undetermined', canAskAgain: true } });
+  expect(hideSplashScreen).not.toHaveBeenCalled();
+  await sees('See how your river is running');
+  expect(hideSplashScreen).toHaveBeenCalled();
+  await tap('Next');
+  await tap('Next');
+  expect(gps.native.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  await tap('Allow location');
+  await screen.findByTestId('live-map');
+  expect(gps.native.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the Map draws gauges and moving rivers, and a tap on the base map opens a gauge', async () => {
+  await launch('/');
+  layOut(await screen.findByTestId('live-map'), 390, 760);
+  expect(await screen.findByTestId(`label-${POTOMAC.siteId}`, DRAWN)).toHaveTextContent('8,120 cfs');
+  await screen.findAllByTestId('current-phase', DRAWN);
+  await tap('Legend: what the colors mean');
+  await sees(/Normal does not mean safe/);
+  await tap('Close');
+
+  const coordinate = { latitude: POTOMAC.lat, longitude: POTOMAC.lon };
+  fireEvent.press(screen.getByTestId('base-map'), { nativeEvent: { coordinate } });
+  await sees(/USGS 01646500/);
+});
+
+test('Detail charts the gauge, and holds still only while a finger slides along the chart', async () => {
+  await launch(DETAIL);
+  await sees('8,120 cfs');
+  const boxes = () => screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout);
+  await screen.findByTestId('chart-key');
+  for (const box of boxes()) layOut(box, 334, 190);
+  const chart = await screen.findByTestId('chart');
+  const touch = (handler, pageX, pageY) =>
+    act(() => chart.props[handler]({ nativeEvent: { pageX, pageY, locationX: pageX } }));
+  const canScroll = () => screen.root.findByType('RCTScrollView').props.scrollEnabled;
+
+  touch('onResponderGrant', 200, 400);
+  touch('onResponderMove', 203, 420);
+  expect(canScroll()).toBe(true);
+  touch('onResponderMove', 334, 420);
+  expect(canScroll()).toBe(false);
+  expect(screen.getByTestId('crosshair')).toHaveTextContent(/8,120 cfs/);
+  expect(nativeFaults(screen.toJSON())).toEqual([]);
+  touch('onResponderRelease', 334, 420);
+  expect(canScroll()).toBe(true);
+});
+
+test('the range sheet asks before it drops what was typed', async () => {
+  await launch(DETAIL);
+  await tap(/Set my range/);
+  fireEvent.changeText(screen.getByLabelText(/^Low/), '3000');
+  await tap('Close');
+  await sees('Discard your changes?');
+  await tap('Keep editing');
+  expect(screen.getByLabelText(/^Low/)).toHaveDisplayValue('3000');
+});
+
+test('a report is posted at the gauge, and shows in its area', async () => {
+  await launch(DETAIL);
+  await tap('Post report');
+  await sees(/You’re at the Potomac/);
+  await tap('Muddy', 'checkbox');
+  await tap('Post');
+  await sees('Report posted');
+  const aboveSheets = screen.root.findAllByType('RNSFullWindowOverlay');
+  expect(aboveSheets).toHaveLength(Platform.select({ ios: 1, android: 0 }));
+  await sees('Yours');
+  screen.unmount();
+
+  await launch('/area?lat=38.95&lon=-77.15');
+  await sees('Muddy');
+});
+
+test('Nearby lists the closest gauge first, and location goes off with the tab', async () => {
+  await launch('/nearby');
+  await sees('Potomac River');
+  expect(screen.getAllByRole('button', { name: /cfs/ })[0]).toHaveAccessibleName(/8,120 cfs/);
+  expect(gps.watches()).toHaveLength(1);
+  await tap('Settings', 'tab');
+  await sees('Clear cache');
+  await waitFor(() => expect(gps.watches()).toEqual([]));
+});
+
+test('with location denied, Nearby leads to the phone’s Settings', async () => {
+  await launch('/nearby', { permission: { status: 'denied', canAskAgain: false } });
+  await sees('Turn on location to see nearby gauges');
+  await tap('Settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the Week loads, and a screen reader can move its slider', async () => {
+  await launch('/week');
+  layOut(await screen.findByTestId('week-map'), 390, 760);
+  const slider = await screen.findByRole('slider', { disabled: false });
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(slider).toHaveAccessibilityValue({ now: 3 });
+  await sees('Week in Review');
+});
+
+test('a logbook entry is saved with the keyboard open', async () => {
+  await launch('/logbook');
+  await sees('No entries yet');
+  await tap('New entry');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Smallmouth at dusk');
+
+  const form = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).findByType('View');
+  layOut(form, 390, 844);
+  const shown = Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' });
+  await act(async () => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 508, height: 336 } }));
+  expect(form).toHaveStyle({ paddingBottom: 336 });
+
+  await tap('Save');
+  expect(await screen.findByTestId('entry')).toHaveTextContent(/Smallmouth at dusk/);
+});
+
+test('a link to nowhere says so', async () => {
+  await launch('/no/such/screen');
+  await sees('That link leads nowhere');
+});
+
+testOn('android', 'the back button steps back through onboarding', async () => {
+  await launch('/', { onboarded: false });
+  await tap('Next');
+  pressAndroidBack();
+  await sees('See how your river is running');
+});
+
+testOn('android', 'the back button asks before it leaves a changed entry', async () => {
+  await launch('/logbook');
+  await tap('New entry');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Half a thought');
+  pressAndroidBack();
+  await sees('Discard this entry?');
+});

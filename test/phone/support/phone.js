@@ -1,0 +1,43 @@
+// Launches the phone's own entry point, and does to it what a phone would.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { AppRegistry, DeviceEventEmitter, Linking } from 'react-native';
+import { DEFAULT_SETTINGS } from '../../../rules/preferences.js';
+import { gps } from './gps.js';
+
+export const POTOMAC = { siteId: '01646500', lat: 38.9495, lon: -77.1276 };
+
+// Generous, because other checks share the processor. A passing test never waits it out.
+configure({ asyncUtilTimeout: 20_000 });
+
+const registered = jest.spyOn(AppRegistry, 'registerComponent');
+jest.requireActual('../../../index.js');
+const [, getEntry] = registered.mock.calls.find(([name]) => name === 'main');
+const Entry = getEntry();
+
+// On a first run, compiling a screen takes longer than a test would wait for it.
+const routes = require.context('../../../src/app');
+routes.keys().forEach(routes);
+
+const store = (name, value) => AsyncStorage.setItem(`user:${name}`, JSON.stringify({ version: 1, value }));
+
+/** A new install, opened by a link, standing at the Potomac gauge. */
+export async function launch(path, { onboarded = true, permission } = {}) {
+  await AsyncStorage.clear();
+  await store('settings', { ...DEFAULT_SETTINGS, onboarded });
+  await store('camera', { lat: POTOMAC.lat, lon: POTOMAC.lon, zoom: 10 });
+  gps.reset({ permission, fix: POTOMAC });
+  const link = `creekword:/${path}`;
+  getLinkingURL.mockReturnValue(link);
+  Linking.getInitialURL.mockResolvedValue(link);
+  render(<Entry />);
+}
+
+export const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export const layOut = (element, width, height) =>
+  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } }, persist() {} });
+
+export const pressAndroidBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
