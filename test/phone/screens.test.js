@@ -4,7 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native';
 import { gps } from './support/gps.js';
 import { nativeFaults } from './support/nativeFaults.js';
-import { launch, layOut, POTOMAC, pressAndroidBack, tap } from './support/phone.js';
+import { goBack, launch, layOut, POTOMAC, tap } from './support/phone.js';
 import { testOn } from './support/testOn.js';
 
 jest.mock('expo-splash-screen');
@@ -152,14 +152,14 @@ test('a link to nowhere says so', async () => {
 testOn('android', 'the back button steps back through onboarding', async () => {
   await launch('/', { onboarded: false });
   await tap('Next');
-  pressAndroidBack();
+  goBack();
   await sees('See how your river is running');
 });
 
-testOn('android', 'the back button asks before it leaves a changed entry', async () => {
+test('Android’s back button and iOS’s swipe ask before they leave a changed entry', async () => {
   await launch('/logbook');
   await tap('New entry');
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Half a thought');
-  pressAndroidBack();
+  goBack();
   await sees('Discard this entry?');
 });

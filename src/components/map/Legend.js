@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CLASS_WORDS } from '../../../rules/gauges/condition.js';
 import { FLOW_CLASSES } from '../../../rules/gauges/flowClass.js';
-import { Text } from '../ui/Text.js';
+import { LARGEST_ON_MAP, Text } from '../ui/Text.js';
 import { useTheme } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 import { LegendSheet } from './LegendSheet.js';
@@ -34,7 +34,13 @@ export const Legend = memo(function Legend({ topic }) {
         {FLOW_CLASSES.map((flowClass) => (
           <View key={flowClass} style={even ? styles.even : styles.fitted}>
             <View style={[styles.bar, { backgroundColor: flow[flowClass] }]} />
-            <Text variant="tiny" color="muted" center style={!even && styles.narrow}>
+            <Text
+              variant="tiny"
+              color="muted"
+              center
+              maxFontSizeMultiplier={LARGEST_ON_MAP}
+              style={!even && styles.narrow}
+            >
               {CLASS_WORDS[flowClass]}
             </Text>
           </View>

@@ -12,6 +12,7 @@ import { Rivers } from '../map/layers/Rivers.js';
 import { MapCanvas } from '../map/MapCanvas.js';
 import { MapList } from '../map/MapList.js';
 import { useMapList } from '../map/useMapList.js';
+import { LARGEST_ON_MAP, LargestText } from '../ui/Text.js';
 import { MARGIN } from '../ui/theme.js';
 import { PlayerControls } from './PlayerControls.js';
 import { usePlayer } from './usePlayer.js';
@@ -71,22 +72,24 @@ export function WeekMap({
       overlay={overlay}
       onPress={(point) => list.tap(scene, point) && player.getState().pause()}
     >
-      <View style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top + 12 }]}>
-        <View style={styles.top}>
-          <WeekHeader
-            playback={playback}
-            player={player}
-            onZoomIn={() => viewport.glideTo({ ...view, zoom: Math.max(6, view.zoom + 1) })}
-          />
-          <DataBanner {...banner} />
-        </View>
-        <GaugesPending {...gaugeData} />
-        {gaugeData.status !== 'error' && (
-          <View style={[styles.bottom, { bottom: Math.max(12, BaseMap.logoHeight) }]}>
-            <PlayerControls player={player} start={week?.start ?? null} />
+      <LargestText value={LARGEST_ON_MAP}>
+        <View style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top + 12 }]}>
+          <View style={styles.top}>
+            <WeekHeader
+              playback={playback}
+              player={player}
+              onZoomIn={() => viewport.glideTo({ ...view, zoom: Math.max(6, view.zoom + 1) })}
+            />
+            <DataBanner {...banner} />
           </View>
-        )}
-      </View>
+          <GaugesPending {...gaugeData} />
+          {gaugeData.status !== 'error' && (
+            <View style={[styles.bottom, { bottom: Math.max(12, BaseMap.logoHeight) }]}>
+              <PlayerControls player={player} start={week?.start ?? null} />
+            </View>
+          )}
+        </View>
+      </LargestText>
       {list.shown && <MapList {...list.shown} note="These are their latest readings." rows={rows} />}
     </MapCanvas>
   );

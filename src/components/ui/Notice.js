@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { makeStyles } from './theme.js';
+import { useSpokenOnIos } from './useSpokenOnIos.js';
 
 const useStyles = makeStyles((theme) => ({
   notice: {
@@ -19,6 +20,7 @@ const useStyles = makeStyles((theme) => ({
 /** A line that the user should not miss. A child is its action. */
 export function Notice({ message, icon = 'alert-circle-outline', style, children }) {
   const styles = useStyles();
+  useSpokenOnIos(message);
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, style]}>
       <Icon name={icon} size={18} color="notice" />

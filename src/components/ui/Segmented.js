@@ -5,7 +5,13 @@ import { Touchable } from './Touchable.js';
 
 // The track is drawn shorter than its 44-point targets.
 const useStyles = makeStyles((theme) => ({
-  group: { flexDirection: 'row', alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 3 },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 3,
+  },
   track: {
     position: 'absolute',
     top: 4,
@@ -15,7 +21,7 @@ const useStyles = makeStyles((theme) => ({
     borderRadius: 12,
     backgroundColor: theme.soft,
   },
-  target: { flexShrink: 1, paddingVertical: 7 },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: 7 },
   option: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { FONTS } from './fonts.js';
 import { useTheme } from './theme.js';
@@ -19,17 +20,22 @@ const styles = StyleSheet.create({
 
 const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
 // Type that is already large grows less, so that it still fits a line at 200%.
-const MAX_SCALE = { hero: 1.25, display: 1.5 };
+const MAX_SCALE = { hero: 1.25, display: 1.5, title: 1.6, heading: 1.8 };
+
+/** How far the text inside may grow. Controls that float on a map lower it, or they would hide the map. */
+export const LargestText = createContext(2);
+export const LARGEST_ON_MAP = 1.4;
 
 /** `color` names a theme color. Numbers that change are `tabular`. */
 export function Text({ variant = 'body', color = 'ink', tabular, center, style, ...props }) {
   const theme = useTheme();
+  const largest = useContext(LargestText);
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
       role={level && 'heading'}
       aria-level={level}
-      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(MAX_SCALE[variant] ?? largest, largest)}
       style={[
         styles[variant],
         { color: theme[color] },

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { FONTS } from './fonts.js';
 import { Text } from './Text.js';
 import { makeStyles, RADIUS, useTheme } from './theme.js';
+import { useSpokenOnIos } from './useSpokenOnIos.js';
 
 const useStyles = makeStyles((theme) => ({
   field: { gap: 6 },
@@ -27,6 +28,7 @@ const useStyles = makeStyles((theme) => ({
 /** A label above any control, with an `aside` (a counter, a unit) and its `error` beneath. */
 export function Field({ label, aside, error, style, children }) {
   const styles = useStyles();
+  useSpokenOnIos(error);
   return (
     <View style={[styles.field, style]}>
       <View style={styles.labels}>
@@ -41,7 +43,7 @@ export function Field({ label, aside, error, style, children }) {
       </View>
       {children}
       {error && (
-        <Text role="alert" variant="label" color="notice">
+        <Text role="alert" aria-live="polite" variant="label" color="notice">
           {error}
         </Text>
       )}

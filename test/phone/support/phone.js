@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
-import { AppRegistry, DeviceEventEmitter, Linking } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { DEFAULT_SETTINGS } from '../../../rules/preferences.js';
 import { gps } from './gps.js';
 
@@ -40,4 +40,10 @@ export const tap = async (name, role = 'button') =>
 export const layOut = (element, width, height) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } }, persist() {} });
 
-export const pressAndroidBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+/** Android's back button, or iOS's swipe from the edge. */
+export function goBack() {
+  if (Platform.OS === 'android') return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  const top = screen.root.findAllByType('RNSScreen').at(-1);
+  const event = top.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+  return fireEvent(top, event, { nativeEvent: { dismissCount: 1 } });
+}
