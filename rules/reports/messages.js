@@ -33,7 +33,7 @@ function atWaterWords({ gauge, riverName }) {
   if (!gauge) {
     return {
       title: `You’re at ${riverName ? withArticle(riverName) : 'the water'}`,
-      detail: 'No gauge here, so it shows on the Map as a general area, with no river’s name.',
+      detail: 'No gauge here, so it posts to the Map as a general area, without naming the water.',
     };
   }
   const { river, place } = displayName(gauge.name);
@@ -45,7 +45,7 @@ function tooFarWords({ meters }, units) {
   const reach = units.heightUnit === 'm' ? '30 m' : '100 ft';
   return {
     title: `Move within about ${reach} of the river or gauge to post`,
-    detail: `You’re about ${formatDistance(meters, units)} from the nearest water.`,
+    detail: `The nearest mapped water is ${formatDistance(meters, units)} away.`,
   };
 }
 

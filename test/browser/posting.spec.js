@@ -63,7 +63,7 @@ test('each state of location says what is in the way, and words can be kept priv
   await button(page, 'Post report').click();
   await chip(page, 'Wadeable').click();
   await expect(standing(page)).toContainText('Move within about 100 ft of the river or gauge to post');
-  await expect(standing(page)).toContainText(/about 6[3-5]\d ft from the nearest water/);
+  await expect(standing(page)).toContainText(/water is 6[3-5]\d ft away/);
   await expect(button(page, 'Post')).toBeDisabled();
 
   await app.setLocation(BESIDE_THE_GAUGE);

@@ -105,7 +105,6 @@ export function createOutbox(core) {
           retryAt: limit.retryAt,
         };
       const outcome = await courier.sendNew(post, { onFinished: followUp });
-      await updateLogbook();
       return { id: post.draft.id, ...(outcome ?? { kind: 'queued', deadline: deadlineOf(post) }) };
     },
 

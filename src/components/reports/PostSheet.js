@@ -45,7 +45,7 @@ function Actions({ form: { notice, busyWith, canPost, canKeep, post, keepPrivate
   );
 }
 
-/** `form` comes from `useReportForm`. What changes by itself is at the top, so no word moves under a thumb. */
+/** `form` comes from `useReportForm`. The live location is on top, so that its changes move no word. */
 export function PostSheet({ form, units, onClose }) {
   return (
     <Sheet title="How’s the water?" onClose={onClose} footer={<Actions form={form} />}>

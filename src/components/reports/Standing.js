@@ -42,7 +42,7 @@ export function Standing({ standing, isElsewhere, units, onAllowLocation }) {
             {title}
           </Text>
           <Text variant="caption" color={isObstacle || isElsewhere ? 'notice' : 'muted'}>
-            {isElsewhere ? `That’s away from the gauge you opened. ${detail}` : detail}
+            {isElsewhere ? `You’re away from the gauge you opened. ${detail}` : detail}
           </Text>
         </View>
       </View>

@@ -111,6 +111,7 @@ test('the phone keeps the limits itself, and deleting gives nothing back', async
   const phone = await startPhone(t);
   const start = phone.clock.now();
   const [first, twin] = await Promise.all([phone.outbox.post(reportFrom()), phone.outbox.post(reportFrom())]);
+  await phone.outbox.flush();
   assert.deepEqual([first.kind, twin.kind, phone.sharings()], ['shared', 'refused', ['shared']]);
   await deleteEntry(phone, first.id);
   await phone.outbox.flush();
