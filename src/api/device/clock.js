@@ -7,22 +7,29 @@ const TICK = 20 * SECOND;
 // The Date header is whole seconds, and late by however long the answer took.
 const TOLERANCE = 75 * SECOND;
 
-const correctionSchema = z.object({ offsetMs: z.number(), measuredAt: z.number() });
+const NO_CORRECTION = { offsetMs: 0, measuredAt: 0 };
+const RECORD = {
+  name: 'clock',
+  version: 1,
+  schema: z.object({ offsetMs: z.number(), measuredAt: z.number() }),
+  initial: NO_CORRECTION,
+};
 
 /** The phone's clock corrected from the server's, since a wrong clock makes old readings look fresh. */
 export function createClock(userData) {
-  let correction = { offsetMs: 0, measuredAt: 0 };
-  const saved = createUserStore(userData, {
-    name: 'clock',
-    version: 1,
-    schema: correctionSchema,
-    initial: correction,
-  });
+  const saved = createUserStore(userData, RECORD);
+  let correction = NO_CORRECTION;
+
+  function adopt(measured) {
+    correction = measured;
+    // Unsaved, it still holds until the app closes.
+    saved.update(() => measured).catch(() => {});
+  }
 
   function now() {
-    const corrected = Date.now() + correction.offsetMs;
     // Landing before the correction was measured means that the phone's clock has been set right since.
-    return corrected < correction.measuredAt - TOLERANCE ? Date.now() : corrected;
+    if (Date.now() + correction.offsetMs < correction.measuredAt - TOLERANCE) adopt(NO_CORRECTION);
+    return Date.now() + correction.offsetMs;
   }
 
   const ticks = createStore(() => ({ now: now() }));
@@ -37,12 +44,11 @@ export function createClock(userData) {
       correction = saved.getState().value;
       tick();
     },
-    correct(serverTime) {
-      if (Math.abs(serverTime - now()) <= TOLERANCE) return;
-      correction = { offsetMs: serverTime - Date.now(), measuredAt: serverTime };
+    /** An answer that `tookMs` too long, as when the app was suspended meanwhile, tells of an earlier time. */
+    correct(serverTime, tookMs = 0) {
+      if (tookMs > TOLERANCE || Math.abs(serverTime - now()) <= TOLERANCE) return;
+      adopt({ offsetMs: serverTime - Date.now(), measuredAt: serverTime });
       tick();
-      // Unsaved, the correction still holds until the app closes.
-      saved.update(() => correction).catch(() => {});
     },
     start() {
       const timer = setInterval(tick, TICK);

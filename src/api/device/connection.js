@@ -13,9 +13,10 @@ export function createConnection({ backend, network }, clock) {
   /** As `backend.request`. A `quiet` one waits on an outside service, so its silence proves nothing. */
   async function request(path, { quiet = false, ...options } = {}) {
     const answersBefore = answers;
+    const sentAt = Date.now();
     try {
       const answer = await backend.request(path, options);
-      if (answer.serverTime) clock.correct(answer.serverTime);
+      if (answer.serverTime) clock.correct(answer.serverTime, Date.now() - sentAt);
       noteAnswer();
       return answer;
     } catch (error) {

@@ -76,11 +76,26 @@ test('a wrong clock is corrected, also after a restart with no signal', async (t
   }
 });
 
-test('a fast clock that is then set right is not corrected into the past', (t) => {
+test('a fast clock that is then set right is not corrected into the past, then or later', (t) => {
   const trueTime = Date.UTC(2027, 0, 7, 12);
   t.mock.method(Date, 'now', () => trueTime + HOUR);
   const clock = clockOn(createAndroidStorage());
   clock.correct(trueTime);
-  t.mock.method(Date, 'now', () => trueTime + MINUTE);
-  assert.equal(clock.now(), trueTime + MINUTE);
+  for (const later of [MINUTE, 3 * HOUR]) {
+    t.mock.method(Date, 'now', () => trueTime + later);
+    assert.equal(clock.now(), trueTime + later);
+  }
+});
+
+test('an answer that waited while the app was suspended does not set the clock back', async (t) => {
+  const sentAt = Date.UTC(2027, 0, 7, 12);
+  let phoneTime = sentAt;
+  t.mock.method(Date, 'now', () => phoneTime);
+  async function request() {
+    phoneTime += 3 * HOUR;
+    return { serverTime: sentAt };
+  }
+  const clock = clockOn(createAndroidStorage());
+  await createConnection({ backend: { request } }, clock).request('/gauges/latest');
+  assert.equal(clock.now(), sentAt + 3 * HOUR);
 });
