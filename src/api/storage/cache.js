@@ -1,4 +1,5 @@
 import { readIndex, toChunks } from './cacheChunks.js';
+import { isFull } from './isFull.js';
 import { createTurns } from './turns.js';
 
 const BUDGET = 16_000_000;
@@ -77,8 +78,9 @@ export function createCache(storage, { budget = BUDGET } = {}) {
         touch({ name, savedAt, size: text.length, keys });
         await removeKeys(previous?.keys ?? []);
         return;
-      } catch {
+      } catch (error) {
         await removeKeys(keys);
+        if (!isFull(error)) return;
       }
     } while (await evict(text.length, room));
   }

@@ -1,3 +1,5 @@
+import { isFull } from './isFull.js';
+
 const PREFIX = 'user:';
 const ROOM_PER_ATTEMPT = 100_000;
 // Screens get their turn between batches, and iOS rewrites its whole index once a call.
@@ -10,31 +12,34 @@ function* batchesOf(list) {
   for (let start = 0; start < list.length; start += BATCH_SIZE) yield list.slice(start, start + BATCH_SIZE);
 }
 
+function parse(text, { version, schema, upgrades = {} }) {
+  let record = JSON.parse(text);
+  while (record.version !== version) {
+    const upgrade = upgrades[record.version];
+    if (!upgrade) throw new Error(`Unknown format version ${record.version}`);
+    record = { version: record.version + 1, value: upgrade(record.value) };
+  }
+  return schema.parse(record.value);
+}
+
+// Checked against the schema first, so that nothing is stored that could not be read back.
+const toText = (value, { version, schema }) => JSON.stringify({ version, value: schema.parse(value) });
+
 /**
  * The user's own records, each stored as `{version, value}` under `user:NAME`. A format is
- * `{version, schema}`; a record that is damaged or of another version is unreadable, never empty.
+ * `{version, schema, upgrades}`, where `upgrades[n]` turns a value of version n into one of the next.
+ * A record that is damaged or of an unknown version is unreadable, never empty.
  */
 export function createUserData(storage, cache) {
-  function parse(text, { version, schema }) {
-    const record = JSON.parse(text);
-    if (record.version !== version) throw new Error(`Unknown format version ${record.version}`);
-    return schema.parse(record.value);
-  }
-
-  // Checked against the schema first, so that nothing is stored that could not be read back.
-  const toText = (value, { version, schema }) => JSON.stringify({ version, value: schema.parse(value) });
-
   async function writeTexts(pairs) {
-    const length = pairs.reduce((sum, [, text]) => sum + text.length, 0);
-    let cause;
-    do {
-      try {
-        return await storage.multiSet(pairs);
-      } catch (error) {
-        cause = error;
-      }
-    } while (await cache.makeRoom(length + ROOM_PER_ATTEMPT));
-    throw new SaveError('Couldn’t save. Free up some space on this phone and try again.', { cause });
+    try {
+      await storage.multiSet(pairs);
+    } catch (cause) {
+      if (!isFull(cause)) throw new SaveError('Couldn’t save. Please try again.', { cause });
+      const length = pairs.reduce((sum, [, text]) => sum + text.length, 0);
+      if (await cache.makeRoom(length + ROOM_PER_ATTEMPT)) return writeTexts(pairs);
+      throw new SaveError('Couldn’t save. Free up some space on this phone and try again.', { cause });
+    }
   }
 
   /** `{value}` (null if never stored), or `{unreadable: true}`. */

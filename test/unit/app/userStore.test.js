@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { z } from 'zod';
 import { createPreferenceStores } from '../../../src/api/preferences/stores.js';
 import { createCache, KEEP } from '../../../src/api/storage/cache.js';
 import { createUserData, SaveError } from '../../../src/api/storage/userData.js';
@@ -106,4 +107,30 @@ test('on a full phone even a protected resource gives way to the user’s data',
 
   assert.deepEqual(await favorites.update(() => [POTOMAC]), [POTOMAC]);
   assert.equal(cache.has('/chart'), false);
+});
+
+test('a write that fails for any reason but room costs the cache nothing', async () => {
+  const storage = createAndroidStorage();
+  const { cache, favorites } = await open(storage);
+  await cache.set('/chart', 'saved', 1);
+  storage.failWrites();
+  await assert.rejects(
+    favorites.update(() => [POTOMAC]),
+    { message: 'Couldn’t save. Please try again.' },
+  );
+  await cache.set('/other', 'text', 2);
+  storage.recover();
+  assert.deepEqual(await cache.get('/chart'), { text: 'saved', savedAt: 1 });
+});
+
+test('an older record opens through each upgrade in turn, and stays as it is until it is saved', async () => {
+  const entries = { 'user:spots': '{"version":1,"value":"weir"}' };
+  const storage = createAndroidStorage({ entries });
+  const userData = createUserData(storage, createCache(storage));
+  const format = { version: 3, schema: z.array(z.object({ name: z.string() })) };
+  const upgrades = { 1: (name) => ({ name }), 2: (spot) => [spot] };
+
+  assert.deepEqual(await userData.read('spots', { ...format, upgrades }), { value: [{ name: 'weir' }] });
+  assert.deepEqual(await userData.read('spots', format), { unreadable: true });
+  assert.deepEqual(storage.snapshot(), entries);
 });
