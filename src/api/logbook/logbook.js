@@ -64,6 +64,14 @@ export function createLogbook({ userData, clock, newId }) {
     }
   }
 
+  async function setDamagedAside() {
+    const setAside = (name) => userData.setAside(name, clock.now()).then(() => userData.remove(name));
+    const moves = store.getState().damagedIds.map((id) => setAside(PREFIX + id));
+    await Promise.allSettled(moves);
+    await readStorage();
+    await Promise.all(moves);
+  }
+
   return {
     ...store,
     /** Never rejects: a failure shows in `status`, and loading again tries again. */
@@ -96,6 +104,9 @@ export function createLogbook({ userData, clock, newId }) {
         await userData.remove(PREFIX + id);
         store.setState({ entries: entriesBut(id) });
       }),
+
+    /** Goes on without the damaged entries, and keeps a copy of each. */
+    setDamagedAside: () => whenRead(setDamagedAside),
 
     /** Merges a backup's entries in, and gives how many it saved. */
     restore: (inBackup) => whenRead(() => restore(inBackup)),

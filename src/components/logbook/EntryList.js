@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 
 function DamageNotice({ count, style }) {
   if (count === 0) return null;
-  const message = `${countOfEntries(count)} can’t be read. Nothing was deleted. Updating Creekword or restoring a backup may help.`;
+  const message = `${countOfEntries(count)} can’t be read. Nothing was deleted. Updating Creekword or restoring a backup may help. Otherwise, see Settings.`;
   return <Notice message={message} style={style} />;
 }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { listed } from '../../../rules/logbook/text.js';
 import { Button } from '../ui/Button.js';
 import { Confirm } from '../ui/Confirm.js';
 import { Notice } from '../ui/Notice.js';
@@ -6,7 +7,7 @@ import { Notice } from '../ui/Notice.js';
 export function UnreadableNotice({ records, onStartOver }) {
   const [asking, setAsking] = useState(false);
   if (records.length === 0) return null;
-  const names = records.join(' and ');
+  const names = listed(records);
 
   function startOver() {
     setAsking(false);
@@ -20,7 +21,7 @@ export function UnreadableNotice({ records, onStartOver }) {
       {asking && (
         <Confirm
           title="Start over?"
-          message={`Creekword will go on without your ${names}. What can’t be read is set aside, not deleted, and your logbook is not touched.`}
+          message={`Creekword will go on without your ${names}. What can’t be read is set aside, not deleted, and nothing else is touched.`}
           confirmTitle="Set aside"
           onConfirm={startOver}
           onCancel={() => setAsking(false)}

@@ -116,3 +116,11 @@ test('a backup names what it had to leave out, and a restore mends a damaged ent
   assert.equal(app.storage.snapshot()[`unreadable:${NOW}:entry:a`], entries['user:entry:a']);
   assert.equal(app.storage.snapshot()['user:favorites'], '[[');
 });
+
+test('a backup too large to restore is still whole, and says so', async () => {
+  const app = await launch();
+  const entries = Array(5000).fill(entryWith({ note: '🐟'.repeat(1000) }));
+  const outcome = await backUp({ ...app, logbook: { read: async () => ({ entries, damagedIds: [] }) } });
+  assert.equal(outcome.title, 'Too large to restore');
+  assert.equal(JSON.parse(app.services.files.shared[0].text).entries.length, entries.length);
+});

@@ -103,6 +103,19 @@ test('damaged entries hide no other, are counted, and stay as they are', async (
   for (const [key, text] of Object.entries(damaged)) assert.ok(app.storage.snapshot()[key] === text, key);
 });
 
+test('damaged entries are set aside on request, each only once its copy is kept', async () => {
+  const sound = hourly(2);
+  const app = await launch(
+    phoneWith(sound, { 'user:entry:huge': 'x'.repeat(2_200_000), 'user:entry:cut': '{"ver' }),
+  );
+  await assert.rejects(app.logbook.setDamagedAside(), SaveError);
+
+  const restarted = await launch(app.storage);
+  assert.deepEqual(restarted.entries(), sound);
+  for (const { logbook } of [app, restarted]) assert.deepEqual(logbook.getState().damagedIds, ['huge']);
+  assert.equal(app.storage.snapshot()[`unreadable:${NOW}:entry:cut`], '{"ver');
+});
+
 test('storage that cannot be listed is an error and not an empty logbook, until it can', async () => {
   const storage = phoneWith(hourly(2));
   const failing = { ...storage, getAllKeys: () => Promise.reject(new Error('database is locked')) };
