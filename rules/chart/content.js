@@ -1,6 +1,7 @@
 // What belongs on a gauge's chart, before it has a size. Values are in cfs, feet and °C.
+import { latestOf } from '../gauges/latest.js';
 import { DAY } from '../time.js';
-import { endOfSeries, latestOf, readingsOf } from './readings.js';
+import { endOfSeries, readingsOf } from './readings.js';
 
 export const SPANS_IN_DAYS = [2, 7, 14];
 const PARAMS = ['flow', 'height', 'temperature'];

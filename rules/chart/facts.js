@@ -1,13 +1,15 @@
 // The numbers under a chart, as `{title, value}`.
 import { freshnessOf } from '../gauges/condition.js';
+import { currentOf } from '../gauges/latest.js';
 import { formatChange, paceOf } from '../gauges/pace.js';
 import { formatAge } from '../timeText.js';
 import { formatMeasure } from '../units.js';
-import { latestOf, readingsOf } from './readings.js';
+import { readingsOf } from './readings.js';
 
 function paceFacts({ gauge, series, param, units, now }) {
-  if (gauge.status === 'unconfirmed') return [];
-  return paceOf(readingsOf(series, param, gauge), latestOf(gauge, param), now).map(({ hours, change }) => ({
+  const current = currentOf(gauge, param, now);
+  if (!current) return [];
+  return paceOf(readingsOf(series, param, gauge), current).map(({ hours, change }) => ({
     title: `Last ${hours} h`,
     value: formatChange(param, change, units),
   }));

@@ -1,4 +1,5 @@
 // What a chart draws: readings, `{t, value}`, in time order, with the missing ones left out.
+import { latestOf } from '../gauges/latest.js';
 import { MINUTE, QUARTER_HOUR } from '../time.js';
 
 export const JOIN_WITHIN = 75 * MINUTE;
@@ -6,15 +7,6 @@ export const JOIN_WITHIN = 75 * MINUTE;
 const slotTime = (series, slot) => series.start + slot * series.stepMinutes * MINUTE;
 
 export const endOfSeries = (series) => slotTime(series, series.flow.length - 1);
-
-/** The reading that a gauge shows for `param`, or null. */
-export function latestOf(gauge, param) {
-  const latest = {
-    flow: { t: gauge.latestAt, value: gauge.latestCfs },
-    height: { t: gauge.heightAt, value: gauge.latestHeightFt },
-  }[param];
-  return latest && latest.value !== null ? latest : null;
-}
 
 /** A series' readings of `param`. The gauge's latest is added when newer, so the line ends at the big number. */
 export function readingsOf(series, param, gauge) {

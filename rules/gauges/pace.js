@@ -1,13 +1,11 @@
 import { HOUR } from '../time.js';
 import { measureParts } from '../units.js';
-import { freshnessOf } from './condition.js';
 import { valueBefore } from './trend.js';
 
 const SPANS_IN_HOURS = [3, 24];
 
-/** `[{hours, change}]` up to the `latest` reading, for each span with a reading at its start. None once stale. */
-export function paceOf(readings, latest, now) {
-  if (!latest || freshnessOf(latest.t, now) !== 'fresh') return [];
+/** `[{hours, change}]` up to the `latest` reading, for each span with a reading at its start. */
+export function paceOf(readings, latest) {
   return SPANS_IN_HOURS.flatMap((hours) => {
     const earlier = valueBefore(readings, latest.t, hours * HOUR);
     return earlier === null ? [] : [{ hours, change: latest.value - earlier }];

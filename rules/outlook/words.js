@@ -1,6 +1,6 @@
 // What is coming, in words. None of them calls a river safe. A line is `{title, detail}`.
-import { latestOf } from '../chart/readings.js';
 import { STALE_AFTER } from '../gauges/condition.js';
+import { currentOf } from '../gauges/latest.js';
 import { trendBetween } from '../gauges/trend.js';
 import { formatWeekday, isToday } from '../timeText.js';
 import { formatMeasure, formatRain } from '../units.js';
@@ -52,7 +52,7 @@ function keyPointOf(forecast, gauge, now) {
   const crest = crestAhead(forecast, now);
   const param = crest.flow === null ? 'height' : 'flow';
   const known = forecast.points.filter((point) => point[param] !== null);
-  const level = latestOf(gauge, param)?.value ?? known[0][param];
+  const level = currentOf(gauge, param, now)?.value ?? known[0][param];
   const isPassed = level > crest[param];
   const climbsToIt = !crest.isFirst || trendBetween(param, level, crest[param]) === 'rising';
   if (climbsToIt && !crest.isLast) return { ...crest, verb: 'Crest of', isPassed };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { latestOf } from '../../../rules/chart/readings.js';
+import { latestOf } from '../../../rules/gauges/latest.js';
 import { formatMeasure, MEASURES } from '../../../rules/units.js';
 import { Button } from '../ui/Button.js';
 import { confirmSheet } from '../ui/Confirm.js';

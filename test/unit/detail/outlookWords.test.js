@@ -56,6 +56,14 @@ test('a forecast with no crest ahead says where it is heading, and one that the 
   assert.match(lineOf([100, 300, 200]).detail, /The latest reading is already higher/);
 });
 
+test('a forecast takes no direction from a stale or doubted reading', () => {
+  const outlook = { forecast: forecastOf([2600, 2000]), floodStages: null };
+  for (const doubt of [{ status: 'unconfirmed' }, { latestAt: NOW - DAY }]) {
+    const gauge = gaugeWith({ latestCfs: 938, ...doubt });
+    assert.equal(forecastLine(outlook, { ...VIEW, gauge }).title, 'Falling to 2,000 cfs');
+  }
+});
+
 test('saved rain says which hours it is about', () => {
   assert.deepEqual(rainLine(OUTLOOK, VIEW), {
     title: '1.00 in of rain forecast',

@@ -29,7 +29,7 @@ test('a stale, doubted or missing reading has no pace', () => {
 });
 
 test('a span needs a reading within 30 minutes of its start', () => {
-  const paceFrom = (early) => paceOf([{ t: NOW - 3 * HOUR - early, value: 1 }], { t: NOW, value: 5 }, NOW);
+  const paceFrom = (early) => paceOf([{ t: NOW - 3 * HOUR - early, value: 1 }], { t: NOW, value: 5 });
   assert.deepEqual(paceFrom(30 * MINUTE), [{ hours: 3, change: 4 }]);
   assert.deepEqual(paceFrom(31 * MINUTE), []);
 });
@@ -41,7 +41,7 @@ test('a steady rise or fall gives its rate times each span', () => {
         t: NOW + (step - 119) * QUARTER_HOUR,
         value: first + perStep * step,
       }));
-      const changes = paceOf(readings, readings.at(-1), NOW).map(({ change }) => change);
+      const changes = paceOf(readings, readings.at(-1)).map(({ change }) => change);
       assert.deepEqual(changes, [perStep * 12, perStep * 96]);
     }),
     SEEDED,
