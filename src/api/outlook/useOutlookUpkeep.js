@@ -1,12 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { SECOND } from '../../../rules/time.js';
+import { MINUTE, SECOND } from '../../../rules/time.js';
 import { useFavorites } from '../preferences/useFavorites.js';
 import { useCore } from '../services/context.js';
 import { KEEP } from '../storage/cache.js';
 import { alertsPath, alertsQuery, outlookPath, outlookQuery } from './queries.js';
 
 const LOOK_EVERY = 20 * SECOND;
+const REST_AFTER_REFUSAL = 2 * MINUTE;
+
+/** Asking again at every look would use up the hour's allowance during an outage. */
+function isResting(queryClient, { queryKey }) {
+  const { error, errorUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (!error || error.kind === 'unreachable') return false;
+  return Date.now() < errorUpdatedAt + (error.retryAfterMs ?? REST_AFTER_REFUSAL);
+}
 
 /** One at a time: each can wait seconds on an outside service, and a phone has few connections for its charts. */
 function useSavedInTurn(name, queryOf, siteIds) {
@@ -15,7 +23,9 @@ function useSavedInTurn(name, queryOf, siteIds) {
     queryKey: [name, siteIds.join()],
     async queryFn({ signal }) {
       for (const siteId of siteIds) {
-        if (!signal.aborted) await core.queryClient.prefetchQuery(queryOf(core, siteId));
+        const query = queryOf(core, siteId);
+        if (!signal.aborted && !isResting(core.queryClient, query))
+          await core.queryClient.prefetchQuery(query);
       }
       return true;
     },

@@ -18,9 +18,10 @@ function useOutbox(isVisible) {
   return useSyncExternalStore(isVisible ? subscribe : ignoreChanges, getState).value;
 }
 
-function statusOf(list, isCutOff) {
-  if (list) return isCutOff ? 'saved' : 'ready';
-  return isCutOff ? 'error' : 'loading';
+function statusOf(list, isCutOff, now) {
+  if (isCutOff) return list ? 'saved' : 'error';
+  // An old list is shown while it is renewed, but cannot vouch that there are no reports.
+  return list && now - list.savedAt < 2 * REFRESH_EVERY ? 'ready' : 'loading';
 }
 
 /**
@@ -50,7 +51,7 @@ export function useReportList(resource, { enabled = true, chooseList }) {
 
   return {
     reports,
-    status: statusOf(list, useOffline() || query.isError),
+    status: statusOf(list, useOffline() || query.isError, now),
     savedAt: list?.savedAt ?? null,
     retry: () => query.refetch(),
   };
