@@ -1,8 +1,8 @@
 // Which gauges are drawn, and where. These loops cover the country on every rebuild, so they avoid calls.
 import { mercatorX, mercatorY } from '../geo.js';
+import { remember } from '../remember.js';
 import { CLOSE_ZOOM, scaleAt, screenX, screenY } from './camera.js';
 import { dotPath, MARGIN } from './path.js';
-import { remember } from './remember.js';
 
 const positionsOf = remember((gauges) => {
   const xs = new Float64Array(gauges.length);

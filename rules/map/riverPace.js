@@ -1,6 +1,6 @@
+import { bySiteId } from '../gauges/bySiteId.js';
 import { freshnessOf } from '../gauges/condition.js';
 import { mercatorX, mercatorY } from '../geo.js';
-import { remember } from './remember.js';
 
 const PACE_BY_CLASS = {
   veryLow: 'slow',
@@ -9,12 +9,6 @@ const PACE_BY_CLASS = {
   high: 'fast',
   veryHigh: 'fast',
 };
-
-const bySiteId = remember((gauges) => {
-  const index = new Map();
-  for (const gauge of gauges) index.set(gauge.siteId, gauge);
-  return index;
-});
 
 /** How fast a gauge says that its river runs downstream, or null when it cannot say. */
 function paceOf(gauge, now) {

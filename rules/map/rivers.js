@@ -1,7 +1,7 @@
 // River tiles as a few long paths, one for each width and pace, with every line running downstream.
 import { mercatorX, mercatorY } from '../geo.js';
+import { remember } from '../remember.js';
 import { MARGIN, pointText } from './path.js';
-import { remember } from './remember.js';
 import { pacersByRiver, stretchesOf } from './riverPace.js';
 
 // Vertices closer than 4 dp add cost and no shape.

@@ -4,6 +4,7 @@ import { createClock } from './device/clock.js';
 import { createConnection } from './device/connection.js';
 import { createLocator } from './device/locator.js';
 import { createToasts } from './device/toasts.js';
+import { createOwnReadings } from './gauges/ownReadings.js';
 import { CATALOG, LATEST } from './gauges/resources.js';
 import { createLogbook } from './logbook/logbook.js';
 import { createPreferenceStores } from './preferences/stores.js';
@@ -25,6 +26,7 @@ export function createCore(services) {
   const userData = createUserData(services.storage, cache);
   const clock = createClock(userData);
   const stores = createPreferenceStores(userData);
+  const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
   const base = {
     services,
     cache,
@@ -34,7 +36,8 @@ export function createCore(services) {
     connection: createConnection(services, clock),
     locator: createLocator(services),
     toasts: createToasts(),
-    queryClient: new QueryClient({ defaultOptions: QUERY_DEFAULTS }),
+    queryClient,
+    ownReadings: createOwnReadings(queryClient),
     newId: randomUUID,
     authorKey: () => stores.authorKey.update((key) => key ?? randomUUID()),
   };

@@ -1,5 +1,5 @@
 // A resource is one GET: `{path, schema, freshMs, saved = true, quiet, deadlineMs}`. Its path is also its
-// query key and its name in the cache. `freshMs` may be a function of the parsed answer.
+// query key and its name in the cache. `freshMs` may be a function of the parsed answer and its `savedAt`.
 import { DAY, SECOND } from '../../rules/time.js';
 import { BackendError } from './services/backend.js';
 
@@ -34,7 +34,8 @@ async function download({ connection, cache, clock }, { path, schema, saved = tr
 export function resourceQuery(core, resource) {
   const queryKey = [resource.path];
   const lifeOf = typeof resource.freshMs === 'function' ? resource.freshMs : () => resource.freshMs;
-  const freshFor = (data) => (data ? lifeOf(data.value) - Math.abs(core.clock.now() - data.savedAt) : 0);
+  const freshFor = (data) =>
+    data ? lifeOf(data.value, data.savedAt) - Math.abs(core.clock.now() - data.savedAt) : 0;
   return {
     queryKey,
     meta: { isResource: true },

@@ -69,7 +69,7 @@ test('after a week offline, Nearby still lists its gauges, with their date and n
   await expect(shown(page, /^Offline – showing data from \w{3} \d+, /)).toBeVisible();
 });
 
-test('a captive portal, a cut-off body and a hang never replace saved data, and the app recovers', async ({
+test('a captive portal, a cut-off body, a hang and a server error never replace saved data, and the app recovers', async ({
   page,
   app,
 }) => {
@@ -94,6 +94,12 @@ test('a captive portal, a cut-off body and a hang never replace saved data, and 
     await page.unroute(toApi);
     await passTimeUntil(0);
   }
+
+  const json = { error: { code: 'internal', message: 'Something went wrong.' } };
+  await page.route(toApi, (route) => route.fulfill({ status: 500, json }));
+  await page.clock.fastForward(16 * MINUTE);
+  await expect(shown(page, /^Can’t update – showing data from /)).toBeVisible();
+  await expect(potomacLabel(page)).toContainText('8,120 cfs');
 });
 
 test('with a damaged cache and no signal it says so, then loads by itself', async ({ page, app }) => {
@@ -108,6 +114,42 @@ test('with a damaged cache and no signal it says so, then loads by itself', asyn
   await app.goOnline();
   await expect(potomacLabel(page)).toHaveText('8,120 cfs');
   expect(await app.storage.read('user:favorites')).toEqual([FAVORITE]);
+});
+
+test('the Map and the lists take the newer reading that a gauge’s own screen fetched', async ({
+  page,
+  app,
+}) => {
+  await page.route('**/gauges/01646500', async (route) => {
+    const json = await (await route.fetch()).json();
+    json.gauge.latestCfs = 9990;
+    await route.fulfill({ json });
+  });
+  await app.open({ path: '/nearby', ...AT_POTOMAC });
+  await expect(potomacRow(page)).toHaveAccessibleName(/8,120 cfs/);
+  await potomacRow(page).click();
+  await expect(page.getByTestId('reading')).toContainText('9,990');
+
+  await page.goBack();
+  await expect(potomacRow(page)).toHaveAccessibleName(/9,990 cfs/);
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(potomacLabel(page)).toHaveText('9,990 cfs');
+});
+
+test('a gauge starred from a link is there without signal, though the country never loaded', async ({
+  page,
+  app,
+}) => {
+  await page.route(/\/gauges\/(catalog|latest)$/, (route) => route.abort());
+  await app.open({ path: '/gauge/01646500' });
+  await page.getByRole('button', { name: 'Add to favorites' }).click();
+  await expect(page.getByRole('button', { name: 'Remove from favorites' })).toBeVisible();
+  await expect.poll(() => savedKeys(app)).toContainEqual(expect.stringMatching(/gauges\/01646500$/));
+  await app.goOffline();
+
+  await app.restart('/nearby');
+  await page.getByRole('radio', { name: 'Favorites' }).click();
+  await expect(potomacRow(page)).toHaveAccessibleName(/8,120 cfs/);
 });
 
 test('a phone whose clock is an hour wrong shows true ages', async ({ page, app }) => {

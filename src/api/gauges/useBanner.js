@@ -1,17 +1,23 @@
-import { MINUTE } from '../../../rules/time.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { useNow } from '../device/useNow.js';
 import { useOffline } from '../device/useOffline.js';
+import { DELAYED_AFTER } from './resources.js';
 
-export const DELAYED_AFTER = 30 * MINUTE;
+function causeOf({ fetchedAt, savedAt, error }, offline) {
+  if (offline) return 'Offline';
+  if (error && error.kind !== 'rejected') return 'Can’t update';
+  return savedAt - fetchedAt > DELAYED_AFTER ? 'Gauge feed is delayed' : null;
+}
 
 /** Props for `DataBanner`, from what `useGauges` or `useGauge` gave. */
-export function useBanner({ fetchedAt, savedAt, error, notice = null }) {
-  const offline = useOffline() || Boolean(error && error.kind !== 'rejected');
+export function useBanner(data) {
+  const { fetchedAt, error, notice = null } = data;
+  const offline = useOffline() || error?.kind === 'unreachable';
   const now = useNow();
-  if (fetchedAt === null || !(offline || savedAt - fetchedAt > DELAYED_AFTER)) {
-    return { offline, warning: null, notice };
-  }
-  const cause = offline ? 'Offline' : 'Gauge feed is delayed';
-  return { offline, warning: `${cause} – showing data from ${formatMoment(fetchedAt, now)}`, notice };
+  const cause = fetchedAt === null ? null : causeOf(data, offline);
+  return {
+    offline,
+    warning: cause && `${cause} – showing data from ${formatMoment(fetchedAt, now)}`,
+    notice,
+  };
 }

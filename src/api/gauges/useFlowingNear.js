@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { flowingNear } from '../../../rules/gauges/nearby.js';
 import { useNow } from '../device/useNow.js';
 import { useOffline } from '../device/useOffline.js';
-import { DELAYED_AFTER } from './useBanner.js';
+import { DELAYED_AFTER } from './resources.js';
 
 /** The flowing gauges near `fix`, from what `useGauges` gave. */
 export function useFlowingNear({ gauges, fetchedAt }, fix) {

@@ -17,10 +17,9 @@ export function useGauge(siteId) {
   const own = useResource(gaugeResource(siteId));
   // Opened from a link, the gauge's own answer goes ahead of the national download.
   const all = useGauges({ enabled: own.status !== 'loading' });
-  const listed = all.find(siteId);
-  const ownIsNewer = own.data && (!listed || own.data.fetchedAt >= all.fetchedAt);
-  const { gauge, fetchedAt, notice } = ownIsNewer ? own.data : { ...all, gauge: listed };
-  const { savedAt, error } = ownIsNewer || !listed ? own : all;
+  const gauge = all.find(siteId);
+  const ownIsNewer = !gauge || own.data?.fetchedAt >= all.fetchedAt;
+  const { fetchedAt = null, notice, savedAt, error } = ownIsNewer ? { ...own, ...own.data } : all;
 
   return {
     gauge,

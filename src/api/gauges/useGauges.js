@@ -1,30 +1,18 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { bySiteId } from '../../../rules/gauges/bySiteId.js';
 import { joinColumns } from '../../../rules/gauges/columns.js';
+import { remember } from '../../../rules/remember.js';
 import { useCore } from '../services/context.js';
 import { useResource } from '../useResource.js';
-import { BOX_PATH, boxResource, CATALOG, LATEST } from './resources.js';
+import { withOwnReadings } from './ownReadings.js';
+import { BOX_PATH, boxResource, CATALOG, catalogFor, LATEST } from './resources.js';
 
 const NO_GAUGES = [];
 const NO_BOX = [0, 0, 0, 0];
 
-// Every screen shares one joined list and one index of it, instead of building its own.
-const joined = new WeakMap();
-const indexes = new WeakMap();
-
-function joinOnce(catalog, latest) {
-  if (joined.get(latest)?.catalog !== catalog)
-    joined.set(latest, { catalog, gauges: joinColumns(catalog, latest) });
-  return joined.get(latest).gauges;
-}
-
-function findIn(gauges, siteId) {
-  if (!indexes.has(gauges)) {
-    const index = new Map();
-    for (const gauge of gauges) index.set(gauge.siteId, gauge);
-    indexes.set(gauges, index);
-  }
-  return indexes.get(gauges).get(siteId) ?? null;
-}
+// Every screen shares one joined list, instead of building its own.
+const joinerOf = remember((catalog) => remember((latest) => joinColumns(catalog, latest)));
 
 /** The box that the Map loaded last, which is all that other screens have until the country arrives. */
 function newestBox(queryClient) {
@@ -40,24 +28,25 @@ function newestBox(queryClient) {
  * `wholeCountry`.
  */
 export function useGauges({ firstBox = null, wholeCountry = false, enabled = true } = {}) {
-  const { cache, queryClient } = useCore();
+  const { cache, ownReadings, queryClient } = useCore();
   const isHeld = ({ path }) => cache.has(path) || Boolean(queryClient.getQueryData([path]));
   const wantsBox = enabled && firstBox !== null && !(isHeld(CATALOG) && isHeld(LATEST));
   const box = useResource(boxResource(wantsBox ? firstBox : NO_BOX), { enabled: wantsBox });
   const wantsCountry = enabled && !(wantsBox && box.status === 'loading');
-  const catalog = useResource(CATALOG, { enabled: wantsCountry });
   const latest = useResource(LATEST, { enabled: wantsCountry });
+  const catalog = useResource(catalogFor(latest.data), { enabled: wantsCountry });
 
   const complete = Boolean(catalog.data && latest.data);
   const meanwhile = complete || wholeCountry ? undefined : newestBox(queryClient);
   const source = complete ? { value: latest.data, savedAt: latest.savedAt } : meanwhile;
-  const gauges = complete ? joinOnce(catalog.data, latest.data) : (source?.value.gauges ?? NO_GAUGES);
+  const listed = complete ? joinerOf(catalog.data)(latest.data) : (source?.value.gauges ?? NO_GAUGES);
+  const gauges = useStore(ownReadings, (own) => withOwnReadings(listed, own));
   const error = complete ? latest.error : (latest.error ?? catalog.error);
   const unready = error ? 'error' : 'loading';
 
   return {
     gauges,
-    find: useMemo(() => (siteId) => findIn(gauges, siteId), [gauges]),
+    find: useCallback((siteId) => bySiteId(gauges).get(siteId) ?? null, [gauges]),
     complete,
     status: source ? 'ready' : unready,
     error,

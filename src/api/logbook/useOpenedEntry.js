@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { BLANK_ENTRY } from '../../../rules/logbook/entry.js';
 import { toIso } from '../../../rules/time.js';
-import { gaugePath } from '../gauges/resources.js';
 import { useGauges } from '../gauges/useGauges.js';
 import { useFavorites } from '../preferences/useFavorites.js';
 import { useCore } from '../services/context.js';
@@ -22,14 +21,11 @@ export function useSavedEntry(id) {
 
 /** An unsaved entry for now, at the gauge `siteId` if there is one. Null while its name is loading. */
 export function useNewEntry(siteId) {
-  const { clock, newId, queryClient } = useCore();
+  const { clock, newId } = useCore();
   const [blank] = useState(() => ({ ...BLANK_ENTRY, id: newId(), at: toIso(clock.now()) }));
   const country = useGauges({ wholeCountry: true });
   const { favorites } = useFavorites();
-  const gauge =
-    country.find(siteId) ??
-    queryClient.getQueryData([gaugePath(siteId)])?.value.gauge ??
-    favorites.find((favorite) => favorite.siteId === siteId);
+  const gauge = country.find(siteId) ?? favorites.find((favorite) => favorite.siteId === siteId);
   const withoutGauge = siteId && country.status === 'loading' ? null : blank;
   return useFirst(gauge ? { ...blank, siteId, gaugeName: gauge.name } : withoutGauge);
 }

@@ -13,10 +13,5 @@ export function useFavorites() {
       return [...all, { siteId, name, lat, lon, addedAt: toIso(clock.now()) }];
     });
 
-  return {
-    favorites,
-    unreadable,
-    toggle,
-    isFavorite: (siteId) => favorites.some((favorite) => favorite.siteId === siteId),
-  };
+  return { favorites, unreadable, toggle };
 }

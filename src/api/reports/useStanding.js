@@ -2,10 +2,8 @@ import { useEffect, useState } from 'react';
 import { standingOf, subjectOf } from '../../../rules/reports/standing.js';
 import { SECOND } from '../../../rules/time.js';
 import { useLocation } from '../device/useLocation.js';
-import { gaugeResource } from '../gauges/resources.js';
 import { useGauges } from '../gauges/useGauges.js';
 import { useWaterAt } from '../rivers/useWaterAt.js';
-import { useResource } from '../useResource.js';
 
 /** The phone's own time, uncorrected, since that is what it stamps a fix with. */
 function useDeviceNow() {
@@ -17,15 +15,10 @@ function useDeviceNow() {
   return now;
 }
 
-function useOpenedGauge(siteId) {
-  const listed = useGauges().find(siteId);
-  const own = useResource(gaugeResource(siteId), { enabled: Boolean(siteId) && !listed });
-  return own.data?.gauge ?? listed;
-}
-
 /** Live `standingOf` and `subjectOf`, for a sheet that was opened from a gauge or, with null, from the Map. */
 export function useStanding(siteId) {
   const { permission, fix, ask, openSettings } = useLocation({ precise: true });
+  const openedGauge = useGauges().find(siteId);
   const place = useWaterAt(fix, siteId);
   const standing = standingOf({ permission, fix, place }, useDeviceNow());
 
@@ -35,5 +28,5 @@ export function useStanding(siteId) {
     if (answer.status === permission.status && answer.status !== 'undetermined') openSettings();
   }
 
-  return { standing, fix, subject: subjectOf(standing, fix, useOpenedGauge(siteId)), allowLocation };
+  return { standing, fix, subject: subjectOf(standing, fix, openedGauge), allowLocation };
 }

@@ -14,16 +14,16 @@ const LOADING = { kind: 'loading' };
 // Someone who is known to be at the water waits no longer than this to learn whose gauge it is.
 const PATIENCE = 8 * SECOND;
 
-/** The gauges in reach of the fix's cell. Until the country's list arrives, the preferred one stands alone. */
+/** The gauges in reach of the fix's cell. The preferred one does not wait for the country's list. */
 function useGaugesInReach(fix, preferredSiteId) {
   const all = useGauges();
-  const needsOwn = Boolean(preferredSiteId) && all.status !== 'ready';
-  const own = useResource(gaugeResource(preferredSiteId), { enabled: needsOwn }).data?.gauge;
-  const alone = needsOwn && own;
+  useResource(gaugeResource(preferredSiteId), {
+    enabled: preferredSiteId !== null && !all.find(preferredSiteId),
+  });
   const { lat, lon } = fix ? areaOf(fix) : {};
   const gauges = useMemo(
-    () => (lat === undefined ? [] : gaugesInReach({ lat, lon }, alone ? [alone] : all.gauges)),
-    [lat, lon, alone, all.gauges],
+    () => (lat === undefined ? [] : gaugesInReach({ lat, lon }, all.gauges)),
+    [lat, lon, all.gauges],
   );
   return { gauges, awaitsGauges: all.status === 'loading' };
 }

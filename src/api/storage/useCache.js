@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useCore } from '../services/context.js';
 
 export function useCache() {
-  const { cache, queryClient, toasts } = useCore();
+  const { cache, ownReadings, queryClient, toasts } = useCore();
   const [size, setSize] = useState(cache.size);
   useFocusEffect(useCallback(() => setSize(cache.size()), [cache]));
 
@@ -12,6 +12,7 @@ export function useCache() {
     setSize(cache.size());
     // What is still in memory would otherwise look fresh, and so not be saved again for the next trip.
     queryClient.resetQueries({ predicate: ({ meta }) => Boolean(meta?.isResource) });
+    ownReadings.setState({}, true);
     toasts.success('Cache cleared');
   }
 
