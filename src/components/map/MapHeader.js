@@ -28,7 +28,12 @@ export function MapHeader({ gaugeData, banner, near, rows, visible, onPick, onLa
   }
 
   return (
-    <View accessibilityViewIsModal={matches !== null} style={[styles.screen, matches && styles.searching]}>
+    // If this could collapse, a phone would move the search box as results appear, and close the keyboard.
+    <View
+      collapsable={false}
+      accessibilityViewIsModal={matches !== null}
+      style={[styles.screen, matches && styles.searching]}
+    >
       <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + 12 }]}>
         <SearchBox
           floating={!matches}

@@ -40,6 +40,7 @@ export function Sheet({ title, onClose, footer, scroll = true, inModal = false, 
       />
       <View
         {...(!inModal && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: Math.max(insets.bottom, MARGIN) }]}
       >
