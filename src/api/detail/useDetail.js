@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+import { catchUpWithSeries } from '../../../rules/gauges/catchUp.js';
 import { useNow } from '../device/useNow.js';
 import { useBanner } from '../gauges/useBanner.js';
 import { useGauge } from '../gauges/useGauge.js';
@@ -11,8 +13,8 @@ import { useUnits } from '../preferences/useSettings.js';
 import { useSaveRiversAround } from '../rivers/useSaveRiversAround.js';
 
 /**
- * All that is known of one gauge. `view` is what most of its sections draw from. `named` is the gauge, or the
- * favorite that has outlived it.
+ * All that is known of one gauge. `view` is what most of its sections draw from. A favorite keeps the
+ * `name` of a gauge that is gone. `toggleFavorite` is null where there is nothing to star.
  */
 export function useDetail(siteId) {
   // Requests leave in this order, and none waits for another.
@@ -20,24 +22,25 @@ export function useDetail(siteId) {
   const reading = useGauge(siteId);
   const check = useAlerts(siteId);
   const outlook = useOutlook(siteId);
-  const { gauge, normals, status } = reading;
+  const { normals, status } = reading;
+  const gauge = useMemo(() => catchUpWithSeries(reading.gauge, series.data), [reading.gauge, series.data]);
   useSaveRiversAround(gauge);
 
   const { favorites, toggle } = useFavorites();
   const { ranges, setRange } = useRanges();
   const favorite = favorites.find((each) => each.siteId === siteId);
-  const named = gauge ?? favorite;
+  const place = gauge ?? favorite;
 
   return {
     status,
-    named,
+    name: place?.name ?? null,
     series,
     normals,
     check,
     view: { gauge, outlook, range: ranges[siteId], units: useUnits(), now: useNow() },
     banner: useBanner(reading),
     isFavorite: Boolean(favorite),
-    toggleFavorite: () => toggle(named),
+    toggleFavorite: place ? () => toggle(place) : null,
     saveRange: (range) => setRange(siteId, range),
     refresh: useRefreshGauges([siteId]),
   };

@@ -26,11 +26,13 @@ import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 
+const NAME_GONE_AT = 72;
+
 const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
 
 function Actions({ gauge, mayLocate }) {
   const router = useRouter();
-  const addEntry = () => router.push(`/entry/new?siteId=${gauge.siteId}`);
+  const addEntry = () => router.navigate(`/entry/new?siteId=${gauge.siteId}`);
   const post = () => router.navigate(`/post?siteId=${gauge.siteId}`);
   const postLook = useIsAtWater(gauge, { enabled: mayLocate }) ? 'primary' : 'muted';
   return (
@@ -41,52 +43,72 @@ function Actions({ gauge, mayLocate }) {
   );
 }
 
-function Sections({ view, check, saveRange }) {
+function PastVisits({ view, visits }) {
   const router = useRouter();
+  return <Visits {...view} visits={visits} onPress={({ id }) => router.navigate(`/entry/${id}`)} />;
+}
+
+function Sections({ view, check, saveRange }) {
   const visits = useVisits(view.gauge.siteId);
   return (
     <>
       <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} />
       <MyRange {...view} visits={visits} onSave={saveRange} />
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
-      <Visits {...view} visits={visits} onPress={({ id }) => router.push(`/entry/${id}`)} />
+      <PastVisits view={view} visits={visits} />
       <FinePrint {...view} check={check} />
+    </>
+  );
+}
+
+function WithoutReading({ siteId, name, status, view, refresh }) {
+  const router = useRouter();
+  const visits = useVisits(siteId);
+  const knownAs = name ?? visits[0]?.gaugeName;
+  const wasKnown = Boolean(knownAs);
+  return (
+    <>
+      {wasKnown && <GaugeName name={knownAs} siteId={siteId} />}
+      <NoGauge
+        status={status}
+        wasKnown={wasKnown}
+        onRetry={refresh}
+        onOpenMap={() => router.dismissTo('/')}
+      />
+      {status !== 'loading' && <PastVisits view={view} visits={visits} />}
     </>
   );
 }
 
 export default function GaugeScreen() {
   const { siteId } = useLocalSearchParams();
-  const router = useRouter();
   const detail = useDetail(siteId);
-  const { named, view, series, normals, check } = detail;
+  const { name, view, series, normals, check } = detail;
   const { showsChart, showsRest } = useStages(series.status === 'loading');
   const [scrubbing, setScrubbing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <Screen
       key={siteId}
-      header={<DetailHeader {...detail} onBack={useGoBack()} />}
+      header={<DetailHeader {...detail} isScrolled={isScrolled} onBack={useGoBack()} />}
       footer={view.gauge && <Actions gauge={view.gauge} mayLocate={showsRest} />}
       refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} enabled={!scrubbing} />}
       scrollEnabled={!scrubbing}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NAME_GONE_AT)}
     >
       <Alerts alerts={check.alerts} now={view.now} timeZone={view.gauge?.timeZone} />
       <DataBanner {...detail.banner} />
-      {named && <GaugeName name={named.name} siteId={siteId} />}
       {view.gauge ? (
         <>
+          <GaugeName name={name} siteId={siteId} />
           <Reading {...view} />
           {showsChart && <ChartCard {...view} series={series} normals={normals} onScrub={setScrubbing} />}
           {showsRest && <Sections {...detail} />}
         </>
       ) : (
-        <NoGauge
-          status={detail.status}
-          wasKnown={Boolean(named)}
-          onRetry={detail.refresh}
-          onOpenMap={() => router.dismissTo('/')}
-        />
+        <WithoutReading {...detail} siteId={siteId} />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../../rules/gauges/names/index.js';
 import { NOT_CHECKED_TAG } from '../gauges/tags.js';
 import { BackHeader } from '../ui/headers.js';
 import { IconButton } from '../ui/IconButton.js';
@@ -6,13 +7,16 @@ import { Tag } from '../ui/Tag.js';
 
 const styles = StyleSheet.create({ check: { flexShrink: 1, marginRight: 4 } });
 
-/** A failed alert check is told here, where it moves nothing beneath it. */
-export function DetailHeader({ status, named, check, isFavorite, toggleFavorite, onBack }) {
+/**
+ * A failed alert check is told here, where it moves nothing beneath it. Once the screen `isScrolled`, the
+ * river's name takes that place.
+ */
+export function DetailHeader({ status, name, check, isFavorite, toggleFavorite, isScrolled, onBack }) {
   const alertsNotChecked = status === 'ready' && check.state === 'notChecked';
   return (
-    <BackHeader onBack={onBack}>
-      <View style={styles.check}>{alertsNotChecked && <Tag {...NOT_CHECKED_TAG} />}</View>
-      {named && (
+    <BackHeader reminder={isScrolled && name ? displayName(name).river : null} onBack={onBack}>
+      <View style={styles.check}>{alertsNotChecked && !isScrolled && <Tag {...NOT_CHECKED_TAG} />}</View>
+      {toggleFavorite && (
         <IconButton
           icon={isFavorite ? 'star' : 'star-outline'}
           label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}

@@ -1,19 +1,38 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../../rules/gauges/names/index.js';
 import { siteLabel } from '../../../rules/gauges/readingWords.js';
 import { Text } from '../ui/Text.js';
 
 const LONG_NAME = 26;
+const DOT_WIDTH = 14;
+
+// The dot hangs in the gap before the site number, and is clipped when that wraps to a line of its own.
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: DOT_WIDTH, overflow: 'hidden' },
+  place: { maxWidth: '100%' },
+  dot: { position: 'absolute', left: -DOT_WIDTH, width: DOT_WIDTH },
+});
 
 export function GaugeName({ name, siteId }) {
   const { river, place } = displayName(name);
-  const unbrokenSite = siteLabel(siteId).replace(' ', '\u00a0');
   return (
     <View>
       <Text variant={river.length > LONG_NAME ? 'title' : 'display'}>{river}</Text>
-      <Text color="muted" selectable>
-        {[place, unbrokenSite].filter(Boolean).join(' · ')}
-      </Text>
+      <View style={styles.line}>
+        {place !== '' && (
+          <Text color="muted" selectable style={styles.place}>
+            {place}
+          </Text>
+        )}
+        <View>
+          <Text aria-hidden color="muted" center style={styles.dot}>
+            ·
+          </Text>
+          <Text color="muted" selectable>
+            {siteLabel(siteId)}
+          </Text>
+        </View>
+      </View>
     </View>
   );
 }

@@ -27,12 +27,19 @@ export function TabHeader({ title, children }) {
   );
 }
 
-/** The top of a screen that was opened from another. */
-export function BackHeader({ title, onBack, children }) {
+/** The top of a screen that was opened from another. A `reminder` stands for a title that has scrolled away. */
+export function BackHeader({ title, reminder, onBack, children }) {
   return (
     <View style={styles.back}>
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-      <View style={styles.backTitle}>{title && <Text variant="title">{title}</Text>}</View>
+      <View style={styles.backTitle}>
+        {title && <Text variant="title">{title}</Text>}
+        {reminder && (
+          <Text aria-hidden variant="heading" numberOfLines={1}>
+            {reminder}
+          </Text>
+        )}
+      </View>
       {children}
     </View>
   );
