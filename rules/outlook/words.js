@@ -24,7 +24,11 @@ export const CATEGORY_WORDS = {
   major: 'Major flooding',
 };
 
-const DIRECTIONS = { rising: 'Rising to', falling: 'Falling to', steady: 'Near' };
+const DIRECTIONS = {
+  rising: { verb: 'Rising to', timing: 'By' },
+  falling: { verb: 'Falling to', timing: 'By' },
+  steady: { verb: 'Forecast to stay near', timing: 'Through' },
+};
 const PART_WORDS = { forecast: 'river forecast', rain: 'rain', upstream: 'upstream gauges' };
 
 /** `[{name, value}]`, lowest first. */
@@ -60,7 +64,7 @@ function keyPointOf(forecast, gauge, now) {
   const direction = trendBetween(param, level, end[param]);
   // A forecast that only climbs, but starts far under the river, has been overtaken: it predicts no fall.
   if (crest.isLast && !crest.isFirst && direction === 'falling') return { ...end, verb: 'High of', isPassed };
-  return { ...end, verb: DIRECTIONS[direction], isEnd: true };
+  return { ...end, ...DIRECTIONS[direction] };
 }
 
 /** For a forecast that has points ahead. */
@@ -71,7 +75,7 @@ export function forecastLine({ forecast, floodStages }, { gauge, units, now }) {
     ({ value }) => point.height !== null && point.height >= value,
   );
   const detail = [
-    `${point.isEnd ? 'By' : 'Expected'} ${when}${stage ? `, in ${stage.name.toLowerCase()} stage` : ''}.`,
+    `${point.timing ?? 'Expected'} ${when}${stage ? `, in ${stage.name.toLowerCase()} stage` : ''}.`,
     point.isPassed && 'The latest reading is already higher.',
     `NOAA forecast, issued ${formatAhead(forecast.issuedAt, now, gauge.timeZone)}.`,
   ];

@@ -98,7 +98,7 @@ for (const kind of ['serverError', 'hang']) {
 
     await expect(page.getByTestId('reading')).toContainText('cfs');
     await expect(page.getByText(NOT_CHECKED)).toBeVisible();
-    await expect(page.getByText('Hourly readings only')).toBeVisible();
+    await expect(page.getByText('Some readings are missing')).toBeVisible();
     await expect(page.getByTestId('chart')).toBeVisible();
     await expect(page.getByTestId('fine-print')).toContainText(/: river forecast, rain, upstream gauges\./);
     await expect(page.locator('body')).not.toContainText(/No flood alerts|No rain|What’s coming|Offline/);

@@ -31,7 +31,7 @@ const capitalize = (key) =>
 
 function casePart(text) {
   if (/^\d+(ST|ND|RD|TH)$/i.test(text)) return text.toLowerCase();
-  const hasOwnCase = text !== upper(text);
+  const hasOwnCase = text !== upper(text) && !/^Mc[A-Z]{2}/.test(text);
   const isInitials = INITIALS.has(text) || (!/[AEIOUY]/.test(text) && !NOT_INITIALS.has(text));
   return hasOwnCase || isInitials || /[\d&]/.test(text) ? text : capitalize(text);
 }

@@ -48,7 +48,7 @@ function blankFor(series, { param, days }) {
 
 function Caveat({ series: { partial, fetchedAt }, now }) {
   const caveats = [
-    partial && 'Hourly readings only. The full chart is unavailable right now.',
+    partial && 'Some readings are missing. The full chart is unavailable right now.',
     now - fetchedAt > HOUR && `Chart as of ${formatMoment(fetchedAt, now)}.`,
   ].filter(Boolean);
   if (caveats.length === 0) return null;

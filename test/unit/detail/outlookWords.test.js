@@ -50,7 +50,7 @@ test('a forecast with no crest ahead says where it is heading, and one that the 
   assert.equal(lineOf([500, 2000]).title, 'Rising to 2,000 cfs');
   assert.equal(lineOf([390, 200]).title, 'Falling to 200 cfs');
   assert.equal(lineOf([900, 200]).title, 'Crest of 900 cfs');
-  assert.equal(lineOf([405, 405]).title, 'Near 405 cfs');
+  assert.equal(lineOf([405, 405]).title, 'Forecast to stay near 405 cfs');
   assert.equal(lineOf([null, null], [3, 2]).title, 'Falling to 2.00 ft');
   assert.equal(lineOf([100, 200]).title, 'High of 200 cfs');
   assert.match(lineOf([100, 300, 200]).detail, /The latest reading is already higher/);

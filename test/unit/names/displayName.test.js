@@ -54,6 +54,7 @@ test('initials, codes and doubtful abbreviations stay as published', () => {
     BARK RIVER AT HWY C NR ROME, WI > Bark River | at Highway C near Rome, WI
     HOWARD A HANSON RESERVOIR NEAR PALMER, WA > Howard A Hanson Reservoir | near Palmer, WA
     RIO HONDO AT DIAMOND A RANCH, NM > Rio Hondo | at Diamond A Ranch, NM
+    SNAKE RIVER AT McDUFF RAPIDS, ID > Snake River | at McDuff Rapids, ID
     MCKENZIE RIVER ABV HAYDEN BR, OR > McKenzie River | above Hayden Br, OR
     L. Cataouatche at Whiskey Canal, LA > L. Cataouatche | at Whiskey Canal, LA`);
 });
