@@ -52,9 +52,8 @@ export function resourceQuery(core, resource) {
       if (state.error?.kind === 'rejected') return false;
       if (state.error) return state.error.retryAfterMs ?? RETRY_AFTER;
       if (!state.data) return false;
-      // Counted from the last update: a value that changed with every render would keep resetting the timer.
-      const sinceUpdate = Date.now() - state.dataUpdatedAt;
-      const seconds = Math.ceil((freshFor(state.data) + sinceUpdate) / SECOND);
+      // The time left, in whole seconds, since the timer starts again whenever this changes.
+      const seconds = Math.ceil(freshFor(state.data) / SECOND);
       return Math.min(Math.max(seconds, 1) * SECOND, LONGEST_TIMER);
     },
   };
