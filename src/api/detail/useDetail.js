@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-import { catchUpWithSeries } from '../../../rules/gauges/catchUp.js';
 import { useNow } from '../device/useNow.js';
 import { useBanner } from '../gauges/useBanner.js';
 import { useGauge } from '../gauges/useGauge.js';
@@ -22,8 +20,7 @@ export function useDetail(siteId) {
   const reading = useGauge(siteId);
   const check = useAlerts(siteId);
   const outlook = useOutlook(siteId);
-  const { normals, status } = reading;
-  const gauge = useMemo(() => catchUpWithSeries(reading.gauge, series.data), [reading.gauge, series.data]);
+  const { gauge, normals, status } = reading;
   useSaveRiversAround(gauge);
 
   const { favorites, toggle } = useFavorites();

@@ -1,20 +1,25 @@
-// A gauge that is opened or starred is also fetched on its own, and can then be ahead of the country's list.
-// Every list takes that reading, so that no two screens disagree.
-import { shallow } from 'zustand/vanilla/shallow';
+// A gauge that is opened or starred is also fetched on its own, with its chart, and either can be ahead of the
+// country's list. Every list takes that reading, so that no two screens disagree.
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { bySiteId } from '../../../rules/gauges/bySiteId.js';
+import { catchUpWithSeries } from '../../../rules/gauges/catchUp.js';
 import { remember } from '../../../rules/remember.js';
+import { seriesResource } from './resources.js';
 
 const SHOWN_FIELDS = ['latestAt', 'heightAt', 'latestCfs', 'latestHeightFt', 'status', 'flowClass', 'trend'];
 
-/** A store of the gauges that were fetched on their own, by site id. */
+/** A store of `{gauge, series}` by site id, as far as each has been fetched. */
 export function createOwnReadings(queryClient) {
   const store = createStore(() => ({}));
-  queryClient.getQueryCache().subscribe(({ type, query: { state } }) => {
-    const gauge = type === 'updated' && state.data?.value?.gauge;
-    if (!gauge) return;
+  const keep = (siteId, part) => store.setState((all) => ({ [siteId]: { ...all[siteId], ...part } }));
+
+  queryClient.getQueryCache().subscribe(({ type, query: { queryKey, state } }) => {
+    const answer = state.data?.value;
+    if (type !== 'updated' || !answer) return;
     const isGone = state.error?.kind === 'rejected';
-    store.setState({ [gauge.siteId]: isGone ? null : gauge });
+    if (answer.gauge) keep(answer.gauge.siteId, { gauge: isGone ? null : answer.gauge });
+    if (queryKey[0] === seriesResource(answer.siteId).path) keep(answer.siteId, { series: answer });
   });
   return store;
 }
@@ -23,18 +28,27 @@ const isAhead = (own, listed) =>
   !listed ||
   (own.fetchedAt >= listed.fetchedAt && SHOWN_FIELDS.some((field) => own[field] !== listed[field]));
 
-const lastMergeOf = remember((gauges) => ({ ahead: [], merged: gauges }));
+const caughtUp = remember((gauge) => remember((series) => catchUpWithSeries(gauge, series)));
+
+/** The gauge as it is better known than in the list, or null. */
+function newerThan(listed, { gauge, series }) {
+  const fetchedLast = gauge && isAhead(gauge, listed) ? gauge : listed;
+  const newest = fetchedLast && series ? caughtUp(fetchedLast)(series) : fetchedLast;
+  return newest === listed ? null : newest;
+}
+
+const lastMergeOf = remember((gauges) => ({ newer: [], merged: gauges }));
 
 /** `gauges` with the own readings that are ahead of it. It is the same array until those change. */
 export function withOwnReadings(gauges, ownReadings) {
-  const ahead = Object.values(ownReadings).filter(
-    (own) => own && isAhead(own, bySiteId(gauges).get(own.siteId)),
+  const newer = Object.entries(ownReadings).flatMap(
+    ([siteId, own]) => newerThan(bySiteId(gauges).get(siteId), own) ?? [],
   );
   const last = lastMergeOf(gauges);
-  if (!shallow(ahead, last.ahead)) {
+  if (!shallow(newer, last.newer)) {
     const merged = new Map(bySiteId(gauges));
-    for (const own of ahead) merged.set(own.siteId, own);
-    Object.assign(last, { ahead, merged: [...merged.values()] });
+    for (const gauge of newer) merged.set(gauge.siteId, gauge);
+    Object.assign(last, { newer, merged: [...merged.values()] });
   }
   return last.merged;
 }

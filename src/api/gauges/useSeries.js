@@ -4,7 +4,7 @@ import { useResource } from '../useResource.js';
 import { gaugeResource, seriesResource } from './resources.js';
 
 /** A gauge's last 14 days. */
-export const useSeries = (siteId, options) => useResource(seriesResource(siteId), options);
+export const useSeries = (siteId) => useResource(seriesResource(siteId));
 
 export function useFavoriteChartUpkeep() {
   useFavoritesKept(seriesResource, KEEP.last);

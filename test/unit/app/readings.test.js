@@ -3,17 +3,20 @@ import { test } from 'node:test';
 import { QueryClient } from '@tanstack/react-query';
 import { DAY, MINUTE } from '../../../rules/time.js';
 import { createOwnReadings, withOwnReadings } from '../../../src/api/gauges/ownReadings.js';
-import { catalogFor, LATEST } from '../../../src/api/gauges/resources.js';
+import { catalogFor, LATEST, seriesResource } from '../../../src/api/gauges/resources.js';
+import { resourceQuery } from '../../../src/api/resource.js';
 import { BackendError } from '../../../src/api/services/backend.js';
+import { gaugeWith, NOW, seriesOf } from '../chart/support.js';
 
 const gauge = (siteId, latestCfs, fetchedAt) => ({ siteId, latestCfs, fetchedAt });
 
 function startReadings() {
   const queryClient = new QueryClient();
   const store = createOwnReadings(queryClient);
-  const answer = (siteId, queryFn) => queryClient.prefetchQuery({ queryKey: [siteId], queryFn });
+  const answer = (path, queryFn) => queryClient.prefetchQuery({ queryKey: [path], queryFn });
   return {
     receive: (own) => answer(own.siteId, () => ({ value: { gauge: own } })),
+    receiveChart: (value, window) => answer(seriesResource(value.siteId, window).path, () => ({ value })),
     fail: (siteId, kind) => answer(siteId, () => Promise.reject(new BackendError(kind))),
     merge: (gauges) => withOwnReadings(gauges, store.getState()),
   };
@@ -25,6 +28,17 @@ test('of a list’s reading and a gauge’s own, the later fetch wins', async ()
   await receive(gauge('a', 900, 20));
   assert.deepEqual(merge(listAt(10)), [gauge('a', 900, 20), gauge('b', 5, 10)]);
   assert.deepEqual(merge(listAt(30)), listAt(30));
+});
+
+test('a list takes a newer reading from the gauge’s chart, and a past week does not undo that', async () => {
+  const { receiveChart, merge } = startReadings();
+  const earlier = NOW - 15 * MINUTE;
+  const list = [gaugeWith({ latestCfs: 100, latestAt: earlier, fetchedAt: earlier })];
+  const chartTo = (end) => ({ ...seriesOf([100, 120], { end }), siteId: list[0].siteId, fetchedAt: NOW });
+  await receiveChart(chartTo(NOW));
+  await receiveChart(chartTo(NOW - 30 * DAY), { days: 7, end: '2026-12-08' });
+  assert.equal(merge(list)[0].latestCfs, 120);
+  assert.equal(merge(list), merge(list));
 });
 
 test('a list stays the same array until a reading really differs', async () => {
@@ -48,6 +62,16 @@ test('a gauge that the list lacks joins it, until the server says that it is gon
 test('readings are renewed every 15 minutes, and sooner when they came old', () => {
   const minutesFresh = (age) => LATEST.freshMs({ fetchedAt: 0 }, age) / MINUTE;
   assert.deepEqual([0, 15 * MINUTE, 22 * MINUTE, DAY].map(minutesFresh), [15, 15, 8, 3]);
+});
+
+test('a screen that opens late in an answer’s life waits only the rest of it', () => {
+  const { refetchInterval } = resourceQuery({ clock: { now: () => NOW } }, LATEST);
+  function waitAt(age) {
+    const data = { value: { fetchedAt: NOW - age }, savedAt: NOW - age };
+    return refetchInterval({ state: { data } });
+  }
+  assert.equal(waitAt(14 * MINUTE), MINUTE);
+  assert.ok(waitAt(DAY) > 0);
 });
 
 test('the catalog is kept for a day, unless it lacks many of the gauges that have readings', () => {
