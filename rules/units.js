@@ -1,5 +1,5 @@
 // Values are held in cfs, feet, °C, meters, km/h and mm. `units` is `{flowUnit, heightUnit}`.
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 const CMS_PER_CFS = 0.0283168;
 const MM_PER_INCH = 25.4;

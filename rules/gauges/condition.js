@@ -14,7 +14,7 @@ export const CLASS_WORDS = {
   unknown: 'Unknown',
 };
 
-export const TREND_WORDS = { rising: 'Rising', falling: 'Falling', steady: 'Steady' };
+const TREND_WORDS = { rising: 'Rising', falling: 'Falling', steady: 'Steady' };
 
 /** Why a value is missing or doubted: `short` for a row, `long` for Detail. */
 export const STATUS_WORDS = {

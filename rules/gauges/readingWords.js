@@ -26,7 +26,7 @@ function noteOn({ latestCfs, latestHeightFt, medianCfsToday, status }, { flowCla
 }
 
 /** `{word: 'Very high', note: '4.3× today’s median'}` for a gauge in its condition. The note can be null. */
-export const standingOf = (gauge, condition) => ({
+export const conditionWords = (gauge, condition) => ({
   word: gauge.status ? STATUS_WORDS[gauge.status].long : condition.word,
   note: noteOn(gauge, condition),
 });

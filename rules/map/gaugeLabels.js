@@ -10,7 +10,7 @@ const FLOOD_LABELS_FROM_ZOOM = 6;
 const BESIDE_USER_DP = 10;
 
 /** Flow beats height. A `featured` gauge goes first among its kind, and reaches farther for a place. */
-function standingOf({ gauge, x, y }, position, { foundId, favoriteIds }) {
+function priorityOf({ gauge, x, y }, position, { foundId, favoriteIds }) {
   if (gauge.siteId === foundId) return { rank: 5, featured: true };
   if (gauge.status === 'flood') return { rank: 4, featured: true };
   const besideUser = position !== null && Math.hypot(position.x - x, position.y - y) <= BESIDE_USER_DP;
@@ -35,7 +35,7 @@ export function labelGauges({ dots, circles, position }, inputs) {
   return placeLabels({
     dots: wanted
       .filter(({ x, y }) => isOnScreen(view, x, y))
-      .map((dot) => Object.assign(sized(dot), standingOf(dot, position, inputs)))
+      .map((dot) => Object.assign(sized(dot), priorityOf(dot, position, inputs)))
       .sort((a, b) => b.rank - a.rank || b.gauge.latestCfs - a.gauge.latestCfs),
     obstacles: [...dots.map(sized), ...circles.map((circle) => circle.badge), position].filter(Boolean),
     covered,

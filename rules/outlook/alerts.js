@@ -1,7 +1,7 @@
 import { MINUTE } from '../time.js';
 
 export const ALERTS_KEPT = 2 * MINUTE;
-export const CHECK_TOO_OLD_AFTER = 15 * MINUTE;
+const CHECK_TOO_OLD_AFTER = 15 * MINUTE;
 
 /** `expires` is only when the message is due to be replaced, so it counts when the event has no end. */
 export const endOfAlert = (alert) => alert.ends ?? alert.expires;

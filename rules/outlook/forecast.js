@@ -3,7 +3,7 @@ import { STALE_AFTER } from '../gauges/condition.js';
 import { DAY } from '../time.js';
 
 // Most forecasts are issued daily, so one of this age has been left to lapse.
-export const FORECAST_LAPSES_AFTER = 2 * DAY;
+const FORECAST_LAPSES_AFTER = 2 * DAY;
 
 /** The forecast with only its points after `now`, or null if it has none left or has lapsed. */
 export function forecastAhead(forecast, now) {

@@ -5,9 +5,9 @@ import { METERS_PER_MILE } from '../units.js';
 import { metersToBank, metersToPath, nearestOf } from './geometry.js';
 import { FINE_ZOOM, isFineTile, tileAt, tileBox, tilesInBox } from './tiles.js';
 
-export const AT_WATER_M = 30.5;
+const AT_WATER_M = 30.5;
 export const GAUGE_REACH_M = 10 * METERS_PER_MILE;
-export const FIX_MAX_AGE_MS = 30 * SECOND;
+const FIX_MAX_AGE_MS = 30 * SECOND;
 const FIX_MAX_ERROR_M = 50;
 const CLOSE_BY_M = 1000;
 

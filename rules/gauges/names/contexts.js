@@ -24,7 +24,7 @@ export const afterSide = ({ before }) => SIDES.has(before);
 export const afterWater = ({ before }) => WATERS.has(before);
 
 export const beforeFork = ({ after }) => FORKS.has(after);
-export const beforeName = ({ after }) => /^[A-Z][A-Z']/.test(after) && !ENDS_A_NAME.has(after);
+const beforeName = ({ after }) => /^[A-Z][A-Z']/.test(after) && !ENDS_A_NAME.has(after);
 export const beforeNumber = ({ after }) => /^#?\d+[A-Z]?$/.test(after);
 export const beforeOf = ({ after }) => after === 'OF';
 export const beforeRoad = ({ after }) => ROADS.has(after) || after === 'LINE';

@@ -1,3 +1,4 @@
+import { remember } from '../../../rules/remember.js';
 import { isDoubtful, tileSchema } from '../../../rules/rivers/wire.js';
 import { DAY, MINUTE, SECOND } from '../../../rules/time.js';
 import { resourceQuery } from '../resource.js';
@@ -8,12 +9,7 @@ const SLOWEST_RETRY = 5 * MINUTE;
 // The server may have to ask the river feed first.
 const DEADLINE = 45 * SECOND;
 
-const lanes = new WeakMap();
-
-export function laneOf(core) {
-  if (!lanes.has(core)) lanes.set(core, createTileLane(core));
-  return lanes.get(core);
-}
+export const laneOf = remember(createTileLane);
 
 export const tilePath = (key) => `/flowlines/${key}`;
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { conditionOf, freshnessOf, headlineOf } from '../../../rules/gauges/condition.js';
-import { readAtWords, standingOf } from '../../../rules/gauges/readingWords.js';
+import { readAtWords, conditionWords } from '../../../rules/gauges/readingWords.js';
 import { ClassDot } from '../gauges/ClassDot.js';
 import { Measure } from '../gauges/Measure.js';
 import { outlookTags, rangeTags } from '../gauges/tags.js';
@@ -32,7 +32,7 @@ function ReadAt({ what, readAt, now, timeZone }) {
 }
 
 function Standing({ gauge, condition }) {
-  const { word, note } = standingOf(gauge, condition);
+  const { word, note } = conditionWords(gauge, condition);
   return (
     <View style={styles.standing}>
       <View style={styles.class}>

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conditionOf } from '../../../rules/gauges/condition.js';
 import { classifyFlow } from '../../../rules/gauges/flowClass.js';
-import { readAtWords, siteLabel, standingOf } from '../../../rules/gauges/readingWords.js';
+import { readAtWords, siteLabel, conditionWords } from '../../../rules/gauges/readingWords.js';
 import { DAY, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { ZONES, zoneSuffix } from '../../../rules/zoneText.js';
 import { gaugeWith, NOW } from '../chart/support.js';
@@ -14,7 +14,7 @@ function standing(latestCfs, medianCfsToday, fields) {
     flowClass: classifyFlow(latestCfs, medianCfsToday),
     ...fields,
   });
-  return Object.values(standingOf(gauge, conditionOf(gauge, NOW)))
+  return Object.values(conditionWords(gauge, conditionOf(gauge, NOW)))
     .filter(Boolean)
     .join(' | ');
 }

@@ -26,7 +26,7 @@ const AWKWARD = [
   '\u2028',
 ];
 
-export const anyNote = fc.string({
+const anyNote = fc.string({
   unit: fc.oneof(fc.constantFrom(...AWKWARD), fc.string({ unit: 'binary', minLength: 1, maxLength: 1 })),
 });
 

@@ -9,7 +9,7 @@ export const between = (a, b, share) => ({
 });
 
 /** Great-circle distance to the nearest of the paths, found by narrowing down each segment. */
-export function metersToPaths(point, paths) {
+function metersToPaths(point, paths) {
   const segments = paths.flatMap(pairs).map(([a, b]) => ({
     metersAt: (share) => distanceMeters(point, between(a, b, share)),
     length: distanceMeters(between(a, b, 0), between(a, b, 1)),
