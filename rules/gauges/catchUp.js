@@ -1,6 +1,7 @@
-import { latestOf, readingsOf } from '../chart/readings.js';
+import { readingsOf } from '../chart/readings.js';
 import { QUARTER_HOUR } from '../time.js';
 import { headlineOf } from './condition.js';
+import { latestOf } from './latest.js';
 import { describeReadings, summarize } from './readings.js';
 
 /**
