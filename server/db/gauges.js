@@ -1,3 +1,5 @@
+import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
+
 const SITE = 'site_id AS "siteId", source, sensor_ids AS "sensorIds"';
 
 export async function saveSites(db, source, sites, listedAt) {
@@ -42,12 +44,12 @@ export async function readGauges(db, siteIds, monthDays) {
        flow.summary AS flow, flow.sensor_id AS "flowSensorId",
        height.summary AS height, height.sensor_id AS "heightSensorId",
        (SELECT json_object_agg(day, n.days -> day -> 'p50') FROM unnest($2::text[]) AS day) AS medians
-     FROM gauges g
+     FROM ${WANTED_SITES}
+     JOIN ${rowsOfSite('gauges')} g ON true
      JOIN gauge_sources s USING (source)
-     LEFT JOIN sensors flow ON flow.site_id = g.site_id AND flow.param = 'flow'
-     LEFT JOIN sensors height ON height.site_id = g.site_id AND height.param = 'height'
-     LEFT JOIN normals n ON n.site_id = g.site_id
-     WHERE g.site_id = ANY($1)
+     LEFT JOIN ${rowsOfSite('sensors', "param = 'flow'")} flow ON true
+     LEFT JOIN ${rowsOfSite('sensors', "param = 'height'")} height ON true
+     LEFT JOIN ${rowsOfSite('normals')} n ON true
      ORDER BY g.site_id`,
     [siteIds, monthDays],
   );

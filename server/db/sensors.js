@@ -1,10 +1,14 @@
+import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
+
 const SENSOR = 'site_id AS "siteId", param, sensor_id AS "sensorId"';
 
 /** The sites' sensors, as `{siteId, param, sensorId, recent, hasGap}`. `lastOnly` cuts `recent` to one reading. */
 export async function readSensors(db, siteIds, { lastOnly = false } = {}) {
   const recent = lastOnly ? 'json_build_array(recent -> -1) AS recent' : 'recent';
-  const sql = `SELECT ${SENSOR}, ${recent}, has_gap AS "hasGap" FROM sensors WHERE site_id = ANY($1)`;
-  const { rows } = await db.query(sql, [siteIds]);
+  const { rows } = await db.query(
+    `SELECT ${SENSOR}, ${recent}, has_gap AS "hasGap" FROM ${WANTED_SITES}, ${rowsOfSite('sensors')} found`,
+    [[...new Set(siteIds)]],
+  );
   return rows.map((row) => ({
     ...row,
     recent: row.recent.map(([t, value, status]) => ({ t, value, status })),

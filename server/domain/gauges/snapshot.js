@@ -9,7 +9,7 @@ import { USGS } from '../usgs/connections.js';
 import { inBatches } from '../batches.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
 
-const SITES_PER_BATCH = 2000;
+const SITES_PER_BATCH = 1000;
 
 function toGauge(row, readings) {
   const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, fetchedAt } = row;

@@ -1,0 +1,9 @@
+// A national job reads the country in batches. Given `site_id = ANY(batch)`, PostgreSQL scans the whole table
+// for each one, above all while a new table has no statistics. These keep it to the index.
+
+/** Starts a FROM clause with the site ids in $1. */
+export const WANTED_SITES = 'unnest($1::text[]) AS wanted';
+
+/** A table's rows for each wanted site. OFFSET stops the planner from making a plain join of it. */
+export const rowsOfSite = (table, condition = 'true') =>
+  `LATERAL (SELECT * FROM ${table} WHERE site_id = wanted AND ${condition} OFFSET 0)`;
