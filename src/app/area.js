@@ -6,6 +6,9 @@ import { useGauges } from '../api/gauges/useGauges.js';
 import { useUnits } from '../api/preferences/useSettings.js';
 import { useAreaReports } from '../api/reports/useAreaReports.js';
 import { AreaSheet } from '../components/reports/AreaSheet.js';
+import { Crash } from '../components/ui/Crash.js';
+
+export const ErrorBoundary = ({ retry }) => <Crash retry={retry} onBack={useGoBack()} />;
 
 function Area({ area }) {
   const router = useRouter();

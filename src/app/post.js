@@ -4,6 +4,9 @@ import { useGoBack } from '../api/device/useGoBack.js';
 import { useUnits } from '../api/preferences/useSettings.js';
 import { useReportForm } from '../api/reports/useReportForm.js';
 import { PostSheet } from '../components/reports/PostSheet.js';
+import { Crash } from '../components/ui/Crash.js';
+
+export const ErrorBoundary = ({ retry }) => <Crash retry={retry} onBack={useGoBack()} />;
 
 const screenOf = ({ gauge, area }) =>
   gauge ? `/gauge/${gauge.siteId}` : { pathname: '/area', params: area };

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 import { resourceQuery } from '../resource.js';
 import { useCore } from '../services/context.js';
@@ -7,12 +7,15 @@ import { seriesResource } from './resources.js';
 export function useOpenGauge() {
   const core = useCore();
   const router = useRouter();
+  const navigation = useNavigation();
   return useCallback(
     ({ siteId }) => {
+      // The second tap of a double tap would open the gauge on top of itself.
+      if (!navigation.isFocused()) return;
       // The chart travels while the screen is being drawn.
       core.queryClient.prefetchQuery(resourceQuery(core, seriesResource(siteId)));
       router.push(`/gauge/${siteId}`);
     },
-    [core, router],
+    [core, navigation, router],
   );
 }

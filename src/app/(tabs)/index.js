@@ -11,6 +11,8 @@ import { useUnits } from '../../api/preferences/useSettings.js';
 import { useServices } from '../../api/services/context.js';
 import { LiveMap } from '../../components/map/LiveMap.js';
 
+export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
 export default function MapRoute() {
   const viewport = useMapViewport();
   const content = useMapContent(viewport);

@@ -10,6 +10,8 @@ import { useRiverTiles } from '../../api/rivers/useRiverTiles.js';
 import { useServices } from '../../api/services/context.js';
 import { WeekMap } from '../../components/playback/WeekMap.js';
 
+export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
 export default function WeekRoute() {
   const viewport = useWeekViewport();
   const gaugeData = useGauges();

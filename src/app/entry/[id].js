@@ -13,8 +13,9 @@ import { useServices } from '../../api/services/context.js';
 import { EntryForm } from '../../components/logbook/EntryForm.js';
 import { GaugePicker } from '../../components/logbook/GaugePicker.js';
 import { NoEntry } from '../../components/logbook/NoEntry.js';
+import { Crash } from '../../components/ui/Crash.js';
 
-export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+export const ErrorBoundary = ({ retry }) => <Crash retry={retry} onBack={useGoBack()} />;
 
 // A component of its own, so that location is on only while a gauge is being chosen.
 function Picker(props) {

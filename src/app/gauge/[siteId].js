@@ -21,10 +21,11 @@ import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { GaugeReports } from '../../components/reports/GaugeReports.js';
 import { Button } from '../../components/ui/Button.js';
+import { Crash } from '../../components/ui/Crash.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
-export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+export const ErrorBoundary = ({ retry }) => <Crash retry={retry} onBack={useGoBack()} />;
 
 const NAME_GONE_AT = 72;
 

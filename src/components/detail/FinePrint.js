@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { alertCheckWords, uncheckedWords } from '../../../rules/outlook/words.js';
-import { Link } from '../ui/Link.js';
+import { WeatherCredit } from '../reports/WeatherLine.js';
 import { Text } from '../ui/Text.js';
 
 /** `check` is the gauge's `currentAlerts`. */
@@ -12,8 +12,7 @@ export function FinePrint({ gauge, outlook, check, now }) {
         {checks.filter(Boolean).join(' ')}
       </Text>
       <Text variant="caption" color="muted">
-        Gauge data is provisional. Verify conditions at the water. Weather by{' '}
-        <Link url="https://open-meteo.com/">Open-Meteo</Link>.
+        Gauge data is provisional. Verify conditions at the water. Weather by <WeatherCredit />.
       </Text>
     </View>
   );

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { headlineOf } from '../../../rules/gauges/condition.js';
+import { measuresOf } from '../../../rules/logbook/text.js';
 import { formatDate, formatWeekday } from '../../../rules/timeText.js';
 import { formatMeasure } from '../../../rules/units.js';
+import { Stars } from '../logbook/Stars.js';
 import { Button } from '../ui/Button.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
@@ -20,7 +21,7 @@ const styles = StyleSheet.create({
 function Visit({ visit, units, now, onPress }) {
   const at = Date.parse(visit.at);
   const when = `${formatWeekday(at)}, ${formatDate(at, now)}`;
-  const headline = headlineOf({ latestCfs: visit.cfs, latestHeightFt: visit.heightFt });
+  const [headline] = measuresOf(visit);
   const level = headline && formatMeasure(headline.param, headline.value, units);
   const spoken = [when, level, visit.rating && `${visit.rating} of 5 stars`].filter(Boolean);
   return (
@@ -39,11 +40,7 @@ function Visit({ visit, units, now, onPress }) {
             {level}
           </Text>
         )}
-        {visit.rating && (
-          <Text variant="caption" color="accent">
-            {'★'.repeat(visit.rating)}
-          </Text>
-        )}
+        {visit.rating && <Stars rating={visit.rating} />}
       </View>
     </Touchable>
   );

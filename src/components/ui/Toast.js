@@ -8,8 +8,6 @@ import { makeStyles, MARGIN, RADIUS } from './theme.js';
 
 const SHORTEST_MS = 3500;
 const MS_PER_CHARACTER = 70;
-// Clear of the tab bar and of a screen's footer.
-const LIFT = 88;
 
 const useStyles = makeStyles((theme) => ({
   place: { position: 'absolute', left: MARGIN, right: MARGIN, alignItems: 'center', pointerEvents: 'none' },
@@ -33,6 +31,7 @@ function AboveSheets({ children }) {
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
 }
 
+/** At the top, where it hides neither what was just saved nor the buttons under the thumb. */
 export function Toast({ toast, onDone }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -45,7 +44,7 @@ export function Toast({ toast, onDone }) {
 
   return (
     <AboveSheets key={toast.message}>
-      <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <View style={[styles.place, { top: insets.top + 12 }]}>
         <View role="status" style={styles.toast}>
           <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
           <Text variant="strong" color="background" style={styles.message}>
