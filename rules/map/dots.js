@@ -31,21 +31,25 @@ function indexesInView({ xs, ys }, view, margin) {
 }
 
 // The grid is fixed to the world and changes only at half zooms, so panning never reshuffles the dots.
-function thin(indexes, gauges, zoom, rankOf) {
-  const { xs, ys } = positionsOf(gauges);
-  const gridZoom = Math.floor(zoom * 2) / 2;
-  const cellDp = Math.min(9, 2 * dotRadius(gridZoom) + 1.5);
-  const cells = Math.round(scaleAt(gridZoom) / cellDp);
+const gridZoomOf = (zoom) => Math.floor(zoom * 2) / 2;
+
+function thin(indexes, places, { zoom, cellDp, rankOf }) {
+  const { xs, ys } = positionsOf(places);
+  const cells = Math.round(scaleAt(gridZoomOf(zoom)) / cellDp);
   const winners = new Map();
   for (let at = 0; at < indexes.length; at++) {
     const index = indexes[at];
     const cell = ((ys[index] * cells) | 0) * cells + ((xs[index] * cells) | 0);
-    const rank = rankOf(gauges[index]);
+    const rank = rankOf(places[index]);
     const winner = winners.get(cell);
     if (winner === undefined || rank > winner.rank) winners.set(cell, { index, rank });
   }
   return Array.from(winners.values(), (winner) => winner.index);
 }
+
+/** Of any places, the first of the top rank in each grid cell. `thinning` is `{zoom, cellDp, rankOf}`. */
+export const thinOut = (places, thinning) =>
+  thin([...places.keys()], places, thinning).map((index) => places[index]);
 
 /** Every gauge on the screen, drawn or not. */
 export const gaugesInView = (gauges, view) =>
@@ -55,7 +59,9 @@ export const gaugesInView = (gauges, view) =>
 export function placeDots(gauges, view, rankOf, margin = MARGIN) {
   const positions = positionsOf(gauges);
   const near = indexesInView(positions, view, margin);
-  const drawn = view.zoom >= CLOSE_ZOOM ? near : thin(near, gauges, view.zoom, rankOf);
+  const { zoom } = view;
+  const cellDp = Math.min(9, 2 * dotRadius(gridZoomOf(zoom)) + 1.5);
+  const drawn = zoom >= CLOSE_ZOOM ? near : thin(near, gauges, { zoom, cellDp, rankOf });
   return drawn.map((index) => {
     const x = screenX(view, positions.xs[index]);
     const y = screenY(view, positions.ys[index]);

@@ -1,5 +1,5 @@
 // Labels are placed before they are drawn, so their widths are estimated from Inter's letter widths.
-import { createOccupancy } from './occupancy.js';
+import { createOccupancy, squareAround } from './occupancy.js';
 import { isOnScreen, pointText } from './path.js';
 
 export const LABEL = { height: 21, padding: 5, strongSize: 12.5, quietSize: 11, maxFontScale: 2 };
@@ -24,13 +24,6 @@ function sizeOf({ strong, quiet }, fontScale) {
     height: Math.ceil(LABEL.height * fontScale),
   };
 }
-
-const squareAround = ({ x, y, radius }) => ({
-  left: x - radius,
-  top: y - radius,
-  width: 2 * radius,
-  height: 2 * radius,
-});
 
 /** Right, left, above and below; then each of those slid along its side. */
 function placesAround({ x, y, radius }, { width, height }, gap) {

@@ -3,6 +3,13 @@ const CELL = 40;
 const CLEARANCE = 1;
 const NO_BOXES = [];
 
+export const squareAround = ({ x, y, radius }) => ({
+  left: x - radius,
+  top: y - radius,
+  width: 2 * radius,
+  height: 2 * radius,
+});
+
 const touches = (a, b) =>
   a.left < b.left + b.width + CLEARANCE &&
   b.left < a.left + a.width + CLEARANCE &&

@@ -18,5 +18,10 @@ export const pointText = (x, y) => `${numberText(x)} ${numberText(y)}`;
 
 export const dotPath = (x, y) => `M${pointText(x, y)}h.01`;
 
+export function circlePath({ x, y, radius }) {
+  const halfTo = (east) => `a${pointText(radius, radius)} 0 1 0 ${pointText(east, 0)}`;
+  return `M${pointText(x - radius, y)}${halfTo(2 * radius)}${halfTo(-2 * radius)}`;
+}
+
 export const isOnScreen = (view, x, y, margin = 0) =>
   x >= -margin && x <= view.width + margin && y >= -margin && y <= view.height + margin;

@@ -1,12 +1,16 @@
-import { dpOfMeters, screenPoint } from './camera.js';
-import { dotRadius } from './dots.js';
+import { CLOSE_ZOOM, dpOfMeters, screenPoint } from './camera.js';
+import { dotRadius, thinOut } from './dots.js';
+import { createOccupancy, squareAround } from './occupancy.js';
 import { isOnScreen, MARGIN } from './path.js';
 
 export const REPORTS_FROM_ZOOM = 7;
-const BADGE_RADIUS = 11;
+export const BADGE_RADIUS = 11;
 
 // Holds the whole 0.05° cell, so the circle never hints at a spot inside it.
 const AREA_RADIUS_M = 4000;
+// Far out, a busy weekend's circles would bury the gauges.
+const THINNING_CELL_DP = 96;
+const ROOM_FOR_DOT = 8;
 const CORNERS = [
   [1, -1],
   [-1, -1],
@@ -15,23 +19,32 @@ const CORNERS = [
 ];
 
 // A gauge inside a circle takes the taps near it, so the circle has a badge where there is no gauge.
-function placeBadge({ x, y, radius }, dots) {
+function placeBadge({ x, y, radius }, occupancy) {
   const spots = CORNERS.map(([east, south]) => ({
     x: x + east * radius * Math.SQRT1_2,
     y: y + south * radius * Math.SQRT1_2,
     radius: BADGE_RADIUS,
   }));
-  const isClear = (spot) =>
-    dots.every((dot) => Math.abs(dot.x - spot.x) > 20 || Math.abs(dot.y - spot.y) > 20);
-  return spots.find(isClear) ?? spots[0];
+  const badge = spots.find((spot) => occupancy.isFree(squareAround(spot))) ?? spots[0];
+  occupancy.take(squareAround(badge));
+  return badge;
 }
 
-/** Report areas as `{area, x, y, radius, badge}`. */
-export function placeReportCircles(areas, view, dots) {
+/** `{area, x, y, radius}` for each area that comes within `margin` of the screen. */
+export function circlesInView(areas, view, margin = 0) {
   if (view.zoom < REPORTS_FROM_ZOOM) return [];
   const radius = Math.max(4.5 * dotRadius(view.zoom), dpOfMeters(view, AREA_RADIUS_M));
   return areas
-    .map((area) => ({ area, ...screenPoint(view, area), radius }))
-    .filter(({ x, y }) => isOnScreen(view, x, y, MARGIN + radius))
-    .map((circle) => ({ ...circle, badge: placeBadge(circle, dots) }));
+    .map((area) => Object.assign(screenPoint(view, area), { area, radius }))
+    .filter(({ x, y }) => isOnScreen(view, x, y, margin + radius));
+}
+
+/** The circles to draw, each with its `badge`. Far out, only the busiest area of each neighborhood. */
+export function placeReportCircles(areas, view, dots) {
+  const thinning = { zoom: view.zoom, cellDp: THINNING_CELL_DP, rankOf: (area) => area.count };
+  const circles = circlesInView(view.zoom >= CLOSE_ZOOM ? areas : thinOut(areas, thinning), view, MARGIN);
+  if (circles.length === 0) return [];
+  const occupancy = createOccupancy();
+  for (const { x, y } of dots) occupancy.take(squareAround({ x, y, radius: ROOM_FOR_DOT }));
+  return circles.map((circle) => Object.assign(circle, { badge: placeBadge(circle, occupancy) }));
 }

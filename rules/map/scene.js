@@ -46,6 +46,7 @@ export function buildScene(given) {
     view,
     radius,
     dots,
+    areas,
     circles,
     position,
     found: dots.find((dot) => dot.gauge.siteId === foundId) ?? null,

@@ -1,9 +1,27 @@
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from 'expo-router';
+import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
 import { isForeground, onForegroundChange } from '../services/foreground.js';
+
+/** As the router's `useIsFocused`, but a screen hears that it is covered only once the new one is drawn. */
+function useIsInFront() {
+  const navigation = useNavigation();
+  const [inFront, setInFront] = useState(navigation.isFocused);
+
+  useEffect(() => {
+    const update = () => setInFront(navigation.isFocused());
+    const stops = [
+      navigation.addListener('focus', update),
+      navigation.addListener('blur', () => startTransition(update)),
+    ];
+    update();
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
+
+  return inFront;
+}
 
 /** Whether this screen is the one in front, in an app that is in front. */
 export function useIsVisible() {
   const foreground = useSyncExternalStore(onForegroundChange, isForeground);
-  return useIsFocused() && foreground;
+  return useIsInFront() && foreground;
 }

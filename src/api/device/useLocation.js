@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useCore } from '../services/context.js';
 import { useIsVisible } from './useIsVisible.js';
+import { useStoreInFront } from './useStoreInFront.js';
 
 /** `{permission, ask, openSettings}`, without turning location on. `permission` is null at first. */
 export function useLocationPermission() {
@@ -14,7 +15,7 @@ export function useLocationPermission() {
 export function useLocation({ precise = false, enabled = true } = {}) {
   const { locator } = useCore();
   const access = useLocationPermission();
-  const fix = useStore(locator, (state) => state.fix);
+  const fix = useStoreInFront(locator, (state) => state.fix);
   const watching = useIsVisible() && enabled && access.permission?.status === 'granted';
 
   useEffect(() => (watching ? locator.watch({ precise }) : undefined), [locator, watching, precise]);

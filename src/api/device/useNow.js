@@ -1,5 +1,5 @@
-import { useStore } from 'zustand';
 import { useCore } from '../services/context.js';
+import { useStoreInFront } from './useStoreInFront.js';
 
 /** The corrected time, renewed a few times a minute. */
-export const useNow = () => useStore(useCore().clock.ticks, (state) => state.now);
+export const useNow = () => useStoreInFront(useCore().clock.ticks, (state) => state.now);

@@ -12,12 +12,12 @@ import { useRiverTiles } from '../rivers/useRiverTiles.js';
 const FIRST_BOX_FROM_ZOOM = 8;
 
 /** All that the Map draws. */
-export function useMapContent({ ready, settledCamera, settledView }) {
+export function useMapContent({ ready, camera, view: settledView }) {
   // The window stands in for the map's own size, so that loading does not wait for layout.
   const screen = useWindowDimensions();
   const gaugeData = useGauges({
     enabled: ready,
-    firstBox: settledCamera?.zoom >= FIRST_BOX_FROM_ZOOM ? viewOf(settledCamera, screen).box : null,
+    firstBox: camera?.zoom >= FIRST_BOX_FROM_ZOOM ? viewOf(camera, screen).box : null,
   });
 
   // Rivers and reports wait for the gauges, and for any screen in front, which get a weak signal to themselves.

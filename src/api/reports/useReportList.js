@@ -1,22 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { reportsToShow } from '../../../rules/reports/lists.js';
 import { MINUTE } from '../../../rules/time.js';
 import { useIsVisible } from '../device/useIsVisible.js';
 import { useNow } from '../device/useNow.js';
 import { useOffline } from '../device/useOffline.js';
+import { useStoreInFront } from '../device/useStoreInFront.js';
 import { resourceQuery } from '../resource.js';
 import { useCore } from '../services/context.js';
 
 const REFRESH_EVERY = 2 * MINUTE;
-
-const ignoreChanges = () => () => {};
-
-/** Posting takes several writes, and none should wait for the screens behind the sheet to be drawn again. */
-function useOutbox(isVisible) {
-  const { subscribe, getState } = useCore().stores.outbox;
-  return useSyncExternalStore(isVisible ? subscribe : ignoreChanges, getState).value;
-}
 
 function statusOf(list, isCutOff, now) {
   if (isCutOff) return list ? 'saved' : 'error';
@@ -40,7 +33,7 @@ export function useReportList(resource, { enabled = true, chooseList }) {
     refetchInterval: (self) => (self.state.error ? options.refetchInterval(self) : REFRESH_EVERY),
   });
   const list = chooseList(core.queryClient, query.data);
-  const outbox = useOutbox(isVisible);
+  const outbox = useStoreInFront(core.stores.outbox, (state) => state.value);
   const now = useNow();
   const { lagMs } = resource;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { nearbyReach } from '../../../rules/gauges/nearby.js';
 import { useLocation } from '../../api/device/useLocation.js';
@@ -82,6 +83,7 @@ export default function NearbyScreen() {
     units,
     status: country.status,
     now: useNow(),
+    isCovered: !useIsFocused(),
     onPress: useOpenGauge(),
   };
   const lists = [

@@ -15,7 +15,7 @@ export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 export default function WeekRoute() {
   const viewport = useWeekViewport();
   const gaugeData = useGauges();
-  const playback = useWeek(gaugeData.gauges, viewport.settledView);
+  const playback = useWeek(gaugeData.gauges, viewport.view);
 
   return (
     <WeekMap
@@ -23,7 +23,7 @@ export default function WeekRoute() {
       viewport={viewport}
       gaugeData={gaugeData}
       playback={playback}
-      tiles={useRiverTiles(viewport.settledView)}
+      tiles={useRiverTiles(viewport.view)}
       banner={useBanner({ ...gaugeData, ...playback.freshness })}
       rows={{ units: useUnits(), now: useNow() }}
       visible={useIsVisible()}

@@ -1,18 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { distanceMeters } from '../../../rules/geo.js';
 import { CardRow } from '../ui/CardRow.js';
+import { List } from '../ui/List.js';
 import { MARGIN } from '../ui/theme.js';
 import { GaugeRow } from './GaugeRow.js';
-
-// Left on, a re-sort would keep the old top row in place and hide the new one above it.
-const FOLLOW_THE_TOP = { disabled: true };
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN } });
 
 /**
  * Gauges as one card, with distances when there is a point to measure `from`. It needs a parent with a height.
- * `renderRow` takes a GaugeRow's props, to add to them. Other props go to the FlashList.
+ * `renderRow` takes a GaugeRow's props, to add to them. Other props go to the List.
  */
 export function GaugeList({
   gauges,
@@ -24,7 +21,7 @@ export function GaugeList({
   ...listProps
 }) {
   return (
-    <FlashList
+    <List
       data={gauges}
       keyExtractor={(gauge) => gauge.siteId}
       renderItem={({ item: gauge, index }) => (
@@ -33,7 +30,6 @@ export function GaugeList({
         </CardRow>
       )}
       extraData={[units, now]}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}

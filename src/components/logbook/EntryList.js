@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOfEntries } from '../../../rules/logbook/text.js';
 import { List } from '../ui/List.js';
@@ -20,7 +19,7 @@ function DamageNotice({ count, style }) {
   return <Notice message={message} style={style} />;
 }
 
-function Entries({ status, entries, damagedIds, retry, units, now, onOpen }) {
+export function EntryList({ isCovered, status, entries, damagedIds, retry, units, now, onOpen }) {
   if (status !== 'ready') return <Unopened status={status} onRetry={retry} />;
   if (entries.length === 0 && damagedIds.length > 0)
     return <DamageNotice count={damagedIds.length} style={styles.alone} />;
@@ -36,6 +35,7 @@ function Entries({ status, entries, damagedIds, retry, units, now, onOpen }) {
   return (
     <List
       data={entries}
+      isCovered={isCovered}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => <EntryCard entry={item} units={units} now={now} onPress={onOpen} />}
       ListHeaderComponent={<DamageNotice count={damagedIds.length} style={styles.notice} />}
@@ -44,6 +44,3 @@ function Entries({ status, entries, damagedIds, retry, units, now, onOpen }) {
     />
   );
 }
-
-/** Not redrawn while another screen covers it, when its rows could not be measured. */
-export const EntryList = memo(Entries, (_previous, { isCovered }) => isCovered);

@@ -1,40 +1,26 @@
-import { useMemo, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { buildRivers } from '../../../rules/map/rivers.js';
-import { buildScene } from '../../../rules/map/scene.js';
-import { Current } from './layers/Current.js';
-import { Gauges } from './layers/Gauges.js';
-import { Rivers } from './layers/Rivers.js';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { LiveScene } from './LiveScene.js';
 import { MapCanvas } from './MapCanvas.js';
 import { MapControls } from './MapControls.js';
 import { MapHeader } from './MapHeader.js';
 import { MapList } from './MapList.js';
 import { useCoveredBoxes } from './useCoveredBoxes.js';
 import { useMapList } from './useMapList.js';
-import { useReducedMotion } from './useReducedMotion.js';
 
 /** Today's map: gauges, moving rivers and report areas, under the search box and the buttons. */
 export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, units, visible, ...events }) {
   const { view, size } = viewport;
-  const { gaugeData, tiles, areas, favoriteIds } = content;
-  const { gauges } = gaugeData;
-  const { fontScale } = useWindowDimensions();
-  const reducedMotion = useReducedMotion();
+  const { gaugeData } = content;
+  const scene = useRef(null);
   const { covered, cover } = useCoveredBoxes();
   const [foundId, setFoundId] = useState(null);
   const list = useMapList(events);
   const rows = { from: fix, units, now };
 
-  const scene = useMemo(
-    () =>
-      view && buildScene({ gauges, view, now, units, areas, fix, favoriteIds, foundId, fontScale, covered }),
-    [gauges, view, now, units, areas, fix, favoriteIds, foundId, fontScale, covered],
-  );
-  const rivers = useMemo(() => view && buildRivers({ tiles, gauges, view, now }), [tiles, gauges, view, now]);
-
   function handlePress(point) {
     Keyboard.dismiss();
-    list.tap(scene, point);
+    list.tap(scene.current, point);
   }
 
   function handlePick(gauge) {
@@ -43,20 +29,14 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
     events.onOpenGauge(gauge);
   }
 
-  const overlay = (
-    <>
-      <Rivers rivers={rivers} size={size} />
-      <Current rivers={rivers} size={size} moving={visible && !reducedMotion} />
-      <Gauges scene={scene} size={size} />
-    </>
-  );
+  const sceneProps = { content, fix, now, units, foundId, covered, visible };
 
   return (
     <MapCanvas
       testID="live-map"
       BaseMap={BaseMap}
       viewport={viewport}
-      overlay={overlay}
+      renderScene={(drawnView) => <LiveScene ref={scene} view={drawnView} {...sceneProps} />}
       onPress={handlePress}
     >
       {size && (
@@ -66,14 +46,14 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
           logoHeight={BaseMap.logoHeight}
           locate={locate}
           cover={cover}
-          onList={() => scene && list.showAll(scene, gauges)}
+          onList={() => scene.current && list.showAll(scene.current, gaugeData.gauges)}
           onReport={events.onReport}
         />
       )}
       <MapHeader
         gaugeData={gaugeData}
         banner={banner}
-        near={fix ?? viewport.settledView}
+        near={fix ?? view}
         rows={rows}
         visible={visible}
         onPick={handlePick}

@@ -1,10 +1,11 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { driftOf, hasOutrun, isFlung } from '../../../rules/map/camera.js';
+import { driftOf, hasOutrun, isFlung, viewOf } from '../../../rules/map/camera.js';
 import { useTheme } from '../ui/theme.js';
 
 const REDRAW_AT_MOST_EVERY_MS = 250;
+const AT_REST = { camera: null, moving: false, flung: false, passingView: null };
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
@@ -14,47 +15,60 @@ const styles = StyleSheet.create({
   flung: { opacity: 0.5 },
 });
 
-/** Keeps a scene drawn for `view` over a moving map. Nothing else renders during a gesture. */
-function FollowMap({ motion, view, children }) {
-  const { camera, flung } = useStore(motion);
+// What arrives during a gesture waits for the next redraw, instead of costing frames of its own.
+const Scene = memo(
+  function Scene({ view, renderScene }) {
+    return renderScene(view);
+  },
+  (drawn, { view, moving }) => moving && view === drawn.view,
+);
+
+/** Keeps the drawn scene over a moving map. Nothing else renders during a gesture. */
+function FollowMap({ motion, settledView, renderScene }) {
+  const { camera, moving, flung, passingView } = useStore(motion);
+  const view = passingView ?? settledView;
   const { x, y, scale } = driftOf(view, camera ?? view);
-  const transform = [{ translateX: x }, { translateY: y }, { scale }];
+  // Between pixels, every layer would be resampled and blurred.
+  const [translateX, translateY] = [x, y].map((shift) => PixelRatio.roundToNearestPixel(shift));
+  const transform = [{ translateX }, { translateY }, { scale }];
   return (
     <View
       testID="map-scene"
       collapsable={false}
       style={[styles.scene, flung && styles.flung, { width: view.width, height: view.height, transform }]}
     >
-      {children}
+      <Scene view={view} moving={moving} renderScene={renderScene} />
     </View>
   );
 }
 
-function MapWithOverlay({ BaseMap, viewport, onPress, children }) {
+function MapWithOverlay({ BaseMap, viewport, renderScene, onPress }) {
   const theme = useTheme();
   const { view, size, command } = viewport;
   const baseMap = useRef(null);
   const redrawnAt = useRef(0);
   const [opening] = useState({ camera: view, command });
-  const [motion] = useState(() => createStore(() => ({ camera: null, flung: false })));
+  const [motion] = useState(() => createStore(() => AT_REST));
 
   useLayoutEffect(() => {
     if (command === opening.command) return;
     baseMap.current[command.name](command.camera);
-    if (command.name === 'jumpTo') motion.setState({ camera: null, flung: false });
+    if (command.name === 'jumpTo') motion.setState(AT_REST);
   }, [command, opening, motion]);
 
   function handleMove(camera) {
+    const last = motion.getState();
     // The overlay trails a fast map by a few frames, so it dims rather than point at the wrong creek.
-    motion.setState((last) => ({ camera, flung: isFlung(last.camera ?? view, camera) }));
-    if (!hasOutrun(view, camera) || performance.now() - redrawnAt.current < REDRAW_AT_MOST_EVERY_MS) return;
+    motion.setState({ camera, moving: true, flung: isFlung(last.camera ?? view, camera) });
+    const mayRedraw = performance.now() - redrawnAt.current >= REDRAW_AT_MOST_EVERY_MS;
+    if (!mayRedraw || !hasOutrun(last.passingView ?? view, camera)) return;
     redrawnAt.current = performance.now();
-    viewport.onOutrun(camera);
+    motion.setState({ passingView: viewOf(camera, size) });
   }
 
   function handleSettle(camera) {
     viewport.onSettle(camera);
-    motion.setState({ camera, flung: false });
+    motion.setState({ ...AT_REST, camera });
   }
 
   return (
@@ -69,16 +83,14 @@ function MapWithOverlay({ BaseMap, viewport, onPress, children }) {
         onPress={onPress}
       />
       <View aria-hidden style={[styles.overlay, { bottom: BaseMap.logoHeight }]}>
-        <FollowMap motion={motion} view={view}>
-          {children}
-        </FollowMap>
+        <FollowMap motion={motion} settledView={view} renderScene={renderScene} />
       </View>
     </>
   );
 }
 
-/** A base map under an `overlay` of layers drawn for `viewport.view`. Its children float above both. */
-export function MapCanvas({ BaseMap, viewport, overlay, onPress, testID, children }) {
+/** A base map under the layers that `renderScene(view)` draws. Its children float above both. */
+export function MapCanvas({ BaseMap, viewport, renderScene, onPress, testID, children }) {
   const theme = useTheme();
 
   // A hidden tab can report no size at all.
@@ -91,9 +103,7 @@ export function MapCanvas({ BaseMap, viewport, overlay, onPress, testID, childre
   return (
     <View testID={testID} onLayout={handleLayout} style={[styles.canvas, { backgroundColor: theme.land }]}>
       {viewport.view && (
-        <MapWithOverlay BaseMap={BaseMap} viewport={viewport} onPress={onPress}>
-          {overlay}
-        </MapWithOverlay>
+        <MapWithOverlay BaseMap={BaseMap} viewport={viewport} renderScene={renderScene} onPress={onPress} />
       )}
       {children}
     </View>

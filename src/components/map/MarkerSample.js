@@ -12,7 +12,7 @@ export function MarkerSample({ name, ringed = false, radius = 7 }) {
   const markers = markerLayers(ONE_DOT, () => name, radius);
   return (
     <View aria-hidden style={SIZE}>
-      <Layer {...SIZE} margin={0}>
+      <Layer size={SIZE} margin={0}>
         {ringed && <Rings rings={markers} />}
         <Markers markers={markers} />
       </Layer>

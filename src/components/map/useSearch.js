@@ -5,7 +5,9 @@ import { searchGauges } from '../../../rules/gauges/search.js';
 /** The typed `query` and its `matches`, which are null while nothing is typed. */
 export function useSearch(gauges, near) {
   const [query, setQuery] = useState('');
-  const words = useDeferredValue(query.trim());
+  const deferred = useDeferredValue(query.trim());
+  // Results may lag behind typing, but go at once.
+  const words = query === '' ? '' : deferred;
   const matches = useMemo(
     () => (words ? searchGauges(gauges, words, { near }) : null),
     [gauges, words, near],

@@ -1,14 +1,8 @@
-import { useMemo } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-import { buildRivers } from '../../../rules/map/rivers.js';
-import { buildWeekScene, frameAt, WEEK_MARGIN } from '../../../rules/map/week.js';
 import { DataBanner } from '../gauges/DataBanner.js';
 import { GaugesPending } from '../map/GaugesPending.js';
-import { Layer } from '../map/layers/Layer.js';
-import { Markers, Rings } from '../map/layers/Markers.js';
-import { Rivers } from '../map/layers/Rivers.js';
 import { MapCanvas } from '../map/MapCanvas.js';
 import { MapList } from '../map/MapList.js';
 import { useMapList } from '../map/useMapList.js';
@@ -17,23 +11,13 @@ import { MARGIN } from '../ui/theme.js';
 import { PlayerControls } from './PlayerControls.js';
 import { usePlayer } from './usePlayer.js';
 import { WeekHeader } from './WeekHeader.js';
+import { WeekScene } from './WeekScene.js';
 
 const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },
   top: { gap: 8, marginHorizontal: MARGIN, pointerEvents: 'box-none' },
   bottom: { position: 'absolute', left: MARGIN, right: MARGIN },
 });
-
-function Frame({ scene, size, player }) {
-  const step = useStore(player, (state) => state.step);
-  const { markers, rings } = useMemo(() => frameAt(scene, step), [scene, step]);
-  return (
-    <Layer {...size} margin={WEEK_MARGIN}>
-      <Rings rings={rings} />
-      <Markers markers={markers} />
-    </Layer>
-  );
-}
 
 /** The past week's map. `playback` is what `useWeek` gives, and `rows` are props for a list of gauges. */
 export function WeekMap({
@@ -48,29 +32,21 @@ export function WeekMap({
   onOpenGauge,
 }) {
   const insets = useSafeAreaInsets();
-  const { view, size } = viewport;
+  const { view } = viewport;
   const { gauges } = gaugeData;
   const { week } = playback;
   const player = usePlayer({ visible, playable: week !== null });
   const list = useMapList({ onOpenGauge });
-
-  const scene = useMemo(() => view && buildWeekScene({ gauges, week, view }), [gauges, week, view]);
-  const rivers = useMemo(() => view && buildRivers({ tiles, view }), [tiles, view]);
-
-  const overlay = (
-    <>
-      <Rivers rivers={rivers} size={size} />
-      <Frame scene={scene} size={size} player={player} />
-    </>
-  );
+  const scene = useRef(null);
+  const sceneProps = { gauges, week, tiles, player };
 
   return (
     <MapCanvas
       testID="week-map"
       BaseMap={BaseMap}
       viewport={viewport}
-      overlay={overlay}
-      onPress={(point) => list.tap(scene, point) && player.getState().pause()}
+      renderScene={(drawnView) => <WeekScene ref={scene} view={drawnView} {...sceneProps} />}
+      onPress={(point) => list.tap(scene.current, point) && player.getState().pause()}
     >
       <LargestText value={LARGEST_ON_MAP}>
         <View style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top + 12 }]}>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // Left on, a new or re-sorted top row would be hidden above the old one.
@@ -11,7 +11,7 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
  * A FlashList that steps out while its screen is hidden with `display: none`, and comes back at the same row.
  * Every row measures 0 there, so it would draw them all in trying to fill the view.
  */
-export function List({ ref, ...listProps }) {
+function RoomAwareList({ ref, ...listProps }) {
   const list = useRef(null);
   const [place, setPlace] = useState({ hasRoom: true, topRow: 0 });
   useImperativeHandle(ref, () => list.current);
@@ -38,3 +38,6 @@ export function List({ ref, ...listProps }) {
     </View>
   );
 }
+
+/** Not redrawn while it `isCovered` by another screen, when its rows could not be measured. */
+export const List = memo(RoomAwareList, (_drawn, { isCovered = false }) => isCovered);

@@ -35,7 +35,7 @@ const turnOf = (phase) => ({
 function Dashes({ strokes, size, phase }) {
   const { dash } = useTheme();
   return (
-    <Layer {...size} margin={0}>
+    <Layer size={size} margin={0}>
       {strokes.map(({ key, pace, width, dashedPath }) => (
         <Path
           key={key}

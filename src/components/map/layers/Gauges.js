@@ -9,23 +9,23 @@ import { Position } from './Position.js';
 import { ReportBadges, ReportCircles } from './ReportCircles.js';
 
 /** A scene from `buildScene`. */
-export const Gauges = memo(function Gauges({ scene, size }) {
+export const Gauges = memo(function Gauges({ scene }) {
   const { accent } = useTheme();
-  const { position, circles, found, radius, markers, stems, labels } = scene;
+  const { view, position, circles, found, radius, markers, stems, labels } = scene;
   const user = position && <Position position={position} gaugeRadius={radius} />;
   // Up close the user must not hide the gauge beside them; far out, a crowd of gauges must not hide the user.
-  const isClose = scene.view.zoom >= CLOSE_ZOOM;
+  const isClose = view.zoom >= CLOSE_ZOOM;
   return (
     <>
       {isClose && user}
-      <Layer {...size}>
+      <Layer size={view}>
         <ReportCircles circles={circles} />
+        <ReportBadges circles={circles} />
         {found && <Circle cx={found.x} cy={found.y} r={radius + 11} fill={accent} fillOpacity={0.3} />}
         <Markers markers={markers} />
         <LabelStems stems={stems} />
       </Layer>
       {!isClose && user}
-      <ReportBadges circles={circles} />
       <Labels labels={labels} />
     </>
   );

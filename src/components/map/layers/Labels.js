@@ -49,12 +49,18 @@ export function LabelStems({ stems }) {
   ));
 }
 
-/** Ordinary text, because Android lays out SVG text a glyph at a time. */
-export function Labels({ labels }) {
-  const styles = useStyles();
-  return labels.map(({ gauge, strong, quiet, box }) => (
-    <View key={gauge.siteId} testID={`label-${gauge.siteId}`} style={[styles.label, box]}>
+// A new fix, the clock or a report rebuilds the scene and moves hardly any label.
+const Label = memo(function Label({ siteId, strong, quiet, left, top, width, height }) {
+  return (
+    <View testID={`label-${siteId}`} style={[useStyles().label, { left, top, width, height }]}>
       <Words strong={strong} quiet={quiet} />
     </View>
+  );
+});
+
+/** Ordinary text, because Android lays out SVG text a glyph at a time. */
+export function Labels({ labels }) {
+  return labels.map(({ gauge: { siteId }, strong, quiet, box }) => (
+    <Label key={siteId} siteId={siteId} strong={strong} quiet={quiet} {...box} />
   ));
 }

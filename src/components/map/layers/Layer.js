@@ -2,8 +2,8 @@ import Svg, { G } from 'react-native-svg';
 import { MARGIN } from '../../../../rules/map/path.js';
 
 /** One drawing in screen coordinates. Android repaints a whole Svg on any change, so each kind has its own. */
-export function Layer({ width, height, margin = MARGIN, children }) {
-  const outer = { width: width + 2 * margin, height: height + 2 * margin };
+export function Layer({ size, margin = MARGIN, children }) {
+  const outer = { width: size.width + 2 * margin, height: size.height + 2 * margin };
   return (
     <Svg
       {...outer}

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon.js';
 import { makeStyles } from '../../ui/theme.js';
-import { discAt } from './discAt.js';
 
 const useStyles = makeStyles((theme) => ({
   glow: { backgroundColor: theme.ink, opacity: 0.14 },
@@ -13,6 +12,16 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.ink,
   },
 }));
+
+/** The style of a round View centered on a screen point. */
+const discAt = ({ x, y }, radius) => ({
+  position: 'absolute',
+  left: x - radius,
+  top: y - radius,
+  width: 2 * radius,
+  height: 2 * radius,
+  borderRadius: radius,
+});
 
 /** The user, as a figure: the customary blue dot would pass for a gauge running high. */
 export function Position({ position, gaugeRadius }) {

@@ -1,44 +1,42 @@
-import { View } from 'react-native';
-import { Circle } from 'react-native-svg';
-import { Icon } from '../../ui/Icon.js';
-import { makeStyles, useTheme } from '../../ui/theme.js';
-import { discAt } from './discAt.js';
+// All of a scene's report areas share a few paths, so a hundred cost no more elements than one.
+import { Path } from 'react-native-svg';
+import { circlePath, dotPath, pointText } from '../../../../rules/map/path.js';
+import { BADGE_RADIUS } from '../../../../rules/map/reportCircles.js';
+import { useTheme } from '../../ui/theme.js';
 
-const keyOf = ({ lat, lon }) => `${lat} ${lon}`;
-
-const useStyles = makeStyles((theme) => ({
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: theme.card,
-    backgroundColor: theme.accent,
-  },
-}));
+// From the badge's center: a speech bubble, and the three dots in it.
+const BUBBLE = 'm-4.4 2.4a5 5 0 1 1 2 2l-2.8 .8z';
+const ELLIPSIS = 'm-2.4 0h.01m2.4 0h.01m2.4 0h.01';
 
 export function ReportCircles({ circles }) {
   const { accent } = useTheme();
-  return circles.map(({ area, x, y, radius }) => (
-    <Circle
-      key={keyOf(area)}
+  if (circles.length === 0) return null;
+  return (
+    <Path
       testID="report-circle"
-      cx={x}
-      cy={y}
-      r={radius}
+      d={circles.map(circlePath).join('')}
       fill={accent}
       fillOpacity={0.12}
       stroke={accent}
       strokeWidth={1.25}
-      strokeDasharray={[3, 4]}
+      strokeLinecap="butt"
+      strokeDasharray={[4, 3]}
     />
-  ));
+  );
 }
 
 export function ReportBadges({ circles }) {
-  const styles = useStyles();
-  return circles.map(({ area, badge }) => (
-    <View key={keyOf(area)} testID="report-badge" style={[styles.badge, discAt(badge, badge.radius)]}>
-      <Icon name="chatbubble-ellipses" size={12} color="onAccent" />
-    </View>
-  ));
+  const { accent, onAccent, card } = useTheme();
+  if (circles.length === 0) return null;
+  const atEach = (pathAt) => circles.map(({ badge }) => pathAt(badge.x, badge.y)).join('');
+  const shapeAtEach = (shape) => atEach((x, y) => `M${pointText(x, y)}${shape}`);
+  const discs = atEach(dotPath);
+  return (
+    <>
+      <Path d={discs} stroke={card} strokeWidth={2 * BADGE_RADIUS} />
+      <Path d={discs} stroke={accent} strokeWidth={2 * BADGE_RADIUS - 3} testID="report-badge" />
+      <Path d={shapeAtEach(BUBBLE)} fill={onAccent} />
+      <Path d={shapeAtEach(ELLIPSIS)} stroke={accent} strokeWidth={1.5} />
+    </>
+  );
 }

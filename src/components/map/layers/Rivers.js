@@ -8,7 +8,7 @@ export const Rivers = memo(function Rivers({ rivers, size }) {
   const { river } = useTheme();
   if (rivers.strokes.length + rivers.banks.length === 0) return null;
   return (
-    <Layer {...size}>
+    <Layer size={size}>
       {rivers.banks.map((path, index) => (
         <Path key={index} d={path} fill={river} fillRule="evenodd" />
       ))}

@@ -1,0 +1,32 @@
+import { useImperativeHandle, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { buildRivers } from '../../../rules/map/rivers.js';
+import { buildWeekScene, frameAt, WEEK_MARGIN } from '../../../rules/map/week.js';
+import { Layer } from '../map/layers/Layer.js';
+import { Markers, Rings } from '../map/layers/Markers.js';
+import { Rivers } from '../map/layers/Rivers.js';
+
+function Frame({ scene, player }) {
+  const step = useStore(player, (state) => state.step);
+  const { markers, rings } = useMemo(() => frameAt(scene, step), [scene, step]);
+  return (
+    <Layer size={scene.view} margin={WEEK_MARGIN}>
+      <Rings rings={rings} />
+      <Markers markers={markers} />
+    </Layer>
+  );
+}
+
+/** The week's layers for a view. Its ref is the scene that is drawn, which taps are judged against. */
+export function WeekScene({ ref, view, gauges, week, tiles, player }) {
+  const scene = useMemo(() => buildWeekScene({ gauges, week, view }), [gauges, week, view]);
+  const rivers = useMemo(() => buildRivers({ tiles, view }), [tiles, view]);
+  useImperativeHandle(ref, () => scene, [scene]);
+
+  return (
+    <>
+      <Rivers rivers={rivers} size={view} />
+      <Frame scene={scene} player={player} />
+    </>
+  );
+}
