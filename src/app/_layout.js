@@ -1,12 +1,14 @@
-import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCurrentToast, useToast } from '../api/device/useToast.js';
 import { useDiscardNotice } from '../api/reports/useDiscardNotice.js';
 import { Upkeep } from '../api/Upkeep.js';
 import { DiscardNotice } from '../components/reports/DiscardNotice.js';
 import { Crash } from '../components/ui/Crash.js';
+import { DoubleTapShield } from '../components/ui/DoubleTapShield.js';
 import { useTheme } from '../components/ui/theme.js';
 import { Toast } from '../components/ui/Toast.js';
 
@@ -29,12 +31,16 @@ function CurrentToast() {
   return toast && <Toast toast={toast} onDone={dismiss} />;
 }
 
+const NewScreenShield = () => <DoubleTapShield key={usePathname()} />;
+
 export default function RootLayout() {
   const { isDark, background } = useTheme();
   useEffect(() => hideSplashScreen(), []);
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
+      {/* A sheet that a link opened has no screen behind it. */}
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]} />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {/* iOS would swipe back from anywhere, and steal the chart's crosshair. */}
@@ -42,6 +48,7 @@ export default function RootLayout() {
         <Stack.Screen name="post" options={SHEET} />
         <Stack.Screen name="area" options={SHEET} />
       </Stack>
+      <NewScreenShield />
       <CurrentDiscardNotice />
       <CurrentToast />
       <Upkeep />

@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapShield } from './DoubleTapShield.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { makeStyles, MARGIN } from './theme.js';
@@ -63,6 +64,7 @@ export function Sheet({ title, onClose, footer, scroll = true, inModal = false, 
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
+      <DoubleTapShield />
     </KeyboardAvoidingView>
   );
 }

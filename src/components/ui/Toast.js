@@ -10,11 +10,11 @@ const SHORTEST_MS = 3500;
 const MS_PER_CHARACTER = 70;
 
 const useStyles = makeStyles((theme) => ({
-  place: { position: 'absolute', left: MARGIN, right: MARGIN, alignItems: 'center', pointerEvents: 'none' },
+  place: { position: 'absolute', left: MARGIN, right: MARGIN, pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: '100%',
+    minHeight: 56,
     gap: 8,
     paddingHorizontal: MARGIN,
     paddingVertical: 12,
@@ -44,7 +44,7 @@ export function Toast({ toast, onDone }) {
 
   return (
     <AboveSheets key={toast.message}>
-      <View style={[styles.place, { top: insets.top + 12 }]}>
+      <View style={[styles.place, { top: insets.top + 8 }]}>
         <View role="status" style={styles.toast}>
           <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
           <Text variant="strong" color="background" style={styles.message}>

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { noteTouch } from './DoubleTapShield.js';
 import { TOUCH_TARGET } from './theme.js';
 
 const styles = StyleSheet.create({
@@ -12,6 +13,7 @@ export function Touchable({ label, role = 'button', style, ...props }) {
     <Pressable
       role={role}
       aria-label={label}
+      onPressIn={noteTouch}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
