@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Root } from '../src/Root.js';
+import { routeBackButton } from './browser/backButton.js';
 import { Shell } from './browser/panel/Shell.js';
 import { followOtherFrames } from './browser/switches.js';
 import { createBrowserServices } from './services.js';
@@ -17,4 +18,5 @@ function BrowserApp() {
 }
 
 followOtherFrames();
+routeBackButton();
 registerRootComponent(BrowserApp);
