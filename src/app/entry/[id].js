@@ -3,6 +3,7 @@ import { useGoBack } from '../../api/device/useGoBack.js';
 import { useLocation } from '../../api/device/useLocation.js';
 import { useNow } from '../../api/device/useNow.js';
 import { useGauges } from '../../api/gauges/useGauges.js';
+import { useNotice } from '../../api/gauges/useNotice.js';
 import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
 import { useEntryForm } from '../../api/logbook/useEntryForm.js';
 import { useLogbook } from '../../api/logbook/useLogbook.js';
@@ -36,6 +37,7 @@ function Form({ entry, isNew = false }) {
       form={useEntryForm(entry)}
       units={units}
       now={useNow()}
+      notice={useNotice()}
       DateTimeField={DateTimeField}
       renderPicker={(picker) => <Picker {...picker} units={units} />}
       onOpenGauge={useOpenGauge()}

@@ -82,7 +82,8 @@ function WithoutReading({ siteId, name, status, view, refresh }) {
 }
 
 export default function GaugeScreen() {
-  const { siteId } = useLocalSearchParams();
+  // USGS's own pages, and the logbook's CSV, put the agency before the number.
+  const siteId = useLocalSearchParams().siteId.replace(/^USGS-/i, '');
   const detail = useDetail(siteId);
   const { name, view, series, normals, check } = detail;
   const { showsChart, showsRest } = useStages(series.status === 'loading');

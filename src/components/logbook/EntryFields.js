@@ -2,6 +2,7 @@ import { weatherAfter } from '../../../rules/logbook/draft.js';
 import { mayBeShared, NOTE_LIMIT, noteLength } from '../../../rules/logbook/entry.js';
 import { toIso } from '../../../rules/time.js';
 import { formatNumber } from '../../../rules/units.js';
+import { DataBanner } from '../gauges/DataBanner.js';
 import { WeatherLine } from '../reports/WeatherLine.js';
 import { Button } from '../ui/Button.js';
 import { SectionHeader } from '../ui/headers.js';
@@ -13,7 +14,7 @@ import { PostedReport } from './PostedReport.js';
 import { Snapshot } from './Snapshot.js';
 import { RatingField } from './Stars.js';
 
-export function EntryFields({ entry, form, units, now, DateTimeField, renderPicker }) {
+export function EntryFields({ entry, form, units, now, notice, DateTimeField, renderPicker }) {
   const theme = useTheme();
   const { draft, problems, change } = form;
   const isPosted = mayBeShared(entry);
@@ -38,6 +39,7 @@ export function EntryFields({ entry, form, units, now, DateTimeField, renderPick
         </>
       )}
       {draft.siteId && !problems.at && <Snapshot {...form.reading} units={units} />}
+      {draft.siteId && <DataBanner notice={notice} />}
       {weather && <WeatherLine weather={weather} units={units} />}
       <RatingField rating={draft.rating} onChange={(rating) => change({ rating })} />
       {/* No maxLength, which would cut pasted text without a word. */}

@@ -35,7 +35,7 @@ export function WeekMap({
   const { view } = viewport;
   const { gauges } = gaugeData;
   const { week } = playback;
-  const player = usePlayer({ visible, playable: week !== null });
+  const player = usePlayer({ visible, playable: week !== null && playback.loading.length === 0 });
   const list = useMapList({ onOpenGauge });
   const scene = useRef(null);
   const sceneProps = { gauges, week, tiles, player };

@@ -32,7 +32,7 @@ function run(player) {
 
 /**
  * The place in the week, as a store, so that a step renders only what shows it. Play ends when the tab is
- * left, and waits in place while there is nothing to play.
+ * left, and waits in place while the week in view is loading.
  */
 export function usePlayer({ visible, playable }) {
   const [player] = useState(createPlayer);
