@@ -14,6 +14,8 @@ function numberText(value) {
 /** How far past each edge of the screen a scene is drawn, so that a short pan finds it ready. */
 export const MARGIN = 96;
 
+const BAND_DP = 200;
+
 export const pointText = (x, y) => `${numberText(x)} ${numberText(y)}`;
 
 export const dotPath = (x, y) => `M${pointText(x, y)}h.01`;
@@ -21,6 +23,15 @@ export const dotPath = (x, y) => `M${pointText(x, y)}h.01`;
 export function circlePath({ x, y, radius }) {
   const halfTo = (east) => `a${pointText(radius, radius)} 0 1 0 ${pointText(east, 0)}`;
   return `M${pointText(x - radius, y)}${halfTo(2 * radius)}${halfTo(-2 * radius)}`;
+}
+
+/** Marks with a `y`, in a few horizontal bands. Short paths paint faster than one that spans the screen. */
+export function inBands(marks) {
+  const bands = [[], [], [], []];
+  for (const mark of marks) {
+    bands[Math.max(0, Math.min(bands.length - 1, Math.floor(mark.y / BAND_DP)))].push(mark);
+  }
+  return bands;
 }
 
 export const isOnScreen = (view, x, y, margin = 0) =>

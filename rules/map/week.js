@@ -6,6 +6,7 @@ import { HOUR } from '../time.js';
 import { formatDate, formatHour, formatWeekday, startOfDay } from '../timeText.js';
 import { dotRadius, gaugesInView, placeDots } from './dots.js';
 import { markerLayers } from './markers.js';
+import { inBands } from './path.js';
 
 export const MAX_PLAYED_GAUGES = 2000;
 export const LAST_STEP = PLAYBACK_STEPS - 1;
@@ -42,20 +43,21 @@ export function joinWeeks(playbacks) {
 export function buildWeekScene({ gauges, week, view }) {
   const trackOf = (gauge) => week?.tracks.get(gauge.siteId);
   const dots = placeDots(gauges, view, (gauge) => (trackOf(gauge)?.ranked ? 1 : 0), WEEK_MARGIN);
-  return {
-    view,
-    radius: dotRadius(view.zoom),
-    dots: dots.map((dot) => ({ ...dot, track: trackOf(dot.gauge) })),
-  };
+  for (const dot of dots) dot.track = trackOf(dot.gauge);
+  return { view, radius: dotRadius(view.zoom), dots, bands: inBands(dots) };
 }
 
 /** One step of a week scene: its marker layers, and the same again for just the gauges that are rising. */
-export function frameAt({ dots, radius }, step) {
+export function frameAt({ bands, radius }, step) {
   const classOf = ({ track }) => (track && FLOW_CLASSES[track.classes[step + track.lag]]) ?? 'unknown';
   const isRising = ({ track }) => track?.rising[step + track.lag] === '1';
+  const layersOf = (dots, band) =>
+    markerLayers(dots, classOf, radius).map((layer) =>
+      Object.assign(layer, { key: `${band} ${layer.name}` }),
+    );
   return {
-    markers: markerLayers(dots, classOf, radius),
-    rings: markerLayers(dots.filter(isRising), classOf, radius),
+    markers: bands.flatMap(layersOf),
+    rings: bands.map((dots) => dots.filter(isRising)).flatMap(layersOf),
   };
 }
 

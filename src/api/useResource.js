@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { resourceQuery } from './resource.js';
 import { useCore } from './services/context.js';
 
@@ -10,11 +11,10 @@ function statusOf({ data, isError }) {
 /** Keeps a resource fresh while mounted. Saved data outranks a failure: `status` stays 'ready' beside `error`. */
 export function useResource(resource, { enabled = true } = {}) {
   const query = useQuery({ ...resourceQuery(useCore(), resource), enabled });
-  return {
-    data: query.data?.value ?? null,
-    savedAt: query.data?.savedAt ?? null,
-    status: statusOf(query),
-    error: query.error,
-    refresh: query.refetch,
-  };
+  const { data, error, refetch: refresh } = query;
+  const status = statusOf(query);
+  return useMemo(
+    () => ({ data: data?.value ?? null, savedAt: data?.savedAt ?? null, status, error, refresh }),
+    [data, status, error, refresh],
+  );
 }

@@ -1,9 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { joinWeeks, LAST_STEP, statesToPlay, timeOfStep } from '../../../rules/map/week.js';
 import { useIsVisible } from '../device/useIsVisible.js';
 import { useCore } from '../services/context.js';
+import { useSameList } from '../useSameList.js';
 import { playbackQuery } from './playbackQuery.js';
 
 const NOTHING_IN_VIEW = { tooMany: false, states: [] };
@@ -25,7 +25,7 @@ export function useWeek(gauges, view) {
   const queries = useQueries({
     queries: states.map((state) => ({ ...playbackQuery(core, state, noteProgress(state)), enabled })),
   });
-  const playbacks = useShallow((all) => all.flatMap((query) => query.data?.value ?? []))(queries);
+  const playbacks = useSameList(queries.flatMap((query) => query.data?.value ?? []));
   const week = useMemo(() => joinWeeks(playbacks), [playbacks]);
 
   const statesThat = (test) => states.filter((_, index) => !queries[index].data && test(queries[index]));

@@ -7,8 +7,9 @@ import { gaugeResource } from '../gauges/resources.js';
 import { useGauges } from '../gauges/useGauges.js';
 import { useCore } from '../services/context.js';
 import { useResource } from '../useResource.js';
+import { useSameList } from '../useSameList.js';
 import { laneOf, tilePath } from './tileQuery.js';
-import { useStableList, useTiles } from './useTiles.js';
+import { useTiles } from './useTiles.js';
 
 const LOADING = { kind: 'loading' };
 // Someone who is known to be at the water waits no longer than this to learn whose gauge it is.
@@ -41,7 +42,7 @@ function useIsOverdue(keys) {
 export function useWaterAt(fix, preferredSiteId = null) {
   const lane = laneOf(useCore());
   const { gauges, awaitsGauges } = useGaugesInReach(fix, preferredSiteId);
-  const keys = useStableList(() => (fix ? tilesForFix(fix, gauges) : []));
+  const keys = useSameList(fix ? tilesForFix(fix, gauges) : []);
   const { tiles, awaitedKeys } = useTiles(keys);
   const isOverdue = useIsOverdue(keys);
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useDetail } from '../../api/detail/useDetail.js';
 import { useGoBack } from '../../api/device/useGoBack.js';
@@ -31,7 +31,7 @@ const NAME_GONE_AT = 72;
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
 
-function Actions({ gauge, mayLocate }) {
+const Actions = memo(function Actions({ gauge, mayLocate }) {
   const router = useRouter();
   const addEntry = () => router.navigate(`/entry/new?siteId=${gauge.siteId}`);
   const post = () => router.navigate(`/post?siteId=${gauge.siteId}`);
@@ -42,18 +42,22 @@ function Actions({ gauge, mayLocate }) {
       <Button title="Post report" variant={postLook} onPress={post} style={styles.action} />
     </>
   );
-}
+});
 
 function PastVisits({ view, visits }) {
   const router = useRouter();
   return <Visits {...view} visits={visits} onPress={({ id }) => router.navigate(`/entry/${id}`)} />;
 }
 
+function Reports({ view }) {
+  return <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} />;
+}
+
 function Sections({ view, check, saveRange }) {
   const visits = useVisits(view.gauge.siteId);
   return (
     <>
-      <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} />
+      <Reports view={view} />
       <MyRange {...view} visits={visits} onSave={saveRange} />
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
       <PastVisits view={view} visits={visits} />

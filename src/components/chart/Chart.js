@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layOutChart } from '../../../rules/chart/layout.js';
 import { summarizeChart } from '../../../rules/chart/summary.js';
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
 });
 
 /** Draws a `chartContent` that has readings. `timeZone` is the gauge's. */
-export function Chart({ content, units, timeZone, width, height, onScrub }) {
+export const Chart = memo(function Chart({ content, units, timeZone, width, height, onScrub }) {
   const fontScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
   const layout = useMemo(
     () => layOutChart(content, { width, height, units, fontScale }),
@@ -48,4 +48,4 @@ export function Chart({ content, units, timeZone, width, height, onScrub }) {
       </View>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { latestNormals } from '../../../rules/chart/content.js';
@@ -37,7 +38,7 @@ function entriesOf(content, units) {
 }
 
 /** Names the guides, with their levels, since those far from the readings lie outside the plot. */
-export function ChartKey({ content, units }) {
+export const ChartKey = memo(function ChartKey({ content, units }) {
   const marks = marksFor(useTheme());
   const entries = entriesOf(content, units);
   if (entries.length === 0) return null;
@@ -55,4 +56,4 @@ export function ChartKey({ content, units }) {
       ))}
     </View>
   );
-}
+});

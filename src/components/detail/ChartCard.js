@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PARAM_WORDS } from '../../../rules/chart/content.js';
 import { HOUR } from '../../../rules/time.js';
@@ -60,7 +61,7 @@ function Caveat({ series: { partial, fetchedAt }, now }) {
 }
 
 /** `series` is what `useSeries` gave. `onScrub` says when a finger is sliding along the chart. */
-export function ChartCard({ series, onScrub, ...view }) {
+export const ChartCard = memo(function ChartCard({ series, onScrub, ...view }) {
   const { gauge, units, now } = view;
   const { controls, content, facts } = useChart({ ...view, series: series.data });
   const [width, onLayout] = useWidth(2 * (MARGIN + BORDER + PADDING));
@@ -89,4 +90,4 @@ export function ChartCard({ series, onScrub, ...view }) {
       <Facts facts={facts} />
     </Card>
   );
-}
+});

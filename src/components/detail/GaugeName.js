@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../../rules/gauges/names/index.js';
 import { siteLabel } from '../../../rules/gauges/readingWords.js';
@@ -13,7 +14,7 @@ const styles = StyleSheet.create({
   dot: { position: 'absolute', left: -DOT_WIDTH, width: DOT_WIDTH },
 });
 
-export function GaugeName({ name, siteId }) {
+export const GaugeName = memo(function GaugeName({ name, siteId }) {
   const { river, place } = displayName(name);
   return (
     <View>
@@ -35,4 +36,4 @@ export function GaugeName({ name, siteId }) {
       </View>
     </View>
   );
-}
+});

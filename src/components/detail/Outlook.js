@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { categoryLine, forecastLine, rainLine } from '../../../rules/outlook/words.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { GaugeRow } from '../gauges/GaugeRow.js';
@@ -5,7 +6,7 @@ import { Section } from '../ui/Section.js';
 import { IconLine } from './IconLine.js';
 
 /** The forecast, the rain and the gauges upstream, as far as the `currentOutlook` has them. */
-export function Outlook({ outlook, gauge, units, now, onOpenGauge }) {
+export const Outlook = memo(function Outlook({ outlook, gauge, units, now, onOpenGauge }) {
   const { forecast, floodCategory, rain, upstream, checkedAt } = outlook;
   const view = { gauge, units, now };
   return (
@@ -33,4 +34,4 @@ export function Outlook({ outlook, gauge, units, now, onOpenGauge }) {
       </Section>
     </>
   );
-}
+});

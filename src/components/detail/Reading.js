@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { conditionOf, freshnessOf, headlineOf } from '../../../rules/gauges/condition.js';
 import { readAtWords, conditionWords } from '../../../rules/gauges/readingWords.js';
@@ -51,7 +52,7 @@ function Standing({ gauge, condition }) {
 }
 
 /** The big number, what it means and when it was read. */
-export function Reading({ gauge, range, outlook, units, now }) {
+export const Reading = memo(function Reading({ gauge, range, outlook, units, now }) {
   const { latestAt, heightAt, latestHeightFt, timeZone } = gauge;
   const condition = conditionOf(gauge, now);
   const headline = headlineOf(gauge);
@@ -94,4 +95,4 @@ export function Reading({ gauge, range, outlook, units, now }) {
       )}
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ageWords, conditionOf, headlineOf, trendWord } from '../../../rules/gauges/condition.js';
 import { displayName } from '../../../rules/gauges/names/index.js';
@@ -25,7 +26,15 @@ const styles = StyleSheet.create({
 });
 
 /** A gauge in any list. `meters` is its distance, `tags` are props of Tags, and a child goes under the reading. */
-export function GaugeRow({ gauge, meters = null, tags = NO_TAGS, units, now, onPress, children }) {
+export const GaugeRow = memo(function GaugeRow({
+  gauge,
+  meters = null,
+  tags = NO_TAGS,
+  units,
+  now,
+  onPress,
+  children,
+}) {
   const { width, fontScale } = useWindowDimensions();
   const stacked = width / fontScale < SIDE_BY_SIDE_FROM_WIDTH;
   const { river, place } = displayName(gauge.name);
@@ -82,4 +91,4 @@ export function GaugeRow({ gauge, meters = null, tags = NO_TAGS, units, now, onP
       )}
     </Touchable>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   chosenWords,
@@ -54,7 +55,7 @@ function Chip({ word, chosen, isHalf, onPress }) {
 }
 
 /** Three exclusive pairs and three toggles. `onChange` gets all the words after a tap. */
-export function WordPicker({ words, onChange }) {
+export const WordPicker = memo(function WordPicker({ words, onChange }) {
   const styles = useStyles();
   const chosen = chosenWords(words);
   return (
@@ -76,4 +77,4 @@ export function WordPicker({ words, onChange }) {
       ))}
     </View>
   );
-}
+});

@@ -1,18 +1,18 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from '../../ui/theme.js';
 
 const haloOf = (radius) => Math.min(1.75, radius / 4);
 
-const Dots = ({ path, radius, color, testID }) => (
-  <Path d={path} stroke={color} strokeWidth={2 * radius} testID={testID} />
-);
+const Dots = memo(function Dots({ path, radius, color, testID }) {
+  return <Path d={path} stroke={color} strokeWidth={2 * radius} testID={testID} />;
+});
 
 /** Marker layers, each a disc of color on a halo, with a hole once its reading is stale. */
 export function Markers({ markers }) {
   const theme = useTheme();
-  return markers.map(({ name, flowClass, hollow, radius, path }) => (
-    <Fragment key={name}>
+  return markers.map(({ name, key = name, flowClass, hollow, radius, path }) => (
+    <Fragment key={key}>
       <Dots path={path} radius={radius + haloOf(radius)} color={theme.card} />
       <Dots path={path} radius={radius} color={theme.flow[flowClass]} testID={`markers-${name}`} />
       {hollow && <Dots path={path} radius={radius * 0.58} color={theme.card} />}
@@ -25,17 +25,17 @@ export function Rings({ rings }) {
   const theme = useTheme();
   return (
     <>
-      {rings.map(({ name, radius, path }) => (
+      {rings.map(({ name, key = name, radius, path }) => (
         <Dots
-          key={name}
+          key={key}
           path={path}
           radius={radius + haloOf(radius) + 2}
           color={theme.ink}
           testID="rising-rings"
         />
       ))}
-      {rings.map(({ name, radius, path }) => (
-        <Dots key={name} path={path} radius={radius + haloOf(radius) + 0.5} color={theme.card} />
+      {rings.map(({ name, key = name, radius, path }) => (
+        <Dots key={key} path={path} radius={radius + haloOf(radius) + 0.5} color={theme.card} />
       ))}
     </>
   );

@@ -1,6 +1,6 @@
 // All of a scene's report areas share a few paths, so a hundred cost no more elements than one.
-import { Path } from 'react-native-svg';
-import { circlePath, dotPath, pointText } from '../../../../rules/map/path.js';
+import { G, Path } from 'react-native-svg';
+import { circlePath, dotPath, inBands, pointText } from '../../../../rules/map/path.js';
 import { BADGE_RADIUS } from '../../../../rules/map/reportCircles.js';
 import { useTheme } from '../../ui/theme.js';
 
@@ -11,17 +11,16 @@ const ELLIPSIS = 'm-2.4 0h.01m2.4 0h.01m2.4 0h.01';
 export function ReportCircles({ circles }) {
   const { accent } = useTheme();
   if (circles.length === 0) return null;
+  const outlines = inBands(circles).map((band) => band.map(circlePath).join(''));
   return (
-    <Path
-      testID="report-circle"
-      d={circles.map(circlePath).join('')}
-      fill={accent}
-      fillOpacity={0.12}
-      stroke={accent}
-      strokeWidth={1.25}
-      strokeLinecap="butt"
-      strokeDasharray={[4, 3]}
-    />
+    <>
+      <Path testID="report-circle" d={outlines.join('')} fill={accent} fillOpacity={0.12} />
+      <G stroke={accent} strokeWidth={1.25} strokeLinecap="butt" strokeDasharray={[4, 3]}>
+        {outlines.filter(Boolean).map((path, band) => (
+          <Path key={band} d={path} />
+        ))}
+      </G>
+    </>
   );
 }
 
