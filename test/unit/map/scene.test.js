@@ -107,6 +107,19 @@ test('a report area can be tapped even with a gauge at its center and another on
   assert.deepEqual(listInView(scene, gauges).areas, [area]);
 });
 
+test('far out, a crowd of report areas is thinned to the busiest, and the list still has them all', () => {
+  const view = viewOf({ ...CENTER, zoom: 7 }, SIZE);
+  const areas = Array.from({ length: 64 }, (_, n) => ({
+    ...under(165 + 8 * (n % 8), 360 + 8 * Math.floor(n / 8), view),
+    count: n === 20 ? 5 : 1,
+  }));
+  const scene = sceneOf([], { areas, view });
+  const drawn = scene.circles.map((circle) => circle.area);
+  assert.ok(drawn.length <= 4 && drawn.includes(areas[20]));
+  assert.deepEqual(listInView(scene, []).areas, areas);
+  assert.equal(sceneOf([], { areas }).circles.length, areas.length);
+});
+
 test('a report circle holds its whole 0.05° cell at any zoom', () => {
   const puertoRico = { lat: 18.2, lon: -66.5 };
   for (const zoom of [7, 10, 13]) {
