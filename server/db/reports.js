@@ -15,8 +15,8 @@ const toPost = (row) => ({
   createdAt: row.created_at.getTime(),
 });
 
+// The spread comes last: adding fields after one is many times slower, and a list has 500 of these.
 const toReport = (row) => ({
-  ...toPost(row),
   areaLabel: row.area_label,
   clarity: row.clarity,
   surface: row.surface,
@@ -28,16 +28,22 @@ const toReport = (row) => ({
   cfs: row.cfs,
   heightFt: row.height_ft,
   flagCount: row.flag_count,
+  ...toPost(row),
 });
 
-async function listShown(db, { since, limit }, where, values) {
-  const { rows } = await db.query(
-    `SELECT * FROM reports WHERE created_at >= $1 AND flag_count < $2 AND ${where}
-     ORDER BY created_at DESC, id LIMIT $3`,
-    [new Date(since), FLAGS_TO_HIDE, limit, ...values],
-  );
-  return rows.map(toReport);
+const shownWhere = (where, values, { since, limit }) => ({
+  text: `SELECT * FROM reports WHERE created_at >= $1 AND flag_count < $2 AND ${where}
+         ORDER BY created_at DESC, id LIMIT $3`,
+  values: [new Date(since), FLAGS_TO_HIDE, limit, ...values],
+});
+
+function shownInBox(box, range) {
+  const [west, , east] = box;
+  const longitudes = west <= east ? 'area_lon BETWEEN $4 AND $6' : '(area_lon >= $4 OR area_lon <= $6)';
+  return shownWhere(`${longitudes} AND area_lat BETWEEN $5 AND $7`, box, range);
 }
+
+const list = async (db, query) => (await db.query(query)).rows.map(toReport);
 
 /** Reports in PostgreSQL. Lists are newest first, and take `{since, limit}`. */
 export const createReportStore = (db) => ({
@@ -63,12 +69,14 @@ export const createReportStore = (db) => ({
     return rows.map(toPost);
   },
 
-  listForSite: (siteId, range) => listShown(db, range, 'site_id = $4', [siteId]),
+  listForSite: (siteId, range) => list(db, shownWhere('site_id = $4', [siteId], range)),
+  listInBox: (box, range) => list(db, shownInBox(box, range)),
 
-  listInBox(box, range) {
-    const [west, , east] = box;
-    const longitudes = west <= east ? 'area_lon BETWEEN $4 AND $6' : '(area_lon >= $4 OR area_lon <= $6)';
-    return listShown(db, range, `${longitudes} AND area_lat BETWEEN $5 AND $7`, box);
+  /** Changes whenever `listInBox` would, and costs far less to read. */
+  async versionOfBox(box, range) {
+    const { text, values } = shownInBox(box, range);
+    const sql = `SELECT md5(string_agg(id::text || flag_count, '')) FROM (${text}) shown`;
+    return (await db.query(sql, values)).rows[0].md5;
   },
 
   /** Gives false if the id is taken. */

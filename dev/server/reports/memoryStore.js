@@ -23,6 +23,7 @@ export function createMemoryStore() {
     listForSite: (siteId, range) => listShown(range, (report) => report.siteId === siteId),
     listInBox: (box, range) =>
       listShown(range, ({ areaLat, areaLon }) => boxContains(box, { lat: areaLat, lon: areaLon })),
+    versionOfBox: (box, range) => JSON.stringify(store.listInBox(box, range)),
     remove: (id) => reports.delete(id),
 
     insert(report) {

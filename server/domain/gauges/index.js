@@ -1,7 +1,7 @@
 import { createSeries } from '../series/index.js';
 import { createSnapshot } from './snapshot.js';
 import { createGaugeStore } from './store.js';
-import { createGaugeAnswers, gaugesInBox } from './wire.js';
+import { createGaugeAnswers } from './wire.js';
 
 /** A Gauge here also has `source`, `drainageSqMi` and `sensorIds: {flow, height}`. */
 export function createGauges(context) {
@@ -16,7 +16,7 @@ export function createGauges(context) {
     snapshot: snapshot.read,
 
     find: async (siteId) => (await snapshot.read()).bySiteId.get(siteId) ?? null,
-    inBox: async (box) => gaugesInBox(await snapshot.read(), box),
+    inBox: async (box) => (await snapshot.read()).inBox(box),
 
     async summary() {
       const { gauges, fetchedAt } = await snapshot.peek();

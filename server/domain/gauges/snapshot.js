@@ -7,6 +7,7 @@ import { readSiteIdsWithSensors } from '../../db/sensors.js';
 import { Problem } from '../problem.js';
 import { USGS } from '../usgs/connections.js';
 import { inBatches } from '../batches.js';
+import { createBoxSearch } from './boxSearch.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
 
 const SITES_PER_BATCH = 1000;
@@ -52,11 +53,12 @@ export function createSnapshot({ pool, answers, now }) {
       // Read first, so that the time is never newer than the gauges that it is given with.
       const fetches = await readSource(pool, USGS);
       const gauges = fetches.fetchedAt === null ? [] : await readLiveGauges(pool, now());
-      return { ...fetches, version, gauges, bySiteId: new Map(gauges.map((gauge) => [gauge.siteId, gauge])) };
+      const bySiteId = new Map(gauges.map((gauge) => [gauge.siteId, gauge]));
+      return { ...fetches, version, gauges, bySiteId, inBox: createBoxSearch(gauges) };
     },
   };
 
-  /** `{version, gauges, bySiteId}` and USGS's times. `fetchedAt` is null until the first load. */
+  /** `{version, gauges, bySiteId, inBox}` and USGS's times. `fetchedAt` is null until the first load. */
   const peek = () => answers.value('gauges', source);
 
   /** The same, or a 503 until the first load. */

@@ -2,7 +2,6 @@
 import pLimit from 'p-limit';
 import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
 import { CHART_DAYS } from '../../../rules/gauges/slots.js';
-import { boxContains } from '../../../rules/geo.js';
 import { DAY, toIso } from '../../../rules/time.js';
 import { readNormals } from '../../db/normals.js';
 import { Problem } from '../problem.js';
@@ -15,8 +14,6 @@ const WIDE_FROM_DEGREES = 20;
 const isWide = ([west, , east]) => (west <= east ? east - west : east - west + 360) >= WIDE_FROM_DEGREES;
 
 export const noSuchGauge = (siteId) => new Problem('notFound', `There is no live gauge ${siteId}.`);
-
-export const gaugesInBox = ({ gauges }, box) => gauges.filter((gauge) => boxContains(box, gauge));
 
 export const toWireGauge = ({ sensorIds, ...gauge }) => ({
   ...gauge,
@@ -39,7 +36,7 @@ export function createGaugeAnswers({ pool, answers, settings: { notice }, now, s
     answer(`box:${box}`, (current) => ({
       fetchedAt: toIso(current.fetchedAt),
       notice,
-      gauges: gaugesInBox(current, box).map(toWireGauge),
+      gauges: current.inBox(box).map(toWireGauge),
     }));
 
   async function normalsOf(gauge) {

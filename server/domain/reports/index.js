@@ -14,9 +14,9 @@ const LIST_LIMIT = 500;
 const hashOf = (text) => hash('sha256', text);
 
 const toWire = ({ authorHash, createdAt, ...report }) => ({
-  ...report,
   createdAt: toIso(createdAt),
   expiresAt: toIso(createdAt + REPORT_LIFETIME),
+  ...report,
 });
 
 const toList = (reports) => ({
@@ -54,6 +54,7 @@ export function createReports({ pool, now, answers, gauges, store = createReport
     listInBox: (box) =>
       answers.get(`reports:${box}`, {
         localWrites: writes,
+        version: () => store.versionOfBox(box, liveRange()),
         build: async () => toList(await store.listInBox(box, liveRange())),
       }),
 
