@@ -116,7 +116,7 @@ test('with a damaged cache and no signal it says so, then loads by itself', asyn
   expect(await app.storage.read('user:favorites')).toEqual([FAVORITE]);
 });
 
-test('the Map and the lists take the newer reading that a gauge’s own screen fetched', async ({
+test('the Map and the lists take the newer reading that a gauge’s own screen fetched, which ages in the background', async ({
   page,
   app,
 }) => {
@@ -134,6 +134,12 @@ test('the Map and the lists take the newer reading that a gauge’s own screen f
   await expect(potomacRow(page)).toHaveAccessibleName(/9,990 cfs/);
   await page.getByRole('tab', { name: 'Map' }).click();
   await expect(potomacLabel(page)).toHaveText('9,990 cfs');
+
+  await app.toBackground();
+  await app.goOffline();
+  await page.clock.setSystemTime(Date.now() + 3 * HOUR);
+  await app.toForeground();
+  await expect(potomacLabel(page)).toHaveText('9,990 cfs · stale');
 });
 
 test('a gauge starred from a link is there without signal, though the country never loaded', async ({

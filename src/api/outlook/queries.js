@@ -5,6 +5,8 @@ import { MINUTE, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 import { gaugePath } from '../gauges/resources.js';
 import { resourceQuery } from '../resource.js';
 
+const REST_AFTER_REFUSAL = 2 * MINUTE;
+
 export const outlookPath = (siteId) => `${gaugePath(siteId)}/outlook`;
 export const alertsPath = (siteId) => `${gaugePath(siteId)}/alerts`;
 
@@ -32,3 +34,10 @@ export const outlookQuery = (core, siteId) =>
 
 export const alertsQuery = (core, siteId) =>
   resourceQuery(core, { path: alertsPath(siteId), schema: alertsSchema, freshMs: ALERTS_KEPT, quiet: true });
+
+/** Whether a query was refused too lately to ask again. An outage would otherwise use up the hour's allowance. */
+export function isResting(queryClient, { queryKey }) {
+  const { error, errorUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (!error || error.kind === 'unreachable') return false;
+  return Date.now() < errorUpdatedAt + (error.retryAfterMs ?? REST_AFTER_REFUSAL);
+}

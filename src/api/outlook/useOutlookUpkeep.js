@@ -1,20 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { MINUTE, SECOND } from '../../../rules/time.js';
+import { SECOND } from '../../../rules/time.js';
 import { useFavorites } from '../preferences/useFavorites.js';
 import { useCore } from '../services/context.js';
 import { KEEP } from '../storage/cache.js';
-import { alertsPath, alertsQuery, outlookPath, outlookQuery } from './queries.js';
+import { alertsPath, alertsQuery, isResting, outlookPath, outlookQuery } from './queries.js';
 
 const LOOK_EVERY = 20 * SECOND;
-const REST_AFTER_REFUSAL = 2 * MINUTE;
-
-/** Asking again at every look would use up the hour's allowance during an outage. */
-function isResting(queryClient, { queryKey }) {
-  const { error, errorUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
-  if (!error || error.kind === 'unreachable') return false;
-  return Date.now() < errorUpdatedAt + (error.retryAfterMs ?? REST_AFTER_REFUSAL);
-}
 
 /** One at a time: each can wait seconds on an outside service, and a phone has few connections for its charts. */
 function useSavedInTurn(name, queryOf, siteIds) {

@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { DAY, MINUTE } from '../../../rules/time.js';
 import { createOwnReadings, withOwnReadings } from '../../../src/api/gauges/ownReadings.js';
 import { catalogFor, LATEST, seriesResource } from '../../../src/api/gauges/resources.js';
+import { isResting } from '../../../src/api/outlook/queries.js';
 import { resourceQuery } from '../../../src/api/resource.js';
 import { BackendError } from '../../../src/api/services/backend.js';
 import { gaugeWith, NOW, seriesOf } from '../chart/support.js';
@@ -78,4 +79,21 @@ test('the catalog is kept for a day, unless it lacks many of the gauges that hav
   const listing = (count) => ({ siteIds: Array(count) });
   const freshFor = (latest) => catalogFor(latest).freshMs(listing(12_000));
   assert.deepEqual([null, listing(12_010), listing(14_200)].map(freshFor), [DAY, DAY, 15 * MINUTE]);
+});
+
+test('a refused query rests for as long as the server asks, and one with no signal not at all', async (t) => {
+  const queryClient = new QueryClient();
+  async function restsAfter(error) {
+    const query = { queryKey: [error.kind], queryFn: () => Promise.reject(error) };
+    t.mock.method(Date, 'now', () => NOW);
+    await queryClient.prefetchQuery(query);
+    return [1, 5, 11].map((minutes) => {
+      t.mock.method(Date, 'now', () => NOW + minutes * MINUTE);
+      return isResting(queryClient, query);
+    });
+  }
+  const overLimit = new BackendError('rateLimited', { retryAfterMs: 10 * MINUTE });
+  assert.deepEqual(await restsAfter(overLimit), [true, true, false]);
+  assert.deepEqual(await restsAfter(new BackendError('server')), [true, false, false]);
+  assert.deepEqual(await restsAfter(new BackendError('unreachable')), [false, false, false]);
 });
