@@ -98,7 +98,7 @@ test('a captive portal, a cut-off body, a hang and a server error never replace 
   const json = { error: { code: 'internal', message: 'Something went wrong.' } };
   await page.route(toApi, (route) => route.fulfill({ status: 500, json }));
   await page.clock.fastForward(16 * MINUTE);
-  await expect(shown(page, /^Can’t update – showing data from /)).toBeVisible();
+  await expect(shown(page, OFFLINE_TODAY)).toBeVisible();
   await expect(potomacLabel(page)).toContainText('8,120 cfs');
 });
 
