@@ -13,6 +13,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     ...PHONE_CONTEXT,
+    // Moving rivers keep a processor busy. The tests about them turn this off.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: chromiumLaunchOptions(),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

@@ -149,6 +149,7 @@ test('rivers move downstream, and stop when hidden or when motion is reduced', a
     expect
       .poll(() => page.getByTestId('live-map').evaluate((map) => map.getAnimations({ subtree: true }).length))
       .toBe(count);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await app.open({ camera: CLOSE });
   await expectAnimations(4);
 

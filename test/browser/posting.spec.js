@@ -21,9 +21,6 @@ import {
   untilSaved,
 } from '../support/reportScreens.js';
 
-// Moving rivers would only slow these tests down.
-test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
-
 test('20 m from a gauge, a double tap posts once, to Detail and the logbook, with no exact spot', async ({
   app,
   page,

@@ -13,9 +13,6 @@ import {
   storedReports,
 } from '../support/reportScreens.js';
 
-// Moving rivers would only slow these tests down.
-test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
-
 // The browser writes these itself, with version numbers in them.
 const BROWSER_HEADER = /^(user-agent|sec-|accept|origin|referer|host|if-none-match)/;
 

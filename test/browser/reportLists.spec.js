@@ -12,9 +12,6 @@ import {
   untilSaved,
 } from '../support/reportScreens.js';
 
-// Moving rivers would only slow these tests down.
-test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
-
 async function postedEarlier(stack, { hoursAgo, cfs = 8120, ...words }) {
   const { body } = await createInstall(stack.url).post(draftAt(POTOMAC, { clarity: null, ...words }));
   const values = [body.id, new Date(Date.now() - hoursAgo * HOUR), cfs];

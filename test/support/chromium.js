@@ -26,6 +26,23 @@ export function findChromium({ CHROMIUM_PATH, PATH = '' } = projectEnvironment()
   );
 }
 
+// Chromium heeds only the last such list, so this one repeats what matters from Playwright's.
+const UNWANTED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // The address bar's pop-ups, which cost every new window a second of processor time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 /** Playwright's launch options for a browser that reaches nothing but this computer. */
 export const chromiumLaunchOptions = () => ({
   executablePath: findChromium(),
@@ -35,6 +52,7 @@ export const chromiumLaunchOptions = () => ({
     '--disable-sync',
     '--disable-quic',
     '--disable-gpu',
+    `--disable-features=${UNWANTED_FEATURES}`,
     '--no-proxy-server',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
