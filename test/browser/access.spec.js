@@ -1,0 +1,91 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { HOUR } from '../../rules/time.js';
+import { createInstall, draftAt } from '../server/reports/install.js';
+import { expect, test } from '../support/browser.js';
+import { BESIDE_THE_GAUGE, button, chip, POTOMAC, sheet } from '../support/reportScreens.js';
+
+const SERIOUS = ['serious', 'critical'];
+
+test.use({ reducedMotion: 'reduce' });
+
+async function faultsIn(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // Legacy mode spares a second page for every run.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  if (colorScheme === 'dark') axe.withRules('color-contrast');
+  if ((await sheet(page).count()) > 0) axe.include('[role=dialog]');
+  const { violations } = await axe.analyze();
+  return violations
+    .filter(({ impact }) => SERIOUS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme}, ${id}: ${html}`));
+}
+
+test('axe finds nothing serious on any screen or sheet, light or dark', async ({ page, app, stack }) => {
+  test.slow();
+  const tap = (name) => button(page, name).filter({ visible: true }).first().click();
+  const openTab = (name) => page.getByRole('tab', { name }).click();
+
+  async function check(text) {
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    const faults = [...(await faultsIn(page, 'dark')), ...(await faultsIn(page, 'light'))];
+    expect.soft(faults, `Where it says ${text}`).toEqual([]);
+  }
+
+  async function checkSheet(opener, text, closer = 'Close') {
+    await tap(opener);
+    await sheet(page).getByText(text).first().waitFor();
+    await check(text);
+    await tap(closer);
+  }
+
+  await createInstall(stack.url).post(draftAt(POTOMAC));
+  stack.feeds.setAlerts(POTOMAC, [{ event: 'Flood Warning', ends: Date.now() + HOUR }]);
+  await app.open({ fresh: true, location: BESIDE_THE_GAUGE });
+  await tap('Next');
+  await tap('Next');
+  await check('Look before you step in');
+  await tap('Allow location');
+
+  await page.getByTestId('report-badge').waitFor({ state: 'attached' });
+  await check('Very high');
+  await checkSheet(/^Legend/, 'What the colors mean');
+  await checkSheet('List the gauges in view', /gauges in view/);
+  await page.getByRole('searchbox').fill(POTOMAC.siteId);
+  await check('Potomac River');
+
+  await tap(/^Potomac River/);
+  await tap('Add to favorites');
+  await check('What’s coming');
+  await checkSheet(/^Flood Warning/, 'Flood alerts');
+  await checkSheet('Set my range', 'My range');
+  await checkSheet('Flag this report', 'Flag this report?');
+  await tap('Post report');
+  await chip(page, 'Muddy').click();
+  await check('You’re at the Potomac River');
+  await tap('Keep private');
+
+  await tap('Add to logbook');
+  await check('Flow at that time');
+  await checkSheet(/^Change gauge/, 'Choose a gauge');
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await checkSheet('Back', 'Discard this entry?', 'Keep editing');
+  await tap('Save');
+  await expect(page).toHaveURL(/gauge/);
+  await tap('Back');
+
+  await openTab('Nearby');
+  await check(/ mi · /);
+  await page.getByRole('radio', { name: 'Favorites' }).click();
+  await check('Flood Warning');
+  await openTab('Week');
+  await check(/ · \d+\s[AP]M/);
+  await openTab('Logbook');
+  await check('private report');
+  await openTab('Settings');
+  await check('Clear cache');
+
+  await app.restart('/area?lat=38.95&lon=-77.15');
+  await check(/^Clear$/);
+  await app.restart('/nowhere');
+  await check('That link leads nowhere');
+});
