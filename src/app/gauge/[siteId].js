@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useDetail } from '../../api/detail/useDetail.js';
 import { useGoBack } from '../../api/device/useGoBack.js';
@@ -28,6 +28,7 @@ import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 export const ErrorBoundary = ({ retry }) => <Crash retry={retry} onBack={useGoBack()} />;
 
 const NAME_GONE_AT = 72;
+const ROOM_ABOVE_REPORTS = 240;
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
 
@@ -49,15 +50,15 @@ function PastVisits({ view, visits }) {
   return <Visits {...view} visits={visits} onPress={({ id }) => router.navigate(`/entry/${id}`)} />;
 }
 
-function Reports({ view }) {
-  return <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} />;
+function Reports({ view, onPosted }) {
+  return <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} onPosted={onPosted} />;
 }
 
-function Sections({ view, check, saveRange }) {
+function Sections({ view, check, saveRange, onPosted }) {
   const visits = useVisits(view.gauge.siteId);
   return (
     <>
-      <Reports view={view} />
+      <Reports view={view} onPosted={onPosted} />
       <MyRange {...view} visits={visits} onSave={saveRange} />
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
       <PastVisits view={view} visits={visits} />
@@ -93,10 +94,13 @@ export default function GaugeScreen() {
   const { showsChart, showsRest } = useStages(series.status === 'loading');
   const [scrubbing, setScrubbing] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  const scroller = useRef(null);
+  const showReports = (top) => scroller.current?.scrollTo({ y: top - ROOM_ABOVE_REPORTS });
 
   return (
     <Screen
       key={siteId}
+      ref={scroller}
       header={<DetailHeader {...detail} isScrolled={isScrolled} onBack={useGoBack()} />}
       footer={view.gauge && <Actions gauge={view.gauge} mayLocate={showsRest} />}
       refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} enabled={!scrubbing} />}
@@ -111,7 +115,7 @@ export default function GaugeScreen() {
           <GaugeName name={name} siteId={siteId} />
           <Reading {...view} />
           {showsChart && <ChartCard {...view} series={series} normals={normals} onScrub={setScrubbing} />}
-          {showsRest && <Sections {...detail} />}
+          {showsRest && <Sections {...detail} onPosted={showReports} />}
         </>
       ) : (
         <WithoutReading {...detail} siteId={siteId} />

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../ui/headers.js';
 import { Text } from '../ui/Text.js';
@@ -5,10 +6,23 @@ import { ReportList } from './ReportList.js';
 
 const styles = StyleSheet.create({ section: { gap: 8 } });
 
-/** Detail's section of reports. `list` comes from `useGaugeReports`. */
-export function GaugeReports({ list, gauge, units, now }) {
+/**
+ * Detail's section of reports. `list` comes from `useGaugeReports`. `onPosted` gets the section's offset on the
+ * screen when it grows by a report that the user has just made.
+ */
+export function GaugeReports({ list, gauge, units, now, onPosted }) {
+  const postedAt = list.reports.find(({ isOwn }) => isOwn)?.createdAt ?? 0;
+  const seenUntil = useRef(Math.max(now, postedAt));
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (postedAt <= seenUntil.current) return;
+    // Once only: a waiting report gets a later time when it is shared.
+    seenUntil.current = Infinity;
+    onPosted(layout.y);
+  }
+
   return (
-    <View testID="reports" style={styles.section}>
+    <View testID="reports" onLayout={handleLayout} style={styles.section}>
       <SectionHeader title="Word from the water" aside="last 72 h" />
       <ReportList list={list} gaugeOf={() => gauge} units={units} now={now} />
       <Text variant="caption" color="muted">
