@@ -2,11 +2,20 @@
 import { freshnessOf } from '../gauges/condition.js';
 import { currentOf } from '../gauges/latest.js';
 import { formatChange, paceOf } from '../gauges/pace.js';
+import { QUARTER_HOUR } from '../time.js';
 import { formatAge } from '../timeText.js';
 import { formatMeasure } from '../units.js';
-import { readingsOf } from './readings.js';
+import { JOIN_WITHIN, readingsOf } from './readings.js';
+
+/** A doubted drop has no pace. The river is more likely to be where it was just before. */
+function beforeDropFacts({ gauge, series, units }) {
+  const before = readingsOf(series, 'flow', gauge).findLast(({ t }) => t < gauge.latestAt - QUARTER_HOUR / 2);
+  if (!before || gauge.latestAt - before.t > JOIN_WITHIN) return [];
+  return [{ title: 'Before the drop', value: formatMeasure('flow', before.value, units) }];
+}
 
 function paceFacts({ gauge, series, param, units, now }) {
+  if (gauge.status === 'unconfirmed') return beforeDropFacts({ gauge, series, units });
   const current = currentOf(gauge, param, now);
   if (!current) return [];
   return paceOf(readingsOf(series, param, gauge), current).map(({ hours, change }) => ({

@@ -21,10 +21,15 @@ test('pace is the change over 3 and 24 hours', () => {
   ]);
 });
 
-test('a stale, doubted or missing reading has no pace', () => {
+test('a doubted drop gives the flow just before it, in place of a pace', () => {
+  const doubted = { latestCfs: 938, status: 'unconfirmed' };
+  assert.deepEqual(factsOf(doubted, seriesOf([2580, 2670, 938])), ['Before the drop: 2,670 cfs']);
+  assert.deepEqual(factsOf(doubted, seriesOf([2670, ...nulls(11), 938])), []);
+});
+
+test('a stale or missing reading has no pace', () => {
   assert.equal(factsOf({ latestCfs: 1600 }, A_DAY_OF_FLOW, NOW + 2 * HOUR).length, 2);
   assert.deepEqual(factsOf({ latestCfs: 1600 }, A_DAY_OF_FLOW, NOW + 2 * HOUR + 1), []);
-  assert.deepEqual(factsOf({ latestCfs: 1600, status: 'unconfirmed' }, A_DAY_OF_FLOW), []);
   assert.deepEqual(factsOf({ status: 'ice' }, A_DAY_OF_FLOW), []);
 });
 
