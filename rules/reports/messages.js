@@ -4,6 +4,7 @@ import { MINUTE } from '../time.js';
 import { formatAge, formatMoment } from '../timeText.js';
 import { formatDistance, formatMeasure } from '../units.js';
 import { formatWeather } from './weather.js';
+import { wordLabel } from './words.js';
 
 const OBSTACLES = {
   denied: {
@@ -89,5 +90,11 @@ function readingWords({ cfs, heightFt }, units) {
 }
 
 /** "2 h ago at 5,120 cfs · 52°F, light rain, wind 9 mph" */
-export const stampWords = (report, units, now) =>
-  `${formatAge(report.createdAt, now)}${readingWords(report, units)} · ${formatWeather(report.weather, units)}`;
+export function stampWords(report, units, now) {
+  const age = wordLabel(formatAge(report.createdAt, now));
+  // The wind wraps as one piece.
+  const weather = formatWeather(report.weather, units).replace(/wind.*/, (wind) =>
+    wind.replaceAll(' ', '\u00a0'),
+  );
+  return `${age}${readingWords(report, units)} · ${weather}`;
+}

@@ -38,7 +38,7 @@ test('20 m from a gauge, a double tap posts once, to Detail and the logbook, wit
   await button(page, 'Post').evaluate((element) => [element.click(), element.click()]);
   await expect(page.getByText('Report posted')).toBeVisible();
   await expect(sheet(page)).toHaveCount(0);
-  await expect(reportCards(page)).toHaveText([/^ClearRisingYoursjust now at 8,120 cfs · -?\d+°F, .* mph$/]);
+  await expect(reportCards(page)).toHaveText([/^ClearRisingYoursJust now at 8,120 cfs · -?\d+°F, .*\smph$/]);
 
   expect(sentPosts(app)).toHaveLength(1);
   const stored = await storedReports(stack);

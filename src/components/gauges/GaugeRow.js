@@ -62,7 +62,7 @@ export const GaugeRow = memo(function GaugeRow({
             {river}
           </Text>
           {Boolean(place) && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={stacked ? 3 : 1}>
               {place}
             </Text>
           )}

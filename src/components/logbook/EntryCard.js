@@ -12,8 +12,8 @@ import { Stars } from './Stars.js';
 const styles = StyleSheet.create({
   target: { marginBottom: 12 },
   card: { gap: 8, paddingVertical: 14 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  fill: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 12 },
+  fill: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export function EntryCard({ entry, units, now, onPress }) {

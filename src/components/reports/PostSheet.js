@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 import { Sheet } from '../ui/Sheet.js';
@@ -6,6 +6,9 @@ import { Text } from '../ui/Text.js';
 import { WordPicker } from '../words/WordPicker.js';
 import { Standing } from './Standing.js';
 import { WeatherLine } from './WeatherLine.js';
+
+// On a shorter screen, captions would push the last row of words out of sight.
+const HEIGHT_FOR_CAPTIONS = 700;
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 8 },
@@ -47,6 +50,7 @@ function Actions({ form: { notice, busyWith, canPost, canKeep, post, keepPrivate
 
 /** `form` comes from `useReportForm`. The live location is on top, so that its changes move no word. */
 export function PostSheet({ form, units, onClose }) {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Sheet title="How’s the water?" onClose={onClose} footer={<Actions form={form} />}>
       <Standing
@@ -55,7 +59,11 @@ export function PostSheet({ form, units, onClose }) {
         units={units}
         onAllowLocation={form.allowLocation}
       />
-      <WordPicker words={form.words} onChange={form.setWords} />
+      <WordPicker
+        words={form.words}
+        compact={height / fontScale < HEIGHT_FOR_CAPTIONS}
+        onChange={form.setWords}
+      />
       <WeatherLine
         weather={form.lookup?.weather}
         units={units}

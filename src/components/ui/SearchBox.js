@@ -56,7 +56,7 @@ export function SearchBox({ value, onChangeText, onFocus, floating, style, ...in
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={120}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         style={styles.input}
         {...inputProps}
       />

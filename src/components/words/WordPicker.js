@@ -9,7 +9,6 @@ import {
 } from '../../../rules/reports/words.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
-import { Field } from '../ui/TextField.js';
 import { makeStyles, RADIUS } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 
@@ -17,6 +16,8 @@ const GROUPS = [...WORD_PAIRS, { label: 'Also', words: WORD_TOGGLES }];
 
 const useStyles = makeStyles((theme) => ({
   picker: { gap: 12 },
+  compact: { gap: 8 },
+  group: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   chip: {
     flexGrow: 1,
@@ -54,14 +55,22 @@ function Chip({ word, chosen, isHalf, onPress }) {
   );
 }
 
-/** Three exclusive pairs and three toggles. `onChange` gets all the words after a tap. */
-export const WordPicker = memo(function WordPicker({ words, onChange }) {
+/**
+ * Three exclusive pairs and three toggles. `onChange` gets all the words after a tap. A `compact` one leaves out
+ * the captions.
+ */
+export const WordPicker = memo(function WordPicker({ words, compact = false, onChange }) {
   const styles = useStyles();
   const chosen = chosenWords(words);
   return (
-    <View style={styles.picker}>
+    <View style={compact ? styles.compact : styles.picker}>
       {GROUPS.map((group) => (
-        <Field key={group.label} label={group.label}>
+        <View key={group.label} style={styles.group}>
+          {!compact && (
+            <Text variant="caption" color="muted">
+              {group.label}
+            </Text>
+          )}
           <View role="group" aria-label={group.label} style={styles.row}>
             {group.words.map((word) => (
               <Chip
@@ -73,7 +82,7 @@ export const WordPicker = memo(function WordPicker({ words, onChange }) {
               />
             ))}
           </View>
-        </Field>
+        </View>
       ))}
     </View>
   );
