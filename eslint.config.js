@@ -51,10 +51,19 @@ const BROWSER_GLOBALS = [
   'crypto',
 ].map((name) => ({ name, message: 'Only a browser has it.' }));
 
+const REACT_RULES_OFF = Object.fromEntries(
+  expo
+    .flatMap(({ rules = {} }) => Object.keys(rules))
+    .filter((name) => name.startsWith('react'))
+    .map((name) => [name, 'off']),
+);
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
   ...expo,
   {
+    // Parsing every package would double the time. Expo's stay, since some of them load only on a phone.
+    settings: { 'import/ignore': ['node_modules/(?!expo)'] },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -68,6 +77,11 @@ export default [
   {
     files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['rules/**', 'server/**', 'dev/server/**', 'test/**', 'bench/**'],
+    ignores: ['test/phone/**'],
+    rules: REACT_RULES_OFF,
   },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   {

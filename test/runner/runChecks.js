@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
 import { stripVTControlCharacters } from 'node:util';
 import pLimit from 'p-limit';
 import { PROJECT_ROOT } from '../../dev/paths.js';
@@ -9,7 +8,8 @@ import { MINUTE, SECOND } from '../../rules/time.js';
 import { CHECKS } from './checks.js';
 import { addCounts, countCheck, formatCounts } from './counts.js';
 
-const MAX_SIDE_BY_SIDE = 3;
+// Enough to keep two cores busy while one check waits.
+const SIDE_BY_SIDE = 3;
 const HUNG_AFTER = 30 * MINUTE;
 const SKIPPED_TEST = /^\s*(﹣|- +\d+ |○)/;
 
@@ -53,7 +53,7 @@ export async function runChecks([name, ...words]) {
     for (const need of new Set(names.flatMap((each) => CHECKS[each].needs ?? []))) await need();
 
     console.log(`Running ${names.join(', ')}.`);
-    const inTurn = pLimit(Math.min(availableParallelism(), MAX_SIDE_BY_SIDE));
+    const inTurn = pLimit(SIDE_BY_SIDE);
     const options = { words, alone: names.length === 1 };
     const results = await Promise.all(names.map((each) => inTurn(runCheck, each, options)));
 

@@ -11,3 +11,6 @@ export function createClock(source = Date.now) {
     },
   };
 }
+
+/** A `now` that stands still, so that no job falls due and no quarter-hour passes in the middle of a test. */
+export const stoppedTime = () => Date.parse('2027-01-07T20:00Z');

@@ -1,1 +1,3 @@
-export { ensureWebBuild as default } from './webBuild.js';
+import { ensureWebBuild } from './webBuild.js';
+
+export default () => ensureWebBuild(['--no-minify']);

@@ -2,7 +2,6 @@
 import { startFeeds } from '../../dev/server/feeds/index.js';
 import { listen } from '../../dev/server/listen.js';
 import { standInSettings } from '../../dev/server/standInSettings.js';
-import { createSampleWorld } from '../../dev/server/world/sample.js';
 import { openApp } from '../../server/app.js';
 import { createLogger } from '../../server/logger.js';
 import { readSettings } from '../../server/settings.js';
@@ -10,6 +9,12 @@ import { createClock } from './clock.js';
 import { createTestDatabase } from './database.js';
 
 const SMALL_WORLD_GAUGES = 60;
+
+/** Imported only when wanted, because its maps take a second to load. */
+async function smallWorld(now) {
+  const { createSampleWorld } = await import('../../dev/server/world/sample.js');
+  return createSampleWorld({ gaugeCount: SMALL_WORLD_GAUGES, now });
+}
 
 /** A server that keeps its address while it is stopped, when it cuts every connection. */
 async function createServer({ env, logger, now }) {
@@ -60,11 +65,12 @@ async function createServer({ env, logger, now }) {
  */
 export async function startStack({
   now = Date.now,
-  world = createSampleWorld({ gaugeCount: SMALL_WORLD_GAUGES, now: now() }),
+  world: ownWorld,
   env,
   faults = {},
   loaded,
 } = {}) {
+  const world = ownWorld ?? (await smallWorld(now()));
   const clock = createClock(now);
   const logs = [];
   const logger = createLogger({ destination: { write: (line) => logs.push(JSON.parse(line)) } });

@@ -38,7 +38,8 @@ test('dropped connections under load cost some 503s, and every resent post is st
   }
 
   const load = Promise.all(Array.from({ length: 8 }, keepPosting));
-  for (let drops = 1; drops <= 5; drops++) {
+  const hasCutAPost = () => answers.some(({ status }) => status === 503);
+  for (let drops = 1; drops <= (hasCutAPost() ? 5 : 50); drops++) {
     await waitFor(() => accepted.length >= drops * 15);
     await dropConnections();
   }

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { stoppedTime } from '../../support/clock.js';
 import { startStack } from '../../support/stack.js';
 import { call, countStatuses, draftAt } from '../reports/install.js';
 
 // A twentieth of the usual limits: 6 charts, 6 weather lookups, 3 posts and 1 flag an hour.
-const stack = await startStack({ env: { REQUESTS_PER_MINUTE: '30' } });
+const stack = await startStack({ now: stoppedTime, env: { REQUESTS_PER_MINUTE: '30' } });
 after(stack.close);
 
 /** Requests to our server, as a trusted proxy would pass them on from this client. */

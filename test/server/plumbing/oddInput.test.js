@@ -4,10 +4,11 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
+import { stoppedTime } from '../../support/clock.js';
 import { startStack } from '../../support/stack.js';
 import { call, createInstall, draftAt } from '../reports/install.js';
 
-const stack = await startStack();
+const stack = await startStack({ now: stoppedTime });
 const goodDraft = () => draftAt(stack.world.site('01646500'));
 const KEY = { 'X-Author-Key': randomUUID() };
 after(stack.close);

@@ -4,15 +4,14 @@ import { listen } from '../../../dev/server/listen.js';
 import { createMemoryReports } from '../../../dev/server/reports/memoryServer.js';
 import { createLogger } from '../../../server/logger.js';
 import { readSettings } from '../../../server/settings.js';
-import { createClock } from '../../support/clock.js';
+import { createClock, stoppedTime } from '../../support/clock.js';
 import { startStack } from '../../support/stack.js';
 import { testReportsContract } from './contract.js';
 import { createInstall, draftAt } from './install.js';
 
-const START = Date.now();
-const stack = await startStack({ now: () => START });
+const stack = await startStack({ now: stoppedTime });
 
-const clock = createClock(() => START);
+const clock = createClock(stoppedTime);
 const memory = createMemoryReports({
   gauges: stack.app.domain.gauges,
   settings: readSettings(stack.env),

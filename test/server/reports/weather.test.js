@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { weatherSchema } from '../../../rules/reports/weather.js';
-import { floorTo, HOUR, MINUTE } from '../../../rules/time.js';
+import { HOUR, MINUTE } from '../../../rules/time.js';
+import { stoppedTime } from '../../support/clock.js';
 import { startStack } from '../../support/stack.js';
 import { call, countStatuses } from './install.js';
 
-const START = floorTo(Date.now(), HOUR);
-const stack = await startStack({ now: () => START, env: { WEATHER_API_KEY: 'weather-secret' } });
+const START = stoppedTime();
+const stack = await startStack({ now: stoppedTime, env: { WEATHER_API_KEY: 'weather-secret' } });
 after(stack.close);
 
 const weatherAt = (lat, lon, server = stack) => call(`${server.url}/weather?lat=${lat}&lon=${lon}`);
