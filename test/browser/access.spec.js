@@ -2,11 +2,11 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { HOUR } from '../../rules/time.js';
 import { createInstall, draftAt } from '../server/reports/install.js';
 import { expect, test } from '../support/browser.js';
-import { BESIDE_THE_GAUGE, button, chip, POTOMAC, sheet } from '../support/reportScreens.js';
+import { POTOMAC } from '../support/potomac.js';
+import { BESIDE_THE_GAUGE, chip, sheet } from '../support/reportScreens.js';
+import { button } from '../support/screens.js';
 
 const SERIOUS = ['serious', 'critical'];
-
-test.use({ reducedMotion: 'reduce' });
 
 async function faultsIn(page, colorScheme) {
   await page.emulateMedia({ colorScheme });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/browser.js';
 import { asStored, AWKWARD_NOTE, entryWith, POTOMAC, POTOMAC_FAVORITE } from '../support/entries.js';
+import { button } from '../support/screens.js';
 
 const AUTHOR_KEY = '7d444840-9dc0-41d1-b245-5ffdce74fad2';
 
@@ -13,8 +14,6 @@ const STORED = {
   'user:ranges': { [POTOMAC.siteId]: { param: 'flow', low: 1200, high: null } },
   'user:authorKey': JSON.stringify({ version: 1, value: AUTHOR_KEY }),
 };
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function storedUnder(app, pattern) {
   const pairs = Object.entries(await app.storage.all()).filter(([key]) => pattern.test(key));

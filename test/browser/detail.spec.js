@@ -1,6 +1,8 @@
 import { DAY, QUARTER_HOUR } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
-import { button, choose, POTOMAC, storedFavorites } from './detailSupport.js';
+import { POTOMAC_ID } from '../support/potomac.js';
+import { button } from '../support/screens.js';
+import { choose, storedFavorites } from './detailSupport.js';
 
 const inNewYork = (time, options) =>
   new Date(time).toLocaleString('en-US', { timeZone: 'America/New_York', ...options }).replace(/\s/g, ' ');
@@ -23,21 +25,25 @@ test('a link opens the feed’s latest reading and its 14 days, 15 minutes apart
   app,
   stack,
 }) => {
-  await app.open({ path: `/gauge/${POTOMAC}` });
+  await app.open({ path: `/gauge/${POTOMAC_ID}` });
   const reading = page.getByTestId('reading');
   await expect(page.getByRole('heading', { name: 'Potomac River' })).toBeVisible();
   await expect(page.getByText(/USGS\s01646500/)).toBeVisible();
   await expect(reading).toContainText(/8,120 cfs4\.61 ftNormal1\.1× today’s median.*Steady/);
-  const { fetchedAt } = await stack.app.domain.gauges.find(POTOMAC);
-  await expect(reading).toContainText(`${clockOf(stack.world.latest(POTOMAC, 'flow', fetchedAt).t)} · `);
+  const { fetchedAt } = await stack.app.domain.gauges.find(POTOMAC_ID);
+  await expect(reading).toContainText(`${clockOf(stack.world.latest(POTOMAC_ID, 'flow', fetchedAt).t)} · `);
 
-  const feed = stack.world.readings(POTOMAC, 'flow', Date.now() - 15 * DAY, Date.now());
+  const feed = stack.world.readings(POTOMAC_ID, 'flow', Date.now() - 15 * DAY, Date.now());
   const bubbles = feed.map(bubbleOf);
   const chart = page.getByRole('img', { name: /^Flow chart/ });
+  const crosshair = page.getByTestId('crosshair');
+  // The forecast takes part of the time axis when it comes.
+  await expect(page.getByTestId('chart-key')).toContainText('Forecast');
   async function readingAt(x) {
+    await reading.hover();
+    await expect(crosshair).toBeHidden();
     await chart.hover({ position: { x, y: 80 } });
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-    const bubble = await page.getByTestId('crosshair').textContent();
+    const bubble = await crosshair.textContent();
     expect(bubbles).toContain(bubble);
     return feed[bubbles.indexOf(bubble)];
   }
@@ -49,13 +55,11 @@ test('a link opens the feed’s latest reading and its 14 days, 15 minutes apart
   for (let x = 150; x < 156; x += 1) times.add((await readingAt(x)).t);
   const [first, second, third] = times;
   expect([second - first, third - second]).toEqual([QUARTER_HOUR, QUARTER_HOUR]);
-  await reading.hover();
-  await expect(page.getByTestId('crosshair')).toBeHidden();
 
   await expect(page.getByText('Gauge data is provisional. Verify conditions at the water.')).toBeVisible();
   await button(page, 'Add to favorites').click();
   await expect(button(page, 'Remove from favorites')).toBeVisible();
-  expect(await app.storage.read('user:favorites')).toMatchObject([{ siteId: POTOMAC }]);
+  expect(await app.storage.read('user:favorites')).toMatchObject([{ siteId: POTOMAC_ID }]);
   await button(page, 'Add to logbook').click();
   await expect(page).toHaveURL(/\/entry\/new\?siteId=01646500$/);
 });
@@ -67,7 +71,7 @@ test.describe('on a small phone in Denver', () => {
     page,
     app,
   }) => {
-    await app.open({ path: `/gauge/${POTOMAC}` });
+    await app.open({ path: `/gauge/${POTOMAC_ID}` });
     await expect(page.getByTestId('reading')).toContainText(/Updated .*[AP]M M[SD]T · /);
     await expect(page.getByTestId('upstream')).toBeVisible();
     const chart = page.getByTestId('chart');

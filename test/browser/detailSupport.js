@@ -1,10 +1,8 @@
 import { toIso } from '../../rules/time.js';
 import { US_UNITS } from '../../rules/units.js';
 
-export const POTOMAC = '01646500';
 export const UNITS = { US: US_UNITS, metric: { flowUnit: 'cms', heightUnit: 'm' } };
 
-export const button = (page, name) => page.getByRole('button', { name });
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 /** What to store so that these sites are favorites, and theirs is the list that is open. */

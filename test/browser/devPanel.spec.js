@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browser.js';
+import { COUNTRY, untilSaved } from '../support/screens.js';
 
 const DENIED = 'Turn on location to see nearby gauges';
 const POTOMAC_REPORT = { siteId: '01646500', areaLat: 38.95, areaLon: -77.15, clarity: 'clear' };
@@ -20,6 +21,7 @@ test('a wide window shows the app at phone size, steered by the panel beside it'
   await page.getByLabel('Denied').check();
   await expect(phone.getByText(DENIED)).toBeVisible();
 
+  await untilSaved(app, ...COUNTRY);
   await page.getByLabel('Offline').check();
   await page.reload();
   await expect(phone.getByText(/Offline – showing data from/)).toBeVisible();

@@ -1,7 +1,6 @@
 import { expect, test } from '../support/browser.js';
-import { BESIDE_THE_GAUGE, button, chip, post, reportCards, sheet } from '../support/reportScreens.js';
-
-test.use({ reducedMotion: 'reduce' });
+import { BESIDE_THE_GAUGE, chip, post, reportCards, sheet } from '../support/reportScreens.js';
+import { button } from '../support/screens.js';
 
 test('a double tap presses once, the browser’s Back asks first, and a new report comes into view', async ({
   page,

@@ -5,8 +5,8 @@ import { DAY, floorTo, HOUR, nearestInTime, toIso, utcDate } from '../../rules/t
 import { formatMeasure, US_UNITS } from '../../rules/units.js';
 import { expect, test } from '../support/browser.js';
 import { asStored, entryWith, POTOMAC, POTOMAC_FAVORITE } from '../support/entries.js';
+import { button, COUNTRY, untilSaved } from '../support/screens.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const noteField = (page) => page.getByRole('textbox', { name: 'Note' });
 
 const daysAgo = (days) => floorTo(Date.now() - days * DAY, DAY) + 16 * HOUR;
@@ -132,8 +132,7 @@ test('offline, a saved chart gives the snapshot, and any other is filled in late
   stack,
 }) => {
   await app.open({ path: `/gauge/${POTOMAC.siteId}` });
-  const savedNames = async () => Object.keys(await app.storage.all()).join();
-  for (const name of ['/series', '/catalog', '/latest']) await expect.poll(savedNames).toContain(name);
+  await untilSaved(app, ...COUNTRY, '/series');
   await app.goOffline();
   await app.restart(`/entry/new?siteId=${POTOMAC.siteId}`);
 

@@ -1,12 +1,12 @@
 import { expect, test } from '../support/browser.js';
 import { drawnMap } from '../support/drawnMap.js';
+import { POTOMAC_POINT } from '../support/potomac.js';
+import { button } from '../support/screens.js';
 
-const POTOMAC = { lat: 38.9495, lon: -77.1276 };
-const CLOSE = { ...POTOMAC, zoom: 9 };
+const CLOSE = { ...POTOMAC_POINT, zoom: 9 };
 const [NORMAL, HIGH, GRAY] = ['#35B6C4', '#1F6FD6', '#8E8E88'];
 
 const labelOf = (page, { siteId = '01646500' } = {}) => page.getByTestId(`label-${siteId}`);
-const button = (page, name) => page.getByRole('button', { name });
 
 const expectColor = (page, camera, place, color) =>
   expect.poll(() => drawnMap(page, 'live-map', camera).colorsAt([place])).toEqual([color]);
@@ -22,28 +22,30 @@ test('a fresh install opens at the user on labeled gauges, and afterwards where 
   page,
   app,
 }) => {
-  await app.open({ fresh: true, location: POTOMAC });
+  await app.open({ fresh: true, location: POTOMAC_POINT });
   await button(page, 'Next').click();
   await button(page, 'Next').click();
   await button(page, /location/i).click();
 
   await expect(labelOf(page)).toHaveText('8,120 cfs');
-  await expectColor(page, CLOSE, POTOMAC, NORMAL);
+  await expectColor(page, CLOSE, POTOMAC_POINT, NORMAL);
   await expect(page.getByTestId('user-position')).toBeVisible();
   expect(app.requests.find((request) => request.url().includes('/gauges')).url()).toContain(
     'bbox=-78,38,-76,40',
   );
 
   await drawnMap(page, 'live-map', CLOSE).drag(-60, 90);
-  await expect.poll(async () => (await app.storage.read('user:camera')).lat).toBeGreaterThan(39.1);
+  await expect.poll(async () => (await app.storage.read('user:camera'))?.lat).toBeGreaterThan(39.1);
   const leftAt = await app.storage.read('user:camera');
   expect(leftAt.zoom).toBe(9);
-  await expectColor(page, leftAt, POTOMAC, NORMAL);
+  await expectColor(page, leftAt, POTOMAC_POINT, NORMAL);
 
   await app.restart();
-  await expectColor(page, leftAt, POTOMAC, NORMAL);
+  await expectColor(page, leftAt, POTOMAC_POINT, NORMAL);
   await button(page, 'Show my location').click();
-  await expect.poll(async () => (await app.storage.read('user:camera')).lat).toBeCloseTo(POTOMAC.lat, 2);
+  await expect
+    .poll(async () => (await app.storage.read('user:camera'))?.lat)
+    .toBeCloseTo(POTOMAC_POINT.lat, 2);
 });
 
 test('search opens a gauge and leaves the map on it, colored by its flow and age', async ({
@@ -86,20 +88,20 @@ test.describe('with every tile failing', () => {
       const json = await (await route.fetch()).json();
       Object.assign(
         json.gauges.find(({ siteId }) => siteId === high.siteId),
-        POTOMAC,
+        POTOMAC_POINT,
       );
       await route.fulfill({ json });
     });
     const tileFailed = page.waitForEvent('requestfailed', (request) => request.url().includes('/dev/tiles/'));
     await app.open({ camera: CLOSE });
     await tileFailed;
-    await expectColor(page, CLOSE, POTOMAC, HIGH);
+    await expectColor(page, CLOSE, POTOMAC_POINT, HIGH);
 
     for (const [row, siteId] of [
       [/8,120 cfs/, '01646500'],
       [/, High/, high.siteId],
     ]) {
-      await drawnMap(page, 'live-map', CLOSE).tap(POTOMAC);
+      await drawnMap(page, 'live-map', CLOSE).tap(POTOMAC_POINT);
       await page.getByRole('dialog', { name: '2 gauges here' }).getByRole('button', { name: row }).click();
       await expect(page).toHaveURL(new RegExp(`gauge/${siteId}`));
       await button(page, /^Back$/).click();
@@ -112,7 +114,7 @@ test('with no data the map offers a retry, and with saved data it says how old t
   page,
   app,
 }) => {
-  await app.open({ camera: { ...POTOMAC, zoom: 12 }, offline: true, location: 'denied' });
+  await app.open({ camera: { ...POTOMAC_POINT, zoom: 12 }, offline: true, location: 'denied' });
   await expect(page.getByText('Gauge data unavailable, retry')).toBeVisible();
   await app.goOnline();
   await expect(labelOf(page)).toHaveText('8,120 cfs');
@@ -125,7 +127,7 @@ test('with no data the map offers a retry, and with saved data it says how old t
 
   await button(page, 'Show my location').click();
   await button(page, 'Open Settings').click();
-  expect(await app.openedSettings()).toBe(true);
+  await expect.poll(app.openedSettings).toBe(true);
 
   await button(page, 'List the gauges in view').click();
   await button(page, /^Potomac River.*8,120 cfs, Normal/).click();

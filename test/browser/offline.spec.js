@@ -1,14 +1,15 @@
 import { isApiPath } from '../../dev/server/site.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
+import { POTOMAC_POINT } from '../support/potomac.js';
+import { COUNTRY, untilSaved } from '../support/screens.js';
 
-const POTOMAC = { lat: 38.9495, lon: -77.1276 };
-const AT_POTOMAC = { location: POTOMAC, camera: { ...POTOMAC, zoom: 10 } };
+const AT_POTOMAC = { location: POTOMAC_POINT, camera: { ...POTOMAC_POINT, zoom: 10 } };
 const FAVORITE = {
   siteId: '01646500',
-  name: 'POTOMAC RIVER',
+  name: 'POTOMAC_POINT RIVER',
   addedAt: '2026-05-01T12:00:00.000Z',
-  ...POTOMAC,
+  ...POTOMAC_POINT,
 };
 const OFFLINE_TODAY = /^Offline – showing data from (\w{3} \d+, )?\d+:\d\d [AP]M$/;
 
@@ -24,9 +25,7 @@ async function savedKeys(app) {
 /** One visit to the Map with a favorite, whose chart is saved without being opened. */
 async function loadOnce(app) {
   await app.open({ ...AT_POTOMAC, stored: { 'user:favorites': [FAVORITE] } });
-  for (const path of ['/gauges/catalog', '/gauges/latest', '/01646500/series']) {
-    await expect.poll(() => savedKeys(app)).toContainEqual(expect.stringContaining(path));
-  }
+  await untilSaved(app, ...COUNTRY, '/01646500/series');
 }
 
 test('with no signal, also after a restart, all that was loaded shows under the banner', async ({

@@ -4,22 +4,20 @@ import { GAUGE_REACH_M } from '../../rules/rivers/proximity.js';
 import { tilesAround } from '../../rules/rivers/wantedTiles.js';
 import { createInstall, draftAt } from '../server/reports/install.js';
 import { expect, test } from '../support/browser.js';
+import { POTOMAC } from '../support/potomac.js';
 import {
   BESIDE_THE_GAUGE,
-  button,
   chip,
-  COUNTRY,
   DETAIL,
   post,
   POST_SHEET,
-  POTOMAC,
   reportCards,
   sentPosts,
   sheet,
   standing,
   storedReports,
-  untilSaved,
 } from '../support/reportScreens.js';
+import { button, COUNTRY, untilSaved } from '../support/screens.js';
 
 test('20 m from a gauge, a double tap posts once, to Detail and the logbook, with no exact spot', async ({
   app,

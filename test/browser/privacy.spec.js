@@ -3,15 +3,9 @@ import { findSpot } from '../../dev/server/spots.js';
 import { tilesAround } from '../../rules/rivers/wantedTiles.js';
 import { expect, test } from '../support/browser.js';
 import { drawnMap } from '../support/drawnMap.js';
-import {
-  BESIDE_THE_GAUGE,
-  button,
-  post,
-  POTOMAC,
-  reportCards,
-  standing,
-  storedReports,
-} from '../support/reportScreens.js';
+import { POTOMAC } from '../support/potomac.js';
+import { BESIDE_THE_GAUGE, post, reportCards, standing, storedReports } from '../support/reportScreens.js';
+import { button } from '../support/screens.js';
 
 // The browser writes these itself, with version numbers in them.
 const BROWSER_HEADER = /^(user-agent|sec-|accept|origin|referer|host|if-none-match)/;

@@ -1,16 +1,9 @@
 import { HOUR } from '../../rules/time.js';
 import { createInstall, draftAt } from '../server/reports/install.js';
 import { expect, test } from '../support/browser.js';
-import {
-  button,
-  COUNTRY,
-  DETAIL,
-  POTOMAC,
-  reportCards,
-  sheet,
-  storedReports,
-  untilSaved,
-} from '../support/reportScreens.js';
+import { POTOMAC } from '../support/potomac.js';
+import { DETAIL, reportCards, sheet, storedReports } from '../support/reportScreens.js';
+import { button, COUNTRY, untilSaved } from '../support/screens.js';
 
 async function postedEarlier(stack, { hoursAgo, cfs = 8120, ...words }) {
   const { body } = await createInstall(stack.url).post(draftAt(POTOMAC, { clarity: null, ...words }));

@@ -2,7 +2,6 @@ import { MINUTE } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import {
   BESIDE_THE_GAUGE,
-  button,
   DETAIL,
   post,
   POST_SHEET,
@@ -12,6 +11,7 @@ import {
   standing,
   storedReports,
 } from '../support/reportScreens.js';
+import { button, COUNTRY, untilSaved } from '../support/screens.js';
 
 const entries = (page) => page.getByTestId('entry');
 const notice = (page) => page.getByTestId('discard-notice');
@@ -19,6 +19,7 @@ const notice = (page) => page.getByTestId('discard-notice');
 async function postWithoutSignal({ app, page }) {
   await app.open({ path: POST_SHEET, location: BESIDE_THE_GAUGE });
   await expect(standing(page)).toContainText('You’re at');
+  await untilSaved(app, ...COUNTRY);
   await app.goOffline();
   await post(page, 'Muddy');
   await expect(page.getByText(/^Saved in your logbook.*open with signal before .*[AP]M\.$/)).toBeVisible();

@@ -1,22 +1,14 @@
 import { GAUGE_REACH_M } from '../../rules/rivers/proximity.js';
 import { tilesAround } from '../../rules/rivers/wantedTiles.js';
 import { expect, test } from '../support/browser.js';
-
-const POTOMAC = { siteId: '01646500', lat: 38.9495, lon: -77.1276 };
-
-function expectSaved(app, keys) {
-  async function unsaved() {
-    const stored = Object.keys(await app.storage.all());
-    return keys.filter((key) => !stored.some((name) => name.endsWith(`/flowlines/${key}`)));
-  }
-  return expect.poll(unsaved, { timeout: 30000 }).toEqual([]);
-}
+import { POTOMAC } from '../support/potomac.js';
+import { untilSaved } from '../support/screens.js';
 
 test('opening a gauge saves the rivers around it, and starring it saves 10 miles', async ({ app, page }) => {
   await app.open({ path: `/gauge/${POTOMAC.siteId}` });
-  await expectSaved(app, tilesAround(POTOMAC));
+  await untilSaved(app, ...tilesAround(POTOMAC));
   await page.getByRole('button', { name: 'Add to favorites' }).click();
-  await expectSaved(app, tilesAround(POTOMAC, GAUGE_REACH_M));
+  await untilSaved(app, ...tilesAround(POTOMAC, GAUGE_REACH_M));
 });
 
 test('failing tiles leave the map working, with no offline banner, and load later', async ({ app, page }) => {
@@ -30,5 +22,5 @@ test('failing tiles leave the map working, with no offline banner, and load late
   await page.unroute('**/flowlines/**');
   await app.toBackground();
   await app.toForeground();
-  await expectSaved(app, tilesAround(POTOMAC));
+  await untilSaved(app, ...tilesAround(POTOMAC));
 });

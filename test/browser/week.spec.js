@@ -1,10 +1,11 @@
 import { encodeCatalog, encodeLatest } from '../../rules/gauges/columns.js';
+import { HOUR } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import { drawnMap } from '../support/drawnMap.js';
+import { POTOMAC_POINT } from '../support/potomac.js';
+import { button, COUNTRY, untilSaved } from '../support/screens.js';
 
-const HOUR = 3_600_000;
-const POTOMAC = { lat: 38.9495, lon: -77.1276 };
-const CAMERA = { ...POTOMAC, zoom: 10 };
+const CAMERA = { ...POTOMAC_POINT, zoom: 10 };
 const ZONE = { timeZone: 'America/New_York' };
 const COLORS_BELOW = [
   [0.25, '#9C3D10'],
@@ -14,7 +15,6 @@ const COLORS_BELOW = [
   [Infinity, '#3A1772'],
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const stepOf = async (page) => Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
 
 /** A gauge's color at a time, straight from the readings and medians that the feed was given. */
@@ -85,7 +85,7 @@ test('play recolors the markers through all 168 hours, and a loaded week plays o
     const colors = sites.map((site) => colorAt(world, site, time));
     await expect(page.getByTestId('week-moment')).toHaveText(momentAt(time));
     await expect.poll(() => map.colorsAt(sites)).toEqual(colors);
-    expect(await map.ringsAt([POTOMAC])).toEqual([rising[step] === '1']);
+    expect(await map.ringsAt([POTOMAC_POINT])).toEqual([rising[step] === '1']);
     potomacColors.add(colors[0]);
   }
 
@@ -94,6 +94,7 @@ test('play recolors the markers through all 168 hours, and a loaded week plays o
   await button(page, 'Play').click();
   await expect.poll(() => stepOf(page)).toBeGreaterThan(0);
   await button(page, 'Pause').click();
+  await expect(button(page, 'Play')).toBeVisible();
   await expectStep(await stepOf(page));
   await button(page, 'Play').click();
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '167', { timeout: 60_000 });
@@ -106,6 +107,7 @@ test('play recolors the markers through all 168 hours, and a loaded week plays o
   }
   expect(potomacColors.size).toBeGreaterThan(1);
 
+  await untilSaved(app, ...COUNTRY, '/playback');
   await app.goOffline();
   await page.clock.install({ time: Date.now() + 50 * HOUR });
   await app.restart();
@@ -126,7 +128,7 @@ test('a pan keeps the place, and opening a gauge or leaving the tab pauses', asy
   await scrubTo(page, 20);
   await page.getByRole('radio', { name: '1×', exact: true }).click();
   await button(page, 'Play').click();
-  await map.tap(POTOMAC);
+  await map.tap(POTOMAC_POINT);
   await expect(page).toHaveURL(/gauge\/01646500/);
   await button(page, 'Back').click();
   await button(page, 'Play').click();

@@ -46,6 +46,8 @@ export const test = base.extend({
   async app({ page, stack, expectedErrors }, provide) {
     const app = createAppDriver(page, stack);
     await provide(app);
+    // A route that is still fetching when its page closes would fail the test.
+    if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(app.problems.filter((problem) => !expectedErrors?.test(problem))).toEqual([]);
   },
 });

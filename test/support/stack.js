@@ -63,13 +63,7 @@ async function createServer({ env, logger, now }) {
  * Resolves once the server's first jobs are done, or at once with `loaded: false`. `env` overrides
  * settings, and `faults` (`{service: fault}`) are in force before the server starts.
  */
-export async function startStack({
-  now = Date.now,
-  world: ownWorld,
-  env,
-  faults = {},
-  loaded,
-} = {}) {
+export async function startStack({ now = Date.now, world: ownWorld, env, faults = {}, loaded } = {}) {
   const world = ownWorld ?? (await smallWorld(now()));
   const clock = createClock(now);
   const logs = [];

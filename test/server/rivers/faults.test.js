@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isDoubtful } from '../../../rules/rivers/wire.js';
 import { fetchBox } from '../../../server/domain/rivers/buildTile.js';
 import { createFeedClient } from '../../../server/feeds/client.js';
 import { createFabric, FABRIC_SERVICE } from '../../../server/feeds/fabric.js';
+import { waitFor } from '../plumbing/waitFor.js';
 import { POTOMAC_TILE, startRiverStack } from './riverStack.js';
 
 const FAILURES = ['rateLimit', 'serverError', 'html', 'cutShort', 'failPage2', 'refusedKey', 'endless'];
@@ -20,13 +20,6 @@ const shapesOf = ({ body: { lines, banks, gauges, partial } }) => ({ lines, bank
 const askForTile = () => stack.tile(POTOMAC_TILE);
 const breakFeed = (kind, match = 'nhdflowline') => stack.feeds.setFault('fabric', { kind, match });
 const keptCount = () => stack.logs.filter(({ msg }) => msg?.startsWith('Kept a stored river tile')).length;
-
-async function until(isDone) {
-  for (let tries = 0; !(await isDone()); tries++) {
-    assert.ok(tries < 1000, 'the refresh never ended');
-    await sleep(20);
-  }
-}
 
 async function mendFeed() {
   stack.feeds.setFault('fabric', null);
@@ -70,7 +63,7 @@ for (const kind of POOR_ANSWERS) {
 /** Asks for the tile until a fetch made from now on has been stored. */
 async function nextVersion() {
   const since = stack.clock.now();
-  await until(async () => {
+  await waitFor(async () => {
     stack.clock.advance(2001);
     return Date.parse((await askForTile()).body.fetchedAt) >= since;
   });
@@ -84,7 +77,7 @@ for (const [kind, match] of SPOILED_REFRESHES) {
     breakFeed(kind, match);
     const keptBefore = keptCount();
     const old = await askForTile();
-    await until(() => keptCount() > keptBefore);
+    await waitFor(() => keptCount() > keptBefore);
     stack.clock.advance(2001);
     assert.deepEqual((await askForTile()).body, old.body);
     assert.deepEqual(shapesOf(old), whole);

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import autocannon from 'autocannon';
+import pLimit from 'p-limit';
 import { tilesInBox } from '../../../rules/rivers/tiles.js';
 import { MINUTE } from '../../../rules/time.js';
-import { POTOMAC, POTOMAC_TILE, startRiverStack } from './riverStack.js';
+import { countStatuses } from '../reports/install.js';
+import { POTOMAC } from '../../support/potomac.js';
+import { POTOMAC_TILE, startRiverStack } from './riverStack.js';
 
 const LIMIT = 20;
 const ASKS = 2000;
+const tenAtOnce = pLimit(10);
 const from = (address) => ({ headers: { 'X-Forwarded-For': address } });
 const GREEDY = from('203.0.113.1');
 const NEIGHBOR = from('203.0.113.2');
@@ -16,15 +19,8 @@ test('one client that asks for thousands of tiles is stopped, and nobody else is
   t.after(() => stack.close());
 
   const keys = tilesInBox([-105, 35, -95, 42], 11);
-  let asked = 0;
-  const { statusCodeStats } = await autocannon({
-    ...GREEDY,
-    url: stack.url,
-    amount: ASKS,
-    timeout: 60,
-    requests: [{ setupRequest: (request) => ({ ...request, path: `/flowlines/${keys[asked++]}` }) }],
-  });
-  assert.deepEqual({ ...statusCodeStats }, { 200: { count: LIMIT }, 429: { count: ASKS - LIMIT } });
+  const answers = await Promise.all(keys.slice(0, ASKS).map((key) => tenAtOnce(stack.tile, key, GREEDY)));
+  assert.deepEqual(countStatuses(answers), { 200: LIMIT, 429: ASKS - LIMIT });
   assert.equal(stack.fabricRequests().length, 3 * LIMIT);
 
   assert.equal((await stack.tile(POTOMAC_TILE, NEIGHBOR)).status, 200);

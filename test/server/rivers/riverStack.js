@@ -1,8 +1,9 @@
 import { createSampleWorld } from '../../../dev/server/world/sample.js';
 import { tileAt } from '../../../rules/rivers/tiles.js';
+import { POTOMAC } from '../../support/potomac.js';
 import { startStack } from '../../support/stack.js';
+import { call } from '../reports/install.js';
 
-export const POTOMAC = { siteId: '01646500', lat: 38.9495, lon: -77.1276 };
 export const POTOMAC_TILE = tileAt(POTOMAC, 11);
 
 export const smallWorld = () => createSampleWorld({ gaugeCount: 40 });
@@ -10,11 +11,7 @@ export const smallWorld = () => createSampleWorld({ gaugeCount: 40 });
 export async function startRiverStack({ world = smallWorld(), env } = {}) {
   const stack = await startStack({ world, env });
 
-  async function get(path, { url = stack.url, headers } = {}) {
-    const response = await fetch(url + path, { headers });
-    const text = await response.text();
-    return { status: response.status, headers: response.headers, body: text && JSON.parse(text) };
-  }
+  const get = (path, { url = stack.url, headers } = {}) => call(url + path, { headers });
 
   return Object.assign(stack, {
     get,

@@ -4,7 +4,8 @@ import { locateWater } from '../../../rules/rivers/proximity.js';
 import { tileAt } from '../../../rules/rivers/tiles.js';
 import { tileSchema } from '../../../rules/rivers/wire.js';
 import { DAY } from '../../../rules/time.js';
-import { POTOMAC, POTOMAC_TILE, smallWorld, startRiverStack } from './riverStack.js';
+import { POTOMAC } from '../../support/potomac.js';
+import { POTOMAC_TILE, smallWorld, startRiverStack } from './riverStack.js';
 
 const KANSAS = { lat: 38.48, lon: -98.5 };
 const MANY_CREEKS = Array.from({ length: 1100 }, (_, i) => ({

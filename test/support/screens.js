@@ -1,0 +1,15 @@
+import { expect } from '@playwright/test';
+
+export const COUNTRY = ['/gauges/catalog', '/gauges/latest'];
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+/** Waits until each text is in a cached answer or in its path. */
+export async function untilSaved(app, ...texts) {
+  async function unsaved() {
+    const stored = Object.entries(await app.storage.all());
+    const cached = stored.filter(([key]) => key.startsWith('cache:')).join();
+    return texts.filter((text) => !cached.includes(text));
+  }
+  await expect.poll(unsaved, { intervals: [200], timeout: 60_000 }).toEqual([]);
+}
