@@ -62,7 +62,7 @@ export default [
   { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
   ...expo,
   {
-    // Parsing every package would double the time. Expo's stay, since some of them load only on a phone.
+    // Parsing every package is slow. Expo's stay, since some of them load only on a phone.
     settings: { 'import/ignore': ['node_modules/(?!expo)'] },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
@@ -83,6 +83,8 @@ export default [
     ignores: ['test/phone/**'],
     rules: REACT_RULES_OFF,
   },
+  // The rule would walk the whole project again for each of these files, and no shipped file imports them.
+  { files: ['test/**', 'bench/**'], rules: { 'import/no-cycle': 'off' } },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['index.js', 'src/**', 'rules/**'],

@@ -8,8 +8,16 @@ import { button } from '../support/screens.js';
 
 const SERIOUS = ['serious', 'critical'];
 
+/** Runs in the page. Text that is still fading in has too little contrast. */
+async function settle() {
+  await new Promise(requestAnimationFrame);
+  const ending = document.getAnimations().filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+  await Promise.allSettled(ending.map(({ finished }) => finished));
+}
+
 async function faultsIn(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(settle);
   // Legacy mode spares a second page for every run.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   if (colorScheme === 'dark') axe.withRules('color-contrast');
