@@ -15,14 +15,21 @@ async function settle() {
   await Promise.allSettled(ending.map(({ finished }) => finished));
 }
 
+/** Runs in the page. Only colors differ in the dark, and an open sheet hides all else. */
+function runAxe(isDark) {
+  const scope = document.querySelector('[role=dialog]') ?? document;
+  const options = { resultTypes: ['violations'], ...(isDark && { runOnly: ['color-contrast'] }) };
+  return window.axe.run(scope, options).then(({ violations }) => violations);
+}
+
 async function faultsIn(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await page.evaluate(settle);
-  // Legacy mode spares a second page for every run.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  if (colorScheme === 'dark') axe.withRules('color-contrast');
-  if ((await sheet(page).count()) > 0) axe.include('[role=dialog]');
-  const { violations } = await axe.analyze();
+  // The builder loads all of axe for every run, so it is used only to put axe in the page.
+  if (await page.evaluate(() => !window.axe)) {
+    await new AxeBuilder({ page }).setLegacyMode().withRules('document-title').analyze();
+  }
+  const violations = await page.evaluate(runAxe, colorScheme === 'dark');
   return violations
     .filter(({ impact }) => SERIOUS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme}, ${id}: ${html}`));
