@@ -26,7 +26,15 @@ function placePosition(fix, view) {
   return { x, y, radius: ROOM_FOR_POSITION, accuracyRadius };
 }
 
-const DEFAULTS = { areas: [], fix: null, favoriteIds: new Set(), foundId: null, fontScale: 1, covered: [] };
+const DEFAULTS = {
+  areas: [],
+  fix: null,
+  favoriteIds: new Set(),
+  foundId: null,
+  fontScale: 1,
+  covered: [],
+  labeled: true,
+};
 
 /**
  * Takes `{gauges, view, now, units}` and any of `DEFAULTS`. `foundId` is the gauge that a search led to, and
@@ -39,7 +47,7 @@ export function buildScene(given) {
   const dots = placeDots(gauges, view, thinningRank(inputs));
   const circles = placeReportCircles(areas, view, dots);
   const position = fix && placePosition(fix, view);
-  const labels = labelGauges({ dots, circles, position }, inputs);
+  const labels = inputs.labeled ? labelGauges({ dots, circles, position }, inputs) : [];
   const stems = labels.map(({ gauge, stem }) => ({ gauge, path: stem }));
   const nameOf = ({ gauge }) => markerOf(gauge, now);
   return {

@@ -29,7 +29,7 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
     events.onOpenGauge(gauge);
   }
 
-  const sceneProps = { content, fix, now, units, foundId, covered, visible };
+  const sceneProps = { restingView: view, content, fix, now, units, foundId, covered, visible };
 
   return (
     <MapCanvas

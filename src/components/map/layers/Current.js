@@ -32,6 +32,8 @@ const turnOf = (phase) => ({
   animationTimingFunction: 'linear',
 });
 
+const PHASE_STYLES = PHASES.map((phase) => [StyleSheet.absoluteFill, turnOf(phase)]);
+
 function Dashes({ strokes, size, phase }) {
   const { dash } = useTheme();
   return (
@@ -59,7 +61,7 @@ export const Current = memo(function Current({ rivers, size, moving }) {
   if (strokes.length === 0) return null;
   if (!moving) return <Dashes strokes={strokes} size={size} phase={0} />;
   return PHASES.map((phase) => (
-    <Animated.View key={phase} testID="current-phase" style={[StyleSheet.absoluteFill, turnOf(phase)]}>
+    <Animated.View key={phase} testID="current-phase" style={PHASE_STYLES[phase]}>
       <Dashes strokes={strokes} size={size} phase={phase} />
     </Animated.View>
   ));

@@ -42,12 +42,12 @@ const Words = memo(function Words({ strong, quiet }) {
 });
 
 /** Stems are stout and in their dot's color: a thin dark one would read as a minus sign. */
-export function LabelStems({ stems }) {
+export const LabelStems = memo(function LabelStems({ stems }) {
   const { flow } = useTheme();
   return stems.map(({ name, flowClass, path }) => (
     <Path key={name} d={path} stroke={flow[flowClass]} strokeWidth={3.5} strokeLinecap="butt" />
   ));
-}
+});
 
 // A new fix, the clock or a report rebuilds the scene and moves hardly any label.
 const Label = memo(function Label({ siteId, strong, quiet, left, top, width, height }) {
@@ -59,8 +59,8 @@ const Label = memo(function Label({ siteId, strong, quiet, left, top, width, hei
 });
 
 /** Ordinary text, because Android lays out SVG text a glyph at a time. */
-export function Labels({ labels }) {
+export const Labels = memo(function Labels({ labels }) {
   return labels.map(({ gauge: { siteId }, strong, quiet, box }) => (
     <Label key={siteId} siteId={siteId} strong={strong} quiet={quiet} {...box} />
   ));
-}
+});
