@@ -2,7 +2,6 @@ import { useNow } from '../device/useNow.js';
 import { useBanner } from '../gauges/useBanner.js';
 import { useGauge } from '../gauges/useGauge.js';
 import { useRefreshGauges } from '../gauges/useRefreshGauges.js';
-import { useSeries } from '../gauges/useSeries.js';
 import { useAlerts } from '../outlook/useAlerts.js';
 import { useOutlook } from '../outlook/useOutlook.js';
 import { useFavorites } from '../preferences/useFavorites.js';
@@ -13,15 +12,15 @@ import { useSaveRiversAround } from '../rivers/useSaveRiversAround.js';
 /**
  * All that is known of one gauge. `view` is what most of its sections draw from. A favorite keeps the
  * `name` of a gauge that is gone. `toggleFavorite` is null where there is nothing to star.
+ * Nothing is asked for until `loading.enabled`.
  */
-export function useDetail(siteId) {
+export function useDetail(siteId, loading) {
   // Requests leave in this order, and none waits for another.
-  const series = useSeries(siteId);
-  const reading = useGauge(siteId);
-  const check = useAlerts(siteId);
-  const outlook = useOutlook(siteId);
+  const reading = useGauge(siteId, loading);
+  const check = useAlerts(siteId, loading);
+  const outlook = useOutlook(siteId, loading);
   const { gauge, normals, status } = reading;
-  useSaveRiversAround(gauge);
+  useSaveRiversAround(loading.enabled ? gauge : null);
 
   const { favorites, toggle } = useFavorites();
   const { ranges, setRange } = useRanges();
@@ -31,7 +30,6 @@ export function useDetail(siteId) {
   return {
     status,
     name: place?.name ?? null,
-    series,
     normals,
     check,
     view: { gauge, outlook, range: ranges[siteId], units: useUnits(), now: useNow() },

@@ -2,17 +2,16 @@ import { useNavigation } from 'expo-router';
 import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
 import { isForeground, onForegroundChange } from '../services/foreground.js';
 
-/** As the router's `useIsFocused`, but a screen hears that it is covered only once the new one is drawn. */
+/** As the router's `useIsFocused`, but what follows from it waits until the new screen is drawn. */
 function useIsInFront() {
   const navigation = useNavigation();
   const [inFront, setInFront] = useState(navigation.isFocused);
 
   useEffect(() => {
     const update = () => setInFront(navigation.isFocused());
-    const stops = [
-      navigation.addListener('focus', update),
-      navigation.addListener('blur', () => startTransition(update)),
-    ];
+    const stops = ['focus', 'blur'].map((event) =>
+      navigation.addListener(event, () => startTransition(update)),
+    );
     update();
     return () => stops.forEach((stop) => stop());
   }, [navigation]);

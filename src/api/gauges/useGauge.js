@@ -13,8 +13,8 @@ function statusOf(gauge, own) {
  * One gauge, at once from the country's list and then from its own answer, whichever is newer.
  * `status` is 'loading', 'ready', 'error' or 'missing' (no such gauge, or no longer).
  */
-export function useGauge(siteId) {
-  const own = useResource(gaugeResource(siteId));
+export function useGauge(siteId, options) {
+  const own = useResource(gaugeResource(siteId), options);
   // Opened from a link, the gauge's own answer goes ahead of the national download.
   const all = useGauges({ enabled: own.status !== 'loading' });
   const gauge = all.find(siteId);

@@ -7,8 +7,8 @@ import { useCore } from '../services/context.js';
 import { outlookQuery } from './queries.js';
 
 /** A gauge's `currentOutlook`. Every part is null until it has loaded. */
-export function useOutlook(siteId) {
-  const { data, isError: failed } = useQuery(outlookQuery(useCore(), siteId));
+export function useOutlook(siteId, { enabled = true } = {}) {
+  const { data, isError: failed } = useQuery({ ...outlookQuery(useCore(), siteId), enabled });
   const { find: findGauge } = useGauges({ enabled: false });
   const now = useNow();
   return useMemo(

@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import { useDetail } from '../../api/detail/useDetail.js';
 import { useGoBack } from '../../api/device/useGoBack.js';
 import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
+import { useSeries } from '../../api/gauges/useSeries.js';
 import { useVisits } from '../../api/logbook/useVisits.js';
 import { useGaugeReports } from '../../api/reports/useGaugeReports.js';
 import { useIsAtWater } from '../../api/reports/useIsAtWater.js';
@@ -89,9 +90,10 @@ function WithoutReading({ siteId, name, status, view, refresh }) {
 export default function GaugeScreen() {
   // USGS's own pages, and the logbook's CSV, put the agency before the number.
   const siteId = useLocalSearchParams().siteId.replace(/^USGS-/i, '');
-  const detail = useDetail(siteId);
-  const { name, view, series, normals, check } = detail;
+  const series = useSeries(siteId);
   const { showsChart, showsRest } = useStages(series.status === 'loading');
+  const detail = useDetail(siteId, { enabled: showsChart });
+  const { name, view, normals, check } = detail;
   const [scrubbing, setScrubbing] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
   const scroller = useRef(null);
@@ -102,7 +104,7 @@ export default function GaugeScreen() {
       key={siteId}
       ref={scroller}
       header={<DetailHeader {...detail} isScrolled={isScrolled} onBack={useGoBack()} />}
-      footer={view.gauge && <Actions gauge={view.gauge} mayLocate={showsRest} />}
+      footer={showsChart && view.gauge && <Actions gauge={view.gauge} mayLocate={showsRest} />}
       refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} enabled={!scrubbing} />}
       scrollEnabled={!scrubbing}
       scrollEventThrottle={100}
