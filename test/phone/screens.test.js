@@ -2,9 +2,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native';
+import { POTOMAC } from '../support/potomac.js';
 import { gps } from './support/gps.js';
 import { nativeFaults } from './support/nativeFaults.js';
-import { goBack, launch, layOut, POTOMAC, tap } from './support/phone.js';
+import { goBack, launch, layOut, tap } from './support/phone.js';
 import { testOn } from './support/testOn.js';
 
 jest.mock('expo-splash-screen');

@@ -43,3 +43,5 @@ export const CHECKS = {
   lint: { args: () => [program('eslint'), '.', '--max-warnings', '0'] },
   format: { args: () => [program('prettier'), '--check', '.'] },
 };
+
+export const usesDatabase = (name) => CHECKS[name].needs?.includes(checkDatabaseServer);

@@ -3,13 +3,13 @@ import { once } from 'node:events';
 import { stripVTControlCharacters } from 'node:util';
 import pLimit from 'p-limit';
 import { PROJECT_ROOT } from '../../dev/paths.js';
+import { maxConnections } from '../../dev/server/databases.js';
 import { printFailure, SetupProblem } from '../../dev/setupProblem.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
-import { CHECKS } from './checks.js';
+import { CHECKS, usesDatabase } from './checks.js';
 import { addCounts, countCheck, formatCounts } from './counts.js';
 
-// Enough to keep two cores busy while one check waits.
-const SIDE_BY_SIDE = 3;
+const CONNECTIONS_FOR_TWO_CHECKS = 150;
 const HUNG_AFTER = 30 * MINUTE;
 const SKIPPED_TEST = /^\s*(﹣|- +\d+ |○)/;
 
@@ -47,15 +47,21 @@ async function runCheck(name, { words, alone }) {
   return counts;
 }
 
+/** Checks on PostgreSQL take turns, two at a time where it has room, and the others take turns beside them. */
+async function runInTurns(names, options) {
+  const hasRoom = names.some(usesDatabase) && (await maxConnections()) >= CONNECTIONS_FOR_TWO_CHECKS;
+  const [onDatabase, beside] = [pLimit(hasRoom ? 2 : 1), pLimit(1)];
+  const queueOf = (name) => (usesDatabase(name) ? onDatabase : beside);
+  return Promise.all(names.map((name) => queueOf(name)(runCheck, name, options)));
+}
+
 export async function runChecks([name, ...words]) {
   try {
     const names = chooseChecks(name);
     for (const need of new Set(names.flatMap((each) => CHECKS[each].needs ?? []))) await need();
 
     console.log(`Running ${names.join(', ')}.`);
-    const inTurn = pLimit(SIDE_BY_SIDE);
-    const options = { words, alone: names.length === 1 };
-    const results = await Promise.all(names.map((each) => inTurn(runCheck, each, options)));
+    const results = await runInTurns(names, { words, alone: names.length === 1 });
 
     const failedNames = names.filter((_each, index) => results[index].failed > 0);
     if (failedNames.length > 0)

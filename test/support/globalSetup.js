@@ -1,3 +1,1 @@
-import { ensureWebBuild } from './webBuild.js';
-
-export default () => ensureWebBuild(['--no-minify']);
+export { ensureWebBuild as default } from './webBuild.js';

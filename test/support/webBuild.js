@@ -33,10 +33,10 @@ function hashSources() {
   return hash.digest('hex');
 }
 
-/** Exports the web build, unless the one on disk was made from the same sources and flags. */
-export async function ensureWebBuild(flags = []) {
-  const recipe = [hashSources(), ...flags].join(' ');
-  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === recipe) return;
-  await exportBundles(projectPath('dev'), ['--platform', 'web', ...flags]);
-  writeFileSync(STAMP, recipe);
+/** Exports the web build, unless the one on disk was made from the same sources. */
+export async function ensureWebBuild() {
+  const sources = hashSources();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
+  await exportBundles(projectPath('dev'), ['--platform', 'web']);
+  writeFileSync(STAMP, sources);
 }

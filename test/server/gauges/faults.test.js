@@ -23,36 +23,30 @@ function setAll(scripts, fields) {
   for (const script of Object.values(scripts)) Object.assign(script, fields);
 }
 
-// Side by side, because most of the time is the pauses between retries.
-test(
-  'a fault at USGS and Statistics erases nothing, is logged, and passes',
-  { concurrency: 3 },
-  async (suite) => {
-    async function survives(t, kind) {
-      const scripts = copiesOf({ flow: 100, height: 2 }, 8);
-      const stack = await startGauges(t, scripts);
-      const before = await mapOf(stack);
-      await stack.series(SITE);
+test('a fault at USGS and Statistics erases nothing, is logged, and passes', async (suite) => {
+  async function survives(t, kind) {
+    const scripts = copiesOf({ flow: 100, height: 2 }, 8);
+    const stack = await startGauges(t, scripts);
+    const before = await mapOf(stack);
+    await stack.series(SITE);
 
-      setAll(scripts, { flow: 130, median: 50 });
-      for (const service of ['usgs', 'statistics']) stack.feeds.setFault(service, { kind });
-      await stack.advance(7 * DAY);
-      assert.deepEqual(await mapOf(stack), before);
-      const chart = await stack.series(SITE);
-      assert.deepEqual([chart.fetchedAt, chart.flow[0], chart.flow.at(-1)], [toIso(START), 100, null]);
-      const logged = JSON.stringify(stack.warnings());
-      for (const name of [/usgsCatalog/, /usgsLatest/, /USGS Statistics/, /chart/])
-        assert.match(logged, name);
-      assert.deepEqual(stack.takeRequests('foreign'), []);
+    setAll(scripts, { flow: 130, median: 50 });
+    for (const service of ['usgs', 'statistics']) stack.feeds.setFault(service, { kind });
+    await stack.advance(7 * DAY);
+    assert.deepEqual(await mapOf(stack), before);
+    const chart = await stack.series(SITE);
+    assert.deepEqual([chart.fetchedAt, chart.flow[0], chart.flow.at(-1)], [toIso(START), 100, null]);
+    const logged = JSON.stringify(stack.warnings());
+    for (const name of [/usgsCatalog/, /usgsLatest/, /USGS Statistics/, /chart/]) assert.match(logged, name);
+    assert.deepEqual(stack.takeRequests('foreign'), []);
 
-      for (const service of ['usgs', 'statistics']) stack.feeds.setFault(service, null);
-      await stack.advance(HOUR);
-      assert.deepEqual(await mapOf(stack), [toIso(stack.clock.now()), Array(8).fill(130), Array(8).fill(50)]);
-      assert.equal((await stack.series(SITE)).flow.at(-1), 130);
-    }
-    await Promise.all(FAULTS.map((kind) => suite.test(kind, (t) => survives(t, kind))));
-  },
-);
+    for (const service of ['usgs', 'statistics']) stack.feeds.setFault(service, null);
+    await stack.advance(HOUR);
+    assert.deepEqual(await mapOf(stack), [toIso(stack.clock.now()), Array(8).fill(130), Array(8).fill(50)]);
+    assert.equal((await stack.series(SITE)).flow.at(-1), 130);
+  }
+  for (const kind of FAULTS) await suite.test(kind, (t) => survives(t, kind));
+});
 
 test('one server through a run of bad luck', async (t) => {
   const scripts = copiesOf({ flow: 100, height: 2 }, 8);
