@@ -1,21 +1,17 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { SECOND } from '../rules/time.js';
 import { openApp } from './app.js';
 import { readEnvironment } from './environment.js';
+import { createHttpServer } from './httpServer.js';
 import { createLogger } from './logger.js';
-import { refuseUnreadableRequest } from './routes/errors.js';
 import { readSettings } from './settings.js';
 import { StartError } from './startError.js';
 
 // Under the 10 s after which Docker kills a process.
 const SHUTDOWN_GRACE = 8 * SECOND;
-// Longer than a load balancer's usual 60 s, so that it never reuses a connection as we close it.
-const KEEP_ALIVE = 65 * SECOND;
 
 async function listen(handler, port) {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }, handler);
-  server.on('clientError', refuseUnreadableRequest);
+  const server = createHttpServer(handler);
   try {
     await once(server.listen(port), 'listening');
     return server;

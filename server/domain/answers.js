@@ -1,7 +1,7 @@
 // What each server keeps in memory, so that most requests cost no query and no compression.
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { SECOND } from '../../rules/time.js';
 import { isDatabaseOutage } from '../db/pool.js';
@@ -14,7 +14,12 @@ const ENTRY_OVERHEAD_BYTES = 1024;
 const COMPRESS_FROM_BYTES = 512;
 
 // A low memLevel makes short blocks, so each column of an answer gets a code table of its own.
-const compress = (bytes) => promisify(gzip)(bytes, { level: 9, memLevel: 4 });
+const GZIP_OPTIONS = { level: 9, memLevel: 4 };
+// Handing less than this to another thread costs more than compressing it.
+const IN_BACKGROUND_FROM_BYTES = 4096;
+
+const compress = (bytes) =>
+  (bytes.length < IN_BACKGROUND_FROM_BYTES ? gzipSync : promisify(gzip))(bytes, GZIP_OPTIONS);
 
 /** A JSON value made ready for `sendAnswer`: `{etag, plain, gzipped}`. A small one is not compressed. */
 export async function packAnswer(value, previous) {

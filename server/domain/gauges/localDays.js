@@ -11,8 +11,18 @@ const zoneOfLongitude = (lon) => `Etc/GMT${lon < 0 ? '+' : '-'}${Math.round(Math
 
 export const zoneOf = ({ timeZone, lon }) => timeZone ?? zoneOfLongitude(lon);
 
-/** "01-07" */
-export const monthDayIn = (zone, time) => formats.memo(zone).format(time).replace('/', '-');
+// Formatting is slow, and every gauge in a zone asks about the same few hundred hours.
+const monthDays = new LRUCache({
+  max: 20_000,
+  memoMethod: (_key, _stale, { context: { zone, hour } }) =>
+    formats.memo(zone).format(hour).replace('/', '-'),
+});
+
+/** "01-07". Every US zone is whole hours from UTC. */
+export function monthDayIn(zone, time) {
+  const hour = floorTo(time, HOUR);
+  return monthDays.memo(`${zone} ${hour / HOUR}`, { context: { zone, hour } });
+}
 
 /** Gives `gauge => compute(its zone)`, which computes once for each zone. */
 export function oncePerZone(compute) {
@@ -20,7 +30,7 @@ export function oncePerZone(compute) {
   return (gauge) => results.memo(zoneOf(gauge));
 }
 
-/** `{start, monthDay}` for each local day that begins in the span. Every US zone is whole hours from UTC. */
+/** `{start, monthDay}` for each local day that begins in the span. */
 export function localDaysIn(zone, { from, to }) {
   const days = [];
   let previous = monthDayIn(zone, from);
