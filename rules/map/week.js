@@ -51,13 +51,13 @@ export function buildWeekScene({ gauges, week, view }) {
 export function frameAt({ bands, radius }, step) {
   const classOf = ({ track }) => (track && FLOW_CLASSES[track.classes[step + track.lag]]) ?? 'unknown';
   const isRising = ({ track }) => track?.rising[step + track.lag] === '1';
-  const layersOf = (dots, band) =>
-    markerLayers(dots, classOf, radius).map((layer) =>
-      Object.assign(layer, { key: `${band} ${layer.name}` }),
-    );
+  // Rings come in only two sizes.
+  const ringOf = (dot) => (classOf(dot) === 'unknown' ? 'unknown' : 'normal');
+  const layersBy = (nameOf) => (dots, band) =>
+    markerLayers(dots, nameOf, radius).map((layer) => Object.assign(layer, { key: `${band} ${layer.name}` }));
   return {
-    markers: bands.flatMap(layersOf),
-    rings: bands.map((dots) => dots.filter(isRising)).flatMap(layersOf),
+    markers: bands.flatMap(layersBy(classOf)),
+    rings: bands.map((dots) => dots.filter(isRising)).flatMap(layersBy(ringOf)),
   };
 }
 

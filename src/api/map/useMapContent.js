@@ -7,6 +7,7 @@ import { useGauges } from '../gauges/useGauges.js';
 import { useFavorites } from '../preferences/useFavorites.js';
 import { useReportAreas } from '../reports/useReportAreas.js';
 import { useRiverTiles } from '../rivers/useRiverTiles.js';
+import { useFrameAfter } from '../useFrameAfter.js';
 
 // Farther out, a box holds so much of the country that the national download is as quick.
 const FIRST_BOX_FROM_ZOOM = 8;
@@ -22,7 +23,8 @@ export function useMapContent({ ready, camera, view: settledView }) {
 
   // Rivers and reports wait for the gauges, and for any screen in front, which get a weak signal to themselves.
   const [view, setView] = useState(null);
-  if (useIsVisible() && gaugeData.status !== 'loading' && view !== settledView) setView(settledView);
+  const gaugesAreDrawn = useFrameAfter(settledView !== null && gaugeData.status !== 'loading');
+  if (useIsVisible() && gaugesAreDrawn && view !== settledView) setView(settledView);
   const tiles = useRiverTiles(view);
   const areas = useReportAreas(view?.zoom >= REPORTS_FROM_ZOOM ? view.box : null);
 

@@ -27,8 +27,9 @@ const useStyles = makeStyles((theme) => ({
   // Touches must land on the slider itself, which is what `locationX` is measured from.
   parts: { pointerEvents: 'none' },
   track: { height: TRACK, borderRadius: TRACK / 2, overflow: 'hidden', backgroundColor: theme.line },
-  played: { height: TRACK, backgroundColor: theme.accent },
+  played: { willChange: 'transform', height: TRACK, backgroundColor: theme.accent },
   thumb: {
+    willChange: 'transform',
     position: 'absolute',
     left: -THUMB / 2,
     top: (TRACK - THUMB) / 2,

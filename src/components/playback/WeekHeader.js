@@ -10,7 +10,8 @@ import { makeStyles } from '../ui/theme.js';
 
 const useStyles = makeStyles((theme) => ({
   card: { gap: 2, paddingVertical: 12 },
-  title: { fontSize: 22, lineHeight: 28 },
+  // On a layer of its own, or a browser repaints the card's shadow at every step.
+  title: { willChange: 'transform', fontSize: 22, lineHeight: 28 },
   advice: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
   loading: { gap: 6, marginTop: 4 },

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo } from 'react';
+import { useEffect, useImperativeHandle, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { buildRivers } from '../../../rules/map/rivers.js';
 import { buildWeekScene, frameAt, WEEK_MARGIN } from '../../../rules/map/week.js';
@@ -6,9 +6,28 @@ import { Layer } from '../map/layers/Layer.js';
 import { Markers, Rings } from '../map/layers/Markers.js';
 import { Rivers } from '../map/layers/Rivers.js';
 
+const LULL_AFTER_MS = 25;
+
+/** `frameAt` for one scene, which keeps the frame that it gave last. */
+function framesOf(scene) {
+  let last = null;
+  return (step) => {
+    if (last?.step !== step) last = { step, frame: frameAt(scene, step) };
+    return last.frame;
+  };
+}
+
 function Frame({ scene, player }) {
   const step = useStore(player, (state) => state.step);
-  const { markers, rings } = useMemo(() => frameAt(scene, step), [scene, step]);
+  const frameOf = useMemo(() => framesOf(scene), [scene]);
+  const { markers, rings } = useMemo(() => frameOf(step), [frameOf, step]);
+
+  // The next step is worked out in the lull after this one.
+  useEffect(() => {
+    const timer = setTimeout(() => frameOf(step + 1), LULL_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [frameOf, step]);
+
   return (
     <Layer size={scene.view} margin={WEEK_MARGIN}>
       <Rings rings={rings} />

@@ -23,20 +23,13 @@ export function Markers({ markers }) {
 /** Rings around marker layers. Drawn beneath them, so that a ring never hides a neighbor's color. */
 export function Rings({ rings }) {
   const theme = useTheme();
-  return (
-    <>
-      {rings.map(({ name, key = name, radius, path }) => (
-        <Dots
-          key={key}
-          path={path}
-          radius={radius + haloOf(radius) + 2}
-          color={theme.ink}
-          testID="rising-rings"
-        />
-      ))}
-      {rings.map(({ name, key = name, radius, path }) => (
-        <Dots key={key} path={path} radius={radius + haloOf(radius) + 0.5} color={theme.card} />
-      ))}
-    </>
-  );
+  return rings.map(({ name, key = name, radius, path }) => (
+    <Dots
+      key={key}
+      path={path}
+      radius={radius + haloOf(radius) + 1.6}
+      color={theme.ink}
+      testID="rising-rings"
+    />
+  ));
 }
