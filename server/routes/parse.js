@@ -15,9 +15,10 @@ function wordFault(issue) {
 
 /** Parses `req.query`, `req.params` or a body, or throws a 400 that names the field and its fault. */
 export function parse(schema, input) {
-  const result = schema.safeParse(input, { error: wordFault });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const [{ path, message }] = result.error.issues;
+  // Parsing with options is twice as slow, so only bad input pays for its wording.
+  const [{ path, message }] = schema.safeParse(input, { error: wordFault }).error.issues;
   throw new Problem('badInput', `${path.join('.') || 'The request'} ${message}.`);
 }
 

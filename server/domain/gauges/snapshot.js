@@ -10,7 +10,8 @@ import { inBatches } from '../batches.js';
 import { createBoxSearch } from './boxSearch.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
 
-const SITES_PER_BATCH = 1000;
+// A request that makes several queries waits for one batch at each of them.
+const SITES_PER_BATCH = 200;
 
 function toGauge(row, readings) {
   const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, fetchedAt } = row;

@@ -24,7 +24,7 @@ export const KEEP_HISTORY = 8 * DAY;
 
 const PARAMS = ['flow', 'height'];
 // Small enough that no batch holds up requests, or takes much memory.
-const SITES_PER_BATCH = 500;
+const SITES_PER_BATCH = 150;
 // A site that one catalog leaves out by mistake is back in the next.
 const KEEP_UNLISTED = 2.5 * DAY;
 const CLOCK_TOLERANCE = HOUR;
