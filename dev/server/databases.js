@@ -41,9 +41,6 @@ export const checkDatabaseServer = () =>
     if (!rows[0].allowed) throw cannotCreateDatabases(client);
   });
 
-export const maxConnections = () =>
-  onServer(async (client) => Number((await client.query('SHOW max_connections')).rows[0].max_connections));
-
 export const listOwnDatabases = () =>
   onServer(async (client) => {
     const { rows } = await client.query(

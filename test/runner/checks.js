@@ -32,16 +32,15 @@ const nodeTests = (folder) => ({
 export const CHECKS = {
   browser: {
     needs: [...DATABASE, findChromium],
+    manyServers: true,
     args: (words) => [program('playwright'), 'test', ...words],
     count: countPlaywright,
   },
-  server: { ...nodeTests('test/server'), needs: DATABASE },
+  dev: { ...nodeTests('test/dev'), needs: [...DATABASE, findChromium], manyServers: true },
+  server: { ...nodeTests('test/server'), needs: DATABASE, manyServers: true },
   bundles: nodeTests('test/bundles'),
   phone: { needs: DATABASE, args: (words) => [program('jest'), '--runInBand', ...words], count: countJest },
-  dev: { ...nodeTests('test/dev'), needs: [...DATABASE, findChromium] },
   unit: nodeTests('test/unit'),
   lint: { args: () => [program('eslint'), '.', '--max-warnings', '0'] },
   format: { args: () => [program('prettier'), '--check', '.'] },
 };
-
-export const usesDatabase = (name) => CHECKS[name].needs?.includes(checkDatabaseServer);

@@ -3,13 +3,11 @@ import { once } from 'node:events';
 import { stripVTControlCharacters } from 'node:util';
 import pLimit from 'p-limit';
 import { PROJECT_ROOT } from '../../dev/paths.js';
-import { maxConnections } from '../../dev/server/databases.js';
 import { printFailure, SetupProblem } from '../../dev/setupProblem.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
-import { CHECKS, usesDatabase } from './checks.js';
+import { CHECKS } from './checks.js';
 import { addCounts, countCheck, formatCounts } from './counts.js';
 
-const CONNECTIONS_FOR_TWO_CHECKS = 150;
 const HUNG_AFTER = 30 * MINUTE;
 const SKIPPED_TEST = /^\s*(﹣|- +\d+ |○)/;
 
@@ -47,11 +45,10 @@ async function runCheck(name, { words, alone }) {
   return counts;
 }
 
-/** Checks on PostgreSQL take turns, two at a time where it has room, and the others take turns beside them. */
-async function runInTurns(names, options) {
-  const hasRoom = names.some(usesDatabase) && (await maxConnections()) >= CONNECTIONS_FOR_TWO_CHECKS;
-  const [onDatabase, beside] = [pLimit(hasRoom ? 2 : 1), pLimit(1)];
-  const queueOf = (name) => (usesDatabase(name) ? onDatabase : beside);
+/** Checks that start many servers take turns, to stay inside PostgreSQL's default of 100 connections. */
+function runInTurns(names, options) {
+  const [oneAtATime, beside] = [pLimit(1), pLimit(2)];
+  const queueOf = (name) => (CHECKS[name].manyServers ? oneAtATime : beside);
   return Promise.all(names.map((name) => queueOf(name)(runCheck, name, options)));
 }
 

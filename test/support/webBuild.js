@@ -16,6 +16,7 @@ const SOURCES = [
   'dev/index.js',
   'dev/services.js',
   'dev/app.json',
+  'dev/babel.config.cjs',
   'dev/metro.config.cjs',
   'package-lock.json',
 ];
