@@ -32,15 +32,16 @@ const nodeTests = (folder) => ({
 export const CHECKS = {
   browser: {
     needs: [...DATABASE, findChromium],
-    manyServers: true,
     args: (words) => [program('playwright'), 'test', ...words],
     count: countPlaywright,
   },
-  dev: { ...nodeTests('test/dev'), needs: [...DATABASE, findChromium], manyServers: true },
-  server: { ...nodeTests('test/server'), needs: DATABASE, manyServers: true },
+  server: { ...nodeTests('test/server'), needs: DATABASE },
   bundles: nodeTests('test/bundles'),
   phone: { needs: DATABASE, args: (words) => [program('jest'), '--runInBand', ...words], count: countJest },
   unit: nodeTests('test/unit'),
   lint: { args: () => [program('eslint'), '.', '--max-warnings', '0'] },
+  dev: { ...nodeTests('test/dev'), needs: DATABASE },
   format: { args: () => [program('prettier'), '--check', '.'] },
+  // It builds the app once more and loads the whole country.
+  'first-start': { ...nodeTests('test/firstStart'), needs: [...DATABASE, findChromium], onlyByName: true },
 };

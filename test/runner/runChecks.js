@@ -8,11 +8,12 @@ import { MINUTE, SECOND } from '../../rules/time.js';
 import { CHECKS } from './checks.js';
 import { addCounts, countCheck, formatCounts } from './counts.js';
 
+const SIDE_BY_SIDE = 3;
 const HUNG_AFTER = 30 * MINUTE;
 const SKIPPED_TEST = /^\s*(﹣|- +\d+ |○)/;
 
 function chooseChecks(name) {
-  if (name === undefined) return Object.keys(CHECKS);
+  if (name === undefined) return Object.keys(CHECKS).filter((each) => !CHECKS[each].onlyByName);
   if (Object.hasOwn(CHECKS, name)) return [name];
   throw new SetupProblem(
     `There is no check named "${name}".`,
@@ -45,20 +46,15 @@ async function runCheck(name, { words, alone }) {
   return counts;
 }
 
-/** Checks that start many servers take turns, to stay inside PostgreSQL's default of 100 connections. */
-function runInTurns(names, options) {
-  const [oneAtATime, beside] = [pLimit(1), pLimit(2)];
-  const queueOf = (name) => (CHECKS[name].manyServers ? oneAtATime : beside);
-  return Promise.all(names.map((name) => queueOf(name)(runCheck, name, options)));
-}
-
 export async function runChecks([name, ...words]) {
   try {
     const names = chooseChecks(name);
     for (const need of new Set(names.flatMap((each) => CHECKS[each].needs ?? []))) await need();
 
     console.log(`Running ${names.join(', ')}.`);
-    const results = await runInTurns(names, { words, alone: names.length === 1 });
+    const inTurn = pLimit(SIDE_BY_SIDE);
+    const options = { words, alone: names.length === 1 };
+    const results = await Promise.all(names.map((each) => inTurn(runCheck, each, options)));
 
     const failedNames = names.filter((_each, index) => results[index].failed > 0);
     if (failedNames.length > 0)

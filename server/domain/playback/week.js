@@ -6,7 +6,7 @@ import { inBatches } from '../batches.js';
 import { monthDayIn, oncePerZone, onDay } from '../gauges/localDays.js';
 
 // Few enough that working out their weeks does not hold up other requests.
-const GAUGES_PER_BATCH = 100;
+const GAUGES_PER_BATCH = 10;
 
 /** The sensor that a gauge is played by: flow, else height. */
 export function mainSensorOf({ siteId, sensorIds }) {

@@ -1,4 +1,5 @@
 // What every request to USGS needs: the key, paging that ends, and splitting of what is too much.
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { z } from 'zod';
 import { SECOND } from '../../../rules/time.js';
 import { FeedError, isHtmlPage } from '../client.js';
@@ -10,6 +11,7 @@ const MAX_PAGES = 60;
 const MAX_THIN_PAGES = 12;
 const THIN_UNDER_ROWS = 10_000;
 const MAX_ROWS_PER_PAGE = 50_000;
+const ROWS_PER_TURN = 1000;
 
 const itemsSchema = z.object({
   features: uncheckedRows,
@@ -25,7 +27,7 @@ export async function readPages(connection, firstUrl, { pageSchema, rowSchema, n
   const headers = apiKey ? { 'X-Api-Key': apiKey } : {};
   const options = { service, allowance, headers, schema: pageSchema, timeoutMs: TIMEOUT };
   const unreadable = (detail) => new FeedError(service, 'malformed', { detail });
-  let rows = [];
+  const rows = [];
   const visited = new Set();
   let thinPages = 0;
   let url = firstUrl;
@@ -37,7 +39,10 @@ export async function readPages(connection, firstUrl, { pageSchema, rowSchema, n
     visited.add(url.href);
     const page = await feedClient.getJson(url.href, options);
     if (page.features.length < THIN_UNDER_ROWS) thinPages++;
-    rows = rows.concat(rowsThatFit(rowSchema, page.features));
+    for (let from = 0; from < page.features.length; from += ROWS_PER_TURN) {
+      await letRequestsIn();
+      rows.push(...rowsThatFit(rowSchema, page.features.slice(from, from + ROWS_PER_TURN)));
+    }
     url = nextUrl(page);
   }
   return rows;

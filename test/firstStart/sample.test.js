@@ -7,7 +7,7 @@ import { MINUTE } from '../../rules/time.js';
 import { createAppDriver } from '../support/appDriver.js';
 import { chromiumLaunchOptions } from '../support/chromium.js';
 import { testDatabaseName } from '../support/database.js';
-import { spawnDev } from './devCommand.js';
+import { spawnDev } from '../dev/devCommand.js';
 
 test('npm run dev shows sample rivers, and leaves nothing running', { timeout: 10 * MINUTE }, async (t) => {
   const DATABASE_PREFIX = testDatabaseName();
