@@ -48,6 +48,34 @@ test('a fresh install opens at the user on labeled gauges, and afterwards where 
     .toBeCloseTo(POTOMAC_POINT.lat, 2);
 });
 
+test('a double tap zooms in, and a finger that slides off a gauge does not open it', async ({
+  page,
+  app,
+}) => {
+  const camera = { ...POTOMAC_POINT, zoom: 14 };
+  await app.open({ camera });
+  const { x, y } = await labelOf(page).boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+  // With their own times, a busy computer cannot pull a double tap apart.
+  const began = Date.now();
+  const touch = (ms, type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (began + ms) / 1000 });
+
+  await touch(0, 'touchStart', { x: x + 9, y: y + 9 });
+  for (const down of [30, 60]) await touch(down, 'touchMove', { x, y: y + down });
+  await touch(90, 'touchEnd');
+  await expect.poll(async () => (await app.storage.read('user:camera')).lat).toBeGreaterThan(camera.lat);
+  expect(page.url()).not.toContain('gauge');
+
+  await app.open({ camera: { lat: 35, lon: -65, zoom: 9 } });
+  await expect(page.getByTestId('base-map')).toHaveClass(/leaflet/);
+  for (const ms of [100, 250]) {
+    await touch(ms, 'touchStart', { x: 120, y: 400 });
+    await touch(ms + 50, 'touchEnd');
+  }
+  await expect.poll(async () => (await app.storage.read('user:camera')).zoom).toBe(10);
+});
+
 test('search opens a gauge and leaves the map on it, colored by its flow and age', async ({
   page,
   app,

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { wrapLon } from '../../../rules/geo.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../rules/map/camera.js';
 import './baseMap.css';
+import { tapAtLift } from './tapAtLift.js';
 import { zoomFrameByFrame } from './zoomFrameByFrame.js';
 
 const TILES_WAIT_MS = 1000;
@@ -60,6 +61,7 @@ export function createBaseMap({ tilesUrl }) {
 
     useEffect(() => {
       map.current = open().on('move moveend click', (event) => report(event));
+      tapAtLift(map.current);
       zoomFrameByFrame(map.current);
       return () => map.current.off('move moveend').remove();
     }, []);
