@@ -9,10 +9,6 @@ import { SystemTheme } from './components/ui/theme.js';
 
 const routes = require.context('./app', true, /\.js$/);
 
-// Nearly every first tap opens a gauge, so that screen's code is run once the map is up, and not at the tap.
-const loadGaugeScreen = () => routes('./gauge/[siteId].js');
-const FIRST_SCREEN_MS = 1500;
-
 export function Root({ services }) {
   const [core] = useState(() => createCore(services));
   const [coreLoaded, setCoreLoaded] = useState(false);
@@ -25,11 +21,6 @@ export function Root({ services }) {
     });
     return () => void started.then((stop) => stop());
   }, [core]);
-
-  useEffect(() => {
-    const timer = setTimeout(loadGaugeScreen, FIRST_SCREEN_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   if (!coreLoaded || !(fontsLoaded || fontError)) return null;
   return (

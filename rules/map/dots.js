@@ -1,10 +1,10 @@
 // Which gauges are drawn, and where. These loops cover the country on every rebuild, so they avoid calls.
+import { rememberAcrossReadings } from '../gauges/gaugeList.js';
 import { mercatorX, mercatorY } from '../geo.js';
-import { remember } from '../remember.js';
 import { CLOSE_ZOOM, scaleAt, screenX, screenY } from './camera.js';
 import { dotPath, MARGIN } from './path.js';
 
-const positionsOf = remember((gauges) => {
+const positionsOf = rememberAcrossReadings((gauges) => {
   const xs = new Float64Array(gauges.length);
   const ys = new Float64Array(gauges.length);
   for (let index = 0; index < gauges.length; index++) {

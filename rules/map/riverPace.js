@@ -1,5 +1,5 @@
-import { bySiteId } from '../gauges/bySiteId.js';
 import { freshnessOf } from '../gauges/condition.js';
+import { findGauge } from '../gauges/gaugeList.js';
 import { mercatorX, mercatorY } from '../geo.js';
 
 const PACE_BY_CLASS = {
@@ -24,7 +24,7 @@ function paceOf(gauge, now) {
 export function pacersByRiver(tiles, gauges, now) {
   const pacers = new Map();
   for (const { siteId, levelPath } of tiles.flatMap((tile) => tile.gauges)) {
-    const gauge = bySiteId(gauges).get(siteId);
+    const gauge = findGauge(gauges, siteId);
     const pace = gauge && paceOf(gauge, now);
     if (!pace) continue;
     if (!pacers.has(levelPath)) pacers.set(levelPath, []);

@@ -5,12 +5,9 @@ export function useFrameAfter(isDue) {
   const [hasPassed, setHasPassed] = useState(false);
   useEffect(() => {
     if (!isDue) return undefined;
-    let timer;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setHasPassed(true))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    // React renders the change in a task of its own, which comes after this frame.
+    const frame = requestAnimationFrame(() => setHasPassed(true));
+    return () => cancelAnimationFrame(frame);
   }, [isDue]);
   return hasPassed;
 }

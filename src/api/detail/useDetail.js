@@ -7,7 +7,6 @@ import { useOutlook } from '../outlook/useOutlook.js';
 import { useFavorites } from '../preferences/useFavorites.js';
 import { useRanges } from '../preferences/useRanges.js';
 import { useUnits } from '../preferences/useSettings.js';
-import { useSaveRiversAround } from '../rivers/useSaveRiversAround.js';
 
 /**
  * All that is known of one gauge. `view` is what most of its sections draw from. A favorite keeps the
@@ -17,10 +16,9 @@ import { useSaveRiversAround } from '../rivers/useSaveRiversAround.js';
 export function useDetail(siteId, loading) {
   // Requests leave in this order, and none waits for another.
   const reading = useGauge(siteId, loading);
+  const { gauge, findGauge, normals, status } = reading;
   const check = useAlerts(siteId, loading);
-  const outlook = useOutlook(siteId, loading);
-  const { gauge, normals, status } = reading;
-  useSaveRiversAround(loading.enabled ? gauge : null);
+  const outlook = useOutlook(siteId, { ...loading, findGauge });
 
   const { favorites, toggle } = useFavorites();
   const { ranges, setRange } = useRanges();

@@ -2,8 +2,8 @@
 // country's list. Every list takes that reading, so that no two screens disagree.
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { bySiteId } from '../../../rules/gauges/bySiteId.js';
 import { catchUpWithSeries } from '../../../rules/gauges/catchUp.js';
+import { findGauge, withNewer } from '../../../rules/gauges/gaugeList.js';
 import { remember } from '../../../rules/remember.js';
 import { seriesResource } from './resources.js';
 
@@ -42,13 +42,9 @@ const lastMergeOf = remember((gauges) => ({ newer: [], merged: gauges }));
 /** `gauges` with the own readings that are ahead of it. It is the same array until those change. */
 export function withOwnReadings(gauges, ownReadings) {
   const newer = Object.entries(ownReadings).flatMap(
-    ([siteId, own]) => newerThan(bySiteId(gauges).get(siteId), own) ?? [],
+    ([siteId, own]) => newerThan(findGauge(gauges, siteId), own) ?? [],
   );
   const last = lastMergeOf(gauges);
-  if (!shallow(newer, last.newer)) {
-    const merged = new Map(bySiteId(gauges));
-    for (const gauge of newer) merged.set(gauge.siteId, gauge);
-    Object.assign(last, { newer, merged: [...merged.values()] });
-  }
+  if (!shallow(newer, last.newer)) Object.assign(last, { newer, merged: withNewer(gauges, newer) });
   return last.merged;
 }

@@ -23,6 +23,7 @@ export function useGauge(siteId, options) {
 
   return {
     gauge,
+    findGauge: all.find,
     normals: own.data?.normals ?? NO_NORMALS,
     status: statusOf(gauge, own),
     error,

@@ -1,15 +1,14 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { bySiteId } from '../../../rules/gauges/bySiteId.js';
 import { joinColumns } from '../../../rules/gauges/columns.js';
+import { findGauge } from '../../../rules/gauges/gaugeList.js';
 import { remember } from '../../../rules/remember.js';
 import { useCore } from '../services/context.js';
 import { useResource } from '../useResource.js';
 import { withOwnReadings } from './ownReadings.js';
-import { BOX_PATH, boxResource, CATALOG, catalogFor, LATEST } from './resources.js';
+import { BOX_PATH, catalogFor, LATEST } from './resources.js';
 
 const NO_GAUGES = [];
-const NO_BOX = [0, 0, 0, 0];
 
 // Every screen shares one joined list, instead of building its own.
 const joinerOf = remember((catalog) => remember((latest) => joinColumns(catalog, latest)));
@@ -23,18 +22,13 @@ function newestBox(queryClient) {
 }
 
 /**
- * Every gauge in the country. While the phone has no copy, the Map's `firstBox` is loaded ahead of that
- * download and stands in for it, with `complete` false. A list that would mislead if partial asks for the
- * `wholeCountry`.
+ * Every gauge in the country. While the phone has no copy, the box from `useFirstBox` stands in for it, with
+ * `complete` false. A list that would mislead if partial asks for the `wholeCountry`.
  */
-export function useGauges({ firstBox = null, wholeCountry = false, enabled = true } = {}) {
-  const { cache, ownReadings, queryClient } = useCore();
-  const isHeld = ({ path }) => cache.has(path) || Boolean(queryClient.getQueryData([path]));
-  const wantsBox = enabled && firstBox !== null && !(isHeld(CATALOG) && isHeld(LATEST));
-  const box = useResource(boxResource(wantsBox ? firstBox : NO_BOX), { enabled: wantsBox });
-  const wantsCountry = enabled && !(wantsBox && box.status === 'loading');
-  const latest = useResource(LATEST, { enabled: wantsCountry });
-  const catalog = useResource(catalogFor(latest.data), { enabled: wantsCountry });
+export function useGauges({ wholeCountry = false, enabled = true } = {}) {
+  const { ownReadings, queryClient } = useCore();
+  const latest = useResource(LATEST, { enabled });
+  const catalog = useResource(catalogFor(latest.data), { enabled });
 
   const complete = Boolean(catalog.data && latest.data);
   const meanwhile = complete || wholeCountry ? undefined : newestBox(queryClient);
@@ -46,7 +40,7 @@ export function useGauges({ firstBox = null, wholeCountry = false, enabled = tru
 
   return {
     gauges,
-    find: useCallback((siteId) => bySiteId(gauges).get(siteId) ?? null, [gauges]),
+    find: useCallback((siteId) => findGauge(gauges, siteId), [gauges]),
     complete,
     status: source ? 'ready' : unready,
     error,

@@ -1,4 +1,4 @@
-import { useNavigation, useRouter } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback } from 'react';
 import { resourceQuery } from '../resource.js';
 import { useCore } from '../services/context.js';
@@ -6,7 +6,6 @@ import { seriesResource } from './resources.js';
 
 export function useOpenGauge() {
   const core = useCore();
-  const router = useRouter();
   const navigation = useNavigation();
   return useCallback(
     ({ siteId }) => {
@@ -14,8 +13,9 @@ export function useOpenGauge() {
       if (!navigation.isFocused()) return;
       // The chart travels while the screen is being drawn.
       core.queryClient.prefetchQuery(resourceQuery(core, seriesResource(siteId)));
-      router.push(`/gauge/${siteId}`);
+      // By name, which spares the router a pass of its own to work out an address.
+      navigation.push('gauge/[siteId]', { siteId });
     },
-    [core, navigation, router],
+    [core, navigation],
   );
 }

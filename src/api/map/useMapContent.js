@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { viewOf } from '../../../rules/map/camera.js';
 import { REPORTS_FROM_ZOOM } from '../../../rules/map/reportCircles.js';
 import { useIsVisible } from '../device/useIsVisible.js';
+import { useFirstBox } from '../gauges/useFirstBox.js';
 import { useGauges } from '../gauges/useGauges.js';
 import { useFavorites } from '../preferences/useFavorites.js';
 import { useReportAreas } from '../reports/useReportAreas.js';
@@ -16,10 +17,10 @@ const FIRST_BOX_FROM_ZOOM = 8;
 export function useMapContent({ ready, camera, view: settledView }) {
   // The window stands in for the map's own size, so that loading does not wait for layout.
   const screen = useWindowDimensions();
-  const gaugeData = useGauges({
-    enabled: ready,
-    firstBox: camera?.zoom >= FIRST_BOX_FROM_ZOOM ? viewOf(camera, screen).box : null,
-  });
+  const firstBox = useFirstBox(
+    ready && camera?.zoom >= FIRST_BOX_FROM_ZOOM ? viewOf(camera, screen).box : null,
+  );
+  const gaugeData = useGauges({ enabled: ready && !firstBox.isLoading });
 
   // Rivers and reports wait for the gauges, and for any screen in front, which get a weak signal to themselves.
   const [view, setView] = useState(null);

@@ -6,5 +6,5 @@ const A_WALK_M = 2 * METERS_PER_MILE;
 
 /** Saves the river map around an opened gauge, so that posting from its water works without signal. */
 export function useSaveRiversAround(gauge) {
-  useSavedTiles(gauge ? tilesAround(gauge, A_WALK_M) : []);
+  useSavedTiles(tilesAround(gauge, A_WALK_M));
 }

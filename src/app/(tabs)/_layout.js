@@ -16,7 +16,7 @@ const renderTabBar = ({ state, navigation, insets }) => (
     tabs={TABS}
     current={state.routes[state.index].name}
     bottomInset={insets.bottom}
-    onSelect={(name) => navigation.navigate(name)}
+    onSelect={navigation.navigate}
   />
 );
 

@@ -10,27 +10,38 @@ import { useMapViewport } from '../../api/map/useMapViewport.js';
 import { useUnits } from '../../api/preferences/useSettings.js';
 import { useServices } from '../../api/services/context.js';
 import { LiveMap } from '../../components/map/LiveMap.js';
+import { Rehearsal } from '../../components/ui/Rehearsal.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
+// Nearly every first tap opens a gauge, so that screen's code is loaded and run once the map is up.
+function renderGaugeScreen({ siteId }) {
+  const { GaugeScreen } = require('../gauge/[siteId].js');
+  return <GaugeScreen siteId={siteId} />;
+}
 
 export default function MapRoute() {
   const viewport = useMapViewport();
   const content = useMapContent(viewport);
+  const [anyGauge] = content.gaugeData.gauges;
 
   return (
-    <LiveMap
-      BaseMap={useServices().BaseMap}
-      viewport={viewport}
-      content={content}
-      banner={useBanner(content.gaugeData)}
-      locate={useLocateMe(viewport)}
-      fix={useLocation().fix}
-      now={useNow()}
-      units={useUnits()}
-      visible={useIsVisible()}
-      onOpenGauge={useOpenGauge()}
-      onOpenArea={({ lat, lon }) => router.navigate({ pathname: '/area', params: { lat, lon } })}
-      onReport={() => router.navigate('/post')}
-    />
+    <>
+      <LiveMap
+        BaseMap={useServices().BaseMap}
+        viewport={viewport}
+        content={content}
+        banner={useBanner(content.gaugeData)}
+        locate={useLocateMe(viewport)}
+        fix={useLocation().fix}
+        now={useNow()}
+        units={useUnits()}
+        visible={useIsVisible()}
+        onOpenGauge={useOpenGauge()}
+        onOpenArea={({ lat, lon }) => router.navigate({ pathname: '/area', params: { lat, lon } })}
+        onReport={() => router.navigate('/post')}
+      />
+      {anyGauge && <Rehearsal render={() => renderGaugeScreen(anyGauge)} />}
+    </>
   );
 }

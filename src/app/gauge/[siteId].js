@@ -9,6 +9,7 @@ import { useSeries } from '../../api/gauges/useSeries.js';
 import { useVisits } from '../../api/logbook/useVisits.js';
 import { useGaugeReports } from '../../api/reports/useGaugeReports.js';
 import { useIsAtWater } from '../../api/reports/useIsAtWater.js';
+import { useSaveRiversAround } from '../../api/rivers/useSaveRiversAround.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
 import { DetailHeader } from '../../components/detail/DetailHeader.js';
@@ -38,6 +39,7 @@ const Actions = memo(function Actions({ gauge, mayLocate }) {
   const addEntry = () => router.navigate(`/entry/new?siteId=${gauge.siteId}`);
   const post = () => router.navigate(`/post?siteId=${gauge.siteId}`);
   const postLook = useIsAtWater(gauge, { enabled: mayLocate }) ? 'primary' : 'muted';
+  useSaveRiversAround(gauge);
   return (
     <>
       <Button title="Add to logbook" variant="soft" onPress={addEntry} style={styles.action} />
@@ -87,9 +89,7 @@ function WithoutReading({ siteId, name, status, view, refresh }) {
   );
 }
 
-export default function GaugeScreen() {
-  // USGS's own pages, and the logbook's CSV, put the agency before the number.
-  const siteId = useLocalSearchParams().siteId.replace(/^USGS-/i, '');
+export function GaugeScreen({ siteId }) {
   const series = useSeries(siteId);
   const { showsChart, showsRest } = useStages(series.status === 'loading');
   const detail = useDetail(siteId, { enabled: showsChart });
@@ -124,4 +124,9 @@ export default function GaugeScreen() {
       )}
     </Screen>
   );
+}
+
+export default function GaugeRoute() {
+  // USGS's own pages, and the logbook's CSV, put the agency before the number.
+  return <GaugeScreen siteId={useLocalSearchParams().siteId.replace(/^USGS-/i, '')} />;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { FONTS } from './fonts.js';
 import { Icon } from './Icon.js';
@@ -12,7 +13,7 @@ const useStyles = makeStyles((theme) => ({
 }));
 
 /** `tabs` are `{name, title, icon}`. */
-export function TabBar({ tabs, current, bottomInset, onSelect }) {
+export const TabBar = memo(function TabBar({ tabs, current, bottomInset, onSelect }) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottomInset, 4) }]}>
@@ -37,4 +38,4 @@ export function TabBar({ tabs, current, bottomInset, onSelect }) {
       })}
     </View>
   );
-}
+});

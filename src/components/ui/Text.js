@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { FONTS } from './fonts.js';
-import { useTheme } from './theme.js';
+import { makeStyles } from './theme.js';
 
 const styles = StyleSheet.create({
   hero: { fontFamily: FONTS.strong, fontSize: 48, lineHeight: 54, letterSpacing: -1.5 },
@@ -18,6 +18,10 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
 });
 
+const useInks = makeStyles(({ isDark, shadow, flow, ...colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
 // Type that is already large grows less, so that it still fits a line at 200%.
 const MAX_SCALE = { hero: 1.25, display: 1.5, title: 1.6, heading: 1.8 };
@@ -28,7 +32,7 @@ export const LARGEST_ON_MAP = 1.4;
 
 /** `color` names a theme color. Numbers that change are `tabular`. */
 export function Text({ variant = 'body', color = 'ink', tabular, center, style, ...props }) {
-  const theme = useTheme();
+  const inks = useInks();
   const largest = useContext(LargestText);
   const level = HEADING_LEVELS[variant];
   return (
@@ -36,13 +40,7 @@ export function Text({ variant = 'body', color = 'ink', tabular, center, style, 
       role={level && 'heading'}
       aria-level={level}
       maxFontSizeMultiplier={Math.min(MAX_SCALE[variant] ?? largest, largest)}
-      style={[
-        styles[variant],
-        { color: theme[color] },
-        tabular && styles.tabular,
-        center && styles.center,
-        style,
-      ]}
+      style={[styles[variant], inks[color], tabular && styles.tabular, center && styles.center, style]}
       {...props}
     />
   );
