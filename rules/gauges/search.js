@@ -58,6 +58,15 @@ function scoreNames(gauges, terms) {
   return { scores, missing };
 }
 
+/** A gauge whose number matches needs no word of its name to. */
+function scoreSites(gauges, { begun, whole }, { scores, missing }) {
+  for (let at = 0; at < gauges.length; at++) {
+    if (!begun.test(gauges[at].siteId)) continue;
+    scores[at] = whole?.test(gauges[at].siteId) ? WHOLE_SITE : BEGUN_SITE;
+    missing[at] = 0;
+  }
+}
+
 const outranks = (score, meters, other) =>
   score > other.score || (score === other.score && meters < other.meters);
 
@@ -70,15 +79,16 @@ export function searchGauges(gauges, query, { near = null, limit = 30 } = {}) {
   if (terms.length === 0) return [];
   prepareSearch(gauges);
   const { scores, missing } = scoreNames(gauges, terms);
+  if (site) scoreSites(gauges, site, { scores, missing });
   const best = [];
-  for (let at = 0; at < gauges.length; at++) {
-    const isSite = site?.begun.test(gauges[at].siteId);
-    if (missing[at] > 0 && !isSite) continue;
+  for (let at = missing.indexOf(0); at !== -1; at = missing.indexOf(0, at + 1)) {
+    const score = scores[at];
+    const toBeat = best[limit - 1];
+    if (toBeat !== undefined && score < toBeat.score) continue;
     const gauge = gauges[at];
-    const score = isSite ? (site.whole?.test(gauge.siteId) ? WHOLE_SITE : BEGUN_SITE) : scores[at];
     // The gap in latitude is a cheap lower bound on the distance.
     const leastMeters = near ? Math.abs(gauge.lat - near.lat) * METERS_PER_DEGREE : 0;
-    if (best.length === limit && !outranks(score, leastMeters, best[limit - 1])) continue;
+    if (toBeat !== undefined && !outranks(score, leastMeters, toBeat)) continue;
     const meters = near ? distanceMeters(near, gauge) : 0;
     let rank = best.length;
     while (rank > 0 && outranks(score, meters, best[rank - 1])) rank--;
