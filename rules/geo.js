@@ -52,8 +52,8 @@ export const areaOf = ({ lat, lon }) => ({ lat: roundToCell(lat), lon: roundToCe
 export const mercatorX = (lon) => lon / 360 + 0.5;
 
 export function mercatorY(lat) {
-  const sin = Math.sin(Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat)) * RADIANS);
-  return 0.5 - Math.log((1 + sin) / (1 - sin)) / (4 * Math.PI);
+  const mapped = lat > MERCATOR_LIMIT || lat < -MERCATOR_LIMIT ? Math.sign(lat) * MERCATOR_LIMIT : lat;
+  return 0.5 - Math.atanh(Math.sin(mapped * RADIANS)) / (360 * RADIANS);
 }
 
 export const lonOfMercator = (x) => wrapLon((x - 0.5) * 360);

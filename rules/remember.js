@@ -6,3 +6,13 @@ export function remember(compute) {
     return results.get(input);
   };
 }
+
+/** `compute`, run again only when an argument differs from the last call's. */
+export function rememberLast(compute) {
+  let last = null;
+  return (...inputs) => {
+    if (!last?.inputs.every((input, at) => input === inputs[at]))
+      last = { inputs, result: compute(...inputs) };
+    return last.result;
+  };
+}

@@ -1,70 +1,70 @@
-// Which gauges are drawn, and where. These loops cover the country on every rebuild, so they avoid calls.
-import { rememberAcrossReadings } from '../gauges/gaugeList.js';
-import { mercatorX, mercatorY } from '../geo.js';
+// Which gauges are drawn, and where.
+import { remember } from '../remember.js';
+import { BLOCKS_ACROSS, blocksInView, indexesInView, layoutOf } from './blocks.js';
 import { CLOSE_ZOOM, scaleAt, screenX, screenY } from './camera.js';
 import { dotPath, MARGIN } from './path.js';
-
-const positionsOf = rememberAcrossReadings((gauges) => {
-  const xs = new Float64Array(gauges.length);
-  const ys = new Float64Array(gauges.length);
-  for (let index = 0; index < gauges.length; index++) {
-    xs[index] = mercatorX(gauges[index].lon);
-    ys[index] = mercatorY(gauges[index].lat);
-  }
-  return { xs, ys };
-});
 
 /** From 2.5 dp over the whole country to 7 dp up close. */
 export const dotRadius = (zoom) => Math.max(2.5, Math.min(7, 7 * 0.8 ** (CLOSE_ZOOM - zoom)));
 
-function indexesInView({ xs, ys }, view, margin) {
-  const halfWidth = (view.width / 2 + margin) / view.scale;
-  const halfHeight = (view.height / 2 + margin) / view.scale;
-  const [centerX, top, bottom] = [view.x, view.y - halfHeight, view.y + halfHeight];
-  const indexes = [];
-  for (let index = 0, count = xs.length; index < count; index++) {
-    if (ys[index] < top || ys[index] > bottom) continue;
-    const away = xs[index] > centerX ? xs[index] - centerX : centerX - xs[index];
-    if (away <= halfWidth || 1 - away <= halfWidth) indexes.push(index);
-  }
-  return indexes;
-}
-
 // The grid is fixed to the world and changes only at half zooms, so panning never reshuffles the dots.
 const gridZoomOf = (zoom) => Math.floor(zoom * 2) / 2;
 
-function thin(indexes, places, { zoom, cellDp, rankOf }) {
-  const { xs, ys } = positionsOf(places);
-  const cells = Math.round(scaleAt(gridZoomOf(zoom)) / cellDp);
-  const winners = new Map();
-  for (let at = 0; at < indexes.length; at++) {
+// No cell lies across two blocks, so each block can be thinned alone.
+const cellsAcross = (zoom, cellDp) =>
+  BLOCKS_ACROSS * Math.round(scaleAt(gridZoomOf(zoom)) / cellDp / BLOCKS_ACROSS);
+
+function thin(indexes, places, cells, rankOf) {
+  const { xs, ys } = layoutOf(places);
+  const slots = new Map();
+  const winners = [];
+  const ranks = [];
+  for (let at = 0, count = indexes.length; at < count; at++) {
     const index = indexes[at];
     const cell = ((ys[index] * cells) | 0) * cells + ((xs[index] * cells) | 0);
     const rank = rankOf(places[index]);
-    const winner = winners.get(cell);
-    if (winner === undefined || rank > winner.rank) winners.set(cell, { index, rank });
+    let slot = slots.get(cell);
+    if (slot === undefined) slots.set(cell, (slot = winners.length));
+    else if (rank <= ranks[slot]) continue;
+    winners[slot] = index;
+    ranks[slot] = rank;
   }
-  return Array.from(winners.values(), (winner) => winner.index);
+  return winners;
 }
 
-/** Of any places, the first of the top rank in each grid cell. `thinning` is `{zoom, cellDp, rankOf}`. */
-export const thinOut = (places, thinning) =>
-  thin([...places.keys()], places, thinning).map((index) => places[index]);
+/** Of any places, the first of the top rank in each grid cell. */
+export const thinOut = (places, { zoom, cellDp, rankOf }) =>
+  thin([...places.keys()], places, cellsAcross(zoom, cellDp), rankOf).map((index) => places[index]);
+
+const thinnersOf = remember(() => remember(() => new Map()));
+
+/** Gives a block's members that are drawn at a zoom. They are kept for as long as `gauges` and `rankOf` are. */
+function thinnerAt(zoom, gauges, rankOf) {
+  if (zoom >= CLOSE_ZOOM) return (members) => members;
+  const cells = cellsAcross(zoom, Math.min(9, 2 * dotRadius(gridZoomOf(zoom)) + 1.5));
+  const thinners = thinnersOf(gauges)(rankOf);
+  if (!thinners.has(cells))
+    thinners.set(
+      cells,
+      remember((members) => thin(members, gauges, cells, rankOf)),
+    );
+  return thinners.get(cells);
+}
 
 /** Every gauge on the screen, drawn or not. */
-export const gaugesInView = (gauges, view) =>
-  indexesInView(positionsOf(gauges), view, 0).map((index) => gauges[index]);
+export function gaugesInView(gauges, view) {
+  const layout = layoutOf(gauges);
+  const near = [].concat(...blocksInView(layout, view, 0));
+  return indexesInView(layout, near, view, 0).map((index) => gauges[index]);
+}
 
 /** The dots to draw, as `{gauge, x, y, path}`. Far out, each grid cell keeps its first gauge of the top rank. */
 export function placeDots(gauges, view, rankOf, margin = MARGIN) {
-  const positions = positionsOf(gauges);
-  const near = indexesInView(positions, view, margin);
-  const { zoom } = view;
-  const cellDp = Math.min(9, 2 * dotRadius(gridZoomOf(zoom)) + 1.5);
-  const drawn = zoom >= CLOSE_ZOOM ? near : thin(near, gauges, { zoom, cellDp, rankOf });
-  return drawn.map((index) => {
-    const x = screenX(view, positions.xs[index]);
-    const y = screenY(view, positions.ys[index]);
+  const layout = layoutOf(gauges);
+  const near = [].concat(...blocksInView(layout, view, margin).map(thinnerAt(view.zoom, gauges, rankOf)));
+  return indexesInView(layout, near, view, margin).map((index) => {
+    const x = screenX(view, layout.xs[index]);
+    const y = screenY(view, layout.ys[index]);
     return { gauge: gauges[index], x, y, path: dotPath(x, y) };
   });
 }

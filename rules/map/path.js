@@ -2,12 +2,13 @@
 
 // Spelling out a fraction is the dearest part of a path, so those from -200 to 1,600 dp are spelled only once.
 const LEAST_KEPT_TENTHS = -2000;
-const spellings = Array(18_000).fill(null);
+const KEPT_TENTHS = 18_000;
+const spellings = Array(KEPT_TENTHS).fill(null);
 
-function numberText(value) {
-  const tenths = Math.round(value * 10);
+/** A whole number of tenths of a dp. */
+export function tenthsText(tenths) {
   const slot = tenths - LEAST_KEPT_TENTHS;
-  const isKept = slot >= 0 && slot < spellings.length;
+  const isKept = slot >= 0 && slot < KEPT_TENTHS;
   return isKept ? (spellings[slot] ??= String(tenths / 10)) : String(tenths / 10);
 }
 
@@ -16,7 +17,7 @@ export const MARGIN = 96;
 
 const BAND_DP = 200;
 
-export const pointText = (x, y) => `${numberText(x)} ${numberText(y)}`;
+export const pointText = (x, y) => `${tenthsText(Math.round(x * 10))} ${tenthsText(Math.round(y * 10))}`;
 
 export const dotPath = (x, y) => `M${pointText(x, y)}h.01`;
 

@@ -1,33 +1,14 @@
 // River tiles as a few long paths, one for each width and pace, with every line running downstream.
-import { mercatorX, mercatorY } from '../geo.js';
 import { remember } from '../remember.js';
-import { MARGIN, pointText } from './path.js';
+import { MARGIN } from './path.js';
 import { pacersByRiver, stretchesOf } from './riverPace.js';
+import { shapeOf, trace } from './riverShapes.js';
 
-// Vertices closer than 4 dp add cost and no shape.
-const MIN_STEP_SQUARED = 4 * 4;
 const WIDTHS_DP = [1.2, 1.8, 2.6, 3.4, 4.4, 5.5];
 
-function project(coords) {
-  const xs = [];
-  const ys = [];
-  for (let index = 0; index < coords.length; index += 2) {
-    xs.push(mercatorX(coords[index]));
-    ys.push(mercatorY(coords[index + 1]));
-  }
-  return {
-    xs,
-    ys,
-    left: Math.min(...xs),
-    right: Math.max(...xs),
-    top: Math.min(...ys),
-    bottom: Math.max(...ys),
-  };
-}
-
 const shapesOf = remember(({ lines, banks }) => ({
-  lines: lines.map(({ order, levelPath, coords }) => ({ order, levelPath, shape: project(coords) })),
-  banks: banks.map((bank) => bank.rings.map(project)),
+  lines: lines.map(({ order, levelPath, coords }) => ({ order, levelPath, shape: shapeOf(coords) })),
+  banks: banks.map((bank) => bank.rings.map(shapeOf)),
 }));
 
 /** Gives a test of whether a shape comes within `margin` dp of the screen. No river data lies across 180°. */
@@ -35,28 +16,6 @@ function nearScreen({ x, y, width, height, scale }, margin) {
   const [halfX, halfY] = [(width / 2 + margin) / scale, (height / 2 + margin) / scale];
   return ({ left, right, top, bottom }) =>
     right >= x - halfX && left <= x + halfX && bottom >= y - halfY && top <= y + halfY;
-}
-
-/**
- * The path from one vertex of a shape to another, through those between that are worth drawing.
- * A rebuild passes some 15,000 vertices, so this loop avoids calls.
- */
-function trace({ xs, ys }, view, first = 0, last = xs.length - 1) {
-  const { scale } = view;
-  const left = view.x * scale - view.width / 2;
-  const top = view.y * scale - view.height / 2;
-  let keptX = xs[first] * scale;
-  let keptY = ys[first] * scale;
-  let path = `M${pointText(keptX - left, keptY - top)}`;
-  for (let index = first + 1; index <= last; index++) {
-    const east = xs[index] * scale - keptX;
-    const south = ys[index] * scale - keptY;
-    if (east * east + south * south < MIN_STEP_SQUARED && index < last) continue;
-    keptX += east;
-    keptY += south;
-    path += `L${pointText(keptX - left, keptY - top)}`;
-  }
-  return path;
 }
 
 /** Every two zooms closer, a stream is drawn as wide as the next order was. */

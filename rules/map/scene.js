@@ -1,5 +1,6 @@
 // The Map tab's picture, apart from its rivers: gauges and a view in; paths, labels and tap targets out.
 import { STALE_AFTER } from '../gauges/condition.js';
+import { rememberLast } from '../remember.js';
 import { dpOfMeters, screenPoint } from './camera.js';
 import { dotRadius, placeDots } from './dots.js';
 import { labelGauges } from './gaugeLabels.js';
@@ -10,14 +11,12 @@ import { placeReportCircles } from './reportCircles.js';
 const ROOM_FOR_POSITION = 9;
 
 // Never by class: keeping each cell's highest river would make the whole country look flooded.
-const thinningRank =
-  ({ foundId, favoriteIds, now }) =>
-  (gauge) => {
-    if (gauge.siteId === foundId) return 4;
-    if (favoriteIds.has(gauge.siteId)) return 3;
-    if (gauge.status === 'flood') return 2;
-    return gauge.flowClass !== 'unknown' && now - gauge.latestAt <= STALE_AFTER ? 1 : 0;
-  };
+const thinningRank = rememberLast((foundId, favoriteIds, now) => (gauge) => {
+  if (gauge.siteId === foundId) return 4;
+  if (favoriteIds.has(gauge.siteId)) return 3;
+  if (gauge.status === 'flood') return 2;
+  return gauge.flowClass !== 'unknown' && now - gauge.latestAt <= STALE_AFTER ? 1 : 0;
+});
 
 function placePosition(fix, view) {
   const { x, y } = screenPoint(view, fix);
@@ -42,9 +41,9 @@ const DEFAULTS = {
  */
 export function buildScene(given) {
   const inputs = { ...DEFAULTS, ...given };
-  const { gauges, view, now, areas, fix, foundId } = inputs;
+  const { gauges, view, now, areas, fix, foundId, favoriteIds } = inputs;
   const radius = dotRadius(view.zoom);
-  const dots = placeDots(gauges, view, thinningRank(inputs));
+  const dots = placeDots(gauges, view, thinningRank(foundId, favoriteIds, now));
   const circles = placeReportCircles(areas, view, dots);
   const position = fix && placePosition(fix, view);
   const labels = inputs.labeled ? labelGauges({ dots, circles, position }, inputs) : [];

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import * as fc from 'fast-check';
+import { screenPoint, viewOf } from '../../../rules/map/camera.js';
 import { buildRivers } from '../../../rules/map/rivers.js';
 import { DAY } from '../../../rules/time.js';
-import { CLOSE, gaugeAt, NO_FLOW, NOW, under } from './builders.js';
+import { CLOSE, gaugeAt, NO_FLOW, NOW, SIZE, under } from './builders.js';
 
 const coordsOf = (points) => points.map(([x, y]) => under(x, y)).flatMap(({ lat, lon }) => [lon, lat]);
 
@@ -25,9 +27,46 @@ test('lines keep their downstream order, larger streams are wider, and far ones 
     riverAt(200, { order: 7 }),
     riverAt(-900),
   ]);
-  assert.equal(creek.path, 'M400 100L300 100L200 100L100 100L0 100');
+  assert.equal(creek.path, 'M400 100l-100 0 -100 0 -100 0 -100 0');
   assert.ok(river.width > creek.width);
   assert.deepEqual(others, []);
+});
+
+/** Where a path of one line ends. */
+function endOf(path) {
+  const numbers = path.match(/-?[\d.]+/g).map(Number);
+  const sumOf = (parity) => numbers.reduce((sum, each, at) => (at % 2 === parity ? sum + each : sum), 0);
+  return { x: sumOf(0), y: sumOf(1) };
+}
+
+test('after any pans and zooms, a long river still ends where it should', () => {
+  const spots = fc.tuple(fc.integer({ min: 170, max: 220 }), fc.integer({ min: 360, max: 420 }));
+  const moves = fc.tuple(spots, fc.constantFrom(8.6, 9, 9.003, 9.7));
+  const property = fc.property(fc.array(spots, { minLength: 300 }), fc.array(moves), (bends, cameras) => {
+    const tiles = [{ lines: [riverAt(0, { coords: coordsOf(bends) })], banks: [], gauges: [] }];
+    for (const [center, zoom] of cameras) {
+      const view = viewOf({ ...under(...center), zoom }, SIZE);
+      const drawn = endOf(buildRivers({ tiles, view }).strokes[0].path);
+      const { x, y } = screenPoint(view, under(...bends.at(-1)));
+      assert.ok(Math.hypot(drawn.x - x, drawn.y - y) < 0.15);
+    }
+  });
+  fc.assert(property, { seed: 12, numRuns: 30 });
+});
+
+test('a river that was drawn whole is split once its gauges disagree, and joined again', () => {
+  const [upper, lower] = [380, 50].map((x) => gaugeAt(under(x, 100)));
+  const onRiver = [upper, lower].map(({ siteId }) => ({ siteId, levelPath: 1 }));
+  const tiles = [{ lines: [riverAt(100)], banks: [], gauges: onRiver }];
+  const endsWith = (flowClass) =>
+    buildRivers({ tiles, gauges: [upper, { ...lower, flowClass }], view: CLOSE, now: NOW }).strokes.map(
+      ({ pace, path }) => `${pace} to ${endOf(path).x}`,
+    );
+  assert.deepEqual(['normal', 'high', 'normal'].map(endsWith), [
+    ['usual to 0'],
+    ['usual to 200', 'fast to 0'],
+    ['usual to 0'],
+  ]);
 });
 
 test('a river takes its pace from its gauge', () => {
@@ -56,9 +95,9 @@ test('each stretch follows the nearest gauge on its own river, and no other rive
   assert.deepEqual(
     strokes.map(({ pace, path }) => [pace, path]),
     [
-      ['still', 'M400 100L300 100L200 100'],
-      ['fast', 'M200 100L100 100L0 100'],
-      ['usual', 'M400 105L300 105L200 105L100 105L0 105'],
+      ['still', 'M400 100l-100 0 -100 0'],
+      ['fast', 'M200 100l-100 0 -100 0'],
+      ['usual', 'M400 105l-100 0 -100 0 -100 0 -100 0'],
     ],
   );
 });

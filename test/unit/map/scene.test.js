@@ -56,6 +56,23 @@ test('thinning keeps a searched gauge, a favorite, a flooded one, then a ranked 
   assert.deepEqual(kept([unknown, low], { favoriteIds, foundId: low.siteId }), [low]);
 });
 
+test('the same gauges are thinned anew when a favorite, the search or the time changes', () => {
+  const gauges = [gaugeAt(CENTER, { latestAt: NOW - HOUR }), gaugeAt(CENTER)];
+  const { siteId } = gauges[1];
+  const changes = [
+    {},
+    { favoriteIds: new Set([siteId]) },
+    {},
+    { foundId: siteId },
+    {},
+    { now: NOW + 1.5 * HOUR },
+  ];
+  const kept = changes.map((inputs) =>
+    gauges.indexOf(sceneOf(gauges, { view: FAR, ...inputs }).dots[0].gauge),
+  );
+  assert.deepEqual(kept, [0, 1, 0, 1, 0, 1]);
+});
+
 test('panning never changes which gauges survive thinning', () => {
   const pans = fc.tuple(fc.integer({ min: 100, max: 290 }), fc.integer({ min: 200, max: 580 }));
   const property = fc.property(crowds(FAR), pans, (gauges, [x, y]) => {
