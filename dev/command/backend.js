@@ -6,7 +6,6 @@ import { storeReports } from '../server/reports/sampleReports.js';
 import { createSite } from '../server/site.js';
 import { waitForColoredMap } from './coloredMap.js';
 import { createTerminalLogger } from './logger.js';
-import { chooseMode } from './modes.js';
 
 async function prepareDatabase(mode, env) {
   const name = `${env.DATABASE_PREFIX || 'creekword_dev'}_${mode.name}`;
@@ -14,10 +13,9 @@ async function prepareDatabase(mode, env) {
   return ensureDatabase(name);
 }
 
-/** Puts the real server and the site behind `door`. Resolves with the mode once the map has colors. */
-export async function startBackend({ options, env, door, webApp, keep }) {
-  const mode = chooseMode(options, env);
-  const [feeds, databaseUrl] = await Promise.all([mode.startFeeds().then(keep), prepareDatabase(mode, env)]);
+/** Puts the real server and the site behind `door`. Resolves once the map has colors. */
+export async function startBackend({ mode, feeds, env, door, webApp, keep }) {
+  const databaseUrl = await prepareDatabase(mode, env);
   const settings = readSettings({ ...feeds.settings, DATABASE_URL: databaseUrl }, { requireUsgsKey: false });
   const logger = createTerminalLogger();
   const app = keep(await openApp({ settings, logger }));
@@ -33,5 +31,4 @@ export async function startBackend({ options, env, door, webApp, keep }) {
       `The map has no colors yet, and the server keeps trying. The app is at ${door.pageUrl} meanwhile.`,
     ),
   );
-  return mode;
 }

@@ -2,6 +2,7 @@ import { projectEnvironment } from '../environment.js';
 import { checkDatabaseServer } from '../server/databases.js';
 import { printFailure } from '../setupProblem.js';
 import { openFrontDoor } from './frontDoor.js';
+import { chooseMode } from './modes.js';
 import { readOptions, USAGE } from './options.js';
 import { localNetworkAddress, startPhoneApp } from './phoneApp.js';
 import { startWebApp } from './webApp.js';
@@ -21,9 +22,12 @@ async function start(args, keep) {
   console.log('Loading the rivers and building the app. The first start takes longest.');
   const webApp = keep(await startWebApp());
   door.server.on('upgrade', webApp.upgrade);
-  // Imported only now, so that a mistake above is told at once and Metro works while the server loads.
-  const { startBackend } = await import('./backend.js');
-  const [mode] = await Promise.all([startBackend({ options, env, door, webApp, keep }), webApp.build()]);
+  const mode = chooseMode(options, env);
+  // Imported only now, so that a mistake above is told at once, and Metro and the feeds start meanwhile.
+  const backend = Promise.all([mode.startFeeds().then(keep), import('./backend.js')]).then(
+    ([feeds, { startBackend }]) => startBackend({ mode, feeds, env, door, webApp, keep }),
+  );
+  await Promise.all([backend, webApp.build()]);
 
   console.log(`\nCreekword is ready at ${door.pageUrl}\n${mode.note}\nCtrl-C stops it.\n`);
   if (options.phone) keep(await startPhoneApp({ address: phoneAddress, apiPort: door.port, env }));

@@ -7,6 +7,7 @@ import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { startBackend } from '../../dev/command/backend.js';
 import { openFrontDoor } from '../../dev/command/frontDoor.js';
+import { chooseMode } from '../../dev/command/modes.js';
 import { dropDatabase } from '../../dev/server/databases.js';
 import { startFeeds } from '../../dev/server/feeds/index.js';
 import { createSampleWorld } from '../../dev/server/world/sample.js';
@@ -31,7 +32,9 @@ async function lookAt(options, env) {
     return part;
   };
   try {
-    await startBackend({ options, env: { ...env, DATABASE_PREFIX }, door, webApp, keep });
+    const mode = chooseMode(options, env);
+    const feeds = keep(await mode.startFeeds());
+    await startBackend({ mode, feeds, env: { DATABASE_PREFIX }, door, webApp, keep });
     const html = await (await fetch(door.url)).text();
     const answer = await (await fetch(`${door.url}/gauges?bbox=-78,38,-76,40`)).json();
     return { ...answer, page: JSON.parse(html.match(/\{.*\}/)), host: door.server.address().address };

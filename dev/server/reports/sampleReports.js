@@ -65,7 +65,8 @@ export async function storeReports(databaseUrl, reports) {
   try {
     await withTransaction(pool, async (client) => {
       const store = createReportStore(client);
-      for (const report of reports) await store.insert(report);
+      const held = new Set((await client.query('SELECT id FROM reports')).rows.map(({ id }) => id));
+      for (const report of reports.filter(({ id }) => !held.has(id))) await store.insert(report);
     });
   } finally {
     await pool.end();
