@@ -63,6 +63,9 @@ const inIdOrder = (gauges) => [...gauges].sort((a, b) => (a.siteId < b.siteId ? 
 
 const secondsBetween = (earlier, later) => (earlier === null ? null : (later - earlier) / 1000);
 
+/** What the catalog says of a gauge. */
+export const CATALOG_FIELDS = ['siteId', 'name', 'lat', 'lon', 'stateCd', 'timeZone'];
+
 export function encodeCatalog({ gauges, fetchedAt }) {
   const rows = inIdOrder(gauges);
   return {

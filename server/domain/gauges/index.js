@@ -8,15 +8,22 @@ export function createGauges(context) {
   const snapshot = createSnapshot(context);
   const store = createGaugeStore(context);
   const series = createSeries({ ...context, snapshot, store });
+  const answers = createGaugeAnswers({ ...context, snapshot });
 
   return {
     store,
     series,
-    answers: createGaugeAnswers({ ...context, snapshot }),
+    answers,
     snapshot: snapshot.read,
 
     find: async (siteId) => (await snapshot.read()).bySiteId.get(siteId) ?? null,
     inBox: async (box) => (await snapshot.read()).inBox(box),
+
+    /** Builds what every phone asks for, so that the first to ask after a refresh does not wait for it. */
+    async prepareNationalAnswers() {
+      await context.answers.renewAll();
+      await Promise.all([answers.latest(), answers.catalog()]);
+    },
 
     async summary() {
       const { gauges, fetchedAt } = await snapshot.peek();

@@ -1,4 +1,5 @@
 // Every live gauge, in memory. It is built anew when anything is stored, and on the hour, when dates change.
+import { CATALOG_FIELDS } from '../../../rules/gauges/columns.js';
 import { describeReadings } from '../../../rules/gauges/readings.js';
 import { DAY, floorTo, HOUR, SECOND } from '../../../rules/time.js';
 import { readGauges } from '../../db/gauges.js';
@@ -46,7 +47,13 @@ async function readLiveGauges(pool, now) {
   return gauges;
 }
 
+const haveSameCatalog = (a, b) =>
+  a.catalogFetchedAt === b.catalogFetchedAt &&
+  a.gauges.length === b.gauges.length &&
+  a.gauges.every((gauge, at) => CATALOG_FIELDS.every((field) => gauge[field] === b.gauges[at][field]));
+
 export function createSnapshot({ pool, answers, now }) {
+  let last = null;
   const source = {
     version: async () => `${await readRevision(pool)}@${floorTo(now(), HOUR)}`,
 
@@ -55,11 +62,16 @@ export function createSnapshot({ pool, answers, now }) {
       const fetches = await readSource(pool, USGS);
       const gauges = fetches.fetchedAt === null ? [] : await readLiveGauges(pool, now());
       const bySiteId = new Map(gauges.map((gauge) => [gauge.siteId, gauge]));
-      return { ...fetches, version, gauges, bySiteId, inBox: createBoxSearch(gauges) };
+      const built = { ...fetches, version, gauges, bySiteId, inBox: createBoxSearch(gauges) };
+      last = {
+        ...built,
+        catalogVersion: last && haveSameCatalog(last, built) ? last.catalogVersion : version,
+      };
+      return last;
     },
   };
 
-  /** `{version, gauges, bySiteId, inBox}` and USGS's times. `fetchedAt` is null until the first load. */
+  /** `{version, catalogVersion, gauges, bySiteId, inBox}` and USGS's times, null until the first load. */
   const peek = () => answers.value('gauges', source);
 
   /** The same, or a 503 until the first load. */

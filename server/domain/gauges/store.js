@@ -31,7 +31,11 @@ const CLOCK_TOLERANCE = HOUR;
 
 const siteIdsOf = (rows) => rows.map((row) => row.siteId);
 
-async function updateSites(db, sites, latestOf, fetchedAt) {
+async function updateSites(db, sites, latestInCountry, fetchedAt) {
+  // Each sensor is asked about several times, which is far quicker in a batch's Map than in the country's.
+  const known = new Map();
+  const latestOf = (id) => known.get(id) ?? known.set(id, latestInCountry(id)).get(id);
+
   function changesTo(someSites, storedSensors) {
     const stored = new Map(storedSensors.map((sensor) => [`${sensor.siteId} ${sensor.param}`, sensor]));
     const update = (site, param) =>

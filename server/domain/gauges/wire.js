@@ -26,10 +26,10 @@ export function createGaugeAnswers({ pool, answers, settings: { notice }, now, s
   // A box around the country is megabytes, so hundreds built at once would fill the memory.
   const inTurn = pLimit(1);
 
-  async function answer(name, build) {
+  async function answer(name, build, versionOf = ({ version }) => version) {
     const current = await snapshot.read();
-    const source = { version: () => current.version, build: () => build(current) };
-    return answers.get(`gauges:${current.version}:${name}`, source);
+    const version = versionOf(current);
+    return answers.get(`gauges:${version}:${name}`, { version: () => version, build: () => build(current) });
   }
 
   const boxAnswer = (box) =>
@@ -51,8 +51,10 @@ export function createGaugeAnswers({ pool, answers, settings: { notice }, now, s
 
   return {
     catalog: () =>
-      answer('catalog', ({ gauges, catalogFetchedAt }) =>
-        encodeCatalog({ gauges, fetchedAt: catalogFetchedAt }),
+      answer(
+        'catalog',
+        ({ gauges, catalogFetchedAt }) => encodeCatalog({ gauges, fetchedAt: catalogFetchedAt }),
+        ({ catalogVersion }) => catalogVersion,
       ),
 
     latest: () => answer('latest', ({ gauges, fetchedAt }) => encodeLatest({ gauges, fetchedAt, notice })),

@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '../../../rules/time.js';
 import { readSensorsWithGaps } from '../../db/sensors.js';
 import { fetchCatalog } from '../../feeds/usgs/catalog.js';
 import { fetchLatest, fetchSeries, fetchSites, SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
-import { inBatches, twoAtATime } from '../batches.js';
+import { fetchAndStore, inBatches } from '../batches.js';
 import { RECENT_SPAN } from '../gauges/sensorUpdates.js';
 import { refuseShortAnswer } from '../shortAnswer.js';
 import { createConnections, USGS } from './connections.js';
@@ -14,7 +14,7 @@ const FILL_GAPS_FOR = 3 * MINUTE;
 
 export function createUsgs(context) {
   const { pool, logger, now, signal, answers } = context;
-  const { store, series } = context.gauges;
+  const { store, series, prepareNationalAnswers } = context.gauges;
   const connections = createConnections(context);
 
   series.addSource(USGS, {
@@ -34,12 +34,15 @@ export function createUsgs(context) {
   async function fillGaps() {
     const span = { from: now() - RECENT_SPAN, to: now() };
     const sites = await readSensorsWithGaps(pool, USGS, span.from);
-    await twoAtATime(inBatches(sites, SITES_PER_REQUEST), async (batch) => {
-      if (now() - span.to > FILL_GAPS_FOR) return;
-      const sensors = batch.flat();
-      const readings = await fetchSites(connections.trends, sensors, span);
-      refuseShortAnswer(USGS, 'series', { got: readings.size, expected: sensors.length });
-      await store.recent(USGS, sensors, readings);
+    const batches = inBatches(sites, SITES_PER_REQUEST).map((batch) => batch.flat());
+    await fetchAndStore(batches, {
+      async fetch(sensors) {
+        if (now() - span.to > FILL_GAPS_FOR) return null;
+        const readings = await fetchSites(connections.trends, sensors, span);
+        refuseShortAnswer(USGS, 'series', { got: readings.size, expected: sensors.length });
+        return readings;
+      },
+      store: (sensors, readings) => readings && store.recent(USGS, sensors, readings),
     });
   }
 
@@ -54,6 +57,7 @@ export function createUsgs(context) {
       await fillGaps().catch((err) => {
         if (!signal.aborted) logger.warn({ err }, 'Some gauges have no trend yet');
       });
+      await prepareNationalAnswers();
     },
 
     refreshNormals: () => refreshNormals(context, connections.statistics),
