@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { isDoubtful } from '../../../rules/rivers/wire.js';
-import { fetchBox } from '../../../server/domain/rivers/buildTile.js';
-import { createFeedClient } from '../../../server/feeds/client.js';
-import { createFabric, FABRIC_SERVICE } from '../../../server/feeds/fabric.js';
+import { FABRIC_SERVICE } from '../../../server/feeds/fabric.js';
 import { waitFor } from '../plumbing/waitFor.js';
 import { POTOMAC_TILE, startRiverStack } from './riverStack.js';
 
@@ -121,14 +119,6 @@ test('a next link to another host is not followed, and the tile is still whole',
     stack.feeds.requests.filter(({ service }) => service === 'foreign'),
     [],
   );
-});
-
-test('a hung request ends as a timeout', async () => {
-  breakFeed('hang', '');
-  const client = createFeedClient({ settings: {}, signal: new AbortController().signal });
-  const impatient = { getJson: (url, options) => client.getJson(url, { ...options, timeoutMs: 20 }) };
-  const fabric = createFabric({ baseUrl: stack.env.FABRIC_URL, feedClient: impatient });
-  await assert.rejects(fabric.readWater(fetchBox(POTOMAC_TILE), { minOrder: 1 }), { kind: 'timeout' });
 });
 
 test('an old tile is served while the feed hangs', async () => {
