@@ -1,40 +1,34 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { draftOf, editOf, isChanged, problemsOf } from '../../../rules/logbook/draft.js';
 import { useNow } from '../device/useNow.js';
 import { useCore } from '../services/context.js';
 import { SaveError } from '../storage/userData.js';
+import { useClosingAction } from '../useClosingAction.js';
 import { deleteEntry } from './deleteEntry.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useSnapshot } from './useSnapshot.js';
+
+const failureWords = (error) =>
+  error instanceof SaveError ? error.message : 'That didn’t work. Please try again.';
 
 /** The state and actions of an entry's form. The screen closes only once a save or delete is done. */
 export function useEntryForm(entry) {
   const core = useCore();
   const { logbook, clock, toasts } = core;
   const [draft, setDraft] = useState(() => draftOf(entry));
-  const [busy, setBusy] = useState(false);
+  const { busyWith, run } = useClosingAction();
   const [failure, setFailure] = useState(null);
-  // A second tap can come before `busy` is drawn.
-  const isFinishing = useRef(false);
   const reading = useSnapshot(entry, draft);
   const guard = useLeaveGuard(isChanged(entry, draft), '/logbook');
   const problems = problemsOf(entry, draft, useNow());
 
-  async function finish(write, doneMessage) {
-    if (isFinishing.current) return;
-    isFinishing.current = true;
-    setBusy(true);
-    setFailure(null);
-    try {
+  const finish = (write, doneMessage) =>
+    run('write', async () => {
+      setFailure(null);
       await write();
       toasts.success(doneMessage);
       guard.leave();
-    } catch (error) {
-      isFinishing.current = false;
-      setBusy(false);
-      setFailure(error instanceof SaveError ? error.message : 'That didn’t work. Please try again.');
-    }
-  }
+    }).catch((error) => setFailure(failureWords(error)));
 
   // The logbook lacks a new entry, and also one that was deleted while this form was open.
   async function store() {
@@ -47,7 +41,7 @@ export function useEntryForm(entry) {
     draft,
     reading,
     problems,
-    busy,
+    busy: busyWith !== null,
     failure,
     guard,
     change(changes) {

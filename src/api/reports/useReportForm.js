@@ -9,6 +9,7 @@ import { judgeFix } from '../../../rules/rivers/proximity.js';
 import { useNow } from '../device/useNow.js';
 import { usePreference } from '../preferences/usePreference.js';
 import { useCore } from '../services/context.js';
+import { useClosingAction } from '../useClosingAction.js';
 import { useAreaWeather } from './useAreaWeather.js';
 import { useStanding } from './useStanding.js';
 
@@ -49,30 +50,19 @@ export function useReportForm(siteId, { onPosted, onKept }) {
   const isAtWater = standing.kind === 'atWater';
   const limitWords = useLimitWords(isAtWater ? subject : null);
   const [words, setWords] = useState(NO_WORDS);
-  const [busyWith, setBusyWith] = useState(null);
+  const { busyWith, run } = useClosingAction();
   const [problem, setProblem] = useState(null);
-  // A second tap can come before the button has been drawn as busy.
-  const isBusy = useRef(false);
   const isOpen = useIsOpen();
 
   // A long logbook is read while the user picks words.
   useEffect(() => void logbook.load(), [logbook]);
 
-  async function run(name, save, onDone) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    setBusyWith(name);
-    setProblem(null);
-    try {
+  const finish = (name, save, onDone) =>
+    run(name, async () => {
+      setProblem(null);
       await save();
       if (isOpen.current) onDone(subject);
-    } catch ({ message }) {
-      if (!isOpen.current) return toasts.notice(message);
-      isBusy.current = false;
-      setBusyWith(null);
-      setProblem(message);
-    }
-  }
+    }).catch(({ message }) => (isOpen.current ? setProblem(message) : toasts.notice(message)));
 
   async function post() {
     if (judgeFix(fix, Date.now()) !== 'good') throw new Error('Your location is out of date. Try again.');
@@ -108,7 +98,7 @@ export function useReportForm(siteId, { onPosted, onKept }) {
     notice: busyWith === 'post' ? null : (problem ?? limitWords),
     canPost: isAtWater && hasAnyWord(words) && !limitWords,
     canKeep: hasAnyWord(words),
-    post: () => run('post', post, onPosted),
-    keepPrivate: () => run('keep', keepPrivate, onKept),
+    post: () => finish('post', post, onPosted),
+    keepPrivate: () => finish('keep', keepPrivate, onKept),
   };
 }
