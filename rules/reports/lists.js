@@ -1,4 +1,5 @@
 // The server's lists of reports, as this phone shows them.
+import { seenAt } from './delay.js';
 import { isShown } from './expiry.js';
 import { deadlineOf, wasShared } from './outbox.js';
 import { reportSchema } from './schemas.js';
@@ -31,7 +32,7 @@ export function reportsToShow({ reports, listedAt }, outbox, now) {
   const byId = new Map([...shared, ...outbox.posts.map(asWaitingReport)].map((each) => [each.id, each]));
   return [...byId.values()]
     .filter((report) => isShown(report, now) && !hiddenIds.has(report.id))
-    .sort((a, b) => b.createdAt - a.createdAt);
+    .sort((a, b) => seenAt(b) - seenAt(a));
 }
 
 /** A gauge's name says more than a state's. Only the server labels an area, so waiting posts have none. */

@@ -3,6 +3,7 @@ import { displayName, fullName } from '../gauges/names/index.js';
 import { MINUTE } from '../time.js';
 import { formatAge, formatMoment } from '../timeText.js';
 import { formatDistance, formatMeasure } from '../units.js';
+import { seenAt } from './delay.js';
 import { formatWeather } from './weather.js';
 import { wordLabel } from './words.js';
 
@@ -91,7 +92,7 @@ function readingWords({ cfs, heightFt }, units) {
 
 /** "2 h ago at 5,120 cfs · 52°F, light rain, wind 9 mph" */
 export function stampWords(report, units, now) {
-  const age = wordLabel(formatAge(report.createdAt, now));
+  const age = wordLabel(formatAge(seenAt(report), now));
   // The wind wraps as one piece.
   const weather = formatWeather(report.weather, units).replace(/wind.*/, (wind) =>
     wind.replaceAll(' ', '\u00a0'),

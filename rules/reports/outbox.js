@@ -2,12 +2,12 @@
 // this shape. Each change gives a whole new outbox, so that it takes one write and cannot half happen.
 import { z } from 'zod';
 import { distanceMeters } from '../geo.js';
-import { HOUR, MINUTE, toIso } from '../time.js';
+import { HOUR, toIso } from '../time.js';
+import { QUEUE_LIFETIME } from './delay.js';
 import { REPORT_LIFETIME } from './expiry.js';
 import { limitOnPosting } from './limits.js';
 import { newReportSchema, reportSchema, uuidSchema } from './schemas.js';
 
-const QUEUE_LIFETIME = 30 * MINUTE;
 const LEFT_AREA_M = 5000;
 const REMEMBERED_FOR = REPORT_LIFETIME + HOUR;
 

@@ -1,6 +1,7 @@
 // "Wadeable" must not outlive the water that it described.
 import { STALE_AFTER } from '../gauges/condition.js';
 import { currentOf } from '../gauges/latest.js';
+import { seenAt } from './delay.js';
 
 const RISEN_FLOW_SHARE = 0.25;
 const RISEN_HEIGHT_FT = 0.5;
@@ -16,10 +17,10 @@ export function readingsAtPosting(gauge, now) {
 const roseBy = (then, latest, amount) =>
   then !== null && latest !== null && latest > then && latest - then >= amount - SLACK;
 
-/** Whether flow is up 25%, or height 0.5 ft, since the report was posted. */
+/** Whether flow is up 25%, or height 0.5 ft, since the report was made. */
 export function hasRisenSince(report, gauge) {
   // A saved reading can be older than the one that the report was stamped with.
-  if (!gauge || gauge.latestAt < report.createdAt - STALE_AFTER) return false;
+  if (!gauge || gauge.latestAt < seenAt(report) - STALE_AFTER) return false;
   return (
     roseBy(report.cfs, gauge.latestCfs, Math.abs(report.cfs) * RISEN_FLOW_SHARE) ||
     roseBy(report.heightFt, gauge.latestHeightFt, RISEN_HEIGHT_FT)

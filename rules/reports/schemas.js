@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { areaOf } from '../geo.js';
 import { siteIdSchema, wireTime } from '../schemas.js';
+import { LONGEST_DELAY_SECONDS } from './delay.js';
 import { weatherSchema } from './weather.js';
 import { hasAnyWord, wordsSchema } from './words.js';
 
@@ -24,6 +25,11 @@ const contentSchema = z.object({
   areaLon: gridDegrees(180),
   ...wordsSchema.shape,
   weather: weatherSchema.nullable().default(null),
+  delaySeconds: z
+    .int(`must be a whole number from 0 to ${LONGEST_DELAY_SECONDS}`)
+    .min(0)
+    .max(LONGEST_DELAY_SECONDS)
+    .optional(),
 });
 
 /** The body of `POST /reports`. Other fields are dropped. */
@@ -31,7 +37,7 @@ export const newReportSchema = contentSchema
   .extend({ id: uuidSchema.nullish() })
   .refine(hasAnyWord, 'needs at least one word: clarity, surface, level, debris, crowds or wadeable');
 
-/** A shared report. `cfs` and `heightFt` are its gauge's readings when it was posted, if they were fresh. */
+/** A shared report. `cfs` and `heightFt` are its gauge's readings when it was made, if they were fresh. */
 export const reportSchema = contentSchema.extend({
   id: uuidSchema,
   areaLabel: z.string(),

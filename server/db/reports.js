@@ -28,6 +28,7 @@ const toReport = (row) => ({
   cfs: row.cfs,
   heightFt: row.height_ft,
   flagCount: row.flag_count,
+  delaySeconds: row.delay_seconds,
   ...toPost(row),
 });
 
@@ -82,14 +83,15 @@ export const createReportStore = (db) => ({
   /** Gives false if the id is taken. */
   async insert(report) {
     const { id, authorHash, siteId, areaLat, areaLon, createdAt, areaLabel, weather, cfs, heightFt } = report;
-    const { clarity, surface, level, debris, crowds, wadeable } = report;
+    const { clarity, surface, level, debris, crowds, wadeable, delaySeconds = 0 } = report;
     const post = [id, authorHash, siteId, areaLat, areaLon, new Date(createdAt)];
+    const stamps = [areaLabel, weather, cfs, heightFt, delaySeconds];
     const { rowCount } = await db.query(
-      `INSERT INTO reports
-         (${POST_COLUMNS}, area_label, weather, cfs, height_ft, clarity, surface, level, debris, crowds, wadeable)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+      `INSERT INTO reports (${POST_COLUMNS}, area_label, weather, cfs, height_ft, delay_seconds,
+         clarity, surface, level, debris, crowds, wadeable)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
        ON CONFLICT DO NOTHING`,
-      [...post, areaLabel, weather, cfs, heightFt, clarity, surface, level, debris, crowds, wadeable],
+      [...post, ...stamps, clarity, surface, level, debris, crowds, wadeable],
     );
     return rowCount === 1;
   },

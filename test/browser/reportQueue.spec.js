@@ -1,3 +1,4 @@
+import { EMPTY_OUTBOX } from '../../rules/reports/outbox.js';
 import { MINUTE } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import {
@@ -16,8 +17,8 @@ import { button, COUNTRY, untilSaved } from '../support/screens.js';
 const entries = (page) => page.getByTestId('entry');
 const notice = (page) => page.getByTestId('discard-notice');
 
-async function postWithoutSignal({ app, page }) {
-  await app.open({ path: POST_SHEET, location: BESIDE_THE_GAUGE });
+async function postWithoutSignal({ app, page, stack }) {
+  await app.open({ path: POST_SHEET, location: BESIDE_THE_GAUGE, stack });
   await expect(standing(page)).toContainText('You’re at');
   await untilSaved(app, ...COUNTRY);
   await app.goOffline();
@@ -53,6 +54,20 @@ test('a queued post outlives a restart, and so does its deletion, which gives no
   await expect.poll(() => storedReports(stack)).toEqual([]);
   await button(page, 'Post report').click();
   await expect(sheet(page)).toContainText('one report per gauge every 30 minutes');
+});
+
+test('a post that waited for a signal shows its true age, to others too', async ({ app, page, ownStack }) => {
+  const stack = await ownStack();
+  await postWithoutSignal({ app, page, stack });
+  stack.clock.advance(20 * MINUTE);
+  await page.clock.setSystemTime(stack.clock.now());
+  await app.restart();
+  await app.goOnline();
+  await expect.poll(() => storedReports(stack)).toHaveLength(1);
+
+  await app.open({ path: DETAIL, stack, stored: { 'user:outbox': EMPTY_OUTBOX } });
+  await expect(reportCards(page)).toHaveText([/^Muddy.*2\d min ago/]);
+  await expect(reportCards(page)).not.toContainText('Yours');
 });
 
 test('after 30 minutes a post is discarded, with a notice that stays until it is answered', async ({

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { seenAt } from '../../../rules/reports/delay.js';
 import { isExpired, REPORT_LIFETIME } from '../../../rules/reports/expiry.js';
 import { LIMIT_SPAN } from '../../../rules/reports/limits.js';
 import { uuidSchema } from '../../../rules/reports/schemas.js';
@@ -29,6 +30,13 @@ export function createReports({ pool, now, answers, gauges, store = createReport
 
   const liveRange = () => ({ since: now() - REPORT_LIFETIME, limit: LIST_LIMIT + 1 });
 
+  function gaugeAsSeen({ siteId, delaySeconds }) {
+    if (siteId === null) return null;
+    return delaySeconds
+      ? gauges.findAsOf(siteId, seenAt({ createdAt: now(), delaySeconds }))
+      : gauges.find(siteId);
+  }
+
   async function findLive(anyText) {
     const id = uuidSchema.safeParse(anyText).data;
     const report = id && (await store.find(id));
@@ -40,7 +48,7 @@ export function createReports({ pool, now, answers, gauges, store = createReport
     /** Gives `{report, created}`. `beforeStore()` is awaited only for a report that is about to be stored. */
     async post(draft, authorKey, beforeStore) {
       const authorHash = hashOf(authorKey);
-      const gauge = draft.siteId === null ? null : await gauges.find(draft.siteId);
+      const gauge = await gaugeAsSeen(draft);
       const { report, created } = await store.asAuthor(authorHash, (locked) =>
         storeDraft(locked, { draft, authorHash, gauge, at: now(), beforeStore }),
       );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { seenAt } from '../../../rules/reports/delay.js';
 import { LIMIT_WORDS, limitOnPosting } from '../../../rules/reports/limits.js';
 import { readingsAtPosting } from '../../../rules/reports/rise.js';
 import { Problem } from '../problem.js';
@@ -30,8 +31,8 @@ export async function storeDraft(store, { draft, authorHash, gauge, at, beforeSt
   const resent = await findResent(store, id, authorHash);
   if (resent) return { report: resent, created: false };
 
-  const stamps = { ...placeOf(draft, gauge), ...readingsAtPosting(gauge, at) };
-  const report = { ...draft, ...stamps, id, authorHash, createdAt: at, flagCount: 0 };
+  const made = { delaySeconds: 0, ...draft, id, authorHash, createdAt: at, flagCount: 0 };
+  const report = { ...made, ...placeOf(draft, gauge), ...readingsAtPosting(gauge, seenAt(made)) };
   checkLimits(report, await store.postsBy(authorHash), at);
   await beforeStore?.();
   if (!(await store.insert(report))) throw idTaken();

@@ -1,3 +1,4 @@
+import { delaySince } from '../../../rules/reports/delay.js';
 import { sharedLateWords } from '../../../rules/reports/messages.js';
 import {
   findPost,
@@ -25,9 +26,10 @@ export function createCourier({ stores, connection, clock, authorKey, services, 
   const isOffline = () => connection.getState().offline;
 
   /** `{kind: 'shared', report}`, `{kind: 'refused', ...}`, or null when it is worth trying again. */
-  async function send({ draft }) {
+  async function send({ draft, at }) {
     try {
-      const options = { method: 'POST', body: draft, authorKey: await authorKey() };
+      const delaySeconds = delaySince(Date.parse(at), clock.now());
+      const options = { method: 'POST', body: { ...draft, delaySeconds }, authorKey: await authorKey() };
       const { body } = await connection.request('/reports', options);
       return reportSchema.safeParse(body).success ? { kind: 'shared', report: body } : null;
     } catch ({ kind, message, retryAfterMs }) {

@@ -42,6 +42,7 @@ export function testReportsContract(name, { url, world, clock }) {
       cfs: 8120,
       heightFt: 4.61,
       flagCount: 0,
+      delaySeconds: 0,
       createdAt: toIso(clock.now()),
       expiresAt: toIso(clock.now() + 72 * HOUR),
     });
