@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { CLOSE_ZOOM } from '../../../rules/map/camera.js';
 import { SECOND } from '../../../rules/time.js';
 import { useCore } from '../services/context.js';
@@ -10,17 +10,21 @@ const GIVE_UP_AFTER = 15 * SECOND;
 export function useLocateMe({ view, glideTo }) {
   const { locator, toasts } = useCore();
   const [status, setStatus] = useState('idle');
+  const zoom = Math.max(view?.zoom ?? 0, CLOSE_ZOOM);
 
-  async function onLocate() {
+  const onLocate = useCallback(async () => {
     const held = locator.getState().permission;
     const permission = held?.status === 'granted' ? held : await locator.ask();
     if (permission.status !== 'granted') return setStatus('denied');
     setStatus('searching');
     const fix = await nextFix(locator, GIVE_UP_AFTER);
     setStatus('idle');
-    if (fix) glideTo({ lat: fix.lat, lon: fix.lon, zoom: Math.max(view?.zoom ?? 0, CLOSE_ZOOM) });
+    if (fix) glideTo({ lat: fix.lat, lon: fix.lon, zoom });
     else toasts.notice('Couldn’t find your location. Try again under open sky.');
-  }
+  }, [locator, toasts, glideTo, zoom]);
 
-  return { status, onLocate, onOpenSettings: locator.openSettings, onDismiss: () => setStatus('idle') };
+  return useMemo(
+    () => ({ status, onLocate, onOpenSettings: locator.openSettings, onDismiss: () => setStatus('idle') }),
+    [status, onLocate, locator],
+  );
 }

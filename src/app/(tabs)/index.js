@@ -14,6 +14,8 @@ import { Rehearsal } from '../../components/ui/Rehearsal.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 
+const openPostSheet = () => router.navigate('/post');
+
 // Nearly every first tap opens a gauge, so that screen's code is loaded and run once the map is up.
 function renderGaugeScreen({ siteId }) {
   const { GaugeScreen } = require('../gauge/[siteId].js');
@@ -39,7 +41,7 @@ export default function MapRoute() {
         visible={useIsVisible()}
         onOpenGauge={useOpenGauge()}
         onOpenArea={({ lat, lon }) => router.navigate({ pathname: '/area', params: { lat, lon } })}
-        onReport={() => router.navigate('/post')}
+        onReport={openPostSheet}
       />
       {anyGauge && <Rehearsal render={() => renderGaugeScreen(anyGauge)} />}
     </>

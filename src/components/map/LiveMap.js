@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { LiveScene } from './LiveScene.js';
 import { MapCanvas } from './MapCanvas.js';
 import { MapControls } from './MapControls.js';
@@ -10,12 +10,17 @@ import { useMapList } from './useMapList.js';
 
 /** Today's map: gauges, moving rivers and report areas, under the search box and the buttons. */
 export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, units, visible, ...events }) {
-  const { view, size } = viewport;
+  const { view } = viewport;
+  const screen = useWindowDimensions();
   const { gaugeData } = content;
   const scene = useRef(null);
   const { covered, cover } = useCoveredBoxes();
   const [foundId, setFoundId] = useState(null);
-  const list = useMapList(events);
+  const { showAll, ...list } = useMapList(events);
+  const listAll = useCallback(
+    () => scene.current && showAll(scene.current, gaugeData.gauges),
+    [showAll, gaugeData.gauges],
+  );
   const rows = { from: fix, units, now };
 
   function handlePress(point) {
@@ -39,17 +44,15 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
       renderScene={(drawnView) => <LiveScene ref={scene} view={drawnView} {...sceneProps} />}
       onPress={handlePress}
     >
-      {size && (
-        <MapControls
-          // A browser reports a new layout only to views whose own size changed.
-          key={`${size.width} ${size.height}`}
-          logoHeight={BaseMap.logoHeight}
-          locate={locate}
-          cover={cover}
-          onList={() => scene.current && list.showAll(scene.current, gaugeData.gauges)}
-          onReport={events.onReport}
-        />
-      )}
+      <MapControls
+        // A browser reports a new layout only to views whose own size changed.
+        key={`${screen.width} ${screen.height}`}
+        logoHeight={BaseMap.logoHeight}
+        locate={locate}
+        cover={cover}
+        onList={listAll}
+        onReport={events.onReport}
+      />
       <MapHeader
         gaugeData={gaugeData}
         banner={banner}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
@@ -16,7 +17,7 @@ const useStyles = makeStyles((theme) => ({
 }));
 
 /** The buttons and legend within reach of the thumb. Each tells `cover` where it lies. */
-export function MapControls({ logoHeight, locate, cover, onList, onReport }) {
+export const MapControls = memo(function MapControls({ logoHeight, locate, cover, onList, onReport }) {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.controls, { paddingBottom: Math.max(GAP, logoHeight) }]}>
@@ -37,4 +38,4 @@ export function MapControls({ logoHeight, locate, cover, onList, onReport }) {
       </Card>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { hitTest } from '../../../rules/map/hitTest.js';
 import { listInView } from '../../../rules/map/listInView.js';
 import { formatNumber } from '../../../rules/units.js';
@@ -25,10 +25,10 @@ export function useMapList({ onOpenGauge, onOpenArea }) {
     return true;
   }
 
-  function showAll(scene, gauges) {
+  const showAll = useCallback((scene, gauges) => {
     const inView = listInView(scene, gauges);
     setList({ title: `${countOf(inView.gauges)} in view`, ...inView });
-  }
+  }, []);
 
   const events = { onClose, onOpenGauge: closeAnd(onOpenGauge), onOpenArea: closeAnd(onOpenArea) };
   return { tap, showAll, shown: list && { ...list, ...events } };

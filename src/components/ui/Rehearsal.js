@@ -1,6 +1,6 @@
 import { Component, startTransition, Suspense, use } from 'react';
 
-const HEAD_START_MS = 1200;
+const HEAD_START_MS = 400;
 const NEVER = new Promise(() => {});
 
 const Part = ({ render }) => render();
