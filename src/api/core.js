@@ -9,7 +9,7 @@ import { CATALOG, LATEST } from './gauges/resources.js';
 import { createLogbook } from './logbook/logbook.js';
 import { createPreferenceStores } from './preferences/stores.js';
 import { createOutbox } from './reports/outbox.js';
-import { resourceQuery } from './resource.js';
+import { readSaved } from './resource.js';
 import { onForegroundChange } from './services/foreground.js';
 import { createCache, KEEP } from './storage/cache.js';
 import { createUserData } from './storage/userData.js';
@@ -50,10 +50,12 @@ export function createCore(services) {
 export async function loadCore(core) {
   const { cache, clock, stores, queryClient, authorKey } = core;
   await Promise.all([cache, clock, ...Object.values(stores)].map((part) => part.load()));
-  // Storage fetches the saved country while the first screen is being built.
-  for (const resource of [LATEST, CATALOG].filter(({ path }) => cache.has(path))) {
-    queryClient.prefetchQuery(resourceQuery(core, resource));
-  }
+  // With the saved country in hand, the first screen is drawn once, and not first as "Loading gauges".
+  const restore = async (resource) => {
+    const saved = await readSaved(cache, resource);
+    if (saved) queryClient.setQueryData([resource.path], saved);
+  };
+  await Promise.all([LATEST, CATALOG].map(restore));
   // If the key cannot be saved now, the first post tries again and says so.
   authorKey().catch(() => {});
 }
