@@ -5,11 +5,14 @@ const SOURCE_FILES = '\\.[jt]sx?$';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset.js`);
-  const [babelJest, babelOptions] = preset.transform[SOURCE_FILES];
+  const [, babelOptions] = preset.transform[SOURCE_FILES];
   const plugins = [require.resolve('./test/phone/support/requireContext.cjs')];
   // Jest has no UI thread to copy worklets to, and preparing them is the slowest part of compiling.
   const presets = [['babel-preset-expo', { worklets: false, reanimated: false }]];
-  const babel = [babelJest, { ...babelOptions, configFile: false, presets, plugins }];
+  const babel = [
+    require.resolve('./test/phone/support/compileOnce.cjs'),
+    { ...babelOptions, configFile: false, presets, plugins },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],
