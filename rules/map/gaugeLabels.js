@@ -19,7 +19,7 @@ function priorityOf({ gauge, x, y }, position, { foundId, favoriteIds }) {
 }
 
 /** The labels for a scene's marks. `inputs` are those of `buildScene`. */
-export function labelGauges({ dots, circles, position }, inputs) {
+export function labelGauges({ dots, position }, inputs) {
   const { view, now, units, fontScale, covered } = inputs;
   if (view.zoom < FLOOD_LABELS_FROM_ZOOM) return [];
   const wanted = view.zoom >= CLOSE_ZOOM ? dots : dots.filter((dot) => dot.gauge.status === 'flood');
@@ -37,7 +37,7 @@ export function labelGauges({ dots, circles, position }, inputs) {
       .filter(({ x, y }) => isOnScreen(view, x, y))
       .map((dot) => Object.assign(sized(dot), priorityOf(dot, position, inputs)))
       .sort((a, b) => b.rank - a.rank || b.gauge.latestCfs - a.gauge.latestCfs),
-    obstacles: [...dots.map(sized), ...circles.map((circle) => circle.badge), position].filter(Boolean),
+    obstacles: [...dots.map(sized), position].filter(Boolean),
     covered,
     textOf: (gauge) => labelTextOf(gauge, units, now),
     view,

@@ -17,13 +17,12 @@ function stackAt(dot, { dots, radius }) {
 
 /** What a tap at a `{lat, lon}` means: `{gauges}` (several where they lie on each other), `{area}` or null. */
 export function hitTest(scene, point) {
-  const { view, dots, labels = [], circles = [] } = scene;
+  const { view, dots, labels = [], circles = [], badges = [] } = scene;
   const tap = screenPoint(view, point);
 
   const label = labels.find(({ box }) => isInside(box, tap));
   if (label) return { gauges: [label.gauge] };
 
-  const badges = circles.map(({ area, badge }) => ({ area, ...badge }));
   const [target] = [...dots, ...badges].filter((each) => between(each, tap) <= REACH).sort(nearestFirst(tap));
   if (target) return target.gauge ? stackAt(target, scene) : { area: target.area };
 

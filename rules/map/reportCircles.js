@@ -18,18 +18,6 @@ const CORNERS = [
   [-1, 1],
 ];
 
-// A gauge inside a circle takes the taps near it, so the circle has a badge where there is no gauge.
-function placeBadge({ x, y, radius }, occupancy) {
-  const spots = CORNERS.map(([east, south]) => ({
-    x: x + east * radius * Math.SQRT1_2,
-    y: y + south * radius * Math.SQRT1_2,
-    radius: BADGE_RADIUS,
-  }));
-  const badge = spots.find((spot) => occupancy.isFree(squareAround(spot))) ?? spots[0];
-  occupancy.take(squareAround(badge));
-  return badge;
-}
-
 /** `{area, x, y, radius}` for each area that comes within `margin` of the screen. */
 export function circlesInView(areas, view, margin = 0) {
   if (view.zoom < REPORTS_FROM_ZOOM) return [];
@@ -39,12 +27,34 @@ export function circlesInView(areas, view, margin = 0) {
     .filter(({ x, y }) => isOnScreen(view, x, y, margin + radius));
 }
 
-/** The circles to draw, each with its `badge`. Far out, only the busiest area of each neighborhood. */
-export function placeReportCircles(areas, view, dots) {
+/** The circles to draw. Far out, only the busiest area of each neighborhood. */
+export function placeReportCircles(areas, view) {
   const thinning = { zoom: view.zoom, cellDp: THINNING_CELL_DP, rankOf: (area) => area.count };
-  const circles = circlesInView(view.zoom >= CLOSE_ZOOM ? areas : thinOut(areas, thinning), view, MARGIN);
+  return circlesInView(view.zoom >= CLOSE_ZOOM ? areas : thinOut(areas, thinning), view, MARGIN);
+}
+
+const cornersOf = ({ area, x, y, radius }) =>
+  CORNERS.map(([east, south]) => ({
+    area,
+    x: x + east * radius * Math.SQRT1_2,
+    y: y + south * radius * Math.SQRT1_2,
+    radius: BADGE_RADIUS,
+  }));
+
+/**
+ * A gauge inside a circle takes the taps near it, so the circle has a badge where there is no gauge. With no such
+ * room it is left out, except far out, where gauges are everywhere and it may lie beneath one.
+ */
+export function placeBadges(circles, { dots, labels, view }) {
   if (circles.length === 0) return [];
-  const occupancy = createOccupancy();
-  for (const { x, y } of dots) occupancy.take(squareAround({ x, y, radius: ROOM_FOR_DOT }));
-  return circles.map((circle) => Object.assign(circle, { badge: placeBadge(circle, occupancy) }));
+  const [taken, gauges] = [createOccupancy(), createOccupancy()];
+  for (const { box } of labels) taken.take(box);
+  for (const { x, y } of dots) gauges.take(squareAround({ x, y, radius: ROOM_FOR_DOT }));
+  return circles.flatMap((circle) => {
+    const spots = cornersOf(circle).filter((spot) => taken.isFree(squareAround(spot)));
+    const badge =
+      spots.find((spot) => gauges.isFree(squareAround(spot))) ?? (view.zoom < CLOSE_ZOOM ? spots[0] : null);
+    if (badge) taken.take(squareAround(badge));
+    return badge ?? [];
+  });
 }

@@ -6,7 +6,7 @@ import { dotRadius, placeDots } from './dots.js';
 import { labelGauges } from './gaugeLabels.js';
 import { markerLayers, markerOf } from './markers.js';
 import { isOnScreen, MARGIN } from './path.js';
-import { placeReportCircles } from './reportCircles.js';
+import { placeBadges, placeReportCircles } from './reportCircles.js';
 
 const ROOM_FOR_POSITION = 9;
 
@@ -44,9 +44,11 @@ export function buildScene(given) {
   const { gauges, view, now, areas, fix, foundId, favoriteIds } = inputs;
   const radius = dotRadius(view.zoom);
   const dots = placeDots(gauges, view, thinningRank(foundId, favoriteIds, now));
-  const circles = placeReportCircles(areas, view, dots);
   const position = fix && placePosition(fix, view);
-  const labels = inputs.labeled ? labelGauges({ dots, circles, position }, inputs) : [];
+  const labels = inputs.labeled ? labelGauges({ dots, position }, inputs) : [];
+  const circles = placeReportCircles(areas, view);
+  // After the labels: in a flood, a crowd of reports must not push the numbers off the map.
+  const badges = inputs.labeled ? placeBadges(circles, { dots, labels, view }) : [];
   const stems = labels.map(({ gauge, stem }) => ({ gauge, path: stem }));
   const nameOf = ({ gauge }) => markerOf(gauge, now);
   return {
@@ -55,6 +57,7 @@ export function buildScene(given) {
     dots,
     areas,
     circles,
+    badges,
     position,
     found: dots.find((dot) => dot.gauge.siteId === foundId) ?? null,
     markers: markerLayers(dots, nameOf, radius),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { viewOf } from '../../../rules/map/camera.js';
+import { squareAround } from '../../../rules/map/occupancy.js';
 import { DAY, HOUR } from '../../../rules/time.js';
 import { CENTER, gaugeAt, idsOf, NO_FLOW, NOW, sceneOf, SIZE, under } from './builders.js';
 
@@ -94,4 +95,19 @@ test('labels stay whole on the screen and cover no dot or other label, at any te
     }
   });
   fc.assert(property, { seed: 3, numRuns: 40, unbiased: true });
+});
+
+test('no crowd of reports moves a label, and no badge lies under a label or another badge', () => {
+  const spots = fc.array(fc.tuple(fc.integer({ min: 100, max: 290 }), fc.integer({ min: 300, max: 480 })), {
+    minLength: 20,
+  });
+  const property = fc.property(spots, spots, (gaugeSpots, areaSpots) => {
+    const gauges = gaugeSpots.map(([x, y]) => gaugeAt(under(x, y)));
+    const { labels, badges } = sceneOf(gauges, { areas: areaSpots.map(([x, y]) => under(x, y)) });
+    assert.deepEqual(labels, sceneOf(gauges).labels);
+    assert.ok(badges.length > 0);
+    const boxes = [...labels.map(({ box }) => box), ...badges.map(squareAround)];
+    assert.ok(boxes.every((box, at) => !boxes.slice(0, at).some((other) => overlap(box, other))));
+  });
+  fc.assert(property, { seed: 9, numRuns: 40 });
 });

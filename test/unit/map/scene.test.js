@@ -117,7 +117,7 @@ test('a report area can be tapped even with a gauge at its center and another on
   const area = { ...under(195, 390), label: 'near Puyallup River', count: 2 };
   const gauges = [gaugeAt(under(195, 390)), gaugeAt(under(217, 368))];
   const scene = sceneOf(gauges, { areas: [area] });
-  const [{ badge }] = scene.circles;
+  const [badge] = scene.badges;
   assert.deepEqual(hitTest(scene, under(badge.x, badge.y)), { area });
   assert.deepEqual(hitTest(scene, under(195, 418)), { area });
   assert.deepEqual(hitTest(scene, under(195, 392)), { gauges: [gauges[0]] });

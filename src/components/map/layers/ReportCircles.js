@@ -24,10 +24,10 @@ export function ReportCircles({ circles }) {
   );
 }
 
-export function ReportBadges({ circles }) {
+export function ReportBadges({ badges }) {
   const { accent, onAccent, card } = useTheme();
-  if (circles.length === 0) return null;
-  const atEach = (pathAt) => circles.map(({ badge }) => pathAt(badge.x, badge.y)).join('');
+  if (badges.length === 0) return null;
+  const atEach = (pathAt) => badges.map(({ x, y }) => pathAt(x, y)).join('');
   const shapeAtEach = (shape) => atEach((x, y) => `M${pointText(x, y)}${shape}`);
   const discs = atEach(dotPath);
   return (
