@@ -44,9 +44,9 @@ export function createClock(userData) {
       correction = saved.getState().value;
       tick();
     },
-    /** An answer that `tookMs` too long, as when the app was suspended meanwhile, tells of an earlier time. */
+    /** `tookMs` gives away an answer that is no guide: the app was suspended, or the clock set, meanwhile. */
     correct(serverTime, tookMs = 0) {
-      if (tookMs > TOLERANCE || Math.abs(serverTime - now()) <= TOLERANCE) return;
+      if (Math.abs(tookMs) > TOLERANCE || Math.abs(serverTime - now()) <= TOLERANCE) return;
       adopt({ offsetMs: serverTime - Date.now(), measuredAt: serverTime });
       tick();
     },

@@ -99,3 +99,11 @@ test('an answer that waited while the app was suspended does not set the clock b
   await createConnection({ backend: { request } }, clock).request('/gauges/latest');
   assert.equal(clock.now(), sentAt + 3 * HOUR);
 });
+
+test('an answer during which the phone’s clock was set corrects nothing', (t) => {
+  const phoneTime = Date.UTC(2027, 0, 7, 12);
+  t.mock.method(Date, 'now', () => phoneTime);
+  const clock = clockOn(createAndroidStorage());
+  clock.correct(phoneTime + 5 * HOUR, -5 * HOUR);
+  assert.equal(clock.now(), phoneTime);
+});
