@@ -11,12 +11,8 @@ const AREA_RADIUS_M = 4000;
 // Far out, a busy weekend's circles would bury the gauges.
 const THINNING_CELL_DP = 96;
 const ROOM_FOR_DOT = 8;
-const CORNERS = [
-  [1, -1],
-  [-1, -1],
-  [1, 1],
-  [-1, 1],
-];
+// Around the rim, the upper corners first.
+const BADGE_ANGLES = [1, 3, 7, 5, 2, 6, 0, 4].map((eighths) => (eighths * Math.PI) / 4);
 
 /** `{area, x, y, radius}` for each area that comes within `margin` of the screen. */
 export function circlesInView(areas, view, margin = 0) {
@@ -33,28 +29,32 @@ export function placeReportCircles(areas, view) {
   return circlesInView(view.zoom >= CLOSE_ZOOM ? areas : thinOut(areas, thinning), view, MARGIN);
 }
 
-const cornersOf = ({ area, x, y, radius }) =>
-  CORNERS.map(([east, south]) => ({
+const spotsOn = ({ area, x, y, radius }) =>
+  BADGE_ANGLES.map((angle) => ({
     area,
-    x: x + east * radius * Math.SQRT1_2,
-    y: y + south * radius * Math.SQRT1_2,
+    x: x + radius * Math.cos(angle),
+    y: y - radius * Math.sin(angle),
     radius: BADGE_RADIUS,
   }));
 
 /**
- * A gauge inside a circle takes the taps near it, so the circle has a badge where there is no gauge. With no such
- * room it is left out, except far out, where gauges are everywhere and it may lie beneath one.
+ * A gauge inside a circle takes the taps near it, so the circle has a badge where there is no gauge or label.
+ * With no such room, a circle among others goes without, and one on its own has its badge beneath a gauge.
  */
-export function placeBadges(circles, { dots, labels, view }) {
+export function placeBadges(circles, { dots, labels }) {
   if (circles.length === 0) return [];
   const [taken, gauges] = [createOccupancy(), createOccupancy()];
   for (const { box } of labels) taken.take(box);
   for (const { x, y } of dots) gauges.take(squareAround({ x, y, radius: ROOM_FOR_DOT }));
-  return circles.flatMap((circle) => {
-    const spots = cornersOf(circle).filter((spot) => taken.isFree(squareAround(spot)));
+  const badges = [];
+  for (const circle of circles) {
+    const isNeighbor = ({ x, y }) => Math.hypot(x - circle.x, y - circle.y) < 2 * circle.radius;
+    const spots = spotsOn(circle).filter((spot) => taken.isFree(squareAround(spot)));
     const badge =
-      spots.find((spot) => gauges.isFree(squareAround(spot))) ?? (view.zoom < CLOSE_ZOOM ? spots[0] : null);
-    if (badge) taken.take(squareAround(badge));
-    return badge ?? [];
-  });
+      spots.find((spot) => gauges.isFree(squareAround(spot))) ?? (!badges.some(isNeighbor) && spots[0]);
+    if (!badge) continue;
+    taken.take(squareAround(badge));
+    badges.push(badge);
+  }
+  return badges;
 }

@@ -48,7 +48,7 @@ export function buildScene(given) {
   const labels = inputs.labeled ? labelGauges({ dots, position }, inputs) : [];
   const circles = placeReportCircles(areas, view);
   // After the labels: in a flood, a crowd of reports must not push the numbers off the map.
-  const badges = inputs.labeled ? placeBadges(circles, { dots, labels, view }) : [];
+  const badges = inputs.labeled ? placeBadges(circles, { dots, labels }) : [];
   const stems = labels.map(({ gauge, stem }) => ({ gauge, path: stem }));
   const nameOf = ({ gauge }) => markerOf(gauge, now);
   return {

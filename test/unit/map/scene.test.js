@@ -124,6 +124,18 @@ test('a report area can be tapped even with a gauge at its center and another on
   assert.deepEqual(listInView(scene, gauges).areas, [area]);
 });
 
+test('a lone report area keeps its badge among gauges that leave it no room', () => {
+  const around = [-28, 0, 28].flatMap((east) => [-28, 0, 28].map((south) => under(195 + east, 390 + south)));
+  const scene = sceneOf(
+    around.map((point) => gaugeAt(point)),
+    { areas: [CENTER] },
+  );
+  assert.deepEqual(
+    scene.badges.map((badge) => badge.area),
+    [CENTER],
+  );
+});
+
 test('far out, a crowd of report areas is thinned to the busiest, and the list still has them all', () => {
   const view = viewOf({ ...CENTER, zoom: 7 }, SIZE);
   const areas = Array.from({ length: 64 }, (_, n) => ({
