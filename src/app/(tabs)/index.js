@@ -18,8 +18,8 @@ const openPostSheet = () => router.navigate('/post');
 
 // Nearly every first tap opens a gauge, so that screen's code is loaded and run once the map is up.
 function renderGaugeScreen({ siteId }) {
-  const { GaugeScreen } = require('../gauge/[siteId].js');
-  return <GaugeScreen siteId={siteId} />;
+  const { FirstStages } = require('../gauge/[siteId].js');
+  return <FirstStages siteId={siteId} />;
 }
 
 export default function MapRoute() {

@@ -89,7 +89,7 @@ function WithoutReading({ siteId, name, status, view, refresh }) {
   );
 }
 
-export function GaugeScreen({ siteId }) {
+function GaugeScreen({ siteId }) {
   const series = useSeries(siteId);
   const { showsChart, showsRest } = useStages(series.status === 'loading');
   const detail = useDetail(siteId, { enabled: showsChart });
@@ -123,6 +123,27 @@ export function GaugeScreen({ siteId }) {
         <WithoutReading {...detail} siteId={siteId} />
       )}
     </Screen>
+  );
+}
+
+/** For the Map's `Rehearsal`: the first two stages, with a chart of the latest reading alone. */
+export function FirstStages({ siteId }) {
+  const { view } = useDetail(siteId, { enabled: false });
+  const { latestAt: start, latestCfs, latestHeightFt, fetchedAt } = view.gauge;
+  const data = {
+    start,
+    stepMinutes: 15,
+    flow: [latestCfs],
+    height: [latestHeightFt],
+    temperature: [],
+    fetchedAt,
+  };
+  return (
+    <>
+      <GaugeScreen siteId={siteId} />
+      <Actions gauge={view.gauge} mayLocate={false} />
+      <ChartCard {...view} series={{ status: 'ready', data }} />
+    </>
   );
 }
 
