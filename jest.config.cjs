@@ -1,5 +1,16 @@
 // Each test in test/phone runs twice: with React Native's iOS code, and with its Android code.
-const TO_COMPILE = ['@?react-native', '@?expo', 'standard-navigation', '@shopify/', 'd3-', 'internmap'];
+const TO_COMPILE = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify/',
+  'd3-',
+  'internmap',
+  'p-(queue|limit|timeout|map)',
+  'yocto-queue',
+  '(kd|r)bush',
+  'quickselect',
+];
 const ALREADY_COMPILED = ['/node_modules/expo-router/build/', '/node_modules/@react-native/babel-preset/'];
 const SOURCE_FILES = '\\.[jt]sx?$';
 
