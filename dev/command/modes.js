@@ -8,8 +8,8 @@ const NATIONAL_MAP_TILES =
 
 const LIVE_HINT = '`npm run dev -- --live` shows real rivers.';
 
-async function startStandIns(notice, replayFolder) {
-  const feeds = await startFeedsInThread({ replayFolder });
+async function startStandIns(notice, replay) {
+  const feeds = await startFeedsInThread(replay);
   return {
     settings: { ...standInSettings(feeds), NOTICE: notice },
     reports: feeds.reports,
@@ -23,18 +23,19 @@ const sampleMode = () => ({
   storageName: 'sample',
   tilesUrl: null,
   note: `These are sample rivers. ${LIVE_HINT}`,
-  startFeeds: () => startStandIns('Sample data', null),
+  startFeeds: () => startStandIns('Sample data'),
 });
 
-const replayMode = (folder) => ({
+const replayMode = (folder, until) => ({
   name: 'replay',
   title: `Replay of ${path.basename(folder)}`,
-  storageName: `replay-${path.basename(folder)}`,
+  // What a browser saved of one moment would pass for newer readings of another.
+  storageName: ['replay', path.basename(folder), until].filter(Boolean).join('-'),
   tilesUrl: null,
   // Each start moves the recording by a different amount, so what was stored no longer lines up.
   freshDatabase: true,
   note: `These are recorded readings, moved to end now. ${LIVE_HINT}`,
-  startFeeds: () => startStandIns('Replayed data', folder),
+  startFeeds: () => startStandIns('Replayed data', { replayFolder: folder, until }),
 });
 
 const liveMode = (env) => ({
@@ -48,7 +49,7 @@ const liveMode = (env) => ({
   startFeeds: async () => ({ settings: { ...RAISED_LIMITS, ...env } }),
 });
 
-export function chooseMode({ live, replayFolder }, env) {
+export function chooseMode({ live, replayFolder, until }, env) {
   if (live) return liveMode(env);
-  return replayFolder ? replayMode(replayFolder) : sampleMode();
+  return replayFolder ? replayMode(replayFolder, until) : sampleMode();
 }

@@ -5,11 +5,11 @@ import { sampleReports } from './reports/sampleReports.js';
 import { loadReplayWorld, ReplayError } from './world/replay.js';
 import { createSampleWorld } from './world/sample.js';
 
-const { replayFolder, gaugeCount } = workerData;
+const { replayFolder, until, gaugeCount } = workerData;
 
 try {
   const world = replayFolder
-    ? await loadReplayWorld(replayFolder, Date.now())
+    ? await loadReplayWorld(replayFolder, Date.now(), { until })
     : createSampleWorld({ gaugeCount });
   const { env } = await startFeeds({ world });
   parentPort.postMessage({ env, reports: replayFolder ? [] : sampleReports(world) });

@@ -34,6 +34,7 @@ test('a wrong flag is named, with the usage', async () => {
   await assertFix({ args: ['--lve'] }, /Unknown option '--lve'/, /Usage: npm run dev/);
   await assertFix({ args: ['--replay'] }, /--replay.*missing/, /Usage/);
   await assertFix({ args: ['--live', '--replay', 'dev'] }, /not both/);
+  await assertFix({ args: ['--until', '2025-12-11T05:15Z'] }, /needs --replay/);
 });
 
 test('a flag that npm kept for itself does not start sample rivers', () =>

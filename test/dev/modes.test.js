@@ -8,6 +8,7 @@ import { gzipSync } from 'node:zlib';
 import { startBackend } from '../../dev/command/backend.js';
 import { openFrontDoor } from '../../dev/command/frontDoor.js';
 import { chooseMode } from '../../dev/command/modes.js';
+import { readOptions } from '../../dev/command/options.js';
 import { dropDatabase } from '../../dev/server/databases.js';
 import { startFeeds } from '../../dev/server/feeds/index.js';
 import { createSampleWorld } from '../../dev/server/world/sample.js';
@@ -78,6 +79,16 @@ test('--replay ends now, is marked, and starts from an empty database each time'
     second.gauges.map(({ siteId }) => siteId),
     ['01000002'],
   );
+});
+
+test('--until ends the recording at a time in any zone, and names one that cannot be used', async () => {
+  record('01000001', '400,P\n01000001,00060,2024-05-01T14:30:00Z,100');
+  const until = (time) => readOptions(['--replay', folder, '--until', time], {});
+  const { gauges } = await lookAt(until('2024-05-01T10:20-04:00'));
+  assert.equal(gauges[0].latestCfs, 400);
+
+  assert.throws(() => until('May 1'), /--until is "May 1". Expected a time such as/);
+  await assert.rejects(lookAt(until('2024-04-01T00:00Z')), /has no readings up to 2024-04-01/);
 });
 
 test('--replay names a damaged file', async () => {

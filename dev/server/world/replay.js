@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { floorTo, QUARTER_HOUR } from '../../../rules/time.js';
 import { touchesBox } from './boxes.js';
+import { loadFloodStages } from './replay/floodStages.js';
 import { loadFlowlines } from './replay/flowlines.js';
 import { loadMedians, replayedNormals } from './replay/medians.js';
 import { connectLines } from './replay/network.js';
@@ -22,27 +23,35 @@ const toReach = ({ id, name, order, levelPath, drainageSqMi, coords }) => ({
   coords,
 });
 
-async function loadFolder(dir, siteFilter) {
+async function loadFolder(dir, { siteFilter, until }) {
   if (!statSync(dir, { throwIfNoEntry: false })?.isDirectory()) {
     throw new ReplayError(`${dir} is not a folder. A replay needs one with sites.csv and readings.csv.gz.`);
   }
   const { sites, listedSite } = await loadSites(join(dir, 'sites.csv'));
   const daysBySite = await loadMedians(join(dir, 'medians.csv'), listedSite);
+  const noaaBySite = await loadFloodStages(join(dir, 'flood-stages.csv'), listedSite);
   const lines = await loadFlowlines(join(dir, 'flowlines.geojson'));
   connectLines(lines, (siteId) => siteId && sites.find((site) => site.siteId === siteId));
 
   const wantedIds = new Set(sites.filter(siteFilter).map(({ siteId }) => siteId));
-  const seriesBySite = await loadReadings(join(dir, 'readings.csv.gz'), listedSite, wantedIds);
-  if (seriesBySite.size === 0) throw new ReplayError(`${dir} has no readings for any site with a position.`);
-  return { listed: sites, daysBySite, lines, seriesBySite };
+  const seriesBySite = await loadReadings(join(dir, 'readings.csv.gz'), { listedSite, wantedIds, until });
+  if (seriesBySite.size === 0) {
+    const when = until === Infinity ? '' : ` up to ${new Date(until).toISOString()}`;
+    throw new ReplayError(`${dir} has no readings${when} for any site with a position.`);
+  }
+  return { listed: sites, daysBySite, noaaBySite, lines, seriesBySite };
 }
 
 /**
  * A folder of recorded readings, moved later by `shiftMs`, a whole number of quarter-hours, to end at
- * `nowMs`. `siteFilter` keeps only some sites. Throws a ReplayError for a fault in the folder.
+ * `nowMs`. `until` ends the recording early, at that recorded time, and `siteFilter` keeps only some sites.
+ * Throws a ReplayError for a fault in the folder.
  */
-export async function loadReplayWorld(dir, nowMs, { siteFilter = () => true } = {}) {
-  const { listed, daysBySite, lines, seriesBySite } = await loadFolder(dir, siteFilter);
+export async function loadReplayWorld(dir, nowMs, { siteFilter = () => true, until = Infinity } = {}) {
+  const { listed, daysBySite, noaaBySite, lines, seriesBySite } = await loadFolder(dir, {
+    siteFilter,
+    until,
+  });
   const lastTimes = [...seriesBySite.values()].flatMap(Object.values).map(({ times }) => times.at(-1));
   const recordedEnd = lastTimes.reduce((a, b) => Math.max(a, b));
   const shiftMs = floorTo(nowMs - recordedEnd, QUARTER_HOUR);
@@ -54,6 +63,7 @@ export async function loadReplayWorld(dir, nowMs, { siteFilter = () => true } = 
       ...site,
       params: Object.keys(seriesBySite.get(site.siteId)).sort(),
       levelPath: lineBySite.get(site.siteId)?.levelPath ?? null,
+      noaa: noaaBySite.get(site.siteId) ?? null,
     }));
   const siteById = new Map(sites.map((site) => [site.siteId, site]));
   const reaches = lines.map(toReach);

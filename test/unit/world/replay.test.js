@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
+import { startFeeds } from '../../../dev/server/feeds/index.js';
 import { loadReplayWorld } from '../../../dev/server/world/replay.js';
 import { DAY, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
@@ -34,6 +35,9 @@ const TABLES = {
   'medians.csv': `site_no,month,day,p50,p10,p25,p75,p90,n_years,source
 01000100,3,10,8,,,,,30,test
 01000100,3,5,6,2,4,9,15,30,test
+`,
+  'flood-stages.csv': `site_no,lid,action,minor,moderate,major
+01000200,LOWA3,2.5,3,,6
 `,
 };
 const FLOWLINES = [
@@ -108,10 +112,28 @@ test('sites get a state, a time zone and a river, and a stray line is turned dow
   );
 });
 
-test('medians and flowlines are optional', async () => {
-  const world = await load({ 'medians.csv': null, 'flowlines.geojson': null });
+test('`until` ends the recording early, and nothing follows as time passes', async () => {
+  const world = await loadReplayWorld(writeFolder(), NOW, { until: Date.parse('2020-03-10T12:05:00Z') });
+  assert.equal(world.latest(LOWER, 'height', NOW).t, Date.parse('2027-01-07T19:05:00Z'));
+  assert.equal(world.latest(UPPER, 'flow', NOW + DAY).value, 10);
+});
+
+test('medians, flood stages and flowlines are optional', async () => {
+  const world = await load({ 'medians.csv': null, 'flood-stages.csv': null, 'flowlines.geojson': null });
+  assert.equal(world.site(LOWER).noaa, null);
   assert.equal(world.normals(UPPER, 1, 7), null);
   assert.deepEqual(world.reaches([-180, -90, 180, 90]), []);
+});
+
+test("NOAA's stand-in lists a site under its recorded id, with its stages and their category", async (t) => {
+  const feeds = await startFeeds({ world: await load(), now: () => NOW });
+  t.after(feeds.close);
+  const { usgsId, flood, status } = await (await fetch(`${feeds.env.NWPS_URL}/gauges/LOWA3`)).json();
+  assert.deepEqual([usgsId, status.observed.floodCategory], [LOWER, 'minor']);
+  assert.deepEqual(
+    Object.values(flood.categories).map(({ stage }) => stage),
+    [2.5, 3, -9999, 6],
+  );
 });
 
 test('files as spreadsheets save them give the same world', async () => {
@@ -152,6 +174,7 @@ test('a fault in the folder is named', async () => {
     [edit(readings, '2020-03-10', '2020-02-30'), /row 2: time is/],
     [edit(readings, '01000200', '01000900'), /row 5: .* a site that sites.csv lists/],
     [edit('medians.csv', '3,10', '13,10'), /medians.csv, row 2: month is "13"/],
+    [edit('flood-stages.csv', 'LOWA3', 'Lowtown'), /flood-stages.csv, row 2: lid is "Lowtown"/],
     [{ 'flowlines.geojson': '{"features": [{}]}' }, /LineStrings \(at features.0.geometry/],
   ]) {
     await assert.rejects(load(changes), { name: 'ReplayError', message });

@@ -42,10 +42,14 @@ function makeGauge(site, traits) {
 export const usgsGauge = (site, index, traits) =>
   makeGauge(site, { lid: lidAt(index), name: fullName(site.name), usgsId: site.siteId, ...traits });
 
-/** Three in five USGS sites, and NOAA's own. Unless `mayInvent`, they have their readings and nothing more. */
+/**
+ * Three in five USGS sites, those with recorded flood stages, and NOAA's own. Unless `mayInvent`, they have
+ * what was recorded and nothing more.
+ */
 export function listGauges(world, mayInvent) {
   let dealt = 0;
   const shared = world.sites.flatMap((site, index) => {
+    if (site.noaa) return usgsGauge(site, index, site.noaa);
     if (site.siteId === POTOMAC_ID)
       return usgsGauge(site, index, { lid: 'BRKM2', ...(mayInvent && POTOMAC) });
     if (index % 5 >= 3) return [];

@@ -50,8 +50,8 @@ class Series {
   }
 }
 
-/** A Map from each wanted site that has readings to its `{flow, height, temperature}` series. */
-export async function loadReadings(path, listedSite, wantedIds) {
+/** A Map from each wanted site that has readings by `until` to its `{flow, height, temperature}` series. */
+export async function loadReadings(path, { listedSite, wantedIds, until }) {
   // Millions of rows share a few thousand times.
   const timeByText = new Map();
   const time = (text) => timeByText.get(text) ?? timeByText.set(text, utcTime(text)).get(text);
@@ -59,6 +59,7 @@ export async function loadReadings(path, listedSite, wantedIds) {
 
   const seriesBySite = new Map();
   await readTable(path, { fields, wantedIds }, (row) => {
+    if (row.time > until) return;
     if (!seriesBySite.has(row.site_no)) seriesBySite.set(row.site_no, {});
     const series = (seriesBySite.get(row.site_no)[row.parameter] ??= new Series());
     series.add(row.time, row.value ?? NaN);
