@@ -10,6 +10,37 @@ const LOCATION_TEXT =
 // Apple rejects an upload without this text, because the location library could ask.
 const MOTION_TEXT = 'Creekword does not use motion data. Only its location library is able to ask for it.';
 
+// Android merges every library's permissions into the app's.
+const UNUSED_PERMISSIONS = [
+  // Expo's template, its file system, NetInfo and Play's install referrer
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  'android.permission.ACCESS_WIFI_STATE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // WorkManager, which the map links for tiles of its own, and scheduled notifications
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  // Counts on the app's icon, for each maker's launcher
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 // Android's default of 6 MB would not hold the 16 MB cache and a logbook.
 const withLargerStorage = AndroidConfig.BuildProperties.createBuildGradlePropsConfigPlugin(
   [{ propName: 'AsyncStorage_db_size_in_MB', propValueGetter: () => '64' }],
@@ -58,19 +89,13 @@ export default function appConfig() {
         monochromeImage: './assets/icon-monochrome.png',
         backgroundColor: LIGHT.accent,
       },
-      // Expo's template and libraries ask for these.
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.VIBRATE',
-        'android.permission.ACCESS_WIFI_STATE',
-        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-      ],
+      blockedPermissions: UNUSED_PERMISSIONS,
     },
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-dev-client', { addGeneratedScheme: !isRelease }],
+      // Without a scene manifest, a build from Xcode 27 crashes at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import express from 'express';
 import { geographyTiles } from '../browser/baseMap/tiles/index.js';
 
-const API_PATHS = /^\/(gauges|playback|flowlines|weather|reports|health)(\/|$)/;
+const API_PATHS = /^\/(gauges|playback|flowlines|weather|reports|health|privacy)(\/|$)/;
 
 export const isApiPath = (pathname) => API_PATHS.test(pathname);
 

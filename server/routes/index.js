@@ -6,6 +6,7 @@ import { healthRoutes } from './health.js';
 import { createLimits } from './limits.js';
 import { outlookRoutes } from './outlook.js';
 import { playbackRoutes } from './playback.js';
+import { privacyRoutes } from './privacy.js';
 import { reportsRoutes } from './reports.js';
 import { logRequests } from './requestLog.js';
 import { riversRoutes } from './rivers.js';
@@ -19,6 +20,7 @@ const AREAS = [
   outlookRoutes,
   weatherRoutes,
   healthRoutes,
+  privacyRoutes,
 ];
 
 // Helmet's other headers guard HTML pages, and would add half a kilobyte to every answer.
@@ -40,7 +42,7 @@ export function createHandler({ domain, settings, logger, areas = AREAS }) {
   app.use(logRequests(logger), secureHeaders);
   app.use((req, _res, next) => limits.request(req).then(next));
   // All on one router: passing through a nested one that has no match costs a turn of the event loop.
-  for (const addRoutes of areas) addRoutes(app, { domain, limits });
+  for (const addRoutes of areas) addRoutes(app, { domain, limits, settings });
   app.use(unknownRoute, handleErrors);
   return app;
 }

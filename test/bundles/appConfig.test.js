@@ -1,7 +1,7 @@
 // Reads the native projects that Expo would make from app.config.js.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { EXPO_CLI, EXPO_OFFLINE } from '../../dev/expo.js';
@@ -52,15 +52,34 @@ test('iOS may ask for location while in use, and says why', () => {
   assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /gauges near you.*stays on this phone/);
   assert.match(infoPlist.NSMotionUsageDescription, /does not use motion/);
   assert.equal(infoPlist.UIBackgroundModes, undefined);
-  assert.deepEqual(entitlements, {});
+  assert.deepEqual(Object.keys(entitlements), ['aps-environment']);
 });
 
-test('Android asks for the internet and location, and nothing else', () => {
-  const kept = release.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
-  assert.deepEqual(kept.map(nameOf).sort(), [
+test('iOS has a scene manifest', () => {
+  const { UISceneConfigurations } = release.ios.infoPlist.UIApplicationSceneManifest;
+  assert.equal(UISceneConfigurations.UIWindowSceneSessionRoleApplication.length, 1);
+});
+
+/** What the installed packages' own manifests ask for. Those that Gradle downloads are not here to read. */
+function permissionsOfPackages() {
+  const { packages } = JSON.parse(readFileSync(projectPath('package-lock.json'), 'utf8'));
+  return Object.keys(packages)
+    .map((folder) => projectPath(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g)])
+    .map(([, name]) => name);
+}
+
+test('Android, with its libraries, asks for the network, location and notifications, and nothing else', () => {
+  const own = release.manifest['uses-permission'];
+  const blocked = own.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+  const merged = new Set([...own.map(nameOf), ...permissionsOfPackages()]);
+  assert.deepEqual([...merged].filter((name) => !blocked.includes(name)).sort(), [
     'android.permission.ACCESS_COARSE_LOCATION',
     'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.INTERNET',
+    'android.permission.POST_NOTIFICATIONS',
   ]);
 });
 

@@ -1,4 +1,4 @@
-// Exports both phone bundles, and reads from their source maps what went into them.
+// Compiles both phone bundles to Hermes bytecode, and reads from their source maps what went into them.
 import assert from 'node:assert/strict';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import os from 'node:os';
@@ -9,27 +9,38 @@ import { PROJECT_ROOT, projectPath } from '../../dev/paths.js';
 
 const PLATFORMS = ['ios', 'android'];
 const NOT_FOR_PHONES = /^\/(dev|test|bench|server)\//;
+const HERMES_MAGIC = 'c61fbc03c103191f';
+const NO_COMPILER =
+  process.platform === 'linux' && process.arch !== 'x64' && "Hermes' compiler for Linux runs only on x64";
 
 const { devDependencies } = JSON.parse(readFileSync(projectPath('package.json'), 'utf8'));
 const folder = mkdtempSync(path.join(os.tmpdir(), 'creekword-bundles-'));
 
-function sourcesOf(platform) {
+function filesOf(platform, extension) {
   const bundles = path.join(folder, '_expo/static/js', platform);
   return readdirSync(bundles)
-    .filter((file) => file.endsWith('.map'))
-    .flatMap((file) => JSON.parse(readFileSync(path.join(bundles, file), 'utf8')).sources);
+    .filter((file) => file.endsWith(extension))
+    .map((file) => readFileSync(path.join(bundles, file)));
 }
+
+const sourcesOf = (platform) => filesOf(platform, '.map').flatMap((map) => JSON.parse(map).sources);
 
 before(async () => {
   const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // Hermes' compiler does not run on Arm Linux, and minifying changes nothing that is checked here.
-  const options = ['--source-maps', '--no-bytecode', '--no-minify', '--output-dir', folder];
+  const options = ['--source-maps', '--output-dir', folder, ...(NO_COMPILER ? ['--no-bytecode'] : [])];
   await exportBundles(PROJECT_ROOT, [...platforms, ...options]);
 });
 
 after(() => rmSync(folder, { recursive: true, force: true }));
 
 for (const platform of PLATFORMS) {
+  test(`the ${platform} bundle compiles to Hermes bytecode`, { skip: NO_COMPILER }, () => {
+    assert.deepEqual(
+      filesOf(platform, '.hbc').map((bytes) => bytes.toString('hex', 0, 8)),
+      [HERMES_MAGIC],
+    );
+  });
+
   test(`the ${platform} bundle holds every screen and the phone's own map`, () => {
     const sources = sourcesOf(platform);
     const screens = readdirSync(projectPath('src/app'), { recursive: true }).filter((file) =>
