@@ -10,11 +10,12 @@ const MAY_IMPORT = {
   'src/Root.js': ['src', 'rules'],
   'index.js': ['src'],
   server: ['rules'],
-  'server/routes': ['server/domain', 'rules'],
-  'server/jobs': ['server/domain', 'rules'],
-  'server/domain': ['server/db', 'server/feeds', 'rules'],
-  'server/db': ['rules'],
-  'server/feeds': ['rules'],
+  'server/routes': ['server/domain', 'server/lib', 'rules'],
+  'server/jobs': ['server/domain', 'server/lib', 'rules'],
+  'server/domain': ['server/db', 'server/feeds', 'server/lib', 'rules'],
+  'server/db': ['server/lib', 'rules'],
+  'server/feeds': ['server/lib', 'rules'],
+  'server/lib': ['rules/time.js'],
 };
 
 const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({

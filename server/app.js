@@ -1,12 +1,15 @@
 import { setMaxListeners } from 'node:events';
+import { createBudgetStore } from './db/budget.js';
+import { createJobStore } from './db/jobs.js';
 import { migrate } from './db/migrate.js';
-import { createPool } from './db/pool.js';
-import { createAnswers } from './domain/answers.js';
-import { createBudget } from './domain/budget.js';
+import { createPool, createSession } from './db/pool.js';
 import { createDomain } from './domain/index.js';
-import { startSchedule } from './domain/schedule.js';
 import { createFeedClient } from './feeds/client.js';
 import { allJobs } from './jobs/index.js';
+import { createBudget } from './lib/budget.js';
+import { createOutsideClock } from './lib/outsideClock.js';
+import { createResponseCache } from './lib/responseCache.js';
+import { startSchedule } from './lib/schedule.js';
 import { createHandler } from './routes/index.js';
 import { StartError } from './startError.js';
 
@@ -32,26 +35,28 @@ export async function openApp({ settings, logger, now = Date.now }) {
   setMaxListeners(0, signal);
 
   const pool = createPool(settings.databaseUrl, logger);
-  // A running job holds a connection for its lock, which must not be one that a request needs.
-  const lockPool = createPool(settings.databaseUrl, logger);
-  const context = {
-    settings,
-    pool,
+  const lockSession = createSession(settings.databaseUrl, logger);
+  const outsideClock = createOutsideClock();
+  const feedClient = createFeedClient({ settings, signal, outsideClock });
+  const budget = createBudget({ store: createBudgetStore(pool), now });
+  const responseCache = createResponseCache({ now });
+
+  const domain = createDomain({ settings, pool, logger, now, signal, feedClient, budget, responseCache });
+  const handler = createHandler({ domain, settings, logger });
+  const schedule = await startSchedule(allJobs({ domain, settings }), {
+    store: createJobStore({ pool, lockSession }),
+    afterRun: responseCache.renewAll,
+    outsideClock,
     logger,
     now,
     signal,
-    feedClient: createFeedClient({ settings, signal }),
-    budget: createBudget({ pool, now }),
-    answers: createAnswers({ now }),
-  };
-  const domain = createDomain(context);
-  const handler = createHandler({ domain, settings, logger });
-  const schedule = await startSchedule(allJobs({ domain, settings }), { ...context, lockPool, startedAt });
+    startedAt,
+  });
 
   async function stop() {
     shutdown.abort();
     await schedule.stop();
-    await Promise.all([pool.end(), lockPool.end()]);
+    await Promise.all([pool.end(), lockSession.end()]);
   }
 
   let stopping;

@@ -5,6 +5,7 @@ const describeError = (error) => ({
   type: error.name,
   code: error.kind ?? error.code,
   message: error.message,
+  cause: error.cause?.code,
   stack: error.kind ? undefined : error.stack,
 });
 

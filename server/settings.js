@@ -40,6 +40,7 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, `must be ${DATABASE_EXAMPLE}`),
   PORT: wholeNumber(0, 65535).default(3000),
   USGS_API_KEY: headerText('is required: get a free key at https://api.waterdata.usgs.gov/signup/'),
+  FILL: z.enum(['country', 'asked'], 'must be country or asked').default('country'),
   USGS_URL: address('https://api.waterdata.usgs.gov'),
   FABRIC_URL: address('https://api.water.usgs.gov/fabric/pygeoapi'),
   NLDI_URL: address('https://api.water.usgs.gov/nldi'),

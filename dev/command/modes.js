@@ -1,7 +1,7 @@
 // What differs between sample, replayed and live rivers. `startFeeds()` gives `{settings, reports?, close?}`.
 import path from 'node:path';
 import { startFeedsInThread } from '../server/feedsThread.js';
-import { RAISED_LIMITS, standInSettings } from '../server/standInSettings.js';
+import { DEV_SETTINGS, standInSettings } from '../server/standInSettings.js';
 
 const NATIONAL_MAP_TILES =
   'https://basemap.nationalmap.gov/arcgis/rest/services/USGSTopo/MapServer/tile/{z}/{y}/{x}';
@@ -46,7 +46,7 @@ const liveMode = (env) => ({
   note: env.USGS_API_KEY
     ? 'These are real rivers.'
     : 'These are real rivers. Without USGS_API_KEY in .env, USGS is asked at most 50 times an hour.',
-  startFeeds: async () => ({ settings: { ...RAISED_LIMITS, ...env } }),
+  startFeeds: async () => ({ settings: { ...DEV_SETTINGS, ...env } }),
 });
 
 export function chooseMode({ live, replayFolder, until }, env) {

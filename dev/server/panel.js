@@ -3,7 +3,7 @@ import { json, Router } from 'express';
 import { z } from 'zod';
 import { distanceMeters } from '../../rules/geo.js';
 import { SECOND } from '../../rules/time.js';
-import { Problem } from '../../server/domain/problem.js';
+import { Problem } from '../../server/lib/errors.js';
 import { handleErrors } from '../../server/routes/errors.js';
 import { createHandler } from '../../server/routes/index.js';
 import { parse } from '../../server/routes/parse.js';

@@ -4,7 +4,7 @@ import { boxAround, distanceMeters } from '../../rules/geo.js';
 import { GAUGE_REACH_M, locateWater } from '../../rules/rivers/proximity.js';
 import { FINE_ZOOM, tileAt, tilesInBox } from '../../rules/rivers/tiles.js';
 import { tileSchema } from '../../rules/rivers/wire.js';
-import { Problem } from '../../server/domain/problem.js';
+import { Problem } from '../../server/lib/errors.js';
 
 const SEARCH_RADII_M = [2000, 12_000];
 const INLAND_M = 200;

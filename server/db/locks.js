@@ -5,18 +5,15 @@ export async function lockForTransaction(client, name) {
   await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
 }
 
-/** Runs `work()` unless the named lock is taken, and says whether it ran. It holds a connection meanwhile. */
-export async function withLockIfFree(pool, name, work) {
-  const client = await pool.connect();
-  let broken = false;
+/** Runs `work()` unless another session holds the named lock, and says whether it ran. */
+export async function withLockIfFree(session, name, work) {
+  const { rows } = await session.query('SELECT pg_try_advisory_lock(hashtextextended($1, 0)) AS won', [name]);
+  if (!rows[0].won) return false;
   try {
-    const { rows } = await client.query('SELECT pg_try_advisory_lock(hashtextextended($1, 0)) AS won', [
-      name,
-    ]);
-    if (rows[0].won) await work();
-    return rows[0].won;
+    await work();
+    return true;
   } finally {
-    await client.query('SELECT pg_advisory_unlock_all()').catch(() => (broken = true));
-    client.release(broken);
+    // A failed query ends the session, which frees the lock as well.
+    await session.query('SELECT pg_advisory_unlock(hashtextextended($1, 0))', [name]).catch(() => {});
   }
 }

@@ -1,20 +1,28 @@
 import { Pool } from 'pg';
 import { SECOND } from '../../rules/time.js';
+import { DatabaseError } from '../lib/errors.js';
 
-// SQLSTATE classes for a lost connection, a refused login, a missing database, exhausted resources and a shutdown.
-const OUTAGE_STATE = /^(08|28|3D|53|55000|57)/;
+// SQLSTATEs for a lost connection, a refused login, a missing or closed database, too many clients and a shutdown.
+const DOWN_STATE = /^(08|28|3D|53300|55000|57P)/;
 // pg gives these no code.
-const OUTAGE_MESSAGE =
+const DOWN_MESSAGE =
   /^Connection terminated|^timeout exceeded when|is not queryable|^Query read timeout|^Cannot use a pool/;
+// A standby or read-only database, and a full disk.
+const READ_ONLY_STATE = /^(25006|53100)$/;
 
-/** Whether an error means that PostgreSQL is out of reach, rather than that our SQL is wrong. */
-export const isDatabaseOutage = (error) =>
-  error.syscall !== undefined ||
-  error.code === 'ECONNREFUSED' ||
-  OUTAGE_STATE.test(error.code) ||
-  OUTAGE_MESSAGE.test(error.message);
+const isNetworkError = (error) => error.syscall !== undefined || error instanceof AggregateError;
 
-export function createPool(databaseUrl, logger) {
+/** Only errors from pg pass through here, so nothing else can be mistaken for an outage. */
+function classify(cause) {
+  if (READ_ONLY_STATE.test(cause.code)) throw new DatabaseError('readOnly', { cause });
+  const isDown = isNetworkError(cause) || DOWN_STATE.test(cause.code) || DOWN_MESSAGE.test(cause.message);
+  throw isDown ? new DatabaseError('down', { cause }) : cause;
+}
+
+const queryOn = (target) => (query, values) => target.query(query, values).catch(classify);
+
+/** A pg pool's `query`, `connect` and `end`, which throw a DatabaseError when PostgreSQL itself is in trouble. */
+export function createPool(databaseUrl, logger, options) {
   const pool = new Pool({
     connectionString: databaseUrl,
     application_name: 'creekword',
@@ -24,13 +32,26 @@ export function createPool(databaseUrl, logger) {
     keepAlive: true,
     // By default PostgreSQL takes two hours to free the locks of a host that has vanished.
     onConnect: (client) => client.query('SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 5'),
+    ...options,
   });
   // An unheard 'error' event ends the process. The pool only listens to idle connections, and repeats theirs.
   pool.on('connect', (client) =>
     client.on('error', (err) => logger.warn({ err }, 'Lost a database connection')),
   );
   pool.on('error', () => {});
-  return pool;
+
+  return {
+    query: queryOn(pool),
+    async connect() {
+      const client = await pool.connect().catch(classify);
+      return { query: queryOn(client), release: client.release };
+    },
+    end: () => pool.end(),
+  };
 }
+
+/** One connection that stays open, and is made anew when it is lost. */
+export const createSession = (databaseUrl, logger) =>
+  createPool(databaseUrl, logger, { max: 1, idleTimeoutMillis: 0 });
 
 export const ping = (pool) => pool.query({ text: 'SELECT 1', query_timeout: 2 * SECOND });

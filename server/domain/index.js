@@ -8,21 +8,19 @@ import { createRivers } from './rivers/index.js';
 import { createUsgs } from './usgs/index.js';
 import { createWeather } from './weather/index.js';
 
-const AREAS = {
-  gauges: createGauges,
-  usgs: createUsgs,
-  noaa: createNoaa,
-  playback: createPlayback,
-  rivers: createRivers,
-  weather: createWeather,
-  reports: createReports,
-  outlook: createOutlook,
-  health: createHealth,
-};
+/** Builds each area from what it needs. */
+export function createDomain({ settings, pool, logger, now, signal, feedClient, budget, responseCache }) {
+  const outside = { settings, feedClient, budget, logger, signal };
 
-/** Each area is handed the context and the areas above it. */
-export function createDomain(context) {
-  const domain = {};
-  for (const [name, create] of Object.entries(AREAS)) domain[name] = create({ ...context, ...domain });
-  return domain;
+  const gauges = createGauges({ pool, now, responseCache, settings, logger, signal });
+  const usgs = createUsgs({ ...outside, pool, now, responseCache, gauges });
+  const noaa = createNoaa({ ...outside, pool, now, gauges });
+  const playback = createPlayback({ pool, now, responseCache, settings, logger, signal, gauges, usgs });
+  const rivers = createRivers({ ...outside, pool, now, responseCache, gauges });
+  const weather = createWeather({ ...outside, pool, now });
+  const reports = createReports({ pool, now, responseCache, gauges });
+  const outlook = createOutlook({ ...outside, pool, now, responseCache, gauges, noaa, weather });
+  const health = createHealth({ pool, gauges });
+
+  return { gauges, usgs, noaa, playback, rivers, weather, reports, outlook, health };
 }

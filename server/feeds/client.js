@@ -1,32 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, SECOND } from '../../rules/time.js';
+import { FeedError } from '../lib/errors.js';
 
-const FAILURES = {
-  timeout: 'took too long to answer',
-  unreachable: 'could not be reached, or broke off its answer',
-  serverError: 'is failing',
-  rateLimited: 'asked us to slow down',
-  overBudget: 'has had all the requests that we may send for now',
-  refused: 'refused our key or our request',
-  notFound: 'has no such record',
-  rejected: 'rejected our request',
-  redirected: 'has moved',
-  malformed: 'sent an answer that we cannot read',
-  aborted: 'was not waited for',
-};
 const WORTH_RETRYING = new Set(['unreachable', 'serverError']);
 const FIRST_RETRY_DELAY = 200;
 const LONGEST_PAUSE = HOUR;
-
-/** An outside service failed. Branch on `kind`, a key of FAILURES. The message never holds a URL. */
-export class FeedError extends Error {
-  name = 'FeedError';
-
-  constructor(service, kind, { detail, status = null, body = '', retryAfterMs = null } = {}) {
-    super(`${service} ${FAILURES[kind]}${detail ? ` (${detail})` : ''}.`);
-    Object.assign(this, { service, kind, status, body, retryAfterMs });
-  }
-}
 
 /** An HTML page comes from a gateway or firewall, and not from the service. */
 export const isHtmlPage = ({ body }) => /^\s*</.test(body);
@@ -69,7 +47,7 @@ const failureOf = (service, response, body) =>
  * - `headers`
  * - `schema` (getJson only): a zod schema that the answer must fit
  */
-export function createFeedClient({ settings, signal: shutdown }) {
+export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
   const userAgent = settings.contact ? `Creekword/1.0 (${settings.contact})` : 'Creekword/1.0';
 
   async function download(url, { service, headers, timeoutMs = 30 * SECOND }) {
@@ -85,6 +63,7 @@ export function createFeedClient({ settings, signal: shutdown }) {
         redirect: 'manual',
         signal: request.signal,
       });
+      outsideClock?.observe(response.headers.get('date'));
       return { response, body: await response.text() };
     } catch (error) {
       throw request.signal.reason ?? new FeedError(service, 'unreachable', { detail: error.cause?.code });

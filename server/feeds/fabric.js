@@ -1,7 +1,7 @@
 // River lines and outlines (NHDPlus V2) from the USGS fabric, an OGC API Features service.
 import { z } from 'zod';
 import { SECOND } from '../../rules/time.js';
-import { FeedError } from './client.js';
+import { FeedError } from '../lib/errors.js';
 import { rowsThatFit, uncheckedRows } from './rows.js';
 
 export const FABRIC_SERVICE = 'The USGS river map';

@@ -1,7 +1,8 @@
 // USGS's Network Linked Data Index, which knows how sites lie along rivers.
 import { z } from 'zod';
 import { SECOND } from '../../rules/time.js';
-import { FeedError, nullIfNotFound } from './client.js';
+import { nullIfNotFound } from './client.js';
+import { FeedError } from '../lib/errors.js';
 import { readableRows } from './rows.js';
 import { toLocationId, toSiteId } from './usgs/ids.js';
 

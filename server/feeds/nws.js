@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ALERT_LEVELS } from '../../rules/outlook/schemas.js';
 import { wireTime } from '../../rules/schemas.js';
 import { SECOND } from '../../rules/time.js';
-import { FeedError } from './client.js';
+import { FeedError } from '../lib/errors.js';
 import { rowsThatFit, uncheckedRows } from './rows.js';
 
 export const NWS = 'The National Weather Service';

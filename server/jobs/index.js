@@ -1,4 +1,4 @@
-// Everything that the server does unasked. domain/schedule.js says what a job's fields mean.
+// Everything that the server does unasked. lib/schedule.js says what a job's fields mean.
 import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../rules/time.js';
 
 const usgsJobs = (usgs, settings) => [
@@ -29,7 +29,7 @@ const purgeJobs = ({ gauges, playback, rivers, weather, reports }) => [
   { name: 'purgeHistory', everyMs: 6 * HOUR, run: playback.purge },
   { name: 'purgeRiverTiles', everyMs: DAY, run: rivers.purge },
   { name: 'purgeWeather', everyMs: HOUR, run: weather.purge },
-  { name: 'purgeReports', everyMs: HOUR, run: reports.purge },
+  { name: 'purgeReports', everyMs: HOUR, purges: true, run: reports.purge },
 ];
 
 export const allJobs = ({ domain, settings }) => [

@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import { SECOND } from '../../rules/time.js';
-import { Problem, toProblem } from '../domain/problem.js';
+import { Problem, toProblem } from '../lib/errors.js';
 import { sendJson } from './send.js';
 
 export function unknownRoute(req) {

@@ -1,7 +1,7 @@
 import { ipKeyGenerator, MemoryStore } from 'express-rate-limit';
 import { LRUCache } from 'lru-cache';
 import { HOUR, MINUTE } from '../../rules/time.js';
-import { Problem } from '../domain/problem.js';
+import { Problem } from '../lib/errors.js';
 
 const USUAL_REQUESTS_PER_MINUTE = 600;
 
@@ -38,7 +38,7 @@ export function createLimits({ requestsPerMinute }) {
   const hourly = (what, usualLimit) =>
     limiter(what, Math.ceil((usualLimit * requestsPerMinute) / USUAL_REQUESTS_PER_MINUTE), HOUR);
 
-  return {
+  const limits = {
     request: limiter('requests', requestsPerMinute, MINUTE),
     chart: hourly('new charts', 120),
     tile: hourly('new river tiles', 600),
@@ -47,5 +47,13 @@ export function createLimits({ requestsPerMinute }) {
     weather: hourly('weather lookups', 120),
     post: hourly('reports', 60),
     flag: hourly('flags', 20),
+    history: hourly('new histories', 120),
   };
+
+  /** Who is asking, for a read-through. `kind` names the limit that their outside work counts against. */
+  const caller = (req, kind) => ({
+    background: req.headers['x-background'] === '1',
+    charge: () => limits[kind](req),
+  });
+  return { ...limits, caller };
 }

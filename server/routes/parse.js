@@ -1,7 +1,7 @@
 import { json } from 'express';
 import { z } from 'zod';
 import { siteIdSchema } from '../../rules/schemas.js';
-import { Problem } from '../domain/problem.js';
+import { Problem } from '../lib/errors.js';
 
 const MAX_BODY_KB = 8;
 

@@ -64,6 +64,7 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
       app.get(path, (req, res) => {
         const request = readRequest(req);
         log(name, request);
+        res.setHeader('Date', new Date(now()).toUTCString());
         const answer = () => faults.answer(name, request, replying(route));
         return send(req, res, service.quota ? service.quota(request, answer) : answer());
       });

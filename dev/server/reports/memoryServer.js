@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Router } from 'express';
 import { LIMIT_WORDS } from '../../../rules/reports/limits.js';
 import { MINUTE } from '../../../rules/time.js';
-import { createAnswers } from '../../../server/domain/answers.js';
-import { Problem } from '../../../server/domain/problem.js';
+import { createResponseCache } from '../../../server/lib/responseCache.js';
+import { Problem } from '../../../server/lib/errors.js';
 import { createReports } from '../../../server/domain/reports/index.js';
 import { createHandler } from '../../../server/routes/index.js';
 import { reportsRoutes } from '../../../server/routes/reports.js';
@@ -28,7 +28,7 @@ const switchRoutes = (switches) =>
 export function createMemoryReports({ gauges, settings, logger, now = Date.now }) {
   const switches = { rateLimited: false, delayMs: 0 };
   const store = createMemoryStore();
-  const reports = createReports({ store, gauges, now, answers: createAnswers({ now }) });
+  const reports = createReports({ store, gauges, now, responseCache: createResponseCache({ now }) });
   const areas = [(router) => router.use(switchRoutes(switches)), reportsRoutes];
   return { handler: createHandler({ domain: { reports }, settings, logger, areas }), switches, store };
 }

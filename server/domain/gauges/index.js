@@ -42,7 +42,7 @@ export function createGauges(context) {
 
     /** Builds what every phone asks for, so that the first to ask after a refresh does not wait for it. */
     async prepareNationalAnswers() {
-      await context.answers.renewAll();
+      await context.responseCache.renewAll();
       await Promise.all([answers.latest(), answers.catalog()]);
     },
 

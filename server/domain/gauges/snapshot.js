@@ -5,9 +5,9 @@ import { DAY, floorTo, HOUR, SECOND } from '../../../rules/time.js';
 import { readGauges } from '../../db/gauges.js';
 import { readRevision, readSource } from '../../db/gaugeSources.js';
 import { readSiteIdsWithSensors } from '../../db/sensors.js';
-import { Problem } from '../problem.js';
+import { Problem } from '../../lib/errors.js';
 import { USGS } from '../usgs/connections.js';
-import { inBatches } from '../batches.js';
+import { inBatches } from '../../lib/batches.js';
 import { createBoxSearch } from './boxSearch.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
 
@@ -52,7 +52,7 @@ const haveSameCatalog = (a, b) =>
   a.gauges.length === b.gauges.length &&
   a.gauges.every((gauge, at) => CATALOG_FIELDS.every((field) => gauge[field] === b.gauges[at][field]));
 
-export function createSnapshot({ pool, answers, now }) {
+export function createSnapshot({ pool, responseCache, now }) {
   let last = null;
   const source = {
     version: async () => `${await readRevision(pool)}@${floorTo(now(), HOUR)}`,
@@ -72,7 +72,7 @@ export function createSnapshot({ pool, answers, now }) {
   };
 
   /** `{version, catalogVersion, gauges, bySiteId, inBox}` and USGS's times, null until the first load. */
-  const peek = () => answers.value('gauges', source);
+  const peek = () => responseCache.value('gauges', source);
 
   /** The same, or a 503 until the first load. */
   async function read() {

@@ -13,9 +13,9 @@ import {
 } from '../../db/gaugeSources.js';
 import { saveHourlyReadings } from '../../db/hourlyReadings.js';
 import { deleteSensorsSilentSince, readSensorIds, readSensors, saveSensors } from '../../db/sensors.js';
-import { inBatches } from '../batches.js';
+import { inBatches } from '../../lib/batches.js';
 import { withGapFilled, withLatest } from './sensorUpdates.js';
-import { refuseShortAnswer } from '../shortAnswer.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
 
 /** Latest values fetched further apart than this may leave an hour of history empty. */
 export const OUTAGE_AFTER = 40 * MINUTE;

@@ -4,7 +4,7 @@ import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
 import { CHART_DAYS } from '../../../rules/gauges/slots.js';
 import { DAY, toIso } from '../../../rules/time.js';
 import { readNormals } from '../../db/normals.js';
-import { Problem } from '../problem.js';
+import { Problem } from '../../lib/errors.js';
 import { localDaysIn, onDay, zoneOf } from './localDays.js';
 
 // As far as a forecast is drawn.
@@ -22,14 +22,17 @@ export const toWireGauge = ({ sensorIds, ...gauge }) => ({
   fetchedAt: toIso(gauge.fetchedAt),
 });
 
-export function createGaugeAnswers({ pool, answers, settings: { notice }, now, snapshot }) {
+export function createGaugeAnswers({ pool, responseCache, settings: { notice }, now, snapshot }) {
   // A box around the country is megabytes, so hundreds built at once would fill the memory.
   const inTurn = pLimit(1);
 
   async function answer(name, build, versionOf = ({ version }) => version) {
     const current = await snapshot.read();
     const version = versionOf(current);
-    return answers.get(`gauges:${version}:${name}`, { version: () => version, build: () => build(current) });
+    return responseCache.get(`gauges:${version}:${name}`, {
+      version: () => version,
+      build: () => build(current),
+    });
   }
 
   const boxAnswer = (box) =>

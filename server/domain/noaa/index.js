@@ -2,7 +2,7 @@
 import { DAY, QUARTER_HOUR } from '../../../rules/time.js';
 import { countStations, deleteStationsListedBefore, saveStations } from '../../db/noaaStations.js';
 import { createNwps, NOAA } from '../../feeds/noaa/nwps.js';
-import { refuseShortAnswer } from '../shortAnswer.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
 import { createAllowances } from './allowances.js';
 import { createHistoryFill } from './history.js';
 import { createLatestRefresh } from './latest.js';

@@ -4,7 +4,7 @@ import { QUARTER_HOUR } from '../../../rules/time.js';
 import { readGaugesNotFrom, readStations } from '../../db/noaaStations.js';
 import { readSensors } from '../../db/sensors.js';
 import { NOAA } from '../../feeds/noaa/nwps.js';
-import { refuseShortAnswer } from '../shortAnswer.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
 import { toRegions } from './regions.js';
 import { PARAMS, sensorIdOf, siteIdOf, toReading, toSite } from './sensors.js';
 import { withoutTwins } from './twins.js';

@@ -1,6 +1,6 @@
 import { activeAlerts, ALERTS_KEPT } from '../../../rules/outlook/alerts.js';
 import { MINUTE, toIso } from '../../../rules/time.js';
-import { FeedError } from '../../feeds/client.js';
+import { FeedError } from '../../lib/errors.js';
 import { createNws, NWS } from '../../feeds/nws.js';
 import { createLookup, PENDING, startDeadline } from './lookup.js';
 

@@ -1,6 +1,6 @@
 // Asks every source at once, and answers with what has come by the deadline.
 import { toIso } from '../../../rules/time.js';
-import { FeedError } from '../../feeds/client.js';
+import { FeedError } from '../../lib/errors.js';
 import { PENDING, startDeadline } from './lookup.js';
 import { toParts } from './parts.js';
 import { createSources } from './sources.js';

@@ -3,7 +3,7 @@ import { createAlertCheck } from './alerts.js';
 import { createGather } from './gather.js';
 
 export function createOutlook(context) {
-  const { answers, gauges } = context;
+  const { responseCache, gauges } = context;
 
   /** `beforeFetch()` is called once, before the first request to an outside service, and may refuse it. */
   const answerFrom = (name, build) => async (siteId, beforeFetch) => {
@@ -11,7 +11,7 @@ export function createOutlook(context) {
     if (!gauge) throw noSuchGauge(siteId);
     let verdict;
     const beforeFirstFetch = () => (verdict ??= beforeFetch());
-    return answers.get(`${name}:${siteId}`, { build: () => build(gauge, beforeFirstFetch) });
+    return responseCache.get(`${name}:${siteId}`, { build: () => build(gauge, beforeFirstFetch) });
   };
 
   return {

@@ -9,8 +9,8 @@ import { countSensorsWithValues, dayNumberOf, deleteHourlyReadingsBefore } from 
 import { withLockIfFree } from '../../db/locks.js';
 import { SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
 import { createBackgroundLoads } from '../backgroundLoads.js';
-import { inBatches, twoAtATime } from '../batches.js';
-import { refuseShortAnswer } from '../shortAnswer.js';
+import { inBatches, forEachLimited } from '../../lib/batches.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
 import { KEEP_HISTORY, OUTAGE_AFTER } from '../gauges/store.js';
 import { USGS } from '../usgs/connections.js';
 import { mainSensorOf } from './week.js';
@@ -38,7 +38,7 @@ function isWhole(day, load, unbrokenSince) {
 }
 
 export function createHistory(context) {
-  const { pool, now, answers, gauges, usgs } = context;
+  const { pool, now, responseCache, gauges, usgs } = context;
   const loads = createBackgroundLoads(context, 'History could not be fetched');
   const inTurn = pLimit(STATES_AT_ONCE);
   // A day that the quota cuts short goes on where it stopped, or it would spend each free request on its start.
@@ -98,8 +98,8 @@ export function createHistory(context) {
     withLockIfFree(pool, `history:${stateCd}`, async () => {
       const { toLoad } = await survey(stateCd);
       const batches = await sensorBatches(stateCd);
-      await twoAtATime(toLoad, (day) => loadDay(stateCd, day, batches));
-      answers.recheckAll();
+      await forEachLimited(toLoad, 2, (day) => loadDay(stateCd, day, batches));
+      responseCache.recheckAll();
     });
 
   return {

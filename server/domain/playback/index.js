@@ -4,7 +4,7 @@ import { createHistory } from './history.js';
 import { readWeeks } from './week.js';
 
 export function createPlayback(context) {
-  const { pool, now, answers, settings, gauges } = context;
+  const { pool, now, responseCache, settings, gauges } = context;
   const history = createHistory(context);
 
   /** Null while the state is loading. When USGS is failing, the days that are stored are played. */
@@ -33,7 +33,7 @@ export function createPlayback(context) {
     /** `{answer}`, or `{progress}` while the state's history loads. */
     async forState(stateCd) {
       const start = playbackStart(now());
-      const answer = await answers.get(`playback:${stateCd}:${start}`, {
+      const answer = await responseCache.get(`playback:${stateCd}:${start}`, {
         version: () => versionOf(stateCd),
         build: (version) => version && build(stateCd, start),
       });

@@ -2,7 +2,7 @@ import { PLAYBACK_STEPS, playWeek } from '../../../rules/playback.js';
 import { HOUR } from '../../../rules/time.js';
 import { readHourlyReadings } from '../../db/hourlyReadings.js';
 import { readNormals } from '../../db/normals.js';
-import { inBatches } from '../batches.js';
+import { inBatches } from '../../lib/batches.js';
 import { monthDayIn, oncePerZone, onDay } from '../gauges/localDays.js';
 
 // Few enough that working out their weeks does not hold up other requests.

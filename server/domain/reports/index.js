@@ -5,8 +5,8 @@ import { LIMIT_SPAN } from '../../../rules/reports/limits.js';
 import { uuidSchema } from '../../../rules/reports/schemas.js';
 import { toIso } from '../../../rules/time.js';
 import { createReportStore } from '../../db/reports.js';
-import { packAnswer } from '../answers.js';
-import { Problem } from '../problem.js';
+import { packAnswer } from '../../lib/responseCache.js';
+import { Problem } from '../../lib/errors.js';
 import { storeDraft } from './posting.js';
 
 const LIST_LIMIT = 500;
@@ -25,7 +25,7 @@ const toList = (reports) => ({
   truncated: reports.length > LIST_LIMIT,
 });
 
-export function createReports({ pool, now, answers, gauges, store = createReportStore(pool) }) {
+export function createReports({ pool, now, responseCache, gauges, store = createReportStore(pool) }) {
   let writes = 0;
 
   const liveRange = () => ({ since: now() - REPORT_LIFETIME, limit: LIST_LIMIT + 1 });
@@ -60,7 +60,7 @@ export function createReports({ pool, now, answers, gauges, store = createReport
     listForSite: async (siteId) => packAnswer(toList(await store.listForSite(siteId, liveRange()))),
 
     listInBox: (box) =>
-      answers.get(`reports:${box}`, {
+      responseCache.get(`reports:${box}`, {
         localWrites: writes,
         version: () => store.versionOfBox(box, liveRange()),
         build: async () => toList(await store.listInBox(box, liveRange())),
@@ -82,6 +82,6 @@ export function createReports({ pool, now, answers, gauges, store = createReport
       writes++;
     },
 
-    purge: () => store.purge({ reportsBefore: now() - REPORT_LIFETIME, deletedBefore: now() - LIMIT_SPAN }),
+    purge: (time) => store.purge({ reportsBefore: time - REPORT_LIFETIME, deletedBefore: time - LIMIT_SPAN }),
   };
 }

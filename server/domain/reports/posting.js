@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { seenAt } from '../../../rules/reports/delay.js';
 import { LIMIT_WORDS, limitOnPosting } from '../../../rules/reports/limits.js';
 import { readingsAtPosting } from '../../../rules/reports/rise.js';
-import { Problem } from '../problem.js';
+import { Problem } from '../../lib/errors.js';
 import { placeOf } from './place.js';
 
 const idTaken = () => new Problem('badInput', 'id belongs to another report.');

@@ -17,7 +17,7 @@ const toAnswer = ({ key, fetchedAt, partial, lines, banks, reaches }, gauges) =>
 });
 
 export function createRivers(context) {
-  const { pool, answers, gauges, now } = context;
+  const { pool, responseCache, gauges, now } = context;
   const keepStored = createTileKeeper(context);
 
   const uncoveredTile = (key) => ({
@@ -37,7 +37,10 @@ export function createRivers(context) {
   return {
     /** The packed answer for a tile. `beforeFetch()` is awaited before the feed is asked, and may throw. */
     tile: (key, beforeFetch) =>
-      answers.get(`riverTile:${key}`, isCovered(key) ? storedTile(key, beforeFetch) : uncoveredTile(key)),
+      responseCache.get(
+        `riverTile:${key}`,
+        isCovered(key) ? storedTile(key, beforeFetch) : uncoveredTile(key),
+      ),
 
     /** A request for a due tile moves its due time, so this deletes only tiles that nobody asks for. */
     purge: () => deleteTilesDueBefore(pool, now() - KEPT_PAST_DUE),

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { isFineTile, LEVELS, parseTileKey } from '../../../rules/rivers/tiles.js';
 import { HOUR, SECOND } from '../../../rules/time.js';
-import { FeedError } from '../../feeds/client.js';
+import { FeedError } from '../../lib/errors.js';
 import { createFabric, FABRIC_SERVICE } from '../../feeds/fabric.js';
 import { buildTile, fetchBox } from './buildTile.js';
 

@@ -3,10 +3,9 @@ import { CHART_DAYS, frameOf } from '../../../rules/gauges/slots.js';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR, SECOND, utcDate } from '../../../rules/time.js';
 import { deleteUnusedCharts, LIVE, markChartViewed, readCharts, readChartState } from '../../db/charts.js';
 import { readSite } from '../../db/gauges.js';
-import { FeedError } from '../../feeds/client.js';
+import { FeedError, Problem } from '../../lib/errors.js';
 import { createBackgroundLoads } from '../backgroundLoads.js';
 import { noSuchGauge } from '../gauges/wire.js';
-import { Problem } from '../problem.js';
 import { toWireSeries } from './chartSlots.js';
 import { loadChart } from './loadChart.js';
 import { hasOtherSensors, partialChart, sensorIdsOf } from './partialChart.js';
@@ -20,7 +19,7 @@ const PARTIAL = 'partial';
 const isBehindGauge = ({ period, gauge }, fetchedAt) => period === LIVE && gauge.fetchedAt - fetchedAt > HOUR;
 
 export function createSeries(context) {
-  const { pool, answers, now, snapshot, store } = context;
+  const { pool, responseCache, now, snapshot, store } = context;
   const sources = new Map();
   const loads = createBackgroundLoads(context, 'A chart could not be fetched');
 
@@ -86,7 +85,8 @@ export function createSeries(context) {
     const chart = await chartHolding(siteId, frame);
     if (!chart.gauge && lastDay === null) throw noSuchGauge(siteId);
 
-    return answers.get(`series:${siteId}:${frame.start}:${frame.count}`, {
+    return responseCache.get(`series:${siteId}:${frame.start}:${frame.count}`, {
+      outlastsOutage: true,
       version: () => versionOf(chart, beforeFetch),
       async build(version) {
         const [stored] = await readCharts(pool, [siteId], chart.period);

@@ -2,7 +2,7 @@ import { chooseSensor } from '../../../rules/gauges/readings.js';
 import { reframe, spanOf } from '../../../rules/gauges/slots.js';
 import { QUARTER_HOUR } from '../../../rules/time.js';
 import { LIVE, readCharts, saveChart } from '../../db/charts.js';
-import { refuseShortAnswer } from '../shortAnswer.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
 import { CHART_PARAMS, countValues, perParam, toChartSlots } from './chartSlots.js';
 
 /** A live chart is of the sensor whose number the gauge shows. In the past, another may have been at work. */

@@ -1,8 +1,8 @@
 import { frameBetween, frameOf, reframe, spanOf, toSlots } from '../../../rules/gauges/slots.js';
 import { DAY, floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { LIVE, readCharts, readWatchedSiteIds, saveTopUp } from '../../db/charts.js';
-import { inBatches, twoAtATime } from '../batches.js';
-import { refuseShortAnswer } from '../shortAnswer.js';
+import { inBatches, forEachLimited } from '../../lib/batches.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
 import { CHART_PARAMS, perParam } from './chartSlots.js';
 
 // Readings arrive late, and new ones are the likeliest to be withdrawn.
@@ -33,7 +33,7 @@ export async function topUpCharts(
   { sitesPerRequest, fetchReadings },
 ) {
   const watched = await readWatchedSiteIds(pool, source, now() - DAY);
-  await twoAtATime(inBatches(watched, sitesPerRequest), async (siteIds) => {
+  await forEachLimited(inBatches(watched, sitesPerRequest), 2, async (siteIds) => {
     const { bySiteId } = await snapshot.read();
     const charts = await readCharts(pool, siteIds, LIVE);
     const fetchedAt = now();

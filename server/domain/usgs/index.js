@@ -3,9 +3,9 @@ import { DAY, MINUTE } from '../../../rules/time.js';
 import { readSensorsWithGaps } from '../../db/sensors.js';
 import { fetchCatalog } from '../../feeds/usgs/catalog.js';
 import { fetchLatest, fetchSeries, fetchSites, SITES_PER_REQUEST } from '../../feeds/usgs/readings.js';
-import { fetchAndStore, inBatches } from '../batches.js';
+import { fetchAndStore, inBatches } from '../../lib/batches.js';
 import { RECENT_SPAN } from '../gauges/sensorUpdates.js';
-import { refuseShortAnswer } from '../shortAnswer.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
 import { createConnections, USGS } from './connections.js';
 import { refreshNormals } from './normals.js';
 
@@ -13,7 +13,7 @@ import { refreshNormals } from './normals.js';
 const FILL_GAPS_FOR = 3 * MINUTE;
 
 export function createUsgs(context) {
-  const { pool, logger, now, signal, answers } = context;
+  const { pool, logger, now, signal, responseCache } = context;
   const { store, series, prepareNationalAnswers } = context.gauges;
   const connections = createConnections(context);
 
@@ -27,7 +27,7 @@ export function createUsgs(context) {
     const flows = await fetchLatest(connections.latest, 'flow');
     const heights = await fetchLatest(connections.latest, 'height');
     await store.latest(USGS, new Map([...flows, ...heights]), fetchedAt);
-    await answers.renewAll();
+    await responseCache.renewAll();
   }
 
   /** Reads the last hours of the sensors that are new, or back after an outage of theirs or ours. */

@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '../../../rules/time.js';
 import { markChanged } from '../../db/gaugeSources.js';
 import { putOffNormals, readNormals, readSitesDueNormals, saveNormals } from '../../db/normals.js';
 import { fetchNormals, SITES_PER_REQUEST } from '../../feeds/usgs/statistics.js';
-import { inBatches, twoAtATime } from '../batches.js';
+import { inBatches, forEachLimited } from '../../lib/batches.js';
 import { localDaysIn } from '../gauges/localDays.js';
 import { USGS } from './connections.js';
 
@@ -33,7 +33,7 @@ export async function refreshNormals({ pool, logger, now }, connection) {
   const withinSpan = (days) => Object.fromEntries(monthDays.map((monthDay) => [monthDay, days[monthDay]]));
 
   const due = await readSitesDueNormals(pool, USGS, startedAt);
-  await twoAtATime(inBatches(due, SITES_PER_REQUEST), async (sites) => {
+  await forEachLimited(inBatches(due, SITES_PER_REQUEST), 2, async (sites) => {
     const siteIds = sites.map((site) => site.siteId);
     const fetched = await fetchNormals(connection, siteIds, span).catch(async (error) => {
       // A batch that always fails would otherwise come first at every try, and keep the rest gray.

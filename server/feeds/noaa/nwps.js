@@ -2,7 +2,8 @@
 import { z } from 'zod';
 import { FLOOD_STAGES } from '../../../rules/outlook/schemas.js';
 import { SECOND } from '../../../rules/time.js';
-import { FeedError, nullIfNotFound } from '../client.js';
+import { nullIfNotFound } from '../client.js';
+import { FeedError } from '../../lib/errors.js';
 import { readableRows } from '../rows.js';
 import { hasValue, measure, observationSchema, seriesSchema } from './points.js';
 import { lidSchema, measuresRiver, parseStations } from './stations.js';

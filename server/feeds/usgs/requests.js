@@ -2,7 +2,8 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { z } from 'zod';
 import { SECOND } from '../../../rules/time.js';
-import { FeedError, isHtmlPage } from '../client.js';
+import { isHtmlPage } from '../client.js';
+import { FeedError } from '../../lib/errors.js';
 import { rowsThatFit, uncheckedRows } from '../rows.js';
 
 const TIMEOUT = 90 * SECOND;

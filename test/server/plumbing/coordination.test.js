@@ -4,10 +4,11 @@ import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '../../../rules/time.js';
 import { migrate } from '../../../server/db/migrate.js';
-import { createPool } from '../../../server/db/pool.js';
-import { createAnswers } from '../../../server/domain/answers.js';
-import { createBudget } from '../../../server/domain/budget.js';
-import { startSchedule } from '../../../server/domain/schedule.js';
+import { createBudgetStore } from '../../../server/db/budget.js';
+import { createJobStore } from '../../../server/db/jobs.js';
+import { createPool, createSession } from '../../../server/db/pool.js';
+import { createBudget } from '../../../server/lib/budget.js';
+import { startSchedule } from '../../../server/lib/schedule.js';
 import { createLogger } from '../../../server/logger.js';
 import { createClock } from '../../support/clock.js';
 import { createTestDatabase } from '../../support/database.js';
@@ -23,10 +24,10 @@ after(() => pool.end().then(database.close));
 async function startServer(t, jobsOf) {
   const shutdown = new AbortController();
   const { signal } = shutdown;
+  const lockSession = createSession(database.url, logger);
   const context = {
-    pool,
-    lockPool: pool,
-    answers: createAnswers({ now }),
+    store: createJobStore({ pool, lockSession }),
+    afterRun: () => {},
     logger,
     now,
     signal,
@@ -37,7 +38,7 @@ async function startServer(t, jobsOf) {
     shutdown.abort();
     return schedule.stop();
   }
-  t.after(stop);
+  t.after(() => stop().then(lockSession.end));
   return { idle: schedule.idle, stop };
 }
 
@@ -100,7 +101,11 @@ test('a failing job is retried soon, then less often, and never before a feed al
 
 /** How many of 30 simultaneous requests, each from its own server, the budget lets through. */
 async function granted(allowance) {
-  const takes = Array.from({ length: 30 }, () => createBudget({ pool, now }).allowance(allowance).take());
+  const takes = Array.from({ length: 30 }, () =>
+    createBudget({ store: createBudgetStore(pool), now })
+      .allowance(allowance)
+      .take(),
+  );
   return (await Promise.allSettled(takes)).filter(({ status }) => status === 'fulfilled').length;
 }
 
@@ -113,7 +118,7 @@ test('the budget holds every window at once, however many servers ask', async ()
   assert.equal(await granted(quota), 6);
   advance(MINUTE);
   assert.equal(await granted(quota), 4);
-  const { take } = createBudget({ pool, now }).allowance(quota);
+  const { take } = createBudget({ store: createBudgetStore(pool), now }).allowance(quota);
   await assert.rejects(take, { kind: 'overBudget', retryAfterMs: 59 * MINUTE });
   advance(59 * MINUTE);
   assert.equal(await granted(quota), 6);
@@ -123,7 +128,7 @@ test('a small share leaves the rest for a larger one, and a pause stops one serv
   const quota = { service: 'Gauges', windows: [{ ms: HOUR, limit: 20 }] };
   assert.equal(await granted({ ...quota, share: 0.5 }), 10);
   assert.equal(await granted({ ...quota, share: 0.9 }), 8);
-  await createBudget({ pool, now })
+  await createBudget({ store: createBudgetStore(pool), now })
     .allowance(quota)
     .pause(5 * MINUTE);
   assert.equal(await granted(quota), 0);

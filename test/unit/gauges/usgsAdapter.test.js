@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { HOUR } from '../../../rules/time.js';
-import { FeedError } from '../../../server/feeds/client.js';
+import { FeedError } from '../../../server/lib/errors.js';
 import { fetchCatalog } from '../../../server/feeds/usgs/catalog.js';
 import { fetchLatest, fetchSeries, fetchSites } from '../../../server/feeds/usgs/readings.js';
 import { fetchNormals } from '../../../server/feeds/usgs/statistics.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { fetchAndStore } from '../../../server/domain/batches.js';
+import { fetchAndStore } from '../../../server/lib/batches.js';
 
 test('in any order of events, two fetches run at most, none starts after a failure, and all fetched is stored', async () => {
   const items = [...Array(12).keys()];

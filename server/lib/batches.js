@@ -1,22 +1,16 @@
 import pLimit from 'p-limit';
+import pMap from 'p-map';
 
 export const inBatches = (items, size) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));
 
-/** Runs `work` on each item, `count` at a time. A failure starts no more, and is thrown once all have ended. */
-async function someAtATime(count, items, work) {
-  const waiting = [...items];
+/** Runs `work` on each item. A failure starts no more, and is thrown once those in progress have ended. */
+export async function forEachLimited(items, concurrency, work) {
   const failures = [];
-  async function takeTurns() {
-    while (waiting.length > 0 && failures.length === 0) {
-      await work(waiting.shift()).catch((error) => failures.push(error));
-    }
-  }
-  await Promise.all(Array.from({ length: count }, takeTurns));
+  const attempt = (item) => failures.length === 0 && work(item).catch((error) => failures.push(error));
+  await pMap(items, attempt, { concurrency });
   if (failures.length > 0) throw failures[0];
 }
-
-export const twoAtATime = (items, work) => someAtATime(2, items, work);
 
 /** Runs `fetch(item)` two at a time, and goes on with that while `store(item, fetched)` catches up. */
 export function fetchAndStore(items, { fetch, store }) {
@@ -26,5 +20,5 @@ export function fetchAndStore(items, { fetch, store }) {
     if (failure) throw failure;
     return fetch(item).catch((error) => Promise.reject((failure = error)));
   }
-  return someAtATime(4, items, async (item) => store(item, await inTurn(fetchUnlessFailing, item)));
+  return forEachLimited(items, 4, async (item) => store(item, await inTurn(fetchUnlessFailing, item)));
 }

@@ -4,8 +4,8 @@ import { promisify } from 'node:util';
 import { gzip, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { SECOND } from '../../rules/time.js';
-import { isDatabaseOutage } from '../db/pool.js';
-import { createSharedWork } from './sharedWork.js';
+import { DatabaseError } from './errors.js';
+import { isFresh } from './freshness.js';
 
 const RECHECK_AFTER = 2 * SECOND;
 const RECENTLY = 10 * SECOND;
@@ -36,35 +36,36 @@ const asBuilt = (built) => built;
 const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value.gzipped?.length ?? 0);
 
 /**
- * A source is `{version, build}`. `version()` is a cheap query for a number or text that changes with the
+ * A recipe is `{version, build}`. `version()` is a cheap query for a number or text that changes with the
  * data, asked at most every 2 s. `build(version)` runs when it has changed, or at every check if there is no
- * `version`. A build that gives null is not kept. While PostgreSQL is down, what is in memory is served.
- * A source may add `localWrites`, a count of this server's changes to its data, to have those show at once.
+ * `version`. A build that gives null is not kept. A recipe may add:
+ * - `localWrites`, a count of this server's changes to its data, to have those show at once
+ * - `outlastsOutage`, if the answer states its own age, to have it served while the database is down
  */
-export function createAnswers({ now }) {
+export function createResponseCache({ now }) {
   const packed = new LRUCache({ maxSize: MAX_BYTES, sizeCalculation: sizeOf });
   const values = new Map();
-  const valueSources = new Map();
-  const share = createSharedWork();
+  const valueRecipes = new Map();
+  const checks = new Map();
   let generation = 0;
 
-  const revisionOf = (source) => generation + (source.localWrites ?? 0);
+  const revisionOf = (recipe) => generation + (recipe.localWrites ?? 0);
 
-  const checkedWithin = (entry, ms) => Math.abs(now() - entry.checkedAt) < ms;
+  const checkedWithin = (entry, ms) => entry.checkedAt <= now() && isFresh(entry.checkedAt, ms, now());
 
   function isCurrent(entry, revision) {
     return entry.revision === revision && (entry.servedMeanwhile || checkedWithin(entry, RECHECK_AFTER));
   }
 
-  async function recheck(store, key, source, pack) {
+  async function recheck(store, key, recipe, pack) {
     const held = store.get(key);
-    const checked = { revision: revisionOf(source), checkedAt: now(), servedMeanwhile: false };
+    const checked = { revision: revisionOf(recipe), checkedAt: now(), servedMeanwhile: false };
     // One request waits for the check. For an answer in steady use, the others need not.
     if (held) held.servedMeanwhile = checkedWithin(held, RECENTLY);
     try {
-      const version = await source.version?.();
-      if (held && source.version && version === held.version) return Object.assign(held, checked).value;
-      const built = await source.build(version);
+      const version = await recipe.version?.();
+      if (held && recipe.version && version === held.version) return Object.assign(held, checked).value;
+      const built = await recipe.build(version);
       if (built === null) {
         store.delete(key);
         return null;
@@ -73,29 +74,36 @@ export function createAnswers({ now }) {
       store.set(key, { ...checked, version, value });
       return value;
     } catch (error) {
-      if (held && isDatabaseOutage(error)) return Object.assign(held, checked).value;
+      const isKept = held && error instanceof DatabaseError && (store === values || recipe.outlastsOutage);
+      if (isKept) return Object.assign(held, checked).value;
       throw error;
     } finally {
       if (held) held.servedMeanwhile = false;
     }
   }
 
-  const recheckOnce = (store, key, source, pack) =>
-    share(`${revisionOf(source)}:${key}`, () => recheck(store, key, source, pack));
+  function recheckOnce(store, key, recipe, pack) {
+    const id = `${revisionOf(recipe)}:${key}`;
+    if (!checks.has(id)) {
+      const check = recheck(store, key, recipe, pack).finally(() => checks.delete(id));
+      checks.set(id, check);
+    }
+    return checks.get(id);
+  }
 
-  async function read(store, key, source, pack) {
+  async function read(store, key, recipe, pack) {
     const held = store.get(key);
-    return held && isCurrent(held, revisionOf(source)) ? held.value : recheckOnce(store, key, source, pack);
+    return held && isCurrent(held, revisionOf(recipe)) ? held.value : recheckOnce(store, key, recipe, pack);
   }
 
   return {
-    /** The source's JSON, packed for `sendAnswer`, or null. The least used answers give way to new ones. */
-    get: (key, source) => read(packed, key, source, packAnswer),
+    /** The recipe's JSON, packed for `sendAnswer`, or null. The least used answers give way to new ones. */
+    get: (key, recipe) => read(packed, key, recipe, packAnswer),
 
-    /** The source's value as built. It is never evicted, so this is for a few fixed keys. */
-    value(key, source) {
-      valueSources.set(`value:${key}`, source);
-      return read(values, `value:${key}`, source, asBuilt);
+    /** The recipe's value as built. It outlasts an outage and is never evicted, so this is for a few fixed keys. */
+    value(key, recipe) {
+      valueRecipes.set(`value:${key}`, recipe);
+      return read(values, `value:${key}`, recipe, asBuilt);
     },
 
     /** Has every next read check its version, because this server has just stored something. */
@@ -108,7 +116,7 @@ export function createAnswers({ now }) {
       for (const [key, held] of values) {
         if (!checkedWithin(held, RECENTLY)) continue;
         // The next read meets the same failure, and reports it.
-        await recheckOnce(values, key, valueSources.get(key), asBuilt).catch(() => {});
+        await recheckOnce(values, key, valueRecipes.get(key), asBuilt).catch(() => {});
       }
       generation++;
     },

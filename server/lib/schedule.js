@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '../../rules/time.js';
-import { readJobs, recordFailure, recordSuccess, registerJob } from '../db/jobs.js';
-import { withLockIfFree } from '../db/locks.js';
+import { isFromFuture } from './freshness.js';
 
 const CHECK_EVERY = 2 * SECOND;
 const WAIT_STEP = 25;
 const FIRST_RETRY = 10 * SECOND;
 const SLOWEST_RETRY = 5 * MINUTE;
+
+const wait = (scheduledAt, ms) => ({ scheduledAt, dueAt: scheduledAt + ms });
 
 function retryDelay(job, earlierFailures, error) {
   const backoff = Math.min(FIRST_RETRY * 2 ** earlierFailures, SLOWEST_RETRY, job.everyMs);
@@ -16,57 +17,70 @@ function retryDelay(job, earlierFailures, error) {
 /**
  * Runs each job when it is due, once among all servers, and side by side with other jobs.
  * A job is `{name, everyMs, run}`, and optionally `atStart` (also due whenever a server starts),
- * `after` (a job that must have succeeded once) and `optional` (the map is usable without it).
- * `run()` may give `{againInMs}` to set its next time.
+ * `after` (a job that must have succeeded once), `follows` (jobs whose every run makes it due)
+ * and `optional` (the map is usable without it).
+ * `run()` may give `{againInMs}` to set its next time. A job that deletes by age sets `purges`, and is given
+ * the earlier of our time and the outside services', so that a clock which runs ahead erases nothing.
  * A job stays due until its run is recorded, so one that dies with its server is taken up by another.
  */
-export async function startSchedule(jobs, { pool, lockPool, answers, logger, now, signal, startedAt }) {
+export async function startSchedule(jobs, { store, afterRun, outsideClock, logger, now, signal, startedAt }) {
   const running = new Map();
-  const warn = (err) => logger.warn({ err }, 'The schedule cannot reach the database');
+  const warn = (err) => logger.warn({ err }, 'The schedule cannot use the database');
 
-  const isDue = (job, states) =>
-    states.get(job.name).dueAt <= now() && (!job.after || states.get(job.after).hasSucceeded);
+  function isDue(job, states) {
+    if (job.after && states.get(job.after).succeededAt === null) return false;
+    if (job.purges && outsideClock.now() === null) return false;
+    const { scheduledAt, dueAt, woken, failures } = states.get(job.name);
+    return dueAt <= now() || (woken && failures === 0) || isFromFuture(scheduledAt, now());
+  }
 
-  async function runAndRecord(job, { failures }) {
+  async function runAndRecord(job, { failures, woken }) {
+    if (woken) await store.setWoken([job.name], false);
     const began = now();
     try {
-      const result = await job.run();
-      const dueAt = result?.againInMs === undefined ? began + job.everyMs : now() + result.againInMs;
-      await answers.renewAll();
-      await recordSuccess(pool, job.name, { at: now(), dueAt });
+      const result = await (job.purges ? job.run(Math.min(began, outsideClock.now())) : job.run());
+      const next = result?.againInMs === undefined ? wait(began, job.everyMs) : wait(now(), result.againInMs);
+      await afterRun();
+      await store.recordSuccess(job.name, { at: now(), ...next });
       logger.info({ job: job.name, ms: now() - began }, 'Job done');
     } catch (err) {
       if (signal.aborted) return;
       logger.error({ job: job.name, err }, 'Job failed');
-      await answers.renewAll();
-      await recordFailure(pool, job.name, { dueAt: now() + retryDelay(job, failures, err) });
+      await afterRun();
+      await store.recordFailure(job.name, wait(now(), retryDelay(job, failures, err)));
     }
   }
 
   /** Gives false if the job is already running, here or on another server. */
   async function attempt(job, { evenIfNotDue = false } = {}) {
     if (running.has(job.name) || signal.aborted) return false;
-    const run = withLockIfFree(lockPool, `job:${job.name}`, async () => {
-      // Another server may have finished it since we last looked.
-      const states = await readJobs(pool);
-      if (evenIfNotDue || isDue(job, states)) await runAndRecord(job, states.get(job.name));
-    }).finally(() => running.delete(job.name));
+    const followers = jobs.filter(({ follows }) => follows?.includes(job.name)).map(({ name }) => name);
+    const run = store
+      .withLockIfFree(job.name, async () => {
+        // Another server may have finished it since we last looked.
+        const states = await store.readAll();
+        if (!evenIfNotDue && !isDue(job, states)) return;
+        await runAndRecord(job, states.get(job.name));
+        if (followers.length > 0) await store.setWoken(followers, true);
+      })
+      .finally(() => running.delete(job.name));
     running.set(job.name, run);
     const hadLock = await run;
-    if (hadLock && jobs.some(({ after }) => after === job.name)) startDueJobs().catch(warn);
+    const freesOthers = followers.length > 0 || jobs.some(({ after }) => after === job.name);
+    if (hadLock && freesOthers) startDueJobs().catch(warn);
     return hadLock;
   }
 
   /** Gives the jobs that were due. */
   async function startDueJobs() {
     if (signal.aborted) return [];
-    const states = await readJobs(pool);
+    const states = await store.readAll();
     const due = jobs.filter((job) => isDue(job, states));
     for (const job of due) attempt(job).catch(warn);
     return due;
   }
 
-  for (const job of jobs) await registerJob(pool, job, startedAt);
+  for (const job of jobs) await store.register(job, startedAt);
   await startDueJobs();
   const timer = setInterval(() => startDueJobs().catch(warn), CHECK_EVERY);
 

@@ -1,11 +1,10 @@
 import pLimit from 'p-limit';
 import { MINUTE } from '../../rules/time.js';
-import { pauseService, reserveRequest } from '../db/budget.js';
-import { FeedError } from '../feeds/client.js';
+import { FeedError } from './errors.js';
 
-/** Keeps all servers together inside each outside service's quota. */
-export function createBudget({ pool, now }) {
-  // Reservations take turns in PostgreSQL anyway. Queuing them here leaves connections free for reads.
+/** Keeps all servers together inside each outside service's quota. `store` counts the requests of them all. */
+export function createBudget({ store, now }) {
+  // Reservations take turns in the store anyway. Queuing them here leaves connections free for reads.
   const inTurn = pLimit(2);
 
   /**
@@ -15,12 +14,17 @@ export function createBudget({ pool, now }) {
    */
   function allowance({ service, windows, share = 1, pauseMs = MINUTE }) {
     const shares = windows.map(({ ms, limit }) => ({ ms, limit: Math.max(1, Math.round(limit * share)) }));
+    const spentIn = async ({ ms, limit }) => (await store.countSince(service, now() - ms)) / limit;
     return {
+      service,
       async take() {
-        const waitMs = await inTurn(() => reserveRequest(pool, { service, windows: shares, at: now() }));
+        const waitMs = await inTurn(() => store.reserve(service, { windows: shares, at: now() }));
         if (waitMs > 0) throw new FeedError(service, 'overBudget', { retryAfterMs: waitMs });
       },
-      pause: (ms) => pauseService(pool, service, now() + (ms ?? pauseMs)),
+      pause: (ms) => store.pause(service, { at: now(), ms: ms ?? pauseMs }),
+
+      /** How much of the whole quota is spent, from 0 to 1, in its fullest window. */
+      spent: async () => Math.max(...(await Promise.all(windows.map(spentIn)))),
     };
   }
 
