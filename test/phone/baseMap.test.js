@@ -28,8 +28,11 @@ const regionAt = (longitude, longitudeDelta = 45) => ({
 function show({ hasKey = true, colors = LIGHT } = {}) {
   Constants.expoConfig.extra.hasGoogleMapsKey.ios = hasKey;
   const props = { ref: createRef(), onMove: jest.fn(), onSettle: jest.fn(), onPress: jest.fn() };
-  render(<BaseMap {...props} initialCamera={POTOMAC} size={SIZE} colors={colors} />);
-  return props;
+  const map = (covered) => (
+    <BaseMap {...props} initialCamera={POTOMAC} size={SIZE} colors={colors} covered={covered} />
+  );
+  render(map(false));
+  return { ...props, setCovered: (covered) => screen.rerender(map(covered)) };
 }
 
 beforeEach(() => {
@@ -90,6 +93,7 @@ test.each(['press', 'poiClick'])('reports a %s by its coordinate', (event) => {
 test('glides and jumps', () => {
   const { ref } = show();
   send('mapReady');
+  dispatchCommand.mockClear();
   ref.current.glideTo(SKAGIT);
   ref.current.jumpTo(SKAGIT);
   const camera = { center: { latitude: 48.44, longitude: -122.33 }, zoom: 10, pitch: 0, heading: 0 };
@@ -99,14 +103,46 @@ test('glides and jumps', () => {
   ]);
 });
 
-testOn('android', 'holds the last command until the map is ready, and sends it once', () => {
-  const { ref } = show();
-  ref.current.glideTo(POTOMAC);
-  ref.current.jumpTo(SKAGIT);
+const openedAt = () => nativeMap().props.initialCamera.center.longitude;
+
+test('a covered map is freed on Android and kept on iOS, and comes back where it was', () => {
+  const { setCovered } = show();
+  send('mapReady');
+  send('regionChangeComplete', regionAt(-100));
+  setCovered(true);
+  expect(screen.queryAllByTestId('base-map')).toHaveLength(Platform.select({ android: 0, ios: 1 }));
+  setCovered(false);
+  expect(openedAt()).toBe(Platform.select({ android: -100, ios: POTOMAC.lon }));
+});
+
+testOn('android', 'a command to a covered map, or to one that is starting, opens the next one there', () => {
+  const { ref, onSettle, setCovered } = show();
+  setCovered(true);
+  act(() => ref.current.glideTo(SKAGIT));
+  expect(onSettle).toHaveBeenLastCalledWith(SKAGIT);
+  setCovered(false);
+  expect(openedAt()).toBe(SKAGIT.lon);
+
+  act(() => ref.current.jumpTo(POTOMAC));
+  expect(openedAt()).toBe(POTOMAC.lon);
   expect(commands()).toEqual([]);
+});
+
+testOn('android', 'a command that is lost while the map is made anew is sent again', () => {
+  const { ref } = show();
   send('mapReady');
+  ref.current.glideTo(SKAGIT);
+  dispatchCommand.mockClear();
   send('mapReady');
-  expect(commands()).toMatchObject([['setCamera', { zoom: 10 }]]);
+  expect(commands()).toMatchObject([['setCamera', { center: { longitude: SKAGIT.lon }, zoom: 10 }]]);
+});
+
+testOn('android', 'a fling that is covered before it ends settles where it had got to', () => {
+  const { onSettle, setCovered } = show();
+  send('regionChange', regionAt(-100));
+  nextFrame();
+  setCovered(true);
+  expect(onSettle.mock.calls).toMatchObject([[{ lon: -100 }]]);
 });
 
 testOn('ios', 'without a key is Apple’s map, moved by region', () => {
