@@ -1,18 +1,20 @@
-// A list of gauges is never changed in place, so whatever is worked out from one can be kept with it.
-import { remember } from '../remember.js';
+// A list of gauges is never changed in place, so whatever is worked out from one holds until the next.
+import memoizeOne from 'memoize-one';
 
-const origins = new WeakMap();
-const originOf = (gauges) => origins.get(gauges) ?? gauges;
+const isSameSite = (a, b) => a === b || (a.siteId === b.siteId && a.lat === b.lat && a.lon === b.lon);
 
-/** As `remember`, for what follows from a list's ids and places alone, and so outlasts `withNewer`. */
-export function rememberAcrossReadings(compute) {
-  const once = remember(compute);
-  return (gauges) => once(originOf(gauges));
-}
+const hasSameSites = ([gauges], [others]) =>
+  gauges.length === others.length && gauges.every((gauge, index) => isSameSite(gauge, others[index]));
 
-const indexesById = rememberAcrossReadings((gauges) => {
+/**
+ * Memoizes what follows from a list's ids and positions alone, and so outlasts new readings.
+ * The outer memo spares the comparison while the list is the very same.
+ */
+export const memoizeBySites = (compute) => memoizeOne(memoizeOne(compute, hasSameSites));
+
+const indexesById = memoizeBySites((gauges) => {
   const indexes = new Map();
-  for (let index = 0; index < gauges.length; index++) indexes.set(gauges[index].siteId, index);
+  gauges.forEach((gauge, index) => indexes.set(gauge.siteId, index));
   return indexes;
 });
 
@@ -22,6 +24,5 @@ export const findGauge = (gauges, siteId) => gauges[indexesById(gauges).get(site
 export function withNewer(gauges, newer) {
   const copy = gauges.slice();
   for (const gauge of newer) copy[indexesById(gauges).get(gauge.siteId) ?? copy.length] = gauge;
-  if (copy.length === gauges.length) origins.set(copy, originOf(gauges));
   return copy;
 }

@@ -1,6 +1,6 @@
 // Places filed by the block of the world that they lie in, so that a view looks only at its own few blocks.
 // These loops can cover the country, so they avoid calls.
-import { rememberAcrossReadings } from '../gauges/gaugeList.js';
+import { memoizeBySites } from '../gauges/gaugeList.js';
 import { mercatorX, mercatorY } from '../geo.js';
 
 export const BLOCKS_ACROSS = 32;
@@ -8,7 +8,7 @@ export const BLOCKS_ACROSS = 32;
 const middleOf = (ordinal) => (ordinal + 0.5) / BLOCKS_ACROSS;
 
 /** Each place's Mercator position as `xs` and `ys`, and `blocks`: their middles likewise, and their `members`. */
-export const layoutOf = rememberAcrossReadings((places) => {
+export const layoutOf = memoizeBySites((places) => {
   const xs = new Float64Array(places.length);
   const ys = new Float64Array(places.length);
   const blocks = { xs: [], ys: [], members: [] };

@@ -26,6 +26,7 @@ export function createPlayback(context) {
       siteIds: inState.map((gauge) => gauge.siteId),
       classes: weeks.map((week) => week.classes),
       rising: weeks.map((week) => week.rising),
+      levels: weeks.map((week) => week.levels),
     };
   }
 
