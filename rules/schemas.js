@@ -10,3 +10,10 @@ export const siteIdSchema = z
 
 /** The operator's line that gauge answers carry. */
 export const noticeSchema = z.string().nullable().default(null);
+
+/** One of `words` in an answer. A word that a later server adds costs this field alone. */
+export const wordOr = (words, fallback) =>
+  z
+    .unknown()
+    .default(fallback)
+    .transform((word) => (words.includes(word) ? word : fallback));

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { noticeSchema, wireTime } from '../schemas.js';
 import { toIso } from '../time.js';
 import { fromSteps, packSiteIds, toLookup, toSteps, unpackSiteIds } from './packing.js';
-import { gaugeSchema, listOf, maybeNumbers } from './schemas.js';
+import { GAUGE_DEFAULTS, gaugeSchema, listOf, maybeNumbers, toWireField } from './schemas.js';
 
 /** Positions travel in whole hundred-thousandths of a degree, about a meter. */
 const PER_DEGREE = 1e5;
@@ -21,6 +21,20 @@ const lookupOf = (valueSchema) =>
     .object({ values: z.array(valueSchema), picks: z.custom(Array.isArray) })
     .refine(({ values, picks }) => picks.every((pick) => pick >= 0 && values[pick] !== undefined));
 
+const ALWAYS_SENT = ['flowClass', 'trend', 'risingFast', 'status'];
+const SENT_WHEN_SET = [
+  'lead',
+  'caveat',
+  'otherCaveat',
+  'risingSlowly',
+  'floodCategory',
+  'floodSeenAt',
+  'floodAlert',
+  'alertSeenAt',
+];
+
+const fieldsSchema = (fields) => gaugeSchema.pick(Object.fromEntries(fields.map((field) => [field, true])));
+
 const equallyLong = (...columns) => columns.every((column) => column.length === columns[0].length);
 
 export const catalogSchema = z
@@ -30,9 +44,13 @@ export const catalogSchema = z
     names: listOf(isText),
     lats: positions,
     lons: positions,
-    regions: lookupOf(gaugeSchema.pick({ stateCd: true, timeZone: true })),
+    regions: lookupOf(fieldsSchema(['stateCd', 'timeZone'])),
+    drainages: maybeNumbers.optional(),
+    belowDams: positions.default([]),
   })
-  .refine((all) => equallyLong(all.siteIds, all.names, all.lats, all.lons, all.regions.picks));
+  .refine((all) =>
+    equallyLong(all.siteIds, all.names, all.lats, all.lons, all.regions.picks, all.drainages ?? all.names),
+  );
 
 export const latestSchema = z
   .object({
@@ -44,7 +62,7 @@ export const latestSchema = z
     medians: maybeNumbers,
     ages: lookupOf(z.number()),
     heightLags: maybeNumbers,
-    conditions: lookupOf(gaugeSchema.pick({ flowClass: true, trend: true, risingFast: true, status: true })),
+    conditions: lookupOf(fieldsSchema([...ALWAYS_SENT, ...SENT_WHEN_SET])),
   })
   .refine((all) =>
     equallyLong(
@@ -64,7 +82,18 @@ const inIdOrder = (gauges) => [...gauges].sort((a, b) => (a.siteId < b.siteId ? 
 const secondsBetween = (earlier, later) => (earlier === null ? null : (later - earlier) / 1000);
 
 /** What the catalog says of a gauge. */
-export const CATALOG_FIELDS = ['siteId', 'name', 'lat', 'lon', 'stateCd', 'timeZone'];
+export const CATALOG_FIELDS = [
+  'siteId',
+  'name',
+  'lat',
+  'lon',
+  'stateCd',
+  'timeZone',
+  'drainageSqMi',
+  'belowDam',
+];
+
+const toTwoFigures = (value) => (value ? Number(value.toPrecision(2)) : null);
 
 export function encodeCatalog({ gauges, fetchedAt }) {
   const rows = inIdOrder(gauges);
@@ -75,7 +104,19 @@ export function encodeCatalog({ gauges, fetchedAt }) {
     lats: toSteps(rows.map((gauge) => Math.round(gauge.lat * PER_DEGREE))),
     lons: toSteps(rows.map((gauge) => Math.round(gauge.lon * PER_DEGREE))),
     regions: toLookup(rows.map(({ stateCd, timeZone }) => ({ stateCd, timeZone }))),
+    drainages: rows.map((gauge) => toTwoFigures(gauge.drainageSqMi)),
+    belowDams: toSteps(rows.flatMap((gauge, row) => (gauge.belowDam ? [row] : []))),
   };
+}
+
+function conditionFields(gauge) {
+  const fields = {};
+  for (const field of ALWAYS_SENT) fields[field] = gauge[field];
+  for (const field of SENT_WHEN_SET) {
+    const value = toWireField(gauge, field);
+    if (value !== GAUGE_DEFAULTS[field]) fields[field] = value;
+  }
+  return fields;
 }
 
 export function encodeLatest({ gauges, fetchedAt, notice = null }) {
@@ -89,15 +130,14 @@ export function encodeLatest({ gauges, fetchedAt, notice = null }) {
     medians: rows.map((gauge) => gauge.medianCfsToday),
     ages: toLookup(rows.map((gauge) => secondsBetween(gauge.latestAt, fetchedAt))),
     heightLags: rows.map((gauge) => secondsBetween(gauge.heightAt, gauge.latestAt)),
-    conditions: toLookup(
-      rows.map(({ flowClass, trend, risingFast, status }) => ({ flowClass, trend, risingFast, status })),
-    ),
+    conditions: toLookup(rows.map(conditionFields)),
   };
 }
 
 /** The gauges that both parsed answers hold. They can be a day apart, so rows are matched by site id. */
 export function joinColumns(catalog, latest) {
-  const { siteIds: catalogIds, names, lats, lons, regions } = catalog;
+  const { siteIds: catalogIds, names, lats, lons, regions, drainages } = catalog;
+  const belowDams = new Set(catalog.belowDams);
   const { siteIds: latestIds, fetchedAt, flows, heights, medians, ages, heightLags, conditions } = latest;
   const readTimes = ages.values.map((age) => Math.round(fetchedAt - age * 1000));
   const gauges = [];
@@ -119,15 +159,25 @@ export function joinColumns(catalog, latest) {
       lon: lons[entry] / PER_DEGREE,
       stateCd: region.stateCd,
       timeZone: region.timeZone,
+      drainageSqMi: drainages ? drainages[entry] : null,
+      belowDam: belowDams.has(entry),
       latestCfs: flows[row],
       latestHeightFt: heights[row],
       latestAt,
       heightAt: heightLags[row] === null ? null : latestAt - heightLags[row] * 1000,
       medianCfsToday: medians[row],
+      lead: condition.lead,
       flowClass: condition.flowClass,
       trend: condition.trend,
       risingFast: condition.risingFast,
+      risingSlowly: condition.risingSlowly,
       status: condition.status,
+      caveat: condition.caveat,
+      otherCaveat: condition.otherCaveat,
+      floodCategory: condition.floodCategory,
+      floodSeenAt: condition.floodSeenAt,
+      floodAlert: condition.floodAlert,
+      alertSeenAt: condition.alertSeenAt,
       fetchedAt,
     });
     entry++;

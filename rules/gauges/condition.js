@@ -18,7 +18,7 @@ const TREND_WORDS = { rising: 'Rising', falling: 'Falling', steady: 'Steady' };
 
 /** Why a value is missing or doubted: `short` for a row, `long` for Detail. */
 export const STATUS_WORDS = {
-  ice: { short: 'Iced over', long: 'Iced over' },
+  ice: { short: 'Ice at gauge', long: 'Ice at the gauge' },
   equipment: { short: 'Gauge fault', long: 'Equipment fault at the gauge' },
   seasonal: { short: 'Off season', long: 'Not measured this season' },
   flood: { short: 'Flooded out', long: 'Gauge silenced by a flood' },
@@ -27,44 +27,71 @@ export const STATUS_WORDS = {
   unconfirmed: { short: 'Unconfirmed', long: 'Sudden drop, may be a sensor fault' },
 };
 
+/** What an agency says of a number that it still publishes. */
+export const CAVEAT_WORDS = {
+  estimated: { short: 'Estimated', long: 'Estimated' },
+  ice: { short: 'Ice affected', long: 'Affected by ice' },
+  backwater: { short: 'Backwater', long: 'Affected by backwater' },
+  over: { short: 'Off the scale', long: 'More than the gauge can measure' },
+  under: { short: 'Off the scale', long: 'Less than the gauge can measure' },
+  tidal: { short: 'Tidal', long: 'Tidal' },
+};
+
 /** 'fresh', 'stale' (hollow, no trend) or 'old' (gray, shown with its date). */
 export function freshnessOf(readAt, now) {
   if (now - readAt > OLD_AFTER) return 'old';
   return now - readAt > STALE_AFTER ? 'stale' : 'fresh';
 }
 
-/** The number that stands for a gauge: flow, else height, else null. */
-export function headlineOf(gauge) {
-  if (gauge.latestCfs !== null) return { param: 'flow', value: gauge.latestCfs };
-  if (gauge.latestHeightFt !== null) return { param: 'height', value: gauge.latestHeightFt };
-  return null;
+/** The big number, as `{param, value, caveat}`, or null. */
+export function headlineOf({ lead, latestCfs, latestHeightFt, caveat = null }) {
+  if (lead !== 'height' && latestCfs !== null) return { param: 'flow', value: latestCfs, caveat };
+  return latestHeightFt === null ? null : { param: 'height', value: latestHeightFt, caveat };
 }
 
+/** The time of the big number, by which a gauge's age is judged. */
+export const readAtOf = (gauge) => (gauge.lead === 'height' ? gauge.heightAt : gauge.latestAt);
+
 function wordFor(gauge, flowClass, freshness) {
-  if (gauge.status) return STATUS_WORDS[gauge.status].short;
+  const { status, caveat, latestCfs } = gauge;
+  if (status) return STATUS_WORDS[status].short;
   if (freshness === 'old') return 'Old reading';
-  if (gauge.latestCfs === null) return gauge.latestHeightFt === null ? 'No reading' : 'Height only';
-  if (gauge.latestCfs < 0) return 'Reverse flow';
+  if (caveat && flowClass === 'unknown') return CAVEAT_WORDS[caveat].short;
+  if (latestCfs === null && gauge.latestHeightFt === null) return 'No reading';
+  if (latestCfs === null || gauge.lead === 'height') return 'Height only';
+  if (latestCfs < 0) return 'Reverse flow';
   if (flowClass === 'normal' && gauge.medianCfsToday === 0) return 'Usually dry';
   return flowClass === 'unknown' ? 'Not ranked' : CLASS_WORDS[flowClass];
 }
 
-/** The class and trend that a gauge's age still allows, and the word that goes beside its color. */
+/** Where the big number is a flow and it is the height that moves, the word says so. */
+function trendWordFor(gauge) {
+  const { trend, risingFast, risingSlowly, caveat } = gauge;
+  const word = (risingFast && 'Rising fast') || (risingSlowly && 'Rising slowly') || TREND_WORDS[trend];
+  if (!word) return null;
+  const isByHeight = caveat === 'over' || caveat === 'under' || (risingFast && trend !== 'rising');
+  return isByHeight && headlineOf(gauge)?.param === 'flow' ? `Height ${word.toLowerCase()}` : word;
+}
+
+/**
+ * The class and trend that a gauge's age still allows. `word` goes beside its color, and `trendWord`, which
+ * can be null, beside its arrow. Any rise, however slow, makes `trend` 'rising'.
+ */
 export function conditionOf(gauge, now) {
-  const freshness = freshnessOf(gauge.latestAt, now);
+  const freshness = freshnessOf(readAtOf(gauge), now);
   const flowClass = freshness === 'old' ? 'unknown' : gauge.flowClass;
+  const isFresh = freshness === 'fresh';
+  const trend = gauge.risingFast || gauge.risingSlowly ? 'rising' : gauge.trend;
   return {
     freshness,
     flowClass,
-    trend: freshness === 'fresh' ? gauge.trend : 'unknown',
-    risingFast: freshness === 'fresh' && gauge.risingFast,
+    trend: isFresh ? trend : 'unknown',
+    risingFast: isFresh && gauge.risingFast,
+    risingSlowly: isFresh && Boolean(gauge.risingSlowly),
     word: wordFor(gauge, flowClass, freshness),
+    trendWord: isFresh ? trendWordFor(gauge) : null,
   };
 }
-
-/** "Rising fast", "Rising", "Falling" or "Steady" for a condition, or null. */
-export const trendWord = ({ trend, risingFast }) =>
-  risingFast ? 'Rising fast' : (TREND_WORDS[trend] ?? null);
 
 /** "15 min ago", "3 h ago · stale" or "Dec 11 · stale". */
 export function ageWords(readAt, now) {

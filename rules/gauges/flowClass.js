@@ -16,3 +16,11 @@ export function classifyFlow(cfs, medianCfs) {
   if (ratio >= 0.75 || medianCfs === 0) return 'normal';
   return ratio >= 0.25 ? 'low' : 'veryLow';
 }
+
+/** The class of a flow with its caveat. "Over 140 cfs" can be anything higher, so only "very high" is sure. */
+export function classOf({ value, caveat }, medianCfs) {
+  if (caveat === 'ice' || caveat === 'backwater' || caveat === 'tidal') return 'unknown';
+  const flowClass = classifyFlow(value, medianCfs);
+  if (caveat === 'over' && flowClass !== 'veryHigh') return 'unknown';
+  return caveat === 'under' && flowClass !== 'veryLow' ? 'unknown' : flowClass;
+}

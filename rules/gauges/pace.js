@@ -1,15 +1,27 @@
 import { HOUR } from '../time.js';
 import { measureParts } from '../units.js';
+import { trustedReadings } from './glitches.js';
 import { valueBefore } from './trend.js';
 
 const SPANS_IN_HOURS = [3, 24];
 
-/** `[{hours, change}]` up to the `latest` reading, for each span with a reading at its start. */
+/** `[{hours, change, t}]` up to the `latest` reading, at `t`, for each span with a reading at its start. */
 export function paceOf(readings, latest) {
   return SPANS_IN_HOURS.flatMap((hours) => {
     const earlier = valueBefore(readings, latest.t, hours * HOUR);
-    return earlier === null ? [] : [{ hours, change: latest.value - earlier }];
+    if (earlier === null) return [];
+    return [{ hours, change: Number((latest.value - earlier).toFixed(6)), t: latest.t }];
   });
+}
+
+/** The `paceOf` each quantity in `{flow: Reading[], height: Reading[], ...}`, up to its last trusted reading. */
+export function changesOf(readingsByParam) {
+  const trusted = { ...readingsByParam, ...trustedReadings(readingsByParam) };
+  const changesIn = (readings) => {
+    const latest = readings.at(-1);
+    return latest && latest.value !== null ? paceOf(readings, latest) : [];
+  };
+  return Object.fromEntries(Object.entries(trusted).map(([param, readings]) => [param, changesIn(readings)]));
 }
 
 /** "+1,200 cfs", "−0.35 ft" or "No change". */

@@ -1,13 +1,22 @@
-// From a sensor's readings, `{t, value, status}` in time order, to what its gauge shows.
-import { DAY, HOUR, MINUTE } from '../time.js';
-import { OLD_AFTER } from './condition.js';
-import { classifyFlow } from './flowClass.js';
-import { isFastRise, trendBetween, valueBefore } from './trend.js';
+// From a site's recent readings to what its gauge shows.
+import { DAY, HOUR } from '../time.js';
+import { OLD_AFTER, STALE_AFTER } from './condition.js';
+import { classOf } from './flowClass.js';
+import { isUnconfirmedDrop, runsBothWays, withoutLoneReadings } from './glitches.js';
+import { movementOf, NO_MOVEMENT, valueBefore } from './trend.js';
+
+/**
+ * @typedef {object} Reading
+ * @property {number} t
+ * @property {number | null} value
+ * @property {string | null} status Why the value is null: a key of STATUS_WORDS.
+ * @property {string | null} caveat What the agency says of the value: a key of CAVEAT_WORDS.
+ */
 
 export const SILENT_AFTER = 14 * DAY;
 
-const DROP_WITHIN = 75 * MINUTE;
-const DROP_FROM_CFS = 20;
+/** How much of each series `summarizeSite` needs, up to its last reading. */
+export const SUMMARY_SPAN = DAY;
 
 /**
  * The first of a site's sensors, in their order of preference, that reported within a day of the newest.
@@ -18,53 +27,76 @@ export function chooseSensor(sensors, lastReadAt) {
   return sensors.find((sensor) => lastReadAt(sensor) >= newest - DAY) ?? null;
 }
 
-/** Whether the last flow is the first one under half of a reading shortly before it. */
-export function isUnconfirmedDrop(readings) {
-  const latest = readings.at(-1);
-  if (latest.value === null) return false;
-  const before = readings.filter(
-    ({ t, value }) => value !== null && t < latest.t && t >= latest.t - DROP_WITHIN,
-  );
-  return before.some(
-    ({ value }) => value >= DROP_FROM_CFS && latest.value < value / 2 && before.at(-1).value >= value / 2,
-  );
-}
-
-/** A sensor's last reading, with `earlier`, its value 3 hours before. */
+/** A series' last reading, with `earlier`, its value 3 hours before. */
 export function summarize(param, readings) {
-  const { t, value, status } = readings.at(-1);
-  const doubted = param === 'flow' && isUnconfirmedDrop(readings);
-  return { t, value, status: doubted ? 'unconfirmed' : status, earlier: valueBefore(readings, t) };
+  if (readings.length === 0) return null;
+  const { t, value, status = null, caveat = null } = readings.at(-1);
+  const summary = { t, value, status, caveat, earlier: valueBefore(readings, t) };
+  if (param !== 'flow') return summary;
+  const lastDay = readings.filter((reading) => reading.t >= t - SUMMARY_SPAN);
+  return {
+    ...summary,
+    status: isUnconfirmedDrop(lastDay) ? 'unconfirmed' : status,
+    bothWays: runsBothWays(lastDay),
+  };
 }
 
-function risesFast(flow, height, latestAt) {
-  const byFlow = flow !== null && isFastRise('flow', flow.earlier, flow.value);
-  const heightIsCurrent = height !== null && height.t >= latestAt - HOUR;
-  return byFlow || (heightIsCurrent && isFastRise('height', height.earlier, height.value));
+/** All that `describeReadings` needs of a site's flow and height Readings. It does not depend on the clock. */
+export function summarizeSite(readings) {
+  const { flow, height } = withoutLoneReadings(readings);
+  return { flow: summarize('flow', flow), height: summarize('height', height) };
 }
 
-/** A Gauge's changing fields, from its two sensors' summaries. Null once both have gone silent. */
-export function describeReadings(summaries, medianCfs, now) {
+const hasValue = (summary) => summary !== null && summary.value !== null;
+const isBehind = (flow, height) => height !== null && height.t - flow.t > STALE_AFTER;
+
+function leadOf(flow, height) {
+  if (!flow) return 'height';
+  return hasValue(height) && (flow.value === null || isBehind(flow, height)) ? 'height' : 'flow';
+}
+
+function statusOf(flow, height, isTidal) {
+  if (!flow) return height.status;
+  if (height?.status === 'flood' && (flow.value === null || isBehind(flow, height))) return 'flood';
+  return isTidal && flow.status === 'unconfirmed' ? null : flow.status;
+}
+
+function caveatOf(summary, isTidal) {
+  if (!hasValue(summary)) return null;
+  const own = summary.caveat ?? null;
+  return isTidal && (own === null || own === 'estimated') ? 'tidal' : own;
+}
+
+/**
+ * A Gauge's changing fields, from `summarizeSite`. Null once both series have gone silent.
+ * `tidal` says that the agency lists the site as a tidal stream.
+ */
+export function describeReadings(summaries, medianCfs, now, { tidal = false } = {}) {
   const unlessSilent = (summary) => (summary && now - summary.t <= SILENT_AFTER ? summary : null);
   const flow = unlessSilent(summaries.flow);
   const height = unlessSilent(summaries.height);
-  const main = flow ?? height;
-  if (!main) return null;
+  if (!flow && !height) return null;
 
-  const latestCfs = flow?.value ?? null;
-  const latestHeightFt = height?.value ?? null;
-  // The time belongs to the number that is shown, which is the height while flow has no value.
-  const latestAt = latestCfs === null && latestHeightFt !== null ? height.t : main.t;
-  const judged = main.status !== 'unconfirmed' && now - latestAt <= OLD_AFTER;
+  const lead = leadOf(flow, height);
+  const [leading, other] = lead === 'flow' ? [flow, height] : [height, flow];
+  const isTidal = tidal || Boolean(flow?.bothWays);
+  const status = statusOf(flow, height, isTidal);
+  const isJudged = now - leading.t <= OLD_AFTER && !(lead === 'flow' && status === 'unconfirmed');
+  const currentHeight = height?.t >= leading.t - HOUR ? height : null;
+  const movement = isJudged ? movementOf({ flow, height: currentHeight }, lead) : NO_MOVEMENT;
   return {
-    latestCfs,
-    latestHeightFt,
-    latestAt,
+    latestCfs: flow?.value ?? null,
+    latestHeightFt: height?.value ?? null,
+    latestAt: hasValue(flow) ? flow.t : leading.t,
     heightAt: height?.t ?? null,
     medianCfsToday: flow ? medianCfs : null,
-    flowClass: judged ? classifyFlow(latestCfs, medianCfs) : 'unknown',
-    trend: judged ? trendBetween(flow ? 'flow' : 'height', main.earlier, main.value) : 'unknown',
-    risingFast: judged && risesFast(flow, height, latestAt),
-    status: main.status,
+    flowClass: isJudged && lead === 'flow' && !isTidal ? classOf(flow, medianCfs) : 'unknown',
+    trend: movement.trend,
+    risingFast: movement.risingFast && !isTidal,
+    risingSlowly: movement.risingSlowly && !isTidal,
+    status,
+    lead,
+    caveat: caveatOf(leading, isTidal),
+    otherCaveat: caveatOf(other, isTidal),
   };
 }

@@ -1,7 +1,8 @@
 // The API's gauge answers. Parsing turns their ISO times into epoch milliseconds.
 import { z } from 'zod';
-import { noticeSchema, siteIdSchema, wireTime } from '../schemas.js';
-import { STATUS_WORDS } from './condition.js';
+import { noticeSchema, siteIdSchema, wireTime, wordOr } from '../schemas.js';
+import { toIso } from '../time.js';
+import { CAVEAT_WORDS, STATUS_WORDS } from './condition.js';
 import { FLOW_CLASSES } from './flowClass.js';
 import { TRENDS } from './trend.js';
 
@@ -12,7 +13,33 @@ export const listOf = (isValid) => z.custom((list) => Array.isArray(list) && lis
 
 export const maybeNumbers = listOf((value) => value === null || typeof value === 'number');
 
-/** `timeZone` is an IANA name, such as America/Denver. */
+/** NOAA's flood categories, lowest first. */
+export const FLOOD_STAGES = ['action', 'minor', 'moderate', 'major'];
+
+/** The levels of the Weather Service's flood alerts, most serious first. */
+export const ALERT_LEVELS = ['emergency', 'warning', 'advisory', 'watch'];
+
+/** What a Gauge has in each field that an answer may leave out. */
+export const GAUGE_DEFAULTS = {
+  drainageSqMi: null,
+  belowDam: false,
+  lead: 'flow',
+  caveat: null,
+  otherCaveat: null,
+  risingSlowly: false,
+  floodCategory: null,
+  floodSeenAt: null,
+  floodAlert: null,
+  alertSeenAt: null,
+};
+
+const caveat = wordOr(Object.keys(CAVEAT_WORDS), null);
+
+/**
+ * A Gauge. `lead` says which of flow and height is the big number; `caveat` is that number's, and `otherCaveat`
+ * the other's. `floodSeenAt` and `alertSeenAt` are null while `floodCategory` and `floodAlert` are current, and
+ * otherwise the time of their last good check. `timeZone` is an IANA name, such as America/Denver.
+ */
 export const gaugeSchema = z.object({
   siteId: siteIdSchema,
   name: z.string(),
@@ -20,17 +47,43 @@ export const gaugeSchema = z.object({
   lon: z.number(),
   stateCd: z.string().nullable(),
   timeZone: z.string().nullable(),
+  drainageSqMi: maybeNumber.default(null),
+  belowDam: z.boolean().default(false),
   latestCfs: maybeNumber,
   latestHeightFt: maybeNumber,
   latestAt: wireTime,
   heightAt: wireTime.nullable(),
   medianCfsToday: maybeNumber,
-  flowClass: z.enum(FLOW_CLASSES),
-  trend: z.enum(TRENDS),
+  lead: wordOr(['flow', 'height'], 'flow'),
+  flowClass: wordOr(FLOW_CLASSES, 'unknown'),
+  trend: wordOr(TRENDS, 'unknown'),
   risingFast: z.boolean(),
-  status: z.enum(Object.keys(STATUS_WORDS)).nullable(),
+  risingSlowly: z.boolean().default(false),
+  status: wordOr(Object.keys(STATUS_WORDS), null),
+  caveat,
+  otherCaveat: caveat,
+  floodCategory: wordOr(FLOOD_STAGES, null),
+  floodSeenAt: wireTime.nullable().default(null),
+  floodAlert: wordOr(ALERT_LEVELS, null),
+  alertSeenAt: wireTime.nullable().default(null),
   fetchedAt: wireTime,
 });
+
+const TIME_FIELDS = new Set(['latestAt', 'heightAt', 'floodSeenAt', 'alertSeenAt', 'fetchedAt']);
+const WIRE_FIELDS = [...Object.keys(gaugeSchema.shape), 'source', 'distanceM'];
+
+/** A field of a Gauge as it is sent. */
+export function toWireField(gauge, field) {
+  const value = gauge[field] === undefined ? GAUGE_DEFAULTS[field] : gauge[field];
+  return TIME_FIELDS.has(field) ? toIso(value) : value;
+}
+
+/** A Gauge as it is sent, without whatever else the server keeps with it. */
+export function toWireGauge(gauge) {
+  const sent = {};
+  for (const field of WIRE_FIELDS) sent[field] = toWireField(gauge, field);
+  return sent;
+}
 
 export const gaugeListSchema = z.object({
   fetchedAt: wireTime,
@@ -46,7 +99,9 @@ export const gaugeDetailSchema = z.object({
   normals: z.array(z.object({ start: wireTime, p25: maybeNumber, p50: maybeNumber, p75: maybeNumber })),
 });
 
-/** `partial` marks hourly history that stands in for a chart that USGS could not give. */
+const changeSchema = z.object({ hours: z.number(), change: z.number(), t: wireTime });
+
+/** `changes` come from the true readings, as `changesOf` gives them. `partial` marks a chart that is not yet whole. */
 export const seriesSchema = z.object({
   siteId: siteIdSchema,
   start: wireTime,
@@ -54,6 +109,8 @@ export const seriesSchema = z.object({
   flow: maybeNumbers,
   height: maybeNumbers,
   temperature: maybeNumbers.default([]),
+  turbidity: maybeNumbers.default([]),
+  changes: z.record(z.string(), z.array(changeSchema)).default({}),
   provisional: z.boolean(),
   partial: z.boolean().default(false),
   fetchedAt: wireTime,

@@ -1,7 +1,7 @@
 // An entry's snapshot, `{cfs, heightFt, snapshotFinal}`, belongs to its moment, `{siteId, at}`.
 import { endOfSeries } from '../chart/readings.js';
 import { latestOf } from '../gauges/latest.js';
-import { isUnconfirmedDrop } from '../gauges/readings.js';
+import { isUnconfirmedDrop } from '../gauges/glitches.js';
 import { CHART_DAYS } from '../gauges/slots.js';
 import { DAY, floorTo, HOUR, MINUTE, nearestInTime, QUARTER_HOUR, utcDate } from '../time.js';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { areaOf } from '../geo.js';
-import { siteIdSchema, wireTime } from '../schemas.js';
+import { siteIdSchema, wireTime, wordOr } from '../schemas.js';
 import { LONGEST_DELAY_SECONDS } from './delay.js';
 import { weatherSchema } from './weather.js';
-import { hasAnyWord, wordsSchema } from './words.js';
+import { hasAnyWord, WORD_PAIRS, wordsSchema } from './words.js';
 
 /** Report ids and author keys. Letter case makes no difference to a UUID. */
 export const uuidSchema = z.guid('must be a UUID').toLowerCase();
@@ -41,7 +41,8 @@ export const newReportSchema = contentSchema
 export const reportSchema = contentSchema.extend({
   id: uuidSchema,
   areaLabel: z.string(),
-  // A condition that a later server adds must not cost an older phone the whole list.
+  // A word that a later server adds must not cost an older phone the whole list.
+  ...Object.fromEntries(WORD_PAIRS.map(({ field, words }) => [field, wordOr(words, null)])),
   weather: weatherSchema.nullable().catch(null),
   cfs: z.number().nullable(),
   heightFt: z.number().nullable(),

@@ -98,7 +98,7 @@ test('a gauge with no ordinary reading says why', async ({ page, app, stack }) =
   const cases = [
     [stale, /today’s medianUpdated .* · \d h ago · stale/],
     [silent, /Old readingUpdated \w{3} \d+, .* · 3 days ago · stale/],
-    [iced, /^[\d.]+ ftIced over/],
+    [iced, /^[\d.]+ ftIce at the gauge/],
     [dry, /^0 cfs.*Usually dry/],
     [heightOnly, /^[\d.]+ ftHeight only/],
     [risingFast, /Rising fast/],

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ageWords, conditionOf, headlineOf, trendWord } from '../../../rules/gauges/condition.js';
+import { ageWords, conditionOf, headlineOf, readAtOf } from '../../../rules/gauges/condition.js';
 import { displayName } from '../../../rules/gauges/names/index.js';
 import { formatDistance, formatMeasure } from '../../../rules/units.js';
 import { Tag } from '../ui/Tag.js';
@@ -40,7 +40,7 @@ export const GaugeRow = memo(function GaugeRow({
   const { river, place } = displayName(gauge.name);
   const condition = conditionOf(gauge, now);
   const headline = headlineOf(gauge);
-  const facts = [meters !== null && formatDistance(meters, units), ageWords(gauge.latestAt, now)].filter(
+  const facts = [meters !== null && formatDistance(meters, units), ageWords(readAtOf(gauge), now)].filter(
     Boolean,
   );
   const spoken = [
@@ -48,7 +48,7 @@ export const GaugeRow = memo(function GaugeRow({
     place,
     headline && formatMeasure(headline.param, headline.value, units),
     condition.word,
-    trendWord(condition),
+    condition.trendWord,
     ...tags.map((tag) => tag.title),
     ...facts,
   ];

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { trendWord } from '../../../rules/gauges/condition.js';
 import { Icon } from '../ui/Icon.js';
 import { Tag } from '../ui/Tag.js';
 import { Text } from '../ui/Text.js';
@@ -22,7 +21,7 @@ export function TrendArrow({ condition: { trend, risingFast } }) {
 
 /** The arrow with its word. A fast rise stands out. */
 export function TrendMark({ condition }) {
-  const word = trendWord(condition);
+  const word = condition.trendWord;
   if (!word) return null;
   if (condition.risingFast) return <Tag title={word} icon={ICONS.rising} tone="notice" />;
   return (

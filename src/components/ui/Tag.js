@@ -17,10 +17,11 @@ const useStyles = makeStyles((theme) => ({
   accent: { backgroundColor: theme.soft },
   muted: { backgroundColor: theme.soft },
   notice: { backgroundColor: theme.noticeGround },
+  danger: { backgroundColor: theme.dangerGround },
   title: { flexShrink: 1 },
 }));
 
-/** A word on a tinted ground. `tone` is accent, muted or notice. */
+/** A word on a tinted ground. `tone` is accent, muted, notice or danger. */
 export function Tag({ title, icon, tone = 'accent' }) {
   const styles = useStyles();
   return (

@@ -1,5 +1,6 @@
 import { chartContent } from '../../../rules/chart/content.js';
 import { layOutChart } from '../../../rules/chart/layout.js';
+import { GAUGE_DEFAULTS } from '../../../rules/gauges/schemas.js';
 import { QUARTER_HOUR } from '../../../rules/time.js';
 import { US_UNITS } from '../../../rules/units.js';
 
@@ -11,6 +12,7 @@ export const METRIC = { flowUnit: 'cms', heightUnit: 'm' };
 export const SEEDED = { seed: 6, numRuns: 150 };
 
 export const gaugeWith = (fields) => ({
+  ...GAUGE_DEFAULTS,
   siteId: '01646500',
   timeZone: 'America/New_York',
   latestCfs: null,

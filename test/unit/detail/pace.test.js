@@ -35,7 +35,7 @@ test('a stale or missing reading has no pace', () => {
 
 test('a span needs a reading within 30 minutes of its start', () => {
   const paceFrom = (early) => paceOf([{ t: NOW - 3 * HOUR - early, value: 1 }], { t: NOW, value: 5 });
-  assert.deepEqual(paceFrom(30 * MINUTE), [{ hours: 3, change: 4 }]);
+  assert.deepEqual(paceFrom(30 * MINUTE), [{ hours: 3, change: 4, t: NOW }]);
   assert.deepEqual(paceFrom(31 * MINUTE), []);
 });
 

@@ -33,7 +33,7 @@ test('a reading that cannot be ranked says why, and has no ratio', () => {
   assert.equal(standing(-40, 100), 'Reverse flow | running upstream');
   assert.equal(standing(40, null), 'Not ranked | no median for today');
   assert.equal(standing(null, null, { latestHeightFt: 3.2 }), 'Height only | no flow reading');
-  assert.equal(standing(null, 100, { status: 'ice' }), 'Iced over');
+  assert.equal(standing(null, 100, { status: 'ice' }), 'Ice at the gauge');
   assert.equal(standing(938, 668, { status: 'unconfirmed' }), 'Sudden drop, may be a sensor fault');
   assert.equal(standing(100, 100, { latestAt: NOW - 3 * DAY }), 'Old reading');
 });

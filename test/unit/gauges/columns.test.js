@@ -11,8 +11,10 @@ import {
   joinColumns,
   latestSchema,
 } from '../../../rules/gauges/columns.js';
-import { STATUS_WORDS } from '../../../rules/gauges/condition.js';
+import { CAVEAT_WORDS, STATUS_WORDS } from '../../../rules/gauges/condition.js';
+import { isNamedBelowDam } from '../../../rules/gauges/dams.js';
 import { classifyFlow, FLOW_CLASSES } from '../../../rules/gauges/flowClass.js';
+import { ALERT_LEVELS, FLOOD_STAGES } from '../../../rules/gauges/schemas.js';
 import { TRENDS } from '../../../rules/gauges/trend.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
 
@@ -38,6 +40,16 @@ const anyGauge = fc.record(
     trend: fc.constantFrom(...TRENDS),
     risingFast: fc.boolean(),
     status: fc.constantFrom(null, ...Object.keys(STATUS_WORDS)),
+    drainageSqMi: fc.constantFrom(null, 0.42, 12, 3100),
+    belowDam: fc.boolean(),
+    lead: fc.constantFrom('flow', 'height'),
+    risingSlowly: fc.boolean(),
+    caveat: fc.constantFrom(null, ...Object.keys(CAVEAT_WORDS)),
+    otherCaveat: fc.constantFrom(null, 'estimated'),
+    floodCategory: fc.constantFrom(null, ...FLOOD_STAGES),
+    floodSeenAt: fc.option(time),
+    floodAlert: fc.constantFrom(null, ...ALERT_LEVELS),
+    alertSeenAt: fc.option(time),
     fetchedAt: fc.constant(fetchedAt),
   },
   { noNullPrototype: true },
@@ -70,7 +82,7 @@ test('a damaged answer is refused, so no number lands on another gauge', () => {
   assert.equal(catalogSchema.safeParse({ ...overTheWire(encodeCatalog, gauges), names: [] }).success, false);
 });
 
-test('a national refresh takes 10 bytes a gauge, and the catalog 25', needsShared, () => {
+test('a national refresh takes 9 bytes a gauge, and the catalog 25', needsShared, () => {
   const read = (file) =>
     Papa.parse(readFileSync(sharedPath('rivers', 'national-2012-07', file), 'utf8'), { header: true }).data;
   const numberIn = (text) => (text === '' ? null : Number(text));
@@ -79,7 +91,7 @@ test('a national refresh takes 10 bytes a gauge, and the catalog 25', needsShare
   const draws = fc.sample(fc.noBias(fc.nat(9999)), { seed: 1, numRuns: rows.length });
 
   const gauges = rows.map((row, index) => {
-    const { name, lat, lon, state } = sites.get(row.site_no);
+    const { name, lat, lon, state, drainage_sq_mi: drainage } = sites.get(row.site_no);
     const latestCfs = numberIn(row.discharge_cfs);
     const latestAt = Date.parse(`${row.time_local}Z`);
     const median = latestCfs && Number((latestCfs * Math.exp(draws[index] / 2500 - 2)).toPrecision(3));
@@ -97,11 +109,17 @@ test('a national refresh takes 10 bytes a gauge, and the catalog 25', needsShare
       medianCfsToday: median,
       flowClass: classifyFlow(latestCfs, median),
       trend: TRENDS[draws[index] % 3],
+      risingSlowly: draws[index] % 60 === 2,
+      lead: latestCfs === null ? 'height' : 'flow',
+      floodCategory: FLOOD_STAGES[draws[index] % 97] ?? null,
+      floodAlert: ALERT_LEVELS[draws[index] % 41] ?? null,
+      drainageSqMi: numberIn(drainage),
+      belowDam: isNamedBelowDam(name),
     };
   });
   const bytesEach = (encode) =>
     gzipSync(JSON.stringify(encode({ gauges, fetchedAt }))).length / gauges.length;
   assert.ok(gauges.length > 9000);
-  assert.ok(bytesEach(encodeLatest) <= 10);
+  assert.ok(bytesEach(encodeLatest) <= 9);
   assert.ok(bytesEach(encodeCatalog) <= 25);
 });

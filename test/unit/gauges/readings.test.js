@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { chooseSensor, describeReadings, isUnconfirmedDrop } from '../../../rules/gauges/readings.js';
+import { isUnconfirmedDrop } from '../../../rules/gauges/glitches.js';
+import { chooseSensor, describeReadings } from '../../../rules/gauges/readings.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 
 const NOW = Date.UTC(2027, 0, 7, 12);

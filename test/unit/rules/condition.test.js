@@ -7,7 +7,6 @@ import {
   conditionOf,
   freshnessOf,
   headlineOf,
-  trendWord,
 } from '../../../rules/gauges/condition.js';
 import { classifyFlow } from '../../../rules/gauges/flowClass.js';
 import { TRENDS } from '../../../rules/gauges/trend.js';
@@ -40,13 +39,20 @@ test('a reading is stale past 2 hours and old past 24', () => {
 
 test('a stale reading keeps its class and loses its trend', () => {
   const flood = { latestCfs: 900, trend: 'rising', risingFast: true };
-  const ranked = { flowClass: 'veryHigh', word: 'Very high' };
-  assert.deepEqual(condition(flood), { ...ranked, freshness: 'fresh', trend: 'rising', risingFast: true });
+  const ranked = { flowClass: 'veryHigh', word: 'Very high', risingSlowly: false };
+  assert.deepEqual(condition(flood), {
+    ...ranked,
+    freshness: 'fresh',
+    trend: 'rising',
+    risingFast: true,
+    trendWord: 'Rising fast',
+  });
   assert.deepEqual(condition({ ...flood, age: 3 * HOUR }), {
     ...ranked,
     freshness: 'stale',
     trend: 'unknown',
     risingFast: false,
+    trendWord: null,
   });
 });
 
@@ -59,29 +65,29 @@ test('a normal reading that is three days old is gray, with its date', () => {
 test('age and trend are put into words', () => {
   assert.equal(ageWords(NOW - 2 * HOUR, NOW), '2 h ago');
   assert.equal(ageWords(NOW - 3 * HOUR, NOW), '3 h ago · stale');
-  assert.equal(trendWord(condition({ trend: 'falling' })), 'Falling');
-  assert.equal(trendWord(condition({ trend: 'rising', risingFast: true })), 'Rising fast');
-  assert.equal(trendWord(condition({ age: 3 * HOUR })), null);
+  assert.equal(condition({ trend: 'falling' }).trendWord, 'Falling');
+  assert.equal(condition({ trend: 'rising', risingFast: true }).trendWord, 'Rising fast');
+  assert.equal(condition({ age: 3 * HOUR }).trendWord, null);
 });
 
 test('a usually dry creek with no flow or a trickle is neither missing nor high', () => {
   for (const latestCfs of [0, 0.1]) {
     const { flowClass, word } = condition({ latestCfs, medianCfsToday: 0 });
     assert.deepEqual([flowClass, word], ['normal', 'Usually dry']);
-    assert.deepEqual(headlineOf(gauge({ latestCfs })), { param: 'flow', value: latestCfs });
+    assert.deepEqual(headlineOf(gauge({ latestCfs })), { param: 'flow', value: latestCfs, caveat: null });
   }
   assert.equal(condition({ latestCfs: 400, medianCfsToday: 0 }).word, 'Very high');
 });
 
 test('a gauge with height alone shows its height and keeps its trend', () => {
   const heightOnly = { latestCfs: null, trend: 'rising' };
-  assert.deepEqual(headlineOf(gauge(heightOnly)), { param: 'height', value: 3.2 });
+  assert.deepEqual(headlineOf(gauge(heightOnly)), { param: 'height', value: 3.2, caveat: null });
   const { flowClass, trend, word } = condition(heightOnly);
   assert.deepEqual([flowClass, trend, word], ['unknown', 'rising', 'Height only']);
 });
 
 test('a gauge with no class says why', () => {
-  assert.equal(condition({ latestCfs: null, status: 'ice' }).word, 'Iced over');
+  assert.equal(condition({ latestCfs: null, status: 'ice' }).word, 'Ice at gauge');
   assert.equal(condition({ latestCfs: -40 }).word, 'Reverse flow');
   assert.equal(condition({ medianCfsToday: null }).word, 'Not ranked');
   const silent = { latestCfs: null, latestHeightFt: null };

@@ -35,7 +35,10 @@ test("a time that is not today in the phone's zone shows its date, and another y
 
 test('when clocks go back, 1 AM comes twice, an hour apart, in a day of 25 hours', () => {
   const [first, second] = [at('2026-11-01T01:00:00-04:00'), at('2026-11-01T01:00:00-05:00')];
-  assert.deepEqual([first, second].map(formatClock), ['1:00 AM', '1:00 AM']);
+  assert.deepEqual(
+    [first, second].map((time) => formatClock(time)),
+    ['1:00 AM', '1:00 AM'],
+  );
   assert.equal(formatAge(first, second), '1 h ago');
   const midnight = startOfDay(second);
   assert.equal(midnight, at('2026-11-01T00:00:00-04:00'));
