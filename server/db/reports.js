@@ -76,7 +76,7 @@ export const createReportStore = (db) => ({
   /** Changes whenever `listInBox` would, and costs far less to read. */
   async versionOfBox(box, range) {
     const { text, values } = shownInBox(box, range);
-    const sql = `SELECT md5(string_agg(id::text || flag_count, '')) FROM (${text}) shown`;
+    const sql = `SELECT md5(string_agg(id::text || flag_count || (weather IS NULL), '')) FROM (${text}) shown`;
     return (await db.query(sql, values)).rows[0].md5;
   },
 
@@ -96,16 +96,20 @@ export const createReportStore = (db) => ({
     return rowCount === 1;
   },
 
-  /** Counts once for each flagger. The row lock keeps a deletion from slipping in between. */
-  async addFlag(id, flaggerHash) {
+  async addWeather(id, weather) {
+    await db.query('UPDATE reports SET weather = $2 WHERE id = $1 AND weather IS NULL', [id, weather]);
+  },
+
+  /** Counts once for each flagger and each address byte. The row lock keeps a deletion from slipping in between. */
+  async addFlag(id, flaggerHash, addressByte = null) {
     await db.query(
       `WITH added AS (
-         INSERT INTO report_flags (report_id, flagger_hash)
-         SELECT id, $2 FROM reports WHERE id = $1 FOR NO KEY UPDATE
+         INSERT INTO report_flags (report_id, flagger_hash, address_byte)
+         SELECT id, $2, $3 FROM reports WHERE id = $1 FOR NO KEY UPDATE
          ON CONFLICT DO NOTHING RETURNING report_id
        )
        UPDATE reports SET flag_count = flag_count + 1 FROM added WHERE id = report_id`,
-      [id, flaggerHash],
+      [id, flaggerHash, addressByte],
     );
   },
 

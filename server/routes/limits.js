@@ -1,12 +1,10 @@
-import { ipKeyGenerator, MemoryStore } from 'express-rate-limit';
+import { MemoryStore } from 'express-rate-limit';
 import { LRUCache } from 'lru-cache';
 import { HOUR, MINUTE } from '../../rules/time.js';
 import { Problem } from '../lib/errors.js';
+import { clientOf } from './address.js';
 
 const USUAL_REQUESTS_PER_MINUTE = 600;
-
-// An IPv6 client counts by its network. Unwrapping an IPv4 one first spares it that slow parse.
-const clientOf = ({ ip = '' }) => ipKeyGenerator(ip.replace(/^::ffff:(?=\d+\.)/, ''));
 
 function limiter(what, limit, windowMs) {
   const counts = new MemoryStore();

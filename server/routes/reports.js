@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { newReportSchema, uuidSchema } from '../../rules/reports/schemas.js';
+import { weatherSchema } from '../../rules/reports/weather.js';
 import { siteIdSchema } from '../../rules/schemas.js';
+import { publicClientOf } from './address.js';
 import { bboxParam, jsonBody, parse } from './parse.js';
 import { sendAnswer, sendJson } from './send.js';
 
@@ -26,10 +28,16 @@ export function reportsRoutes(router, { domain: { reports }, limits }) {
     sendJson(res.status(created ? 201 : 200), report);
   });
 
+  router.put('/reports/:id/weather', jsonBody, async (req, res) => {
+    const authorKey = authorKeyOf(req);
+    await reports.addWeather(req.params.id, authorKey, parse(weatherSchema, req.body ?? {}));
+    res.status(204).end();
+  });
+
   router.post('/reports/:id/flag', async (req, res) => {
     const authorKey = authorKeyOf(req);
     await limits.flag(req);
-    await reports.flag(req.params.id, authorKey);
+    await reports.flag(req.params.id, authorKey, publicClientOf(req));
     res.status(204).end();
   });
 

@@ -33,10 +33,14 @@ export function createMemoryStore() {
       return true;
     },
 
-    // A flagger's hash differs from report to report, so one set serves them all.
-    addFlag(id, flaggerHash) {
-      if (flaggers.has(flaggerHash) || !reports.has(id)) return;
-      flaggers.add(flaggerHash);
+    addWeather(id, weather) {
+      if (reports.has(id)) reports.get(id).weather ??= weather;
+    },
+
+    addFlag(id, flaggerHash, addressByte = null) {
+      const marks = [flaggerHash, addressByte].filter((mark) => mark !== null).map((mark) => `${id} ${mark}`);
+      if (marks.some((mark) => flaggers.has(mark)) || !reports.has(id)) return;
+      for (const mark of marks) flaggers.add(mark);
       reports.get(id).flagCount++;
     },
   };

@@ -44,6 +44,12 @@ export function createReports({ pool, now, responseCache, gauges, store = create
     throw new Problem('notFound', 'There is no report with this id.');
   }
 
+  async function findOwn(reportId, authorKey) {
+    const report = await findLive(reportId);
+    if (report.authorHash === hashOf(authorKey)) return report;
+    throw new Problem('forbidden', 'Only the install that posted a report can change or delete it.');
+  }
+
   return {
     /** Gives `{report, created}`. `beforeStore()` is awaited only for a report that is about to be stored. */
     async post(draft, authorKey, beforeStore) {
@@ -66,18 +72,24 @@ export function createReports({ pool, now, responseCache, gauges, store = create
         build: async () => toList(await store.listInBox(box, liveRange())),
       }),
 
-    async flag(reportId, authorKey) {
+    /** For weather that came after its report was sent. It never replaces any. */
+    async addWeather(reportId, authorKey, weather) {
+      const { id } = await findOwn(reportId, authorKey);
+      await store.addWeather(id, weather);
+      writes++;
+    },
+
+    /** Counts once for each install and each public `address`, so that reinstalling hides nothing. */
+    async flag(reportId, authorKey, address = null) {
       const { id } = await findLive(reportId);
+      const addressByte = address && hash('sha256', `${id}:${address}`, 'buffer')[0];
       // Hashed with the id, so that a flag cannot be tied to the install's reports or to its other flags.
-      await store.addFlag(id, hashOf(`${id}:${authorKey}`));
+      await store.addFlag(id, hashOf(`${id}:${authorKey}`), addressByte);
       writes++;
     },
 
     async remove(reportId, authorKey) {
-      const { id, authorHash } = await findLive(reportId);
-      if (authorHash !== hashOf(authorKey)) {
-        throw new Problem('forbidden', 'Only the install that posted a report can delete it.');
-      }
+      const { id } = await findOwn(reportId, authorKey);
       await store.remove(id);
       writes++;
     },

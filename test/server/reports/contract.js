@@ -132,6 +132,32 @@ export function testReportsContract(name, { url, world, clock }) {
     for (const unknown of [randomUUID(), 'no-such-id']) assert.equal((await me.flag(unknown)).status, 404);
   });
 
+  check('reinstalling at one public address flags once, and private addresses count by install', async () => {
+    // The ids are fixed, because two addresses share their byte for one report in 256.
+    async function countAfter(number, addresses) {
+      const id = `00000000-0000-4000-8000-00000000000${number}`;
+      await createInstall(url).post(draftAt({ lat: 44, lon: -110 }, { id }));
+      await Promise.all(addresses.map((address) => createInstall(url).flag(id, address)));
+      const reports = await createInstall(url).list({ bbox: '-110,44,-110,44' });
+      return reports.find((report) => report.id === id)?.flagCount ?? 'hidden';
+    }
+    assert.equal(await countAfter(1, ['203.0.113.7', '203.0.113.7', '::ffff:203.0.113.7']), 1);
+    assert.equal(await countAfter(2, ['2001:db8::1', '2001:db8::2', '2001:db8:0:1::3']), 1);
+    assert.equal(await countAfter(3, ['203.0.113.7', '203.0.113.8', '2001:db8::1']), 'hidden');
+    assert.equal(await countAfter(4, ['10.0.0.5', '10.0.0.5', '::ffff:10.0.0.5']), 'hidden');
+  });
+
+  check('weather can follow its report, from its author and only once', async (me) => {
+    const { id } = (await me.post(draftAt({ lat: 44, lon: -109 }))).body;
+    const listed = async () => (await me.list({ bbox: '-109,44,-109,44' }))[0].weather;
+    assert.equal((await createInstall(url).addWeather(id, WEATHER)).status, 403);
+    assert.equal((await me.addWeather(id, { ...WEATHER, condition: 'Buy now' })).status, 400);
+    assert.equal(await listed(), null);
+    assert.equal((await me.addWeather(id, WEATHER)).status, 204);
+    assert.equal((await me.addWeather(id, { ...WEATHER, tempC: 30 })).status, 204);
+    assert.deepEqual(await listed(), WEATHER);
+  });
+
   check('the limits say when to try again, and lift at that time', async (me) => {
     const waitOf = async (draft) => {
       const { status, headers, body } = await me.post(draft);

@@ -27,7 +27,13 @@ export function createInstall(url, key = randomUUID()) {
   return {
     key,
     post: (draft) => call(`${url}/reports`, { method: 'POST', headers, body: JSON.stringify(draft) }),
-    flag: (id) => call(`${url}/reports/${id}/flag`, { method: 'POST', headers }),
+    addWeather: (id, weather) =>
+      call(`${url}/reports/${id}/weather`, { method: 'PUT', headers, body: JSON.stringify(weather) }),
+    flag: (id, address = '127.0.0.1') =>
+      call(`${url}/reports/${id}/flag`, {
+        method: 'POST',
+        headers: { ...headers, 'X-Forwarded-For': address },
+      }),
     remove: (id) => call(`${url}/reports/${id}`, { method: 'DELETE', headers }),
     list: async (query) => (await call(`${url}/reports?${new URLSearchParams(query)}`)).body.reports,
   };
