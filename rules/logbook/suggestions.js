@@ -1,10 +1,7 @@
+import { findGauge } from '../gauges/gaugeList.js';
 import { gaugesNear } from '../gauges/nearby.js';
-import { searchGauges } from '../gauges/search.js';
 
 const SHORT_LIST = 8;
-const LONG_LIST = 30;
-// Enough to reach a favorite on the river with the most gauges.
-const SEARCH_DEPTH = 200;
 
 /** Leaves each gauge in the first group that has room for it, and drops the groups that end up empty. */
 function withoutRepeats(groups) {
@@ -25,16 +22,14 @@ const visitedGauges = (entries) =>
     .filter(({ siteId, gaugeName }) => siteId && gaugeName)
     .map(({ siteId, gaugeName }) => ({ siteId, name: gaugeName }));
 
-/** The gauges to offer for an entry, as `{title, gauges}` groups. `query` is '' until something is typed. */
-export function suggestGauges(query, { favorites, gauges, fix, entries }) {
-  if (query !== '') {
-    const matches = searchGauges(gauges, query, { near: fix, limit: SEARCH_DEPTH });
-    const favoriteIds = new Set(favorites.map(({ siteId }) => siteId));
-    return withoutRepeats([
-      { title: 'Favorites', candidates: matches.filter(({ siteId }) => favoriteIds.has(siteId)) },
-      { title: 'Matches', candidates: matches, limit: LONG_LIST },
-    ]);
-  }
+/** All that an entry can be at: the live gauges, and favorites that are off for the season. */
+export function pickableGauges(gauges, favorites) {
+  const silent = favorites.filter(({ siteId }) => !findGauge(gauges, siteId));
+  return silent.length > 0 ? [...gauges, ...silent] : gauges;
+}
+
+/** The gauges to offer for an entry before anything is typed, as `{title, gauges}` groups. */
+export function suggestGauges({ favorites, gauges, fix, entries }) {
   return withoutRepeats([
     { title: 'Favorites', candidates: favorites },
     { title: 'Nearby', candidates: fix ? gaugesNear(gauges, fix) : [], limit: SHORT_LIST },

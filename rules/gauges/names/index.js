@@ -25,3 +25,11 @@ export function fullName(rawName) {
   if (!place) return river;
   return /^[A-Z]/.test(place) ? `${river}, ${place}` : `${river} ${place}`;
 }
+
+const riverNames = new Map();
+
+/** "Pigeon River". Kept once worked out, since a map asks for it at every redraw. */
+export function riverName(rawName) {
+  if (!riverNames.has(rawName)) riverNames.set(rawName, displayName(rawName).river);
+  return riverNames.get(rawName);
+}

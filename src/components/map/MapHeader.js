@@ -1,58 +1,70 @@
-import { View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { prepareSearch } from '../../../rules/gauges/search.js';
 import { DataBanner } from '../gauges/DataBanner.js';
+import { SearchResults } from '../search/SearchResults.js';
+import { useSearch } from '../search/useSearch.js';
 import { SearchBox } from '../ui/SearchBox.js';
 import { makeStyles, MARGIN } from '../ui/theme.js';
 import { useBackButton } from '../ui/useBackButton.js';
 import { GaugesPending } from './GaugesPending.js';
-import { SearchResults } from './SearchResults.js';
-import { useSearch } from './useSearch.js';
 
 const useStyles = makeStyles((theme) => ({
   screen: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   searching: { backgroundColor: theme.background, pointerEvents: 'auto' },
   header: { gap: 8, paddingHorizontal: MARGIN, pointerEvents: 'box-none' },
+  results: { flex: 1, marginTop: 8 },
 }));
 
-/** The search box and banners at the top of the map. Search results take the map's place beneath them. */
-export function MapHeader({ gaugeData, banner, near, rows, visible, onPick, onLayout }) {
+/**
+ * The search box, the banners and then `children`, at the top of the map. Search results take the map's place
+ * beneath them, and stay while a gauge is open, so that Back returns to them.
+ */
+export function MapHeader({ gaugeData, banner, near, visible, onPick, onLayout, children, ...resultsProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { query, setQuery, matches, end } = useSearch(gaugeData.gauges, near);
-  useBackButton(visible && matches !== null, end);
+  const search = useSearch(gaugeData.gauges, near);
+  const { isActive } = search;
+  useBackButton(visible && isActive, search.end);
 
   function pick(gauge) {
-    end();
+    Keyboard.dismiss();
     onPick(gauge);
+  }
+
+  function pickLoneMatch() {
+    const matches = search.found?.results.flatMap((result) => result.matches);
+    if (matches?.length === 1 && !search.found.guess) pick(matches[0]);
   }
 
   return (
     // If this could collapse, a phone would move the search box as results appear, and close the keyboard.
     <View
       collapsable={false}
-      accessibilityViewIsModal={matches !== null}
-      style={[styles.screen, matches && styles.searching]}
+      accessibilityViewIsModal={isActive}
+      style={[styles.screen, isActive && styles.searching]}
     >
       <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + 12 }]}>
         <SearchBox
-          floating={!matches}
-          value={query}
-          onChangeText={setQuery}
-          onFocus={() => prepareSearch(gaugeData.gauges)}
-          onSubmitEditing={() => matches?.length === 1 && pick(matches[0])}
+          floating={!isActive}
+          value={search.query}
+          onChangeText={search.setQuery}
+          onFocus={search.prepare}
+          onSubmitEditing={pickLoneMatch}
         />
         <DataBanner {...banner} />
+        {!isActive && children}
       </View>
       <GaugesPending {...gaugeData} />
-      {matches && gaugeData.status === 'ready' && (
-        <SearchResults
-          query={query}
-          matches={matches}
-          complete={gaugeData.complete}
-          rows={rows}
-          onPick={pick}
-        />
+      {isActive && gaugeData.status === 'ready' && (
+        <KeyboardAvoidingView behavior="padding" style={styles.results}>
+          <SearchResults
+            search={search}
+            complete={gaugeData.complete}
+            isCovered={!visible}
+            onPick={pick}
+            {...resultsProps}
+          />
+        </KeyboardAvoidingView>
       )}
     </View>
   );
