@@ -1,9 +1,8 @@
 import configPlugins from 'expo/config-plugins.js';
+import { APP_ID, APP_SCHEME, GAUGE_PATH } from './rules/links.js';
 import { DARK, LIGHT } from './src/components/ui/colors.js';
 
-const { AndroidConfig } = configPlugins;
-
-const APP_ID = 'app.creekword';
+const { AndroidConfig, withAndroidManifest } = configPlugins;
 
 const LOCATION_TEXT =
   'Creekword uses your location to show gauges near you, and to check that you are at the water when you post a report. Your exact position stays on this phone.';
@@ -47,15 +46,43 @@ const withLargerStorage = AndroidConfig.BuildProperties.createBuildGradlePropsCo
   'withLargerStorage',
 );
 
+// Firebase would otherwise register every install with Google at launch, notifications or not.
+const FIREBASE_SWITCHES = [
+  'firebase_messaging_auto_init_enabled',
+  'firebase_data_collection_default_enabled',
+  'firebase_messaging_notification_delegation_enabled',
+  'firebase_analytics_collection_enabled',
+  'delivery_metrics_exported_to_big_query_enabled',
+];
+
+const withQuietFirebase = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(manifest.modResults);
+    for (const name of FIREBASE_SWITCHES) addMetaDataItemToMainApplication(application, name, 'false');
+    return manifest;
+  });
+
+const gaugeLinkFilter = (host) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host, pathPrefix: GAUGE_PATH }],
+});
+
 const setting = (name) => process.env[name]?.trim() || undefined;
+
+/** The server's host, where its address is https. Shared links point there. */
+function httpsHost() {
+  const url = URL.parse(setting('EXPO_PUBLIC_API_URL'));
+  return url?.protocol === 'https:' ? url.hostname : undefined;
+}
 
 function checkReleaseSettings() {
   const problems = ['GOOGLE_MAPS_IOS_KEY', 'GOOGLE_MAPS_ANDROID_KEY']
     .filter((name) => !setting(name))
     .map((name) => `${name} is not set.`);
-  if (URL.parse(setting('EXPO_PUBLIC_API_URL'))?.protocol !== 'https:') {
-    problems.push('EXPO_PUBLIC_API_URL must be the https address of your server.');
-  }
+  if (!httpsHost()) problems.push('EXPO_PUBLIC_API_URL must be the https address of your server.');
   if (problems.length > 0) throw new Error(['Cannot build a release:', ...problems].join('\n  '));
 }
 
@@ -63,11 +90,13 @@ export default function appConfig() {
   const isRelease = process.env.EAS_BUILD_PROFILE === 'production';
   if (isRelease) checkReleaseSettings();
   const mapKeys = { ios: setting('GOOGLE_MAPS_IOS_KEY'), android: setting('GOOGLE_MAPS_ANDROID_KEY') };
+  const googleServicesFile = setting('GOOGLE_SERVICES_JSON');
+  const host = httpsHost();
 
   return {
     name: 'Creekword',
     slug: 'creekword',
-    scheme: 'creekword',
+    scheme: APP_SCHEME,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -75,6 +104,9 @@ export default function appConfig() {
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      associatedDomains: host && [`applinks:${host}`],
+      // Lets a flood get through Focus.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         RCTAsyncStorageExcludeFromBackup: true,
@@ -84,6 +116,8 @@ export default function appConfig() {
     android: {
       package: APP_ID,
       allowBackup: false,
+      googleServicesFile,
+      intentFilters: host && [gaugeLinkFilter(host)],
       adaptiveIcon: {
         foregroundImage: './assets/icon-foreground.png',
         monochromeImage: './assets/icon-monochrome.png',
@@ -119,8 +153,13 @@ export default function appConfig() {
         // With no key at all Android crashes. With a wrong one, its base map is only blank.
         { iosGoogleMapsApiKey: mapKeys.ios, androidGoogleMapsApiKey: mapKeys.android ?? 'unset' },
       ],
+      ['expo-notifications', { icon: './assets/icon-monochrome.png', color: LIGHT.accent }],
+      withQuietFirebase,
       withLargerStorage,
     ],
-    extra: { hasGoogleMapsKey: { ios: Boolean(mapKeys.ios), android: Boolean(mapKeys.android) } },
+    extra: {
+      hasGoogleMapsKey: { ios: Boolean(mapKeys.ios), android: Boolean(mapKeys.android) },
+      hasGoogleServices: Boolean(googleServicesFile),
+    },
   };
 }

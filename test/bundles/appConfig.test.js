@@ -12,12 +12,14 @@ const UNSET = {
   EXPO_PUBLIC_API_URL: '',
   GOOGLE_MAPS_IOS_KEY: '',
   GOOGLE_MAPS_ANDROID_KEY: '',
+  GOOGLE_SERVICES_JSON: '',
 };
 const RELEASE = {
   EAS_BUILD_PROFILE: 'production',
   EXPO_PUBLIC_API_URL: 'https://api.creekword.test',
   GOOGLE_MAPS_IOS_KEY: 'ios-key',
   GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+  GOOGLE_SERVICES_JSON: 'google-services.json',
 };
 
 async function introspect(settings) {
@@ -33,10 +35,9 @@ async function introspect(settings) {
 }
 
 const nameOf = ({ $ }) => $['android:name'];
-const androidMapKey = ({ application }) =>
-  application['meta-data'].find((item) => nameOf(item) === 'com.google.android.geo.API_KEY').$[
-    'android:value'
-  ];
+const metaData = ({ application }, name) =>
+  application['meta-data'].find((item) => nameOf(item) === name).$['android:value'];
+const androidMapKey = (build) => metaData(build, 'com.google.android.geo.API_KEY');
 
 const release = await introspect(RELEASE);
 
@@ -52,7 +53,18 @@ test('iOS may ask for location while in use, and says why', () => {
   assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /gauges near you.*stays on this phone/);
   assert.match(infoPlist.NSMotionUsageDescription, /does not use motion/);
   assert.equal(infoPlist.UIBackgroundModes, undefined);
-  assert.deepEqual(Object.keys(entitlements), ['aps-environment']);
+  assert.deepEqual(Object.keys(entitlements).sort(), [
+    'aps-environment',
+    'com.apple.developer.associated-domains',
+    'com.apple.developer.usernotifications.time-sensitive',
+  ]);
+});
+
+test('Android can take pushes, and does not register with Google at launch', () => {
+  assert.equal(release.config.android.googleServicesFile, 'google-services.json');
+  assert.equal(release.config.extra.hasGoogleServices, true);
+  assert.equal(metaData(release, 'firebase_messaging_auto_init_enabled'), 'false');
+  assert.equal(metaData(release, 'firebase_data_collection_default_enabled'), 'false');
 });
 
 test('iOS has a scene manifest', () => {
@@ -90,14 +102,22 @@ test('saved data stays out of cloud backups, and has room on Android', () => {
   assert.equal(room.value, '64');
 });
 
-test('a release has its map keys and its link scheme, and allows no plain http', () => {
+test('a release has its map keys and its links, and allows no plain http', () => {
   const { infoPlist } = release.ios;
   assert.equal(infoPlist.GMSApiKey, 'ios-key');
   assert.equal(androidMapKey(release), 'android-key');
   assert.deepEqual(release.config.extra.hasGoogleMapsKey, { ios: true, android: true });
 
   const links = release.application.activity[0]['intent-filter'].flatMap((filter) => filter.data ?? []);
-  assert.deepEqual(links, [{ $: { 'android:scheme': 'creekword' } }]);
+  assert.deepEqual(links, [
+    { $: { 'android:scheme': 'creekword' } },
+    {
+      $: { 'android:scheme': 'https', 'android:host': 'api.creekword.test', 'android:pathPrefix': '/gauge/' },
+    },
+  ]);
+  assert.deepEqual(release.ios.entitlements['com.apple.developer.associated-domains'], [
+    'applinks:api.creekword.test',
+  ]);
   assert.deepEqual(infoPlist.CFBundleURLTypes, [{ CFBundleURLSchemes: ['creekword', 'app.creekword'] }]);
 
   assert.ok(Object.values(infoPlist.NSAppTransportSecurity).every((exception) => exception === false));
@@ -124,4 +144,5 @@ test('any other build needs no settings, and Android still gets the key entry th
   assert.deepEqual(development.config.extra.hasGoogleMapsKey, { ios: false, android: false });
   assert.equal(development.ios.infoPlist.GMSApiKey, undefined);
   assert.equal(androidMapKey(development), 'unset');
+  assert.equal(development.config.extra.hasGoogleServices, false);
 });

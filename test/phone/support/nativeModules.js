@@ -16,9 +16,23 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {
     executionEnvironment: 'bare',
-    expoConfig: { scheme: 'creekword', extra: { hasGoogleMapsKey: { ios: true, android: true } } },
+    expoConfig: {
+      scheme: 'creekword',
+      extra: {
+        hasGoogleMapsKey: { ios: true, android: true },
+        hasGoogleServices: true,
+        eas: { projectId: 'project-1' },
+      },
+    },
   },
 }));
+
+// jest-expo makes a new module at each lookup, which no test could then reach, and it plays Expo Go, which takes no pushes.
+const expoCore = jest.requireMock('expo-modules-core');
+const { requireNativeModule } = expoCore;
+const { pushDevice } = jest.requireActual('./pushDevice.js');
+expoCore.requireNativeModule = (name) =>
+  name === 'ExpoGo' ? null : (pushDevice.moduleNamed(name) ?? requireNativeModule(name));
 
 // FlashList draws no row until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -7,6 +7,8 @@ import { AndroidDateTimeField } from './AndroidDateTimeField.js';
 import { BaseMap } from './BaseMap.js';
 import { createFiles } from './files.js';
 import { IosDateTimeField } from './IosDateTimeField.js';
+import { createNotifications } from './notifications.js';
+import { sharing } from './sharing.js';
 
 export const createPhoneServices = ({ apiUrl = '' }) => ({
   backend: createBackend({ baseUrl: apiUrl.trim().replace(/\/+$/, '') }),
@@ -16,5 +18,7 @@ export const createPhoneServices = ({ apiUrl = '' }) => ({
   BaseMap,
   DateTimeField: Platform.select({ ios: IosDateTimeField, android: AndroidDateTimeField }),
   files: createFiles(),
+  notifications: createNotifications(),
+  sharing,
   openSettings: () => Linking.openSettings(),
 });

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
@@ -43,6 +44,8 @@ export function createNotifications() {
   }
 
   return {
+    isAvailable: Platform.OS === 'ios' || Constants.expoConfig.extra.hasGoogleServices,
+
     permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
