@@ -32,6 +32,14 @@ const trustProxy = z
   .refine(expressAccepts, 'must be the number of proxies in front of the server, or a list of their subnets')
   .default('loopback, linklocal, uniquelocal');
 
+const fingerprints = z
+  .string()
+  .transform((text) => text.toUpperCase().split(/[\s,]+/))
+  .refine(
+    (list) => list.every((print) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(print)),
+    'must be SHA-256 fingerprints such as AB:CD:…, with commas between them',
+  );
+
 const DATABASE_EXAMPLE = 'a PostgreSQL address such as postgres://user:password@localhost:5432/creekword';
 
 const environmentSchema = z.object({
@@ -51,6 +59,13 @@ const environmentSchema = z.object({
     'https://water.noaa.gov/resources/downloads/reports/nwps_all_gauges_report.csv',
   ),
   NWS_URL: address('https://api.weather.gov'),
+  PUSH_URL: address('https://exp.host/--/api/v2/push'),
+  EXPO_ACCESS_TOKEN: headerText().optional(),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be a team id and a bundle id, such as A1B2C3D4E5.app.creekword')
+    .optional(),
+  ANDROID_CERT_SHA256: fingerprints.optional(),
   CONTACT: headerText().optional(),
   TRUST_PROXY: trustProxy,
   REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(600),

@@ -5,6 +5,8 @@ import { FeedError } from '../lib/errors.js';
 const WORTH_RETRYING = new Set(['unreachable', 'serverError']);
 const FIRST_RETRY_DELAY = 200;
 const LONGEST_PAUSE = HOUR;
+// Enough for a refusal that lists a whole batch of push tokens.
+const LONGEST_ERROR_BODY = 32_000;
 
 /** An HTML page comes from a gateway or firewall, and not from the service. */
 export const isHtmlPage = ({ body }) => /^\s*</.test(body);
@@ -34,12 +36,12 @@ const failureOf = (service, response, body) =>
   new FeedError(service, kindOfStatus(response.status), {
     detail: `HTTP ${response.status}`,
     status: response.status,
-    body: body.slice(0, 1000),
+    body: body.slice(0, LONGEST_ERROR_BODY),
     retryAfterMs: retryAfterOf(response),
   });
 
 /**
- * The one way out to other services. `getJson(url, options)` and `getText(url, options)` take:
+ * The one way out to other services. `getJson(url, options)`, `getText` and `postJson(url, body, options)` take:
  * - `service`: its name in messages, such as 'USGS'
  * - `allowance`: from the request budget. Each try spends one request, and a 429 pauses the service.
  * - `timeoutMs`: for each try, body included
@@ -50,7 +52,7 @@ const failureOf = (service, response, body) =>
 export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
   const userAgent = settings.contact ? `Creekword/1.0 (${settings.contact})` : 'Creekword/1.0';
 
-  async function download(url, { service, headers, timeoutMs = 30 * SECOND }) {
+  async function download(url, { service, method, body, headers, timeoutMs = 30 * SECOND }) {
     if (shutdown.aborted) throw new FeedError(service, 'aborted');
     const request = new AbortController();
     const abort = () => request.abort(new FeedError(service, shutdown.aborted ? 'aborted' : 'timeout'));
@@ -58,6 +60,8 @@ export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
     shutdown.addEventListener('abort', abort);
     try {
       const response = await fetch(url, {
+        method,
+        body,
         headers: { 'User-Agent': userAgent, ...headers },
         // A redirect could hand our key to another host.
         redirect: 'manual',
@@ -104,5 +108,13 @@ export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
     }
   }
 
-  return { getJson, getText };
+  const postJson = (url, body, { headers, ...options }) =>
+    getJson(url, {
+      ...options,
+      method: 'POST',
+      body: JSON.stringify(body),
+      headers: { 'Content-Type': 'application/json', ...headers },
+    });
+
+  return { getJson, getText, postJson };
 }

@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { siteIdSchema } from '../../rules/schemas.js';
 import { Problem } from '../lib/errors.js';
 
-const MAX_BODY_KB = 8;
-
 /** Words for the faults that a schema does not word itself. They follow the field's name. */
 function wordFault(issue) {
   if (issue.input === undefined) return 'is required';
@@ -55,14 +53,16 @@ export const bboxParam = z
 
 export const siteParams = z.object({ siteId: siteIdSchema });
 
-// Every body is JSON, so one sent without its Content-Type is read all the same.
-const readJson = json({ limit: `${MAX_BODY_KB}kb`, type: () => true });
-
 /** Middleware that reads a JSON body into `req.body`. */
-export function jsonBody(req, res, next) {
-  readJson(req, res, (error) => {
-    if (!error) next();
-    else if (error.status === 413) next(new Problem('tooLarge', `The body is over ${MAX_BODY_KB} kB.`));
-    else next(new Problem('badInput', 'The body must be a JSON object, in UTF-8.'));
-  });
+export function jsonBodyUpTo(kilobytes) {
+  // Every body is JSON, so one sent without its Content-Type is read all the same.
+  const readJson = json({ limit: `${kilobytes}kb`, type: () => true });
+  return (req, res, next) =>
+    readJson(req, res, (error) => {
+      if (!error) next();
+      else if (error.status === 413) next(new Problem('tooLarge', `The body is over ${kilobytes} kB.`));
+      else next(new Problem('badInput', 'The body must be a JSON object, in UTF-8.'));
+    });
 }
+
+export const jsonBody = jsonBodyUpTo(8);

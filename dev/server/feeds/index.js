@@ -6,6 +6,7 @@ import { createNoaaGauges } from './nwps/gauges.js';
 import { nwpsService } from './nwps/index.js';
 import { createAlerts } from './nws/alerts.js';
 import { nwsService } from './nws/index.js';
+import { ACCESS_TOKEN, createPushService, PUSH_PATH } from './push.js';
 import { createFaults } from './shared/faults.js';
 import { readRequest, send } from './shared/http.js';
 import { json, Refusal } from './shared/replies.js';
@@ -54,7 +55,8 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
     log('foreign', readRequest(req));
     return send(req, res, json({ error: 'This is another host' }, 404));
   });
-  const app = express().disable('x-powered-by');
+  const push = createPushService({ now });
+  const app = express().disable('x-powered-by').use(PUSH_PATH, push.routes);
   const main = await listen(app, { port });
   const foreign = await listen(foreignApp);
   const faults = createFaults({ services, foreignUrl: foreign.url });
@@ -82,13 +84,16 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
       NWPS_URL: `${url}/nwps/v1`,
       NWPS_GAUGES_CSV_URL: `${url}/resources/downloads/reports/nwps_all_gauges_report.csv`,
       NWS_URL: url,
+      PUSH_URL: url + PUSH_PATH,
+      EXPO_ACCESS_TOKEN: ACCESS_TOKEN,
     },
     requests,
+    push,
     setFault: faults.set,
     setAlerts: alerts.set,
     setForecast: noaaGauges.setForecast,
     /** Undoes every setFault, setAlerts and setForecast. */
-    reset: () => [faults, alerts, noaaGauges].forEach((part) => part.reset()),
+    reset: () => [faults, alerts, noaaGauges, push].forEach((part) => part.reset()),
     async close() {
       main.close();
       foreign.close();

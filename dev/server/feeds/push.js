@@ -17,7 +17,11 @@ const refusal = (status, code, details) => ({
 });
 
 // As at the real service, the message gives away the token.
-const failedItem = (error, token) => ({ status: 'error', message: `${error}: "${token}"`, details: { error } });
+const failedItem = (error, token) => ({
+  status: 'error',
+  message: `${error}: "${token}"`,
+  details: { error },
+});
 
 export function createPushService({ now }) {
   const requests = [];
@@ -64,7 +68,10 @@ export function createPushService({ now }) {
     if (!Array.isArray(ids)) return refusal(400, 'VALIDATION_ERROR');
     if (ids.length > MAX_RECEIPTS) return refusal(400, 'PUSH_TOO_MANY_RECEIPTS');
     const kept = ids.filter((id) => now() - receipts.get(id)?.at <= DAY);
-    return { status: 200, body: { data: Object.fromEntries(kept.map((id) => [id, receipts.get(id).receipt])) } };
+    return {
+      status: 200,
+      body: { data: Object.fromEntries(kept.map((id) => [id, receipts.get(id).receipt])) },
+    };
   }
 
   const routes = Router().use(json({ limit: '1mb' }));

@@ -18,13 +18,15 @@ CREATE TABLE subscriptions (
   launched_on date NOT NULL
 ) WITH (fillfactor = 70);
 
+-- In the order in which they are sent.
+CREATE TYPE push_kind AS ENUM ('warning', 'category', 'level', 'range');
+
 -- The outbox. A push waits here until Expo gives it a ticket, and then until its receipt is read.
 CREATE TABLE pushes (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   subscription_id integer NOT NULL REFERENCES subscriptions ON DELETE CASCADE,
   site_id text NOT NULL,
-  kind text NOT NULL,
-  urgency smallint NOT NULL,
+  kind push_kind NOT NULL,
   title text NOT NULL,
   body text NOT NULL,
   queued_at timestamptz NOT NULL,
@@ -34,5 +36,5 @@ CREATE TABLE pushes (
   sent_to text
 );
 CREATE INDEX ON pushes (subscription_id);
-CREATE INDEX ON pushes (urgency DESC, id) WHERE ticket IS NULL;
+CREATE INDEX ON pushes (kind, id) WHERE ticket IS NULL;
 CREATE INDEX ON pushes (tried_at) WHERE ticket IS NOT NULL;

@@ -1,0 +1,82 @@
+// Empties the outbox into Expo's push service, and reads the receipts.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY, HOUR, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
+import { deletePushes, purgePushes, readDuePushes, readDueTickets, recordTries } from '../../db/pushes.js';
+import { deleteByTokens } from '../../db/subscriptions.js';
+import { EXPO, MESSAGES_PER_SECOND, RECEIPTS_PER_REQUEST } from '../../feeds/expoPush.js';
+import { FeedError } from '../../lib/errors.js';
+
+const PUSH_LIFETIME = 3 * HOUR;
+const RECEIPT_READY_AFTER = QUARTER_HOUR;
+const RECEIPT_KEPT = DAY;
+
+const CHANNEL_BY_KIND = { range: 'range', level: 'level', category: 'floods', warning: 'floods' };
+const CREDENTIAL_FAULTS = ['InvalidCredentials', 'MismatchSenderId'];
+
+function toMessage({ id, token, siteId, kind, title, body, queuedAt }, now) {
+  // A push that is sent twice shows once. It replaces no other, which could be worse news.
+  const tag = `push-${id}`;
+  return {
+    to: token,
+    title,
+    body,
+    data: { siteId },
+    ttl: Math.max(1, Math.floor((Math.min(queuedAt, now) + PUSH_LIFETIME - now) / SECOND)),
+    priority: 'high',
+    sound: 'default',
+    channelId: CHANNEL_BY_KIND[kind],
+    interruptionLevel: kind === 'range' ? 'active' : 'time-sensitive',
+    collapseId: tag,
+    tag,
+  };
+}
+
+const stays = ({ result, ticket }) => Boolean(ticket) || result === 'tryLater';
+
+/** `send` and `readReceipts` are jobs. Each does one round, and asks to run again while there is more. */
+export function createSender({ pool, expoPush, logger, now }) {
+  /** Acts on the Outcome that each push carries. A fault that the operator should see fails the job. */
+  async function settle(pushes) {
+    const tries = pushes.filter(stays).map(({ id, token, ticket }) => ({ id, token, ticket }));
+    const endedIds = pushes.filter((push) => !stays(push)).map(({ id }) => id);
+    const deadTokens = pushes.filter(({ result }) => result === 'deadToken').map(({ token }) => token);
+    await recordTries(pool, tries, now());
+    await deletePushes(pool, endedIds);
+    await deleteByTokens(pool, deadTokens);
+
+    const lost = pushes.filter(({ result }) => result === 'lost');
+    const codes = [...new Set(lost.map(({ code }) => code))];
+    if (lost.length > 0) logger.warn({ count: lost.length, codes }, 'Pushes were not delivered');
+    const badCredentials = codes.find((code) => CREDENTIAL_FAULTS.includes(code));
+    if (badCredentials) throw new FeedError(EXPO, 'refused', { detail: badCredentials });
+    const failed = pushes.find(({ failure }) => failure);
+    if (failed) throw failed.failure;
+  }
+
+  return {
+    async send() {
+      const limit = MESSAGES_PER_SECOND;
+      const due = await readDuePushes(pool, { limit, lifetimeMs: PUSH_LIFETIME, now: now() });
+      if (due.length === 0) return undefined;
+      const paced = sleep((due.length / limit) * SECOND);
+      const outcomes = await expoPush.send(due.map((push) => toMessage(push, now())));
+      await settle(due.map((push, at) => ({ ...push, ...outcomes[at] })));
+      await paced;
+      return due.length === limit ? { againInMs: 0 } : undefined;
+    },
+
+    async readReceipts() {
+      const limit = RECEIPTS_PER_REQUEST;
+      const due = await readDueTickets(pool, { limit, waitMs: RECEIPT_READY_AFTER, now: now() });
+      if (due.length === 0) return undefined;
+      const receipts = await expoPush.receipts(due.map(({ ticket }) => ticket));
+      // A receipt uses up its ticket, so one that says to try later puts the push back in the queue.
+      const withReceipt = (push, receipt) => (receipt ? { ...push, ...receipt, ticket: null } : push);
+      await settle(due.map((push) => withReceipt(push, receipts[push.ticket])));
+      return due.length === limit ? { againInMs: 0 } : undefined;
+    },
+
+    purge: (time) =>
+      purgePushes(pool, { unsentBefore: time - PUSH_LIFETIME, sentBefore: time - RECEIPT_KEPT }),
+  };
+}
