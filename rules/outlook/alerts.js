@@ -1,3 +1,4 @@
+import { ALERT_LEVELS } from '../gauges/schemas.js';
 import { MINUTE } from '../time.js';
 
 export const ALERTS_KEPT = 2 * MINUTE;
@@ -7,6 +8,10 @@ const CHECK_TOO_OLD_AFTER = 15 * MINUTE;
 export const endOfAlert = (alert) => alert.ends ?? alert.expires;
 
 export const activeAlerts = (alerts, now) => alerts.filter((alert) => now < endOfAlert(alert));
+
+/** The most serious first, and of those the one that lasts longest. */
+export const byGravity = (a, b) =>
+  ALERT_LEVELS.indexOf(a.level) - ALERT_LEVELS.indexOf(b.level) || endOfAlert(b) - endOfAlert(a);
 
 /** Whether a check can still vouch that there are no other alerts. */
 export const isCheckCurrent = (checkedAt, now) => now - checkedAt <= CHECK_TOO_OLD_AFTER;

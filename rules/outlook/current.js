@@ -1,8 +1,9 @@
 // What the phone may still claim of an outlook or an alert check, which can be saved copies of any age.
+import { STALE_AFTER } from '../gauges/condition.js';
 import { DAY } from '../time.js';
-import { activeAlerts, isCheckCurrent } from './alerts.js';
+import { byGravity, isCheckCurrent } from './alerts.js';
 import { currentFloodCategory, forecastAhead } from './forecast.js';
-import { OUTLOOK_PARTS } from './schemas.js';
+import { FLOOD_STAGES, OUTLOOK_PARTS } from './schemas.js';
 
 const RAIN_LAPSES_AFTER = 2 * DAY;
 
@@ -21,6 +22,7 @@ export function keepSavedParts(answer, saved) {
     if (!isUnknown || answer[part] !== null) continue;
     kept[part] = saved[part];
     if (part === 'floodCategory') kept.floodCategoryAt = saved.floodCategoryAt;
+    if (part === 'floodStages') kept.floodFlows = answer.floodFlows ?? saved.floodFlows;
   }
   return kept;
 }
@@ -29,23 +31,54 @@ function newestOf(upstreamGauge, listed) {
   return listed?.latestAt >= upstreamGauge.latestAt ? { ...upstreamGauge, ...listed } : upstreamGauge;
 }
 
+/** The points still ahead. `start` is the last that NOAA measured or expected before them. */
+function currentForecast(forecast, now) {
+  const ahead = forecastAhead(forecast, now);
+  if (!ahead) return null;
+  const passed = forecast.points.findLast(({ t }) => t <= now);
+  const { observed = null } = forecast;
+  return { ...ahead, start: passed && !(observed?.t >= passed.t) ? passed : observed };
+}
+
+function lastFloodOf({ lastFlood = null, floodCategory, floodCategoryAt }) {
+  return FLOOD_STAGES.includes(floodCategory) && !(lastFlood?.at >= floodCategoryAt)
+    ? { category: floodCategory, at: floodCategoryAt }
+    : lastFlood;
+}
+
+function forecastStateOf(answer, forecast, { failed, now }) {
+  if (forecast) return 'ready';
+  if (!answer) return failed ? 'notChecked' : 'checking';
+  if (answer.pending.includes('forecast'))
+    return failed || now - answer.checkedAt > STALE_AFTER ? 'notChecked' : 'checking';
+  return answer.forecast || answer.failed.includes('forecast') ? 'notChecked' : 'none';
+}
+
 /**
- * The parts of an outlook, which can be null, that still hold. `unchecked` names those that are missing because
- * their service failed or is slow. `findGauge(siteId)` gives the map's reading of an upstream gauge, in case it is newer.
+ * An outlook, which can be null, with only the parts that still hold, and:
+ * - `forecastState`: 'ready', 'none', 'checking' or 'notChecked'.
+ * - `lapsedPoints`: those of the forecast that are no longer shown.
+ * - `lastFlood`: the flood category that was last seen, once there is no current one.
+ * - `unchecked`: the parts that are missing because their service failed or is slow.
+ *
+ * `findGauge(siteId)` gives the map's reading of an upstream gauge, in case it is newer.
  */
-export function currentOutlook(answer, { failed, findGauge, now }) {
+export function currentOutlook(answer, { failed = false, findGauge, now }) {
   const outlook = answer ?? NO_OUTLOOK;
   const parts = {
-    forecast: forecastAhead(outlook.forecast, now),
+    forecast: currentForecast(outlook.forecast, now),
     floodStages: outlook.floodStages,
     floodCategory: currentFloodCategory(outlook, now),
     rain: outlook.rain && now - outlook.rain.at <= RAIN_LAPSES_AFTER ? outlook.rain : null,
-    upstream: outlook.upstream?.map((gauge) => newestOf(gauge, findGauge(gauge.siteId))) ?? null,
+    upstream: outlook.upstream?.map((gauge) => newestOf(gauge, findGauge?.(gauge.siteId))) ?? null,
   };
   const failedParts = failed ? OUTLOOK_PARTS : [...outlook.failed, ...outlook.pending];
   return {
+    ...outlook,
     ...parts,
-    checkedAt: outlook.checkedAt,
+    forecastState: forecastStateOf(answer, parts.forecast, { failed, now }),
+    lapsedPoints: outlook.forecast?.points.filter(({ t }) => !parts.forecast || t <= now) ?? [],
+    lastFlood: parts.floodCategory ? null : lastFloodOf(outlook),
     unchecked: failedParts.filter((part) => parts[part] === null),
   };
 }
@@ -57,11 +90,15 @@ function checkStateOf(answer, { failed, checking, now }) {
 }
 
 /**
- * `{alerts, state, checkedAt}`. `state` is 'checked', 'checking' or 'notChecked', and only the first means that
- * there are no other alerts. A saved alert holds until it ends, whatever the state.
+ * `{alerts, state, checkedAt}`. `state` is 'checked', 'checking' or 'notChecked', and only the first means
+ * that `alerts` are in force and there are no others. Otherwise they are those of the last check, however old.
  */
-export const currentAlerts = (answer, check) => ({
-  alerts: answer ? activeAlerts(answer.alerts, check.now) : [],
-  state: checkStateOf(answer, check),
-  checkedAt: answer?.checkedAt ?? null,
-});
+export function currentAlerts(answer, check) {
+  const state = checkStateOf(answer, check);
+  const asOf = state === 'checked' ? check.now : answer?.checkedAt;
+  return {
+    alerts: (answer?.alerts ?? []).filter(({ ends }) => ends === null || ends > asOf).sort(byGravity),
+    state,
+    checkedAt: answer?.checkedAt ?? null,
+  };
+}

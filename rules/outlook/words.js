@@ -1,15 +1,13 @@
 // What is coming, in words. None of them calls a river safe. A line is `{title, detail}`.
 import { STALE_AFTER } from '../gauges/condition.js';
-import { currentOf } from '../gauges/latest.js';
-import { trendBetween } from '../gauges/trend.js';
 import { formatWeekday, isToday } from '../timeText.js';
 import { formatMeasure, formatRain } from '../units.js';
 import { formatGaugeMoment } from '../zoneText.js';
 import { endOfAlert } from './alerts.js';
-import { crestAhead } from './forecast.js';
 import { FLOOD_STAGES } from './schemas.js';
+import { momentWords } from './when.js';
 
-const STAGE_NAMES = {
+export const STAGE_NAMES = {
   action: 'Action',
   minor: 'Minor flood',
   moderate: 'Moderate flood',
@@ -24,11 +22,13 @@ export const CATEGORY_WORDS = {
   major: 'Major flooding',
 };
 
-const DIRECTIONS = {
-  rising: { verb: 'Rising to', timing: 'By' },
-  falling: { verb: 'Falling to', timing: 'By' },
-  steady: { verb: 'Forecast to stay near', timing: 'Through' },
+export const LEVEL_WORDS = {
+  emergency: 'Flood emergency',
+  warning: 'Flood warning',
+  advisory: 'Flood advisory',
+  watch: 'Flood watch',
 };
+
 const PART_WORDS = { forecast: 'river forecast', rain: 'rain', upstream: 'upstream gauges' };
 
 /** `[{name, value}]`, lowest first. */
@@ -41,45 +41,6 @@ export const namedStages = (floodStages) =>
 function formatAhead(time, now, gaugeZone) {
   const moment = formatGaugeMoment(time, now, gaugeZone);
   return isToday(time, now) ? `${moment} today` : `${formatWeekday(time)}, ${moment}`;
-}
-
-/** "3,590 cfs (7.50 ft)", or whichever of the two the point has. */
-function formatLevel(point, units) {
-  const [first, second] = ['flow', 'height']
-    .filter((param) => point[param] !== null)
-    .map((param) => formatMeasure(param, point[param], units));
-  return second ? `${first} (${second})` : first;
-}
-
-/** The point that sums a forecast up: its crest if one is ahead, else its end. */
-function keyPointOf(forecast, gauge, now) {
-  const crest = crestAhead(forecast, now);
-  const param = crest.flow === null ? 'height' : 'flow';
-  const known = forecast.points.filter((point) => point[param] !== null);
-  const level = currentOf(gauge, param, now)?.value ?? known[0][param];
-  const isPassed = level > crest[param];
-  const climbsToIt = !crest.isFirst || trendBetween(param, level, crest[param]) === 'rising';
-  if (climbsToIt && !crest.isLast) return { ...crest, verb: 'Crest of', isPassed };
-  const end = known.at(-1);
-  const direction = trendBetween(param, level, end[param]);
-  // A forecast that only climbs, but starts far under the river, has been overtaken: it predicts no fall.
-  if (crest.isLast && !crest.isFirst && direction === 'falling') return { ...end, verb: 'High of', isPassed };
-  return { ...end, ...DIRECTIONS[direction] };
-}
-
-/** For a forecast that has points ahead. */
-export function forecastLine({ forecast, floodStages }, { gauge, units, now }) {
-  const point = keyPointOf(forecast, gauge, now);
-  const when = formatAhead(point.t, now, gauge.timeZone);
-  const stage = namedStages(floodStages).findLast(
-    ({ value }) => point.height !== null && point.height >= value,
-  );
-  const detail = [
-    `${point.timing ?? 'Expected'} ${when}${stage ? `, in ${stage.name.toLowerCase()} stage` : ''}.`,
-    point.isPassed && 'The latest reading is already higher.',
-    `NOAA forecast, issued ${formatAhead(forecast.issuedAt, now, gauge.timeZone)}.`,
-  ];
-  return { title: `${point.verb} ${formatLevel(point, units)}`, detail: detail.filter(Boolean).join(' ') };
 }
 
 export function categoryLine({ floodCategory, floodStages }, { units }) {
@@ -106,6 +67,16 @@ export function uncheckedWords({ unchecked }) {
   return parts.length > 0 ? `Unavailable right now: ${parts.join(', ')}.` : null;
 }
 
+/** The Weather Service sends an emergency under the name of an ordinary warning. */
+export const alertTitle = ({ event, level }) =>
+  level === 'emergency' ? event.replace(/( (Warning|Statement|Emergency))?$/, ' Emergency') : event;
+
+/** "until Sun 11 AM", "from Fri 6 AM" or "until further notice". `view` is what `momentWords` takes. */
+export function alertWhen({ onset, ends }, view) {
+  if (onset > view.now) return `from ${momentWords(onset, view)}`;
+  return ends === null ? 'until further notice' : `until ${momentWords(ends, view)}`;
+}
+
 /** "Until 6:00 PM today", with its start if that is still ahead. */
 export function alertPeriod(alert, now, gaugeZone) {
   const end = formatAhead(endOfAlert(alert), now, gaugeZone);
@@ -124,7 +95,7 @@ export const alertStory = ({ description, headline }) =>
   );
 
 /** The distinct events among some alerts, most serious first. */
-export const eventsOf = (alerts) => [...new Set(alerts.map(({ event }) => event))];
+export const eventsOf = (alerts) => [...new Set(alerts.map(alertTitle))];
 
 /** What the last look for flood alerts can vouch for. */
 export function alertCheckWords({ alerts, state, checkedAt }, now, gaugeZone) {

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { categoryLine, forecastLine, rainLine } from '../../../rules/outlook/words.js';
+import { categoryLine, rainLine } from '../../../rules/outlook/words.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { GaugeRow } from '../gauges/GaugeRow.js';
 import { Section } from '../ui/Section.js';
@@ -7,7 +7,7 @@ import { IconLine } from './IconLine.js';
 
 /** The forecast, the rain and the gauges upstream, as far as the `currentOutlook` has them. */
 export const Outlook = memo(function Outlook({ outlook, gauge, units, now, onOpenGauge }) {
-  const { forecast, floodCategory, rain, upstream, checkedAt } = outlook;
+  const { floodCategory, rain, upstream, checkedAt } = outlook;
   const view = { gauge, units, now };
   return (
     <>
@@ -16,7 +16,6 @@ export const Outlook = memo(function Outlook({ outlook, gauge, units, now, onOpe
         title="What’s coming"
         aside={checkedAt && `checked ${formatMoment(checkedAt, now)}`}
       >
-        {forecast && <IconLine icon="analytics-outline" {...forecastLine(outlook, view)} />}
         {floodCategory && <IconLine icon="water-outline" {...categoryLine(outlook, view)} />}
         {rain && <IconLine icon="rainy-outline" {...rainLine(outlook, view)} />}
       </Section>

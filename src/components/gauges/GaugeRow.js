@@ -2,36 +2,72 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ageWords, conditionOf, headlineOf, readAtOf } from '../../../rules/gauges/condition.js';
 import { displayName } from '../../../rules/gauges/names/index.js';
-import { formatDistance, formatMeasure } from '../../../rules/units.js';
-import { Tag } from '../ui/Tag.js';
+import { formatReading } from '../../../rules/gauges/readingWords.js';
+import { judgeGauge } from '../../../rules/judgment/index.js';
+import { formatDistance } from '../../../rules/units.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { ClassDot } from './ClassDot.js';
+import { JudgmentLine } from './JudgmentLine.js';
 import { Measure } from './Measure.js';
-import { TrendArrow, TrendMark } from './TrendMark.js';
+import { TrendArrow } from './TrendMark.js';
 
-const NO_TAGS = [];
+const NO_FACTS = [];
 // Large text leaves no room for a name beside its reading, which then goes beneath.
 const SIDE_BY_SIDE_FROM_WIDTH = 270;
+const DOT_COLUMN = 20;
 
 const styles = StyleSheet.create({
-  row: { gap: 8, paddingVertical: 12 },
-  main: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  names: { flex: 1 },
-  reading: { alignItems: 'flex-end', maxWidth: '45%' },
-  wrapping: { flexWrap: 'wrap' },
-  ownLine: { flexGrow: 1, minWidth: '70%', maxWidth: '100%' },
-  word: { textAlign: 'right' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginLeft: 22 },
+  withAction: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
+  row: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  main: { flexDirection: 'row' },
+  dot: { width: DOT_COLUMN, height: 24, justifyContent: 'center' },
+  columns: { flex: 1, flexDirection: 'row', columnGap: 8 },
+  stacked: { flexDirection: 'column' },
+  names: { flexGrow: 1, flexShrink: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 5, minHeight: 24 },
+  inline: { flexDirection: 'row' },
+  shrinks: { flexShrink: 1 },
+  fixed: { flexShrink: 0, maxWidth: '100%' },
+  reading: { alignItems: 'flex-end', maxWidth: '50%' },
+  standing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: DOT_COLUMN },
+  judgment: { flex: 1 },
 });
 
-/** A gauge in any list. `meters` is its distance, `tags` are props of Tags, and a child goes under the reading. */
+/** Where the gauge is, and `facts` such as its age: on one line if `inline`, where the place gives way. */
+function Whereabouts({ place, facts, isFresh, inline, placeLines }) {
+  return (
+    <View style={inline && styles.inline}>
+      {Boolean(place) && (
+        <Text variant="caption" color="muted" numberOfLines={placeLines} style={styles.shrinks}>
+          {inline ? place.replace(/, [A-Z]{2}$/, '') : place}
+        </Text>
+      )}
+      <Text variant="caption" color={isFresh ? 'muted' : 'notice'} style={styles.fixed}>
+        {(inline && place ? ' · ' : '') + facts.join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * A gauge in any list. It is judged alone unless it is given a `judgment`. `meters` is its distance, `title`
+ * replaces the river's name, and `facts` follow its age. `badge` goes after the name, with `badgeLabel` as its
+ * spoken words, and `action` at the far end. A child, such as a sparkline, goes beside the judgment, and makes
+ * room by putting the place and the facts on one line.
+ */
 export const GaugeRow = memo(function GaugeRow({
   gauge,
-  meters = null,
-  tags = NO_TAGS,
   units,
   now,
+  judgment = judgeGauge({ gauge, units, now }),
+  meters = null,
+  title,
+  facts = NO_FACTS,
+  badge,
+  badgeLabel,
+  action,
   onPress,
   children,
 }) {
@@ -40,55 +76,76 @@ export const GaugeRow = memo(function GaugeRow({
   const { river, place } = displayName(gauge.name);
   const condition = conditionOf(gauge, now);
   const headline = headlineOf(gauge);
-  const facts = [meters !== null && formatDistance(meters, units), ageWords(readAtOf(gauge), now)].filter(
-    Boolean,
-  );
-  const spoken = [
-    river,
+  const allFacts = [
+    meters !== null && formatDistance(meters, units),
+    ageWords(readAtOf(gauge), now),
+    ...facts,
+  ].filter(Boolean);
+  const spoken = new Set([
+    title ?? river,
     place,
-    headline && formatMeasure(headline.param, headline.value, units),
+    headline && formatReading(headline, units),
     condition.word,
     condition.trendWord,
-    ...tags.map((tag) => tag.title),
-    ...facts,
-  ];
+    judgment.short,
+    badgeLabel,
+    ...allFacts,
+  ]);
 
-  return (
-    <Touchable label={spoken.filter(Boolean).join(', ')} onPress={() => onPress(gauge)} style={styles.row}>
-      <View style={[styles.main, stacked && styles.wrapping]}>
-        <ClassDot condition={condition} />
-        <View style={[styles.names, stacked && styles.ownLine]}>
-          <Text variant="strong" numberOfLines={2}>
-            {river}
-          </Text>
-          {Boolean(place) && (
-            <Text variant="caption" color="muted" numberOfLines={stacked ? 3 : 1}>
-              {place}
-            </Text>
-          )}
-          <Text variant="caption" color={condition.freshness === 'fresh' ? 'muted' : 'notice'}>
-            {facts.join(' · ')}
-          </Text>
+  const row = (
+    <Touchable
+      label={[...spoken].filter(Boolean).join(', ')}
+      onPress={() => onPress(gauge)}
+      style={styles.row}
+    >
+      <View style={styles.main}>
+        <View style={styles.dot}>
+          <ClassDot condition={condition} />
         </View>
-        <View style={[styles.reading, stacked && styles.ownLine]}>
-          {headline && (
-            <Measure {...headline} units={units} color={condition.freshness === 'old' ? 'muted' : 'ink'} />
-          )}
-          <Text variant="caption" color="muted" style={styles.word}>
-            {condition.word}
-          </Text>
-          {children}
+        <View style={[styles.columns, stacked && styles.stacked]}>
+          <View style={styles.names}>
+            <View style={styles.title}>
+              <Text variant="strong" numberOfLines={2} style={styles.shrinks}>
+                {title ?? river}
+              </Text>
+              {badge}
+            </View>
+            <Whereabouts
+              place={place}
+              facts={allFacts}
+              isFresh={condition.freshness === 'fresh'}
+              inline={children !== undefined && !stacked}
+              placeLines={stacked ? 3 : 1}
+            />
+          </View>
+          <View style={!stacked && styles.reading}>
+            {headline && (
+              <Measure {...headline} units={units} color={condition.freshness === 'old' ? 'muted' : 'ink'} />
+            )}
+            <View style={styles.standing}>
+              <Text variant="caption" color="muted" style={styles.shrinks}>
+                {condition.word}
+              </Text>
+              <TrendArrow condition={condition} size={16} />
+            </View>
+          </View>
         </View>
-        <TrendArrow condition={condition} />
       </View>
-      {(condition.risingFast || tags.length > 0) && (
-        <View style={styles.tags}>
-          {condition.risingFast && <TrendMark condition={condition} />}
-          {tags.map((tag) => (
-            <Tag key={tag.title} {...tag} />
-          ))}
+      {Boolean(judgment.short || children) && (
+        <View style={styles.foot}>
+          <View style={styles.judgment}>
+            <JudgmentLine judgment={judgment} />
+          </View>
+          {children}
         </View>
       )}
     </Touchable>
+  );
+  if (!action) return row;
+  return (
+    <View style={styles.withAction}>
+      {row}
+      {action}
+    </View>
   );
 });

@@ -1,0 +1,104 @@
+// The one judgment of a gauge, which every screen, notification and page words a river by. Each thing worth
+// saying is a Finding; the worst comes first and sets the tone. Nothing here calls a river safe.
+import { conditionOf } from '../gauges/condition.js';
+import { courseOf, isFlood } from '../outlook/course.js';
+import { momentWords } from '../outlook/when.js';
+import { alertFinding, floodFinding, silencedFinding } from './flood.js';
+import { forecastFinding, missedFloodFinding } from './forecast.js';
+import { rangeFinding } from './range.js';
+import { doubtFinding, fastRiseFinding, readingSentence, staleFinding, upstreamFinding } from './reading.js';
+
+export { judgeDay } from './day.js';
+export { rangeAhead } from './range.js';
+
+/**
+ * @typedef {object} Finding
+ * @property {'danger' | 'notice' | 'plain'} tone
+ * @property {string} kind Picks the icon: flood, alert, rising, above, below, within, later, unchecked or info.
+ * @property {string | null} short For a row.
+ * @property {string} long A sentence.
+ * @property {string} [tail] The short words as they go after another finding's.
+ */
+
+/** Worst first. */
+export const TONES = ['danger', 'notice', 'plain'];
+
+function uncheckedFinding({ outlook, alerts }) {
+  const parts = [
+    alerts?.state === 'notChecked' && 'flood alerts',
+    outlook?.forecastState === 'notChecked' && 'forecast',
+  ].filter(Boolean);
+  if (parts.length === 0) return null;
+  const words = `F${parts.join(' and ').slice(1)} not checked`;
+  return {
+    tone: 'notice',
+    kind: 'unchecked',
+    short: parts.length > 1 ? 'Flood alerts not checked' : words,
+    long: `${words}.`,
+  };
+}
+
+function findingsOf(input) {
+  const flood = floodFinding(input);
+  const alert = alertFinding(input);
+  const forecast = forecastFinding(input, flood?.stageNow);
+  const missed = missedFloodFinding(input);
+  const range = rangeFinding(input, forecast);
+  const worstFirst = [
+    ...(alert?.isEmergency ? [alert, flood] : [flood, alert]),
+    silencedFinding(input),
+    missed,
+    fastRiseFinding(input),
+    doubtFinding(input),
+    upstreamFinding(input),
+    range,
+    forecast,
+    uncheckedFinding(input),
+    staleFinding(input),
+  ]
+    .filter(Boolean)
+    .sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone));
+  return { worstFirst, worst: worstFirst[0], forecast, missed, range };
+}
+
+function shortWords({ worstFirst, forecast, range }) {
+  const head = worstFirst.find(({ short }) => short !== null);
+  if (!head) return null;
+  if (head === forecast || head.holdsForecast) return head.short;
+  const tail = forecast?.tail ?? (head.kind === 'unchecked' ? range?.tail : null);
+  if (!tail) return head.short;
+  const getsWorse = isFlood(head.stageNow) && forecast.namesStage && !tail.startsWith('again');
+  return `${getsWorse ? 'Flooding' : head.short}; ${tail}`;
+}
+
+function longWords({ worstFirst, worst, forecast, missed, range }, input) {
+  const isDanger = worst?.tone === 'danger';
+  const said = worstFirst.filter((each) => [worst, forecast, missed, !isDanger && range].includes(each));
+  const sentences = said.length > 0 ? said.map(({ long }) => long) : [readingSentence(input)];
+  const notes = [
+    forecast && `NOAA, ${momentWords(input.outlook.forecast.issuedAt, input)}`,
+    ...worstFirst
+      .filter((each) => !said.includes(each) && !each.isGoodNews)
+      .map((each) => (each === range ? each.long.slice(0, -1) : each.short)),
+    input.outlook?.forecastState === 'none' && 'No forecast for this gauge',
+  ];
+  return { long: sentences.join(' '), note: notes.filter(Boolean).join(' · ') || null };
+}
+
+/**
+ * `{tone, kind, short, long, note}` from `{gauge, outlook, alerts, range, units, now, zone, recordFt}`, of which
+ * `gauge`, `units` and `now` are required. `outlook` is a `currentOutlook`, `alerts` a `currentAlerts`, `zone` is as
+ * in timeText.js, and `recordFt` is the highest height on record.
+ * `short` is null when it would add nothing to class and trend. `note` holds what `long` leaves out, or is null.
+ */
+export function judgeGauge(given) {
+  const { gauge, outlook, now } = given;
+  const input = { ...given, condition: conditionOf(gauge, now), course: courseOf(outlook, gauge, now) };
+  const findings = findingsOf(input);
+  return {
+    tone: findings.worst?.tone ?? 'plain',
+    kind: findings.worst?.kind ?? 'info',
+    short: shortWords(findings),
+    ...longWords(findings, input),
+  };
+}

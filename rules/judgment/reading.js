@@ -1,0 +1,73 @@
+// What the readings of a gauge and of those above it give reason to say.
+import { CAVEAT_WORDS, conditionOf, headlineOf, readAtOf, STATUS_WORDS } from '../gauges/condition.js';
+import { momentWords } from '../outlook/when.js';
+import { formatDistance } from '../units.js';
+import { floodOf } from './flood.js';
+
+export function fastRiseFinding(input) {
+  const { gauge, condition } = input;
+  if (!gauge.risingFast) return null;
+  const finding = { tone: 'notice', kind: 'rising' };
+  if (condition.risingFast)
+    return { ...finding, short: condition.trendWord, long: `${condition.trendWord} now.` };
+  const when = momentWords(readAtOf(gauge), input);
+  return { ...finding, short: `Was rising fast, ${when}`, long: `Rising fast when last read, ${when}.` };
+}
+
+const UPSTREAM_NEWS = {
+  'Rising fast': (gauge, now) => conditionOf(gauge, now).risingFast,
+  Flooding: (gauge, now) => floodOf(gauge, now)?.flooding && !floodOf(gauge, now).past,
+  'Was flooding': (gauge, now) => floodOf(gauge, now)?.flooding,
+  'Was rising fast': (gauge) => gauge.risingFast,
+};
+
+export function upstreamFinding({ outlook, units, now }) {
+  const [what, gauge] =
+    Object.entries(UPSTREAM_NEWS)
+      .map(([words, holds]) => [words, outlook?.upstream?.find((each) => holds(each, now))])
+      .find(([, found]) => found) ?? [];
+  if (!gauge) return null;
+  return {
+    tone: 'notice',
+    kind: 'rising',
+    short: `${what} upstream`,
+    long: `${what} ${formatDistance(gauge.distanceM, units)} upstream.`,
+  };
+}
+
+export function doubtFinding({ gauge }) {
+  if (gauge.status !== 'unconfirmed' || gauge.lead === 'height') return null;
+  const short = STATUS_WORDS.unconfirmed.long;
+  return {
+    tone: 'notice',
+    kind: 'unchecked',
+    short,
+    long: 'Unconfirmed drop: the river may be much higher than this.',
+  };
+}
+
+/** It has no short words, since a row gives a reading's age already. */
+export function staleFinding(input) {
+  if (input.condition.freshness === 'fresh') return null;
+  const long = `No reading since ${momentWords(readAtOf(input.gauge), input)}.`;
+  return { tone: 'notice', kind: 'unchecked', short: null, long };
+}
+
+function stateWords(gauge, { flowClass, word }) {
+  if (flowClass !== 'unknown')
+    return word === 'Usually dry' ? 'Usually dry on this date' : `${word} for the date`;
+  if (gauge.status) return STATUS_WORDS[gauge.status].long;
+  if (gauge.caveat) return CAVEAT_WORDS[gauge.caveat].long;
+  if (word === 'Not ranked') return 'No record to compare with';
+  return headlineOf(gauge)?.param === 'height' ? 'No flow reading' : word;
+}
+
+/** "High for the date, and falling.", for when there is nothing else to say. */
+export function readingSentence({ gauge, condition }) {
+  const state = stateWords(gauge, condition);
+  if (!condition.trendWord) return `${state}.`;
+  const trend = condition.trendWord.toLowerCase().replace('height ', '');
+  const isByHeight = headlineOf(gauge)?.param === 'height' || condition.trendWord.startsWith('Height');
+  if (condition.flowClass !== 'unknown' && !isByHeight) return `${state}, and ${trend}.`;
+  return `${isByHeight ? 'Height' : 'Flow'} is ${trend}. ${state}.`;
+}

@@ -1,0 +1,194 @@
+// NOW is 2 PM on a Thursday, and forecast points are 12 hours apart.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { floodOf } from '../../../rules/judgment/flood.js';
+import { DAY, HOUR } from '../../../rules/time.js';
+import { zoneNamed } from '../../../server/lib/zones.js';
+import { METRIC } from '../chart/support.js';
+import { alertOf, forecastOf, judge, levels, NOW, riverAt } from './support.js';
+
+function says(given, tone, short, long) {
+  const judgment = judge(given);
+  assert.deepEqual([judgment.tone, judgment.short, judgment.long], [tone, short, long]);
+}
+
+const SKAGIT = {
+  gauge: riverAt(69_400, {
+    latestHeightFt: 28.81,
+    risingSlowly: true,
+    floodCategory: 'minor',
+    floodAlert: 'warning',
+  }),
+  outlook: {
+    forecast: forecastOf([
+      [69_000, 28.8],
+      [95_000, 33],
+      [133_000, 37.73],
+      [110_000, 35],
+    ]),
+    floodStages: levels(23.5, 28, 30, 32),
+    floodCategory: 'minor',
+    upstream: [riverAt(90_000, { risingFast: true, trend: 'rising', distanceM: 40_000 })],
+  },
+  alerts: [alertOf({ ends: NOW + 2 * DAY })],
+};
+
+test('a flood leads, with its crest, and the note holds the rest', () => {
+  assert.deepEqual(judge({ ...SKAGIT, recordFt: 37.37 }), {
+    tone: 'danger',
+    kind: 'flood',
+    short: 'Flooding; major by tonight',
+    long: 'Minor flooding now. Forecast to crest at 37.73 ft Friday afternoon, a major flood above the record.',
+    note: 'NOAA, 9 AM · Flood Warning · Rising fast upstream',
+  });
+});
+
+test('it speaks in the zone and the units that it is given', () => {
+  const { long, note } = judge({ ...SKAGIT, units: METRIC, zone: zoneNamed('Pacific/Guam') });
+  assert.equal(long, 'Minor flooding now. Forecast to crest at 11.50 m early Saturday, a major flood.');
+  assert.match(note, /^NOAA, 12 AM /);
+});
+
+test('three days offline turn a flood, its forecast and its warning to the past tense', () => {
+  assert.deepEqual(judge({ ...SKAGIT, failed: true, now: NOW + 3 * DAY }), {
+    tone: 'danger',
+    kind: 'flood',
+    short: 'Was flooding, Thu 2 PM',
+    long: 'Minor flooding when last checked, Thu 2 PM. A major flood was forecast for Friday.',
+    note: 'Flood Warning as of Thu 2 PM · Was rising fast upstream · Flood alerts not checked',
+  });
+});
+
+test('a bare gauge is judged by what it carries', () => {
+  const bare = (fields) => ({ gauge: riverAt(900, fields) });
+  says(bare(), 'plain', null, 'Normal for the date, and steady.');
+  says(bare({ risingSlowly: true }), 'plain', null, 'Normal for the date, and rising slowly.');
+  says(bare({ risingFast: true }), 'notice', 'Height rising fast', 'Height rising fast now.');
+  says(bare({ floodAlert: 'watch' }), 'notice', 'Flood watch', 'Flood watch in force.');
+  says(bare({ floodCategory: 'action' }), 'notice', 'Near flood stage', 'Near flood stage now.');
+  says(
+    bare({ floodCategory: 'major', floodAlert: 'warning' }),
+    'danger',
+    'Major flooding',
+    'Major flooding now.',
+  );
+  says(
+    bare({ latestCfs: null, status: 'flood' }),
+    'danger',
+    'Silenced by a flood',
+    'A flood has silenced this gauge.',
+  );
+  assert.equal(judge({ ...bare(), outlook: {} }).note, 'No forecast for this gauge');
+});
+
+test('the map’s word for a flood follows the same rules', () => {
+  const wordOf = (fields, now = NOW) => floodOf(riverAt(900, fields), now)?.word;
+  assert.equal(wordOf({ floodCategory: 'action', floodAlert: 'watch' }), undefined);
+  assert.equal(wordOf({ floodCategory: 'moderate', floodAlert: 'warning' }), 'Moderate flooding');
+  assert.equal(wordOf({ floodCategory: 'moderate' }, NOW + DAY), 'Was flooding');
+  assert.equal(wordOf({ floodAlert: 'warning', alertSeenAt: NOW - DAY }), 'Had a flood warning');
+  assert.equal(wordOf({ status: 'flood' }), 'Flooded out');
+});
+
+test('a dip and then a rise back to the same level is never “stay near”', () => {
+  says(
+    { gauge: riverAt(7010), outlook: { forecast: forecastOf([7010, 5500, 4200, 3260, 7030]) } },
+    'plain',
+    'Falling, then rising sharply Saturday',
+    'Forecast to fall, then rise sharply to 7,030 cfs by Saturday afternoon.',
+  );
+});
+
+test('a first crest and a larger rise after it are both named', () => {
+  says(
+    { gauge: riverAt(1000), outlook: { forecast: forecastOf([1000, 1600, 200, 1100, 900]) } },
+    'notice',
+    'Rising tonight, again Saturday',
+    'Forecast to crest at 1,600 cfs tonight, then rise again to a crest of 1,100 cfs early Saturday.',
+  );
+});
+
+test('a second flood is named, though it is lower than the first', () => {
+  const heights = [5.2, 4, 2.75, 4.7, 3].map((height) => [null, height]);
+  says(
+    {
+      gauge: riverAt(900, { latestHeightFt: 5.2 }),
+      outlook: { forecast: forecastOf(heights), floodStages: levels(null, 4.1) },
+    },
+    'danger',
+    'Minor flooding; again Saturday',
+    'Minor flooding now. Forecast to fall, then rise to a crest of 4.70 ft early Saturday, a minor flood.',
+  );
+});
+
+test('where two agencies give different flows, the direction is NOAA’s own and the crest is a height', () => {
+  const gauge = riverAt(960, { latestHeightFt: 3 });
+  const ahead = [
+    [900, 3.6],
+    [860, 3.5],
+    [820, 3.4],
+  ];
+  for (const observed of [[650, 3], null]) {
+    const { long } = judge({ gauge, outlook: { forecast: forecastOf([observed, ...ahead]) } });
+    assert.equal(long, 'Forecast to crest at 3.60 ft tonight.');
+  }
+});
+
+test('flood levels can be flows', () => {
+  says(
+    {
+      gauge: riverAt(4000),
+      outlook: { forecast: forecastOf([4000, 6000, 11_000]), floodFlows: levels(null, 7000, 10_000) },
+    },
+    'danger',
+    'Moderate flood forecast by Friday',
+    'Forecast to rise sharply to 11,000 cfs by Friday afternoon, a moderate flood.',
+  );
+});
+
+test('a forecast with no rise to name says where it is heading', () => {
+  const longOf = (...flows) => judge({ gauge: riverAt(400), outlook: { forecast: forecastOf(flows) } }).long;
+  assert.equal(longOf(400, 390, 200), 'Forecast to fall to 200 cfs by Friday.');
+  assert.equal(longOf(400, 405, 405), 'Forecast to stay near 405 cfs through Friday.');
+  assert.equal(longOf(400, 460, 300), 'Forecast to crest at 460 cfs tonight.');
+  assert.equal(longOf(400, 350, 400), 'Forecast to dip briefly to 350 cfs tonight.');
+  assert.equal(longOf(null, 2000, 2000), 'Forecast to be near 2,000 cfs through Friday.');
+  assert.equal(
+    longOf(100, 300, 200),
+    'Forecast to crest at 300 cfs tonight. The latest reading is already higher.',
+  );
+});
+
+test('a flood that NOAA has not confirmed for 30 hours is still said', () => {
+  const at = NOW - 30 * HOUR;
+  const long = 'Major flooding when last checked, Wed 8 AM.';
+  const outlook = { lastFlood: { category: 'major', at }, failed: ['forecast', 'floodCategory'] };
+  says({ gauge: riverAt(900), outlook }, 'danger', 'Was flooding, Wed 8 AM', long);
+  says(
+    { gauge: riverAt(900, { floodCategory: 'major', floodSeenAt: at }) },
+    'danger',
+    'Was flooding, Wed 8 AM',
+    long,
+  );
+});
+
+test('of two warnings the later end is given, and an emergency is called one', () => {
+  const gauge = riverAt(900);
+  const alerts = [alertOf(), alertOf({ ends: NOW + 60 * HOUR })];
+  says({ gauge, alerts }, 'danger', 'Flood Warning', 'Flood Warning until Sun 2 AM.');
+  const emergency = alertOf({ event: 'Flash Flood Warning', level: 'emergency', county: 'Kerr County' });
+  says(
+    { gauge, alerts: [...alerts, emergency] },
+    'danger',
+    'Flash Flood Emergency',
+    'Flash Flood Emergency for part of Kerr County until 4 PM.',
+  );
+});
+
+test('a warning with no end outlasts its message offline, until a newer check replaces it', () => {
+  const alerts = [alertOf({ ends: null })];
+  const { tone, long } = judge({ gauge: riverAt(900), alerts, failed: true, now: NOW + DAY });
+  assert.deepEqual([tone, long], ['danger', 'Flood Warning when last checked, Thu 2 PM.']);
+  const gauge = riverAt(900, { floodAlert: 'warning', fetchedAt: NOW - HOUR });
+  assert.equal(judge({ gauge, alerts: [] }).tone, 'plain');
+});
