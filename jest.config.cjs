@@ -41,6 +41,4 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   // Allows for compiling React Native on a first run.
   testTimeout: 180_000,
-  // The query cache's timers outlive the app by minutes.
-  forceExit: true,
 };

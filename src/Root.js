@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createCore, loadCore, startCore } from './api/core.js';
 import { CoreContext } from './api/services/context.js';
 import { FONT_FILES } from './components/ui/fonts.js';
@@ -27,7 +28,9 @@ export function Root({ services }) {
     <CoreContext value={core}>
       <QueryClientProvider client={core.queryClient}>
         <SystemTheme>
-          <ExpoRoot context={routes} />
+          <GestureHandlerRootView>
+            <ExpoRoot context={routes} />
+          </GestureHandlerRootView>
         </SystemTheme>
       </QueryClientProvider>
     </CoreContext>

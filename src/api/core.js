@@ -1,82 +1,111 @@
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { SECOND } from '../../rules/time.js';
 import { createClock } from './device/clock.js';
 import { createConnection } from './device/connection.js';
-import { createLocator } from './device/locator.js';
+import { createLocator } from './device/position.js';
 import { createToasts } from './device/toasts.js';
-import { createOwnReadings } from './gauges/ownReadings.js';
-import { CATALOG, LATEST } from './gauges/resources.js';
-import { createLogbook } from './logbook/logbook.js';
-import { createPreferenceStores } from './preferences/stores.js';
-import { createOutbox } from './reports/outbox.js';
+import { createBackoff, logFault } from './failures.js';
+import { CATALOG, createOwnReadings, LATEST, localResource } from './gauges.js';
+import { createLogbook } from './logbook.js';
+import { createOutbox } from './outbox/outbox.js';
 import { readSaved } from './resource.js';
-import { onForegroundChange } from './services/foreground.js';
-import { createCache, KEEP } from './storage/cache.js';
+import { createTileQueue } from './rivers.js';
+import { isForeground, onForegroundChange } from './services/foreground.js';
+import { createCache } from './storage/cache.js';
+import { createUserStores } from './storage/stores.js';
 import { createUserData } from './storage/userData.js';
+import { createPlans } from './sync/plans.js';
+import { createSync } from './sync/queue.js';
+
+// The first screen has asked for what it needs by then, so that background work can yield to it.
+const SYNC_STARTS_AFTER = 2 * SECOND;
 
 // Queries read the cache and mutations write the logbook, so neither may wait for a network.
 const QUERY_DEFAULTS = {
   queries: { networkMode: 'always', retry: false, structuralSharing: false },
-  mutations: { networkMode: 'always' },
+  mutations: { networkMode: 'always', gcTime: 0 },
 };
 
 /** The objects that live as long as the app, built from the services that the entry point handed in. */
 export function createCore(services) {
   const cache = createCache(services.storage);
-  cache.protect('country', [CATALOG.path, LATEST.path], KEEP.essential);
   const userData = createUserData(services.storage, cache);
   const clock = createClock(userData);
-  const stores = createPreferenceStores(userData);
+  const stores = createUserStores(userData);
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
-  const base = {
+  const core = {
     services,
     cache,
     userData,
     clock,
     stores,
+    queryClient,
     connection: createConnection(services, clock),
+    backoff: createBackoff(clock),
     locator: createLocator(services),
     toasts: createToasts(),
-    queryClient,
     ownReadings: createOwnReadings(queryClient),
+    tileQueue: createTileQueue(),
+    logbook: createLogbook({ userData, clock, newId: randomUUID }),
     newId: randomUUID,
     authorKey: () => stores.authorKey.update((key) => key ?? randomUUID()),
   };
-  const logbook = createLogbook(base);
-  return { ...base, logbook, outbox: createOutbox({ ...base, logbook }) };
+  return Object.assign(core, { outbox: createOutbox(core), sync: createSync(core, createPlans()) });
 }
 
 /** Reads what the first screen needs. */
-export async function loadCore(core) {
-  const { cache, clock, stores, queryClient, authorKey } = core;
+export async function loadCore({ cache, clock, stores, queryClient, authorKey }) {
   await Promise.all([cache, clock, ...Object.values(stores)].map((part) => part.load()));
-  // With the saved country in hand, the first screen is drawn once, and not first as "Loading gauges".
+  // With the saved gauges in hand, the first screen is drawn once, and not first as "Loading gauges".
   const restore = async (resource) => {
     const saved = await readSaved(cache, resource);
-    if (saved) queryClient.setQueryData([resource.path], saved);
+    return saved && queryClient.setQueryData(resource.key, saved);
   };
-  await Promise.all([LATEST, CATALOG].map(restore));
+  const country = await Promise.all([LATEST, CATALOG].map(restore));
+  if (country.includes(null)) await restore(localResource());
   // If the key cannot be saved now, the first post tries again and says so.
-  authorKey().catch(() => {});
+  authorKey().catch(logFault);
 }
 
-/** Starts listening to the device, and gives a function that stops it. */
-export function startCore({ clock, connection, locator, queryClient }) {
+/** Starts listening to the device and working in the background. Gives a function that stops it all. */
+export function startCore(core) {
+  const { clock, connection, backoff, locator, queryClient, outbox, sync, logbook, stores } = core;
+
+  // In the background there is no location, and so no telling whether a post's author has left the area.
+  const flushOutbox = () => isForeground() && outbox.flush();
+  function doDueWork() {
+    flushOutbox();
+    sync.pass();
+  }
+
+  function onReconnect() {
+    backoff.onReconnect();
+    const failed = { type: 'active', predicate: ({ state }) => state.status === 'error' };
+    queryClient.refetchQueries(failed, { cancelRefetch: false });
+    doDueWork();
+  }
+
+  const syncTimer = setTimeout(sync.start, SYNC_STARTS_AFTER);
   const stops = [
     clock.start(),
     locator.start(),
     connection.start(),
-    connection.onReconnect(() =>
-      queryClient.refetchQueries(
-        { type: 'active', predicate: ({ state }) => state.status === 'error' },
-        { cancelRefetch: false },
-      ),
-    ),
+    connection.onReconnect(onReconnect),
+    clock.ticks.subscribe(doDueWork),
+    logbook.subscribe(({ status }, before) => status !== before.status && flushOutbox()),
+    ...[logbook, ...Object.values(stores)].map((store) => store.subscribe(sync.pass)),
     onForegroundChange((foreground) => {
       clock.tick();
       focusManager.setFocused(foreground);
       if (foreground) connection.probe();
     }),
   ];
-  return () => stops.forEach((stop) => stop());
+  doDueWork();
+  return () => {
+    stops.forEach((stop) => stop());
+    clearTimeout(syncTimer);
+    sync.stop();
+    queryClient.clear();
+  };
 }

@@ -1,60 +1,134 @@
-// A resource is one GET: `{path, schema, freshMs, saved = true, quiet, deadlineMs}`. Its path is also its
-// query key and its name in the cache. `freshMs` may be a function of the parsed answer and its `savedAt`.
+/**
+ * A resource is one GET.
+ * @typedef {object} Resource
+ * @property {unknown[]} key Its query key, from the general to the particular.
+ * @property {string} path Also its name in the cache, unless it has a `savedAs`.
+ * @property {import('zod').ZodType} schema
+ * @property {number | ((value, savedAt) => number)} freshMs
+ * @property {boolean} [saved] False keeps it out of the cache.
+ * @property {boolean} [slow] It can wait on an outside service, so a timeout does not mean "offline".
+ * @property {number} [timeoutMs]
+ * @property {(body, savedBody) => object} [merge] What to keep, given the answer and the saved one or null.
+ * @property {(body) => object} [skim] Enough of a saved body for `freshMs`, where parsing it all is slow.
+ * @property {(value, error) => object} [readingsIn] See `createOwnReadings`.
+ * @property {(body) => void} [onPending] Hears each 202, which the server sends while it gathers the answer.
+ */
+import { useQuery } from '@tanstack/react-query';
+import pTimeout from 'p-timeout';
+import { useMemo } from 'react';
 import { DAY, SECOND } from '../../rules/time.js';
+import { isRetryable } from './failures.js';
 import { BackendError } from './services/backend.js';
+import { useCore } from './services/context.js';
 
-const RETRY_AFTER = 20 * SECOND;
+const PENDING = 202;
+const POLL = { firstMs: SECOND / 4, growth: 1.5, longestMs: 3 * SECOND };
+const LONGEST_YIELD = 3 * SECOND;
 // A timer of over 24 days overflows and fires at once.
 const LONGEST_TIMER = DAY;
 
+export const cacheNameOf = ({ path, savedAs = path }) => savedAs;
+
+/** How much longer a copy, `{value, savedAt}`, stays fresh. Zero or less means that it is stale. */
+export function freshMsLeft({ freshMs }, copy, now) {
+  if (!copy) return 0;
+  const lifeMs = typeof freshMs === 'function' ? freshMs(copy.value, copy.savedAt) : freshMs;
+  return lifeMs - Math.abs(now - copy.savedAt);
+}
+
 /** The cache's copy as `{value, savedAt}`, however old, or null. */
-export async function readSaved(cache, { path, schema }) {
-  const saved = await cache.get(path);
-  if (!saved) return null;
+export async function readSaved(cache, resource, parse = (body) => resource.schema.parse(body)) {
+  const saved = await cache.get(cacheNameOf(resource));
   try {
-    return { value: schema.parse(JSON.parse(saved.text)), savedAt: saved.savedAt };
+    return saved && { value: parse(JSON.parse(saved.text)), savedAt: saved.savedAt };
   } catch {
-    await cache.remove(path);
+    await cache.remove(cacheNameOf(resource));
     return null;
   }
 }
 
-async function download({ connection, cache, clock }, { path, schema, saved = true, quiet, deadlineMs }) {
-  const { body, text } = await connection.request(path, { quiet, deadlineMs });
-  const parsed = schema.safeParse(body);
-  if (!parsed.success)
-    throw new BackendError('server', { message: 'Unexpected answer', cause: parsed.error });
-  const savedAt = clock.now();
-  // Saved after the screen has drawn it.
-  if (saved) setTimeout(() => cache.set(path, text, savedAt), 50);
-  return { value: parsed.data, savedAt };
+async function answerTo(connection, { path, slow, timeoutMs, onPending }, { background, isWanted }) {
+  for (let waitMs = POLL.firstMs; ; waitMs = Math.min(waitMs * POLL.growth, POLL.longestMs)) {
+    const answer = await connection.request(path, { slow, timeoutMs, background });
+    if (answer.status !== PENDING) return answer;
+    if (background || isWanted?.() === false) throw new BackendError('pending', { message: 'Not ready yet' });
+    onPending?.(answer.body);
+    await new Promise((resolve) => setTimeout(resolve, waitMs));
+  }
 }
 
-/** TanStack Query options whose data is `{value, savedAt}`: the saved copy at once, then a fresh one. */
-export function resourceQuery(core, resource) {
-  const queryKey = [resource.path];
-  const lifeOf = typeof resource.freshMs === 'function' ? resource.freshMs : () => resource.freshMs;
-  const freshFor = (data) =>
-    data ? lifeOf(data.value, data.savedAt) - Math.abs(core.clock.now() - data.savedAt) : 0;
+/** Asks the server, saves the answer, and gives it as `{value, savedAt}`. */
+export const download = ({ connection, cache, clock, backoff }, resource, options = {}) =>
+  backoff.track(resource.path, async () => {
+    const { schema, merge, saved = true } = resource;
+    const answer = await answerTo(connection, resource, options);
+    const before = merge && (await readSaved(cache, resource, (savedBody) => savedBody));
+    const body = merge ? merge(answer.body, before?.value ?? null) : answer.body;
+    const parsed = schema.safeParse(body);
+    if (!parsed.success)
+      throw new BackendError('server', { message: 'Unexpected answer', cause: parsed.error });
+    const savedAt = clock.now();
+    if (saved) cache.set(cacheNameOf(resource), merge ? JSON.stringify(body) : answer.text, savedAt);
+    return { value: parsed.data, savedAt };
+  });
+
+/**
+ * TanStack Query options whose data is `{value, savedAt}`: the saved copy at once, then a fresh one.
+ * `schedule(start)` can make the download wait its turn.
+ */
+export function resourceQuery(core, resource, schedule = (start) => start()) {
+  const { queryClient, cache, clock, backoff } = core;
+  const msLeft = (copy) => freshMsLeft(resource, copy, clock.now());
   return {
-    queryKey,
-    meta: { isResource: true },
-    async queryFn() {
-      if (!core.queryClient.getQueryData(queryKey) && core.cache.has(resource.path)) {
-        const saved = await readSaved(core.cache, resource);
-        if (freshFor(saved) > 0) return saved;
-        if (saved) core.queryClient.setQueryData(queryKey, saved);
+    queryKey: resource.key,
+    meta: { resource },
+    async queryFn(context) {
+      if (!queryClient.getQueryData(resource.key) && cache.has(cacheNameOf(resource))) {
+        const saved = await readSaved(cache, resource);
+        if (msLeft(saved) > 0) return saved;
+        if (saved) queryClient.setQueryData(resource.key, saved);
       }
-      return download(core, resource);
+      return schedule(() => download(core, resource, { isWanted: () => !context.signal.aborted }));
     },
-    staleTime: ({ state }) => (freshFor(state.data) > 0 ? Infinity : 0),
-    refetchInterval({ state }) {
-      if (state.error?.kind === 'rejected') return false;
-      if (state.error) return state.error.retryAfterMs ?? RETRY_AFTER;
-      if (!state.data) return false;
-      // The time left, in whole seconds, since the timer starts again whenever this changes.
-      const seconds = Math.ceil(freshFor(state.data) / SECOND);
-      return Math.min(Math.max(seconds, 1) * SECOND, LONGEST_TIMER);
+    staleTime: ({ state }) => (msLeft(state.data) > 0 ? Infinity : 0),
+    refetchInterval({ state: { data, error } }) {
+      if (error) return isRetryable(error) && Math.min(backoff.waitMs(resource.path), LONGEST_TIMER);
+      // In whole seconds, since the timer starts again whenever this changes.
+      const seconds = Math.max(Math.ceil(msLeft(data) / SECOND), 1);
+      return Boolean(data) && Math.min(seconds * SECOND, LONGEST_TIMER);
     },
   };
+}
+
+/** Keeps a resource fresh while mounted. Saved data outranks a failure: `status` stays 'ready' beside `error`. */
+export function useResource(resource, { enabled = true } = {}) {
+  const { data, error, refetch: refresh } = useQuery({ ...resourceQuery(useCore(), resource), enabled });
+  return useMemo(() => {
+    const status = data ? 'ready' : error ? 'error' : 'loading';
+    return { data: data?.value ?? null, savedAt: data?.savedAt ?? null, status, error, refresh };
+  }, [data, error, refresh]);
+}
+
+/** The copy in memory, else the saved one, else null. */
+export const readHeld = async ({ queryClient, cache }, resource) =>
+  queryClient.getQueryData(resource.key) ?? readSaved(cache, resource);
+
+/** A fresh copy, for code outside React. Screens that show the resource get it too. */
+export async function loadResource(core, resource, options) {
+  const held = await readHeld(core, resource);
+  if (freshMsLeft(resource, held, core.clock.now()) > 0) return held;
+  const fresh = await download(core, resource, options);
+  if (core.queryClient.getQueryState(resource.key)) core.queryClient.setQueryData(resource.key, fresh);
+  return fresh;
+}
+
+/** Gives the queries that match `filters` a weak signal to themselves, for a few seconds at most. */
+export async function yieldTo(queryClient, filters) {
+  const isIdle = () => queryClient.isFetching(filters) === 0;
+  if (isIdle()) return;
+  let stop;
+  const idle = new Promise(
+    (done) => (stop = queryClient.getQueryCache().subscribe(() => isIdle() && done())),
+  );
+  await pTimeout(idle, { milliseconds: LONGEST_YIELD, message: false }).finally(stop);
 }

@@ -3,9 +3,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentToast, useToast } from '../api/device/useToast.js';
-import { useDiscardNotice } from '../api/reports/useDiscardNotice.js';
-import { Upkeep } from '../api/Upkeep.js';
+import { useCurrentToast, useToast } from '../api/device/toasts.js';
+import { useDiscardNotice } from '../api/screens/reports.js';
 import { DiscardNotice } from '../components/reports/DiscardNotice.js';
 import { Crash } from '../components/ui/Crash.js';
 import { DoubleTapShield } from '../components/ui/DoubleTapShield.js';
@@ -51,7 +50,6 @@ export default function RootLayout() {
       <NewScreenShield />
       <CurrentDiscardNotice />
       <CurrentToast />
-      <Upkeep />
     </ThemeProvider>
   );
 }

@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import { areaOf } from '../../rules/geo.js';
-import { useGoBack } from '../api/device/useGoBack.js';
-import { useNow } from '../api/device/useNow.js';
-import { useGauges } from '../api/gauges/useGauges.js';
-import { useUnits } from '../api/preferences/useSettings.js';
-import { useAreaReports } from '../api/reports/useAreaReports.js';
+import { useNow } from '../api/device/hooks.js';
+import { useGauges } from '../api/gauges.js';
+import { useGoBack } from '../api/screens/navigation.js';
+import { useAreaReports } from '../api/screens/reports.js';
+import { useUnits } from '../api/settings.js';
 import { AreaSheet } from '../components/reports/AreaSheet.js';
 import { Crash } from '../components/ui/Crash.js';
 

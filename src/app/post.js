@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { siteIdSchema } from '../../rules/schemas.js';
-import { useGoBack } from '../api/device/useGoBack.js';
-import { useUnits } from '../api/preferences/useSettings.js';
-import { useReportForm } from '../api/reports/useReportForm.js';
+import { useGoBack } from '../api/screens/navigation.js';
+import { useReportForm } from '../api/screens/post.js';
+import { useUnits } from '../api/settings.js';
 import { PostSheet } from '../components/reports/PostSheet.js';
 import { Crash } from '../components/ui/Crash.js';
 

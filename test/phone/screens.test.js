@@ -12,8 +12,6 @@ jest.mock('expo-splash-screen');
 
 const DETAIL = `/gauge/${POTOMAC.siteId}`;
 const DRAWN = { includeHiddenElements: true };
-// The server's answers and the Map's rehearsal come in their own time, which React would like to be told of.
-const ABOUT_ACT = /not wrapped in act|suspended inside an `act` scope/;
 
 const complaints = [];
 for (const level of ['error', 'warn']) {
@@ -26,7 +24,7 @@ async function sees(text) {
 }
 
 afterEach(() => {
-  expect(complaints.splice(0).filter((line) => !ABOUT_ACT.test(line))).toEqual([]);
+  expect(complaints.splice(0)).toEqual([]);
 });
 
 test('the splash screen gives way to onboarding, which asks for location', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { SECOND } from '../../../rules/time.js';
-import { createUserStore } from '../storage/userStore.js';
+import { createUserStore } from '../storage/userData.js';
 
 const TICK = 20 * SECOND;
 // The Date header is whole seconds, and late by however long the answer took.
@@ -44,7 +44,7 @@ export function createClock(userData) {
       correction = saved.getState().value;
       tick();
     },
-    /** `tookMs` gives away an answer that is no guide: the app was suspended, or the clock set, meanwhile. */
+    /** An answer that took very long is ignored: the app was suspended, or the clock was set, meanwhile. */
     correct(serverTime, tookMs = 0) {
       if (Math.abs(tookMs) > TOLERANCE || Math.abs(serverTime - now()) <= TOLERANCE) return;
       adopt({ offsetMs: serverTime - Date.now(), measuredAt: serverTime });

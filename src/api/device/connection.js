@@ -1,17 +1,20 @@
+import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { SECOND } from '../../../rules/time.js';
+import { logFault } from '../failures.js';
+import { useCore } from '../services/context.js';
 
 const PROBE_EVERY = 10 * SECOND;
 
 /** Every request passes through here, so `offline` follows what really happens as well as the network's word. */
 export function createConnection({ backend, network }, clock) {
-  const store = createStore(() => ({ offline: false }));
+  const store = createStore(() => ({ offline: false, health: null }));
   let answers = 0;
 
   const setOffline = (offline) => offline !== store.getState().offline && store.setState({ offline });
 
-  /** As `backend.request`. A `quiet` one waits on an outside service, so its silence proves nothing. */
-  async function request(path, { quiet = false, ...options } = {}) {
+  /** As `backend.request`. A `slow` one can wait on an outside service, so its timeout proves nothing. */
+  async function request(path, { slow = false, ...options } = {}) {
     const answersBefore = answers;
     const sentAt = Date.now();
     try {
@@ -21,7 +24,7 @@ export function createConnection({ backend, network }, clock) {
       return answer;
     } catch (error) {
       if (error.kind !== 'unreachable') noteAnswer();
-      else if (quiet || answers > answersBefore) probe();
+      else if (slow || answers > answersBefore) probe();
       else setOffline(true);
       throw error;
     }
@@ -35,7 +38,8 @@ export function createConnection({ backend, network }, clock) {
   let probing = null;
   function probe() {
     probing ??= request('/health')
-      .catch(() => {})
+      .then(({ body }) => store.setState({ health: body }))
+      .catch(logFault)
       .finally(() => (probing = null));
   }
 
@@ -44,7 +48,8 @@ export function createConnection({ backend, network }, clock) {
     request,
     probe,
     /** Calls `listener` whenever the server can be reached again. Gives a function that stops it. */
-    onReconnect: (listener) => store.subscribe(({ offline }) => !offline && listener()),
+    onReconnect: (listener) =>
+      store.subscribe(({ offline }, before) => before.offline && !offline && listener()),
     start() {
       const unsubscribe = network.subscribe((connected) => (connected ? probe() : setOffline(true)));
       const timer = setInterval(() => store.getState().offline && probe(), PROBE_EVERY);
@@ -56,3 +61,5 @@ export function createConnection({ backend, network }, clock) {
     },
   };
 }
+
+export const useOffline = () => useStore(useCore().connection, (state) => state.offline);

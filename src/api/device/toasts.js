@@ -1,4 +1,6 @@
+import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import { useCore } from '../services/context.js';
 
 /** The one passing message, as `{toast: {message, tone}}`. It outlives the screen that raised it. */
 export function createToasts() {
@@ -11,3 +13,8 @@ export function createToasts() {
     dismiss: () => store.setState({ toast: null }),
   };
 }
+
+/** `{success(message), notice(message), dismiss()}` */
+export const useToast = () => useCore().toasts;
+
+export const useCurrentToast = () => useStore(useCore().toasts, (state) => state.toast);

@@ -1,13 +1,14 @@
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { SECOND } from '../../../rules/time.js';
 
-const ANSWER_DEADLINE = 10 * SECOND;
+const ANSWER_TIMEOUT = 10 * SECOND;
 // The national download takes a while on one bar of signal.
-const BODY_DEADLINE = 60 * SECOND;
+const BODY_TIMEOUT = 60 * SECOND;
 
 const problemSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
-/** `kind` is 'unreachable' or 'server' (both worth retrying), 'rateLimited' or 'rejected'. */
+/** `kind` is 'unreachable', 'server', 'pending' (the server is fetching it), 'rateLimited' or 'rejected'. */
 export class BackendError extends Error {
   constructor(
     kind,
@@ -23,40 +24,41 @@ function kindOf(status) {
   return status >= 500 ? 'server' : 'rejected';
 }
 
+const toRequestInit = ({ method = 'GET', body, headers, authorKey, background }) => ({
+  method,
+  headers: {
+    Accept: 'application/json',
+    ...(body && { 'Content-Type': 'application/json' }),
+    ...(authorKey && { 'X-Author-Key': authorKey }),
+    ...(background && { 'X-Background': '1' }),
+    ...headers,
+  },
+  body: body && JSON.stringify(body),
+  credentials: 'omit',
+});
+
 export function createBackend({ baseUrl, fetch = globalThis.fetch }) {
   // A phone's fetch has no timeout of its own, and aborting does not always end a hung body.
-  async function exchange(path, { method = 'GET', body, authorKey, deadlineMs = ANSWER_DEADLINE }) {
+  async function exchange(path, init, timeoutMs) {
     const controller = new AbortController();
-    const within = (ms, promise) =>
-      new Promise((resolve, reject) => {
-        const timer = setTimeout(() => {
-          reject(new Error('Timed out'));
-          controller.abort();
-        }, ms);
-        promise.then(resolve, reject).finally(() => clearTimeout(timer));
+    const within = (milliseconds, promise) =>
+      pTimeout(promise, { milliseconds }).catch((error) => {
+        controller.abort();
+        throw error;
       });
-    const sent = fetch(baseUrl + path, {
-      method,
-      headers: {
-        Accept: 'application/json',
-        ...(body && { 'Content-Type': 'application/json' }),
-        ...(authorKey && { 'X-Author-Key': authorKey }),
-      },
-      body: body && JSON.stringify(body),
-      credentials: 'omit',
-      signal: controller.signal,
-    });
-    const response = await within(deadlineMs, sent);
-    const text = response.status === 204 ? 'null' : await within(BODY_DEADLINE, response.text());
+    const response = await within(timeoutMs, fetch(baseUrl + path, { ...init, signal: controller.signal }));
+    const text = response.status === 204 ? 'null' : await within(BODY_TIMEOUT, response.text());
     const json = JSON.parse(text);
     return { response, text, json, problem: response.ok ? null : problemSchema.parse(json).error };
   }
 
   return {
+    baseUrl,
     /** Resolves with `{status, body, text, serverTime}`, or rejects with a BackendError. */
-    async request(path, options = {}) {
+    async request(path, { timeoutMs = ANSWER_TIMEOUT, ...options } = {}) {
+      const exchanged = exchange(path, toRequestInit(options), timeoutMs);
       // Whatever is not our JSON, such as a captive portal's page or a cut-off body, is a failed connection.
-      const { response, text, json, problem } = await exchange(path, options).catch((cause) => {
+      const { response, text, json, problem } = await exchanged.catch((cause) => {
         throw new BackendError('unreachable', { cause });
       });
       const { status, headers } = response;

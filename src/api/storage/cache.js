@@ -1,29 +1,24 @@
+import pLimit from 'p-limit';
 import { readIndex, toChunks } from './cacheChunks.js';
-import { isFull } from './isFull.js';
-import { createTurns } from './turns.js';
 
 const BUDGET = 16_000_000;
 
 /** How long a resource holds out when room is needed. Within a rank, the least recently used goes first. */
-export const KEEP = { ordinary: 0, longer: 1, essential: 2, last: 3 };
+export const RANK = { ordinary: 0, nearFavorite: 1, country: 2, pinned: 3 };
+
+/** Whether a write failed for lack of room. AsyncStorage says so only in words, and can reject with a list. */
+export const isFull = (failure) => [failure].flat().some((error) => /full|space|quota/i.test(String(error)));
 
 /** Saved server answers as text: bounded by size, never by age. It never throws; at worst it forgets. */
 export function createCache(storage, { budget = BUDGET } = {}) {
-  const inTurn = createTurns();
-  const protectedGroups = new Map();
+  const mutex = pLimit(1);
+  let ranks = new Map();
   // In order of use, least recent first.
   let entries = new Map();
 
   const size = () => [...entries.values()].reduce((sum, entry) => sum + entry.size, 0);
   const removeKeys = async (keys) => keys.length > 0 && storage.multiRemove(keys).catch(() => {});
-
-  function rankOf(name) {
-    let rank = KEEP.ordinary;
-    for (const group of protectedGroups.values()) {
-      if (group.names.has(name)) rank = Math.max(rank, group.rank);
-    }
-    return rank;
-  }
+  const rankOf = (name) => ranks.get(name) ?? RANK.ordinary;
 
   function touch(entry) {
     entries.delete(entry.name);
@@ -36,7 +31,7 @@ export function createCache(storage, { budget = BUDGET } = {}) {
   }
 
   /** Frees about `wanted` characters from ranks up to `maxRank`, and says whether it freed any. */
-  async function evict(wanted, { maxRank = KEEP.last, sparing } = {}) {
+  async function evict(wanted, { maxRank = RANK.pinned, sparing } = {}) {
     const candidates = [...entries.values()]
       .filter(({ name }) => name !== sparing && rankOf(name) <= maxRank)
       .sort((a, b) => rankOf(a.name) - rankOf(b.name));
@@ -87,21 +82,23 @@ export function createCache(storage, { budget = BUDGET } = {}) {
 
   return {
     load: () =>
-      inTurn(async () => {
+      mutex(async () => {
         const index = readIndex(await storage.getAllKeys().catch(() => []));
         entries = index.entries;
         await removeKeys(index.strayKeys);
       }),
     has: (name) => entries.has(name),
+    budget,
     size,
+    sizeOf: (name) => entries.get(name)?.size ?? 0,
     /** `{text, savedAt}`, or null. */
-    get: (name) => inTurn(() => read(name)),
-    set: (name, text, savedAt) => inTurn(() => write(name, text, Math.round(savedAt))),
-    remove: (name) => inTurn(() => entries.has(name) && drop([entries.get(name)])),
-    clear: () => inTurn(() => drop([...entries.values()])),
+    get: (name) => mutex(() => read(name)),
+    set: (name, text, savedAt) => mutex(() => write(name, text, Math.round(savedAt))),
+    remove: (name) => mutex(() => entries.has(name) && drop([entries.get(name)])),
+    clear: () => mutex(() => drop([...entries.values()])),
     /** Gives way to the user's own data. False once there is nothing left to give. */
-    makeRoom: (wanted) => inTurn(() => evict(wanted)),
-    /** Replaces the names that `group` holds at `rank`. */
-    protect: (group, names, rank) => void protectedGroups.set(group, { names: new Set(names), rank }),
+    makeRoom: (wanted) => mutex(() => evict(wanted)),
+    /** Replaces every rank with these `[name, rank]` pairs. A name that comes twice keeps its highest. */
+    protect: (pairs) => void (ranks = new Map([...pairs].sort((a, b) => a[1] - b[1]))),
   };
 }

@@ -1,4 +1,6 @@
-import { isFull } from './isFull.js';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { isFull } from './cache.js';
 
 const PREFIX = 'user:';
 const ROOM_PER_ATTEMPT = 100_000;
@@ -94,5 +96,50 @@ export function createUserData(storage, cache) {
       });
       if (text !== null) await writeTexts([[`unreadable:${now}:${name}`, text]]);
     },
+  };
+}
+
+/** One record of the user's as a zustand store of `{value, unreadable}`. It changes only once saved. */
+export function createUserStore(userData, { name, initial, ...format }) {
+  const store = createStore(() => ({ value: initial, unreadable: false }));
+  const mutex = pLimit(1);
+  let isRead = false;
+
+  async function readOnce() {
+    if (isRead) return;
+    const { value, unreadable = false } = await userData.read(name, format);
+    isRead = !unreadable;
+    store.setState({ value: value ?? initial, unreadable });
+  }
+
+  async function save(value) {
+    await userData.write(name, format, value);
+    store.setState({ value, unreadable: false });
+    return value;
+  }
+
+  return {
+    ...store,
+    load: () => mutex(readOnce),
+
+    /** Saves `change(value)` and gives it back. Rejects with a SaveError. */
+    update: (change) =>
+      mutex(async () => {
+        await readOnce();
+        const { value, unreadable } = store.getState();
+        if (unreadable)
+          throw new SaveError('Couldn’t save, because earlier data can’t be read. See Settings.');
+        const changed = change(value);
+        return changed === value ? value : save(changed);
+      }),
+
+    /** Sets an unreadable record aside and begins a new one. */
+    startOver: (now) =>
+      mutex(async () => {
+        await readOnce();
+        if (!store.getState().unreadable) return;
+        await userData.setAside(name, now);
+        await save(initial);
+      }),
   };
 }

@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useOnboarding } from '../../api/preferences/useOnboarding.js';
+import { useOnboarding } from '../../api/screens/settings.js';
 import { Onboarding } from '../../components/onboarding/Onboarding.js';
 import { TabBar } from '../../components/ui/TabBar.js';
 

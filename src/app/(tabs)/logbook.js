@@ -1,7 +1,7 @@
 import { useIsFocused, useRouter } from 'expo-router';
-import { useNow } from '../../api/device/useNow.js';
-import { useLogbook } from '../../api/logbook/useLogbook.js';
-import { useUnits } from '../../api/preferences/useSettings.js';
+import { useNow } from '../../api/device/hooks.js';
+import { useLogbook } from '../../api/logbook.js';
+import { useUnits } from '../../api/settings.js';
 import { EntryList } from '../../components/logbook/EntryList.js';
 import { LogbookHeader } from '../../components/logbook/LogbookHeader.js';
 import { Screen } from '../../components/ui/Screen.js';

@@ -1,18 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { nearbyReach } from '../../../rules/gauges/nearby.js';
-import { useLocation } from '../../api/device/useLocation.js';
-import { useNow } from '../../api/device/useNow.js';
-import { useBanner } from '../../api/gauges/useBanner.js';
-import { useFlowingNear } from '../../api/gauges/useFlowingNear.js';
-import { useGauges } from '../../api/gauges/useGauges.js';
-import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
-import { useRefreshGauges } from '../../api/gauges/useRefreshGauges.js';
-import { useSeries } from '../../api/gauges/useSeries.js';
-import { useAlerts } from '../../api/outlook/useAlerts.js';
-import { useFavorites } from '../../api/preferences/useFavorites.js';
-import { useRanges } from '../../api/preferences/useRanges.js';
-import { useSettings, useUnits } from '../../api/preferences/useSettings.js';
+import { useLocation, useNow } from '../../api/device/hooks.js';
+import { useFavorites, useRanges } from '../../api/favorites.js';
+import { useGauges, useRefreshGauges, useSeries } from '../../api/gauges.js';
+import { useAlerts } from '../../api/outlook.js';
+import { useBanner } from '../../api/screens/banner.js';
+import { useOpenGauge } from '../../api/screens/navigation.js';
+import { useFlowingNear } from '../../api/screens/nearby.js';
+import { useSettings, useUnits } from '../../api/settings.js';
 import { Sparkline } from '../../components/chart/Sparkline.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { GaugeRow } from '../../components/gauges/GaugeRow.js';
@@ -37,7 +33,7 @@ function RowWithRange({ tags = [], ...row }) {
 function FavoriteRow(row) {
   const series = useSeries(row.gauge.siteId).data;
   return (
-    <RowWithRange {...row} tags={alertTags(useAlerts(row.gauge.siteId))}>
+    <RowWithRange {...row} tags={alertTags(useAlerts(row.gauge.siteId, row))}>
       {series && <Sparkline gauge={row.gauge} series={series} now={row.now} />}
     </RowWithRange>
   );

@@ -1,8 +1,6 @@
-import { APP_VERSION } from '../../api/device/version.js';
-import { useBackup } from '../../api/logbook/useBackup.js';
-import { useSettings } from '../../api/preferences/useSettings.js';
-import { useUnreadable } from '../../api/preferences/useUnreadable.js';
-import { useCache } from '../../api/storage/useCache.js';
+import { useBackup } from '../../api/backups.js';
+import { APP_VERSION, useCache, useUnreadable } from '../../api/screens/settings.js';
+import { useSettings } from '../../api/settings.js';
 import { BackupSettings } from '../../components/logbook/BackupSettings.js';
 import { About } from '../../components/settings/About.js';
 import { CacheSettings } from '../../components/settings/CacheSettings.js';

@@ -1,13 +1,12 @@
-import { useIsVisible } from '../../api/device/useIsVisible.js';
-import { useNow } from '../../api/device/useNow.js';
-import { useBanner } from '../../api/gauges/useBanner.js';
-import { useGauges } from '../../api/gauges/useGauges.js';
-import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
-import { useWeek } from '../../api/playback/useWeek.js';
-import { useWeekViewport } from '../../api/playback/useWeekViewport.js';
-import { useUnits } from '../../api/preferences/useSettings.js';
-import { useRiverTiles } from '../../api/rivers/useRiverTiles.js';
+import { useIsVisible, useNow } from '../../api/device/hooks.js';
+import { useGauges } from '../../api/gauges.js';
+import { useWeek } from '../../api/playback.js';
+import { useRiverTiles } from '../../api/rivers.js';
+import { useBanner } from '../../api/screens/banner.js';
+import { useOpenGauge } from '../../api/screens/navigation.js';
+import { useWeekViewport } from '../../api/screens/viewport.js';
 import { useServices } from '../../api/services/context.js';
+import { useUnits } from '../../api/settings.js';
 import { WeekMap } from '../../components/playback/WeekMap.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
@@ -15,7 +14,8 @@ export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 export default function WeekRoute() {
   const viewport = useWeekViewport();
   const gaugeData = useGauges();
-  const playback = useWeek(gaugeData.gauges, viewport.view);
+  const visible = useIsVisible();
+  const playback = useWeek(gaugeData, viewport.view, { enabled: visible });
 
   return (
     <WeekMap
@@ -24,9 +24,9 @@ export default function WeekRoute() {
       gaugeData={gaugeData}
       playback={playback}
       tiles={useRiverTiles(viewport.view)}
-      banner={useBanner({ ...gaugeData, ...playback.freshness })}
+      banner={useBanner(playback.freshness)}
       rows={{ units: useUnits(), now: useNow() }}
-      visible={useIsVisible()}
+      visible={visible}
       onOpenGauge={useOpenGauge()}
     />
   );

@@ -1,15 +1,11 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { memo, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { useDetail } from '../../api/detail/useDetail.js';
-import { useStages } from '../../api/detail/useStages.js';
-import { useGoBack } from '../../api/device/useGoBack.js';
-import { useOpenGauge } from '../../api/gauges/useOpenGauge.js';
-import { useSeries } from '../../api/gauges/useSeries.js';
-import { useVisits } from '../../api/logbook/useVisits.js';
-import { useGaugeReports } from '../../api/reports/useGaugeReports.js';
-import { useIsAtWater } from '../../api/reports/useIsAtWater.js';
-import { useSaveRiversAround } from '../../api/rivers/useSaveRiversAround.js';
+import { useSeries } from '../../api/gauges.js';
+import { useSaveRiversAround } from '../../api/rivers.js';
+import { useDetail, useIsAtWater, useStages, useVisits } from '../../api/screens/detail.js';
+import { useGoBack, useOpenGauge } from '../../api/screens/navigation.js';
+import { useGaugeReports } from '../../api/screens/reports.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
 import { DetailHeader } from '../../components/detail/DetailHeader.js';
@@ -123,27 +119,6 @@ function GaugeScreen({ siteId }) {
         <WithoutReading {...detail} siteId={siteId} />
       )}
     </Screen>
-  );
-}
-
-/** For the Map's `Rehearsal`: the first two stages, with a chart of the latest reading alone. */
-export function FirstStages({ siteId }) {
-  const { view } = useDetail(siteId, { enabled: false });
-  const { latestAt: start, latestCfs, latestHeightFt, fetchedAt } = view.gauge;
-  const data = {
-    start,
-    stepMinutes: 15,
-    flow: [latestCfs],
-    height: [latestHeightFt],
-    temperature: [],
-    fetchedAt,
-  };
-  return (
-    <>
-      <GaugeScreen siteId={siteId} />
-      <Actions gauge={view.gauge} mayLocate={false} />
-      <ChartCard {...view} series={{ status: 'ready', data }} />
-    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { createCache, KEEP } from '../../../src/api/storage/cache.js';
+import { createCache, RANK } from '../../../src/api/storage/cache.js';
 import { createAndroidStorage } from '../../support/androidStorage.js';
 
 async function open(storage, options) {
@@ -39,7 +39,7 @@ test('a write cut off at any step leaves the old copy or the new one, and no lit
 
 test('the least recently used goes first, and a protected resource last', async () => {
   const cache = await open(createAndroidStorage(), { budget: 30 });
-  cache.protect('favorites', ['/favorite'], KEEP.last);
+  cache.protect([['/favorite', RANK.pinned]]);
   for (const [i, name] of ['/favorite', '/used', '/unused'].entries()) await cache.set(name, '0123456789', i);
   await cache.get('/used');
 

@@ -36,7 +36,7 @@ const connect = () => createConnection({ backend }, clockOn(createAndroidStorage
 test('a portal’s page, a cut-off body and a hang count as offline, until the next answer', async () => {
   for (const path of ['/portal', '/portal-refusal', '/cut', '/hang']) {
     const connection = connect();
-    await assert.rejects(connection.request(path, { deadlineMs: path === '/hang' ? 20 : undefined }), {
+    await assert.rejects(connection.request(path, { timeoutMs: path === '/hang' ? 20 : undefined }), {
       kind: 'unreachable',
     });
     assert.equal(connection.getState().offline, true, path);
@@ -55,7 +55,7 @@ test('the server’s refusals are named, and are not offline', async () => {
 
 test('a slow outside service is not taken for a lost connection', async () => {
   const connection = connect();
-  await assert.rejects(connection.request('/hang', { deadlineMs: 20, quiet: true }), { kind: 'unreachable' });
+  await assert.rejects(connection.request('/hang', { timeoutMs: 20, slow: true }), { kind: 'unreachable' });
   assert.equal(connection.getState().offline, false);
 });
 

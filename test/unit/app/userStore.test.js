@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { z } from 'zod';
-import { createPreferenceStores } from '../../../src/api/preferences/stores.js';
-import { createCache, KEEP } from '../../../src/api/storage/cache.js';
+import { createCache, RANK } from '../../../src/api/storage/cache.js';
+import { createUserStores } from '../../../src/api/storage/stores.js';
 import { createUserData, SaveError } from '../../../src/api/storage/userData.js';
 import { createAndroidStorage } from '../../support/androidStorage.js';
 
@@ -25,7 +25,7 @@ const VERSION_1 = {
 
 async function open(storage) {
   const cache = createCache(storage);
-  const stores = createPreferenceStores(createUserData(storage, cache));
+  const stores = createUserStores(createUserData(storage, cache));
   await Promise.all([cache, ...Object.values(stores)].map((part) => part.load()));
   return { cache, ...stores };
 }
@@ -101,7 +101,7 @@ test('a failed save rejects and changes nothing', async () => {
 
 test('on a full phone even a protected resource gives way to the user’s data', async () => {
   const { cache, favorites } = await open(createAndroidStorage({ capacityBytes: 1000 }));
-  cache.protect('favorites', ['/chart'], KEEP.last);
+  cache.protect([['/chart', RANK.pinned]]);
   await cache.set('/chart', 'x'.repeat(950), 1);
   assert.equal(cache.has('/chart'), true);
 

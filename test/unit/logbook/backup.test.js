@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { readBackup, writeBackup } from '../../../rules/logbook/backup.js';
 import { writeCsv } from '../../../rules/logbook/csv.js';
 import { US_UNITS } from '../../../rules/units.js';
-import { backUp, restore } from '../../../src/api/logbook/backups.js';
+import { backUp, restore } from '../../../src/api/backups.js';
 import { createAndroidStorage } from '../../support/androidStorage.js';
 import { asStored, AWKWARD_NOTE, entryWith, POTOMAC, POTOMAC_FAVORITE } from '../../support/entries.js';
 import { anyLogbook, SEEDED } from './arbitraries.js';

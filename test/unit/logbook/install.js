@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createLogbook } from '../../../src/api/logbook/logbook.js';
-import { createPreferenceStores } from '../../../src/api/preferences/stores.js';
+import { createLogbook } from '../../../src/api/logbook.js';
 import { createCache } from '../../../src/api/storage/cache.js';
+import { createUserStores } from '../../../src/api/storage/stores.js';
 import { createUserData } from '../../../src/api/storage/userData.js';
 import { createAndroidStorage } from '../../support/androidStorage.js';
 import { createClock } from '../../support/clock.js';
@@ -13,7 +13,7 @@ export async function launch(storage = createAndroidStorage()) {
   const cache = createCache(storage);
   const userData = createUserData(storage, cache);
   const clock = createClock(() => NOW);
-  const stores = createPreferenceStores(userData);
+  const stores = createUserStores(userData);
   const logbook = createLogbook({ userData, clock, newId: randomUUID });
   const files = {
     shared: [],

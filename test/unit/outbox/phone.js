@@ -10,11 +10,11 @@ import { createLogger } from '../../../server/logger.js';
 import { readSettings } from '../../../server/settings.js';
 import { createConnection } from '../../../src/api/device/connection.js';
 import { createToasts } from '../../../src/api/device/toasts.js';
-import { createLogbook } from '../../../src/api/logbook/logbook.js';
-import { createPreferenceStores } from '../../../src/api/preferences/stores.js';
-import { createOutbox } from '../../../src/api/reports/outbox.js';
+import { createLogbook } from '../../../src/api/logbook.js';
+import { createOutbox } from '../../../src/api/outbox/outbox.js';
 import { createBackend } from '../../../src/api/services/backend.js';
 import { createCache } from '../../../src/api/storage/cache.js';
+import { createUserStores } from '../../../src/api/storage/stores.js';
 import { createUserData } from '../../../src/api/storage/userData.js';
 import { createInstall } from '../../server/reports/install.js';
 import { createAndroidStorage } from '../../support/androidStorage.js';
@@ -44,7 +44,7 @@ const locationOf = (phone) => ({
 async function launch(phone) {
   const { storage, clock } = phone;
   const userData = createUserData(storage, createCache(storage));
-  const stores = createPreferenceStores(userData);
+  const stores = createUserStores(userData);
   const backend = createBackend({ baseUrl: phone.url, fetch: (...request) => phone.fetch(...request) });
   const base = {
     userData,

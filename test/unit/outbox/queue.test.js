@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { METERS_PER_DEGREE } from '../../../rules/geo.js';
 import { EMPTY_OUTBOX } from '../../../rules/reports/outbox.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../rules/time.js';
-import { deleteEntry } from '../../../src/api/logbook/deleteEntry.js';
+import { deleteEntry } from '../../../src/api/logbook.js';
 import { createInstall, draftAt } from '../../server/reports/install.js';
 import { CREEK, losesAnswers, noSignal, reportFrom, startPhone } from './phone.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../../rules/time.js';
-import { deleteEntry } from '../../../src/api/logbook/deleteEntry.js';
+import { deleteEntry } from '../../../src/api/logbook.js';
 import { SaveError } from '../../../src/api/storage/userData.js';
 import { losesAnswers, MUDDY, noSignal, reportFrom, startPhone } from './phone.js';
 

@@ -1,56 +1,45 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { QueryClient } from '@tanstack/react-query';
 import { tilesToShow } from '../../../rules/rivers/shownTiles.js';
-import { createTileLane } from '../../../src/api/rivers/tileLane.js';
+import { seriesResource } from '../../../src/api/gauges.js';
+import { resourceQuery } from '../../../src/api/resource.js';
+import { tileQuery } from '../../../src/api/rivers.js';
+import { startHeldCore } from '../app/heldCore.js';
 
-function openLane(t) {
-  t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
-  const sent = new Map();
-  const request = (path) => new Promise((resolve, reject) => sent.set(path, { resolve, reject }));
-  const queryClient = new QueryClient();
-  async function sentAfter(ms) {
-    await new Promise(setImmediate);
-    t.mock.timers.tick(ms);
-    await new Promise(setImmediate);
-    return [...sent.keys()].join('');
-  }
-  function loadChart() {
-    let finish;
-    queryClient.prefetchQuery({
-      queryKey: ['/gauges/1/series'],
-      queryFn: () => new Promise((done) => (finish = done)),
-    });
-    return () => finish(true);
-  }
-  return { lane: createTileLane({ connection: { request }, queryClient }), sent, sentAfter, loadChart };
+function startLoading(t) {
+  const { core, fail, askedAfter } = startHeldCore(t);
+  return {
+    fail,
+    loadTile: (key, options) => core.queryClient.prefetchQuery(tileQuery(core, key, options)),
+    loadChart: (siteId) => core.queryClient.prefetchQuery(resourceQuery(core, seriesResource(siteId))),
+    tilesAfter: async (ms) => (await askedAfter(ms)).map((path) => path.split('/flowlines/')[1]).join(''),
+  };
 }
 
-test('tiles go three at a time, hurried ones first, and a failure frees its place', async (t) => {
-  const { lane, sent, sentAfter } = openLane(t);
-  const [first] = [...'abcde'].map((path) => lane.request(path));
-  assert.equal(await sentAfter(1), 'abc');
-  lane.hurry(['e']);
-  sent.get('a').reject(new Error('No connection'));
-  await assert.rejects(first);
-  assert.equal(await sentAfter(1), 'abce');
-  sent.get('b').resolve();
-  assert.equal(await sentAfter(1), 'abced');
+test('tiles go three at a time, urgent ones first, and a failure frees its place', async (t) => {
+  const { loadTile, fail, tilesAfter } = startLoading(t);
+  for (const key of 'abcd') loadTile(key);
+  loadTile('e', { urgent: true });
+  assert.equal(await tilesAfter(1), 'abc');
+  fail('/flowlines/a', 'unreachable');
+  assert.equal(await tilesAfter(1), 'abce');
+  fail('/flowlines/b', 'server');
+  assert.equal(await tilesAfter(1), 'abced');
 });
 
-test('tiles yield to a chart, unless hurried, and not for ever', async (t) => {
-  const { lane, sentAfter, loadChart } = openLane(t);
-  lane.hurry(['b']);
-  for (const path of 'ab') lane.request(path);
-  const finishChart = loadChart();
-  assert.equal(await sentAfter(1000), 'b');
-  finishChart();
-  assert.equal(await sentAfter(100), 'ba');
+test('tiles yield to a chart, unless urgent, and not for ever', async (t) => {
+  const { loadTile, loadChart, fail, tilesAfter } = startLoading(t);
+  loadChart('1');
+  loadTile('a');
+  loadTile('b', { urgent: true });
+  assert.equal(await tilesAfter(1000), 'b');
+  fail(seriesResource('1').path, 'server');
+  assert.equal(await tilesAfter(1), 'ba');
 
-  loadChart();
-  lane.request('c');
-  assert.equal(await sentAfter(2900), 'ba');
-  assert.equal(await sentAfter(200), 'bac');
+  loadChart('2');
+  loadTile('c');
+  assert.equal(await tilesAfter(2900), 'ba');
+  assert.equal(await tilesAfter(200), 'bac');
 });
 
 test('after a zoom the old level stays until the new one has loaded', () => {

@@ -1,0 +1,114 @@
+import pTimeout from 'p-timeout';
+import { delaySince } from '../../../rules/reports/delay.js';
+import { sharedLateWords } from '../../../rules/reports/messages.js';
+import {
+  findPost,
+  reasonToDiscard,
+  withDiscarded,
+  withoutPost,
+  withShared,
+} from '../../../rules/reports/outbox.js';
+import { reportSchema } from '../../../rules/reports/schemas.js';
+import { SECOND } from '../../../rules/time.js';
+import { freshFix } from '../device/position.js';
+import { logFault } from '../failures.js';
+import { REPORTS_KEY } from '../reports.js';
+
+// On one bar of signal, nobody should have to watch a spinner until the request times out.
+const USER_WAITS = 4 * SECOND;
+const FIX_TIMEOUT = 8 * SECOND;
+
+/** Sends the outbox's posts, and records what became of each. */
+export function createPostSender({ stores, connection, clock, authorKey, services, queryClient, toasts }) {
+  const store = stores.outbox;
+  const sendingIds = new Set();
+
+  const isWaiting = ({ draft }) => findPost(store.getState().value, draft.id) !== null;
+  const isIdle = (post) => isWaiting(post) && !sendingIds.has(post.draft.id);
+  const isOffline = () => connection.getState().offline;
+
+  /** `{kind: 'shared', report}`, `{kind: 'refused', ...}`, or null when it is worth trying again. */
+  async function send({ draft, at }) {
+    try {
+      const delaySeconds = delaySince(Date.parse(at), clock.now());
+      const options = { method: 'POST', body: { ...draft, delaySeconds }, authorKey: await authorKey() };
+      const { body } = await connection.request('/reports', options);
+      return reportSchema.safeParse(body).success ? { kind: 'shared', report: body } : null;
+    } catch (error) {
+      logFault(error);
+      const { kind, message, retryAfterMs } = error;
+      if (kind !== 'rateLimited' && kind !== 'rejected') return null;
+      return { kind: 'refused', reason: kind, message, retryAt: retryAfterMs && clock.now() + retryAfterMs };
+    }
+  }
+
+  async function whileSending({ draft }, task) {
+    sendingIds.add(draft.id);
+    try {
+      return await task();
+    } finally {
+      sendingIds.delete(draft.id);
+    }
+  }
+
+  async function recordShared({ report }) {
+    await store.update((outbox) => withShared(outbox, report, clock.now()));
+    queryClient.invalidateQueries({ queryKey: REPORTS_KEY });
+  }
+
+  const discard = ({ draft }, why) =>
+    store.update((outbox) => withDiscarded(outbox, draft.id, why, clock.now()));
+
+  /** The user is looking, so a refusal needs no notice. */
+  const recordPrompt = (post, outcome) =>
+    outcome.kind === 'shared'
+      ? recordShared(outcome)
+      : store.update((outbox) => withoutPost(outbox, post.draft.id));
+
+  async function recordLate(post, outcome) {
+    if (outcome?.kind === 'refused') await discard(post, outcome);
+    if (outcome?.kind !== 'shared') return;
+    const isWanted = isWaiting(post);
+    await recordShared(outcome);
+    if (isWanted) toasts.success(sharedLateWords(post.river));
+  }
+
+  async function sendFirst(post, tellUser) {
+    const answer = send(post);
+    const prompt = await pTimeout(answer, { milliseconds: USER_WAITS, fallback: () => null });
+    if (prompt) await recordPrompt(post, prompt);
+    tellUser(prompt);
+    if (!prompt) await recordLate(post, await answer);
+  }
+
+  /** Gives the posts that may still be sent. */
+  async function discardUnsendable(posts, fix) {
+    for (const post of posts.filter(isIdle)) {
+      const reason = reasonToDiscard(post, clock.now(), fix);
+      if (reason) await discard(post, { reason });
+    }
+    return posts.filter(isIdle);
+  }
+
+  return {
+    isSending: (id) => sendingIds.has(id),
+
+    /** Gives the outcome if it comes, and can be saved, while the user waits. Else null: the post stays queued. */
+    sendNew: (post, { onFinished }) =>
+      new Promise((resolve) => {
+        if (isOffline()) return resolve(null);
+        whileSending(post, () => sendFirst(post, resolve)).then(onFinished, () => resolve(null));
+      }),
+
+    async sendWaiting() {
+      const posts = await discardUnsendable(store.getState().value.posts);
+      if (posts.length === 0) return;
+      const fix = await freshFix(services.location, FIX_TIMEOUT);
+      for (const post of posts) {
+        const [sendable] = await discardUnsendable([post], fix);
+        if (sendable && !isOffline())
+          await whileSending(post, async () => recordLate(post, await send(post)));
+      }
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { useNavigation, useRouter } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { seriesResource } from '../gauges.js';
+import { resourceQuery } from '../resource.js';
+import { useCore } from '../services/context.js';
+
+/** Back, or to `home` from a screen that was opened by a link. */
+export function useGoBack(home = '/') {
+  const router = useRouter();
+  return useCallback(() => (router.canGoBack() ? router.back() : router.replace(home)), [router, home]);
+}
+
+export function useOpenGauge() {
+  const core = useCore();
+  const navigation = useNavigation();
+  return useCallback(
+    ({ siteId }) => {
+      // The second tap of a double tap would open the gauge on top of itself.
+      if (!navigation.isFocused()) return;
+      // The chart travels while the screen is being drawn.
+      core.queryClient.prefetchQuery(resourceQuery(core, seriesResource(siteId)));
+      // By name, which spares the router a pass of its own to work out an address.
+      navigation.push('gauge/[siteId]', { siteId });
+    },
+    [core, navigation],
+  );
+}
+
+/**
+ * While `guarded`, holds up every way off the screen, Android's back button and iOS's swipe included, and
+ * is `asking` until `stay` or `discard` is called. `leave` goes without asking.
+ */
+export function useLeaveGuard(guarded, home) {
+  const navigation = useNavigation();
+  const goBack = useGoBack(home);
+  const isFree = useRef(false);
+  const [heldAction, setHeldAction] = useState(null);
+
+  usePreventRemove(guarded, ({ data: { action } }) => {
+    Keyboard.dismiss();
+    if (isFree.current) navigation.dispatch(action);
+    else setHeldAction(action);
+  });
+
+  return {
+    asking: heldAction !== null,
+    goBack,
+    stay: () => setHeldAction(null),
+    discard() {
+      setHeldAction(null);
+      navigation.dispatch(heldAction);
+    },
+    leave() {
+      isFree.current = true;
+      // A slow save can end after the user has left.
+      if (navigation.isFocused()) goBack();
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+import { flowingNear } from '../../../rules/gauges/nearby.js';
+import { useOffline } from '../device/connection.js';
+import { useNow } from '../device/hooks.js';
+import { DELAYED_AFTER } from '../gauges.js';
+
+/** The flowing gauges near `fix`, from what `useGauges` gave. */
+export function useFlowingNear({ gauges, fetchedAt }, fix) {
+  const now = useNow();
+  // Saved data is judged as of its download, so that no signal never reads as dry creeks.
+  const judgedAt = useOffline() || now - fetchedAt > DELAYED_AFTER ? fetchedAt : now;
+  return useMemo(() => (fix ? flowingNear(gauges, fix, judgedAt) : []), [gauges, fix, judgedAt]);
+}

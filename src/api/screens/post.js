@@ -1,0 +1,157 @@
+import pTimeout from 'p-timeout';
+import { useEffect, useRef, useState } from 'react';
+import { LIMIT_WORDS } from '../../../rules/reports/limits.js';
+import { queuedWords, retryWords } from '../../../rules/reports/messages.js';
+import { limitOn } from '../../../rules/reports/outbox.js';
+import { readingsAtPosting } from '../../../rules/reports/rise.js';
+import { addressOf, standingOf, subjectOf } from '../../../rules/reports/standing.js';
+import { hasAnyWord, NO_WORDS } from '../../../rules/reports/words.js';
+import { judgeFix } from '../../../rules/rivers/proximity.js';
+import { SECOND } from '../../../rules/time.js';
+import { useLocation, useNow } from '../device/hooks.js';
+import { useGauges } from '../gauges.js';
+import { useClosingAction } from '../hooks.js';
+import { weatherResource } from '../reports.js';
+import { useResource } from '../resource.js';
+import { useWaterAt } from '../rivers.js';
+import { useCore } from '../services/context.js';
+import { useUserStore } from '../storage/stores.js';
+
+const LONGEST_HOLD = 0.7 * SECOND;
+const NO_AREA = { lat: 0, lon: 0 };
+
+/** `{weather, isLoading, forPosting()}`. The last waits a moment for a lookup that is under way, and no more. */
+function useAreaWeather(area) {
+  const resource = weatherResource(area ?? NO_AREA);
+  const { data, savedAt, error, refresh } = useResource(resource, { enabled: area !== null });
+  // An answer that could not be renewed is no longer the weather at the moment of posting.
+  const weather = useNow() - savedAt < 2 * resource.freshMs ? data : null;
+  const isLoading = area !== null && !weather && !error;
+
+  async function forPosting() {
+    if (!isLoading) return weather;
+    const lookup = await pTimeout(refresh({ cancelRefetch: false }), {
+      milliseconds: LONGEST_HOLD,
+      message: false,
+    });
+    return lookup?.isSuccess ? lookup.data.value : null;
+  }
+
+  return { weather, isLoading, forPosting };
+}
+
+/** The phone's own time, uncorrected, since that is what it stamps a fix with. */
+function useDeviceNow() {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), SECOND);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}
+
+/** Live `standingOf` and `subjectOf`, for a sheet that was opened from a gauge or, with null, from the Map. */
+function useEligibility(siteId) {
+  const { permission, fix, ask, openSettings } = useLocation({ precise: true });
+  const openedGauge = useGauges().find(siteId);
+  const place = useWaterAt(fix, siteId);
+  const standing = standingOf({ permission, fix, place }, useDeviceNow());
+
+  // Where the system no longer shows its question, the answer comes back unchanged.
+  async function allowLocation() {
+    const answer = standing.canAsk ? await ask() : permission;
+    if (answer.status === permission.status && answer.status !== 'undetermined') openSettings();
+  }
+
+  return { standing, fix, subject: subjectOf(standing, fix, openedGauge), allowLocation };
+}
+
+const logbookCopy = ({ gauge, river }, words, weather, now) => ({
+  kind: 'report',
+  siteId: gauge?.siteId ?? null,
+  gaugeName: gauge?.name ?? river,
+  ...readingsAtPosting(gauge, now),
+  words,
+  weather,
+});
+
+const refusalWords = ({ reason, message, retryAt }, now) =>
+  reason === 'rateLimited' ? `${message} ${retryWords(retryAt, now)}` : `Couldn’t post. ${message}`;
+
+/** Why the phone would refuse a post about `subject` now, or null. */
+function useLimitWords(subject) {
+  const outbox = useUserStore('outbox').value;
+  const now = useNow();
+  const limit = subject && limitOn(addressOf(subject), outbox, now);
+  return limit && `${LIMIT_WORDS[limit.kind]} ${retryWords(limit.retryAt, now)}`;
+}
+
+function useIsOpen() {
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+  return isOpen;
+}
+
+/** The Post Report sheet's state and its two actions. `onPosted` is given the report's subject. */
+export function useReportForm(siteId, { onPosted, onKept }) {
+  const { outbox, logbook, clock, toasts } = useCore();
+  const { standing, fix, subject, allowLocation } = useEligibility(siteId);
+  const lookup = useAreaWeather(subject.area);
+  const isAtWater = standing.kind === 'atWater';
+  const limitWords = useLimitWords(isAtWater ? subject : null);
+  const [words, setWords] = useState(NO_WORDS);
+  const { busyWith, run } = useClosingAction();
+  const [problem, setProblem] = useState(null);
+  const isOpen = useIsOpen();
+
+  // A long logbook is read while the user picks words.
+  useEffect(() => void logbook.load(), [logbook]);
+
+  const finish = (name, save, onDone) =>
+    run(name, async () => {
+      setProblem(null);
+      await save();
+      if (isOpen.current) onDone(subject);
+    }).catch(({ message }) => (isOpen.current ? setProblem(message) : toasts.notice(message)));
+
+  async function post() {
+    if (judgeFix(fix, Date.now()) !== 'good') throw new Error('Your location is out of date. Try again.');
+    const weather = await lookup.forPosting();
+    const outcome = await outbox.post({
+      content: { ...addressOf(subject), ...words, weather },
+      entry: logbookCopy(subject, words, weather, clock.now()),
+      river: subject.river,
+      spot: { lat: fix.lat, lon: fix.lon },
+    });
+    if (outcome.kind === 'shared') return toasts.success('Report posted');
+    if (outcome.kind === 'queued') return toasts.notice(queuedWords(outcome.deadline, clock.now()));
+    // An open sheet still has the words, and trying again must not leave two copies.
+    if (outcome.id && isOpen.current) await logbook.remove(outcome.id);
+    throw new Error(refusalWords(outcome, clock.now()));
+  }
+
+  async function keepPrivate() {
+    const weather = await lookup.forPosting();
+    await logbook.add({ ...logbookCopy(subject, words, weather, clock.now()), sharing: 'private' });
+    toasts.success('Saved to your logbook only');
+  }
+
+  return {
+    standing,
+    allowLocation,
+    isElsewhere: isAtWater && siteId !== null && subject.gauge?.siteId !== siteId,
+    lookup: subject.area && lookup,
+    words,
+    setWords,
+    busyWith,
+    // The post in hand counts toward the limit too, which is no news to its author.
+    notice: busyWith === 'post' ? null : (problem ?? limitWords),
+    canPost: isAtWater && hasAnyWord(words) && !limitWords,
+    canKeep: hasAnyWord(words),
+    post: () => finish('post', post, onPosted),
+    keepPrivate: () => finish('keep', keepPrivate, onKept),
+  };
+}

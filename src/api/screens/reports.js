@@ -1,0 +1,108 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { areaOf, widenToWholeDegrees } from '../../../rules/geo.js';
+import { areasOf, reportsToShow } from '../../../rules/reports/lists.js';
+import { discardWords } from '../../../rules/reports/messages.js';
+import { withoutNotice } from '../../../rules/reports/outbox.js';
+import { MINUTE, SECOND } from '../../../rules/time.js';
+import { useOffline } from '../device/connection.js';
+import { useIsVisible, useNow, useStoreInFront } from '../device/hooks.js';
+import { useGauges } from '../gauges.js';
+import { bestListFor, boxReportsResource, gaugeReportsResource, newestBoxList } from '../reports.js';
+import { resourceQuery } from '../resource.js';
+import { useCore } from '../services/context.js';
+import { useUserStore } from '../storage/stores.js';
+
+const REFRESH_EVERY = 2 * MINUTE;
+
+function statusOf(list, isCutOff, now) {
+  if (isCutOff) return list ? 'saved' : 'error';
+  // An old list is shown while it is renewed, but cannot vouch that there are no reports.
+  return list && now - list.savedAt < 2 * REFRESH_EVERY ? 'ready' : 'loading';
+}
+
+/**
+ * A list as `reportsToShow` makes it, so with the user's own reports from anywhere: filter it by place.
+ * `status` is 'loading', 'ready', 'saved' (cannot be renewed) or 'error'. `chooseList(queryClient, own)` gives
+ * the data to show.
+ */
+function useReportList(resource, { enabled = true, chooseList }) {
+  const core = useCore();
+  const isVisible = useIsVisible();
+  const options = resourceQuery(core, resource);
+  const query = useQuery({
+    ...options,
+    // A screen behind another loads its list once, and renews it on coming back.
+    enabled: ({ state }) => enabled && (isVisible || !state.data),
+    refetchInterval: (self) => (self.state.error ? options.refetchInterval(self) : REFRESH_EVERY),
+  });
+  const list = chooseList(core.queryClient, query.data);
+  const outbox = useStoreInFront(core.stores.outbox, (state) => state.value);
+  const now = useNow();
+  const { lagMs } = resource;
+
+  const reports = useMemo(() => {
+    const listed = { reports: list?.value.reports ?? [], listedAt: list ? list.savedAt - lagMs : 0 };
+    return reportsToShow(listed, outbox, now);
+  }, [list, lagMs, outbox, now]);
+
+  return {
+    reports,
+    status: statusOf(list, useOffline() || query.isError, now),
+    savedAt: list?.savedAt ?? null,
+    retry: () => query.refetch(),
+  };
+}
+
+function useFlagReport() {
+  const { outbox, toasts } = useCore();
+  return ({ id }) =>
+    outbox.flag(id).then(
+      () => toasts.success('Report flagged and hidden'),
+      (error) => toasts.notice(error.message),
+    );
+}
+
+/** A gauge's reports: the `list` that `GaugeReports` draws. */
+export function useGaugeReports(siteId) {
+  const gauge = useGauges({ enabled: false }).find(siteId);
+  const list = useReportList(gaugeReportsResource(siteId), {
+    chooseList: (queryClient, own) => bestListFor(queryClient, gauge && areaOf(gauge), own),
+  });
+  const reports = list.reports.filter((report) => report.siteId === siteId);
+  return { ...list, reports, flag: useFlagReport() };
+}
+
+/** One 0.05° area's reports, at once from what the Map has loaded. */
+export function useAreaReports({ lat, lon }) {
+  const list = useReportList(boxReportsResource([lon, lat, lon, lat]), {
+    chooseList: (queryClient, own) => bestListFor(queryClient, { lat, lon }, own),
+  });
+  const reports = list.reports.filter((report) => report.areaLat === lat && report.areaLon === lon);
+  return { ...list, reports, flag: useFlagReport() };
+}
+
+// Panning back and forth asks for nothing twice.
+const FRESH_FOR = 30 * SECOND;
+const NO_BOX = [0, 0, 0, 0];
+
+/** `[{lat, lon, label, count}]` for the Map's view. A null `box` asks for nothing. */
+export function useReportAreas(box) {
+  const { reports } = useReportList(boxReportsResource(widenToWholeDegrees(box ?? NO_BOX), FRESH_FOR), {
+    enabled: Boolean(box),
+    chooseList: (queryClient, own) => own ?? newestBoxList(queryClient, ([west, , east]) => west !== east),
+  });
+  return useMemo(() => areasOf(reports), [reports]);
+}
+
+/** Props for `DiscardNotice`: the oldest discarded post that the user has not acknowledged, or null. */
+export function useDiscardNotice() {
+  const { value, update } = useUserStore('outbox');
+  const now = useNow();
+  const [notice] = value.notices;
+  if (!notice) return null;
+  return {
+    ...discardWords(notice, now),
+    onDismiss: () => update((outbox) => withoutNotice(outbox, notice.id)),
+  };
+}

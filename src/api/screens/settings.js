@@ -1,0 +1,75 @@
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { countOf } from '../../../rules/logbook/text.js';
+import { useLocationPermission } from '../device/hooks.js';
+import { useLogbook } from '../logbook.js';
+import { useCore } from '../services/context.js';
+import { useSettings } from '../settings.js';
+import { RECORDS } from '../storage/stores.js';
+
+/** "1.0.0 (12)", or null outside an installed app. */
+export const APP_VERSION = nativeApplicationVersion && `${nativeApplicationVersion} (${nativeBuildVersion})`;
+
+export function useOnboarding() {
+  const { isFirstLaunch, change } = useSettings();
+  const { ask } = useLocationPermission();
+  // Its own state, so that a phone that cannot save still gets to the map.
+  const [showing, setShowing] = useState(isFirstLaunch);
+
+  async function finish({ askForLocation }) {
+    if (askForLocation) await ask();
+    await change({ onboarded: true });
+    setShowing(false);
+  }
+
+  return { showing, finish };
+}
+
+/** The user's records that cannot be read, in words, and a way to go on without them. */
+export function useUnreadable() {
+  const { stores, logbook, clock, toasts } = useCore();
+  const { damagedIds } = useLogbook();
+  const subscribe = useCallback(
+    (redraw) => {
+      const stops = Object.values(stores).map((store) => store.subscribe(redraw));
+      return () => stops.forEach((stop) => stop());
+    },
+    [stores],
+  );
+  const titles = useShallow(() =>
+    RECORDS.filter(({ name }) => stores[name].getState().unreadable).map(({ title }) => title),
+  );
+  const records = [...useSyncExternalStore(subscribe, titles)];
+  if (damagedIds.length > 0) records.push(countOf(damagedIds.length, 'logbook entry', 'logbook entries'));
+
+  async function startOver() {
+    try {
+      await Promise.all(Object.values(stores).map((store) => store.startOver(clock.now())));
+      await logbook.setDamagedAside();
+    } catch (error) {
+      toasts.notice(error.message);
+    }
+  }
+
+  return { records, startOver };
+}
+
+export function useCache() {
+  const { cache, ownReadings, queryClient, sync, toasts } = useCore();
+  const [size, setSize] = useState(cache.size);
+  useFocusEffect(useCallback(() => setSize(cache.size()), [cache]));
+
+  async function clear() {
+    await cache.clear();
+    setSize(cache.size());
+    // What is still in memory would otherwise look fresh, and so not be saved again for the next trip.
+    queryClient.resetQueries({ predicate: ({ meta }) => Boolean(meta?.resource) });
+    ownReadings.setState({}, true);
+    sync.reset();
+    toasts.success('Cache cleared');
+  }
+
+  return { size, clear };
+}

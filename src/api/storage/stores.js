@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import {
+  DEFAULT_SETTINGS,
+  favoritesSchema,
+  rangesSchema,
+  settingsSchema,
+} from '../../../rules/preferences.js';
+import { EMPTY_OUTBOX, outboxSchema } from '../../../rules/reports/outbox.js';
+import { logFault } from '../failures.js';
+import { useCore } from '../services/context.js';
+import { createUserStore } from './userData.js';
+
+const cameraSchema = z.object({ lat: z.number(), lon: z.number(), zoom: z.number() }).nullable();
+const keySchema = z.uuid().nullable();
+
+/** The user's small records, which are all read at launch. Settings names one by its `title` if it cannot be. */
+export const RECORDS = [
+  { name: 'favorites', title: 'favorites', version: 1, schema: favoritesSchema, initial: [] },
+  { name: 'ranges', title: 'ranges', version: 1, schema: rangesSchema, initial: {} },
+  { name: 'settings', title: 'settings', version: 1, schema: settingsSchema, initial: DEFAULT_SETTINGS },
+  { name: 'camera', title: 'last map view', version: 1, schema: cameraSchema, initial: null },
+  { name: 'authorKey', title: 'key for posting reports', version: 1, schema: keySchema, initial: null },
+  {
+    name: 'outbox',
+    title: 'reports waiting to be sent',
+    version: 1,
+    schema: outboxSchema,
+    initial: EMPTY_OUTBOX,
+  },
+];
+
+export const createUserStores = (userData) =>
+  Object.fromEntries(RECORDS.map((record) => [record.name, createUserStore(userData, record)]));
+
+/** `{value, unreadable, update}`. A failed update tells the user and resolves with false. */
+export function useUserStore(name) {
+  const { stores, toasts } = useCore();
+  const store = stores[name];
+  const update = useCallback(
+    async (change) => {
+      try {
+        await store.update(change);
+        return true;
+      } catch (error) {
+        logFault(error);
+        toasts.notice(error.message);
+        return false;
+      }
+    },
+    [store, toasts],
+  );
+  return { ...useStore(store), update };
+}

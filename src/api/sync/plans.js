@@ -1,0 +1,44 @@
+// What is kept on the phone for when there is no signal, whichever screen is open.
+import memoizeOne from 'memoize-one';
+import { GAUGE_REACH_M } from '../../../rules/rivers/proximity.js';
+import { tilesAround } from '../../../rules/rivers/wantedTiles.js';
+import { CATALOG, gaugeResource, LATEST, seriesResource } from '../gauges.js';
+import { alertsResource, outlookResource } from '../outlook.js';
+import { tileResource } from '../rivers.js';
+import { createSnapshotPlan } from '../snapshots.js';
+import { RANK } from '../storage/cache.js';
+import { PRIORITY } from './queue.js';
+
+/** A plan that follows from one of the user's stores alone. */
+function planFor(storeName, tasksFor) {
+  const tasksOf = memoizeOne(tasksFor);
+  return ({ stores }) => tasksOf(stores[storeName].getState().value);
+}
+
+// Screens renew the country.
+const country = () => [CATALOG, LATEST].map((resource) => ({ resource, rank: RANK.country, refresh: false }));
+
+const favoriteDetails = planFor('favorites', (favorites) =>
+  [alertsResource, seriesResource, outlookResource, gaugeResource]
+    .flatMap((resourceOf) => favorites.map(({ siteId }) => resourceOf(siteId)))
+    .map((resource) => ({ resource, priority: PRIORITY.favorites, rank: RANK.pinned })),
+);
+
+/** The water at each favorite first, in case the signal does not last. Then as far as its reports come from. */
+const favoriteRivers = planFor('favorites', (favorites) =>
+  [0, GAUGE_REACH_M]
+    .flatMap((meters) => favorites.flatMap((favorite) => tilesAround(favorite, meters)))
+    .map((key) => ({ resource: tileResource(key), priority: PRIORITY.rivers, rank: RANK.nearFavorite })),
+);
+
+// Launch does not wait for a long logbook, and its snapshots cannot be filled until it is read.
+const openLogbook = ({ logbook }) =>
+  logbook.getState().status === 'loading' ? [{ id: 'logbook', run: logbook.load }] : [];
+
+export const createPlans = () => [
+  country,
+  favoriteDetails,
+  favoriteRivers,
+  openLogbook,
+  createSnapshotPlan(),
+];

@@ -1,0 +1,82 @@
+/**
+ * A plan is a function that lists the background work that is wanted now. Each task is one of:
+ * - `{resource, priority, rank, refresh = true}`: keep it fresh on the phone, at that rank in the cache.
+ * - `{id, priority, run}`: run this at each pass, for as long as the plan lists it.
+ */
+import PQueue from 'p-queue';
+import { useEffect } from 'react';
+import { cacheNameOf, freshMsLeft, loadResource, readSaved, yieldTo } from '../resource.js';
+import { useCore } from '../services/context.js';
+
+export const PRIORITY = { logbook: 0, history: 1, areas: 2, rivers: 3, spots: 4, favorites: 5, write: 6 };
+
+/** The one queue for background work. It yields to what screens are loading, and backs off from failures. */
+export function createSync(core, initialPlans) {
+  const { cache, clock, connection, backoff, queryClient } = core;
+  const plans = new Set(initialPlans);
+  const queue = new PQueue({ concurrency: 2, autoStart: false });
+  const queuedIds = new Set();
+  const freshUntil = new Map();
+
+  async function refresh(resource) {
+    const msLeft = (copy) => freshMsLeft(resource, copy, clock.now());
+    const skimmed = resource.skim && (await readSaved(cache, resource, resource.skim));
+    const copy = msLeft(skimmed) > 0 ? skimmed : await loadResource(core, resource, { background: true });
+    freshUntil.set(resource.path, clock.now() + msLeft(copy));
+  }
+
+  async function perform({ resource, id, run }) {
+    await yieldTo(queryClient);
+    if (connection.getState().offline) return;
+    await (resource ? refresh(resource) : backoff.track(id, run));
+  }
+
+  function pass() {
+    const tasks = [...plans].flatMap((plan) => plan(core));
+    cache.protect(tasks.flatMap(({ resource, rank }) => (rank ? [[cacheNameOf(resource), rank]] : [])));
+    if (connection.getState().offline) return;
+    for (const task of tasks) {
+      const id = task.id ?? task.resource.path;
+      const isDue = task.refresh !== false && !(freshUntil.get(id) > clock.now()) && !backoff.isWaiting(id);
+      if (!isDue || queuedIds.has(id)) continue;
+      queuedIds.add(id);
+      // The backoff has recorded any failure, and logged it if the fault is ours.
+      const forget = () => queuedIds.delete(id);
+      queue.add(() => perform(task), { priority: task.priority ?? 0 }).then(forget, forget);
+    }
+  }
+
+  return {
+    /** Asks every plan, and queues what is due. */
+    pass,
+    start: () => void queue.start(),
+    stop: () => queue.pause(),
+    onIdle: () => queue.onIdle(),
+
+    /** Saves a resource that the user has asked for, in its turn. */
+    save: (resource, { priority, signal }) =>
+      queue.add(() => loadResource(core, resource, { isWanted: () => !signal?.aborted }), {
+        priority,
+        signal,
+      }),
+
+    /** Gives a function that removes the plan again. */
+    addPlan(plan) {
+      plans.add(plan);
+      pass();
+      return () => void plans.delete(plan);
+    },
+
+    /** For after the cache is cleared: everything is due again. */
+    reset() {
+      freshUntil.clear();
+      pass();
+    },
+  };
+}
+
+/** Adds tasks for as long as a screen is open. Those that are queued by then still run. */
+export function useSyncPlan(tasks) {
+  const { sync } = useCore();
+  useEffect(() => sync.addPlan(() => tasks), [sync, tasks]);
+}
