@@ -41,11 +41,11 @@ export function createBackend({ baseUrl, fetch = globalThis.fetch }) {
   // A phone's fetch has no timeout of its own, and aborting does not always end a hung body.
   async function exchange(path, init, timeoutMs) {
     const controller = new AbortController();
-    const within = (milliseconds, promise) =>
-      pTimeout(promise, { milliseconds }).catch((error) => {
-        controller.abort();
-        throw error;
-      });
+    function giveUp() {
+      controller.abort();
+      throw new Error('Timed out');
+    }
+    const within = (milliseconds, promise) => pTimeout(promise, { milliseconds, fallback: giveUp });
     const response = await within(timeoutMs, fetch(baseUrl + path, { ...init, signal: controller.signal }));
     const text = response.status === 204 ? 'null' : await within(BODY_TIMEOUT, response.text());
     const json = JSON.parse(text);
