@@ -2,8 +2,10 @@
 import { z } from 'zod';
 import { boxContains, distanceMeters } from '../geo.js';
 import { metersToPath, nearestOf } from '../rivers/geometry.js';
+import { isFineTile } from '../rivers/tiles.js';
 
 const LISTED_CREEKS = 20;
+const WATER_WITHIN_M = 800;
 
 const riverName = z.string().min(1).max(200).nullable();
 
@@ -38,27 +40,45 @@ function snapToPath(point, coords) {
   return { lat, lon, share: along / (length || 1) };
 }
 
-const toMeter = (degrees) => Number(degrees.toFixed(5));
-
-/** The creek at the place on a tile's `line` that is nearest to `point`. */
-export function creekAt(point, { coords, levelPath, name, drainageSqMi, startSqMi, into }) {
-  const { lat, lon, share } = snapToPath(point, coords);
+/** The place on one of `lines` that is nearest to `point`, as `{line, lat, lon, share, sqMi, meters}`, or null. */
+export function nearestPlace(point, lines) {
+  const nearest = nearestOf(lines.map((line) => ({ line, meters: metersToPath(point, line.coords) })));
+  if (!nearest) return null;
+  const { coords, drainageSqMi, startSqMi } = nearest.line;
+  const place = snapToPath(point, coords);
   const start = startSqMi ?? drainageSqMi;
-  const sqMi = drainageSqMi && Number((start + share * (drainageSqMi - start)).toPrecision(2));
-  return {
-    lat: toMeter(lat),
-    lon: toMeter(lon),
-    levelPath,
-    name: name || null,
-    drainageSqMi: sqMi || null,
-    into: into || null,
-  };
+  return { ...nearest, ...place, sqMi: drainageSqMi ? start + place.share * (drainageSqMi - start) : null };
 }
 
-/** `{creek, meters}` for the nearest of `lines`, or null. */
-export function nearestCreek(point, lines) {
-  const nearest = nearestOf(lines.map((line) => ({ line, meters: metersToPath(point, line.coords) })));
-  return nearest && { creek: creekAt(point, nearest.line), meters: nearest.meters };
+const toMeter = (degrees) => Number(degrees.toFixed(5));
+
+const creekOf = ({ line, lat, lon, sqMi }) => ({
+  lat: toMeter(lat),
+  lon: toMeter(lon),
+  levelPath: line.levelPath,
+  name: line.name || null,
+  drainageSqMi: sqMi ? Number(sqMi.toPrecision(2)) : null,
+  into: line.into || null,
+});
+
+/** The creek at the place on a tile's `line` that is nearest to `point`. */
+export const creekAt = (point, line) => creekOf(nearestPlace(point, [line]));
+
+export const fineLinesOf = (tiles) =>
+  tiles.filter(({ key }) => isFineTile(key)).flatMap((tile) => tile.lines);
+
+/** The nearest mapped water within half a mile of a fix, as `{creek, meters}`, or null. */
+export function creekNear(fix, tiles) {
+  const place = nearestPlace(fix, fineLinesOf(tiles));
+  return place?.meters <= WATER_WITHIN_M ? { creek: creekOf(place), meters: place.meters } : null;
+}
+
+/** A creek that was tapped on a coarse tile can lie 150 m off its river. This moves it onto the fine line. */
+export function refineCreek(creek, tiles) {
+  const lines = fineLinesOf(tiles).filter(({ levelPath }) => levelPath === creek.levelPath);
+  const place = nearestPlace(creek, lines);
+  if (!(place?.meters <= WATER_WITHIN_M)) return creek;
+  return { ...creekOf(place), into: place.line.into || creek.into };
 }
 
 /** The named rivers in a map's view, each where it comes nearest the middle, the nearest first. */

@@ -73,7 +73,7 @@ function chainByNumber(gauges, positions) {
 }
 
 /** Where a gauge lengthens the path through `gauges` the least. Beside a lone one, the smaller goes first. */
-function placeAmong(gauges, gauge) {
+export function placeAmong(gauges, gauge) {
   if (gauges.length === 1) {
     const size = ['drainageSqMi', 'medianCfsToday', 'latestCfs'].find((key) => gauge[key] && gauges[0][key]);
     return size && gauge[size] < gauges[0][size] ? 0 : 1;

@@ -33,3 +33,15 @@ export function riverName(rawName) {
   if (!riverNames.has(rawName)) riverNames.set(rawName, displayName(rawName).river);
   return riverNames.get(rawName);
 }
+
+/** "Near Waterville, NC", for a list in which the river is already named. */
+export function placeTitle(rawName) {
+  const { river, place } = displayName(rawName);
+  return place.length > 2 ? place[0].toUpperCase() + place.slice(1) : river;
+}
+
+/** "Power Plant": the first landmark in the place. */
+export const landmarkOf = (rawName) =>
+  placeTitle(rawName)
+    .replace(/^(At|Near) /, '')
+    .split(/,| (?:at|near) /)[0];

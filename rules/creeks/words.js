@@ -1,0 +1,91 @@
+// What is known around a creek, in words. None of them gives it a flow, or a verdict on crossing.
+import { dayWords, momentWords } from '../outlook/when.js';
+import { DAY, floorTo, HOUR } from '../time.js';
+import { formatDate, formatHour } from '../timeText.js';
+import { formatArea, formatRain } from '../units.js';
+import { zoneSuffix } from '../zoneText.js';
+
+export const JUDGE_AT_THE_WATER = 'Judge a crossing only at the water.';
+
+const RAIN_IS_CURRENT_FOR = 6 * HOUR;
+const RAIN_AHEAD = 3 * DAY;
+const MOST_OF_THE_RAIN = 0.95;
+
+export const creekTitle = ({ name }) => name ?? 'Unnamed creek';
+
+/** "No gauge · drains 11 sq mi · into the Sauk River". `isGauged` is null while that is not known. */
+export function creekFacts({ drainageSqMi, into }, { isGauged, neighbors }, units) {
+  const facts = [
+    isGauged === false && (neighbors.length > 0 ? 'no gauge near' : 'no gauge'),
+    drainageSqMi && `drains ${formatArea(drainageSqMi, units)}`,
+    into && `into ${/\b(River|Rio)\b/.test(into) ? 'the ' : ''}${into}`,
+  ];
+  return facts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/^./, (first) => first.toUpperCase());
+}
+
+/** The known hours of `rain` from one time to another, as `[{t, mm}]`. */
+const hoursOf = ({ start, hourlyMm }, from, to) =>
+  hourlyMm
+    .map((mm, hour) => ({ t: start + hour * HOUR, mm }))
+    .filter(({ t, mm }) => t >= from && t < to && mm !== null);
+
+const totalOf = (hours) => hours.reduce((total, { mm }) => total + mm, 0);
+
+/** When nearly all of it will have fallen; with none, the end of the forecast. */
+function endOfRain(hours) {
+  const most = MOST_OF_THE_RAIN * totalOf(hours);
+  let fallen = 0;
+  return (hours.find(({ mm }) => (fallen += mm) > most) ?? hours.at(-1)).t;
+}
+
+/** "0.90 in of rain fell in 24 h; 1.40 in more by Friday." An old forecast is never passed off as rain that fell. */
+export function rainText(rain, { units, now, timeZone }) {
+  if (!rain?.hourlyMm?.length) return 'Rain couldn’t be checked.';
+  const isCurrent = now - rain.fetchedAt <= RAIN_IS_CURRENT_FOR;
+  const at = floorTo(isCurrent ? now : rain.fetchedAt, HOUR);
+  const [behind, ahead] = [hoursOf(rain, at - DAY, at), hoursOf(rain, at, at + RAIN_AHEAD)];
+  const [fell, coming] = [totalOf(behind), totalOf(ahead)];
+
+  function behindWords() {
+    const isWhole = behind.length === DAY / HOUR;
+    if (fell === 0) return isWhole ? 'no rain in 24 h' : 'recent rain unknown';
+    return `${isWhole ? '' : 'at least '}${formatRain(fell, units)} of rain fell in 24 h`;
+  }
+
+  function aheadWords() {
+    if (ahead.length === 0) return 'no forecast';
+    const day = dayWords(endOfRain(ahead), { now });
+    const forecast = isCurrent ? 'forecast' : 'was forecast';
+    if (coming === 0) return `none ${forecast} through ${day}`;
+    return `${formatRain(coming, units)} ${fell > 0 ? 'more ' : ''}${forecast} by ${day}`;
+  }
+
+  const asOf = isCurrent ? '' : `as of ${momentWords(rain.fetchedAt, { gauge: { timeZone }, now })}: `;
+  return `${asOf}${behindWords()}; ${aheadWords()}.`.replace(/^./, (first) => first.toUpperCase());
+}
+
+/** For gauges that swing each day, when they have been lowest; else null. `dailyLows` is `[{siteId, hourUtc}]`. */
+export function dailyLowText(gauges, { dailyLows, checkedAt }, now) {
+  const hours = dailyLows
+    .filter((low) => gauges.some(({ siteId }) => siteId === low.siteId))
+    .map(({ hourUtc }) => hourUtc);
+  if (hours.length === 0) return null;
+  // The shortest stretch of the clock that holds them all, which can pass midnight.
+  const stretches = hours.map((from) => ({
+    from,
+    length: Math.max(...hours.map((hour) => (hour - from + 24) % 24)),
+  }));
+  const [{ from, length }] = stretches.sort((a, b) => a.length - b.length);
+  const clock = (hour) => formatHour(floorTo(now, DAY) + hour * HOUR);
+  const when = length <= 1 ? `around ${clock(from)}` : `between ${clock(from)} and ${clock(from + length)}`;
+  const some = hours.length === gauges.length ? ['It', 'They'] : ['One', hours.length];
+  const swing = hours.length === 1 ? `${some[0]} rises and falls` : `${some[1]} rise and fall`;
+  const lately =
+    now - checkedAt > DAY
+      ? `In the days to ${formatDate(checkedAt, now)} the low came`
+      : 'Lately the low has come';
+  return `${swing} each day, as snowmelt does. ${lately} ${when}${zoneSuffix(now, gauges[0].timeZone)}.`;
+}
