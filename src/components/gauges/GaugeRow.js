@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ageWords, conditionOf, headlineOf, readAtOf } from '../../../rules/gauges/condition.js';
-import { displayName } from '../../../rules/gauges/names/index.js';
+import { displayName, placeTitle } from '../../../rules/gauges/names/index.js';
 import { formatReading } from '../../../rules/gauges/readingWords.js';
 import { judgeGauge } from '../../../rules/judgment/index.js';
 import { formatDistance } from '../../../rules/units.js';
@@ -55,7 +55,7 @@ function Whereabouts({ place, facts, isFresh, inline, placeLines }) {
  * A gauge in any list. It is judged alone unless it is given a `judgment`. `meters` is its distance, `title`
  * replaces the river's name, and `facts` follow its age. `badge` goes after the name, with `badgeLabel` as its
  * spoken words, and `action` at the far end. A child, such as a sparkline, goes beside the judgment, and makes
- * room by putting the place and the facts on one line.
+ * room by putting the place and the facts on one line. `only` shows just the 'river' or the 'place' of its name.
  */
 export const GaugeRow = memo(function GaugeRow({
   gauge,
@@ -64,6 +64,7 @@ export const GaugeRow = memo(function GaugeRow({
   judgment = judgeGauge({ gauge, units, now }),
   meters = null,
   title,
+  only,
   facts = NO_FACTS,
   badge,
   badgeLabel,
@@ -106,12 +107,12 @@ export const GaugeRow = memo(function GaugeRow({
           <View style={styles.names}>
             <View style={styles.title}>
               <Text variant="strong" numberOfLines={2} style={styles.shrinks}>
-                {title ?? river}
+                {only === 'place' ? placeTitle(gauge.name) : (title ?? river)}
               </Text>
               {badge}
             </View>
             <Whereabouts
-              place={place}
+              place={only ? '' : place}
               facts={allFacts}
               isFresh={condition.freshness === 'fresh'}
               inline={children !== undefined && !stacked}

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { placeTitle } from '../../../rules/gauges/names/index.js';
 import { describeRiver, hasDownstreamNumber } from '../../../rules/gauges/rivers.js';
 import { DataBanner } from '../gauges/DataBanner.js';
 import { FavoriteStar } from '../gauges/FavoriteStar.js';
@@ -58,12 +57,7 @@ function River({ river, banner, favorites, onOpenGauge, isCovered, ...week }) {
       onPress={onOpenGauge}
       isCovered={isCovered}
       renderRow={(row) => (
-        <GaugeRow
-          {...row}
-          title={placeTitle(row.gauge.name)}
-          place={null}
-          action={<FavoriteStar gauge={row.gauge} {...favorites} />}
-        />
+        <GaugeRow {...row} only="place" action={<FavoriteStar gauge={row.gauge} {...favorites} />} />
       )}
       ListHeaderComponent={
         <View style={styles.top}>

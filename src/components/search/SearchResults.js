@@ -131,6 +131,7 @@ export function SearchResults({ search, complete, rows, favorites, onPick, rende
   const starredRow = (gauge) => (
     <GaugeRow
       gauge={gauge}
+      only="place"
       meters={rows.from ? distanceMeters(rows.from, gauge) : null}
       units={rows.units}
       now={rows.now}

@@ -1,4 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapShield } from './DoubleTapShield.js';
 import { IconButton } from './IconButton.js';
@@ -13,6 +21,9 @@ const useStyles = makeStyles((theme) => ({
     borderTopRightRadius: 24,
     backgroundColor: theme.background,
   },
+  undimmed: { backgroundColor: 'transparent' },
+  overMap: { height: '64%', boxShadow: theme.shadow },
+  tall: { height: '100%' },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -26,12 +37,23 @@ const useStyles = makeStyles((theme) => ({
   footer: { gap: 8, paddingHorizontal: MARGIN, paddingTop: 12 },
 }));
 
-/** A panel at the bottom of a dimmed screen, for a `transparentModal` route. `footer` stays put. */
-export function Sheet({ title, onClose, footer, scroll = true, inModal = false, children }) {
+// On a small phone, or with large text, a sheet has no room to spare for the map.
+const SHARES_SCREEN_FROM_HEIGHT = 600;
+
+/**
+ * A panel at the bottom of a dimmed screen, for a `transparentModal` route. `footer` stays put. One that is
+ * `overMap` leaves the top third of the map in plain view.
+ */
+export function Sheet({ title, onClose, footer, scroll = true, inModal = false, overMap = false, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const size = overMap && [styles.overMap, height / fontScale < SHARES_SCREEN_FROM_HEIGHT && styles.tall];
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + 16 }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, overMap && styles.undimmed, { paddingTop: insets.top + 16 }]}
+    >
       <Pressable
         aria-hidden
         accessible={false}
@@ -43,7 +65,7 @@ export function Sheet({ title, onClose, footer, scroll = true, inModal = false, 
         {...(!inModal && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
         collapsable={false}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, MARGIN) }]}
+        style={[styles.panel, size, { paddingBottom: Math.max(insets.bottom, MARGIN) }]}
       >
         <View style={styles.header}>
           <Text variant="title" style={styles.title}>
