@@ -7,6 +7,7 @@ import { loadFlowlines } from './replay/flowlines.js';
 import { loadMedians, replayedNormals } from './replay/medians.js';
 import { connectLines } from './replay/network.js';
 import { loadReadings } from './replay/readings.js';
+import { loadRecords, replayedRecord } from './replay/records.js';
 import { loadSites } from './replay/sites.js';
 import { ReplayError } from './replay/table.js';
 import { sitesAbove } from './replay/upstream.js';
@@ -39,7 +40,8 @@ async function loadFolder(dir, { siteFilter, until }) {
     const when = until === Infinity ? '' : ` up to ${new Date(until).toISOString()}`;
     throw new ReplayError(`${dir} has no readings${when} for any site with a position.`);
   }
-  return { listed: sites, daysBySite, noaaBySite, lines, seriesBySite };
+  const records = await loadRecords(dir, { listedSite, wantedIds });
+  return { listed: sites, daysBySite, noaaBySite, lines, seriesBySite, records };
 }
 
 /**
@@ -48,7 +50,7 @@ async function loadFolder(dir, { siteFilter, until }) {
  * Throws a ReplayError for a fault in the folder.
  */
 export async function loadReplayWorld(dir, nowMs, { siteFilter = () => true, until = Infinity } = {}) {
-  const { listed, daysBySite, noaaBySite, lines, seriesBySite } = await loadFolder(dir, {
+  const { listed, daysBySite, noaaBySite, lines, seriesBySite, records } = await loadFolder(dir, {
     siteFilter,
     until,
   });
@@ -92,6 +94,15 @@ export async function loadReplayWorld(dir, nowMs, { siteFilter = () => true, unt
       if (!siteById.has(siteId) || !daysBySite.has(siteId)) return null;
       const { timeZone } = siteById.get(siteId);
       return replayedNormals(daysBySite.get(siteId), { month, day }, { timeZone, recordedEnd, shiftMs });
+    },
+
+    record(siteId) {
+      if (!siteById.has(siteId)) return null;
+      return replayedRecord(records, siteId, {
+        timeZone: siteById.get(siteId).timeZone,
+        recordedEnd,
+        shiftMs,
+      });
     },
 
     reaches: (box, minOrder = 1) =>

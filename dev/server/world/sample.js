@@ -4,6 +4,7 @@ import { gaugesAbove, placeGauges } from './sample/gauges.js';
 import { createHydrographs } from './sample/hydrographs.js';
 import { createNames } from './sample/names.js';
 import { POTOMAC } from './sample/potomac.js';
+import { createRecords } from './sample/records.js';
 import { createStorms } from './sample/storms.js';
 import { createTerrain } from './sample/terrain.js';
 
@@ -33,6 +34,7 @@ export function createSampleWorld({ seed = 1, gaugeCount = 15000, now = Date.now
   const channels = createChannels({ seed, terrain: mapped, nameRiver: names.riverName });
   const storms = createStorms(seed);
   const hydrographs = createHydrographs({ seed, storms, potomacCell, now });
+  const recordOf = createRecords({ seed, hydrographs, now });
   const { usgs, noaaOnly } = placeGauges({ seed, gaugeCount, isSmall, cells, potomacCell, channels, names });
   const gauges = new Map([...usgs, ...noaaOnly].map((gauge) => [gauge.site.siteId, gauge]));
 
@@ -45,6 +47,7 @@ export function createSampleWorld({ seed = 1, gaugeCount = 15000, now = Date.now
     readings: (siteId, param, fromMs, toMs) => hydrographs.readings(gauges.get(siteId), param, fromMs, toMs),
     latest: (siteId, param, nowMs) => hydrographs.latest(gauges.get(siteId), param, nowMs),
     normals: (siteId, month, day) => hydrographs.normals(gauges.get(siteId), month, day),
+    record: (siteId) => recordOf(gauges.get(siteId)),
     reaches: channels.reaches,
     banks: channels.banks,
     upstream: (siteId) =>

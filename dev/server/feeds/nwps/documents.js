@@ -97,6 +97,8 @@ export function detailOf(noaaGauges, gauge) {
     name,
     { stage: thresholdOf(gauge, stages, name), flow: NO_THRESHOLD },
   ]);
+  const onOwnDatum = (row) => ({ ...row, stage: round(row.stage + gauge.datumFt, 3) });
+  const crests = noaaGauges.crests(gauge).map(onOwnDatum);
   return {
     ...summary,
     usgsId: gauge.usgsId,
@@ -106,8 +108,8 @@ export function detailOf(noaaGauges, gauge) {
       stageUnits: 'ft',
       flowUnits: 'cfs',
       categories: Object.fromEntries(categories),
-      crests: { historic: [], recent: [] },
-      impacts: [],
+      crests: { historic: crests, recent: crests },
+      impacts: noaaGauges.impacts(gauge).map(onOwnDatum),
     },
     dataAttribution: [],
     upstreamLid: '',

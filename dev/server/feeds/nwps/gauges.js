@@ -13,6 +13,12 @@ const ICE_FREE_DAY = Date.UTC(2024, 6, 1);
 const LEAST_MEDIAN_FOR_STAGES = 20;
 const MEDIANS_AT_STAGE = { action: 3, minor: 4.5, moderate: 7, major: 10 };
 
+const SAMPLE_IMPACTS = {
+  major: 'Water enters homes along the river, and the highway bridge is closed.',
+  moderate: 'The river road is under water in several places.',
+  minor: 'Low fields, the boat ramp and the riverside trail are flooded.',
+};
+
 const upToTenth = (feet) => Math.ceil(feet * 10) / 10;
 
 const byEitherId = (gauges) =>
@@ -104,6 +110,17 @@ export function createNoaaGauges({ world, now }) {
     crest(gauge) {
       const ahead = forecast(gauge)?.points.filter(({ t }) => t > now()) ?? [];
       return ahead.sort((a, b) => b.height - a.height || b.flow - a.flow)[0] ?? null;
+    },
+
+    /** Past crests in NOAA's own shape. */
+    crests: ({ site }) => world.record?.(site.siteId)?.crests() ?? [],
+
+    /** `[{stage, statement}]`, highest first. */
+    impacts(gauge) {
+      const stages = (mayInvent && floodStages(gauge)) || {};
+      return Object.entries(SAMPLE_IMPACTS)
+        .filter(([category]) => stages[category])
+        .map(([category, statement]) => ({ stage: stages[category], statement }));
     },
 
     observed: (gauge) => pointsBetween(gauge.site, now() - 30 * DAY, latest(gauge)?.t ?? 0),

@@ -9,6 +9,7 @@ import { lazily } from '../shared/stable.js';
 import { COLLECTIONS } from './collections.js';
 import { gateway } from './gateway.js';
 import { readItemsQuery } from './itemsQuery.js';
+import { listRecordSeries, RECORD_COLLECTIONS } from './records.js';
 import { indexSeries, listSeries } from './series.js';
 
 const MAX_URL_BYTES = 8200;
@@ -22,7 +23,7 @@ function readPage(candidates, collection, { wants, range, after, offset, limit }
     if ((after && series.id < after.seriesId) || !wants(series)) continue;
 
     const resumed = series.id === after?.seriesId;
-    if (resumed && collection !== COLLECTIONS.continuous) continue;
+    if (resumed && collection !== COLLECTIONS.continuous && !collection.ofRecords) continue;
     const remaining = resumed ? { ...range, from: after.t + 1 } : range;
     for (const reading of collection.readingsOf(series, remaining, now)) rows.push({ series, reading });
   }
@@ -38,13 +39,15 @@ function nextPageParams({ rows, more }, { offset, limit }) {
 
 export function usgsService({ world, now }) {
   const series = lazily(() => indexSeries(listSeries(world)));
+  const recordSeries = lazily(() => indexSeries(listRecordSeries(world)));
 
   function items({ url, query, params }) {
     if (url.href.length > MAX_URL_BYTES) return htmlPage(414, 'Request-URI Too Large');
     const time = now();
-    const collection = findCollection(COLLECTIONS, params.collection);
+    const collection = findCollection({ ...COLLECTIONS, ...RECORD_COLLECTIONS }, params.collection);
     const asked = readItemsQuery(collection, query, time);
-    const page = readPage(series().among(asked.ids), collection, asked, time);
+    const listed = collection.ofRecords ? recordSeries() : series();
+    const page = readPage(listed.among(asked.ids), collection, asked, time);
 
     // A reading's feature id changes between requests.
     const idPrefix = randomUUID().slice(0, -6);

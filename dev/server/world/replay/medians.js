@@ -22,6 +22,9 @@ export async function loadMedians(path, listedSite) {
   return daysBySite;
 }
 
+export const localDate = (time, timeZone) =>
+  floorTo(time + STANDARD_OFFSET_HOURS[timeZone.abbreviation] * HOUR, DAY);
+
 const closestTo = (time, items, timeOf) =>
   items.reduce((best, item) => (Math.abs(timeOf(item) - time) < Math.abs(timeOf(best) - time) ? item : best));
 
@@ -37,8 +40,7 @@ function dateNear({ month, day }, time) {
  * from the gauge's local date at the end, so the last readings meet their own day's median at any hour.
  */
 export function replayedNormals(days, monthAndDay, { timeZone, recordedEnd, shiftMs }) {
-  const localDate = (time) => floorTo(time + STANDARD_OFFSET_HOURS[timeZone.abbreviation] * HOUR, DAY);
-  const today = localDate(recordedEnd + shiftMs);
-  const wanted = localDate(recordedEnd) + dateNear(monthAndDay, today) - today;
+  const today = localDate(recordedEnd + shiftMs, timeZone);
+  const wanted = localDate(recordedEnd, timeZone) + dateNear(monthAndDay, today) - today;
   return closestTo(wanted, days, (recorded) => dateNear(recorded, wanted)).normals;
 }

@@ -10,7 +10,7 @@ const UPLINK_DELAY = 10 * MINUTE;
 const roundTo = (value, perUnit) => Math.round(value * perUnit) / perUnit;
 
 /** Three significant figures and at most two decimals, as USGS publishes flow. */
-function roundFlow(cfs) {
+export function roundFlow(cfs) {
   if (cfs < 100) return roundTo(cfs, cfs < 10 ? 100 : 10);
   let unit = 1;
   while (cfs >= 1000 * unit) unit *= 10;
@@ -19,6 +19,11 @@ function roundFlow(cfs) {
 
 /** The depth of water that carries a flow. */
 export const depthFt = (cfs) => 0.3 * Math.cbrt(cfs);
+
+function heightAt({ kind, quirk }, cfs) {
+  const bedFt = kind === 'potomac' ? POTOMAC_LATEST.height - depthFt(POTOMAC_LATEST.flow) : 0.3 + 3 * quirk;
+  return roundTo(bedFt + depthFt(cfs), 100);
+}
 
 function temperatureAt({ site, quirk }, time) {
   const afternoon = Math.cos(2 * Math.PI * (time / DAY + site.lon / 360 - 16 / 24));
@@ -76,11 +81,7 @@ export function createHydrographs({ seed, storms, potomacCell, now }) {
   function readingAt(gauge, param, flowAt, t) {
     if (param === 'temperature') return { t, value: temperatureAt(gauge, t), qualifier: null };
     if (gauge.kind === 'broken') return { t, value: null, qualifier: 'EQUIP' };
-    if (param === 'height') {
-      const isPotomac = gauge.kind === 'potomac';
-      const bedFt = isPotomac ? POTOMAC_LATEST.height - depthFt(POTOMAC_LATEST.flow) : 0.3 + 3 * gauge.quirk;
-      return { t, value: roundTo(bedFt + depthFt(flowAt(t)), 100), qualifier: null };
-    }
+    if (param === 'height') return { t, value: heightAt(gauge, flowAt(t)), qualifier: null };
     if (isIced(gauge, t)) return { t, value: null, qualifier: 'ICE' };
     return { t, value: roundFlow(flowAt(t)), qualifier: null };
   }
@@ -110,5 +111,5 @@ export function createHydrographs({ seed, storms, potomacCell, now }) {
     return { p10, p25, p50, p75, p90, years: 12 + Math.floor(gauge.quirk * 85) };
   }
 
-  return { readings, latest, normals };
+  return { readings, latest, normals, medianAt, heightAt };
 }
