@@ -32,7 +32,8 @@ function overshootOf(history, floods) {
     rankedBy(list, 'flow').slice(0, FLOODS_FOR_AN_OVERSHOOT),
   );
   if (Math.min(peaks.length, means.length) < FLOODS_FOR_AN_OVERSHOOT) return USUAL_OVERSHOOT;
-  return OVERSHOOT_MARGIN * Math.max(1, ...peaks.map(({ flow }, rank) => flow / means[rank].flow));
+  const total = (list) => list.reduce((sum, { flow }) => sum + flow, 0);
+  return OVERSHOOT_MARGIN * Math.max(1, total(peaks) / total(means));
 }
 
 const reaches = (flood, crest) =>
