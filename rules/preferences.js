@@ -7,10 +7,11 @@ export const settingsSchema = z.object({
   flowUnit: z.enum(['cfs', 'cms']),
   heightUnit: z.enum(['ft', 'm']),
   onboarded: z.boolean(),
-  nearbyList: z.enum(['nearby', 'favorites']),
 });
 
-export const DEFAULT_SETTINGS = { ...US_UNITS, onboarded: false, nearbyList: 'nearby' };
+export const DEFAULT_SETTINGS = { ...US_UNITS, onboarded: false };
+
+export const LONGEST_NICKNAME = 40;
 
 /** A favorite carries its gauge's name and position, so that it outlives the gauge. */
 export const favoritesSchema = z.array(
@@ -18,6 +19,7 @@ export const favoritesSchema = z.array(
     siteId: siteIdSchema,
     addedAt: z.iso.datetime(),
     name: z.string(),
+    nickname: z.string().min(1).max(LONGEST_NICKNAME).optional(),
     lat: z.number().min(-90).max(90),
     lon: z.number().min(-180).max(180),
   }),

@@ -6,10 +6,11 @@ import { createConnection } from './device/connection.js';
 import { createLocator } from './device/position.js';
 import { createToasts } from './device/toasts.js';
 import { createBackoff, logFault } from './failures.js';
+import { summaryResources } from './favorites.js';
 import { CATALOG, createOwnReadings, LATEST, localResource } from './gauges.js';
 import { createLogbook } from './logbook.js';
 import { createOutbox } from './outbox/outbox.js';
-import { readSaved } from './resource.js';
+import { readSaved, resourceQuery } from './resource.js';
 import { createTileQueue } from './rivers.js';
 import { isForeground, onForegroundChange } from './services/foreground.js';
 import { createCache } from './storage/cache.js';
@@ -102,6 +103,8 @@ export function startCore(core) {
     }),
   ];
   doDueWork();
+  for (const resource of summaryResources(stores.favorites.getState().value))
+    queryClient.prefetchQuery(resourceQuery(core, resource));
   return () => {
     stops.forEach((stop) => stop());
     clearTimeout(syncTimer);

@@ -1,19 +1,64 @@
-import { toIso } from '../../rules/time.js';
+import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { withToggled } from '../../rules/favorites/list.js';
+import { batchesOf, coversAll, mergeSummaries, summariesSchema } from '../../rules/favorites/summaries.js';
+import { MINUTE } from '../../rules/time.js';
+import { backoffMs } from './failures.js';
+import { SUMMARIES_KEY } from './gauges.js';
+import { useSameList } from './hooks.js';
+import { resourceQuery } from './resource.js';
 import { useCore } from './services/context.js';
 import { useUserStore } from './storage/stores.js';
+
+const FRESH_FOR = 5 * MINUTE;
+
+/** The key and the saved name leave the ids out, so that starring one more with no signal loses no row. */
+export const summaryResources = (favorites) =>
+  batchesOf(favorites).map((siteIds, batch) => ({
+    key: [...SUMMARIES_KEY, batch],
+    path: `/gauges/summaries?ids=${siteIds.join()}`,
+    savedAs: `favorites ${batch}`,
+    schema: summariesSchema,
+    merge: mergeSummaries,
+    freshMs(answer) {
+      if (!coversAll(answer, siteIds)) return 0;
+      // What the server is still gathering usually takes it a second or two.
+      return answer.unfinished ? Math.min(backoffMs(answer.unfinished, Infinity) / 10, FRESH_FOR) : FRESH_FOR;
+    },
+    readingsIn: ({ summaries }) =>
+      Object.fromEntries(summaries.map(({ gauge }) => [gauge.siteId, { gauge }])),
+  }));
+
+/** The favorites' `summaries` by site id, the `unknownIds` that the server has no gauge for, and their freshness. */
+export function useSummaries(favorites) {
+  const core = useCore();
+  const queries = useQueries({
+    queries: summaryResources(favorites).map((resource) => resourceQuery(core, resource)),
+  });
+  const answers = useSameList(queries.flatMap(({ data }) => data?.value ?? []));
+  const known = useMemo(
+    () => ({
+      summaries: new Map(answers.flatMap(({ summaries }) => summaries).map((each) => [each.siteId, each])),
+      unknownIds: answers.flatMap(({ unknown }) => unknown),
+    }),
+    [answers],
+  );
+  const { value, savedAt = null } = queries[0]?.data ?? {};
+  return {
+    ...known,
+    fetchedAt: value?.fetchedAt ?? null,
+    notice: value?.notice ?? null,
+    savedAt,
+    error: queries.find(({ error }) => error)?.error ?? null,
+    isFetching: queries.some(({ isFetching, isStale }) => isFetching || isStale),
+    refresh: () => Promise.all(queries.map(({ refetch }) => refetch())),
+  };
+}
 
 export function useFavorites() {
   const { clock } = useCore();
   const { value: favorites, unreadable, update } = useUserStore('favorites');
-
-  const toggle = ({ siteId, name, lat, lon }) =>
-    update((all) => {
-      const others = all.filter((favorite) => favorite.siteId !== siteId);
-      if (others.length < all.length) return others;
-      return [...all, { siteId, name, lat, lon, addedAt: toIso(clock.now()) }];
-    });
-
-  return { favorites, unreadable, toggle };
+  return { favorites, unreadable, toggle: (gauge) => update((all) => withToggled(all, gauge, clock.now())) };
 }
 
 /** "My range" by site id. `setRange(siteId, null)` removes one. */

@@ -14,6 +14,7 @@ import { useResource } from './resource.js';
 import { useCore } from './services/context.js';
 
 export const GAUGES_KEY = ['gauges'];
+export const SUMMARIES_KEY = [...GAUGES_KEY, 'summaries'];
 export const DELAYED_AFTER = 30 * MINUTE;
 const SOON = 3 * MINUTE;
 const NONE = [];
@@ -27,6 +28,7 @@ export const CATALOG = {
   path: '/gauges/catalog',
   schema: catalogSchema,
   freshMs: DAY,
+  after: SUMMARIES_KEY,
 };
 
 export const LATEST = {
@@ -34,6 +36,7 @@ export const LATEST = {
   path: '/gauges/latest',
   schema: latestSchema,
   freshMs: readingsFreshMs,
+  after: SUMMARIES_KEY,
 };
 
 /** The catalog, renewed early when it names too few of the gauges in the `latest` values. */
@@ -66,7 +69,9 @@ export const gaugeResource = (siteId) => ({
   path: gaugePath(siteId),
   schema: gaugeDetailSchema,
   freshMs: readingsFreshMs,
-  readingsIn: ({ gauge }, error) => ({ [siteId]: { gauge: error?.kind === 'rejected' ? null : gauge } }),
+  readingsIn: ({ gauge }, error) => ({
+    [gauge.siteId]: { gauge: error?.kind === 'rejected' ? null : gauge },
+  }),
 });
 
 /** The last `days`, or with `end` (a UTC date) a past window. */
@@ -148,7 +153,8 @@ export function useGauge(siteId, options) {
   const own = useResource(gaugeResource(siteId), options);
   // Opened from a link, the gauge's own answer goes ahead of the national download.
   const all = useGauges({ enabled: own.status !== 'loading' });
-  const gauge = all.find(siteId);
+  // The server answers an id that was a twin's with the gauge that took its place.
+  const gauge = all.find(own.data?.gauge.siteId ?? siteId);
   const lastFetch = !gauge || own.data?.fetchedAt >= all.fetchedAt ? { ...own, ...own.data } : all;
   const { fetchedAt = null, notice, savedAt, error } = lastFetch;
   const status = gauge ? 'ready' : own.error?.kind === 'rejected' ? 'missing' : own.status;

@@ -8,6 +8,7 @@
  * @property {boolean} [saved] False keeps it out of the cache.
  * @property {boolean} [slow] It can wait on an outside service, so a timeout does not mean "offline".
  * @property {number} [timeoutMs]
+ * @property {unknown[]} [after] The key of queries that go first.
  * @property {(body, savedBody) => object} [merge] What to keep, given the answer and the saved one or null.
  * @property {(body) => object} [skim] Enough of a saved body for `freshMs`, where parsing it all is slow.
  * @property {(value, error) => object} [readingsIn] See `createOwnReadings`.
@@ -88,6 +89,7 @@ export function resourceQuery(core, resource, schedule = (start) => start()) {
         if (msLeft(saved) > 0) return saved;
         if (saved) queryClient.setQueryData(resource.key, saved);
       }
+      if (resource.after) await yieldTo(queryClient, { queryKey: resource.after });
       return schedule(() => download(core, resource, { isWanted: () => !context.signal.aborted }));
     },
     staleTime: ({ state }) => (msLeft(state.data) > 0 ? Infinity : 0),

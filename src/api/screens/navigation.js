@@ -1,10 +1,12 @@
-import { useNavigation, useRouter } from 'expo-router';
+import { router, useNavigation, useRouter } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { seriesResource } from '../gauges.js';
 import { resourceQuery } from '../resource.js';
 import { useCore } from '../services/context.js';
+
+export const openSettings = () => router.navigate('/settings');
 
 /** Back, or to `home` from a screen that was opened by a link. */
 export function useGoBack(home = '/') {

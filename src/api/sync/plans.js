@@ -2,6 +2,8 @@
 import memoizeOne from 'memoize-one';
 import { GAUGE_REACH_M } from '../../../rules/rivers/proximity.js';
 import { tilesAround } from '../../../rules/rivers/wantedTiles.js';
+import { QUARTER_HOUR } from '../../../rules/time.js';
+import { summaryResources } from '../favorites.js';
 import { CATALOG, gaugeResource, LATEST, seriesResource } from '../gauges.js';
 import { alertsResource, outlookResource } from '../outlook.js';
 import { tileResource } from '../rivers.js';
@@ -18,11 +20,20 @@ function planFor(storeName, tasksFor) {
 // Screens renew the country.
 const country = () => [CATALOG, LATEST].map((resource) => ({ resource, rank: RANK.country, refresh: false }));
 
-const favoriteDetails = planFor('favorites', (favorites) =>
-  [alertsResource, seriesResource, outlookResource, gaugeResource]
-    .flatMap((resourceOf) => favorites.map(({ siteId }) => resourceOf(siteId)))
-    .map((resource) => ({ resource, priority: PRIORITY.favorites, rank: RANK.pinned })),
-);
+// The rows bring each favorite's alerts more often than this.
+const savedAlerts = (siteId) => ({ ...alertsResource(siteId), freshMs: QUARTER_HOUR });
+
+/** The rows of Favorites, and then what Detail shows of each. */
+const favoriteGauges = planFor('favorites', (favorites) => {
+  const details = [savedAlerts, seriesResource, outlookResource, gaugeResource].flatMap((resourceOf) =>
+    favorites.map(({ siteId }) => resourceOf(siteId)),
+  );
+  return [...summaryResources(favorites), ...details].map((resource) => ({
+    resource,
+    priority: PRIORITY.favorites,
+    rank: RANK.pinned,
+  }));
+});
 
 /** The water at each favorite first, in case the signal does not last. Then as far as its reports come from. */
 const favoriteRivers = planFor('favorites', (favorites) =>
@@ -35,10 +46,4 @@ const favoriteRivers = planFor('favorites', (favorites) =>
 const openLogbook = ({ logbook }) =>
   logbook.getState().status === 'loading' ? [{ id: 'logbook', run: logbook.load }] : [];
 
-export const createPlans = () => [
-  country,
-  favoriteDetails,
-  favoriteRivers,
-  openLogbook,
-  createSnapshotPlan(),
-];
+export const createPlans = () => [country, favoriteGauges, favoriteRivers, openLogbook, createSnapshotPlan()];

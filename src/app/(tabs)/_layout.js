@@ -6,9 +6,9 @@ import { TabBar } from '../../components/ui/TabBar.js';
 const TABS = [
   { name: 'index', title: 'Map', icon: 'map' },
   { name: 'nearby', title: 'Nearby', icon: 'navigate' },
+  { name: 'favorites', title: 'Favorites', icon: 'star' },
   { name: 'week', title: 'Week', icon: 'play-circle' },
   { name: 'logbook', title: 'Logbook', icon: 'book' },
-  { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
 
 const renderTabBar = ({ state, navigation, insets }) => (

@@ -1,6 +1,7 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useNow } from '../../api/device/hooks.js';
 import { useLogbook } from '../../api/logbook.js';
+import { openSettings } from '../../api/screens/navigation.js';
 import { useUnits } from '../../api/settings.js';
 import { EntryList } from '../../components/logbook/EntryList.js';
 import { LogbookHeader } from '../../components/logbook/LogbookHeader.js';
@@ -11,7 +12,12 @@ export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 export default function LogbookScreen() {
   const router = useRouter();
   return (
-    <Screen scroll={false} header={<LogbookHeader onNewEntry={() => router.navigate('/entry/new')} />}>
+    <Screen
+      scroll={false}
+      header={
+        <LogbookHeader onNewEntry={() => router.navigate('/entry/new')} onOpenSettings={openSettings} />
+      }
+    >
       <EntryList
         {...useLogbook()}
         isCovered={!useIsFocused()}

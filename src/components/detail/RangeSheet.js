@@ -29,13 +29,52 @@ const DISCARD = {
 
 const styles = StyleSheet.create({ ends: { flexDirection: 'row', gap: 10 }, end: { flex: 1 } });
 
+/** The controls of a `useRangeForm`. */
+export function RangeFields({
+  rangeForm: { form, errors, choose, type },
+  gauge,
+  units,
+  firstRef,
+  autoFocus,
+  onSubmit,
+}) {
+  const latest = latestOf(gauge, form.param);
+  return (
+    <>
+      <Segmented label="Measured by" options={paramOptions(PARAMS)} value={form.param} onChange={choose} />
+      <View style={styles.ends}>
+        {Object.entries(ENDS).map(([end, label]) => (
+          <TextField
+            key={end}
+            autoFocus={autoFocus && end === 'low'}
+            ref={end === 'low' ? firstRef : null}
+            label={`${label} (${MEASURES[form.param].unit(units)})`}
+            value={form[end]}
+            error={errors[end]}
+            onChangeText={(text) => type(end, text)}
+            onSubmitEditing={onSubmit}
+            keyboardType={KEYPADS[form.param]}
+            autoCorrect={false}
+            maxLength={24}
+            style={styles.end}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color={latest ? 'muted' : 'notice'}>
+        {latest
+          ? `The latest reading is ${formatMeasure(form.param, latest.value, units)}.`
+          : `This gauge has no ${form.param} reading to compare with.`}
+      </Text>
+    </>
+  );
+}
+
 /** `onSave(range | null)` resolves with whether it was saved. */
 export function RangeSheet({ gauge, range, units, onSave, onClose }) {
-  const firstParam = gauge.latestCfs === null && !gauge.status ? 'height' : 'flow';
-  const { form, errors, isChanged, choose, type, read } = useRangeForm({ range, firstParam, units });
+  const rangeForm = useRangeForm({ gauge, range, units });
+  const { isChanged, read } = rangeForm;
   const [saveFailed, setSaveFailed] = useState(false);
   const [leaving, setLeaving] = useState(false);
-  const latest = latestOf(gauge, form.param);
 
   async function save(newRange) {
     if (await onSave(newRange)) onClose();
@@ -66,28 +105,7 @@ export function RangeSheet({ gauge, range, units, onSave, onClose }) {
   return (
     <ModalSheet title="My range" onClose={isChanged ? () => setLeaving(true) : onClose} footer={footer}>
       <Text color="muted">The levels that suit you. One end is enough.</Text>
-      <Segmented label="Measured by" options={paramOptions(PARAMS)} value={form.param} onChange={choose} />
-      <View style={styles.ends}>
-        {Object.entries(ENDS).map(([end, label]) => (
-          <TextField
-            key={end}
-            label={`${label} (${MEASURES[form.param].unit(units)})`}
-            value={form[end]}
-            error={errors[end]}
-            onChangeText={(text) => type(end, text)}
-            onSubmitEditing={submit}
-            keyboardType={KEYPADS[form.param]}
-            autoCorrect={false}
-            maxLength={24}
-            style={styles.end}
-          />
-        ))}
-      </View>
-      <Text variant="caption" color={latest ? 'muted' : 'notice'}>
-        {latest
-          ? `The latest reading is ${formatMeasure(form.param, latest.value, units)}.`
-          : `This gauge has no ${form.param} reading to compare with.`}
-      </Text>
+      <RangeFields rangeForm={rangeForm} gauge={gauge} units={units} onSubmit={submit} />
     </ModalSheet>
   );
 }

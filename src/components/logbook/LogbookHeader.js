@@ -15,10 +15,10 @@ const styles = StyleSheet.create({
   },
 });
 
-export function LogbookHeader({ onNewEntry }) {
+export function LogbookHeader({ onNewEntry, onOpenSettings }) {
   return (
     <>
-      <TabHeader title="Logbook">
+      <TabHeader title="Logbook" onOpenSettings={onOpenSettings}>
         <Button title="New entry" icon="add" round onPress={onNewEntry} />
       </TabHeader>
       <View style={styles.promise}>

@@ -19,7 +19,7 @@ function NothingYet({ gaugeData }) {
 }
 
 /** Search in a sheet. `children` show until something is typed, and other props go to SearchResults. */
-export function SearchSheet({ title, gaugeData, rows, onClose, children, ...resultsProps }) {
+export function SearchSheet({ title, gaugeData, rows, autoFocus, onClose, children, ...resultsProps }) {
   // As tall as the sheet may be, so that the search box stays put while the matches change.
   const { height } = useWindowDimensions();
   const search = useSearch(gaugeData.gauges, rows.from);
@@ -29,6 +29,7 @@ export function SearchSheet({ title, gaugeData, rows, onClose, children, ...resu
         value={search.query}
         onChangeText={search.setQuery}
         onFocus={search.prepare}
+        autoFocus={autoFocus}
         style={styles.search}
       />
       <View style={[styles.body, { height }]}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { FONTS } from './fonts.js';
 import { Icon } from './Icon.js';
@@ -37,10 +37,19 @@ export function SearchBox({ value, onChangeText, onFocus, floating, style, ...in
   const theme = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const input = useRef(null);
+
+  function clear() {
+    onChangeText('');
+    // Where searching is all there is to do, clearing means another search.
+    if (inputProps.autoFocus) input.current.focus();
+  }
+
   return (
     <View style={[styles.box, floating && styles.floating, focused && styles.focused, style]}>
       <Icon name="search" color="muted" />
       <TextInput
+        ref={input}
         role="searchbox"
         aria-label="Search gauges"
         placeholder={PROMPT}
@@ -61,13 +70,7 @@ export function SearchBox({ value, onChangeText, onFocus, floating, style, ...in
         {...inputProps}
       />
       {value !== '' && (
-        <IconButton
-          icon="close-circle"
-          label="Clear search"
-          color="muted"
-          size={20}
-          onPress={() => onChangeText('')}
-        />
+        <IconButton icon="close-circle" label="Clear search" color="muted" size={20} onPress={clear} />
       )}
     </View>
   );

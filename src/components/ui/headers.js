@@ -18,17 +18,30 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 8,
   },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  gear: { marginRight: -10 },
   back: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   backTitle: { flex: 1 },
   section: { marginTop: 6 },
 });
 
-/** The top of a tab: its title, and its main action as a child. */
-export function TabHeader({ title, children }) {
+/** The top of a tab: its title, its actions as children, and the gear. */
+export function TabHeader({ title, onOpenSettings, children }) {
   return (
     <View style={[styles.row, styles.tab]}>
       <Text variant="display">{title}</Text>
-      {children}
+      <View style={styles.actions}>
+        {children}
+        {onOpenSettings && (
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            color="accent"
+            onPress={onOpenSettings}
+            style={styles.gear}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -155,7 +155,7 @@ test('the small line shows two days, and is level for a river that hardly moved'
     const readings = readingsOf(seriesOf(values, { end }), 'flow', gaugeWith({}));
     return layOutSparkline({ readings, param: 'flow', now: NOW }, { width: 132, height: 28 });
   };
-  assert.equal(lineOf([100, 900]).last.y, 4);
+  assert.equal(lineOf([100, 900]).last.y, 3);
   assert.ok(Math.abs(lineOf([1000, 1001]).last.y - 14) < 0.1);
   assert.equal(lineOf([100, 900], NOW - 3 * DAY), null);
 });

@@ -1,0 +1,138 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useNow } from '../../api/device/hooks.js';
+import { useFavorites } from '../../api/favorites.js';
+import { useGauges } from '../../api/gauges.js';
+import { useBanner } from '../../api/screens/banner.js';
+import { useFavoriteEdits, useFavoriteRows, useSuggestions } from '../../api/screens/favorites.js';
+import { openSettings, useOpenGauge } from '../../api/screens/navigation.js';
+import { useUnits } from '../../api/settings.js';
+import { EditList, UndoRemoval } from '../../components/favorites/EditList.js';
+import { FavoriteSheet } from '../../components/favorites/FavoriteSheet.js';
+import { FavoritesHeader } from '../../components/favorites/FavoritesHeader.js';
+import { FavoritesList } from '../../components/favorites/FavoritesList.js';
+import { FirstFavorites, Suggestions } from '../../components/favorites/Suggestions.js';
+import { SearchSheet } from '../../components/search/SearchSheet.js';
+import { Button } from '../../components/ui/Button.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { StateView } from '../../components/ui/StateView.js';
+
+export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
+
+const UNREADABLE = {
+  icon: 'warning-outline',
+  title: 'Your favorites can’t be read',
+  message: 'They have been left as they are. Settings shows what you can do.',
+};
+
+export default function FavoritesScreen() {
+  const starred = useFavorites();
+  const { favorites } = starred;
+  const isEmpty = favorites.length === 0;
+  const isCovered = !useIsFocused();
+  // 'list', 'edit', or 'first' from the empty tab until the user is done with its suggestions.
+  const [chosenView, setView] = useState('list');
+  const view = isEmpty ? 'first' : chosenView;
+  const [isAdding, setIsAdding] = useState(false);
+  const [edited, setEdited] = useState(null);
+
+  const [units, now, openGauge, country] = [useUnits(), useNow(), useOpenGauge(), useGauges()];
+  const list = useFavoriteRows(favorites, { country, units, now });
+  const banner = useBanner(list.freshness);
+  const edits = useFavoriteEdits();
+  const { suggested, fix } = useSuggestions(country.gauges, { enabled: isAdding || view === 'first' });
+  const withoutRange = favorites.filter(({ siteId }) => !edits.ranges[siteId]);
+
+  function startAdding() {
+    setView('list');
+    setIsAdding(true);
+  }
+
+  function onPick(gauge) {
+    setIsAdding(false);
+    openGauge(gauge);
+  }
+
+  function starSuggestion(gauge) {
+    setView('first');
+    return starred.toggle(gauge);
+  }
+
+  const choosing = { rows: { from: fix, units, now }, favorites: starred, onPick };
+  const views = {
+    first: (
+      <FirstFavorites
+        {...choosing}
+        favorites={{ favorites, toggle: starSuggestion }}
+        suggested={suggested}
+        banner={banner}
+        onSearch={startAdding}
+      />
+    ),
+    edit: (
+      <EditList
+        favorites={favorites}
+        edits={edits}
+        units={units}
+        isCovered={isCovered}
+        onEdit={(favorite) => setEdited([favorite])}
+      />
+    ),
+    list: (
+      <FavoritesList
+        list={list}
+        banner={banner}
+        units={units}
+        now={now}
+        isCovered={isCovered}
+        onPress={openGauge}
+      >
+        {withoutRange.length > 0 && (
+          <Button
+            title={withoutRange.length === 1 ? 'Set my range' : 'Set my ranges'}
+            icon="options-outline"
+            variant="soft"
+            onPress={() => setEdited(withoutRange)}
+          />
+        )}
+      </FavoritesList>
+    ),
+  };
+
+  const header = (
+    <FavoritesHeader
+      onAdd={startAdding}
+      onEdit={isEmpty ? null : () => setView('edit')}
+      onDone={isEmpty || view === 'list' ? null : () => setView('list')}
+      onOpenSettings={openSettings}
+    />
+  );
+
+  return (
+    <Screen scroll={false} header={header}>
+      {starred.unreadable ? <StateView {...UNREADABLE} /> : views[view]}
+      {edits.removed && <UndoRemoval favorite={edits.removed} onUndo={edits.undo} />}
+      {isAdding && (
+        <SearchSheet
+          {...choosing}
+          title="Add favorites"
+          gaugeData={country}
+          autoFocus
+          onClose={() => setIsAdding(false)}
+        >
+          {suggested.length > 0 && <Suggestions {...choosing} suggested={suggested} />}
+        </SearchSheet>
+      )}
+      {edited && (
+        <FavoriteSheet
+          favorites={edited}
+          ranges={edits.ranges}
+          findGauge={country.find}
+          units={units}
+          onSave={edits.save}
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </Screen>
+  );
+}

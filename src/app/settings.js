@@ -1,0 +1,29 @@
+import { useBackup } from '../api/backups.js';
+import { useGoBack } from '../api/screens/navigation.js';
+import { APP_VERSION, useCache, useUnreadable } from '../api/screens/settings.js';
+import { useSettings } from '../api/settings.js';
+import { BackupSettings } from '../components/logbook/BackupSettings.js';
+import { About } from '../components/settings/About.js';
+import { CacheSettings } from '../components/settings/CacheSettings.js';
+import { UnitSettings } from '../components/settings/UnitSettings.js';
+import { UnreadableNotice } from '../components/settings/UnreadableNotice.js';
+import { Crash } from '../components/ui/Crash.js';
+import { BackHeader } from '../components/ui/headers.js';
+import { Screen } from '../components/ui/Screen.js';
+
+export const ErrorBoundary = ({ retry }) => <Crash retry={retry} onBack={useGoBack()} />;
+
+export default function SettingsScreen() {
+  const { settings, change } = useSettings();
+  const cache = useCache();
+  const unreadable = useUnreadable();
+  return (
+    <Screen header={<BackHeader title="Settings" onBack={useGoBack()} />}>
+      <UnreadableNotice records={unreadable.records} onStartOver={unreadable.startOver} />
+      <UnitSettings units={settings} onChange={change} />
+      <BackupSettings {...useBackup()} />
+      <CacheSettings size={cache.size} onClear={cache.clear} />
+      <About version={APP_VERSION} />
+    </Screen>
+  );
+}
