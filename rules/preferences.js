@@ -7,6 +7,8 @@ export const settingsSchema = z.object({
   flowUnit: z.enum(['cfs', 'cms']),
   heightUnit: z.enum(['ft', 'm']),
   onboarded: z.boolean(),
+  // Stored by releases whose Nearby tab held the favorites too.
+  nearbyList: z.enum(['nearby', 'favorites']).optional(),
 });
 
 export const DEFAULT_SETTINGS = { ...US_UNITS, onboarded: false };

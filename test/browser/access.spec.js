@@ -90,13 +90,16 @@ test('axe finds nothing serious on any screen or sheet, light or dark', async ({
 
   await openTab('Nearby');
   await check(/ mi · /);
-  await page.getByRole('radio', { name: 'Favorites' }).click();
-  await check('Flood Warning');
+  await openTab('Favorites');
+  await check(/Flood Warning/);
+  await checkSheet('Set my range', 'Nickname');
+  await tap('Edit favorites');
+  await check(/^Tap a river/);
   await openTab('Week');
   await check(/ · \d+\s[AP]M/);
   await openTab('Logbook');
   await check('private report');
-  await openTab('Settings');
+  await tap('Settings');
   await check('Clear cache');
 
   await app.restart('/area?lat=38.95&lon=-77.15');

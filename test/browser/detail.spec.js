@@ -103,7 +103,7 @@ test('a gauge with no ordinary reading says why', async ({ page, app, stack }) =
     [heightOnly, /^[\d.]+ ftHeight only/],
     [risingFast, /Rising fast/],
   ];
-  await app.open({ path: '/nearby', stored: storedFavorites(cases.map(([site]) => site)) });
+  await app.open({ path: '/favorites', stored: storedFavorites(cases.map(([site]) => site)) });
   for (const [row, [site, words]] of cases.entries()) {
     await button(page, /(ago|stale)$/)
       .nth(row)

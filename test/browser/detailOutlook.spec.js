@@ -129,7 +129,7 @@ test('a favorite’s line, alerts and outlook are saved unopened, and an alert l
   stack,
 }) => {
   forecastAFlood(stack);
-  await app.open({ path: '/nearby', stored: storedFavorites([stack.world.site(POTOMAC_ID)]) });
+  await app.open({ path: '/favorites', stored: storedFavorites([stack.world.site(POTOMAC_ID)]) });
   const row = button(page, /^Potomac River/);
   await expect(row).toHaveAccessibleName(/Flash Flood Warning \+1, \d/);
   await untilSaved(app, ...COUNTRY, '/series', '/outlook', '/alerts');

@@ -44,7 +44,7 @@ for (const [system, { low, high, typed, offered, flood }] of Object.entries(IN_E
       ...storedVisit(90, 1, 40_000),
     };
     await app.open({
-      path: '/nearby',
+      path: '/favorites',
       stored: { ...storedFavorites([stack.world.site(POTOMAC_ID)], UNITS[system]), ...visits },
     });
     await button(page, /^Potomac River/).click();

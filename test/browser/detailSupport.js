@@ -5,9 +5,9 @@ export const UNITS = { US: US_UNITS, metric: { flowUnit: 'cms', heightUnit: 'm' 
 
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
-/** What to store so that these sites are favorites, and theirs is the list that is open. */
+/** What to store so that these sites are favorites. */
 export const storedFavorites = (sites, units = US_UNITS) => ({
-  'user:settings': { ...units, onboarded: true, nearbyList: 'favorites' },
+  'user:settings': { ...units, onboarded: true },
   'user:favorites': sites.map(({ siteId, name, lat, lon }) => ({
     siteId,
     name,

@@ -28,8 +28,8 @@ test('a wide window shows the app at phone size, steered by the panel beside it'
   await page.getByLabel('Offline').uncheck();
   await expect(phone.getByText(/Offline – showing data from/)).toBeHidden();
 
-  await phone.getByRole('tab', { name: 'Settings' }).click();
-  await expect(page).toHaveURL(/\/settings$/);
+  await phone.getByRole('tab', { name: 'Logbook' }).click();
+  await expect(page).toHaveURL(/\/logbook$/);
 });
 
 test('a narrow window keeps the panel behind a handle, with switches for the server', async ({

@@ -107,7 +107,7 @@ test('Nearby lists the closest gauge first, and location goes off with the tab',
   await sees('Potomac River');
   expect(screen.getAllByRole('button', { name: /cfs/ })[0]).toHaveAccessibleName(/8,120 cfs/);
   expect(gps.watches()).toHaveLength(1);
-  await tap('Settings', 'tab');
+  await tap('Settings');
   await sees('Clear cache');
   await waitFor(() => expect(gps.watches()).toEqual([]));
 });
