@@ -71,10 +71,10 @@ export async function readSubscriptions(db, ids) {
 
 /**
  * Writes each `{id, version, state, isWaiting, pushes}` in one statement, so that a push is queued if and only if
- * its state is saved. One whose row has changed meanwhile is dropped. Gives the number of pushes queued.
+ * its state is saved. One whose row has changed meanwhile is dropped.
  */
 export async function saveJudgments(db, judgments, at) {
-  const { rowCount } = await db.query(
+  await db.query(
     `WITH saved AS (
        UPDATE subscriptions s SET state = j.state, is_waiting = j."isWaiting", version = s.version + 1
        FROM json_to_recordset($1) AS j(id integer, version integer, state json, "isWaiting" boolean, pushes json)
@@ -86,5 +86,4 @@ export async function saveJudgments(db, judgments, at) {
      FROM saved, json_to_recordset(saved.pushes) AS p("siteId" text, kind push_kind, title text, body text)`,
     [JSON.stringify(judgments), new Date(at)],
   );
-  return rowCount;
 }
