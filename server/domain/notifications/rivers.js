@@ -1,4 +1,5 @@
 // The rivers as they stand at one moment, for judging subscriptions against.
+import pLimit from 'p-limit';
 import { describeFlood, describeRiver, FIRES_WITHIN } from '../../../rules/notifications/river.js';
 import { DAY, HOUR } from '../../../rules/time.js';
 import { inBatches } from '../../lib/batches.js';
@@ -20,6 +21,7 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
   const alertsAt = (gauge) => (check.current ? check.at(gauge) : []);
   const rivers = new Map();
   const withLevels = new Set();
+  const inTurn = pLimit(1);
 
   async function loadReadings(siteIds) {
     const recent = await gauges.readingsOf(siteIds, { from: now - RECENT });
@@ -39,24 +41,26 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
     river.flood = describeFlood(statuses.of(river.gauge), await forecasts.floodLevelsOf(river.gauge), now);
   }
 
+  async function load(subscriptions) {
+    const watched = subscriptions.flatMap(({ gauges: watches }) => watches.map(({ siteId }) => siteId));
+    const missing = new Set(watched.filter((siteId) => !rivers.has(siteId) && bySiteId.has(siteId)));
+    for (const siteIds of inBatches([...missing], SITES_PER_READ)) await loadReadings(siteIds);
+
+    // Flood levels matter only where a river has fallen out of a category that somebody was told.
+    const fallen = new Set();
+    for (const { state } of subscriptions) {
+      for (const [siteId, { category }] of Object.entries(state?.gauges ?? {})) {
+        if (category > rivers.get(siteId)?.flood?.category && !withLevels.has(siteId)) fallen.add(siteId);
+      }
+    }
+    await Promise.all([...fallen].map(loadFloodLevels));
+  }
+
   return {
     riverOf: (siteId) => rivers.get(siteId) ?? null,
 
     /** Reads what judging these subscriptions will need. */
-    async load(subscriptions) {
-      const watched = subscriptions.flatMap(({ gauges: watches }) => watches.map(({ siteId }) => siteId));
-      const missing = new Set(watched.filter((siteId) => !rivers.has(siteId) && bySiteId.has(siteId)));
-      for (const siteIds of inBatches([...missing], SITES_PER_READ)) await loadReadings(siteIds);
-
-      // Flood levels matter only where a river has fallen out of a category that somebody was told.
-      const fallen = new Set();
-      for (const { state } of subscriptions) {
-        for (const [siteId, { category }] of Object.entries(state?.gauges ?? {})) {
-          if (category > rivers.get(siteId)?.flood?.category && !withLevels.has(siteId)) fallen.add(siteId);
-        }
-      }
-      await Promise.all([...fallen].map(loadFloodLevels));
-    },
+    load: (subscriptions) => inTurn(load, subscriptions),
 
     /** By site id, a text that changes whenever anything that could fire does. */
     fingerprints() {
