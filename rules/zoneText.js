@@ -1,6 +1,7 @@
 // Zones are told apart by their hours from UTC in January and July. Intl knows them too, but its first use
 // takes longer than drawing the whole screen.
-import { formatMoment } from './timeText.js';
+import { HOUR } from './time.js';
+import { formatMoment, wallClock } from './timeText.js';
 
 export const ZONES = {
   'America/Puerto_Rico': { january: -4, july: -4, standard: 'AST' },
@@ -15,23 +16,22 @@ export const ZONES = {
   'Pacific/Guam': { january: 10, july: 10, standard: 'ChST' },
 };
 
-const hoursFromUtc = (date) => -date.getTimezoneOffset() / 60;
+const hoursFromUtc = (time, zone) => (wallClock(time, zone) - time) / HOUR;
 
-function phoneZone(year) {
-  const [january, july] = [0, 6].map((month) => hoursFromUtc(new Date(year, month)));
-  return Object.values(ZONES).find((zone) => zone.january === january && zone.july === july);
+function knownZone(year, zone) {
+  const [january, july] = [0, 6].map((month) => hoursFromUtc(Date.UTC(year, month), zone));
+  return Object.values(ZONES).find((known) => known.january === january && known.july === july);
 }
 
 /** The phone's zone, as " EST" or " UTC+1", unless it is known to be the gauge's too. */
-export function zoneSuffix(time, gaugeZone) {
-  const date = new Date(time);
-  const hours = hoursFromUtc(date);
-  const zone = phoneZone(date.getFullYear());
-  if (!zone) return ` UTC${hours > 0 ? '+' : ''}${hours || ''}`;
-  if (zone === ZONES[gaugeZone]) return '';
-  return ` ${hours === zone.january ? zone.standard : zone.daylight}`;
+export function zoneSuffix(time, gaugeZone, zone) {
+  const hours = hoursFromUtc(Math.round(time), zone);
+  const known = knownZone(new Date(time).getUTCFullYear(), zone);
+  if (!known) return ` UTC${hours > 0 ? '+' : ''}${hours || ''}`;
+  if (known === ZONES[gaugeZone]) return '';
+  return ` ${hours === known.january ? known.standard : known.daylight}`;
 }
 
-/** "1:45 PM", "1:45 PM EST" or "Dec 11, 1:45 PM EST". */
-export const formatGaugeMoment = (time, now, gaugeZone) =>
-  formatMoment(time, now) + zoneSuffix(time, gaugeZone);
+/** "1:45 PM", "1:45 PM EST" or "Dec 11, 1:45 PM EST". The server gives the phone's `zone`, as in timeText.js. */
+export const formatGaugeMoment = (time, now, gaugeZone, zone) =>
+  formatMoment(time, now, zone) + zoneSuffix(time, gaugeZone, zone);

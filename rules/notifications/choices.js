@@ -1,7 +1,7 @@
 // What the user has chosen to be told of each gauge, by site id, as the phone and a backup hold it.
 import { z } from 'zod';
 import { siteIdSchema } from '../schemas.js';
-import { asksForAnything, levelSchema } from './subscription.js';
+import { asksForAnything, levelSchema, watchSchema } from './subscription.js';
 
 /** `inRange` follows the gauge's "My range". A choice that is not `on` is only remembered. */
 export const choicesSchema = z.record(
@@ -14,6 +14,18 @@ export const choicesSchema = z.record(
     on: z.boolean(),
   }),
 );
+
+/**
+ * What the phone knows of the server's side, which no backup holds: whether it offers notifications, the push key
+ * under which it may hold some, and the watches that it last confirmed.
+ */
+export const knownSubscriptionSchema = z.object({
+  isOffered: z.boolean(),
+  key: z.uuid().nullable(),
+  gauges: z.array(watchSchema),
+});
+
+export const NO_SUBSCRIPTION = { isOffered: false, key: null, gauges: [] };
 
 export const watchOf = (siteId, { inRange, above, floods }, ranges) => ({
   siteId,

@@ -4,6 +4,7 @@ import { FLOOD_CATEGORIES } from '../outlook/schemas.js';
 import { DAY, HOUR, MINUTE } from '../time.js';
 import { wallClock } from '../timeText.js';
 import { isClearOf } from './river.js';
+import { levelAsRange } from './subscription.js';
 import { categoryWords, levelWords, rangeWords, warningWords } from './words.js';
 
 const RANGE_COOLDOWN = 20 * HOUR;
@@ -49,8 +50,7 @@ const TRIGGERS = {
     readingsNeeded: 1,
     cooldownMs: LEVEL_COOLDOWN,
     waitsForMorning: false,
-    holds: (value, level, units) =>
-      standingOf(value, { param: level.param, low: null, high: level.value }, units) === 'above',
+    holds: (value, level, units) => standingOf(value, levelAsRange(level), units) === 'above',
     rearms: (value, level) => value < level.value && isClearOf(level.param, value, level.value),
     words: levelWords,
   },
@@ -66,7 +66,8 @@ const asTold = (warning, now) => ({ isEmergency: isEmergency(warning), toldAt: n
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 function startTrigger(rule, bound, river, units) {
-  const last = river?.readings[rule.kind][bound.param].counted.at(-1);
+  const readings = river?.readings[rule.kind][bound.param];
+  const last = readings?.current.at(-1) ?? readings?.counted.at(-1);
   return { heldSince: last && rule.holds(last.value, bound, units) ? last.t : null, firedAt: null };
 }
 

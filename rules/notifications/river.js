@@ -1,5 +1,5 @@
 // A gauge as notifications see it. It is worked out once for all who watch that gauge.
-import { trustedReadings } from '../gauges/glitches.js';
+import { trustedReadings, withoutLoneReadings } from '../gauges/glitches.js';
 import { latestOf } from '../gauges/latest.js';
 import { fullName, riverName } from '../gauges/names/index.js';
 import { floodOf, isWarning } from '../judgment/flood.js';
@@ -17,9 +17,9 @@ import { HOUR } from '../time.js';
  * @property {object[]} warnings The warnings and emergencies in force.
  *
  * @typedef {object} Readings
- * @property {object[]} counted The recent ones that are not ignored. Any of them can re-arm.
- * @property {object[]} current The last two of those, or one, or none: as many as run unbroken up to the
- *   gauge's newest reading, if that is recent enough to fire.
+ * @property {object[]} counted The recent ones that are not ignored, and cannot yet prove a glitch. Any can re-arm.
+ * @property {object[]} current Those that can fire: the newest and the one before it, as far as they are not
+ *   ignored, and none when the newest is too old.
  *
  * @typedef {object} Flood Categories are indexes of FLOOD_CATEGORIES.
  * @property {number} category
@@ -42,14 +42,22 @@ export function isClearOf(param, value, bound) {
   return Math.abs(value - bound) >= margin - 1e-9;
 }
 
-function readingsFor(kind, param, { gauge, stored, trusted, now }) {
+/** Without a last reading that would be a lone one, if the next went back to where the river was. */
+function withoutUnprovenJump({ flow, height }) {
+  if (flow.length < 2) return { flow, height };
+  const goingBack = { ...flow.at(-2), t: flow.at(-1).t + 1 };
+  const kept = withoutLoneReadings({ flow: [...flow, goingBack], height });
+  return { flow: kept.flow.slice(0, -1), height: kept.height };
+}
+
+function readingsFor(kind, param, { gauge, stored, trusted, proven, now }) {
   const isTidal = latestOf(gauge, param)?.caveat === 'tidal';
   const counts = (reading) => COUNTS[kind](param, reading) && !(isTidal && kind === 'range');
   const lastTwo = trusted[param].slice(-2);
   const newestAt = lastTwo.at(-1)?.t;
   const canFire = newestAt === stored[param].at(-1)?.t && now - newestAt <= FIRES_WITHIN;
   return {
-    counted: trusted[param].filter(counts),
+    counted: proven[param].filter(counts),
     current: canFire ? lastTwo.slice(lastTwo.findLastIndex((reading) => !counts(reading)) + 1) : [],
   };
 }
@@ -73,7 +81,8 @@ export function describeFlood(status, levels, now) {
 
 /** `stored` is the last hours' `{flow, height}`, and `alerts` are those in force. */
 export function describeRiver({ gauge, stored, flood, alerts }, now) {
-  const known = { gauge, stored, trusted: trustedReadings(stored), now };
+  const trusted = trustedReadings(stored);
+  const known = { gauge, stored, trusted, proven: withoutUnprovenJump(trusted), now };
   const forKind = (kind) => ({
     flow: readingsFor(kind, 'flow', known),
     height: readingsFor(kind, 'height', known),

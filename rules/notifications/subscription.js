@@ -13,6 +13,9 @@ const end = z.number().nullable().default(null);
 
 export const levelSchema = z.object({ param, value: z.number() });
 
+/** A river has passed a level when it is above this range. */
+export const levelAsRange = (level) => ({ param: level.param, low: null, high: level.value });
+
 const rangeSchema = z
   .object({ param, low: end, high: end })
   .refine(({ low, high }) => low !== null || high !== null, 'needs a low, a high or both')
@@ -22,7 +25,7 @@ const rangeSchema = z
   });
 
 // Strict, because a misspelled "floods" would otherwise be a warning that never comes.
-const watchSchema = z.strictObject(
+export const watchSchema = z.strictObject(
   {
     siteId: siteIdSchema,
     range: rangeSchema.nullable().default(null),

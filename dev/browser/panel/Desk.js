@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Banners } from './Banners.js';
 import { Panel } from './Panel.js';
 import { pathOf, useAppPath } from './useAppPath.js';
 import { useThemeVariables } from './useThemeVariables.js';
@@ -13,7 +14,10 @@ export function Desk() {
 
   return (
     <main className="dev-desk" style={useThemeVariables()}>
-      <iframe ref={frame} className="dev-phone" title="Creekword" src={firstPath} />
+      <div className="dev-screen">
+        <iframe ref={frame} className="dev-phone" title="Creekword" src={firstPath} />
+        <Banners />
+      </div>
       <Panel appPath={appPath} />
     </main>
   );

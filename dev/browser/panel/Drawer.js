@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { setSwitches, useSwitches } from '../switches.js';
+import { Banners } from './Banners.js';
 import { Panel } from './Panel.js';
 import { useAppPath } from './useAppPath.js';
 import { useThemeVariables } from './useThemeVariables.js';
@@ -17,6 +18,7 @@ export function Drawer() {
 
   return (
     <div style={useThemeVariables()}>
+      <Banners />
       <button
         className="dev-handle"
         aria-label="Open the dev panel"

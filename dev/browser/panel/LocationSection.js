@@ -20,13 +20,12 @@ const describeSpot = (location, spot) =>
   needsSpot(location) && `${location === 'gauge' ? 'At' : 'Near'} ${fullName(spot.gaugeName)}.`;
 
 /** A spot follows the gauge that was opened last. Until one is, the server chooses. */
-export function LocationSection({ appPath }) {
+export function LocationSection({ openSiteId }) {
   const { location, spot, settingsAsked } = useSwitches();
   const [choice, setChoice] = useState(location);
   const [siteId, setSiteId] = useState(spot?.siteId ?? '');
   const [problem, setProblem] = useState(null);
 
-  const openSiteId = appPath.match(/(?:^\/gauge\/|siteId=)([\w-]+)/)?.[1];
   if (openSiteId && openSiteId !== siteId) setSiteId(openSiteId);
 
   useEffect(() => {

@@ -178,3 +178,75 @@
   background-color: var(--accent);
   background-position: right;
 }
+
+.dev-row {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  min-height: 44px;
+  color: var(--accent);
+}
+
+.dev-row + .dev-row {
+  border-top: 1px solid var(--line);
+}
+
+.dev-row button {
+  padding: 0;
+}
+
+.dev-row button:disabled {
+  color: var(--muted);
+}
+
+.dev-row input {
+  width: 96px;
+  padding: 6px 8px;
+  border: 1px solid var(--line);
+  border-radius: 8px;
+  background: none;
+  font: inherit;
+  cursor: text;
+}
+
+.dev-screen {
+  position: relative;
+  display: flex;
+}
+
+.dev-banners {
+  position: absolute;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 8px;
+}
+
+.dev-banner {
+  display: grid;
+  grid-template-columns: 1fr 44px;
+  border: 1px solid var(--line);
+  border-radius: 18px;
+  background: var(--card);
+  box-shadow: 0 6px 24px rgb(0 0 0 / 25%);
+}
+
+.dev-banner > * {
+  padding: 12px 14px;
+  border: 0;
+  background: none;
+  color: var(--ink);
+  font:
+    14px/19px var(--regular),
+    sans-serif;
+  text-align: left;
+  text-decoration: none;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.dev-banner strong {
+  display: block;
+  font-family: var(--strong);
+  font-weight: normal;
+}

@@ -76,7 +76,7 @@ test('a sensor’s false drop neither fires a range nor re-arms a level', () => 
 
 test('a lone spike neither re-arms a range nor counts as its first reading', () => {
   assert.deepEqual(watching({ range: RANGE }, 900).read(3000, 905, 910).pushes, []);
-  assert.deepEqual(watching({ range: RANGE }, 300).read(900, 300, 900).pushes, []);
+  assert.deepEqual(watching({ range: RANGE }, 300).read(900, 300, 300, 900).pushes, []);
 });
 
 test('a crossing that came and went while the server was down is not told', () => {

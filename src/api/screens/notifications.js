@@ -1,0 +1,120 @@
+import { useRouter } from 'expo-router';
+import pTimeout from 'p-timeout';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { switchAll } from '../../../rules/notifications/choices.js';
+import { bellOf, DENIED, troubleOf } from '../../../rules/notifications/status.js';
+import { MAX_GAUGES } from '../../../rules/notifications/subscription.js';
+import { siteIdSchema } from '../../../rules/schemas.js';
+import { SECOND } from '../../../rules/time.js';
+import { logFault } from '../failures.js';
+import { gaugeResource, seriesResource } from '../gauges.js';
+import { alertsResource, outlookResource } from '../outlook.js';
+import { loadResource } from '../resource.js';
+import { useCore } from '../services/context.js';
+
+// After this the user is told that it is not active yet, and the sending goes on.
+const LONGEST_WAIT = 5 * SECOND;
+
+const TOO_MANY = `Creekword can watch ${MAX_GAUGES} gauges. Turn another off first.`;
+
+const stateOf = ({ stores, notifications }) => ({
+  choices: stores.notifications.getState().value,
+  ranges: stores.ranges.getState().value,
+  subscription: stores.subscription.getState().value,
+  ...notifications.getState(),
+});
+
+/** The `state` of rules/notifications/status.js. */
+function useNotificationState() {
+  const { stores, notifications } = useCore();
+  const choices = useStore(stores.notifications).value;
+  const ranges = useStore(stores.ranges).value;
+  const subscription = useStore(stores.subscription).value;
+  const device = useStore(notifications);
+  return useMemo(
+    () => ({ choices, ranges, subscription, ...device }),
+    [choices, ranges, subscription, device],
+  );
+}
+
+/** A saved copy can be older than what the server judges by, and than the push that has just been read. */
+const reload = (core, resource) => loadResource(core, { ...resource, freshMs: 0 }).catch(logFault);
+
+/** `{stateOf(siteId), open(siteId)}`, or null where there are no notifications to be had. */
+export function useBells() {
+  const state = useNotificationState();
+  const router = useRouter();
+  return useMemo(() => {
+    if (!state.subscription.isOffered) return null;
+    return {
+      stateOf: (siteId) => bellOf(siteId, state),
+      open: (siteId) => router.navigate(`/notify?siteId=${siteId}`),
+    };
+  }, [state, router]);
+}
+
+/** The choices, for one gauge's sheet or for Settings. Each change resolves with whether it was saved. */
+export function useNotificationChoices(siteId) {
+  const core = useCore();
+  const { notifications, stores, connection, services, toasts } = core;
+  const state = useNotificationState();
+  const [isBusy, setIsBusy] = useState(false);
+  const [refusal, setRefusal] = useState(null);
+
+  useEffect(() => void (siteId && reload(core, gaugeResource(siteId))), [core, siteId]);
+
+  async function saveAndSend(choices, turnsOn) {
+    if (Object.values(choices).filter(({ on }) => on).length > MAX_GAUGES) return TOO_MANY;
+    if (turnsOn && (await notifications.requestPermission()) !== 'granted') return DENIED;
+    await stores.notifications.update(() => choices);
+    if (!connection.getState().offline) {
+      await pTimeout(notifications.send().catch(logFault), { milliseconds: LONGEST_WAIT, message: false });
+    }
+    const trouble = troubleOf(stateOf(core), siteId);
+    if (!trouble) toasts.success(turnsOn ? 'Notifications are on' : 'Turned off, and erased from the server');
+    else if (siteId) toasts.notice(trouble);
+    return null;
+  }
+
+  async function change(choices, turnsOn) {
+    setIsBusy(true);
+    const refused = await saveAndSend(choices, turnsOn).catch((error) => error.message);
+    setRefusal(refused);
+    setIsBusy(false);
+    return refused === null;
+  }
+
+  const { [siteId]: _own, ...others } = state.choices;
+  const isAllowedAgain = refusal === DENIED && state.permission === 'granted';
+  const trouble = isBusy ? null : (!isAllowedAgain && refusal) || troubleOf(state, siteId);
+  return {
+    ...state,
+    isBusy,
+    trouble: trouble && {
+      message: trouble,
+      onOpenSettings: trouble.endsWith(DENIED) && services.openSettings,
+    },
+    save: (choice) => change({ ...state.choices, [siteId]: { ...choice, on: true } }, true),
+    remove: () => change(others, false),
+    switchAll: (on) => change(switchAll(state.choices, on), on),
+  };
+}
+
+/** Opens the gauge of each push that is tapped, also of the one that launched the app. */
+export function useOpenTappedGauge() {
+  const core = useCore();
+  const router = useRouter();
+  useEffect(
+    () =>
+      core.services.notifications.onTap((data) => {
+        const siteId = siteIdSchema.safeParse(data?.siteId).data;
+        if (!siteId) return;
+        router.navigate(`/gauge/${siteId}`);
+        for (const resourceOf of [gaugeResource, alertsResource, outlookResource, seriesResource]) {
+          reload(core, resourceOf(siteId));
+        }
+      }),
+    [core, router],
+  );
+}
