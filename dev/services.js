@@ -5,6 +5,7 @@ import { DateTimeField } from './browser/DateTimeField.js';
 import { browserFiles } from './browser/files.js';
 import { browserLocation } from './browser/location.js';
 import { fetchUnlessOffline, withOfflineSwitch } from './browser/network.js';
+import { browserNotifications, browserSharing } from './browser/notifications.js';
 import { pageSettings } from './browser/pageSettings.js';
 import { createBrowserStorage } from './browser/storage.js';
 import { setSwitches } from './browser/switches.js';
@@ -17,6 +18,8 @@ export const createBrowserServices = () => ({
   BaseMap: createBaseMap({ tilesUrl: pageSettings.tilesUrl }),
   DateTimeField,
   files: browserFiles,
+  notifications: browserNotifications,
+  sharing: browserSharing,
   // The dev panel stands in for the phone's Settings.
   openSettings: async () => setSwitches({ settingsAsked: true }),
 });

@@ -6,7 +6,18 @@ import { pageSettings } from './pageSettings.js';
 const KEY = `creekword-${pageSettings.storageName}-switches`;
 
 /** `location` is 'browser', 'denied' or a kind of spot; `spot` is where that is: `{lat, lon, siteId, gaugeName}`. */
-const DEFAULTS = { offline: false, location: 'browser', spot: null, settingsAsked: false };
+const DEFAULTS = {
+  offline: false,
+  location: 'browser',
+  spot: null,
+  settingsAsked: false,
+  pushPermission: 'undetermined',
+  pushToken: null,
+  dismissedPushes: [],
+  tappedPush: null,
+  isNoon: false,
+  shared: null,
+};
 
 const readSaved = () => ({ ...DEFAULTS, ...JSON.parse(localStorage.getItem(KEY)) });
 

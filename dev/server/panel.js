@@ -8,6 +8,7 @@ import { handleErrors } from '../../server/routes/errors.js';
 import { createHandler } from '../../server/routes/index.js';
 import { parse } from '../../server/routes/parse.js';
 import { createMemoryReports } from './reports/memoryServer.js';
+import { riverControls } from './riverControls.js';
 import { findSpot } from './spots.js';
 import { POTOMAC } from './world/sample/potomac.js';
 
@@ -56,7 +57,7 @@ export function createPanel({ app, apiUrl, settings, logger }) {
       if (!spot) throw new Problem('notFound', `No ${SPOT_WORDS[kind]} is mapped near this gauge.`);
       response.json(spot);
     })
-    .use(handleErrors);
+    .use(riverControls({ app, settings }), handleErrors);
 
   return { routes, api: (request, response) => handlerFor(request)(request, response) };
 }

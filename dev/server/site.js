@@ -4,9 +4,13 @@ import path from 'node:path';
 import express from 'express';
 import { geographyTiles } from '../browser/baseMap/tiles/index.js';
 
-const API_PATHS = /^\/(gauges|playback|flowlines|weather|reports|health|privacy)(\/|$)/;
+const API_PATHS =
+  /^\/(gauges|playback|flowlines|weather|reports|health|privacy|subscriptions|\.well-known)(\/|$)/;
 
 export const isApiPath = (pathname) => API_PATHS.test(pathname);
+
+// A gauge's address opens the app, as on a phone that has it. With `?page` it is the server's own page.
+const isForApi = (url) => isApiPath(url.split('?')[0]) || /^\/gauge\/[^?]*\?page$/.test(url);
 
 const wantsPage = (request) =>
   request.method === 'GET' && (request.path === '/' || request.get('accept')?.includes('text/html'));
@@ -37,5 +41,5 @@ export function createSite({ api, webApp, pageSettings, panelRoutes }) {
   site.use(webApp.files);
 
   // The API gets its requests untouched, as it does in production.
-  return (request, response) => (isApiPath(request.url.split('?')[0]) ? api : site)(request, response);
+  return (request, response) => (isForApi(request.url) ? api : site)(request, response);
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { isNight } from '../../../rules/notifications/firing.js';
-import { pageSettings } from '../pageSettings.js';
 import { setSwitches, useSwitches } from '../switches.js';
 import { askServer } from './askServer.js';
 import { Section, Switch } from './controls.js';
@@ -21,28 +20,24 @@ function Controls({ siteId }) {
 
   return (
     <Section title="The open gauge" note={note} problem={problem}>
-      {!pageSettings.panel.isLive && (
-        <>
-          <div className="dev-row">
-            {button('Move up', { move: 'up' })}
-            {button('Move down', { move: 'down' })}
-          </div>
-          <form className="dev-row" action={(form) => void change({ to: form.get('to') })}>
-            <input
-              type="text"
-              name="to"
-              aria-label="Reading, in cfs or feet"
-              placeholder="cfs or feet"
-              required
-            />
-            <button disabled={isBusy}>Move there</button>
-          </form>
-          <div className="dev-row">
-            {button('Issue a warning', { warning: true })}
-            {button('End it', { warning: false })}
-          </div>
-        </>
-      )}
+      <div className="dev-row">
+        {button('Move up', { move: 'up' })}
+        {button('Move down', { move: 'down' })}
+      </div>
+      <form className="dev-row" action={(form) => void change({ to: form.get('to') })}>
+        <input
+          type="text"
+          name="to"
+          aria-label="Reading, in cfs or feet"
+          placeholder="cfs or feet"
+          required
+        />
+        <button disabled={isBusy}>Move there</button>
+      </form>
+      <div className="dev-row">
+        {button('Issue a warning', { warning: true })}
+        {button('End it', { warning: false })}
+      </div>
       <a className="dev-row" href={`/gauge/${siteId}?page`} target="_blank" rel="noreferrer">
         Its page, without the app
       </a>

@@ -11,6 +11,7 @@ import { createFaults } from './shared/faults.js';
 import { readRequest, send } from './shared/http.js';
 import { json, Refusal } from './shared/replies.js';
 import { statisticsService } from './statistics.js';
+import { createSteering, STEERING_PATH, steeringRoutes } from './steering.js';
 import { usgsService } from './usgs/index.js';
 import { weatherService } from './weather.js';
 
@@ -32,7 +33,9 @@ const replying = (route) => (request) => {
  * A service is `{routes, quota?, paging?, ...}`: `routes` maps an Express path to a function from a request
  * to a reply, and the rest tells shared/faults.js how that service goes wrong.
  */
-export async function startFeeds({ world, now = Date.now, port = 0 }) {
+export async function startFeeds({ world: ownWorld, now = Date.now, port = 0 }) {
+  const steering = createSteering({ world: ownWorld, now });
+  const { world, addReading } = steering;
   const noaaGauges = createNoaaGauges({ world, now });
   const alerts = createAlerts({ noaaGauges, now });
   const services = {
@@ -57,6 +60,7 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
   });
   const push = createPushService({ now });
   const app = express().disable('x-powered-by').use(PUSH_PATH, push.routes);
+  app.use(STEERING_PATH, steeringRoutes({ addReading, setAlerts: alerts.set }));
   const main = await listen(app, { port });
   const foreign = await listen(foreignApp);
   const faults = createFaults({ services, foreignUrl: foreign.url });
@@ -89,11 +93,12 @@ export async function startFeeds({ world, now = Date.now, port = 0 }) {
     },
     requests,
     push,
+    addReading,
     setFault: faults.set,
     setAlerts: alerts.set,
     setForecast: noaaGauges.setForecast,
-    /** Undoes every setFault, setAlerts and setForecast. */
-    reset: () => [faults, alerts, noaaGauges, push].forEach((part) => part.reset()),
+    /** Undoes every addReading, setFault, setAlerts and setForecast. */
+    reset: () => [faults, alerts, noaaGauges, push, steering].forEach((part) => part.reset()),
     async close() {
       main.close();
       foreign.close();

@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '../ui/Icon.js';
 import { Segmented } from '../ui/Segmented.js';
 import { Text } from '../ui/Text.js';
+import { useTheme } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   words: { flex: 1 },
+  label: { flex: 1, flexDirection: 'row' },
   choice: { alignSelf: 'center' },
 });
 
@@ -38,6 +40,33 @@ export function ActionRow({ icon, title, detail, onPress, disabled }) {
       <Words title={title} detail={detail} />
       <Icon name="chevron-forward" size={18} color="muted" />
     </Touchable>
+  );
+}
+
+/** The words are part of the target. */
+export function SwitchRow({ title, detail, on, disabled, onChange }) {
+  const { accent, muted, card } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !disabled && onChange(!on)}
+        style={styles.label}
+      >
+        <Words title={title} detail={detail} />
+      </Pressable>
+      <Switch
+        aria-label={title}
+        value={on}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ false: muted, true: accent }}
+        thumbColor={card}
+        activeThumbColor={card}
+        ios_backgroundColor={muted}
+      />
+    </View>
   );
 }
 
