@@ -10,7 +10,7 @@ const AGENCIES = {
   USGS: { name: 'USGS', url: (id) => `https://waterdata.usgs.gov/monitoring-location/${id}/` },
   NWS: { name: 'NOAA', url: (_id, code) => `https://water.noaa.gov/gauges/${code.toLowerCase()}` },
   CODWR: { name: 'Colorado DWR', url: (_id, code) => `https://dwr.state.co.us/Tools/Stations/${code}` },
-  USACE: { name: 'Army Corps', url: () => 'https://water.usace.army.mil/' },
+  USACE: { name: 'the Army Corps', url: () => 'https://water.usace.army.mil/' },
 };
 
 /** `{name, url}` of the agency's own page. USGS also publishes gauges under other agencies' ids. */
