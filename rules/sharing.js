@@ -11,11 +11,11 @@ export const formatFullMoment = (time, { now, zone }) =>
   `${formatDate(time, now, zone)}, ${formatClock(time, zone)}${zoneSuffix(time, null, zone)}`;
 
 /**
- * `{title, summary}`, from what `judgeGauge` takes: "Sauk River near Sauk, WA: 6,940 cfs" and "Flood Warning. High,
- * rising, as of Dec 10, 9:15 PM PST." The user's range is their own, and is left out.
+ * `{title, summary}`: "Sauk River near Sauk, WA: 6,940 cfs" and "Flood Warning. High, rising, as of Dec 10, 9:15 PM
+ * PST." `view` is what `judgeGauge` takes, with the server's `notice`. The user's range is their own, and is left out.
  */
 export function shareWords(view) {
-  const { gauge, units, now } = view;
+  const { gauge, units, now, notice } = view;
   const headline = headlineOf(gauge);
   const condition = conditionOf(gauge, now);
   const { short } = judgeGauge({ ...view, range: null });
@@ -26,6 +26,6 @@ export function shareWords(view) {
   ];
   return {
     title: fullName(gauge.name) + (headline ? `: ${formatReading(headline, units)}` : ''),
-    summary: `${short ? `${short}. ` : ''}${state.filter(Boolean).join(', ')}.`,
+    summary: `${[short, state.filter(Boolean).join(', '), notice].filter(Boolean).join('. ')}.`,
   };
 }
