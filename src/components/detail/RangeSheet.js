@@ -29,6 +29,23 @@ const DISCARD = {
 
 const styles = StyleSheet.create({ ends: { flexDirection: 'row', gap: 10 }, end: { flex: 1 } });
 
+export const ParamChoice = (props) => (
+  <Segmented label="Measured by" options={paramOptions(PARAMS)} {...props} />
+);
+
+/** A field for one flow or height. */
+export function MeasureField({ label, param, units, ...props }) {
+  return (
+    <TextField
+      label={`${label} (${MEASURES[param].unit(units)})`}
+      keyboardType={KEYPADS[param]}
+      autoCorrect={false}
+      maxLength={24}
+      {...props}
+    />
+  );
+}
+
 /** The controls of a `useRangeForm`. */
 export function RangeFields({
   rangeForm: { form, errors, choose, type },
@@ -41,21 +58,20 @@ export function RangeFields({
   const latest = latestOf(gauge, form.param);
   return (
     <>
-      <Segmented label="Measured by" options={paramOptions(PARAMS)} value={form.param} onChange={choose} />
+      <ParamChoice value={form.param} onChange={choose} />
       <View style={styles.ends}>
         {Object.entries(ENDS).map(([end, label]) => (
-          <TextField
+          <MeasureField
             key={end}
             autoFocus={autoFocus && end === 'low'}
             ref={end === 'low' ? firstRef : null}
-            label={`${label} (${MEASURES[form.param].unit(units)})`}
+            label={label}
+            param={form.param}
+            units={units}
             value={form[end]}
             error={errors[end]}
             onChangeText={(text) => type(end, text)}
             onSubmitEditing={onSubmit}
-            keyboardType={KEYPADS[form.param]}
-            autoCorrect={false}
-            maxLength={24}
             style={styles.end}
           />
         ))}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { headlineOf } from '../../../rules/gauges/condition.js';
 import { readRangeForm } from '../../../rules/gauges/rangeForm.js';
 import { levelAsRange } from '../../../rules/notifications/subscription.js';
 import { useRangeForm } from '../detail/useRangeForm.js';
@@ -9,7 +8,7 @@ export function useChoiceForm(choice, { gauge, range, units }) {
   const [changes, setChanges] = useState({});
   const level = useRangeForm({
     range: choice?.above && levelAsRange(choice.above),
-    firstParam: (gauge && headlineOf(gauge)?.param) ?? 'flow',
+    gauge,
     units,
   });
   const saved = {
