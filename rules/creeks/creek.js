@@ -1,11 +1,15 @@
 // A creek is one place on a mapped river line, whether or not a gauge stands on that river.
 import { z } from 'zod';
-import { boxContains, distanceMeters } from '../geo.js';
+import { areaOf, boxAround, boxContains, distanceMeters } from '../geo.js';
 import { metersToPath, nearestOf } from '../rivers/geometry.js';
-import { isFineTile } from '../rivers/tiles.js';
+import { isFineTile, tilesInBox } from '../rivers/tiles.js';
+import { tilesAround } from '../rivers/wantedTiles.js';
 
 const LISTED_CREEKS = 20;
 const WATER_WITHIN_M = 800;
+const FINE_TILES_M = 4000;
+const COARSE_TILES_M = 16_000;
+const COARSE_ZOOM = 9;
 
 const riverName = z.string().min(1).max(200).nullable();
 
@@ -77,9 +81,17 @@ export function creekNear(fix, tiles) {
 export function refineCreek(creek, tiles) {
   const lines = fineLinesOf(tiles).filter(({ levelPath }) => levelPath === creek.levelPath);
   const place = nearestPlace(creek, lines);
-  if (!(place?.meters <= WATER_WITHIN_M)) return creek;
-  return { ...creekOf(place), into: place.line.into || creek.into };
+  if (!place || place.meters > WATER_WITHIN_M) return creek;
+  const refined = { ...creekOf(place), into: place.line.into || creek.into };
+  // Requests for two areas would tell that it lies on their border.
+  return distanceMeters(areaOf(refined), areaOf(creek)) === 0 ? refined : creek;
 }
+
+/** The tiles that hold any creek in the point's 0.05° area, and that name the rivers of the gauges around. */
+export const tilesForCreek = (point) => [
+  ...tilesAround(point, FINE_TILES_M),
+  ...tilesInBox(boxAround(areaOf(point), COARSE_TILES_M), COARSE_ZOOM),
+];
 
 /** The named rivers in a map's view, each where it comes nearest the middle, the nearest first. */
 export function creeksInView(tiles, view) {

@@ -107,7 +107,8 @@ function neighborsOn(river, creek, lines) {
 }
 
 /**
- * `{neighbors, isGauged, similar}`. A creek counts as ungauged also where its river's gauges drain over ten
+ * `{neighbors, isGauged, similar, timeZone}`, where `isGauged` is null with no `gauges` to go by.
+ * A creek counts as ungauged also where its river's gauges drain over ten
  * times as much, or a tenth. Only then does it get `similar` gauges, the best first.
  */
 export function gaugesFor(creek, gauges, tiles) {
@@ -118,5 +119,10 @@ export function gaugesFor(creek, gauges, tiles) {
   const isGauged = neighbors.some(
     ({ gauge }) => !gauge.drainageSqMi || !creek.drainageSqMi || sizeRatio(creek, gauge) <= MOST_SIZE_RATIO,
   );
-  return { neighbors, isGauged, similar: isGauged ? [] : similarGauges(creek, nearby, river) };
+  return {
+    neighbors,
+    isGauged: gauges.length > 0 ? isGauged : null,
+    similar: isGauged ? [] : similarGauges(creek, nearby, river),
+    timeZone: nearby[0]?.timeZone ?? null,
+  };
 }

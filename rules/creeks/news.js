@@ -20,7 +20,8 @@ function neighborNews({ gauge, side }, { units, now }) {
   return { tone, kind, text: `Gauge ${SIDE_WORDS[side].toLowerCase()}: ${words}.` };
 }
 
-function gaugeNews({ creek, neighbors, isGauged, similar, units, now }) {
+function gaugeNews({ creek, neighbors, isGauged, isLoading, similar, units, now }) {
+  if (isLoading) return { tone: 'plain', kind: 'info', text: 'Looking for gauges around it.' };
   if (isGauged) return worstOf(neighbors.map((neighbor) => neighborNews(neighbor, { units, now })));
   if (similar.length > 0)
     return similarNews(similar, now, creek.drainageSqMi ? 'similar creek' : 'nearby creek');
@@ -33,7 +34,7 @@ function gaugeNews({ creek, neighbors, isGauged, similar, units, now }) {
 
 /**
  * From a creek, its `gaugesFor`, and its area's `outlook` (or null) and `alerts` (a `currentAlerts`):
- * `card`, `{tone, text, details}`, for its sheet, which shows alerts apart; and `line`, a judgment for a row.
+ * two judgments, the `card` for its sheet, which shows alerts apart, and the `line` for a row.
  */
 export function creekNews(input) {
   const { isGauged, neighbors, similar, outlook, alerts, units, now, timeZone } = input;
@@ -45,7 +46,7 @@ export function creekNews(input) {
     JUDGE_AT_THE_WATER,
   ];
   return {
-    card: { ...news, details: details.filter(Boolean).join(' ') },
+    card: { ...news, long: news.text, note: details.filter(Boolean).join(' ') },
     line: worstOf([
       alertFinding({ gauge: { timeZone }, alerts, now }),
       { ...news, short: news.text.slice(0, -1) },

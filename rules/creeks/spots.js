@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { distanceMeters } from '../geo.js';
 import { creekSchema } from './creek.js';
 
-export const MOST_SPOTS = 200;
+export const MOST_SPOTS = 100;
 export const LONGEST_LABEL = 60;
 
 // About what a finger can tell apart on a close map.
@@ -23,6 +23,14 @@ export const spotAt = (spots, creek) =>
   spots.find(
     (spot) => spot.creek.levelPath === creek.levelPath && distanceMeters(spot.creek, creek) <= SAME_SPOT_M,
   ) ?? null;
+
+/** Adds a spot, or renames the one that is already there. */
+export function withSpot(spots, spot) {
+  const saved = spotAt(spots, spot.creek);
+  return saved
+    ? spots.map((each) => (each === saved ? { ...saved, label: spot.label } : each))
+    : [...spots, spot];
+}
 
 /** The phone's spots, then those of a backup that it lacks. */
 export const mergeSpots = (onPhone, inBackup) =>

@@ -2,21 +2,24 @@
 import { dayWords, momentWords } from '../outlook/when.js';
 import { DAY, floorTo, HOUR } from '../time.js';
 import { formatDate, formatHour } from '../timeText.js';
-import { formatArea, formatRain } from '../units.js';
+import { formatArea, formatDistance, formatRain } from '../units.js';
 import { zoneSuffix } from '../zoneText.js';
 
 export const JUDGE_AT_THE_WATER = 'Judge a crossing only at the water.';
 
+const ROUGH_FIX_M = 100;
 const RAIN_IS_CURRENT_FOR = 6 * HOUR;
 const RAIN_AHEAD = 3 * DAY;
 const MOST_OF_THE_RAIN = 0.95;
 
 export const creekTitle = ({ name }) => name ?? 'Unnamed creek';
 
-/** "No gauge · drains 11 sq mi · into the Sauk River". `isGauged` is null while that is not known. */
-export function creekFacts({ drainageSqMi, into }, { isGauged, neighbors }, units) {
+/** "No gauge · drains 11 sq mi · into the Sauk River". Under a spot's own `label`, the creek's name comes first. */
+export function creekFacts({ creek, isGauged, isLoading, neighbors }, units, { label } = {}) {
+  const { name, drainageSqMi, into } = creek;
   const facts = [
-    isGauged === false && (neighbors.length > 0 ? 'no gauge near' : 'no gauge'),
+    label && label !== name && name,
+    isGauged === false && !isLoading && (neighbors.length > 0 ? 'no gauge near' : 'no gauge'),
     drainageSqMi && `drains ${formatArea(drainageSqMi, units)}`,
     into && `into ${/\b(River|Rio)\b/.test(into) ? 'the ' : ''}${into}`,
   ];
@@ -24,6 +27,14 @@ export function creekFacts({ drainageSqMi, into }, { isGauged, neighbors }, unit
     .filter(Boolean)
     .join(' · ')
     .replace(/^./, (first) => first.toUpperCase());
+}
+
+/** For the water nearest to a fix. A rough fix may have found the wrong one. */
+export function hereText({ meters, accuracyM }, units) {
+  const distance = `The nearest mapped water, ${formatDistance(meters, units)} from you.`;
+  return accuracyM > ROUGH_FIX_M
+    ? `${distance} Your position is only good to ${formatDistance(accuracyM, units)}.`
+    : distance;
 }
 
 /** The known hours of `rain` from one time to another, as `[{t, mm}]`. */

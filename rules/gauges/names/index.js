@@ -34,13 +34,13 @@ export function riverName(rawName) {
   return riverNames.get(rawName);
 }
 
-/** "Near Waterville, NC", for a list in which the river is already named. */
+/** "Near Waterville", for a list in which the river and its state are already named. */
 export function placeTitle(rawName) {
-  const { river, place } = displayName(rawName);
-  return place.length > 2 ? place[0].toUpperCase() + place.slice(1) : river;
+  const { river, place } = displayName(splitState(tidy(rawName)).rest);
+  return place ? place[0].toUpperCase() + place.slice(1) : river;
 }
 
-/** "Power Plant": the first landmark in the place. */
+/** "Waterville" or "Below Power Plant": the first landmark in the place. */
 export const landmarkOf = (rawName) =>
   placeTitle(rawName)
     .replace(/^(At|Near) /, '')

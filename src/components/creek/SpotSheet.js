@@ -23,25 +23,22 @@ const QUESTIONS = {
 
 const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: 10 }, button: { flex: 1 } });
 
-/**
- * Names a spot. `onSave(label)` and `onRemove()`, which only a saved spot has, resolve with null or with why
- * they failed.
- */
+/** Names a spot. `onSave(label)`, and `onRemove()` for one that is saved, reject with a message for the user. */
 export function SpotSheet({ label, onSave, onRemove, onClose }) {
   const [typed, setTyped] = useState(label);
   const [error, setError] = useState(null);
   const [question, setQuestion] = useState(null);
 
-  async function closeAfter(change) {
-    const failure = await change;
-    if (!failure) return onClose();
-    setQuestion(null);
-    return setError(failure);
-  }
+  const closeAfter = (change) =>
+    change.then(onClose, ({ message }) => {
+      setQuestion(null);
+      setError(message);
+    });
 
   function submit() {
     const read = readLabel(typed);
-    closeAfter(read.error ?? onSave(read.label));
+    if (read.error) setError(read.error);
+    else closeAfter(onSave(read.label));
   }
 
   if (question) {

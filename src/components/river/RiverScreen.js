@@ -57,7 +57,12 @@ function River({ river, banner, favorites, onOpenGauge, isCovered, ...week }) {
       onPress={onOpenGauge}
       isCovered={isCovered}
       renderRow={(row) => (
-        <GaugeRow {...row} only="place" action={<FavoriteStar gauge={row.gauge} {...favorites} />} />
+        <GaugeRow
+          {...row}
+          only="place"
+          facts={[row.gauge.stateCd]}
+          action={<FavoriteStar gauge={row.gauge} {...favorites} />}
+        />
       )}
       ListHeaderComponent={
         <View style={styles.top}>

@@ -132,6 +132,7 @@ export function SearchResults({ search, complete, rows, favorites, onPick, rende
     <GaugeRow
       gauge={gauge}
       only="place"
+      facts={[gauge.stateCd]}
       meters={rows.from ? distanceMeters(rows.from, gauge) : null}
       units={rows.units}
       now={rows.now}

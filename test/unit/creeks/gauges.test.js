@@ -12,7 +12,7 @@ import {
 import { gaugesFor } from '../../../rules/creeks/gaugesFor.js';
 import { mergeSpots, readLabel, spotAt } from '../../../rules/creeks/spots.js';
 import { DAY } from '../../../rules/time.js';
-import { creek, gauge, line, milesNorth, now, tile } from './builders.js';
+import { creek, gauge, line, milesNorth, now, tile, timeZone } from './builders.js';
 
 const sidesOf = (...input) => gaugesFor(...input).neighbors.map(({ gauge: each, side }) => [side, each]);
 
@@ -70,6 +70,7 @@ test('similar gauges are close in distance and size, three at most', () => {
   assert.deepEqual(gaugesFor(creek, gauges, []), {
     neighbors: [],
     isGauged: false,
+    timeZone,
     similar: [alder, jordan, bacon],
   });
 });
@@ -95,6 +96,7 @@ test('a small creek does not take a namesake’s gauge for its own', () => {
     assert.deepEqual(gaugesFor(creek, [namesake], tiles), {
       neighbors: [],
       isGauged: false,
+      timeZone,
       similar: [namesake],
     });
 });
@@ -123,6 +125,7 @@ test('a headwater far above its river’s gauge is ungauged, and still names tha
   assert.deepEqual(gaugesFor(creek, [site, alder], [tile([line(-1, 1)], [[site, 7]])]), {
     neighbors: [{ gauge: site, side: 'downstream' }],
     isGauged: false,
+    timeZone,
     similar: [alder],
   });
 });

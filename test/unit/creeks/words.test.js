@@ -17,13 +17,12 @@ const HIGH_AND_RISING = { flowClass: 'high', trend: 'rising' };
 const creeks = (...states) => states.map((state) => gauge('ALDER CR', 6, 14, state));
 
 test('the facts under a creek’s name leave out what is unknown', () => {
-  const ungauged = { isGauged: false, neighbors: [] };
-  assert.equal(creekFacts(creek, ungauged, units), 'No gauge · drains 11 sq mi · into the Sauk River');
-  assert.equal(
-    creekFacts({ ...creek, into: 'Elk Creek' }, { isGauged: true }, { heightUnit: 'm' }),
-    'Drains 28 km² · into Elk Creek',
-  );
-  assert.equal(creekFacts({ drainageSqMi: null, into: null }, { isGauged: null }, units), '');
+  const ungauged = { creek, isGauged: false, neighbors: [] };
+  const gauged = { creek: { ...creek, into: 'Elk Creek' }, isGauged: true };
+  assert.equal(creekFacts(ungauged, units), 'No gauge · drains 11 sq mi · into the Sauk River');
+  assert.match(creekFacts(ungauged, units, { label: 'Upper ford' }), /^Texas Creek · no gauge · /);
+  assert.equal(creekFacts(gauged, { heightUnit: 'm' }), 'Drains 28 km² · into Elk Creek');
+  assert.equal(creekFacts({ creek: { drainageSqMi: null, into: null }, isGauged: null }, units), '');
 });
 
 test('one sentence says what similar creeks are doing, the worst first', () => {
