@@ -26,7 +26,7 @@ async function prepareDatabase(databaseUrl) {
 }
 
 /** Migrates the database, starts the schedule and gives the HTTP handler. It opens no port. */
-export async function openApp({ settings, logger, now = Date.now }) {
+export async function openApp({ settings, logger, now = Date.now, jobsOf = allJobs }) {
   const startedAt = now();
   await prepareDatabase(settings.databaseUrl);
 
@@ -43,7 +43,7 @@ export async function openApp({ settings, logger, now = Date.now }) {
 
   const domain = createDomain({ settings, pool, logger, now, signal, feedClient, budget, responseCache });
   const handler = createHandler({ domain, settings, logger });
-  const schedule = await startSchedule(allJobs({ domain, settings }), {
+  const schedule = await startSchedule(jobsOf({ domain, settings }), {
     store: createJobStore({ pool, lockSession }),
     afterRun: responseCache.renewAll,
     outsideClock,

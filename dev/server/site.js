@@ -5,7 +5,7 @@ import express from 'express';
 import { geographyTiles } from '../browser/baseMap/tiles/index.js';
 
 const API_PATHS =
-  /^\/(gauges|playback|flowlines|weather|reports|health|privacy|subscriptions|\.well-known)(\/|$)/;
+  /^\/(gauges|playback|flowlines|outlook|weather|reports|health|privacy|subscriptions|\.well-known)(\/|$)/;
 
 export const isApiPath = (pathname) => API_PATHS.test(pathname);
 

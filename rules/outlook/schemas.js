@@ -1,6 +1,6 @@
 // The API's answers on what is coming at a gauge. Parsing turns their ISO times into epoch milliseconds.
 import { z } from 'zod';
-import { ALERT_LEVELS, FLOOD_STAGES, gaugeSchema } from '../gauges/schemas.js';
+import { ALERT_LEVELS, FLOOD_STAGES, gaugeSchema, maybeNumbers } from '../gauges/schemas.js';
 import { wireTime, wordOr } from '../schemas.js';
 
 export { ALERT_LEVELS, FLOOD_STAGES };
@@ -42,6 +42,18 @@ const alertSchema = z.object({
 
 export const alertsSchema = z.object({ alerts: z.array(alertSchema), checkedAt: wireTime });
 
+/** The totals are on either side of `at`. The lists have the hours from `start` on, with null for unknown. */
+const rainSchema = z.object({
+  last24hMm: z.number(),
+  next48hMm: z.number(),
+  at: wireTime,
+  fetchedAt: wireTime.nullable().default(null),
+  start: wireTime.nullable().default(null),
+  hourlyMm: maybeNumbers.default([]),
+  hourlyTempC: maybeNumbers.default([]),
+  snowDepthM: maybeNumber.default(null),
+});
+
 /**
  * A null part that is named in `pending` is still being fetched, and one in `failed` could not be.
  * Any other null means that there is none. `floodCategoryAt` is the time of the reading that NOAA judged.
@@ -60,8 +72,13 @@ export const outlookSchema = z.object({
     .nullable()
     .default(null),
   lastAlerts: alertsSchema.nullable().default(null),
-  rain: z.object({ last24hMm: z.number(), next48hMm: z.number(), at: wireTime }).nullable(),
+  rain: rainSchema.nullable(),
   upstream: z.array(gaugeSchema.extend({ distanceM: z.number() })).nullable(),
   pending: partNames,
   failed: partNames,
 });
+
+/** The outlook of a 0.05° area. Its `alerts` are null, and named in `failed`, unless the check is current. */
+export const areaOutlookSchema = outlookSchema
+  .pick({ checkedAt: true, lastAlerts: true, rain: true, pending: true, failed: true })
+  .extend({ alerts: alertsSchema.nullable() });

@@ -36,14 +36,23 @@ const wireSchema = z.object({
   fetchedAt: wireTime,
   partial: z.boolean(),
   lines: z.array(
-    z.object({ order: z.number(), levelPath: levelPath.nullable(), name: z.string().nullable(), path }),
+    z.object({
+      order: z.number(),
+      levelPath: levelPath.nullable(),
+      name: z.string().nullable(),
+      startSqMi: z.number().nullable().default(null),
+      drainageSqMi: z.number().nullable().default(null),
+      into: z.string().nullable().default(null),
+      path,
+    }),
   ),
   banks: z.array(z.object({ levelPaths: z.array(levelPath), rings: z.array(path) })),
   gauges: z.array(z.object({ siteId: siteIdSchema, levelPath })),
 });
 
 /**
- * Lines run downstream. A bank's rings are its outline and its islands, and its `levelPaths` the rivers that
+ * Lines run downstream, from draining `startSqMi` to `drainageSqMi`, and their river ends in the one named `into`.
+ * A bank's rings are its outline and its islands, and its `levelPaths` the rivers that
  * run along it. `partial` says that some water may be missing.
  */
 export const tileSchema = wireSchema.transform((tile) => {

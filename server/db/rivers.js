@@ -1,42 +1,64 @@
+// For freshness a tile counts as fetched when the feed was last asked, even if the stored one was then kept.
+const toState = (row) => ({
+  fetchedAt: row.checked_at.getTime(),
+  doubts: row.doubts,
+  isEmpty: row.line_count === 0,
+});
+
+const STATES = 'SELECT key, checked_at, doubts, line_count FROM river_tiles';
+
 /** What is known of a stored tile without reading its shapes, or null. */
 export async function readTileState(db, key) {
-  const { rows } = await db.query('SELECT fetched_at, due_at, line_count FROM river_tiles WHERE key = $1', [
-    key,
-  ]);
-  if (rows.length === 0) return null;
-  const [row] = rows;
-  return { fetchedAt: row.fetched_at.getTime(), dueAt: row.due_at.getTime(), isEmpty: row.line_count === 0 };
+  const { rows } = await db.query({ name: 'tileState', text: `${STATES} WHERE key = $1`, values: [key] });
+  return rows.map(toState)[0] ?? null;
 }
 
+/** A Map from every stored tile's key to its state. */
+export async function readTileStates(db) {
+  return new Map((await db.query(STATES)).rows.map((row) => [row.key, toState(row)]));
+}
+
+export async function countStoredTiles(db, keys) {
+  return (await db.query('SELECT count(*)::int FROM river_tiles WHERE key = ANY($1)', [keys])).rows[0].count;
+}
+
+/** The tile, with `mouths`: by level path, the name of the river that it flows into, where that is known. */
 export async function readTile(db, key) {
-  const { rows } = await db.query(
-    'SELECT fetched_at AS "fetchedAt", partial, lines, banks, reaches FROM river_tiles WHERE key = $1',
-    [key],
-  );
+  const { rows } = await db.query({
+    name: 'tile',
+    text: `SELECT fetched_at AS "fetchedAt", partial, doubts, lines, banks, reaches,
+             (SELECT json_object_agg(level_path, into_name) FROM river_mouths WHERE level_path = ANY(level_paths)) AS mouths
+           FROM river_tiles WHERE key = $1`,
+    values: [key],
+  });
   return rows.length === 0 ? null : { ...rows[0], key, fetchedAt: rows[0].fetchedAt.getTime() };
 }
 
-export async function saveTile(db, { key, fetchedAt, partial, lines, banks, reaches }, dueAt) {
+export async function saveTile(db, { key, fetchedAt, partial, lines, banks, reaches }, doubts) {
   const shapes = [lines, banks, reaches].map((list) => JSON.stringify(list));
+  const levelPaths = [...new Set(lines.flatMap(({ levelPath }) => levelPath ?? []))];
   await db.query(
-    `INSERT INTO river_tiles (key, fetched_at, due_at, partial, line_count, lines, banks, reaches)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
-     ON CONFLICT (key) DO UPDATE
-     SET fetched_at = $2, due_at = $3, partial = $4, line_count = $5, lines = $6, banks = $7, reaches = $8`,
-    [key, new Date(fetchedAt), new Date(dueAt), partial, lines.length, ...shapes],
+    `INSERT INTO river_tiles (key, fetched_at, checked_at, doubts, partial, line_count, level_paths, lines, banks, reaches)
+     VALUES ($1, $2, $2, $3, $4, $5, $6, $7, $8, $9)
+     ON CONFLICT (key) DO UPDATE SET fetched_at = $2, checked_at = $2, doubts = $3, partial = $4, line_count = $5,
+       level_paths = $6, lines = $7, banks = $8, reaches = $9`,
+    [key, new Date(fetchedAt), doubts, partial, lines.length, levelPaths, ...shapes],
   );
 }
 
-/** Puts off a due tile until `retryAt`. Of all the servers that try at once, one is told true. */
-export async function claimRefresh(db, key, { at, retryAt }) {
-  const { rowCount } = await db.query('UPDATE river_tiles SET due_at = $3 WHERE key = $1 AND due_at <= $2', [
+export async function recordDoubt(db, key, at) {
+  await db.query('UPDATE river_tiles SET checked_at = $2, doubts = doubts + 1 WHERE key = $1', [
     key,
     new Date(at),
-    new Date(retryAt),
   ]);
-  return rowCount === 1;
 }
 
-export async function deleteTilesDueBefore(db, time) {
-  await db.query('DELETE FROM river_tiles WHERE due_at < $1', [new Date(time)]);
+/** `mouths` are `{levelPath, into}`. Saved in order, so that two tiles that share some cannot deadlock. */
+export async function saveMouths(db, mouths) {
+  await db.query(
+    `INSERT INTO river_mouths
+     SELECT DISTINCT ON (1) * FROM json_to_recordset($1) AS mouth ("levelPath" float8, "into" text) ORDER BY 1
+     ON CONFLICT (level_path) DO UPDATE SET into_name = excluded.into_name`,
+    [JSON.stringify(mouths)],
+  );
 }

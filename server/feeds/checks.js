@@ -84,8 +84,8 @@ function weatherChecks(context) {
   const weather = createOpenMeteo(context);
   return {
     'Open-Meteo weather': async () => (await weather.current(areaOf(GAUGE))).condition,
-    'Open-Meteo rain': async () => `${(await weather.rain(areaOf(GAUGE))).next48hMm} mm to come`,
-    'NWS alerts': async () => `flood alerts: ${(await createNws(context).floodAlertsAt(GAUGE)).length}`,
+    'Open-Meteo rain': async () => counted((await weather.rain(areaOf(GAUGE))).hourlyMm, 'hours'),
+    'NWS alerts': async () => `flood alerts: ${(await createNws(context).floodAlerts()).alerts.length}`,
   };
 }
 
@@ -95,10 +95,10 @@ function noaaChecks(context) {
     'NOAA station report': async () => counted(await nwps.stations({ headers: REPORT_OPENING }), 'stations'),
     async 'NOAA latest values'() {
       const latest = await nwps.latestInBox(boxAround(GAUGE, 2000));
-      return `${found(latest.get(GAUGE.lid)?.height, 'height')} ft`;
+      return `${found(latest.get(GAUGE.lid)?.observed?.height, 'height')} ft`;
     },
     async 'NOAA gauge'() {
-      const station = await nwps.detail(GAUGE.siteId);
+      const station = await nwps.floodRecord(GAUGE.lid);
       return `floods at ${found(station?.floodStages?.minor, 'flood stage')} ft`;
     },
     'NOAA forecast': async () => counted((await nwps.forecast(GAUGE.lid))?.points, 'points'),

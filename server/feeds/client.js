@@ -82,7 +82,7 @@ export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
     const { response, body } = await download(url, options);
     if (response.ok) return body;
     const failure = failureOf(options.service, response, body);
-    if (failure.kind === 'rateLimited') await options.allowance?.pause(failure.retryAfterMs);
+    if (failure.kind === 'rateLimited') await options.allowance?.pause(failure.retryAfterMs, failure);
     throw failure;
   }
 

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { SECOND } from '../../rules/time.js';
 import { FeedError } from '../lib/errors.js';
+import { linesSchema, polygonsSchema } from './geoJson.js';
 import { rowsThatFit, uncheckedRows } from './rows.js';
 
 export const FABRIC_SERVICE = 'The USGS river map';
@@ -15,21 +16,6 @@ const WIDE_RIVER = 'StreamRiver';
 const LAKES = ['LakePond', 'Reservoir'];
 
 const pageSchema = z.object({ features: uncheckedRows, numberMatched: z.number() });
-
-const isPosition = (position) =>
-  Number.isFinite(position?.[0]) &&
-  Number.isFinite(position[1]) &&
-  Math.abs(position[0]) <= 180 &&
-  Math.abs(position[1]) <= 90;
-
-const positions = z.custom((list) => Array.isArray(list) && list.length > 1 && list.every(isPosition));
-
-/** A GeoJSON geometry of `type`, or of its Multi kin, as a list of parts. */
-const partsOf = (type, part) =>
-  z.union([
-    z.object({ type: z.literal(`Multi${type}`), coordinates: z.array(part) }).transform((g) => g.coordinates),
-    z.object({ type: z.literal(type), coordinates: part }).transform((g) => [g.coordinates]),
-  ]);
 
 // The feed writes a missing number as null, 0 or a negative code, and a missing name as one space.
 const amount = z
@@ -47,14 +33,15 @@ const collection = (id, geometry, properties) => ({
   rowSchema: z.object({ geometry, properties: z.object(properties) }),
 });
 
-const polygons = partsOf('Polygon', z.array(positions).min(1));
-const AREAS = collection('nhdarea', polygons, { ftype: z.string() });
-const WATERBODIES = collection('nhdwaterbody', polygons, { ftype: z.string(), onoffnet: amount });
-const FLOWLINES = collection('nhdflowline_network', partsOf('LineString', positions), {
+const AREAS = collection('nhdarea', polygonsSchema, { ftype: z.string() });
+const WATERBODIES = collection('nhdwaterbody', polygonsSchema, { ftype: z.string(), onoffnet: amount });
+const FLOWLINES = collection('nhdflowline_network', linesSchema, {
   gnis_name: name,
   ftype: z.string(),
   streamorde: amount,
   levelpathi: amount,
+  hydroseq: amount,
+  dnhydroseq: amount,
   totdasqkm: amount,
   divdasqkm: amount,
   wbareatype: name,
@@ -75,6 +62,8 @@ function toReaches({ geometry, properties }) {
     name: properties.gnis_name,
     order: properties.streamorde ?? 1,
     levelPath: properties.levelpathi,
+    id: properties.hydroseq,
+    nextId: properties.dnhydroseq,
     drainageSqMi: drainageSqKm && drainageSqKm / SQ_KM_PER_SQ_MI,
     positions: part,
   }));
@@ -112,8 +101,8 @@ export function createFabric({ baseUrl, feedClient, allowance }) {
   }
 
   /**
-   * The water that touches `box`: `reaches` with their `positions` running downstream, `outlines` as lists of
-   * rings, and the count of `lostRows`, which could not be read or did not come.
+   * The water that touches `box`: `reaches` with their `positions` running downstream to the reach `nextId`,
+   * `outlines` as lists of rings, and the count of `lostRows`, which could not be read or did not come.
    */
   async function readWater(box, { minOrder, withOutlines }) {
     const bbox = box.map((degrees) => degrees.toFixed(5)).join(',');

@@ -1,4 +1,6 @@
+import PQueue from 'p-queue';
 import { z } from 'zod';
+import { rainTotals } from '../../rules/outlook/rain.js';
 import { WEATHER_CONDITIONS, WEATHER_TIMEOUT, weatherSchema } from '../../rules/reports/weather.js';
 import { floorTo, HOUR, SECOND } from '../../rules/time.js';
 import { MEASURES, METERS_PER_MILE, US_UNITS } from '../../rules/units.js';
@@ -7,7 +9,11 @@ export const OPEN_METEO = 'Open-Meteo';
 export const CURRENT_VARIABLES = 'temperature_2m,weather_code,wind_speed_10m,precipitation';
 
 const PAST_HOURS = 24;
-const COMING_HOURS = 48;
+// Four days, and the hours for which an answer is kept.
+const COMING_HOURS = 4 * 24 + 6;
+// A free address may have one request running and a few waiting.
+const REQUESTS_AT_ONCE = 2;
+const PAUSE_FOR_CONCURRENCY = SECOND;
 
 const CONDITION_BY_CODE = new Map(
   Object.entries(WEATHER_CONDITIONS).flatMap(([condition, codes]) => codes.map((code) => [code, condition])),
@@ -17,6 +23,7 @@ const CONDITION_BY_CODE = new Map(
 const asIs = (value) => value;
 const TO_CELSIUS = { '°C': asIs, '°F': (degrees) => MEASURES.temperature.fromShown(degrees, US_UNITS) };
 const TO_KPH = { 'km/h': asIs, 'mp/h': (mph) => (mph * METERS_PER_MILE) / 1000 };
+const TO_METERS = { m: asIs, ft: (feet) => feet * 0.3048 };
 const TO_MM = { mm: asIs, inch: (inches) => inches * 25.4 };
 
 const converter = (byUnit) => z.enum(Object.keys(byUnit)).transform((unit) => byUnit[unit]);
@@ -44,57 +51,85 @@ export const currentSchema = z
   }))
   .pipe(weatherSchema);
 
+const values = (schema) => z.array(schema.nullable().catch(null));
+const unknown = () => null;
+
+// Temperature and snow only help to tell a thaw, so a fault in them costs no rain.
 const hourlySchema = z.object({
   utc_offset_seconds: z.number(),
-  hourly_units: z.object({ precipitation: converter(TO_MM) }),
-  hourly: z.object({ time: z.array(z.string()), precipitation: z.array(z.number().min(0).nullable()) }),
+  hourly_units: z.object({
+    precipitation: converter(TO_MM),
+    temperature_2m: converter(TO_CELSIUS).catch(() => unknown),
+    snow_depth: converter(TO_METERS).catch(() => unknown),
+  }),
+  hourly: z.object({
+    time: z.array(z.string()),
+    precipitation: values(z.number().min(0)),
+    temperature_2m: values(z.number()).catch([]),
+    snow_depth: values(z.number().min(0)).catch([]),
+  }),
 });
 
-/** Each value is the total of the hour that ends at its time. One missing hour makes a sum NaN, never too low. */
-function sumRain({ hourly, hourly_units: convert, utc_offset_seconds: offset }, thisHour) {
-  const byEnd = new Map(
-    hourly.time.map((time, i) => [Date.parse(`${time}Z`) - offset * SECOND, hourly.precipitation[i]]),
-  );
-  function total(start, hours) {
-    let sum = 0;
-    for (let hour = 1; hour <= hours; hour++) sum += byEnd.get(start + hour * HOUR) ?? NaN;
-    return toTenths(convert.precipitation(sum));
-  }
+/** The feed stamps an hour's rain with the hour's end. An hour that it leaves out is null, never dry. */
+function toHours({ hourly, hourly_units: convert, utc_offset_seconds: offset }, start) {
+  const rowByEnd = new Map(hourly.time.map((time, row) => [Date.parse(`${time}Z`) - offset * SECOND, row]));
+  const hoursOf = (name, round) =>
+    Array.from({ length: PAST_HOURS + COMING_HOURS }, (_, hour) => {
+      const given = hourly[name][rowByEnd.get(start + (hour + 1) * HOUR)] ?? null;
+      const value = given === null ? null : convert[name](given);
+      return value && round(value);
+    });
+  const snow = hoursOf('snow_depth', (meters) => Math.round(meters * 100) / 100).filter((m) => m !== null);
   return {
-    last24hMm: total(thisHour - PAST_HOURS * HOUR, PAST_HOURS),
-    next48hMm: total(thisHour, COMING_HOURS),
+    start,
+    hourlyMm: hoursOf('precipitation', toTenths),
+    hourlyTempC: hoursOf('temperature_2m', toTenths),
+    snowDepthM: snow.length > 0 ? Math.max(...snow) : null,
   };
 }
 
 const rainSchema = (at) =>
   hourlySchema
-    .transform((answer) => sumRain(answer, floorTo(at, HOUR)))
-    .pipe(z.object({ last24hMm: z.number(), next48hMm: z.number() }));
+    .transform((answer) => toHours(answer, floorTo(at, HOUR) - PAST_HOURS * HOUR))
+    .refine((rain) => rainTotals(rain, at) !== null, { path: ['precipitation'] });
+
+/** A 429 for too many requests at once names no wait, and is over as soon as one of them ends. */
+const pausingBriefly = (allowance) => ({
+  ...allowance,
+  pause: (ms, { body }) => allowance.pause(/concurren/i.test(body) ? PAUSE_FOR_CONCURRENCY : ms),
+});
 
 export function createOpenMeteo({ settings, feedClient, now }) {
-  function forecast(area, params, options) {
+  const queue = new PQueue({ concurrency: REQUESTS_AT_ONCE });
+
+  function forecast(area, params, { allowance, schema, priority }) {
     const query = new URLSearchParams({ latitude: area.lat, longitude: area.lon, ...params });
     if (settings.weatherApiKey) query.set('apikey', settings.weatherApiKey);
-    const url = `${settings.weatherUrl}/v1/forecast?${query}`;
-    return feedClient.getJson(url, {
-      service: OPEN_METEO,
-      timeoutMs: WEATHER_TIMEOUT,
-      retries: 0,
-      ...options,
-    });
+    const request = () =>
+      feedClient.getJson(`${settings.weatherUrl}/v1/forecast?${query}`, {
+        service: OPEN_METEO,
+        allowance: allowance && pausingBriefly(allowance),
+        timeoutMs: WEATHER_TIMEOUT,
+        retries: 0,
+        schema,
+      });
+    return queue.add(request, { priority });
   }
 
   return {
     /** `{tempC, condition, windKph, precipMm}`, with the precipitation of the last 15 minutes. */
-    current(area, allowance) {
-      return forecast(area, { current: CURRENT_VARIABLES }, { allowance, schema: currentSchema });
-    },
+    current: (area, allowance) =>
+      forecast(area, { current: CURRENT_VARIABLES }, { allowance, schema: currentSchema, priority: 1 }),
 
-    /** `{last24hMm, next48hMm}`, on either side of the last whole hour. */
+    /** `{start, hourlyMm, hourlyTempC, snowDepthM}`, with a value or null for each hour from `start` on. */
     rain(area, allowance) {
-      // The first of the forecast hours is the one that has just ended.
-      const params = { hourly: 'precipitation', past_hours: PAST_HOURS, forecast_hours: COMING_HOURS + 1 };
-      return forecast(area, params, { allowance, schema: rainSchema(now()) });
+      const params = {
+        hourly: 'precipitation,temperature_2m,snow_depth',
+        past_hours: PAST_HOURS,
+        // The first of the forecast hours is the one that has just ended.
+        forecast_hours: COMING_HOURS + 1,
+      };
+      return forecast(area, params, { allowance, schema: rainSchema(now()), priority: 0 });
     },
   };
 }

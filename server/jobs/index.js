@@ -1,5 +1,6 @@
 // Everything that the server does unasked. lib/schedule.js says what a job's fields mean.
 import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../rules/time.js';
+import { outlookJobs } from './outlook.js';
 
 const usgsJobs = (usgs, settings) => [
   { name: 'usgsCatalog', everyMs: DAY, run: usgs.refreshCatalog },
@@ -24,16 +25,15 @@ const noaaJobs = (noaa) =>
     { name: 'noaaHistory', everyMs: 5 * MINUTE, after: 'noaaLatest', run: noaa.fillHistory },
   ].map((job) => ({ ...job, optional: true }));
 
-const purgeJobs = ({ gauges, playback, rivers, weather, reports }) => [
+const purgeJobs = ({ gauges, playback, reports }) => [
   { name: 'purgeCharts', everyMs: DAY, run: gauges.series.purge },
   { name: 'purgeHistory', everyMs: 6 * HOUR, run: playback.purge },
-  { name: 'purgeRiverTiles', everyMs: DAY, run: rivers.purge },
-  { name: 'purgeWeather', everyMs: HOUR, run: weather.purge },
   { name: 'purgeReports', everyMs: HOUR, purges: true, run: reports.purge },
 ];
 
 export const allJobs = ({ domain, settings }) => [
   ...usgsJobs(domain.usgs, settings),
   ...noaaJobs(domain.noaa),
+  ...outlookJobs(domain, settings),
   ...purgeJobs(domain),
 ];

@@ -1,6 +1,10 @@
 import pLimit from 'p-limit';
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
 import { FeedError } from './errors.js';
+import { isFresh } from './freshness.js';
+
+// So that a crowd which finds a quota spent does not ask the store each time.
+const REFUSAL_KEPT = 5 * SECOND;
 
 /** Keeps all servers together inside each outside service's quota. `store` counts the requests of them all. */
 export function createBudget({ store, now }) {
@@ -15,11 +19,27 @@ export function createBudget({ store, now }) {
   function allowance({ service, windows, share = 1, pauseMs = MINUTE }) {
     const shares = windows.map(({ ms, limit }) => ({ ms, limit: Math.max(1, Math.round(limit * share)) }));
     const spentIn = async ({ ms, limit }) => (await store.countSince(service, now() - ms)) / limit;
+    const overBudget = (retryAfterMs) => new FeedError(service, 'overBudget', { retryAfterMs });
+    let refusal = null;
+
+    function throwIfRefused() {
+      if (!refusal || !isFresh(refusal.at, Math.min(refusal.waitMs, REFUSAL_KEPT), now())) return;
+      throw overBudget(refusal.at + refusal.waitMs - now());
+    }
+
+    async function reserve(at) {
+      const waitMs = await store.reserve(service, { windows: shares, at });
+      if (waitMs === 0) return;
+      refusal = { at, waitMs };
+      throw overBudget(waitMs);
+    }
+
     return {
       service,
+      throwIfRefused,
       async take() {
-        const waitMs = await inTurn(() => store.reserve(service, { windows: shares, at: now() }));
-        if (waitMs > 0) throw new FeedError(service, 'overBudget', { retryAfterMs: waitMs });
+        throwIfRefused();
+        await inTurn(() => reserve(now()));
       },
       pause: (ms) => store.pause(service, { at: now(), ms: ms ?? pauseMs }),
 

@@ -1,6 +1,8 @@
 import { SECOND } from '../../rules/time.js';
 
 const STATUS_BY_CODE = {
+  // No failure: a background request has queued what it asked for.
+  pending: 202,
   badInput: 400,
   forbidden: 403,
   notFound: 404,

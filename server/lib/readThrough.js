@@ -1,15 +1,22 @@
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import pTimeout from 'p-timeout';
-import { SECOND } from '../../rules/time.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
+import { forEachLimited } from './batches.js';
 import { FeedError, Problem } from './errors.js';
 import { isFresh } from './freshness.js';
 
 const RETRY_AFTER = 10 * SECOND;
+// Leaves time to answer within 3 s.
+const USUAL_WAIT = 2.3 * SECOND;
 const CHARGED_FROM = 0.5;
 // Background loads give way first, so that there is always room in the queue for a person.
 const MAX_WAITING = { background: 200, person: 300 };
-const PRIORITY = { background: 0, person: 1 };
+const PRIORITY = { fill: 0, background: 1, person: 2 };
+const FILLED_LAST_FOR = 10 * MINUTE;
+const FAILURES_TO_STOP_FILL = 3;
+
+const isOutOfQuota = ({ kind }) => kind === 'overBudget' || kind === 'rateLimited';
 
 /**
  * @typedef {object} Caller Who is asking.
@@ -20,14 +27,21 @@ const PRIORITY = { background: 0, person: 1 };
 /** @type {Caller} The server itself. */
 export const UNLIMITED = { background: false, charge: async () => {} };
 
+/** @type {Caller} One who takes what is stored, and has nothing fetched. */
+export const STORED_ONLY = { background: true, charge: async () => {} };
+
 /**
  * Stored data that is fetched when someone asks for it. Those who ask for one key share one load.
  * - `what`: its name in messages, such as 'A river tile'
  * - `read(key)`: what is stored, with its `fetchedAt`, or null. A key is any JSON value.
- * - `load(key, {background})`: fetches and stores it
+ * - `load(key, {background, allowance})`: fetches and stores it
  * - `keepMs(stored, key)`: how long it stays fresh
  * - `allowance`: callers are charged for loads only while this quota is over half spent
- * - `waitMs`, `staleWaitMs`: how long a person waits for a load, with nothing stored and with an old copy
+ * - `backgroundAllowance`: a smaller share of it, if `load` spends that when nobody is waiting
+ * - `waitMs`, `staleWaitMs`: how long a person waits for a load, with nothing stored (or a copy that
+ *   `isEmpty`) and with an old copy
+ * - `restMs`: how long a key is left alone after a failure
+ * - `filledAhead`: a job renews old copies, so a request fetches only what is missing
  */
 export function createReadThrough({
   what,
@@ -35,8 +49,11 @@ export function createReadThrough({
   load,
   keepMs,
   allowance,
-  waitMs,
+  backgroundAllowance = allowance,
+  waitMs = USUAL_WAIT,
   staleWaitMs = waitMs,
+  restMs = RETRY_AFTER,
+  filledAhead = false,
   concurrency = 4,
   now,
   logger,
@@ -46,18 +63,23 @@ export function createReadThrough({
   const loads = new Map();
   const failures = new LRUCache({ max: 10_000 });
 
+  const allowanceFor = (background) => (background ? backgroundAllowance : allowance);
   const isCurrent = (stored, key) => stored !== null && isFresh(stored.fetchedAt, keepMs(stored, key), now());
 
   /** Gives the error, or null. */
   async function run(id, key) {
-    const { lane } = Object.assign(loads.get(id), { isWaiting: false });
+    const entry = loads.get(id);
+    entry.isWaiting = false;
+    const background = entry.lane !== 'person';
     try {
       // A job or another server may have stored it meanwhile.
-      if (!isCurrent(await read(key), key)) await load(key, { background: lane === 'background' });
+      if (!isCurrent(await read(key), key))
+        await load(key, { background, allowance: allowanceFor(background) });
       return null;
     } catch (err) {
+      if (signal.aborted || err.kind === 'overBudget') return err;
       failures.set(id, { error: err, at: now() });
-      if (!signal.aborted && err.kind !== 'overBudget') logger.warn({ err }, `${what} could not be fetched`);
+      logger.warn({ err }, `${what} could not be fetched`);
       return err;
     } finally {
       loads.delete(id);
@@ -80,9 +102,8 @@ export function createReadThrough({
     const lane = caller.background ? 'background' : 'person';
     if (!loads.has(id)) {
       const failure = failures.get(id);
-      // A spent background share is no reason to refuse a person.
-      const mayRetry = lane === 'person' && failure?.error.kind === 'overBudget';
-      if (isFresh(failure?.at, RETRY_AFTER, now()) && !mayRetry) throw failure.error;
+      if (isFresh(failure?.at, restMs, now())) throw failure.error;
+      allowanceFor(caller.background).throwIfRefused?.();
       if ((await allowance.spent()) > CHARGED_FROM) await caller.charge();
     }
     const entry = loads.get(id) ?? enqueue(id, key, lane);
@@ -95,16 +116,17 @@ export function createReadThrough({
 
   const stillLoading = (caller) =>
     caller.background
-      ? new Problem('notLoaded', `${what} has not been loaded yet.`, { retryAfterMs: 5 * SECOND })
+      ? new Problem('pending', `${what} has not been loaded yet.`, { retryAfterMs: 5 * SECOND })
       : new FeedError(allowance.service, 'timeout');
 
-  /** `{stored, state, error}`, where `state` is 'fresh', 'pending' or 'failed'. What is stored is always given. */
+  /** `{stored, state, error}`, where `state` is 'fresh', 'stale' (left to the job), 'pending' or 'failed'. */
   async function get(key, caller = UNLIMITED) {
     const stored = await read(key);
     if (isCurrent(stored, key)) return { stored, state: 'fresh', error: null };
+    if ((stored && filledAhead) || caller === STORED_ONLY) return { stored, state: 'stale', error: null };
     try {
       const { ended } = await join(key, caller);
-      const milliseconds = stored ? staleWaitMs : waitMs;
+      const milliseconds = stored && !stored.isEmpty ? staleWaitMs : waitMs;
       const waits = !caller.background && milliseconds > 0;
       const error = waits ? await pTimeout(ended, { milliseconds, message: false }) : undefined;
       if (error === undefined) return { stored, state: 'pending', error: stillLoading(caller) };
@@ -115,8 +137,33 @@ export function createReadThrough({
     }
   }
 
+  /**
+   * For a job: loads up to `limit` of the `wanted` keys that are missing or old by `storedAt(key)`, in order and
+   * behind everyone else, and gives `{loaded, left}`. Keys that failed lately go last, to hold up no others.
+   */
+  async function fill(wanted, storedAt, limit) {
+    const keys = wanted.filter((key) => !isCurrent(storedAt(key) ?? null, key));
+    const failedLately = (key) => isFresh(failures.peek(JSON.stringify(key))?.at, FILLED_LAST_FOR, now());
+    const next = keys.slice(0, limit + failures.size).sort((a, b) => failedLately(a) - failedLately(b));
+    const errors = [];
+    let loaded = 0;
+    // One place in the queue stays free for people.
+    await forEachLimited(next.slice(0, limit), Math.max(1, concurrency - 1), async (key) => {
+      if (errors.length >= FAILURES_TO_STOP_FILL || errors.some(isOutOfQuota)) return;
+      const id = JSON.stringify(key);
+      const error = await (loads.get(id) ?? enqueue(id, key, 'fill')).ended;
+      if (error) errors.push(error);
+      else loaded++;
+    });
+    signal.throwIfAborted();
+    const fault = errors.find(({ kind }) => kind !== 'overBudget');
+    if (fault && loaded === 0) throw fault;
+    return { loaded, left: keys.length - loaded };
+  }
+
   return {
     get,
+    fill,
 
     /** What is stored, however old. With nothing stored, it throws the reason. */
     async require(key, caller) {

@@ -100,6 +100,12 @@ export function createResponseCache({ now }) {
     /** The recipe's JSON, packed for `sendAnswer`, or null. The least used answers give way to new ones. */
     get: (key, recipe) => read(packed, key, recipe, packAnswer),
 
+    /** The packed answer if it was checked a moment ago, else undefined. Not for a recipe with `localWrites`. */
+    peek(key) {
+      const held = packed.get(key);
+      return held && isCurrent(held, generation) ? held.value : undefined;
+    },
+
     /** The recipe's value as built. It outlasts an outage and is never evicted, so this is for a few fixed keys. */
     value(key, recipe) {
       valueRecipes.set(`value:${key}`, recipe);

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '../../rules/time.js';
-import { isFromFuture } from './freshness.js';
+import { isFresh, isFromFuture } from './freshness.js';
 
 const CHECK_EVERY = 2 * SECOND;
 const WAIT_STEP = 25;
@@ -25,7 +25,23 @@ function retryDelay(job, earlierFailures, error) {
  */
 export async function startSchedule(jobs, { store, afterRun, outsideClock, logger, now, signal, startedAt }) {
   const running = new Map();
-  const warn = (err) => logger.warn({ err }, 'The schedule cannot use the database');
+  let registration = null;
+  let warnedAt = null;
+
+  function warn(err) {
+    if (signal.aborted || isFresh(warnedAt, MINUTE, now())) return;
+    warnedAt = now();
+    logger.warn({ err }, 'The schedule cannot use the database');
+  }
+
+  async function register() {
+    try {
+      for (const job of jobs) await store.register(job, startedAt);
+    } catch (error) {
+      registration = null;
+      throw error;
+    }
+  }
 
   function isDue(job, states) {
     if (job.after && states.get(job.after).succeededAt === null) return false;
@@ -34,8 +50,9 @@ export async function startSchedule(jobs, { store, afterRun, outsideClock, logge
     return dueAt <= now() || (woken && failures === 0) || isFromFuture(scheduledAt, now());
   }
 
-  async function runAndRecord(job, { failures, woken }) {
-    if (woken) await store.setWoken([job.name], false);
+  async function runAndRecord(job, { failures }) {
+    // On a database that refuses writes this fails first, so no outside request is wasted.
+    await store.setWoken([job.name], false);
     const began = now();
     try {
       const result = await (job.purges ? job.run(Math.min(began, outsideClock.now())) : job.run());
@@ -74,14 +91,14 @@ export async function startSchedule(jobs, { store, afterRun, outsideClock, logge
   /** Gives the jobs that were due. */
   async function startDueJobs() {
     if (signal.aborted) return [];
+    await (registration ??= register());
     const states = await store.readAll();
     const due = jobs.filter((job) => isDue(job, states));
     for (const job of due) attempt(job).catch(warn);
     return due;
   }
 
-  for (const job of jobs) await store.register(job, startedAt);
-  await startDueJobs();
+  await startDueJobs().catch(warn);
   const timer = setInterval(() => startDueJobs().catch(warn), CHECK_EVERY);
 
   return {

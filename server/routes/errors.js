@@ -13,7 +13,7 @@ export function handleErrors(error, _req, res, _next) {
     error instanceof URIError ? new Problem('badInput', 'The path has a broken % escape.') : toProblem(error);
   Object.assign(res.locals, { error, problemCode: code });
   if (retryAfterMs !== null) res.set('Retry-After', String(Math.max(1, Math.ceil(retryAfterMs / SECOND))));
-  sendJson(res.status(status), { error: { code, message } });
+  sendJson(res.status(status), code === 'pending' ? { pending: true } : { error: { code, message } });
 }
 
 /** For the HTTP server's 'clientError': a request that Node cannot read never reaches Express. */

@@ -25,6 +25,6 @@ export function gaugesRoutes(router, { domain: { gauges }, limits }) {
   serve('/gauges/:siteId/series', (req) => {
     const { siteId } = parse(siteParams, req.params);
     const { days, end } = parse(seriesQuery, req.query);
-    return gauges.series.answer({ siteId, days, lastDay: end }, () => limits.chart(req));
+    return gauges.series.answer({ siteId, days, lastDay: end }, limits.caller(req, 'chart').charge);
   });
 }

@@ -1,57 +1,58 @@
 import { MemoryStore } from 'express-rate-limit';
-import { LRUCache } from 'lru-cache';
 import { HOUR, MINUTE } from '../../rules/time.js';
 import { Problem } from '../lib/errors.js';
 import { clientOf } from './address.js';
 
 const USUAL_REQUESTS_PER_MINUTE = 600;
+const READS_PER_REQUEST = 10;
 
-function limiter(what, limit, windowMs) {
+export const isRead = (req) => req.method === 'GET' || req.method === 'HEAD';
+
+const isBackground = (req) => req.headers['x-background'] === '1';
+
+/** Gives `count(key, times)`, which throws a 429 once the key is past its limit. */
+function counter(what, limit, windowMs) {
   const counts = new MemoryStore();
   counts.init({ windowMs });
-  return async (req) => {
-    const { totalHits, resetTime } = await counts.increment(clientOf(req));
+  return async (key, times = 1) => {
+    for (let n = 1; n < times; n++) await counts.increment(key);
+    const { totalHits, resetTime } = await counts.increment(key);
     if (totalHits <= limit) return;
     const retryAfterMs = resetTime - Date.now();
+    // The count began while the clock ran ahead.
+    if (retryAfterMs > windowMs) return counts.resetKey(key);
     throw new Problem('tooManyRequests', `Too many ${what} from this address.`, { retryAfterMs });
   };
 }
 
-/** Counts a gauge once in `ms`, so that a phone which keeps trying one failing service is not shut out of the rest. */
-function oncePerGauge(ms, limit) {
-  const counted = new LRUCache({ max: 50_000, ttl: ms });
-  return async (req) => {
-    const key = `${clientOf(req)} ${req.params.siteId}`;
-    if (counted.has(key)) return;
-    await limit(req);
-    counted.set(key, true);
-  };
-}
-
-/**
- * Limits per client address, counted in this server's memory so that no address is ever stored. Each is
- * called as `await limits.chart(req)` just before the costly thing is done, and throws a 429 past its limit.
- */
+/** Limits per client address, counted in this server's memory so that no address is ever stored. */
 export function createLimits({ requestsPerMinute }) {
   const hourly = (what, usualLimit) =>
-    limiter(what, Math.ceil((usualLimit * requestsPerMinute) / USUAL_REQUESTS_PER_MINUTE), HOUR);
+    counter(what, Math.ceil((usualLimit * requestsPerMinute) / USUAL_REQUESTS_PER_MINUTE), HOUR);
 
-  const limits = {
-    request: limiter('requests', requestsPerMinute, MINUTE),
+  const requests = counter('requests', requestsPerMinute * READS_PER_REQUEST, MINUTE);
+  const posts = hourly('reports', 120);
+  const flags = hourly('flags', 20);
+  const outsideWork = {
     chart: hourly('new charts', 120),
-    tile: hourly('new river tiles', 600),
-    outlook: oncePerGauge(10 * MINUTE, hourly('new outlooks', 240)),
-    alerts: oncePerGauge(2 * MINUTE, hourly('alert checks', 1200)),
-    weather: hourly('weather lookups', 120),
-    post: hourly('reports', 60),
-    flag: hourly('flags', 20),
     history: hourly('new histories', 120),
+    tile: hourly('new river tiles', 600),
+    outlook: hourly('new outlooks', 600),
+    weather: hourly('weather lookups', 120),
   };
 
-  /** Who is asking, for a read-through. `kind` names the limit that their outside work counts against. */
-  const caller = (req, kind) => ({
-    background: req.headers['x-background'] === '1',
-    charge: () => limits[kind](req),
-  });
-  return { ...limits, caller };
+  return {
+    request: (req) => requests(clientOf(req), isRead(req) ? 1 : READS_PER_REQUEST),
+    post: (req) => posts(clientOf(req)),
+    flag: (req) => flags(clientOf(req)),
+
+    /**
+     * Who is asking, for a read-through. `kind` is a key of `outsideWork`. Background requests are counted
+     * apart, so that they cannot use up what the people at an address need.
+     */
+    caller: (req, kind) => ({
+      background: isBackground(req),
+      charge: () => outsideWork[kind](`${clientOf(req)} ${isBackground(req)}`),
+    }),
+  };
 }

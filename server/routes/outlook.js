@@ -1,14 +1,15 @@
-import { parse, siteParams } from './parse.js';
+import { packAnswer } from '../lib/responseCache.js';
+import { parse, pointQuery, siteParams } from './parse.js';
 import { sendAnswer } from './send.js';
 
 export function outlookRoutes(router, { domain: { outlook }, limits }) {
-  router.get('/gauges/:siteId/outlook', async (req, res) => {
-    const { siteId } = parse(siteParams, req.params);
-    sendAnswer(req, res, await outlook.outlookAt(siteId, () => limits.outlook(req)));
-  });
+  const siteIdOf = (req) => parse(siteParams, req.params).siteId;
+  const serve = (path, read) =>
+    router.get(path, async (req, res) => {
+      sendAnswer(req, res, await packAnswer(await read(req, limits.caller(req, 'outlook'))));
+    });
 
-  router.get('/gauges/:siteId/alerts', async (req, res) => {
-    const { siteId } = parse(siteParams, req.params);
-    sendAnswer(req, res, await outlook.alertsAt(siteId, () => limits.alerts(req)));
-  });
+  serve('/gauges/:siteId/outlook', (req, caller) => outlook.read(siteIdOf(req), caller));
+  serve('/gauges/:siteId/alerts', (req) => outlook.readAlerts(siteIdOf(req)));
+  serve('/outlook', (req, caller) => outlook.readArea(parse(pointQuery, req.query), caller));
 }

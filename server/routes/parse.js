@@ -51,6 +51,8 @@ export const bboxParam = z
   )
   .refine(([, south, , north]) => south <= north, 'must not have south above north');
 
+export const pointQuery = z.object({ lat: numberParam(-90, 90), lon: numberParam(-180, 180) });
+
 export const siteParams = z.object({ siteId: siteIdSchema });
 
 /** Middleware that reads a JSON body into `req.body`. */

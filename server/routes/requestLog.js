@@ -1,4 +1,4 @@
-const isRead = (req) => req.method === 'GET' || req.method === 'HEAD';
+import { isRead } from './limits.js';
 
 /** Logs writes and failures by route pattern. A URL, address, key or position is never logged. */
 export const logRequests = (logger) => (req, res, next) => {

@@ -16,6 +16,6 @@ export function riversRoutes(router, { domain, limits }) {
   router.get('/flowlines/:z/:x/:y', async (req, res) => {
     const { z: zoom } = parse(zoomParams, req.params);
     const key = tileKey({ z: zoom, ...parse(placeParams.get(zoom), req.params) });
-    sendAnswer(req, res, await domain.rivers.tile(key, () => limits.tile(req)));
+    sendAnswer(req, res, await domain.rivers.tile(key, limits.caller(req, 'tile')));
   });
 }

@@ -25,9 +25,10 @@ export const test = base.extend({
     await workerStack.stop();
     workerStack.feeds.reset();
     await workerStack.pool.query(
-      'TRUNCATE reports, deleted_reports, area_weather, gauge_lookups, budget_requests, budget_pauses CASCADE',
+      'TRUNCATE reports, deleted_reports, lookups, noaa_statuses, budget_requests, budget_pauses CASCADE',
     );
     await workerStack.start();
+    await workerStack.refreshFloods();
     await provide(workerStack);
   },
 

@@ -60,6 +60,8 @@ const COLLECTIONS = {
       lengthkm: lengthKm,
       streamorde: (reach) => reach.order,
       levelpathi: (reach) => reach.levelPath,
+      hydroseq: (reach) => Number(reach.id),
+      dnhydroseq: (reach) => reach.nextId ?? 0,
       totdasqkm: drainageSqKm,
       divdasqkm: drainageSqKm,
       wbareatype: () => BLANK,

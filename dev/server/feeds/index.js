@@ -97,6 +97,7 @@ export async function startFeeds({ world: ownWorld, now = Date.now, port = 0 }) 
     setFault: faults.set,
     setAlerts: alerts.set,
     setForecast: noaaGauges.setForecast,
+    resetQuotas: () => Object.values(services).forEach(({ quota }) => quota?.reset?.()),
     /** Undoes every addReading, setFault, setAlerts and setForecast. */
     reset: () => [faults, alerts, noaaGauges, push, steering].forEach((part) => part.reset()),
     async close() {

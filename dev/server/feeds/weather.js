@@ -9,7 +9,13 @@ import { json, notPlayed, Refusal } from './shared/replies.js';
 const YEAR = 365.25 * DAY;
 const MIDSUMMER = 200 * DAY;
 const MILD_PACIFIC_COAST = [-137, 32, -121.5, 60];
-const UNITS = { temperature_2m: '°C', weather_code: 'wmo code', wind_speed_10m: 'km/h', precipitation: 'mm' };
+const UNITS = {
+  temperature_2m: '°C',
+  weather_code: 'wmo code',
+  wind_speed_10m: 'km/h',
+  precipitation: 'mm',
+  snow_depth: 'm',
+};
 const PLAYED_OPTIONS = {
   temperature_unit: ['celsius'],
   wind_speed_unit: ['kmh'],
@@ -47,6 +53,7 @@ function weatherAt(world, point, time, intervalMs) {
     temperature_2m: round(celsius, 1),
     weather_code: falling?.[celsius <= 0 ? 'snow' : 'rain'] ?? Math.round(unsettled * OVERCAST),
     wind_speed_10m: round(4 + 14 * unsettled + Math.min(20, 2 * mmPerHour), 1),
+    snow_depth: round(Math.max(0, -(celsius - afternoon) / 25), 2),
     precipitation: round((mmPerHour * intervalMs) / HOUR, 1),
   };
 }

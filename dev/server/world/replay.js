@@ -14,8 +14,9 @@ import { sitesAbove } from './replay/upstream.js';
 
 export { ReplayError };
 
-const toReach = ({ id, name, order, levelPath, drainageSqMi, coords }) => ({
+const toReach = ({ id, down, name, order, levelPath, drainageSqMi, coords }) => ({
   id,
+  nextId: down?.id,
   name,
   order,
   levelPath,

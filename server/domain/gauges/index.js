@@ -20,6 +20,12 @@ export function createGauges(context) {
     snapshot: snapshot.read,
 
     find,
+    addFields: snapshot.addFields,
+
+    async readingsOf(siteIds) {
+      const heights = (await readSensors(context.pool, siteIds)).filter(({ param }) => param === 'height');
+      return new Map(heights.map(({ siteId, recent }) => [siteId, { height: recent }]));
+    },
 
     /** The gauge as it read at a time in the last few hours. What it had not read by then is null. */
     async findAsOf(siteId, time) {

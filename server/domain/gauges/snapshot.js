@@ -6,6 +6,8 @@ import { readGauges } from '../../db/gauges.js';
 import { readRevision, readSource } from '../../db/gaugeSources.js';
 import { readSiteIdsWithSensors } from '../../db/sensors.js';
 import { Problem } from '../../lib/errors.js';
+import { readStations } from '../../db/noaaStations.js';
+import { lidOf } from '../noaa/sensors.js';
 import { USGS } from '../usgs/connections.js';
 import { inBatches } from '../../lib/batches.js';
 import { createBoxSearch } from './boxSearch.js';
@@ -54,13 +56,22 @@ const haveSameCatalog = (a, b) =>
 
 export function createSnapshot({ pool, responseCache, now }) {
   let last = null;
+  const addedFields = [];
   const source = {
-    version: async () => `${await readRevision(pool)}@${floorTo(now(), HOUR)}`,
+    version: async () =>
+      `${await readRevision(pool)}@${floorTo(now(), HOUR)}@${await Promise.all(addedFields.map(({ version }) => version()))}`,
 
     async build(version) {
       // Read first, so that the time is never newer than the gauges that it is given with.
       const fetches = await readSource(pool, USGS);
       const gauges = fetches.fetchedAt === null ? [] : await readLiveGauges(pool, now());
+      const lids = new Map((await readStations(pool)).map(({ usgsNumber, lid }) => [usgsNumber, lid]));
+      const fieldsOf = await Promise.all(addedFields.map(({ of }) => of()));
+      for (const gauge of gauges) {
+        gauge.usgsId = gauge.source === USGS ? gauge.siteId : null;
+        gauge.lid = gauge.usgsId ? (lids.get(gauge.siteId.replace(/^0+/, '')) ?? null) : lidOf(gauge.siteId);
+        Object.assign(gauge, ...fieldsOf.map((of) => of(gauge)));
+      }
       const bySiteId = new Map(gauges.map((gauge) => [gauge.siteId, gauge]));
       const built = { ...fetches, version, gauges, bySiteId, inBox: createBoxSearch(gauges) };
       last = {
@@ -81,5 +92,5 @@ export function createSnapshot({ pool, responseCache, now }) {
     throw new Problem('notLoaded', 'Gauge data has not been loaded yet.', { retryAfterMs: 5 * SECOND });
   }
 
-  return { peek, read };
+  return { peek, read, addFields: (fields) => addedFields.push(fields) };
 }

@@ -1,6 +1,7 @@
 // The gauge answers, each built and compressed once for a snapshot.
 import pLimit from 'p-limit';
 import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
+import { toWireGauge } from '../../../rules/gauges/schemas.js';
 import { CHART_DAYS } from '../../../rules/gauges/slots.js';
 import { DAY, toIso } from '../../../rules/time.js';
 import { readNormals } from '../../db/normals.js';
@@ -14,13 +15,6 @@ const WIDE_FROM_DEGREES = 20;
 const isWide = ([west, , east]) => (west <= east ? east - west : east - west + 360) >= WIDE_FROM_DEGREES;
 
 export const noSuchGauge = (siteId) => new Problem('notFound', `There is no live gauge ${siteId}.`);
-
-export const toWireGauge = ({ sensorIds, ...gauge }) => ({
-  ...gauge,
-  latestAt: toIso(gauge.latestAt),
-  heightAt: toIso(gauge.heightAt),
-  fetchedAt: toIso(gauge.fetchedAt),
-});
 
 export function createGaugeAnswers({ pool, responseCache, settings: { notice }, now, snapshot }) {
   // A box around the country is megabytes, so hundreds built at once would fill the memory.

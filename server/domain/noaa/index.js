@@ -25,7 +25,10 @@ export function createNoaa(context) {
 
   gauges.series.addSource(NOAA, { keepMs: QUARTER_HOUR, fetchReadings: readingsWithin(allowances.charts) });
 
+  const listeners = [];
+
   return {
+    onList: (listener) => listeners.push(listener),
     nwps,
     allowances,
 
@@ -40,7 +43,7 @@ export function createNoaa(context) {
       await deleteStationsListedBefore(pool, fetchedAt - KEEP_UNLISTED);
     },
 
-    refreshLatest: createLatestRefresh({ ...context, nwps, allowances }),
+    refreshLatest: createLatestRefresh({ ...context, nwps, allowances, listeners }),
     fillHistory: createHistoryFill(context, readingsWithin(allowances.history)),
   };
 }

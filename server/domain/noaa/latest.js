@@ -36,7 +36,7 @@ async function toLatestReadings(pool, observations) {
   return readings;
 }
 
-export function createLatestRefresh({ pool, now, gauges, nwps, allowances }) {
+export function createLatestRefresh({ pool, now, gauges, nwps, allowances, listeners }) {
   // The regions that answered in a sweep that failed elsewhere. The next try asks only for the rest.
   const answered = new Map();
 
@@ -50,11 +50,15 @@ export function createLatestRefresh({ pool, now, gauges, nwps, allowances }) {
     const byLid = await nwps.latestInBox(box, allowances.lists);
     const listed = stations.filter(({ lid }) => byLid.has(lid));
     refuseShortAnswer(NOAA, 'gauges', { got: listed.length, expected: stations.length });
-    answered.set(key, { at, observations: listed.map(({ lid }) => [lid, byLid.get(lid)]) });
+    for (const listener of listeners) await listener(byLid, at);
+    answered.set(key, { at, observations: listed.map(({ lid }) => [lid, byLid.get(lid).observed]) });
   }
 
   async function store(stations) {
-    const observations = [...answered.values()].flatMap((region) => region.observations);
+    const own = new Set(stations.map(({ lid }) => lid));
+    const observations = [...answered.values()]
+      .flatMap((region) => region.observations)
+      .filter(([lid]) => own.has(lid));
     const readings = await toLatestReadings(pool, observations);
     const isSilent = ([{ t }]) => now() - t > SILENT_AFTER;
     if ([...readings.values()].every(isSilent)) return;
@@ -66,7 +70,8 @@ export function createLatestRefresh({ pool, now, gauges, nwps, allowances }) {
   return async function refreshLatest() {
     const stations = await ownStations();
     const failures = [];
-    for (const region of toRegions(stations)) await readRegion(region).catch((error) => failures.push(error));
+    for (const region of toRegions(await readStations(pool)))
+      await readRegion(region).catch((error) => failures.push(error));
     await store(stations).catch((error) => failures.push(error));
     if (failures.length > 0) throw failures[0];
     answered.clear();

@@ -1,21 +1,49 @@
+// What is coming at a gauge or in an area. Each part has a source of its own, and fails alone.
+import { areaOf } from '../../../rules/geo.js';
+import { toIso } from '../../../rules/time.js';
 import { noSuchGauge } from '../gauges/wire.js';
-import { createAlertCheck } from './alerts.js';
-import { createGather } from './gather.js';
 
-export function createOutlook(context) {
-  const { responseCache, gauges } = context;
+/** Each source gives `{parts, states}`, both by the names of its parts. */
+function assemble(found, now) {
+  const states = Object.assign({}, ...found.map((source) => source.states));
+  const partsThatAre = (state) => Object.keys(states).filter((name) => states[name] === state);
+  return Object.assign({ checkedAt: toIso(now) }, ...found.map((source) => source.parts), {
+    pending: partsThatAre('pending'),
+    failed: partsThatAre('failed'),
+  });
+}
 
-  /** `beforeFetch()` is called once, before the first request to an outside service, and may refuse it. */
-  const answerFrom = (name, build) => async (siteId, beforeFetch) => {
+export function createOutlook({ gauges, alerts, forecasts, weather, upstream, now }) {
+  async function findGauge(siteId) {
     const gauge = await gauges.find(siteId);
     if (!gauge) throw noSuchGauge(siteId);
-    let verdict;
-    const beforeFirstFetch = () => (verdict ??= beforeFetch());
-    return responseCache.get(`${name}:${siteId}`, { build: () => build(gauge, beforeFirstFetch) });
-  };
+    return gauge;
+  }
 
   return {
-    outlookAt: answerFrom('outlook', createGather(context)),
-    alertsAt: answerFrom('alerts', createAlertCheck(context)),
+    async read(siteId, caller) {
+      const gauge = await findGauge(siteId);
+      const found = await Promise.all([
+        forecasts.partsAt(gauge, caller),
+        weather.rainAt(gauge, caller),
+        upstream.above(gauge, caller),
+        alerts.answerAt(gauge).then(({ lastAlerts }) => ({ parts: { lastAlerts } })),
+      ]);
+      return assemble(found, now());
+    },
+
+    /** For any water in the point's 0.05° area, so that the request says nothing of which. */
+    async readArea(point, caller) {
+      const area = areaOf(point);
+      const found = await Promise.all([
+        alerts
+          .answerInArea(area)
+          .then((parts) => ({ parts, states: { alerts: parts.alerts ? 'fresh' : 'failed' } })),
+        weather.rainAt(area, caller),
+      ]);
+      return assemble(found, now());
+    },
+
+    readAlerts: async (siteId) => alerts.currentAt(await findGauge(siteId)),
   };
 }

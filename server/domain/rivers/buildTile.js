@@ -3,7 +3,7 @@ import { tileBox } from '../../../rules/rivers/tiles.js';
 import { encodePath, tileGrid } from '../../../rules/rivers/wire.js';
 import { riversAlong, segmentsOf } from './bankRivers.js';
 import { MATCH_WITHIN_M } from './gaugeRivers.js';
-import { joinReaches } from './joinReaches.js';
+import { findMouths, joinReaches } from './joinReaches.js';
 import { clipLine, clipRings, clipRingsToBox, simplifyOnGrid } from './shapes.js';
 
 // Outlines come whole, some with tens of thousands of vertices, so most of each is cut away at once.
@@ -46,8 +46,10 @@ export function buildTile(key, { reaches, outlines }) {
   return {
     lines: buildLines(rivers, grid),
     banks: buildBanks(key, outlines, rivers),
-    reaches: reaches.map(({ levelPath, drainageSqMi, positions }) => ({
+    mouths: findMouths(reaches),
+    reaches: reaches.map(({ levelPath, name, drainageSqMi, positions }) => ({
       levelPath,
+      name,
       drainageSqMi,
       path: encodePath(simplifyOnGrid(positions, grid)),
     })),

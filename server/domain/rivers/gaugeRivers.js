@@ -1,27 +1,41 @@
-import { metersToPath, nearestOf } from '../../../rules/rivers/geometry.js';
+import { displayName } from '../../../rules/gauges/names/index.js';
+import { metersToPath } from '../../../rules/rivers/geometry.js';
 import { isFineTile } from '../../../rules/rivers/tiles.js';
 import { tileGrid } from '../../../rules/rivers/wire.js';
 
 export const MATCH_WITHIN_M = 500;
-const SURE_MATCH_RATIO = 1.5;
+const UNNAMED_WITHIN_M = 100;
+// A coarse tile lacks the small streams, so its best match for a creek's gauge is often the wrong river.
+const MOST_DRAINAGE_RATIO = { fine: 3, coarse: 1.5 };
+// Such a gauge can carry the name and the drainage area of the river that it takes its water from.
+const BUILT_CHANNEL =
+  /\b(flume|canal|ditch|diversion|aqueduct|conduit|tunnel|penstock|tailrace|lateral|wasteway)$/;
 
 const ratioOf = (a, b) => Math.max(a / b, b / a);
 
-function bestDrainageMatch({ drainageSqMi }, reaches) {
-  if (!(drainageSqMi > 0)) return null;
-  const [best] = reaches
-    .filter(({ meters, reach }) => meters <= MATCH_WITHIN_M && reach.drainageSqMi > 0)
-    .map((near) => ({ ...near, ratio: ratioOf(drainageSqMi, near.reach.drainageSqMi) }))
-    .sort((a, b) => a.ratio - b.ratio || a.meters - b.meters);
-  return best ?? null;
+const riverIn = (name) =>
+  displayName(name.toUpperCase())
+    .river.toLowerCase()
+    .replace(/[^a-z0-9 ]/g, '');
+
+function byDrainage({ drainageSqMi }, reaches, mostRatio) {
+  if (!(drainageSqMi > 0)) return undefined;
+  const ratioTo = (reach) => ratioOf(drainageSqMi, reach.drainageSqMi);
+  return reaches.filter((reach) => ratioTo(reach) <= mostRatio).sort((a, b) => ratioTo(a) - ratioTo(b))[0];
 }
 
 function reachOf(gauge, reaches, hasEveryStream) {
-  const measured = reaches.map((reach) => ({ reach, meters: metersToPath(gauge, reach.coords) }));
-  const match = bestDrainageMatch(gauge, measured);
-  if (hasEveryStream) return (match ?? nearestOf(measured))?.reach;
-  // A coarse tile lacks the small streams, so its best match for a creek's gauge is the wrong river.
-  return match?.ratio <= SURE_MATCH_RATIO ? match.reach : undefined;
+  const nearestFirst = reaches
+    .map((reach) => ({ ...reach, meters: metersToPath(gauge, reach.coords) }))
+    .filter(({ meters }) => meters <= MATCH_WITHIN_M)
+    .sort((a, b) => a.meters - b.meters);
+  const river = riverIn(gauge.name);
+  const mostRatio = MOST_DRAINAGE_RATIO[hasEveryStream ? 'fine' : 'coarse'];
+  return (
+    (BUILT_CHANNEL.test(river) ? undefined : byDrainage(gauge, nearestFirst, mostRatio)) ??
+    nearestFirst.find(({ name }) => name && riverIn(name) === river) ??
+    nearestFirst.find(({ name, meters }) => hasEveryStream && !name && meters <= UNNAMED_WITHIN_M)
+  );
 }
 
 /** `[{siteId, levelPath}]` for those of the gauges whose river the tile holds. */
@@ -30,7 +44,12 @@ export function gaugeRivers(key, storedReaches, gauges) {
   const { decodePath } = tileGrid(key);
   const reaches = storedReaches
     .filter(({ levelPath }) => levelPath !== null)
-    .map(({ levelPath, drainageSqMi, path }) => ({ levelPath, drainageSqMi, coords: decodePath(path) }));
+    .map(({ levelPath, name, drainageSqMi, path }) => ({
+      levelPath,
+      name,
+      drainageSqMi,
+      coords: decodePath(path),
+    }));
   return gauges.flatMap((gauge) => {
     const reach = reachOf(gauge, reaches, isFineTile(key));
     return reach ? [{ siteId: gauge.siteId, levelPath: reach.levelPath }] : [];

@@ -1,48 +1,86 @@
+import memoizeOne from 'memoize-one';
 import { isCovered, tileBox } from '../../../rules/rivers/tiles.js';
-import { DAY, floorTo, toIso } from '../../../rules/time.js';
-import { deleteTilesDueBefore, readTile } from '../../db/rivers.js';
+import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
+import { countStoredTiles, readTile } from '../../db/rivers.js';
+import { countryTiles } from './countryTiles.js';
 import { gaugeRivers } from './gaugeRivers.js';
-import { createTileKeeper } from './tileKeeper.js';
+import { createTileStore, FILL_TILES_EVERY } from './tileStore.js';
 
-const KEPT_PAST_DUE = 30 * DAY;
 const NO_WATER = { partial: false, lines: [], banks: [], reaches: [] };
 
-const toAnswer = ({ key, fetchedAt, partial, lines, banks, reaches }, gauges) => ({
+const toAnswer = ({ key, fetchedAt, partial, lines, banks, reaches, mouths }, gauges) => ({
   key,
   fetchedAt: toIso(fetchedAt),
   partial,
-  lines,
+  lines: lines.map((line) => ({
+    into: mouths?.[line.levelPath] ?? null,
+    drainageSqMi: null,
+    startSqMi: null,
+    ...line,
+  })),
   banks,
   gauges: gaugeRivers(key, reaches, gauges),
 });
 
-export function createRivers(context) {
-  const { pool, responseCache, gauges, now } = context;
-  const keepStored = createTileKeeper(context);
+export function createRivers({
+  settings,
+  pool,
+  feedClient,
+  budget,
+  responseCache,
+  gauges,
+  logger,
+  now,
+  signal,
+}) {
+  const tiles = createTileStore({ settings, pool, feedClient, budget, logger, now, signal });
+
+  const tilesOfCatalog = memoizeOne(
+    (catalog) => countryTiles(catalog.gauges),
+    ([a], [b]) => a.gauges.length === b.gauges.length,
+  );
+  const wantedTiles = async () => tilesOfCatalog(await gauges.snapshot());
 
   const uncoveredTile = (key) => ({
     build: () => toAnswer({ ...NO_WATER, key, fetchedAt: floorTo(now(), DAY) }, []),
   });
 
-  // The gauges are part of the version, so that a stored tile learns of a new one.
-  const storedTile = (key, beforeFetch) => ({
-    async version() {
-      const sites = await gauges.inBox(tileBox(key));
-      const fetchedAt = await keepStored(key, beforeFetch);
-      return [fetchedAt, ...sites.map((site) => [site.siteId, site.lat, site.lon, site.drainageSqMi])].join();
+  /** A stored tile learns of a new gauge at once, and within the hour of mouths that other tiles have shown. */
+  async function storedTile(key, caller) {
+    const sites = await gauges.inBox(tileBox(key));
+    const { fetchedAt } = await tiles.require(key, caller);
+    const places = sites.map((site) => [site.siteId, site.lat, site.lon, site.drainageSqMi]);
+    return {
+      version: () => [fetchedAt, floorTo(now(), HOUR), ...places].join(),
+      build: async () => toAnswer(await readTile(pool, key), sites),
+    };
+  }
+
+  let fills = 0;
+  const shareStored = {
+    version: () => `${fills} ${floorTo(now(), FILL_TILES_EVERY)}`,
+    async build() {
+      const keys = await wantedTiles();
+      return keys.length === 0 ? 1 : (await countStoredTiles(pool, keys)) / keys.length;
     },
-    build: async () => toAnswer(await readTile(pool, key), await gauges.inBox(tileBox(key))),
-  });
+  };
 
   return {
-    /** The packed answer for a tile. `beforeFetch()` is awaited before the feed is asked, and may throw. */
-    tile: (key, beforeFetch) =>
-      responseCache.get(
-        `riverTile:${key}`,
-        isCovered(key) ? storedTile(key, beforeFetch) : uncoveredTile(key),
-      ),
+    /** The packed answer for a tile. */
+    async tile(key, caller) {
+      const name = `riverTile:${key}`;
+      return (
+        responseCache.peek(name) ??
+        responseCache.get(name, isCovered(key) ? await storedTile(key, caller) : uncoveredTile(key))
+      );
+    },
 
-    /** A request for a due tile moves its due time, so this deletes only tiles that nobody asks for. */
-    purge: () => deleteTilesDueBefore(pool, now() - KEPT_PAST_DUE),
+    async fill() {
+      await tiles.fill(await wantedTiles());
+      fills++;
+    },
+
+    /** The share of the country's tiles that are stored. */
+    filled: () => responseCache.value('riversFilled', shareStored),
   };
 }

@@ -32,8 +32,10 @@ export const clipRingsToBox = (rings, box) =>
     .filter((ring) => ring.length > 2)
     .map((ring) => [...ring, ring[0]]);
 
-const hasArea = (ring) =>
-  ring.slice(1).reduce((sum, [x, y], i) => sum + ring[i][0] * y - x * ring[i][1], 0) !== 0;
+export const ringArea = (ring) =>
+  Math.abs(ring.slice(1).reduce((sum, [x, y], i) => sum + ring[i][0] * y - x * ring[i][1], 0)) / 2;
 
 export const clipRings = (rings, grid) =>
-  clipRingsToBox(rings, boxOf(grid)).map(toWholeSteps).filter(hasArea);
+  clipRingsToBox(rings, boxOf(grid))
+    .map(toWholeSteps)
+    .filter((ring) => ringArea(ring) > 0);

@@ -50,7 +50,7 @@ export function scriptedWorld(scripts) {
   }
 
   const site = (siteId) => sites.find((candidate) => candidate.siteId === siteId);
-  return { sites, noaaOnlySites: [], site, readings, latest, normals };
+  return { sites, noaaOnlySites: [], site, readings, latest, normals, upstream: () => [] };
 }
 
 /** `count` copies of a script, with the site ids 12000000 and up. */

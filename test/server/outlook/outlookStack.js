@@ -45,6 +45,7 @@ export async function startOutlook(t, { moreScripts, ...options } = {}) {
   };
   const stack = await startGauges(t, scripts, { world, ...options });
   stack.feeds.setForecast(MAIN, { points: FORECAST, issuedAt: START - HOUR, floodStages: STAGES });
+  if (options.loaded !== false) await stack.refreshFloods();
   return Object.assign(stack, {
     scripts,
     outlook: (siteId = MAIN) => stack.get(`/gauges/${siteId}/outlook`),

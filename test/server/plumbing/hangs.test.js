@@ -29,11 +29,11 @@ test('a hang at USGS, Statistics, NOAA or NLDI loses nothing, and passes', async
   const { scripts } = stack;
 
   for (const [service, parts] of [
-    ['nwps', ['forecast', 'floodStages', 'floodCategory']],
+    ['nwps', ['forecast', 'floodStages']],
     ['nldi', ['upstream']],
   ]) {
     await t.test(`${service}, for an outlook`, async () => {
-      await stack.pool.query('DELETE FROM gauge_lookups');
+      await stack.pool.query('DELETE FROM lookups');
       const settled = async () => {
         await stack.advance(3 * SECOND);
         const outlook = await stack.outlook();

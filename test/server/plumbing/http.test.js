@@ -5,7 +5,7 @@ import { stoppedTime } from '../../support/clock.js';
 import { startStack } from '../../support/stack.js';
 import { call, countStatuses, draftAt } from '../reports/install.js';
 
-// A twentieth of the usual limits: 6 charts, 6 weather lookups, 3 posts and 1 flag an hour.
+// A twentieth of the usual limits: 6 charts, 6 weather lookups, 6 posts and 1 flag an hour.
 const stack = await startStack({ now: stoppedTime, env: { REQUESTS_PER_MINUTE: '30' } });
 after(stack.close);
 
@@ -39,7 +39,9 @@ test('a stored answer is compressed for those who can take it, and not sent agai
 
 test('an address over its limit is told when to return, and others are still served', async () => {
   const greedy = forwardedFor('203.0.113.1');
-  assert.deepEqual(await statusesOf(32, () => greedy('/gauges/latest')), { 200: 30, 429: 2 });
+  assert.deepEqual(await statusesOf(10, () => greedy('/reports', write({}))), { 400: 10 });
+  // A read counts a tenth.
+  assert.deepEqual(await statusesOf(202, () => greedy('/gauges/latest')), { 200: 200, 429: 2 });
   const { headers, body } = await greedy('/gauges/latest');
   assert.equal(body.error.code, 'tooManyRequests');
   assert.match(headers.get('Retry-After'), /^[1-9]\d?$/);
@@ -54,11 +56,13 @@ test('a client cannot slip the limit by naming other addresses, or by roaming it
     (i) => forwardedFor(`198.51.100.${i}`, direct),
   ];
   for (const clientOf of disguises) {
-    assert.deepEqual(await statusesOf(31, (i) => clientOf(i)('/gauges/latest')), { 200: 30, 429: 1 });
+    assert.deepEqual(await statusesOf(31, (i) => clientOf(i)('/reports', write({}))), { 400: 30, 429: 1 });
   }
 });
 
-test('hourly limits count only what was not stored', async () => {
+test('hourly limits count only what was not stored, once half a quota is spent', async () => {
+  await stack.spendQuota('Open-Meteo', 70);
+  await stack.spendQuota('USGS', 500);
   const paths = {
     '203.0.113.4': (i) => `/weather?lat=40&lon=-9${i}`,
     '203.0.113.5': (i) => `/gauges/${Object.values(stack.world.examples)[i].siteId}/series?days=14`,
@@ -77,7 +81,7 @@ test('new keys give an address no more posts or flags, and a resent post is neve
   const draft = () => draftAt(stack.world.site('01646500'));
   const first = write(draft());
   const { id } = (await send('/reports', first)).body;
-  assert.deepEqual(await statusesOf(4, () => send('/reports', write(draft()))), { 201: 2, 429: 2 });
+  assert.deepEqual(await statusesOf(7, () => send('/reports', write(draft()))), { 201: 5, 429: 2 });
   assert.equal((await send('/reports', first)).status, 200);
   assert.deepEqual(await statusesOf(3, () => send(`/reports/${id}/flag`, write())), { 204: 1, 429: 2 });
 });

@@ -34,7 +34,7 @@ test('an area is looked up once in 15 minutes, by its center, for all servers', 
   assert.equal((await weatherAt(38.95, -77.15)).status, 200);
 });
 
-test("rain is the sum of the feed's hours, and is looked up once an hour", async () => {
+test("rain is the sum of the feed's hours, and is looked up once in 6 hours", async () => {
   const sum = (point, from, hours) =>
     Array.from({ length: hours }, (_, i) => stack.world.rainMm(point, from + i * HOUR)).reduce(
       (a, b) => a + b,
@@ -43,12 +43,20 @@ test("rain is the sum of the feed's hours, and is looked up once an hour", async
   const [wettest] = points.sort((a, b) => sum(b, START, 48) - sum(a, START, 48));
 
   const before = lookups().length;
-  const rain = await stack.app.domain.weather.rainAt(wettest);
+  const rainNow = async () =>
+    (await call(`${stack.url}/outlook?lat=${wettest.lat}&lon=${wettest.lon}`)).body.rain;
+  const rain = await rainNow();
   // The feed rounds each hour to a tenth of a millimeter.
   assert.ok(Math.abs(rain.last24hMm - sum(wettest, START - 24 * HOUR, 24)) <= 24 * 0.05);
   assert.ok(Math.abs(rain.next48hMm - sum(wettest, START, 48)) <= 48 * 0.05);
-  assert.deepEqual(await stack.app.domain.weather.rainAt(wettest), rain);
-  assert.equal(lookups().length, before + 1);
+
+  stack.clock.advance(5 * HOUR);
+  const later = await rainNow();
+  assert.ok(Math.abs(later.next48hMm - sum(wettest, START + 5 * HOUR, 48)) <= 48 * 0.05);
+  assert.deepEqual([later.fetchedAt, lookups().length], [rain.fetchedAt, before + 1]);
+  stack.clock.advance(HOUR);
+  await rainNow();
+  assert.equal(lookups().length, before + 2);
 });
 
 const CAUSES = {

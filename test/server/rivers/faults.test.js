@@ -17,11 +17,13 @@ let whole;
 const shapesOf = ({ body: { lines, banks, gauges, partial } }) => ({ lines, banks, gauges, partial });
 const askForTile = () => stack.tile(POTOMAC_TILE);
 const breakFeed = (kind, match = 'nhdflowline') => stack.feeds.setFault('fabric', { kind, match });
-const keptCount = () => stack.logs.filter(({ msg }) => msg?.startsWith('Kept a stored river tile')).length;
+const keptCount = () =>
+  stack.logs.filter(({ msg }) => /^Kept a stored river tile|^A river tile could not/.test(msg)).length;
 
 async function mendFeed() {
   stack.feeds.setFault('fabric', null);
   await stack.pool.query('DELETE FROM budget_pauses');
+  stack.clock.advance(10_000);
 }
 
 before(async () => {
@@ -71,7 +73,7 @@ async function nextVersion() {
 for (const [kind, match] of SPOILED_REFRESHES) {
   test(`${kind} from ${match} never replaces an old tile`, async () => {
     await askForTile();
-    await stack.ageTiles('91 days');
+    await stack.ageTiles('366 days');
     breakFeed(kind, match);
     const keptBefore = keptCount();
     const old = await askForTile();
@@ -81,7 +83,7 @@ for (const [kind, match] of SPOILED_REFRESHES) {
     assert.deepEqual(shapesOf(old), whole);
 
     await mendFeed();
-    await stack.ageTiles('15 minutes');
+    await stack.ageTiles('1 hour');
     assert.deepEqual(shapesOf(await nextVersion()), whole);
   });
 }
@@ -98,16 +100,11 @@ test('after a 429 the feed is left alone for as long as it asked', async () => {
 });
 
 test('coarse tiles give way to fine ones as the hourly budget runs out', async () => {
-  const spend = (count) =>
-    stack.pool.query('INSERT INTO budget_requests SELECT $1, $2 FROM generate_series(1, $3)', [
-      FABRIC_SERVICE,
-      new Date(stack.clock.now()),
-      count,
-    ]);
-  await spend(2200);
+  const spend = (count) => stack.spendQuota(FABRIC_SERVICE, count);
+  await spend(3100);
   assert.equal((await stack.tile('9/146/196')).status, 502);
   assert.equal((await askForTile()).status, 200);
-  await spend(1400);
+  await spend(500);
   assert.equal((await stack.tile('11/585/784')).status, 502);
   await stack.pool.query('DELETE FROM budget_requests');
 });
@@ -123,7 +120,7 @@ test('a next link to another host is not followed, and the tile is still whole',
 
 test('an old tile is served while the feed hangs', async () => {
   await askForTile();
-  await stack.ageTiles('91 days');
+  await stack.ageTiles('366 days');
   breakFeed('hang');
   const keptBefore = keptCount();
   assert.deepEqual(shapesOf(await askForTile()), whole);

@@ -8,8 +8,8 @@ export const POTOMAC_TILE = tileAt(POTOMAC, 11);
 
 export const smallWorld = () => createSampleWorld({ gaugeCount: 40 });
 
-export async function startRiverStack({ world = smallWorld(), env } = {}) {
-  const stack = await startStack({ world, env });
+export async function startRiverStack({ world = smallWorld(), ...options } = {}) {
+  const stack = await startStack({ world, ...options });
 
   const get = (path, { url = stack.url, headers } = {}) => call(url + path, { headers });
 
@@ -21,7 +21,7 @@ export async function startRiverStack({ world = smallWorld(), env } = {}) {
     /** Ages the stored tiles alone, which spares the test a reload of every gauge. */
     async ageTiles(interval) {
       await stack.pool.query(
-        'UPDATE river_tiles SET fetched_at = fetched_at - $1::interval, due_at = due_at - $1::interval',
+        'UPDATE river_tiles SET fetched_at = fetched_at - $1::interval, checked_at = checked_at - $1::interval',
         [interval],
       );
       stack.clock.advance(2001);

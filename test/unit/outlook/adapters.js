@@ -10,6 +10,6 @@ export const recorded = (folder, name) => JSON.parse(recordedText(folder, `${nam
 /** The adapters, with `body` as the answer to every request. */
 export function answering(body) {
   const feedClient = { getJson: async (_url, { schema }) => schema.parse(body), getText: async () => body };
-  const context = { settings: {}, feedClient };
+  const context = { settings: {}, feedClient, now: () => 0 };
   return { ...createNwps(context), ...createNws(context), ...createNldi(context) };
 }

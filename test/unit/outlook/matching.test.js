@@ -5,7 +5,7 @@ import { boxContains, METERS_PER_DEGREE } from '../../../rules/geo.js';
 import { HOUR, MINUTE } from '../../../rules/time.js';
 import { toRegions } from '../../../server/domain/noaa/regions.js';
 import { twinOf, withoutTwins } from '../../../server/domain/noaa/twins.js';
-import { heightsAgree } from '../../../server/domain/outlook/datum.js';
+import { heightsAgree } from '../../../server/domain/forecasts/datum.js';
 import { worthWatching } from '../../../server/domain/outlook/upstream.js';
 
 const north = (meters) => ({ lat: 40 + meters / METERS_PER_DEGREE, lon: -100 });

@@ -63,7 +63,7 @@ test('flood stages that are out of order, in another unit or a flow are left out
       status: { observed: status(), forecast: status() },
       flood: { stageUnits, categories: Object.fromEntries(stages) },
     };
-    return (await answering(gauge).detail('ABCD1')).floodStages;
+    return (await answering(gauge).floodRecord('ABCD1')).floodStages;
   }
   assert.deepEqual(await stagesOf([-9999, 13, 14, 18]), { action: null, minor: 13, moderate: 14, major: 18 });
   assert.equal(await stagesOf([18, 10, 12, 15]), null);

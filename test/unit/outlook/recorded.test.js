@@ -5,13 +5,13 @@ import Papa from 'papaparse';
 import { endOfAlert } from '../../../rules/outlook/alerts.js';
 import { crestAhead } from '../../../rules/outlook/forecast.js';
 import { toIso } from '../../../rules/time.js';
+import { createCoverage, hasPlace } from '../../../server/domain/alerts/coverage.js';
 import { toRegions } from '../../../server/domain/noaa/regions.js';
 import { twinOf, withoutTwins } from '../../../server/domain/noaa/twins.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
 import { answering, recorded, recordedText } from './adapters.js';
 
 const noaa = (name) => answering(recorded('noaa', name));
-const POINT = { lat: 30, lon: -98 };
 
 test('the recorded forecast crests at 7.5 ft and 3,590 cfs', needsShared, async () => {
   const forecast = await noaa('stageflow-forecast-AMAT2').forecast('AMAT2');
@@ -27,23 +27,43 @@ test('the recorded forecast crests at 7.5 ft and 3,590 cfs', needsShared, async 
   assert.equal(await noaa('stageflow-forecast-empty').forecast('HNFT2'), null);
 });
 
-test('recorded gauges give their reading, category and stages', needsShared, async () => {
-  const potomac = await noaa('gauge-01646500-BRKM2').detail('01646500');
+test('recorded gauges give their flood levels, crests and impacts', needsShared, async () => {
+  const potomac = await noaa('gauge-01646500-BRKM2').floodRecord('BRKM2');
   assert.deepEqual(potomac.floodStages, { action: 5, minor: 10, moderate: 12, major: 14 });
-  const t = Date.parse('2026-08-19T11:45Z');
-  assert.deepEqual(potomac.observed, { t, flow: 2950, height: 3.02, floodCategory: 'no_flooding' });
-  assert.deepEqual([potomac.lid, potomac.isRiver, potomac.hasForecast], ['BRKM2', true, true]);
+  assert.equal(potomac.crests.filter(({ oldDatum }) => oldDatum).length, 57);
 
-  const { observed, floodStages, hasForecast } = await noaa('gauge-HUTW1-non-usgs-no-thresholds').detail(
-    'HUTW1',
+  const skagit = await noaa('gauge-MVEW1').floodRecord('MVEW1');
+  const at = Date.parse('2025-12-12T08:15Z');
+  assert.deepEqual(skagit.crests[0], {
+    date: '2025-12-12',
+    at,
+    heightFt: 37.73,
+    flowCfs: 132_717,
+    oldDatum: false,
+  });
+  assert.deepEqual([skagit.floodFlows, skagit.impacts[0].heightFt], [null, 36]);
+  assert.ok(
+    skagit.crests.every(({ heightFt, flowCfs }) => heightFt !== -0.999 && (flowCfs === null || flowCfs > 0)),
   );
-  assert.deepEqual([observed.height, observed.flow, observed.floodCategory], [0.97, null, null]);
-  assert.deepEqual([floodStages, hasForecast], [null, false]);
+
+  const green = await noaa('gauge-AUBW1').floodRecord('AUBW1');
+  assert.deepEqual(green.floodFlows, { action: 6000, minor: 9000, moderate: 12_000, major: 14_000 });
+  assert.deepEqual(
+    [green.floodStages, green.impacts[0].heightFt, green.impacts[0].flowCfs],
+    [null, null, 14_000],
+  );
+  assert.deepEqual([green.crests[0].date, green.crests[0].at], ['1959-11-23', null]);
+
+  const { floodStages, floodFlows } = await noaa('gauge-HUTW1-non-usgs-no-thresholds').floodRecord('HUTW1');
+  assert.deepEqual([floodStages, floodFlows], [null, null]);
 });
 
 test('the recorded list is read by its units', needsShared, async () => {
   const latest = await noaa('gauges-bbox-skagit-nooksack').latestInBox([]);
-  const values = [...latest].map(([lid, observed]) => [lid, observed && [observed.flow, observed.height]]);
+  const values = [...latest].map(([lid, { observed }]) => [
+    lid,
+    observed && [observed.flow, observed.height],
+  ]);
   assert.deepEqual(Object.fromEntries(values), {
     HUTW1: [null, 0.97],
     MFNW1: [273, 3.32],
@@ -56,32 +76,39 @@ test('the recorded list is read by its units', needsShared, async () => {
   });
 });
 
-test('of a day of national alerts, only river floods are kept, the worst first', needsShared, async () => {
-  const sent = Date.parse('2026-07-15T20:00Z');
-  const text = recordedText('noaa', 'EDITED-alerts-national-2026-07-15.json').replace(
-    /date:now ([+-]\d+) seconds/g,
-    (_token, seconds) => toIso(sent + seconds * 1000),
-  );
-  const alerts = await answering(JSON.parse(text)).floodAlertsAt(POINT);
-  const counts = { emergency: 2, warning: 44, advisory: 12, watch: 15 };
-  const levels = Object.entries(counts).flatMap(([level, count]) => Array(count).fill(level));
-  assert.deepEqual(
-    alerts.map((alert) => alert.level),
-    levels,
-  );
+test(
+  'of a day of national alerts, only river floods are kept, and each has a place',
+  needsShared,
+  async () => {
+    const sent = Date.parse('2026-07-15T20:00Z');
+    const text = recordedText('noaa', 'EDITED-alerts-national-2026-07-15.json').replace(
+      /date:now ([+-]\d+) seconds/g,
+      (_token, seconds) => toIso(sent + seconds * 1000),
+    );
+    const { alerts, rowCount } = await answering(JSON.parse(text)).floodAlerts();
+    const counts = { emergency: 2, warning: 44, advisory: 12, watch: 15 };
+    const levels = Object.entries(counts).flatMap(([level, count]) => Array(count).fill(level));
+    assert.deepEqual(alerts.map((alert) => alert.level).sort(), levels.sort());
+    assert.equal(rowCount, 396);
+    assert.ok(
+      alerts.every((alert) => hasPlace(alert) && /^\w{4}\.F[FAL]\.[WYA]\.\d{4}$/.test(alert.eventKey)),
+    );
+    const [inRoundup] = createCoverage(alerts).atPoint({ lat: 46.445, lon: -108.542 });
+    assert.deepEqual([inRoundup.eventKey, inRoundup.county], ['KBYZ.FA.A.0002', 'Musselshell County']);
 
-  const { description } = alerts.find((alert) => alert.description.includes('Pedernales River At Johnson'));
-  assert.match(description, /has issued a Flood Warning/);
-  assert.match(description, /\n\n\* WHERE\.\.\.Pedernales[^]*\n- Flood stage is 14\.0 feet\./);
-});
+    const { description } = alerts.find((alert) => alert.description.includes('Pedernales River At Johnson'));
+    assert.match(description, /has issued a Flood Warning/);
+    assert.match(description, /\n\n\* WHERE\.\.\.Pedernales[^]*\n- Flood stage is 14\.0 feet\./);
+  },
+);
 
 test('a recorded watch with no outline, and no alerts at all', needsShared, async () => {
   const [{ properties }] = recorded('noaa', 'alerts-zone-flood-watch-2019').features;
-  const [watch] = await noaa('alerts-zone-flood-watch-2019').floodAlertsAt(POINT);
+  const [watch] = (await noaa('alerts-zone-flood-watch-2019').floodAlerts()).alerts;
   assert.deepEqual([watch.event, watch.level], ['Flood Watch', 'watch']);
   assert.equal(endOfAlert(watch), Date.parse(properties.ends));
   for (const city of ['nyc', 'anchorage']) {
-    assert.deepEqual(await noaa(`alerts-point-empty-${city}`).floodAlertsAt(POINT), []);
+    assert.deepEqual(await noaa(`alerts-point-empty-${city}`).floodAlerts(), { alerts: [], rowCount: 0 });
   }
 });
 

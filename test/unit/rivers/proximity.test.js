@@ -13,7 +13,12 @@ const at = (east, north) => moved(CORNER, east, north);
 const path = (...offsets) => positionsFrom(CORNER, offsets);
 const rectangle = (left, bottom, right, top) =>
   path([left, bottom], [right, bottom], [right, top], [left, top]);
-const gaugeAt = (siteId, east, north, drainageSqMi = null) => ({ siteId, ...at(east, north), drainageSqMi });
+const gaugeAt = (siteId, east, north, drainageSqMi = null, name = 'BIG R AT TOWN, MD') => ({
+  siteId,
+  name,
+  ...at(east, north),
+  drainageSqMi,
+});
 
 async function scene(features, gauges = []) {
   const tiles = await fineTilesOf(CORNER, 20000, features, gauges);
@@ -144,12 +149,27 @@ test("a wide river's bank beside a creek's mouth is still the wide river", async
 });
 
 test("a coarse tile does not give a creek's gauge to the big river beside it", async () => {
-  const gauges = [gaugeAt('00000001', 100, 1060, 10000), gaugeAt('00000003', 3090, 1070, 11)];
-  const noDrainage = gaugeAt('00000004', 3050, 1300);
+  const gauges = [gaugeAt('00000001', 100, 1060, 10000), gaugeAt('00000003', 3090, 1070, 11, 'MILL CR')];
+  const noDrainage = gaugeAt('00000004', 3050, 1300, null, 'MILL CR NR TOWN, MD');
   const riversIn = async (key, lines) =>
     (await tileOf(key, { lines }, [...gauges, noDrainage])).gauges.map(({ levelPath }) => levelPath);
   assert.deepEqual(await riversIn(HOME, [bigRiver, creek]), [1, 2, 2]);
   for (const z of [7, 9]) assert.deepEqual(await riversIn(tileAt(gauges[0], z), [bigRiver]), [1]);
+});
+
+test("a gauge's river is found by drainage area, else by name, else as an unnamed line, and a flume has none", async () => {
+  const unnamed = flowline(path([6000, 6000], [6000, 1000]), { levelpathi: 3 });
+  async function riverOf(...gauge) {
+    const tile = await tileOf(HOME, { lines: [bigRiver, creek, unnamed] }, [gaugeAt('00000001', ...gauge)]);
+    return tile.gauges[0]?.levelPath ?? null;
+  }
+  assert.equal(await riverOf(3010, 1300, 10000, 'OLD NAME R AT TOWN'), 1);
+  assert.equal(await riverOf(3010, 1300), 1);
+  assert.equal(await riverOf(3010, 1510), null);
+  assert.equal(await riverOf(6090, 1020, 2, 'SPRING BRANCH AT TOWN'), 3);
+  assert.equal(await riverOf(6110, 1020, 2, 'SPRING BRANCH AT TOWN'), null);
+  for (const sqMi of [null, 10000])
+    assert.equal(await riverOf(100, 1020, sqMi, 'BIG RIVER FLUME AT TOWN'), null);
 });
 
 test('an answer waits only for tiles that could change it', async () => {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { listen } from '../../../dev/server/listen.js';
-import { HOUR, toIso } from '../../../rules/time.js';
+import { rainTotals } from '../../../rules/outlook/rain.js';
+import { HOUR, SECOND, toIso } from '../../../rules/time.js';
 import { createFeedClient } from '../../../server/feeds/client.js';
 import { createOpenMeteo } from '../../../server/feeds/openMeteo.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
@@ -57,7 +59,11 @@ test('rain is summed over exactly 24 hours back and 48 ahead', async (t) => {
     t,
     hourlyAnswer((hour) => rain[hour] ?? 0),
   );
-  assert.deepEqual(await feed.rain(AREA), { last24hMm: 0.3, next48hMm: 12 });
+  const hours = await feed.rain(AREA);
+  assert.deepEqual(rainTotals(hours, NOON + HOUR / 2), { last24hMm: 0.3, next48hMm: 12, at: NOON });
+  // The answer ends 59 hours ahead, and has no temperature or snow.
+  assert.deepEqual(hours.hourlyMm.slice(24 + 58, 24 + 60), [0, null]);
+  assert.deepEqual([hours.hourlyTempC[0], hours.snowDepthM], [null, null]);
 });
 
 test('a missing hour is never counted as a dry one', async (t) => {
@@ -66,4 +72,29 @@ test('a missing hour is never counted as a dry one', async (t) => {
     hourlyAnswer((hour) => (hour === 7 ? null : 1)),
   );
   await assert.rejects(feed.rain(AREA), { kind: 'malformed' });
+});
+
+test('two requests run at most, and weather for a post goes ahead of rain', async () => {
+  const [started, atOnce] = [[], []];
+  let running = 0;
+  async function getJson(url) {
+    started.push(url.includes('current') ? 'weather' : 'rain');
+    atOnce.push(++running);
+    await nextTurn();
+    running--;
+  }
+  const feed = createOpenMeteo({ settings: {}, feedClient: { getJson }, now: () => NOON });
+  await Promise.all([feed.rain(AREA), feed.rain(AREA), feed.rain(AREA), feed.current(AREA)]);
+  assert.deepEqual([started, Math.max(...atOnce)], [['rain', 'rain', 'weather', 'rain'], 2]);
+});
+
+test('a complaint of concurrency pauses the service for a second, and any other 429 for the usual time', async (t) => {
+  const pauses = [];
+  for (const reason of ['Too many concurrent requests', 'Hourly API request limit exceeded.']) {
+    const feed = await feedAnswering(t, JSON.stringify({ error: true, reason }), 429);
+    await assert.rejects(feed.current(AREA, { take() {}, pause: (ms) => pauses.push(ms) }), {
+      kind: 'rateLimited',
+    });
+  }
+  assert.deepEqual(pauses, [SECOND, null]);
 });

@@ -11,7 +11,7 @@ const PATHS = {
   nldi: support.UPSTREAM,
   weather: support.weatherPath(potomac, 'current=temperature_2m'),
   nwps: '/nwps/v1/gauges/BRKM2/stageflow/forecast',
-  nws: support.alertsPath(potomac),
+  nws: support.ALERTS,
 };
 
 for (const [service, path] of Object.entries(PATHS)) {

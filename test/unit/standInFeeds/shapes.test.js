@@ -45,7 +45,7 @@ const WHOLE = [
   ['noaa/gauge-404.json', '/nwps/v1/gauges/ZZZZ9'],
   ['noaa/stageflow-forecast-AMAT2.json', '/nwps/v1/gauges/BRKM2/stageflow/forecast'],
   ['noaa/stageflow-forecast-empty.json', '/nwps/v1/gauges/POOL0/stageflow/forecast'],
-  ['noaa/alerts-point-empty-nyc.json', support.alertsPath(support.potomac)],
+  ['noaa/alerts-point-empty-nyc.json', `${support.ALERTS}&event=Tsunami Warning`],
 ];
 
 // These leave out keys that describe more than the world knows.
@@ -58,7 +58,7 @@ const TRIMMED = [
     support.weatherPath(support.potomac, `current=${WEATHER}&hourly=precipitation,${WEATHER}`),
   ],
   ['noaa/gauge-01646500-BRKM2.json', '/nwps/v1/gauges/BRKM2'],
-  ['noaa/EDITED-alerts-national-2026-07-15.json', support.alertsPath(FLOODED)],
+  ['noaa/EDITED-alerts-national-2026-07-15.json', support.ALERTS],
 ];
 
 for (const entry of [...WHOLE, ...TRIMMED]) {

@@ -15,8 +15,7 @@ export const usgsPath = (collection, query) => `/ogcapi/v1/collections/${collect
 export const fabricPath = (collection, query) =>
   `/fabric/pygeoapi/collections/${collection}/items?f=json&bbox=${BOX}&${query}`;
 export const weatherPath = ({ lat, lon }, query) => `/v1/forecast?latitude=${lat}&longitude=${lon}&${query}`;
-export const alertsPath = ({ lat, lon }) =>
-  `/alerts/active?status=actual&point=${lat.toFixed(4)},${lon.toFixed(4)}`;
+export const ALERTS = '/alerts/active?status=actual';
 
 export const nextOf = (body) => body.links.find(({ rel }) => rel === 'next')?.href;
 

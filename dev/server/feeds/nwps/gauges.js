@@ -1,6 +1,5 @@
 // What NOAA knows of each river, for both its gauge service and its alerts. A point is `{t, height, flow}`,
 // in feet on the world's own datum and in cfs; either can be null.
-import { distanceMeters } from '../../../../rules/geo.js';
 import { DAY, floorTo, HOUR, MINUTE } from '../../../../rules/time.js';
 import { depthFt } from '../../world/sample/hydrographs.js';
 import { lazily } from '../shared/stable.js';
@@ -124,17 +123,6 @@ export function createNoaaGauges({ world, now }) {
     },
 
     observed: (gauge) => pointsBetween(gauge.site, now() - 30 * DAY, latest(gauge)?.t ?? 0),
-
-    /**
-     * The gauge at the site nearest to `point`, or null if none is within `meters`. A river floods whether or
-     * not NOAA publishes its stages and forecast, so this one has both.
-     */
-    nearest(point, meters) {
-      const [site] = [...world.sites, ...world.noaaOnlySites]
-        .filter((candidate) => distanceMeters(point, candidate) <= meters)
-        .sort((a, b) => distanceMeters(point, a) - distanceMeters(point, b));
-      return site ? { ...gaugeAt(site), hasStages: mayInvent, hasForecast: mayInvent } : null;
-    },
 
     /**
      * Gives a site `{points?, issuedAt?, floodStages?, datumFt?}`, and lists it if NOAA did not.

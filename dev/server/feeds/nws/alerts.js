@@ -1,10 +1,12 @@
 // An alert is `{event, ...}` with any of the Weather Service's other properties, its times in epoch ms.
+import memoizeOne from 'memoize-one';
 import { distanceMeters } from '../../../../rules/geo.js';
-import { floorTo, HOUR } from '../../../../rules/time.js';
+import { floorTo, HOUR, QUARTER_HOUR } from '../../../../rules/time.js';
 
-/** Far enough to hold a point's own 0.05° cell, in case a client rounds to it. */
+/** From an alert's point to the sides of its outline. */
 export const ALERT_REACH_M = 4000;
 
+const MANY_GAUGES = 1000;
 const FLASHY_BELOW_SQ_MI = 100;
 
 const FLASH_WARNING = { event: 'Flash Flood Warning', what: 'Small streams are flooding.', hours: 4 };
@@ -26,26 +28,47 @@ const issue = ({ event, what, hours }, gauge, time) => ({
 export function createAlerts({ noaaGauges, now }) {
   let given = [];
 
-  /** A warning where the nearest gauge is in flood, and a watch where it is forecast to be. */
-  function fromRivers(point) {
-    const gauge = noaaGauges.nearest(point, ALERT_REACH_M);
-    const floodStage = gauge && noaaGauges.floodStages(gauge)?.minor;
-    if (!floodStage) return [];
-
+  /** A warning where the gauge is in flood, and a watch where it is forecast to be. */
+  function kindAt(gauge) {
+    const floodStage = gauge.inService && noaaGauges.floodStages(gauge)?.minor;
+    if (!floodStage) return null;
     if (noaaGauges.latest(gauge)?.height >= floodStage) {
-      return [issue(gauge.site.drainageSqMi < FLASHY_BELOW_SQ_MI ? FLASH_WARNING : WARNING, gauge, now())];
+      return gauge.site.drainageSqMi < FLASHY_BELOW_SQ_MI ? FLASH_WARNING : WARNING;
     }
-    return noaaGauges.crest(gauge)?.height >= floodStage ? [issue(WATCH, gauge, now())] : [];
+    return noaaGauges.crest(gauge)?.height >= floodStage ? WATCH : null;
   }
 
-  return {
-    at: (point) =>
-      given.findLast((entry) => distanceMeters(entry.point, point) <= ALERT_REACH_M)?.alerts ??
-      fromRivers(point),
+  const fromRivers = () =>
+    noaaGauges.all().flatMap((gauge) => {
+      const kind = kindAt(gauge);
+      return kind ? { point: gauge.site, alert: issue(kind, gauge, now()), byCounty: false } : [];
+    });
 
-    /** Makes these the only alerts within 4 km of `point`. */
+  // Going through a whole country's rivers every two minutes would keep a laptop busy.
+  const fromRiversAsOf = memoizeOne(fromRivers);
+
+  return {
+    /** `[{alert, point, byCounty}]` */
+    all() {
+      const isLarge = noaaGauges.all().length > MANY_GAUGES;
+      const isReplaced = ({ point }) =>
+        given.some((entry) => distanceMeters(entry.point, point) <= 2 * ALERT_REACH_M);
+      return [
+        ...(isLarge ? fromRiversAsOf(floorTo(now(), QUARTER_HOUR)) : fromRivers()).filter(
+          (entry) => !isReplaced(entry),
+        ),
+        ...given.flatMap(({ point, alerts }) =>
+          alerts.map((alert) => ({ point, alert, byCounty: alert.event.endsWith('Watch') })),
+        ),
+      ];
+    },
+
+    /** Makes these the only alerts within 4 km of `point`. A watch has no outline, and names the county. */
     set(point, alerts) {
-      given.push({ point, alerts });
+      given = [
+        ...given.filter((entry) => distanceMeters(entry.point, point) > ALERT_REACH_M),
+        { point, alerts },
+      ];
     },
 
     reset() {

@@ -8,7 +8,7 @@ import { withHeaders } from './replies.js';
 export function rollingQuota({ now, allowanceOf, rateLimited, windowMs = HOUR }) {
   const timesByCaller = new Map();
 
-  return (request, answer) => {
+  function quota(request, answer) {
     const allowance = allowanceOf(request);
     if (!allowance) return answer();
 
@@ -24,5 +24,7 @@ export function rollingQuota({ now, allowanceOf, rateLimited, windowMs = HOUR })
 
     const waitSeconds = Math.ceil((times[0] + windowMs - time) / SECOND);
     return withHeaders(rateLimited, { ...counts, 'Retry-After': waitSeconds });
-  };
+  }
+
+  return Object.assign(quota, { reset: () => timesByCaller.clear() });
 }

@@ -48,6 +48,7 @@ export function createChannels({ seed, terrain, nameRiver }) {
       if (points.some((point) => groundAt(point) !== 'land')) return [];
       return {
         id,
+        nextId: cell.id,
         name: null,
         order: 1,
         levelPath: id,
@@ -62,6 +63,7 @@ export function createChannels({ seed, terrain, nameRiver }) {
     const course = courseOf(cell);
     const reach = {
       id: cell.id,
+      nextId: cell.down.id,
       name: nameRiver(cell.river),
       order: cell.order,
       levelPath: cell.river.levelPath,

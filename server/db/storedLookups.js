@@ -1,0 +1,55 @@
+// A lookup is `{value, fetchedAt, tag}`: what an outside service last said about one key of one kind.
+import DataLoader from 'dataloader';
+
+const toLookup = (row) => ({ value: row.value, fetchedAt: row.fetched_at.getTime(), tag: row.tag });
+
+export function createLookups(pool) {
+  // An outlook is five lookups and a list of favorites is dozens, which this reads in one query.
+  const loader = new DataLoader(
+    async (wanted) => {
+      const { rows } = await pool.query({
+        name: 'lookups',
+        text: `SELECT value, fetched_at, tag FROM unnest($1::text[], $2::text[]) WITH ORDINALITY wanted (kind, key, n)
+               LEFT JOIN LATERAL (SELECT * FROM lookups WHERE kind = wanted.kind AND key = wanted.key LIMIT 1) found
+               ON true ORDER BY n`,
+        values: [wanted.map(({ kind }) => kind), wanted.map(({ key }) => key)],
+      });
+      return rows.map((row) => (row.fetched_at ? toLookup(row) : null));
+    },
+    { cache: false, maxBatchSize: 500 },
+  );
+
+  /** The lookups of one kind. */
+  const of = (kind) => ({
+    /** The lookup, or null. */
+    read: (key) => loader.load({ kind, key }),
+
+    /** A Map from every key to its lookup, without the value. */
+    async list() {
+      const { rows } = await pool.query('SELECT key, fetched_at, tag FROM lookups WHERE kind = $1', [kind]);
+      return new Map(rows.map((row) => [row.key, toLookup(row)]));
+    },
+
+    /** Takes any number of lookups, each with its `key`. */
+    async save(...lookups) {
+      const column = (read) => lookups.map(read);
+      await pool.query(
+        `INSERT INTO lookups SELECT $1, * FROM unnest($2::text[], $3::json[], $4::timestamptz[], $5::text[])
+         ON CONFLICT (kind, key) DO UPDATE SET value = excluded.value, fetched_at = excluded.fetched_at, tag = excluded.tag`,
+        [
+          kind,
+          column(({ key }) => key),
+          column(({ value }) => JSON.stringify(value)),
+          column(({ fetchedAt }) => new Date(fetchedAt)),
+          column(({ tag }) => tag),
+        ],
+      );
+    },
+
+    async deleteBefore(time) {
+      await pool.query('DELETE FROM lookups WHERE kind = $1 AND fetched_at < $2', [kind, new Date(time)]);
+    },
+  });
+
+  return { of };
+}

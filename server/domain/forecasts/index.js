@@ -1,0 +1,145 @@
+// NOAA's word on each gauge: its flood category, its forecast, and the levels and history of its floods.
+import { FLOOD_STAGES } from '../../../rules/outlook/schemas.js';
+import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
+import { createReadThrough } from '../../lib/readThrough.js';
+import { createDatums } from './datum.js';
+import { toFloodLevels, toNoaaParts } from './parts.js';
+import { createStatuses } from './statuses.js';
+
+// A new forecast nearly always has a new peak. This catches one that does not.
+const FORECAST_KEPT = 12 * HOUR;
+const LEVELS_KEPT = 7 * DAY;
+const FORECASTS_PER_MINUTE = 40;
+const LEVELS_PER_MINUTE = 18;
+
+const NOTHING = { stored: null, state: 'fresh' };
+
+const urgencyOf = ({ category, crestCategory }) =>
+  Math.max(FLOOD_STAGES.indexOf(category), FLOOD_STAGES.indexOf(crestCategory));
+
+const againIfUnfinished = ({ left }) => (left > 0 ? { againInMs: MINUTE } : undefined);
+
+export function createForecasts({
+  settings,
+  pool,
+  lookups,
+  responseCache,
+  gauges,
+  noaa,
+  logger,
+  now,
+  signal,
+}) {
+  const { nwps, allowances } = noaa;
+  const statuses = createStatuses({ pool, responseCache, now });
+  const datums = createDatums({ lookups, gauges, now });
+  const stored = {
+    forecasts: lookups.of('forecast'),
+    levels: lookups.of('levels'),
+    crests: lookups.of('crests'),
+  };
+
+  const fromNoaa = (options) =>
+    createReadThrough({
+      allowance: allowances.outlooks,
+      filledAhead: settings.fill === 'country',
+      concurrency: 3,
+      now,
+      logger,
+      signal,
+      ...options,
+    });
+
+  const forecasts = fromNoaa({
+    what: 'A forecast',
+    read: ({ lid }) => stored.forecasts.read(lid),
+    keepMs: ({ tag }, { crest }) => (tag === crest ? FORECAST_KEPT : 0),
+    async load({ lid, crest }, { allowance }) {
+      const value = await nwps.forecast(lid, allowance);
+      await stored.forecasts.save({ key: lid, value, fetchedAt: now(), tag: crest });
+    },
+  });
+
+  // Every outlook reads the levels, so the long lists that come with them are stored apart.
+  const levels = fromNoaa({
+    what: "A gauge's flood levels",
+    backgroundAllowance: allowances.history,
+    staleWaitMs: 0,
+    read: stored.levels.read,
+    keepMs: () => LEVELS_KEPT,
+    async load(key, { allowance }) {
+      const { crests = [], impacts = [], ...value } = (await nwps.floodRecord(key, allowance)) ?? {};
+      await stored.crests.save({ key, value: { crests, impacts }, fetchedAt: now() });
+      await stored.levels.save({ key, value, fetchedAt: now() });
+    },
+  });
+
+  /** The stations of live gauges, those that flood or will first, then those with a forecast. */
+  async function stationsByUrgency() {
+    const { byLid } = await statuses.read();
+    const lids = new Set((await gauges.snapshot()).gauges.map(({ lid }) => lid));
+    return [...byLid]
+      .filter(([lid]) => lids.has(lid))
+      .map(([lid, status]) => ({ lid, crest: status.crest, urgency: urgencyOf(status) }))
+      .sort((a, b) => b.urgency - a.urgency || (a.crest === null) - (b.crest === null));
+  }
+
+  async function levelsAt(gauge, storedLevels) {
+    const observed = (await statuses.read()).of(gauge)?.observed;
+    const sharesDatum = await datums.isShared(gauge, observed);
+    const noaaStages = storedLevels?.value.floodStages ?? null;
+    return {
+      sharesDatum,
+      noaaStages,
+      ...toFloodLevels(storedLevels?.value, { gauge, observed, sharesDatum }),
+    };
+  }
+
+  return {
+    statuses: statuses.read,
+    gaugeFields: statuses.gaugeFields,
+    takeInList: statuses.takeIn,
+
+    /** NOAA's `parts` of a gauge's outlook, and the `states` of those that are not up to date. */
+    async partsAt(gauge, caller) {
+      const { lid } = gauge;
+      const status = (await statuses.read()).of(gauge);
+      const [forecast, foundLevels, sharesDatum] = await Promise.all([
+        status?.crest ? forecasts.get({ lid, crest: status.crest }, caller) : NOTHING,
+        status ? levels.get(lid, caller) : NOTHING,
+        status !== null && datums.isShared(gauge, status.observed),
+      ]);
+      return toNoaaParts({ gauge, status, forecast, levels: foundLevels, sharesDatum }, now());
+    },
+
+    /** `{floodStages, noaaStages, floodFlows, sharesDatum}` as stored. `noaaStages` are on NOAA's datum, shared or not. */
+    stationOf: async (gauge) => levelsAt(gauge, gauge.lid && (await stored.levels.read(gauge.lid))),
+
+    /** The same, with `crests` and `impacts` on NOAA's datum, and `fetchedAt`. Null if there is none yet. */
+    async recordOf(gauge, caller) {
+      const found = gauge.lid ? (await levels.get(gauge.lid, caller)).stored : null;
+      if (!found) return null;
+      const { value, fetchedAt } = await stored.crests.read(gauge.lid);
+      return { ...(await levelsAt(gauge, found)), ...value, fetchedAt };
+    },
+
+    async fillForecasts() {
+      const wanted = (await stationsByUrgency()).flatMap(({ lid, crest }) => (crest ? { lid, crest } : []));
+      const have = await stored.forecasts.list();
+      return againIfUnfinished(
+        await forecasts.fill(wanted, ({ lid }) => have.get(lid), FORECASTS_PER_MINUTE),
+      );
+    },
+
+    async fillLevels() {
+      const lids = (await stationsByUrgency()).map(({ lid }) => lid);
+      const have = await stored.levels.list();
+      return againIfUnfinished(await levels.fill(lids, (lid) => have.get(lid), LEVELS_PER_MINUTE));
+    },
+
+    async compareDatums() {
+      const { byLid } = await statuses.read();
+      await datums.refresh(({ lid }) => byLid.get(lid)?.observed);
+    },
+  };
+}

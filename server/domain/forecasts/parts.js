@@ -1,0 +1,69 @@
+// From what is stored of NOAA's station to its parts of an outlook.
+import { forecastAhead } from '../../../rules/outlook/forecast.js';
+import { HOUR, MINUTE, toIso } from '../../../rules/time.js';
+import { hasValue } from '../../feeds/noaa/points.js';
+import { isFresh } from '../../lib/freshness.js';
+import { showsFlood } from './statuses.js';
+
+// A "stage" further than this from the river is an elevation, or a flow in the wrong column.
+const STAGES_WITHIN_FT = 100;
+// Lists come every 15 minutes, so by now two have failed.
+const LIST_LATE_AFTER = 40 * MINUTE;
+// Thousands of forecasts change at once, and those far from flood can wait this long for their turn.
+const FORECAST_LATE_AFTER = 2 * HOUR;
+
+/** `{floodStages, floodFlows}`. Stages are given only where they can be compared with the gauge's height. */
+export function toFloodLevels(levels, { gauge, observed, sharesDatum }) {
+  const { floodStages = null, floodFlows = null } = levels ?? {};
+  const height = observed?.height ?? gauge.latestHeightFt;
+  const isPlausible = (feet) => feet === null || Math.abs(feet - height) <= STAGES_WITHIN_FT;
+  const isUsable =
+    sharesDatum && floodStages && height !== null && Object.values(floodStages).every(isPlausible);
+  return { floodStages: isUsable ? floodStages : null, floodFlows };
+}
+
+function toForecast(forecast, { observed, sharesDatum }, now) {
+  if (!forecast) return null;
+  const usable = (points) =>
+    points.map((point) => (sharesDatum ? point : { ...point, height: null })).filter(hasValue);
+  const toWire = ({ t, flow, height }) => ({ t: toIso(t), flow, height });
+
+  const ahead = forecastAhead({ ...forecast, points: usable(forecast.points) }, now);
+  if (!ahead) return null;
+  return {
+    issuedAt: toIso(ahead.issuedAt),
+    observed: usable(observed ? [observed] : []).map(toWire)[0] ?? null,
+    points: ahead.points.map(toWire),
+  };
+}
+
+function toCategory(status, now) {
+  const isPast = status !== null && !status.current && showsFlood(status, now);
+  return {
+    floodCategory: status?.current ? status.category : null,
+    floodCategoryAt: status?.current ? toIso(status.categoryAt) : null,
+    lastFlood: isPast ? { category: status.category, at: toIso(status.categoryAt) } : null,
+  };
+}
+
+/** `forecast` and `levels` are as a read-through gives them. */
+export function toNoaaParts({ gauge, status, forecast, levels, sharesDatum }, now) {
+  const station = { gauge, observed: status?.observed, sharesDatum };
+  const isListLate = gauge.lid !== null && !isFresh(status?.fetchedAt, LIST_LATE_AFTER, now);
+  const isForecastLate =
+    forecast.state === 'stale' &&
+    forecast.stored?.tag !== status.crest &&
+    !isFresh(status.crestAt, FORECAST_LATE_AFTER, now);
+  return {
+    parts: {
+      forecast: toForecast(forecast.stored?.value, station, now),
+      ...toFloodLevels(levels.stored?.value, station),
+      ...toCategory(status, now),
+    },
+    states: {
+      forecast: isListLate || isForecastLate ? 'failed' : forecast.state,
+      floodStages: isListLate && !status ? 'failed' : levels.state,
+      floodCategory: isListLate ? 'failed' : 'fresh',
+    },
+  };
+}

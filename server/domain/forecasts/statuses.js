@@ -1,0 +1,102 @@
+// What NOAA's regional lists say of every station: its reading, its flood category and its forecast's peak.
+import { hash } from 'node:crypto';
+import { SILENT_AFTER } from '../../../rules/gauges/readings.js';
+import { currentFloodCategory } from '../../../rules/outlook/forecast.js';
+import { FLOOD_STAGES } from '../../../rules/outlook/schemas.js';
+import { HOUR } from '../../../rules/time.js';
+import { readStatusesAfter, readStatusRevision, saveStatuses } from '../../db/noaaStatuses.js';
+import { hasValue } from '../../feeds/noaa/points.js';
+import { inBatches } from '../../lib/batches.js';
+
+const STATIONS_PER_SAVE = 500;
+// A station's own clock may be a little fast. A reading from further ahead would never grow old.
+const STATION_CLOCK_SKEW = HOUR;
+
+const NO_STATUS = { category: null, categoryAt: null, crest: null, crestAt: null };
+const NO_FLOOD = { floodCategory: null, floodSeenAt: null };
+
+/** A category stands until a newer reading is judged, so a flood that silences its station is not forgotten. */
+function nextStatus(last, entry, fetchedAt) {
+  const observed = entry.observed?.t <= fetchedAt + STATION_CLOCK_SKEW ? entry.observed : null;
+  const isJudged =
+    observed !== null &&
+    (observed.floodCategory !== null || (hasValue(observed) && observed.t > last.categoryAt));
+  const crest = entry.crest && [entry.crest.t, entry.crest.height, entry.crest.flow].join();
+  return {
+    observed: observed && { t: observed.t, flow: observed.flow, height: observed.height },
+    category: isJudged ? observed.floodCategory : last.category,
+    categoryAt: isJudged ? observed.t : last.categoryAt,
+    crest,
+    crestCategory: entry.crest?.floodCategory ?? null,
+    crestAt: crest === last.crest ? last.crestAt : fetchedAt,
+  };
+}
+
+const isCurrent = ({ category, categoryAt }, now) =>
+  currentFloodCategory({ floodCategory: category, floodCategoryAt: categoryAt }, now) !== null;
+
+/** Action stage or worse, unless the station has been silent for as long as takes a gauge off the map. */
+export const showsFlood = ({ category, categoryAt }, now) =>
+  FLOOD_STAGES.includes(category) && now - categoryAt <= SILENT_AFTER;
+
+/**
+ * A status is `{observed, category, categoryAt, crest, crestCategory, crestAt, fetchedAt}`. `crest` is a text that
+ * changes with the forecast's peak, or null without a forecast, and `crestAt` is when it last changed.
+ */
+export function createStatuses({ pool, responseCache, now }) {
+  let held = { revision: 0, byLid: new Map() };
+
+  const recipe = {
+    version: () => readStatusRevision(pool),
+    async build(revision) {
+      const known = revision < held.revision ? { revision: 0 } : held;
+      const byLid = new Map(known.byLid);
+      for (const [lid, status] of await readStatusesAfter(pool, known.revision)) byLid.set(lid, status);
+      const inFlood = [...byLid].filter(([, { category }]) => FLOOD_STAGES.includes(category));
+      held = { revision, byLid, inFlood };
+      return held;
+    },
+  };
+
+  const read = () => responseCache.value('noaaStatuses', recipe);
+
+  /** `[lid, fields]` for each station that shows a flood. */
+  async function floodFields() {
+    const toFields = (status) => ({
+      floodCategory: status.category,
+      floodSeenAt: isCurrent(status, now()) ? null : status.categoryAt,
+    });
+    const shown = (await read()).inFlood.filter(([, status]) => showsFlood(status, now()));
+    return shown.map(([lid, status]) => [lid, toFields(status)]);
+  }
+
+  return {
+    /** `byLid`, and `of(gauge)`: its status, with whether the category is `current`, or null. */
+    async read() {
+      const { byLid } = await read();
+      function of({ lid }) {
+        const status = byLid.get(lid);
+        return status ? { current: isCurrent(status, now()), ...status } : null;
+      }
+      return { byLid, of };
+    },
+
+    gaugeFields: {
+      version: async () => hash('sha1', JSON.stringify(await floodFields())),
+      async of() {
+        const byLid = new Map(await floodFields());
+        return ({ lid }) => byLid.get(lid) ?? NO_FLOOD;
+      },
+    },
+
+    /** Stores one region's list, a Map from each station's id to `{observed, crest}`. */
+    async takeIn(entries, fetchedAt) {
+      const { byLid } = await recipe.build(await recipe.version());
+      const rows = [...entries].map(([lid, entry]) => ({
+        lid,
+        status: nextStatus(byLid.get(lid) ?? NO_STATUS, entry, fetchedAt),
+      }));
+      for (const batch of inBatches(rows, STATIONS_PER_SAVE)) await saveStatuses(pool, batch, fetchedAt);
+    },
+  };
+}
