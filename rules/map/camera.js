@@ -62,20 +62,35 @@ export const screenPoint = (view, { lat, lon }) => ({
 export const dpOfMeters = (view, meters) =>
   (meters * view.scale) / (360 * METERS_PER_DEGREE * Math.cos((view.lat * Math.PI) / 180));
 
-/** The shift, and the scale about its center, that lay a scene drawn for `view` over a map now at `camera`. */
-export function driftOf(view, camera) {
-  const live = viewOf(camera, view);
+/** The `{lat, lon}` under a point of the screen. */
+export const placeAt = (view, x, y) => ({
+  lat: latOfMercator(view.y + (y - view.height / 2) / view.scale),
+  lon: lonOfMercator(view.x + (x - view.width / 2) / view.scale),
+});
+
+/** Whether a mark `{x, y, radius}` reaches the screen, widened on each side by the share `margin`. */
+export function isOnScreen({ width, height }, { x, y, radius = 0 }, margin = 0) {
+  const reach = 0.5 + margin;
+  return (
+    Math.abs(x - width / 2) <= width * reach + radius && Math.abs(y - height / 2) <= height * reach + radius
+  );
+}
+
+/** The shift, and the scale about its center, that lay a drawing made for `view` over a map now at the view `live`. */
+export function driftOf(view, live) {
+  'worklet';
+  const east = view.x - live.x;
   return {
-    x: screenX(live, view.x) - view.width / 2,
-    y: screenY(live, view.y) - view.height / 2,
+    x: (east - Math.round(east)) * live.scale,
+    y: (view.y - live.y) * live.scale,
     scale: live.scale / view.scale,
   };
 }
 
-/** Whether a moving map has left so much of the scene behind that it is worth drawing anew. */
-export function hasOutrun(view, camera) {
-  const { x, y, scale } = driftOf(view, camera);
-  return Math.abs(x) > view.width / 2 || Math.abs(y) > view.height / 3 || scale > 1.5 || scale < 1 / 1.5;
+/** Whether a moving map has left so much of a drawing behind that it is worth drawing anew. */
+export function hasOutrun(view, live) {
+  const { x, y, scale } = driftOf(view, live);
+  return Math.abs(x) > view.width / 3 || Math.abs(y) > view.height / 4 || scale > 1.4 || scale < 1 / 1.4;
 }
 
 /** The region that shows a camera on Apple's map, which takes the true center. */
@@ -99,3 +114,10 @@ export const isSameCamera = (a, b) => Math.abs(a.zoom - b.zoom) < 0.005 && dpBet
 
 /** Whether a map that went from one camera to the other in a frame is moving too fast to follow. */
 export const isFlung = (before, after) => dpBetween(before, after) > 48;
+
+/** The camera that slides the map up or down until a place is the share `fromTop` of the way down the screen. */
+export const cameraShowing = (view, { lat }, fromTop) => ({
+  lat: latOfMercator(mercatorY(lat) + ((0.5 - fromTop) * view.height) / view.scale),
+  lon: view.lon,
+  zoom: view.zoom,
+});

@@ -1,70 +1,77 @@
 // Which gauges are drawn, and where.
-import { remember } from '../remember.js';
-import { BLOCKS_ACROSS, blocksInView, indexesInView, layoutOf } from './blocks.js';
+import { indexesIn, positionsOf } from '../gauges/spatialIndex.js';
+import { mercatorX, mercatorY } from '../geo.js';
 import { CLOSE_ZOOM, scaleAt, screenX, screenY } from './camera.js';
-import { dotPath, MARGIN } from './path.js';
+import { dotPath } from './path.js';
 
-/** From 2.5 dp over the whole country to 7 dp up close. */
+// A dot whose center is this far outside a layer can still reach into it.
+const WIDEST_DOT = 14;
+
+/** From 2.5 dp over the whole country to 7 dp up close, for a river of middle size. */
 export const dotRadius = (zoom) => Math.max(2.5, Math.min(7, 7 * 0.8 ** (CLOSE_ZOOM - zoom)));
+
+function boundsOf({ x, y, width, height, scale }, margin = 0, extraDp = 0) {
+  const [halfX, halfY] = [width, height].map((side) => (side * (0.5 + margin) + extraDp) / scale);
+  return [x - halfX, y - halfY, x + halfX, y + halfY];
+}
+
+/** Every gauge on the screen, drawn or not. */
+export const gaugesInView = (gauges, view) => indexesIn(gauges, boundsOf(view)).map((index) => gauges[index]);
 
 // The grid is fixed to the world and changes only at half zooms, so panning never reshuffles the dots.
 const gridZoomOf = (zoom) => Math.floor(zoom * 2) / 2;
 
-// No cell lies across two blocks, so each block can be thinned alone.
-const cellsAcross = (zoom, cellDp) =>
-  BLOCKS_ACROSS * Math.round(scaleAt(gridZoomOf(zoom)) / cellDp / BLOCKS_ACROSS);
+/** How many cells of about `cellDp` a thinning grid has across the world. */
+export const cellsAcross = (zoom, cellDp) => Math.round(scaleAt(gridZoomOf(zoom)) / cellDp);
 
-function thin(indexes, places, cells, rankOf) {
-  const { xs, ys } = layoutOf(places);
-  const slots = new Map();
-  const winners = [];
-  const ranks = [];
-  for (let at = 0, count = indexes.length; at < count; at++) {
-    const index = indexes[at];
+const dotCellsAt = (zoom) => cellsAcross(zoom, Math.min(9, 2 * dotRadius(gridZoomOf(zoom)) + 1.5));
+
+/** Keeps the gauge of the top rank in each cell, and all of an infinite rank besides. */
+function thin(gauges, [left, top, right, bottom], cells, rankOf) {
+  const { xs, ys } = positionsOf(gauges);
+  // Whole cells are judged, so that one at the edge has the same winner after a pan.
+  const toCell = (round) => (edge) => round(edge * cells) / cells;
+  const bounds = [...[left, top].map(toCell(Math.floor)), ...[right, bottom].map(toCell(Math.ceil))];
+  const alwaysKept = [];
+  const winners = new Map();
+  indexesIn(gauges, bounds).forEach((index) => {
+    const rank = rankOf(gauges[index]);
+    if (rank === null) return;
+    if (rank === Infinity) return alwaysKept.push(index);
     const cell = ((ys[index] * cells) | 0) * cells + ((xs[index] * cells) | 0);
-    const rank = rankOf(places[index]);
-    let slot = slots.get(cell);
-    if (slot === undefined) slots.set(cell, (slot = winners.length));
-    else if (rank <= ranks[slot]) continue;
-    winners[slot] = index;
-    ranks[slot] = rank;
-  }
-  return winners;
+    const best = winners.get(cell);
+    if (!best || rank > best.rank || (rank === best.rank && index < best.index))
+      winners.set(cell, { index, rank });
+  });
+  return Array.from(winners.values(), ({ index }) => index).concat(alwaysKept);
 }
 
-/** Of any places, the first of the top rank in each grid cell. */
-export const thinOut = (places, { zoom, cellDp, rankOf }) =>
-  thin([...places.keys()], places, cellsAcross(zoom, cellDp), rankOf).map((index) => places[index]);
-
-const thinnersOf = remember(() => remember(() => new Map()));
-
-/** Gives a block's members that are drawn at a zoom. They are kept for as long as `gauges` and `rankOf` are. */
-function thinnerAt(zoom, gauges, rankOf) {
-  if (zoom >= CLOSE_ZOOM) return (members) => members;
-  const cells = cellsAcross(zoom, Math.min(9, 2 * dotRadius(gridZoomOf(zoom)) + 1.5));
-  const thinners = thinnersOf(gauges)(rankOf);
-  if (!thinners.has(cells))
-    thinners.set(
-      cells,
-      remember((members) => thin(members, gauges, cells, rankOf)),
-    );
-  return thinners.get(cells);
-}
-
-/** Every gauge on the screen, drawn or not. */
-export function gaugesInView(gauges, view) {
-  const layout = layoutOf(gauges);
-  const near = [].concat(...blocksInView(layout, view, 0));
-  return indexesInView(layout, near, view, 0).map((index) => gauges[index]);
-}
-
-/** The dots to draw, as `{gauge, x, y, path}`. Far out, each grid cell keeps its first gauge of the top rank. */
-export function placeDots(gauges, view, rankOf, margin = MARGIN) {
-  const layout = layoutOf(gauges);
-  const near = [].concat(...blocksInView(layout, view, margin).map(thinnerAt(view.zoom, gauges, rankOf)));
-  return indexesInView(layout, near, view, margin).map((index) => {
-    const x = screenX(view, layout.xs[index]);
-    const y = screenY(view, layout.ys[index]);
+/**
+ * The dots of a layer with that `margin`, as `{gauge, x, y, path}`. `rankOf(gauge)` is null for a gauge that is
+ * filtered out. Below zoom 9 the rest are thinned by it.
+ */
+export function placeDots({ gauges, view, margin, rankOf }) {
+  const { xs, ys } = positionsOf(gauges);
+  const bounds = boundsOf(view, margin, WIDEST_DOT);
+  const indexes =
+    view.zoom >= CLOSE_ZOOM
+      ? indexesIn(gauges, bounds).filter((index) => rankOf(gauges[index]) !== null)
+      : thin(gauges, bounds, dotCellsAt(view.zoom), rankOf);
+  return indexes.map((index) => {
+    const x = screenX(view, xs[index]);
+    const y = screenY(view, ys[index]);
     return { gauge: gauges[index], x, y, path: dotPath(x, y) };
   });
+}
+
+/** A drawn gauge and the others of its thinning cell, the top rank first. `scene` has what `placeDots` was given. */
+export function gaugesUnder({ gauges, view, rankOf }, gauge) {
+  if (view.zoom >= CLOSE_ZOOM) return [gauge];
+  const cells = dotCellsAt(view.zoom);
+  const [column, row] = [mercatorX(gauge.lon), mercatorY(gauge.lat)].map((at) => Math.floor(at * cells));
+  const cell = [column, row, column + 1, row + 1].map((edge) => edge / cells);
+  return indexesIn(gauges, cell)
+    .map((index) => gauges[index])
+    .filter((other) => rankOf(other) !== null)
+    .sort((a, b) => rankOf(b) - rankOf(a));
 }

@@ -1,21 +1,31 @@
-import { freshnessOf, headlineOf, STATUS_WORDS } from '../gauges/condition.js';
+import { freshnessOf, headlineOf, readAtOf, STATUS_WORDS } from '../gauges/condition.js';
+import { caveatPrefix } from '../gauges/readingWords.js';
+import { floodOf } from '../judgment/flood.js';
 import { formatDate } from '../timeText.js';
 import { measureParts } from '../units.js';
 
-function caveatOf(gauge, now) {
-  const freshness = freshnessOf(gauge.latestAt, now);
-  if (freshness === 'old') return formatDate(gauge.latestAt);
-  if (gauge.status === 'unconfirmed') return 'unconfirmed';
+function ageWord(gauge, now) {
+  const readAt = readAtOf(gauge);
+  const freshness = freshnessOf(readAt, now);
+  if (freshness === 'old') return formatDate(readAt);
   return freshness === 'stale' ? 'stale' : '';
 }
 
-/** What a gauge's label says: `{strong: '1,240', quiet: 'cfs · stale'}`, or why it has no flow. */
-export function labelTextOf(gauge, units, now) {
+function readingText(gauge, units, now) {
   const headline = headlineOf(gauge);
-  const caveat = caveatOf(gauge, now);
-  const hasReason = gauge.latestCfs === null && gauge.status !== null && gauge.status !== 'unavailable';
-  if (hasReason || !headline)
-    return { strong: STATUS_WORDS[gauge.status ?? 'unavailable'].short, quiet: caveat };
+  const age = ageWord(gauge, now);
+  // Where a creek is dry or iced, that says more than its height does.
+  const isStill = gauge.latestCfs === null && (gauge.status === 'ice' || gauge.status === 'dry');
+  if (isStill || !headline) return { strong: STATUS_WORDS[gauge.status ?? 'unavailable'].short, quiet: age };
+
   const { number, unit } = measureParts(headline.param, headline.value, units);
-  return { strong: number, quiet: caveat ? `${unit} · ${caveat}` : unit };
+  const prefix = caveatPrefix(headline.caveat);
+  const doubt = gauge.status === 'unconfirmed' ? 'unconfirmed' : !prefix && headline.caveat;
+  return { strong: prefix + number, quiet: [unit, doubt, age].filter(Boolean).join(' · ') };
 }
+
+/** What a gauge's label says: `{strong: '69,400', quiet: 'cfs · stale', danger: 'Was flooding'}`. */
+export const labelTextOf = (gauge, units, now) => ({
+  ...readingText(gauge, units, now),
+  danger: floodOf(gauge, now)?.word ?? '',
+});

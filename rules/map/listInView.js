@@ -1,14 +1,42 @@
-import { distanceMeters } from '../geo.js';
+import { riverName } from '../gauges/names/index.js';
+import { gaugesNear } from '../gauges/nearby.js';
+import { distanceMeters, mercatorX, mercatorY } from '../geo.js';
+import { floodOf } from '../judgment/flood.js';
+import { formatDistance } from '../units.js';
+import { isOnScreen } from './camera.js';
 import { gaugesInView } from './dots.js';
-import { circlesInView } from './reportCircles.js';
+import { areasInView } from './reportCircles.js';
 
-/** All that a scene's view holds, thinned away or not. Gauges nearest its center come first. */
-export function listInView({ view, areas }, gauges) {
+/** All that a scene's view and filter hold, thinned away or not. Floods come first, then gauges nearest its center. */
+export function listInView({ gauges, view, rankOf, areas, pins }, now) {
   return {
     gauges: gaugesInView(gauges, view)
-      .map((gauge) => ({ gauge, meters: distanceMeters(view, gauge) }))
-      .sort((a, b) => a.meters - b.meters)
+      .filter((gauge) => rankOf(gauge) !== null)
+      .map((gauge) => ({
+        gauge,
+        flooding: Boolean(floodOf(gauge, now)?.flooding),
+        meters: distanceMeters(view, gauge),
+      }))
+      .sort((a, b) => b.flooding - a.flooding || a.meters - b.meters)
       .map(({ gauge }) => gauge),
-    areas: circlesInView(areas, view).map(({ area }) => area),
+    areas: areasInView(areas, view),
+    spots: pins.filter((pin) => isOnScreen(view, pin)).map((pin) => pin.spot),
   };
+}
+
+const DIRECTIONS = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
+const SAME_AREA_M = 3500;
+
+/** Tells a report area from its neighbors in a list: "6 mi east of the Sauk River gauge", or null. */
+export function placeOfArea(area, gauges, units) {
+  const [gauge] = gaugesNear(gauges, area);
+  if (!gauge) return null;
+  const landmark = `the ${riverName(gauge.name)} gauge`;
+  const meters = distanceMeters(gauge, area);
+  if (meters <= SAME_AREA_M) return `Near ${landmark}`;
+  const bearing = Math.atan2(
+    mercatorX(area.lon) - mercatorX(gauge.lon),
+    mercatorY(gauge.lat) - mercatorY(area.lat),
+  );
+  return `${formatDistance(meters, units)} ${DIRECTIONS.at(Math.round((4 * bearing) / Math.PI))} of ${landmark}`;
 }

@@ -1,7 +1,8 @@
-import { CLOSE_ZOOM, dpOfMeters, screenPoint } from './camera.js';
-import { dotRadius, thinOut } from './dots.js';
-import { createOccupancy, squareAround } from './occupancy.js';
-import { isOnScreen, MARGIN } from './path.js';
+// Report areas: a dashed circle for each, and badges to tap. Every area on the screen belongs to some badge.
+import { boxContains, mercatorX, mercatorY } from '../geo.js';
+import { createOccupancy, isWhollyOn, squareAround } from './boxes.js';
+import { CLOSE_ZOOM, dpOfMeters, isOnScreen, screenPoint } from './camera.js';
+import { cellsAcross, dotRadius } from './dots.js';
 
 export const REPORTS_FROM_ZOOM = 7;
 export const BADGE_RADIUS = 11;
@@ -10,51 +11,81 @@ export const BADGE_RADIUS = 11;
 const AREA_RADIUS_M = 4000;
 // Far out, a busy weekend's circles would bury the gauges.
 const THINNING_CELL_DP = 96;
-const ROOM_FOR_DOT = 8;
+const ROOM_FOR_DOT = 9;
 // Around the rim, the upper corners first.
 const BADGE_ANGLES = [1, 3, 7, 5, 2, 6, 0, 4].map((eighths) => (eighths * Math.PI) / 4);
+// As shares of the screen, for a circle so large that those points of its rim are out of sight.
+const EDGE_PLACES = [0.3, 0.45, 0.6, 0.2, 0.75].flatMap((down) =>
+  [0.9, 0.1, 0.5].map((across) => [across, down]),
+);
 
-/** `{area, x, y, radius}` for each area that comes within `margin` of the screen. */
-export function circlesInView(areas, view, margin = 0) {
+const between = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** `{areas, x, y, radius}` for each group of areas whose first one reaches a layer with that `margin`. */
+function circlesOf(groups, view, margin) {
   if (view.zoom < REPORTS_FROM_ZOOM) return [];
   const radius = Math.max(4.5 * dotRadius(view.zoom), dpOfMeters(view, AREA_RADIUS_M));
-  return areas
-    .map((area) => Object.assign(screenPoint(view, area), { area, radius }))
-    .filter(({ x, y }) => isOnScreen(view, x, y, margin + radius));
+  return groups
+    .map((areas) => ({ ...screenPoint(view, areas[0]), areas, radius }))
+    .filter((circle) => isOnScreen(view, circle, margin));
 }
 
-/** The circles to draw. Far out, only the busiest area of each neighborhood. */
-export function placeReportCircles(areas, view) {
-  const thinning = { zoom: view.zoom, cellDp: THINNING_CELL_DP, rankOf: (area) => area.count };
-  return circlesInView(view.zoom >= CLOSE_ZOOM ? areas : thinOut(areas, thinning), view, MARGIN);
+const eachAlone = (areas) => areas.map((area) => [area]);
+
+export const areasInView = (areas, view) =>
+  circlesOf(eachAlone(areas), view, 0).flatMap((circle) => circle.areas);
+
+/** The areas of each cell of a grid: those on the screen first, and then the busiest. */
+function neighborhoodsOf(areas, view) {
+  const cells = cellsAcross(view.zoom, THINNING_CELL_DP);
+  const groups = new Map();
+  for (const area of areas) {
+    const cell = Math.floor(mercatorY(area.lat) * cells) * cells + Math.floor(mercatorX(area.lon) * cells);
+    if (!groups.has(cell)) groups.set(cell, []);
+    groups.get(cell).push(area);
+  }
+  const order = (a, b) => boxContains(view.box, b) - boxContains(view.box, a) || b.count - a.count;
+  return Array.from(groups.values(), (group) => group.sort(order));
 }
 
-const spotsOn = ({ area, x, y, radius }) =>
-  BADGE_ANGLES.map((angle) => ({
-    area,
+/** The circles to draw. Far out, the busiest area's circle stands for its neighbors too. */
+export const placeReportCircles = (areas, view, margin) =>
+  circlesOf(view.zoom >= CLOSE_ZOOM ? eachAlone(areas) : neighborhoodsOf(areas, view), view, margin);
+
+/** Where a circle's badge could go on the screen, the best first. */
+function badgePlaces(circle, view) {
+  const { x, y, radius } = circle;
+  const onRim = BADGE_ANGLES.map((angle) => ({
     x: x + radius * Math.cos(angle),
     y: y - radius * Math.sin(angle),
-    radius: BADGE_RADIUS,
   }));
+  const inside = EDGE_PLACES.map(([across, down]) => ({ x: across * view.width, y: down * view.height }));
+  return [...onRim, ...inside.filter((place) => between(place, circle) <= radius)]
+    .map((place) => ({ ...place, radius: BADGE_RADIUS }))
+    .filter((place) => isWhollyOn(view, squareAround(place)));
+}
 
 /**
- * A gauge inside a circle takes the taps near it, so the circle has a badge where there is no gauge or label.
- * With no such room, a circle among others goes without, and one on its own has its badge beneath a gauge.
+ * `{areas, x, y, radius}` for each badge. A gauge inside a circle takes the taps near it, so the badge goes where
+ * there is no gauge, label or control. A circle with no such room shares a badge close by, or else has one among the gauges.
  */
-export function placeBadges(circles, { dots, labels }) {
+export function placeBadges(circles, { dots, labels, covered, view }) {
   if (circles.length === 0) return [];
-  const [taken, gauges] = [createOccupancy(), createOccupancy()];
-  for (const { box } of labels) taken.take(box);
-  for (const { x, y } of dots) gauges.take(squareAround({ x, y, radius: ROOM_FOR_DOT }));
+  const taken = createOccupancy([...labels.map(({ box }) => box), ...covered]);
+  const gauges = createOccupancy(dots.map(({ x, y }) => squareAround({ x, y, radius: ROOM_FOR_DOT })));
   const badges = [];
   for (const circle of circles) {
-    const isNeighbor = ({ x, y }) => Math.hypot(x - circle.x, y - circle.y) < 2 * circle.radius;
-    const spots = spotsOn(circle).filter((spot) => taken.isFree(squareAround(spot)));
-    const badge =
-      spots.find((spot) => gauges.isFree(squareAround(spot))) ?? (!badges.some(isNeighbor) && spots[0]);
-    if (!badge) continue;
-    taken.take(squareAround(badge));
-    badges.push(badge);
+    const places = badgePlaces(circle, view);
+    const uncovered = places.filter((place) => taken.isFree(squareAround(place)));
+    const clear = uncovered.find((place) => gauges.isFree(squareAround(place)));
+    const shared =
+      !clear && badges.find((badge) => between(badge, circle) <= circle.radius + 4 * BADGE_RADIUS);
+    const place = clear ?? uncovered[0] ?? places[0];
+    if (shared) shared.areas.push(...circle.areas);
+    else if (place) {
+      taken.take(squareAround(place));
+      badges.push({ ...place, areas: [...circle.areas] });
+    }
   }
   return badges;
 }

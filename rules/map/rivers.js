@@ -1,22 +1,13 @@
 // River tiles as a few long paths, one for each width and pace, with every line running downstream.
-import { remember } from '../remember.js';
-import { MARGIN } from './path.js';
+import { boxAround } from '../geo.js';
+import { metersToPath, nearestOf, ringsContain } from '../rivers/geometry.js';
+import { parseTileKey, tilesInBox } from '../rivers/tiles.js';
+import { screenPoint } from './camera.js';
+import { LAYERS } from './layers.js';
 import { pacersByRiver, stretchesOf } from './riverPace.js';
-import { shapeOf, trace } from './riverShapes.js';
+import { lonScaleOf, touchesLayer, tracerFor } from './riverTracer.js';
 
 const WIDTHS_DP = [1.2, 1.8, 2.6, 3.4, 4.4, 5.5];
-
-const shapesOf = remember(({ lines, banks }) => ({
-  lines: lines.map(({ order, levelPath, coords }) => ({ order, levelPath, shape: shapeOf(coords) })),
-  banks: banks.map((bank) => bank.rings.map(shapeOf)),
-}));
-
-/** Gives a test of whether a shape comes within `margin` dp of the screen. No river data lies across 180°. */
-function nearScreen({ x, y, width, height, scale }, margin) {
-  const [halfX, halfY] = [(width / 2 + margin) / scale, (height / 2 + margin) / scale];
-  return ({ left, right, top, bottom }) =>
-    right >= x - halfX && left <= x + halfX && bottom >= y - halfY && top <= y + halfY;
-}
 
 /** Every two zooms closer, a stream is drawn as wide as the next order was. */
 function riverWidth(order, zoom) {
@@ -25,29 +16,56 @@ function riverWidth(order, zoom) {
 }
 
 /**
- * `{banks: [path], strokes: [{key, width, pace, path, dashedPath}]}`. Dashes are costly to paint, so
+ * `{view, banks: [path], strokes: [{key, width, pace, path, dashedPath}]}`. Dashes are costly to paint, so
  * `dashedPath` has only the running water in sight. With no `gauges`, every river runs at its usual pace.
  */
-export function buildRivers({ tiles, view, gauges = [], now = null }) {
-  const pacers = pacersByRiver(tiles, gauges, now);
-  const shapes = tiles.map(shapesOf);
-  const [isNear, isInSight] = [nearScreen(view, MARGIN), nearScreen(view, 0)];
+export function buildRivers({ tiles, view, gauges = null, now = null }) {
+  const pacers = gauges ? pacersByRiver(tiles, gauges, now) : new Map();
+  const [trace, lonScale] = [tracerFor(view), lonScaleOf(view)];
+  const isDrawn = touchesLayer(view, LAYERS.rivers.margin);
+  const isDashed = touchesLayer(view, LAYERS.dashes.margin);
   const strokes = new Map();
-  for (const { order, levelPath, shape } of shapes.flatMap((tile) => tile.lines)) {
-    if (!isNear(shape)) continue;
-    const inSight = isInSight(shape);
-    const width = riverWidth(order, view.zoom);
-    for (const { pace, first, last } of stretchesOf(shape, pacers.get(levelPath))) {
-      const path = trace(shape, view, first, last);
+  for (const line of tiles.flatMap((tile) => tile.lines).filter(({ coords }) => isDrawn(coords))) {
+    const inSight = isDashed(line.coords);
+    const width = riverWidth(line.order, view.zoom);
+    for (const { pace, coords } of stretchesOf(line.coords, pacers.get(line.levelPath), lonScale)) {
+      const path = trace(coords);
       const key = `${width} ${pace}`;
       if (!strokes.has(key)) strokes.set(key, { key, width, pace, path: '', dashedPath: '' });
-      strokes.get(key).path += path;
-      if (inSight && pace !== 'still') strokes.get(key).dashedPath += path;
+      const stroke = strokes.get(key);
+      stroke.path += path;
+      if (inSight && pace !== 'still') stroke.dashedPath += path;
     }
   }
-  const banks = shapes
+  const banks = tiles
     .flatMap((tile) => tile.banks)
-    .filter((rings) => rings.some(isNear))
-    .map((rings) => rings.map((ring) => `${trace(ring, view)}Z`).join(''));
-  return { banks, strokes: [...strokes.values()] };
+    .filter(({ rings }) => rings.some(isDrawn))
+    .map(({ rings }) => rings.map((ring) => `${trace(ring)}Z`).join(''));
+  return { view, banks, strokes: [...strokes.values()] };
+}
+
+/** The nearest line within `meters` of a point, or of the wide river whose banks it lies between, or null. */
+export function riverAt(tiles, point, meters) {
+  const box = boxAround(point, meters);
+  const near = tiles.filter(({ key }) => tilesInBox(box, parseTileKey(key).z).includes(key));
+  const wideRivers = near
+    .flatMap((tile) => tile.banks)
+    .filter(({ rings }) => ringsContain(rings, point))
+    .flatMap((bank) => bank.levelPaths);
+  const lines = (wideRivers.length > 0 ? tiles : near)
+    .flatMap((tile) => tile.lines)
+    .map((line) => ({ line, meters: metersToPath(point, line.coords) }))
+    .filter((each) => each.meters <= meters || wideRivers.includes(each.line.levelPath));
+  return nearestOf(lines)?.line ?? null;
+}
+
+/** A chosen creek's whole line as a `path`, and its spot as `x` and `y`. */
+export function highlightOf(creek, tiles, view) {
+  const isDrawn = touchesLayer(view, LAYERS.gauges.margin);
+  // A line that belongs to no river is known only by passing through the spot.
+  const isCreek = ({ levelPath, coords }) =>
+    levelPath === creek.levelPath && (levelPath !== null || metersToPath(creek, coords) < 2);
+  const lines = tiles.flatMap((tile) => tile.lines).filter((line) => isCreek(line) && isDrawn(line.coords));
+  const trace = tracerFor(view);
+  return { ...screenPoint(view, creek), path: lines.map(({ coords }) => trace(coords)).join('') };
 }

@@ -1,18 +1,20 @@
 // The Week tab's picture. Dots are placed once per view; a step only regroups their paths.
 import { FLOW_CLASSES } from '../gauges/flowClass.js';
+import { riverSizeOf } from '../gauges/riverSize.js';
 import { PLAYBACK_STEPS } from '../playback.js';
 import { STATE_BY_CODE } from '../states.js';
 import { HOUR } from '../time.js';
 import { formatDate, formatHour, formatWeekday, startOfDay } from '../timeText.js';
 import { dotRadius, gaugesInView, placeDots } from './dots.js';
 import { markerLayers } from './markers.js';
-import { inBands } from './path.js';
 
 export const MAX_PLAYED_GAUGES = 2000;
 export const LAST_STEP = PLAYBACK_STEPS - 1;
 
-/** Every step repaints the whole scene, so little is drawn past the screen's edges. */
-export const WEEK_MARGIN = 16;
+// A dot's radius at each of its sizes, as a share of the zoom's, and its size at each level of its week.
+// It grows most near the top, so that the crest stands out from the high water around it.
+const SIZE_SHARES = [0.7, 0.95, 1.2, 1.55, 2];
+const SIZE_AT_LEVEL = [0, 0, 0, 0, 1, 1, 2, 2, 3, 4];
 
 /** The states whose weeks a view needs: none when it holds too many gauges to play. */
 export function statesToPlay(gauges, view) {
@@ -34,31 +36,35 @@ export function joinWeeks(playbacks) {
     const lag = Math.round((start - playback.start) / HOUR);
     playback.siteIds.forEach((siteId, index) => {
       const classes = playback.classes[index];
-      tracks.set(siteId, { lag, classes, rising: playback.rising[index], ranked: /[0-4]/.test(classes) });
+      const [rising, levels] = [playback.rising[index], playback.levels[index] ?? ''];
+      tracks.set(siteId, { lag, classes, rising, levels, ranked: /[0-4]/.test(classes) });
     });
   }
   return { start, tracks };
 }
 
-export function buildWeekScene({ gauges, week, view }) {
+/** Thinning keeps the largest river that has a class at some hour of the week. `margin` is the layer's. */
+export function buildWeekScene({ gauges, week, view, margin = 0 }) {
   const trackOf = (gauge) => week?.tracks.get(gauge.siteId);
-  const dots = placeDots(gauges, view, (gauge) => (trackOf(gauge)?.ranked ? 1 : 0), WEEK_MARGIN);
+  const rankOf = (gauge) => (trackOf(gauge)?.ranked ? riverSizeOf(gauge) : -1);
+  const dots = placeDots({ gauges, view, margin, rankOf });
   for (const dot of dots) dot.track = trackOf(dot.gauge);
-  return { view, radius: dotRadius(view.zoom), dots, bands: inBands(dots) };
+  return { gauges, view, rankOf, dots, radii: SIZE_SHARES.map((share) => share * dotRadius(view.zoom)) };
 }
 
 /** One step of a week scene: its marker layers, and the same again for just the gauges that are rising. */
-export function frameAt({ bands, radius }, step) {
-  const classOf = ({ track }) => (track && FLOW_CLASSES[track.classes[step + track.lag]]) ?? 'unknown';
-  const isRising = ({ track }) => track?.rising[step + track.lag] === '1';
-  // Rings come in only two sizes.
-  const ringOf = (dot) => (classOf(dot) === 'unknown' ? 'unknown' : 'normal');
-  const layersBy = (nameOf) => (dots, band) =>
-    markerLayers(dots, nameOf, radius).map((layer) => Object.assign(layer, { key: `${band} ${layer.name}` }));
-  return {
-    markers: bands.flatMap(layersBy(classOf)),
-    rings: bands.map((dots) => dots.filter(isRising)).flatMap(layersBy(ringOf)),
-  };
+export function frameAt({ dots, radii }, step) {
+  const [marks, rising] = [[], []];
+  dots.forEach(({ track, path }) => {
+    const hour = track && step + track.lag;
+    const marker = FLOW_CLASSES[track?.classes[hour]] ?? 'unknown';
+    const size = SIZE_AT_LEVEL[track?.levels[hour]] ?? 0;
+    marks.push({ marker, size, path });
+    // Rings have one color, so all colored dots of a size share a layer.
+    if (track?.rising[hour] === '1')
+      rising.push({ marker: marker === 'unknown' ? marker : 'normal', size, path });
+  });
+  return { markers: markerLayers(marks, radii), rings: markerLayers(rising, radii) };
 }
 
 export const timeOfStep = (start, step) => start + step * HOUR;

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentToast, useToast } from '../api/device/toasts.js';
+import { SHEET_ROUTES } from '../api/screens/navigation.js';
 import { useDiscardNotice } from '../api/screens/reports.js';
 import { DiscardNotice } from '../components/reports/DiscardNotice.js';
 import { Crash } from '../components/ui/Crash.js';
@@ -44,8 +45,9 @@ export default function RootLayout() {
         <Stack.Screen name="(tabs)" />
         {/* iOS would swipe back from anywhere, and steal the chart's crosshair. */}
         <Stack.Screen name="gauge/[siteId]" options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="post" options={SHEET} />
-        <Stack.Screen name="area" options={SHEET} />
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET} />
+        ))}
       </Stack>
       <NewScreenShield />
       <CurrentDiscardNotice />

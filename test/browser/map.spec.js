@@ -145,7 +145,7 @@ test('with no data the map offers a retry, and with saved data it says how old t
   await app.open({ camera: { ...POTOMAC_POINT, zoom: 12 }, offline: true, location: 'denied' });
   await expect(page.getByText('Gauge data unavailable, retry')).toBeVisible();
   await app.goOnline();
-  await expect(labelOf(page)).toHaveText('8,120 cfs');
+  await expect(labelOf(page)).toHaveText(/^8,120 cfs\s*Potomac River$/);
   await app.goOffline();
   await expect(page.getByText(/^Offline – showing data from .*\d:\d\d [AP]M$/)).toBeVisible();
 

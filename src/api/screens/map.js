@@ -5,7 +5,7 @@ import { REPORTS_FROM_ZOOM } from '../../../rules/map/reportCircles.js';
 import { SECOND } from '../../../rules/time.js';
 import { useIsVisible } from '../device/hooks.js';
 import { nextFix } from '../device/position.js';
-import { useFavorites } from '../favorites.js';
+import { useFavorites, useRanges } from '../favorites.js';
 import { useGauges, useLocalGauges } from '../gauges.js';
 import { useFrameAfter } from '../hooks.js';
 import { useRiverTiles } from '../rivers.js';
@@ -14,6 +14,7 @@ import { useReportAreas } from './reports.js';
 
 // Farther out, a box holds so much of the country that the national download is as quick.
 const LOCAL_FROM_ZOOM = 8;
+const NO_SPOTS = [];
 const FIX_TIMEOUT = 15 * SECOND;
 
 /** All that the Map draws. */
@@ -32,7 +33,7 @@ export function useMapContent({ ready, camera, view: settledView }) {
 
   const { favorites } = useFavorites();
   const favoriteIds = useMemo(() => new Set(favorites.map((favorite) => favorite.siteId)), [favorites]);
-  return { gaugeData, tiles, areas, favoriteIds };
+  return { gaugeData, tiles, areas, spots: NO_SPOTS, favoriteIds, ranges: useRanges().ranges };
 }
 
 /** Props for `LocateButton`. `status` is 'idle', 'searching' or 'denied'. */

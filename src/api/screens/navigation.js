@@ -1,12 +1,36 @@
 import { router, useNavigation, useRouter } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useRef, useState } from 'react';
+import { usePreventRemove, useRoute } from 'expo-router/react-navigation';
+import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { seriesResource } from '../gauges.js';
 import { resourceQuery } from '../resource.js';
 import { useCore } from '../services/context.js';
 
 export const openSettings = () => router.navigate('/settings');
+
+/** The routes that open over a screen and leave it in sight. */
+export const SHEET_ROUTES = ['post', 'area'];
+
+/** Whether this tab is wholly hidden, by another tab or by a screen that is no sheet. */
+export function useIsTabCovered() {
+  const tabs = useNavigation();
+  const { name } = useRoute();
+  const subscribe = useCallback(
+    (redraw) => {
+      const stops = [tabs, tabs.getParent()].map((navigation) => navigation.addListener('state', redraw));
+      return () => stops.forEach((stop) => stop());
+    },
+    [tabs],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const { routes, index } = tabs.getState();
+    const topScreen = tabs
+      .getParent()
+      .getState()
+      .routes.findLast((route) => !SHEET_ROUTES.includes(route.name));
+    return routes[index].name !== name || topScreen.name !== '(tabs)';
+  });
+}
 
 /** Back, or to `home` from a screen that was opened by a link. */
 export function useGoBack(home = '/') {

@@ -4,6 +4,7 @@ import { MINUTE, SECOND } from '../../../rules/time.js';
 import { useIsVisible } from '../device/hooks.js';
 import { nextFix } from '../device/position.js';
 import { useCore } from '../services/context.js';
+import { useIsTabCovered } from './navigation.js';
 
 const unlessSame = (next) => (current) => (current && isSameCamera(current, next) ? current : next);
 
@@ -33,7 +34,7 @@ export function useViewport(opening, { ready = true } = {}) {
     () => (ready && size ? viewOf(camera ?? countryCamera(size.width), size) : null),
     [ready, camera, size],
   );
-  return { ready, size, camera, view, command, ...actions };
+  return { ready, size, camera, view, command, covered: useIsTabCovered(), ...actions };
 }
 
 // Long enough for a last known position, so that a first launch does not flash the whole country.

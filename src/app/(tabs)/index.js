@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { creekParams } from '../../../rules/creeks/creek.js';
 import { useIsVisible, useLocation, useNow } from '../../api/device/hooks.js';
+import { useFavorites } from '../../api/favorites.js';
 import { useBanner } from '../../api/screens/banner.js';
 import { useLocateMe, useMapContent } from '../../api/screens/map.js';
 import { useOpenGauge } from '../../api/screens/navigation.js';
@@ -22,6 +24,7 @@ export default function MapRoute() {
       viewport={viewport}
       content={content}
       banner={useBanner(content.gaugeData)}
+      search={{ favorites: useFavorites() }}
       locate={useLocateMe(viewport)}
       fix={useLocation().fix}
       now={useNow()}
@@ -29,6 +32,8 @@ export default function MapRoute() {
       visible={useIsVisible()}
       onOpenGauge={useOpenGauge()}
       onOpenArea={({ lat, lon }) => router.navigate({ pathname: '/area', params: { lat, lon } })}
+      onOpenCreek={(creek) => router.navigate({ pathname: '/creek', params: creekParams(creek) })}
+      onOpenWaterHere={() => router.navigate('/creek')}
       onReport={openPostSheet}
     />
   );

@@ -6,24 +6,38 @@ import { LARGEST_ON_MAP, Text } from '../ui/Text.js';
 import { useTheme } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 import { LegendSheet } from './LegendSheet.js';
+import { MarkerSample } from './MarkerSample.js';
 
-// Below this, six equal columns cannot hold their words, so each takes what it needs and they may wrap.
-const EVEN_FROM_WIDTH = 375;
+// Below this, the words need smaller type to stay on one line.
+const ROOMY_FROM_WIDTH = 360;
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', gap: 3, paddingVertical: 8 },
-  even: { flex: 1, gap: 4 },
-  fitted: { flexGrow: 1, gap: 4 },
+  entry: { flexGrow: 1, gap: 4 },
+  flood: { height: 6, alignItems: 'center', justifyContent: 'center' },
   bar: { height: 6, borderRadius: 3 },
   narrow: { fontSize: 10 },
 });
 
-/** The six colors and their words. A tap explains them, for the `topic` 'live' or 'week'. */
+/** The six colors and the flood mark, with their words. A tap explains them, for the `topic` 'live' or 'week'. */
 export const Legend = memo(function Legend({ topic }) {
   const { flow } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const [explaining, setExplaining] = useState(false);
-  const even = width / fontScale >= EVEN_FROM_WIDTH;
+  const entry = (word, sample) => (
+    <View key={word} style={styles.entry}>
+      {sample}
+      <Text
+        variant="tiny"
+        color="muted"
+        center
+        maxFontSizeMultiplier={LARGEST_ON_MAP}
+        style={width / fontScale < ROOMY_FROM_WIDTH && styles.narrow}
+      >
+        {word}
+      </Text>
+    </View>
+  );
   return (
     <>
       <Touchable
@@ -31,20 +45,16 @@ export const Legend = memo(function Legend({ topic }) {
         onPress={() => setExplaining(true)}
         style={styles.legend}
       >
-        {FLOW_CLASSES.map((flowClass) => (
-          <View key={flowClass} style={even ? styles.even : styles.fitted}>
-            <View style={[styles.bar, { backgroundColor: flow[flowClass] }]} />
-            <Text
-              variant="tiny"
-              color="muted"
-              center
-              maxFontSizeMultiplier={LARGEST_ON_MAP}
-              style={!even && styles.narrow}
-            >
-              {CLASS_WORDS[flowClass]}
-            </Text>
-          </View>
-        ))}
+        {FLOW_CLASSES.map((flowClass) =>
+          entry(CLASS_WORDS[flowClass], <View style={[styles.bar, { backgroundColor: flow[flowClass] }]} />),
+        )}
+        {topic === 'live' &&
+          entry(
+            'Flood',
+            <View style={styles.flood}>
+              <MarkerSample name="flooding" radius={5} />
+            </View>,
+          )}
       </Touchable>
       {explaining && <LegendSheet topic={topic} onClose={() => setExplaining(false)} />}
     </>

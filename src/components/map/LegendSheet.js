@@ -17,26 +17,47 @@ const RATIOS = {
 
 const MARKS = {
   live: [
+    {
+      name: 'flooding',
+      title: 'Flooding',
+      meaning:
+        'At or above NOAA’s flood stage, or silenced by a flood. Many gauges have no flood stage, and can flood without this mark.',
+    },
+    {
+      name: 'flooding-stale',
+      title: 'Was flooding',
+      meaning: 'Flooding when last checked. It may still be.',
+    },
+    { name: 'normal', radius: 9, title: 'Larger', meaning: 'A larger river.' },
     { name: 'normal-stale', title: 'Hollow', meaning: 'Stale: the reading is over 2 hours old.' },
     {
       name: 'unknown',
-      title: 'Small and gray',
+      title: 'Gray',
       meaning: 'Can’t be compared: height only, too few years on record, ice, a fault, or over a day old.',
     },
-    { name: 'flooded', title: 'Large and gray', meaning: 'A flood has silenced the gauge.' },
     { icon: 'chatbubble-ellipses', title: 'Dashed circle', meaning: 'Reports from somewhere in this area.' },
+    {
+      icon: 'bookmark',
+      title: 'Saved spot',
+      meaning: 'Tap any river line to see that creek, and to save the spot.',
+    },
   ],
   week: [
+    {
+      name: 'veryHigh',
+      radius: 10,
+      title: 'Swollen',
+      meaning: 'Near its own peak of the week. Follow the largest dots to see a crest travel downstream.',
+    },
     {
       name: 'high',
       ringed: true,
       title: 'Ringed',
-      meaning:
-        'Rising: up more than 5% in 3 hours, or 0.1 ft where only height is measured. Follow the rings to see a rise travel downstream.',
+      meaning: 'Rising: up more than 5% or 0.1 ft in 3 hours.',
     },
     {
       name: 'unknown',
-      title: 'Small and gray',
+      title: 'Gray',
       meaning: 'No flow reading in that hour, or too few years on record to compare it.',
     },
   ],

@@ -1,48 +1,106 @@
-import { useCallback, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
+import { creekAt, creeksInView } from '../../../rules/creeks/creek.js';
+import { whyNoGauge } from '../../../rules/map/emptyView.js';
+import { hitTest } from '../../../rules/map/hitTest.js';
+import { listInView, placeOfArea } from '../../../rules/map/listInView.js';
 import { LiveScene } from './LiveScene.js';
 import { MapCanvas } from './MapCanvas.js';
 import { MapControls } from './MapControls.js';
+import { MapFilter } from './MapFilter.js';
 import { MapHeader } from './MapHeader.js';
 import { MapList } from './MapList.js';
+import { NoGaugeNote } from './NoGaugeNote.js';
+import { useChosenCreek } from './useChosenCreek.js';
 import { useCoveredBoxes } from './useCoveredBoxes.js';
-import { useMapList } from './useMapList.js';
+import { countGauges, useMapList } from './useMapList.js';
 
-/** Today's map: gauges, moving rivers and report areas, under the search box and the buttons. */
-export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, units, visible, ...events }) {
+/**
+ * Today's map: gauges, moving rivers, saved spots and report areas, under the search box and the buttons.
+ * `search` has more props for the search results.
+ */
+export function LiveMap({
+  BaseMap,
+  viewport,
+  content,
+  banner,
+  search,
+  locate,
+  fix,
+  now,
+  units,
+  visible,
+  ...events
+}) {
+  const { onOpenGauge, onOpenArea, onOpenCreek, onOpenWaterHere, onSaveArea, onReport } = events;
   const { view } = viewport;
+  const { gaugeData, tiles, areas, spots, favoriteIds, ranges } = content;
+  const { gauges, complete, status } = gaugeData;
   const screen = useWindowDimensions();
-  const { gaugeData } = content;
   const scene = useRef(null);
   const { covered, cover } = useCoveredBoxes();
   const [foundId, setFoundId] = useState(null);
-  const { showAll, ...list } = useMapList(events);
-  const listAll = useCallback(
-    () => scene.current && showAll(scene.current, gaugeData.gauges),
-    [showAll, gaugeData.gauges],
-  );
+  // Not saved: a filter left on last week must not hide today's flood.
+  const [filter, setFilter] = useState('all');
+  const chosen = useChosenCreek({ viewport, visible, onOpenCreek });
+  const list = useMapList({ onOpenGauge, onOpenArea, onOpenWaterHere, onOpenCreek: chosen.choose });
   const rows = { from: fix, units, now };
+
+  const inputs = useMemo(
+    () => ({ gauges, now, units, areas, spots, fix, filter, favoriteIds, ranges, foundId, covered }),
+    [gauges, now, units, areas, spots, fix, filter, favoriteIds, ranges, foundId, covered],
+  );
+  const noGauge = useMemo(
+    () => view && status === 'ready' && whyNoGauge({ ...inputs, view, complete }),
+    [inputs, view, status, complete],
+  );
 
   function handlePress(point) {
     Keyboard.dismiss();
-    list.tap(scene.current, point);
+    const hit = hitTest(scene.current, point, tiles);
+    if (hit?.line) chosen.choose(creekAt(point, hit.line));
+    else if (hit?.isUser) onOpenWaterHere();
+    else if (hit) list.open(hit);
+  }
+
+  function listAll() {
+    if (!scene.current) return;
+    const inView = listInView(scene.current, now);
+    list.show({
+      title: `${countGauges(inView.gauges)} in view`,
+      ...inView,
+      creeks: creeksInView(tiles, view),
+    });
   }
 
   function handlePick(gauge) {
     setFoundId(gauge.siteId);
     viewport.centerOn(gauge);
-    events.onOpenGauge(gauge);
+    onOpenGauge(gauge);
   }
 
-  const sceneProps = { restingView: view, content, fix, now, units, foundId, covered, visible };
+  function changeFilter(name) {
+    setFoundId(null);
+    setFilter(name);
+  }
 
   return (
     <MapCanvas
       testID="live-map"
       BaseMap={BaseMap}
       viewport={viewport}
-      renderScene={(drawnView) => <LiveScene ref={scene} view={drawnView} {...sceneProps} />}
+      renderScene={(drawnView) => (
+        <LiveScene
+          ref={scene}
+          view={drawnView}
+          inputs={inputs}
+          tiles={tiles}
+          creek={chosen.creek}
+          visible={visible}
+        />
+      )}
       onPress={handlePress}
+      onGesture={chosen.onGesture}
     >
       <MapControls
         // A browser reports a new layout only to views whose own size changed.
@@ -51,9 +109,11 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
         locate={locate}
         cover={cover}
         onList={listAll}
-        onReport={events.onReport}
+        onSaveArea={onSaveArea && (() => view && onSaveArea(view))}
+        onReport={onReport}
       />
       <MapHeader
+        {...search}
         gaugeData={gaugeData}
         banner={banner}
         near={fix ?? view}
@@ -61,8 +121,18 @@ export function LiveMap({ BaseMap, viewport, content, banner, locate, fix, now, 
         visible={visible}
         onPick={handlePick}
         onLayout={cover('header')}
-      />
-      {list.shown && <MapList {...list.shown} rows={rows} />}
+      >
+        {status === 'ready' && <MapFilter filter={filter} onChange={changeFilter} />}
+        {noGauge && (
+          <NoGaugeNote
+            {...noGauge}
+            onShow={({ lat, lon }) => viewport.glideTo({ lat, lon, zoom: view.zoom })}
+          />
+        )}
+      </MapHeader>
+      {list.shown && (
+        <MapList {...list.shown} rows={rows} placeOfArea={(area) => placeOfArea(area, gauges, units)} />
+      )}
     </MapCanvas>
   );
 }

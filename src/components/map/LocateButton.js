@@ -14,7 +14,6 @@ export function LocateButton({ status, onLocate, onOpenSettings, onDismiss }) {
   return (
     <>
       <IconButton
-        floating
         icon={searching ? 'ellipsis-horizontal' : 'locate'}
         color="accent"
         label="Show my location"

@@ -1,74 +1,63 @@
-import { memo, useLayoutEffect, useRef, useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { createStore, useStore } from 'zustand';
-import { driftOf, hasOutrun, isFlung, viewOf } from '../../../rules/map/camera.js';
+import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { hasOutrun, isFlung, viewOf } from '../../../rules/map/camera.js';
 import { useTheme } from '../ui/theme.js';
+import { MapMotion, PassingView } from './motion.js';
 
 const REDRAW_AT_MOST_EVERY_MS = 250;
-const AT_REST = { camera: null, moving: false, flung: false, passingView: null };
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },
-  // Phones move a view without repainting it. A browser has to be asked.
-  scene: { willChange: 'transform' },
-  flung: { opacity: 0.5 },
 });
 
-// What arrives during a gesture waits for the next redraw, instead of costing frames of its own.
+// What arrives during a gesture waits for its end, instead of costing frames.
 const Scene = memo(
   function Scene({ view, renderScene }) {
     return renderScene(view);
   },
-  (drawn, { view, moving }) => moving && view === drawn.view,
+  (drawn, { view, isMoving }) => isMoving() && view === drawn.view,
 );
 
-/** Keeps the drawn scene over a moving map. Nothing else renders during a gesture. */
-function FollowMap({ motion, settledView, renderScene }) {
-  const { camera, moving, flung, passingView } = useStore(motion);
-  const view = passingView ?? settledView;
-  const { x, y, scale } = driftOf(view, camera ?? view);
-  // Between pixels, every layer would be resampled and blurred.
-  const [translateX, translateY] = [x, y].map((shift) => PixelRatio.roundToNearestPixel(shift));
-  const transform = [{ translateX }, { translateY }, { scale }];
-  return (
-    <View
-      testID="map-scene"
-      collapsable={false}
-      style={[styles.scene, flung && styles.flung, { width: view.width, height: view.height, transform }]}
-    >
-      <Scene view={view} moving={moving} renderScene={renderScene} />
-    </View>
-  );
-}
+const placeOf = ({ x, y, scale }, flung = false) => ({ x, y, scale, flung });
 
-function MapWithOverlay({ BaseMap, viewport, renderScene, onPress }) {
+function MapWithOverlay({ BaseMap, viewport, renderScene, onPress, onGesture }) {
   const theme = useTheme();
-  const { view, size, command } = viewport;
+  const { view, size, command, covered } = viewport;
   const baseMap = useRef(null);
-  const redrawnAt = useRef(0);
+  const gesture = useRef(null);
   const [opening] = useState({ camera: view, command });
-  const [motion] = useState(() => createStore(() => AT_REST));
+  const [passing, setPassing] = useState({ view: null });
+  const liveView = useSharedValue(placeOf(view));
+  const motion = useMemo(() => ({ liveView, isMoving: () => gesture.current !== null }), [liveView]);
 
   useLayoutEffect(() => {
-    if (command === opening.command) return;
-    baseMap.current[command.name](command.camera);
-    if (command.name === 'jumpTo') motion.setState(AT_REST);
-  }, [command, opening, motion]);
+    if (command !== opening.command) baseMap.current[command.name](command.camera);
+  }, [command, opening]);
+
+  // After a jump the scene is at its new place before the base map says so.
+  useLayoutEffect(() => {
+    if (!gesture.current) liveView.set(placeOf(view));
+  }, [view, liveView]);
 
   function handleMove(camera) {
-    const last = motion.getState();
-    // The overlay trails a fast map by a few frames, so it dims rather than point at the wrong creek.
-    motion.setState({ camera, moving: true, flung: isFlung(last.camera ?? view, camera) });
-    const mayRedraw = performance.now() - redrawnAt.current >= REDRAW_AT_MOST_EVERY_MS;
-    if (!mayRedraw || !hasOutrun(last.passingView ?? view, camera)) return;
-    redrawnAt.current = performance.now();
-    motion.setState({ passingView: viewOf(camera, size) });
+    if (!gesture.current) onGesture?.();
+    const last = gesture.current ?? { camera: view, drawn: view, drawnAt: -Infinity };
+    const live = viewOf(camera, size);
+    liveView.set(placeOf(live, isFlung(last.camera, camera)));
+    gesture.current = { ...last, camera };
+    if (performance.now() - last.drawnAt < REDRAW_AT_MOST_EVERY_MS || !hasOutrun(last.drawn, live)) return;
+    gesture.current = { camera, drawn: live, drawnAt: performance.now() };
+    setPassing({ view: live });
   }
 
   function handleSettle(camera) {
+    gesture.current = null;
+    liveView.set(placeOf(viewOf(camera, size)));
+    // A new object renders what waited, even when the map ends where it began.
+    setPassing({ view: null });
     viewport.onSettle(camera);
-    motion.setState({ ...AT_REST, camera });
   }
 
   return (
@@ -78,19 +67,24 @@ function MapWithOverlay({ BaseMap, viewport, renderScene, onPress }) {
         initialCamera={opening.camera}
         size={size}
         colors={theme}
+        covered={covered}
         onMove={handleMove}
         onSettle={handleSettle}
         onPress={onPress}
       />
-      <View aria-hidden style={[styles.overlay, { bottom: BaseMap.logoHeight }]}>
-        <FollowMap motion={motion} settledView={view} renderScene={renderScene} />
+      <View testID="map-scene" aria-hidden style={[styles.overlay, { bottom: BaseMap.logoHeight }]}>
+        <MapMotion value={motion}>
+          <PassingView value={passing.view}>
+            <Scene view={view} isMoving={motion.isMoving} renderScene={renderScene} />
+          </PassingView>
+        </MapMotion>
       </View>
     </>
   );
 }
 
 /** A base map under the layers that `renderScene(view)` draws. Its children float above both. */
-export function MapCanvas({ BaseMap, viewport, renderScene, onPress, testID, children }) {
+export function MapCanvas({ viewport, testID, children, ...mapProps }) {
   const theme = useTheme();
 
   // A hidden tab can report no size at all.
@@ -102,9 +96,7 @@ export function MapCanvas({ BaseMap, viewport, renderScene, onPress, testID, chi
 
   return (
     <View testID={testID} onLayout={handleLayout} style={[styles.canvas, { backgroundColor: theme.land }]}>
-      {viewport.view && (
-        <MapWithOverlay BaseMap={BaseMap} viewport={viewport} renderScene={renderScene} onPress={onPress} />
-      )}
+      {viewport.view && <MapWithOverlay viewport={viewport} {...mapProps} />}
       {children}
     </View>
   );

@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
-import { makeStyles, MARGIN } from '../ui/theme.js';
+import { makeStyles, MARGIN, RADIUS } from '../ui/theme.js';
 import { Legend } from './Legend.js';
 import { LocateButton } from './LocateButton.js';
 
@@ -11,20 +10,26 @@ const GAP = 12;
 
 const useStyles = makeStyles((theme) => ({
   controls: { justifyContent: 'flex-end', gap: GAP, paddingHorizontal: MARGIN, pointerEvents: 'box-none' },
-  tools: { alignSelf: 'flex-end', gap: GAP, pointerEvents: 'box-none' },
+  tools: { alignSelf: 'flex-end', padding: 1, borderRadius: RADIUS.round },
   report: { alignSelf: 'flex-end', minHeight: 48, boxShadow: theme.shadow },
   legend: { paddingHorizontal: 10, paddingVertical: 0 },
 }));
 
 /** The buttons and legend within reach of the thumb. Each tells `cover` where it lies. */
-export const MapControls = memo(function MapControls({ logoHeight, locate, cover, onList, onReport }) {
+export function MapControls({ logoHeight, locate, cover, onList, onSaveArea, onReport }) {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.controls, { paddingBottom: Math.max(GAP, logoHeight) }]}>
-      <View onLayout={cover('tools')} style={styles.tools}>
-        <IconButton floating icon="list" label="List the gauges in view" onPress={onList} />
+      <Card floating onLayout={cover('tools')} style={styles.tools}>
+        {onSaveArea && <IconButton icon="download-outline" label="Save this area" onPress={onSaveArea} />}
+        <IconButton
+          icon="list"
+          label="List the gauges in view"
+          accessibilityHint="Also lists creeks and reports"
+          onPress={onList}
+        />
         <LocateButton {...locate} />
-      </View>
+      </Card>
       <Button
         round
         title="Report"
@@ -38,4 +43,4 @@ export const MapControls = memo(function MapControls({ logoHeight, locate, cover
       </Card>
     </View>
   );
-});
+}

@@ -1,58 +1,120 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GaugeList } from '../gauges/GaugeList.js';
-import { Button } from '../ui/Button.js';
+// What is on the map, as a list: for screen readers, and for marks that lie on top of each other.
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { distanceMeters } from '../../../rules/geo.js';
+import { GaugeRow } from '../gauges/GaugeRow.js';
+import { CardRow } from '../ui/CardRow.js';
+import { List } from '../ui/List.js';
+import { Segmented } from '../ui/Segmented.js';
 import { ModalSheet } from '../ui/Sheet.js';
 import { StateView } from '../ui/StateView.js';
 import { Text } from '../ui/Text.js';
 import { MARGIN } from '../ui/theme.js';
+import { PlaceRow, WATER_HERE } from './PlaceRow.js';
 
-// A list needs a height before it has rows. A guess that is too short only makes it scroll.
-const ROW_HEIGHT = 92;
+// A recycling list needs its height before it has rows, so a short list does without one and fits its rows exactly.
+const RECYCLED_FROM_ROWS = 12;
+const LONG_LIST_SHARE = 0.65;
+
+const KINDS = [
+  { value: 'gauges', title: 'Gauges', none: 'Zoom out or move the map to find a gauge.' },
+  { value: 'creeks', title: 'Creeks' },
+  { value: 'reports', title: 'Reports', none: 'No reports show in this view.' },
+];
 
 const styles = StyleSheet.create({
-  list: { flexShrink: 1 },
-  note: { marginHorizontal: MARGIN, marginBottom: 8 },
-  areas: { gap: 8, paddingTop: MARGIN },
+  long: { flexShrink: 1 },
+  short: { flexGrow: 0 },
+  rows: { paddingHorizontal: MARGIN },
+  above: { marginHorizontal: MARGIN, marginBottom: 8 },
 });
 
-function ReportAreas({ areas, onOpen }) {
-  return (
-    <View style={styles.areas}>
-      <Text variant="heading">Word from the water</Text>
-      {areas.map((area) => (
-        <Button
-          key={`${area.lat} ${area.lon}`}
-          variant="soft"
-          title={`${area.count === 1 ? '1 report' : `${area.count} reports`} · ${area.label}`}
-          onPress={() => onOpen(area)}
-        />
-      ))}
-    </View>
-  );
+/** For each kind, its rows: `{key, gauge}`, or a key with the props of a PlaceRow. */
+function rowsOf({ gauges, areas, spots, creeks, placeOfArea, onOpenArea, onOpenCreek, onOpenWaterHere }) {
+  const creekRow = (creek, row) => ({ ...row, onPress: () => onOpenCreek(creek) });
+  return {
+    gauges: () => gauges.map((gauge) => ({ key: gauge.siteId, gauge })),
+    creeks: () => [
+      ...(creeks ? [{ key: 'here', ...WATER_HERE, onPress: onOpenWaterHere }] : []),
+      ...spots.map(({ id, label, creek }) =>
+        creekRow(creek, { key: id, icon: 'bookmark', title: label, detail: 'Saved spot' }),
+      ),
+      ...(creeks ?? []).map((creek) =>
+        creekRow(creek, {
+          key: `${creek.levelPath} ${creek.name}`,
+          icon: 'water-outline',
+          title: creek.name,
+          detail: creek.into && `Flows into ${creek.into}`,
+        }),
+      ),
+    ],
+    reports: () =>
+      areas.map((area) => ({
+        key: `${area.lat} ${area.lon}`,
+        icon: 'chatbubble-ellipses',
+        title: area.count === 1 ? '1 report' : `${area.count} reports`,
+        detail: placeOfArea(area),
+        onPress: () => onOpenArea(area),
+      })),
+  };
 }
 
-/** What is on the map, as a list: for screen readers, and for gauges that lie on top of each other. */
-export function MapList({ title, note, gauges, areas, rows, onOpenGauge, onOpenArea, onClose }) {
-  const { height, fontScale } = useWindowDimensions();
-  const count = gauges.length + areas.length;
-  const listHeight = Math.min(0.7 * height, count * ROW_HEIGHT * fontScale + MARGIN);
+/** A tap's list has every kind of row. A whole view's, which has `creeks` too, shows one kind at a time. */
+export function MapList({ title, note, rows: { from, units, now }, onOpenGauge, onClose, ...contents }) {
+  const { height } = useWindowDimensions();
+  const [kind, setKind] = useState(contents.creeks ? KINDS[0] : null);
+  const items = (kind ? [kind] : KINDS).flatMap(({ value }) => rowsOf(contents)[value]());
+
+  const renderItem = ({ item: { key, gauge, ...place }, index }) => (
+    <CardRow index={index} count={items.length}>
+      {gauge ? (
+        <GaugeRow
+          gauge={gauge}
+          meters={from ? distanceMeters(from, gauge) : null}
+          units={units}
+          now={now}
+          onPress={onOpenGauge}
+        />
+      ) : (
+        <PlaceRow {...place} />
+      )}
+    </CardRow>
+  );
+
   return (
     <ModalSheet title={title} scroll={false} onClose={onClose}>
       {note && (
-        <Text color="muted" style={styles.note}>
+        <Text color="muted" style={styles.above}>
           {note}
         </Text>
       )}
-      {count === 0 ? (
-        <StateView icon="map-outline" message="Zoom out or move the map to find a gauge." />
+      {kind && (
+        <Segmented
+          label="What to list"
+          options={KINDS}
+          value={kind.value}
+          onChange={(value) => setKind(KINDS.find((each) => each.value === value))}
+          style={styles.above}
+        />
+      )}
+      {!kind && items.length < RECYCLED_FROM_ROWS ? (
+        <ScrollView style={styles.short} contentContainerStyle={styles.rows}>
+          {items.map((item, index) => (
+            <View key={item.key}>{renderItem({ item, index })}</View>
+          ))}
+        </ScrollView>
       ) : (
-        <View style={[styles.list, { height: listHeight }]}>
-          <GaugeList
-            {...rows}
-            gauges={gauges}
-            onPress={onOpenGauge}
-            ListFooterComponent={areas.length > 0 ? <ReportAreas areas={areas} onOpen={onOpenArea} /> : null}
-          />
+        <View key={kind?.value} style={[styles.long, { height: LONG_LIST_SHARE * height }]}>
+          {items.length === 0 ? (
+            <StateView icon="map-outline" message={kind.none} />
+          ) : (
+            <List
+              data={items}
+              keyExtractor={(item) => item.key}
+              renderItem={renderItem}
+              contentContainerStyle={styles.rows}
+            />
+          )}
         </View>
       )}
     </ModalSheet>

@@ -1,35 +1,31 @@
-import { useCallback, useState } from 'react';
-import { hitTest } from '../../../rules/map/hitTest.js';
-import { listInView } from '../../../rules/map/listInView.js';
+import { useState } from 'react';
 import { formatNumber } from '../../../rules/units.js';
 
-const countOf = (gauges) => (gauges.length === 1 ? '1 gauge' : `${formatNumber(gauges.length)} gauges`);
+export const countGauges = ({ length }) => (length === 1 ? '1 gauge' : `${formatNumber(length)} gauges`);
 
-/** Opens what a tap hits, by way of a list when it hits several gauges. `shown` is that `MapList`'s props. */
-export function useMapList({ onOpenGauge, onOpenArea }) {
+function titleOf({ gauges, areas, spots }) {
+  if (areas.length + spots.length === 0) return `${countGauges(gauges)} here`;
+  return gauges.length + spots.length === 0 ? 'Reports here' : 'What’s here';
+}
+
+/** The list over a map. `shown` is its `MapList`'s props, or null; each of the `events` closes it first. */
+export function useMapList(events) {
   const [list, setList] = useState(null);
   const onClose = () => setList(null);
 
-  const closeAnd = (open) => (item) => {
-    onClose();
-    open(item);
-  };
-
-  /** Says whether the tap hit anything. */
-  function tap(scene, point) {
-    const hit = hitTest(scene, point);
-    if (!hit) return false;
-    if (hit.area) onOpenArea(hit.area);
-    else if (hit.gauges.length === 1) onOpenGauge(hit.gauges[0]);
-    else setList({ title: `${countOf(hit.gauges)} here`, gauges: hit.gauges, areas: [] });
-    return true;
+  /** Opens the marks that a tap has hit: by way of the list when there are several. */
+  function open(hit) {
+    const { gauges, areas, spots } = hit;
+    if (gauges.length + areas.length + spots.length > 1) setList({ title: titleOf(hit), ...hit });
+    else if (gauges.length === 1) events.onOpenGauge(gauges[0]);
+    else if (areas.length === 1) events.onOpenArea(areas[0]);
+    else events.onOpenCreek(spots[0].creek);
   }
 
-  const showAll = useCallback((scene, gauges) => {
-    const inView = listInView(scene, gauges);
-    setList({ title: `${countOf(inView.gauges)} in view`, ...inView });
-  }, []);
-
-  const events = { onClose, onOpenGauge: closeAnd(onOpenGauge), onOpenArea: closeAnd(onOpenArea) };
-  return { tap, showAll, shown: list && { ...list, ...events } };
+  const closeAnd = (name) => (item) => {
+    onClose();
+    events[name](item);
+  };
+  const closing = Object.fromEntries(Object.keys(events).map((name) => [name, closeAnd(name)]));
+  return { open, show: setList, shown: list && { ...list, ...closing, onClose } };
 }

@@ -10,6 +10,10 @@ import { useTheme } from '../ui/theme.js';
 import { Timeline } from './Timeline.js';
 
 const SPEEDS = [1, 4, 16].map((value) => ({ value, title: `${value}×` }));
+const MARKS = [
+  { word: 'Rising', radius: 4, ringed: true },
+  { word: 'At peak', radius: 9 },
+];
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 10, paddingTop: 4, paddingBottom: 12 },
@@ -22,7 +26,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
   },
   play: { width: 48, height: 48 },
-  rising: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   speeds: { alignSelf: 'center' },
 });
 
@@ -46,11 +50,15 @@ export function PlayerControls({ player, start }) {
           onPress={playing ? pause : play}
           style={[styles.play, { backgroundColor: disabled ? theme.line : theme.accent }]}
         />
-        <View style={styles.rising}>
-          <MarkerSample name="high" radius={5} ringed />
-          <Text variant="caption" color="muted">
-            Rising
-          </Text>
+        <View>
+          {MARKS.map(({ word, ...sample }) => (
+            <View key={word} style={styles.mark}>
+              <MarkerSample name="high" {...sample} />
+              <Text variant="caption" color="muted">
+                {word}
+              </Text>
+            </View>
+          ))}
         </View>
         <Segmented
           label="Hours per second"

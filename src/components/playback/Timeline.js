@@ -1,5 +1,6 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { daysOfWeek, formatStepTime, LAST_STEP } from '../../../rules/map/week.js';
 import { Text } from '../ui/Text.js';
@@ -24,8 +25,6 @@ const STEPS_BY_COMMAND = {
 
 const useStyles = makeStyles((theme) => ({
   slider: { minHeight: 48, paddingTop: 14, paddingHorizontal: THUMB / 2, userSelect: 'none' },
-  // Touches must land on the slider itself, which is what `locationX` is measured from.
-  parts: { pointerEvents: 'none' },
   track: { height: TRACK, borderRadius: TRACK / 2, overflow: 'hidden', backgroundColor: theme.line },
   played: { willChange: 'transform', height: TRACK, backgroundColor: theme.accent },
   thumb: {
@@ -64,46 +63,47 @@ export function Timeline({ player, start }) {
   const styles = useStyles();
   const { step, seek } = useStore(player);
   const [length, setLength] = useState(0);
-  const trackLeft = useRef(0);
   const enabled = start !== null;
 
-  const goTo = (target) => enabled && seek(Math.max(0, Math.min(LAST_STEP, Math.round(target))));
-  const drag = ({ nativeEvent }) => goTo(((nativeEvent.pageX - trackLeft.current) / length) * LAST_STEP);
-  const obey = (command) => command in STEPS_BY_COMMAND && goTo(step + STEPS_BY_COMMAND[command]);
+  const obey = (command) => enabled && command in STEPS_BY_COMMAND && seek(step + STEPS_BY_COMMAND[command]);
 
-  function grab(event) {
-    trackLeft.current = event.nativeEvent.pageX - event.nativeEvent.locationX + THUMB / 2;
-    drag(event);
-  }
+  const drag = useMemo(() => {
+    const follow = ({ x }) => seek(((x - THUMB / 2) / length) * LAST_STEP);
+    return Gesture.Pan()
+      .withTestId('timeline')
+      .enabled(enabled && length > 0)
+      .minDistance(0)
+      .runOnJS(true)
+      .onBegin(follow)
+      .onUpdate(follow);
+  }, [enabled, length, seek]);
 
   const played = (length * step) / LAST_STEP;
   return (
-    <View
-      accessible
-      tabIndex={0}
-      role="slider"
-      aria-label="Time in the past week"
-      aria-disabled={!enabled}
-      aria-valuemin={0}
-      aria-valuemax={LAST_STEP}
-      aria-valuenow={step}
-      aria-valuetext={enabled ? formatStepTime(start, step) : undefined}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => obey(nativeEvent.actionName)}
-      onKeyDown={({ nativeEvent }) => obey(nativeEvent.key)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={grab}
-      onResponderMove={drag}
-      style={styles.slider}
-    >
-      <View style={styles.parts} onLayout={({ nativeEvent }) => setLength(nativeEvent.layout.width)}>
-        <View style={styles.track}>
-          {enabled && <View style={[styles.played, { transform: [{ translateX: played - length }] }]} />}
+    <GestureDetector gesture={drag}>
+      <View
+        accessible
+        tabIndex={0}
+        role="slider"
+        aria-label="Time in the past week"
+        aria-disabled={!enabled}
+        aria-valuemin={0}
+        aria-valuemax={LAST_STEP}
+        aria-valuenow={step}
+        aria-valuetext={enabled ? formatStepTime(start, step) : undefined}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => obey(nativeEvent.actionName)}
+        onKeyDown={({ nativeEvent }) => obey(nativeEvent.key)}
+        style={styles.slider}
+      >
+        <View onLayout={({ nativeEvent }) => setLength(nativeEvent.layout.width)}>
+          <View style={styles.track}>
+            {enabled && <View style={[styles.played, { transform: [{ translateX: played - length }] }]} />}
+          </View>
+          {enabled && <DayMarks start={start} />}
+          {enabled && <View style={[styles.thumb, { transform: [{ translateX: played }] }]} />}
         </View>
-        {enabled && <DayMarks start={start} />}
-        {enabled && <View style={[styles.thumb, { transform: [{ translateX: played }] }]} />}
       </View>
-    </View>
+    </GestureDetector>
   );
 }

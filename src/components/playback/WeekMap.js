@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hitTest } from '../../../rules/map/hitTest.js';
 import { DataBanner } from '../gauges/DataBanner.js';
 import { GaugesPending } from '../map/GaugesPending.js';
 import { MapCanvas } from '../map/MapCanvas.js';
@@ -40,13 +41,20 @@ export function WeekMap({
   const scene = useRef(null);
   const sceneProps = { gauges, week, tiles, player };
 
+  function handlePress(point) {
+    const hit = hitTest(scene.current, point);
+    if (!hit) return;
+    player.getState().pause();
+    list.open(hit);
+  }
+
   return (
     <MapCanvas
       testID="week-map"
       BaseMap={BaseMap}
       viewport={viewport}
       renderScene={(drawnView) => <WeekScene ref={scene} view={drawnView} {...sceneProps} />}
-      onPress={(point) => list.tap(scene.current, point) && player.getState().pause()}
+      onPress={handlePress}
     >
       <LargestText value={LARGEST_ON_MAP}>
         <View style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top + 12 }]}>

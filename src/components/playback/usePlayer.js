@@ -10,7 +10,7 @@ const createPlayer = () =>
     stepsPerSecond: 4,
     play: () => set(({ step }) => ({ playing: true, step: step === LAST_STEP ? 0 : step })),
     pause: () => set({ playing: false }),
-    seek: (step) => set({ step, playing: false }),
+    seek: (step) => set({ step: Math.max(0, Math.min(LAST_STEP, Math.round(step))), playing: false }),
     setSpeed: (stepsPerSecond) => set({ stepsPerSecond }),
   }));
 

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { flowingNear } from '../../../rules/gauges/nearby.js';
+import { nearbyLists } from '../../../rules/gauges/nearby.js';
 import { wrapLon } from '../../../rules/geo.js';
-import { HOUR } from '../../../rules/time.js';
-
-const NOW = Date.UTC(2027, 0, 7, 12);
+import { DAY, HOUR } from '../../../rules/time.js';
+import { CENTER, gaugeAt, NO_FLOW, NOW } from '../map/builders.js';
 
 // By the chord between unit vectors, which shares nothing with the app's formula.
 function milesBetween(a, b) {
@@ -44,10 +43,39 @@ test('Nearby agrees with brute force anywhere, across 180° too', () => {
         .filter((gauge) => [0.01, 80, 900].includes(gauge.latestCfs) && gauge.latestAt !== NOW - 2 * HOUR)
         .filter((gauge) => milesBetween(point, gauge) <= 50)
         .sort((a, b) => milesBetween(point, a) - milesBetween(point, b));
-      assert.deepEqual(flowingNear(gauges, point, NOW), expected);
+      assert.deepEqual(nearbyLists({ gauges, point, judgedAt: NOW, now: NOW }).flowing, expected);
       foundAcross180 += expected.filter((gauge) => gauge.lon * point.lon < 0).length;
     },
   );
   fc.assert(property, { seed: 1, numRuns: 300 });
   assert.ok(foundAcross180 > 50);
+});
+
+const milesNorth = (miles, changes) => gaugeAt({ ...CENTER, lat: CENTER.lat + miles / 69 }, changes);
+
+test('floods lead, then warnings, with or without a flow, and still do days later', () => {
+  const calm = milesNorth(1);
+  const warned = milesNorth(2, { floodAlert: 'warning' });
+  const silenced = milesNorth(30, { ...NO_FLOW, status: 'flood' });
+  const heightOnly = milesNorth(49, { ...NO_FLOW, floodCategory: 'minor' });
+  const gauges = [milesNorth(51, { floodCategory: 'major' }), heightOnly, calm, silenced, warned];
+  for (const now of [NOW, NOW + 3 * DAY]) {
+    assert.deepEqual(nearbyLists({ gauges, point: CENTER, judgedAt: NOW, now }), {
+      danger: [silenced, heightOnly, warned],
+      flowing: [calm],
+      leftOut: 0,
+    });
+  }
+});
+
+test('small creeks can be left out, but not one in flood, nor a river that is merely low', () => {
+  const creek = milesNorth(1, { latestCfs: 12, medianCfsToday: 9 });
+  const flooding = milesNorth(2, { latestCfs: 90, floodCategory: 'minor' });
+  const lowRiver = milesNorth(3, { latestCfs: 60, medianCfsToday: 400 });
+  const inputs = { gauges: [creek, flooding, lowRiver], point: CENTER, judgedAt: NOW, now: NOW };
+  assert.deepEqual(nearbyLists({ ...inputs, smallCreeks: false }), {
+    danger: [flooding],
+    flowing: [lowRiver],
+    leftOut: 1,
+  });
 });

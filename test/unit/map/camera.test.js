@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { boxContains } from '../../../rules/geo.js';
 import {
   cameraOfRegion,
+  cameraShowing,
   countryCamera,
   driftOf,
   hasOutrun,
@@ -68,7 +69,7 @@ test('drift lays every point of an old scene exactly on the moved map', () => {
   const property = fc.property(cameras, moves, moves, (camera, move, drawn) => {
     const view = viewOf(camera, SIZE);
     const moved = { ...under(move.x, move.y, view), zoom: camera.zoom + move.zoom };
-    const drift = driftOf(view, moved);
+    const drift = driftOf(view, viewOf(moved, SIZE));
     const truth = screenPoint(viewOf(moved, SIZE), under(drawn.x, drawn.y, view));
     assertNear(195 + drift.x + (drawn.x - 195) * drift.scale, truth.x, 0.01);
     assertNear(390 + drift.y + (drawn.y - 390) * drift.scale, truth.y, 0.01);
@@ -77,13 +78,20 @@ test('drift lays every point of an old scene exactly on the moved map', () => {
 });
 
 test('only a long pan or a deep pinch outruns a scene', () => {
-  assert.equal(hasOutrun(CLOSE, { ...under(300, 500), zoom: 9.4 }), false);
-  assert.equal(hasOutrun(CLOSE, { ...under(400, 390), zoom: 9 }), true);
-  assert.equal(hasOutrun(CLOSE, { ...CLOSE, zoom: 8.3 }), true);
+  assert.equal(hasOutrun(CLOSE, viewOf({ ...under(300, 500), zoom: 9.2 }, SIZE)), false);
+  assert.equal(hasOutrun(CLOSE, viewOf({ ...under(400, 390), zoom: 9 }, SIZE)), true);
+  assert.equal(hasOutrun(CLOSE, viewOf({ ...CLOSE, zoom: 8.3 }, SIZE)), true);
 });
 
 test('the whole country fits a narrow phone', () => {
   const { box } = viewOf(countryCamera(320), { width: 320, height: 500 });
   assert.ok(boxContains(box, { lat: 48.4, lon: -124.7 }));
   assert.ok(boxContains(box, { lat: 44.8, lon: -67 }));
+});
+
+test('a place can be put part of the way down the screen', () => {
+  const place = under(20, 700);
+  const { x, y } = screenPoint(viewOf(cameraShowing(CLOSE, place, 0.3), SIZE), place);
+  assertNear(x, 20, 0.01);
+  assertNear(y, 234, 0.01);
 });

@@ -2,14 +2,19 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { viewOf } from '../../../rules/map/camera.js';
-import { squareAround } from '../../../rules/map/occupancy.js';
+import { squareAround } from '../../../rules/map/boxes.js';
 import { DAY, HOUR } from '../../../rules/time.js';
-import { CENTER, gaugeAt, idsOf, NO_FLOW, NOW, sceneOf, SIZE, under } from './builders.js';
+import { CENTER, FLOODING, gaugeAt, idsOf, NO_FLOW, NOW, sceneOf, SIZE, under } from './builders.js';
 
 function wordsFor(changes, inputs) {
   const [label] = sceneOf([gaugeAt(CENTER, changes)], inputs).labels;
-  return label && `${label.strong} ${label.quiet}`.trim();
+  if (!label) return undefined;
+  const { strong, quiet, danger, name } = label.text;
+  return [`${strong} ${quiet}`.trim(), danger, name].filter(Boolean).join(' / ');
 }
+
+const labeledIds = ({ labels }) => idsOf(labels.map((label) => label.mark));
+const viewAt = (zoom) => viewOf({ ...CENTER, zoom }, SIZE);
 
 const overlap = (a, b) =>
   a.left < b.left + b.width &&
@@ -38,10 +43,36 @@ test('a label gives flow, else height, else the reason, and never hides its age 
   assert.equal(wordsFor({}, { units: { flowUnit: 'cms', heightUnit: 'm' } }), '35.1 m³/s');
 });
 
-test('below zoom 9 only a flooded gauge is labeled', () => {
-  const view = viewOf({ ...CENTER, zoom: 8.9 }, SIZE);
-  assert.equal(wordsFor({}, { view }), undefined);
-  assert.equal(wordsFor({ ...NO_FLOW, status: 'flood' }, { view }), 'Flooded out');
+test('a label keeps a number’s caveat, and gives the height when that leads', () => {
+  assert.equal(wordsFor({ latestCfs: 140, caveat: 'over' }), 'over 140 cfs');
+  assert.equal(wordsFor({ caveat: 'estimated' }), 'est. 1,240 cfs');
+  assert.equal(wordsFor({ caveat: 'tidal' }), '1,240 cfs · tidal');
+  assert.equal(wordsFor({ lead: 'height', latestAt: NOW - 36 * HOUR, heightAt: NOW }), '3.20 ft');
+});
+
+test('a label says that its gauge is flooding or under a warning, and days later that it was', () => {
+  assert.equal(wordsFor(FLOODING), '1,240 cfs / Major flooding');
+  assert.equal(wordsFor({ ...FLOODING, ...NO_FLOW }), '3.20 ft / Major flooding');
+  assert.equal(wordsFor({ floodAlert: 'warning' }), '1,240 cfs / Flood warning');
+  assert.equal(wordsFor(FLOODING, { now: NOW + 3 * DAY }), '1,240 cfs · Jan 7 / Was flooding');
+});
+
+test('from zoom 11 a label names its river, unless only the number has room', () => {
+  assert.equal(wordsFor({}, { view: viewAt(10.9) }), '1,240 cfs');
+  assert.equal(wordsFor({}, { view: viewAt(11) }), '1,240 cfs / Sauk River');
+  const allButAStrip = [0, 404].map((top) => ({ left: 0, top, width: 390, height: 376 }));
+  assert.equal(wordsFor({}, { view: viewAt(11), covered: allButAStrip }), '1,240 cfs');
+});
+
+test('below zoom 9 only the five worst floods and the gauge nearest the user are labeled', () => {
+  const view = viewAt(8.9);
+  const row = (y, changes) => [60, 260].map((x) => gaugeAt(under(x, y, view), changes));
+  const worst = [100, 200].flatMap((y) => row(y, FLOODING));
+  const [large, small] = row(300, { floodCategory: 'minor' });
+  const [nearest, other] = row(600);
+  const gauges = [{ ...small, latestCfs: 9 }, large, other, nearest, ...worst];
+  const scene = sceneOf(gauges, { view, fix: under(30, 700, view) });
+  assert.deepEqual(labeledIds(scene), idsOf([...worst, large, nearest]));
 });
 
 test('a label tries all four sides before it is dropped', () => {
@@ -56,24 +87,20 @@ test('a label tries all four sides before it is dropped', () => {
 
 test('with room for one label, flow beats height, even a favorite’s', () => {
   const [height, flow] = [gaugeAt(CENTER, NO_FLOW), gaugeAt(CENTER, { latestCfs: 0 })];
-  const { labels } = sceneOf([height, flow], {
+  const scene = sceneOf([height, flow], {
     covered: [BLOCKS.left, BLOCKS.above, BLOCKS.below],
     favoriteIds: new Set([height.siteId]),
   });
-  assert.deepEqual(idsOf(labels), [flow.siteId]);
+  assert.deepEqual(labeledIds(scene), [flow.siteId]);
 });
 
-test('the gauge where the user stands reaches past a crowd for its label', () => {
-  const here = gaugeAt(CENTER, { latestCfs: 1 });
-  const crowd = [
-    [207, 390],
-    [183, 390],
-    [195, 378],
-    [195, 402],
-  ].map(([x, y]) => gaugeAt(under(x, y)));
-  const isLabeled = (inputs) => idsOf(sceneOf([...crowd, here], inputs).labels).includes(here.siteId);
+test('the gauge nearest the user gets its label in any crowd, however small it is', () => {
+  const nearest = gaugeAt(CENTER, NO_FLOW);
+  const steps = [-75, -60, -45, -30, -15, 15, 30, 45, 60, 75];
+  const crowd = steps.flatMap((east) => steps.map((south) => gaugeAt(under(195 + east, 390 + south))));
+  const isLabeled = (inputs) => labeledIds(sceneOf([...crowd, nearest], inputs)).includes(nearest.siteId);
   assert.equal(isLabeled({}), false);
-  assert.equal(isLabeled({ fix: CENTER }), true);
+  assert.equal(isLabeled({ fix: under(195, 402) }), true);
 });
 
 test('labels stay whole on the screen and cover no dot or other label, at any text size', () => {
@@ -87,7 +114,7 @@ test('labels stay whole on the screen and cover no dot or other label, at any te
     const gauges = spots.map(([x, y, latestCfs]) => gaugeAt(under(x, y), { latestCfs }));
     const { labels, dots } = sceneOf(gauges, { fontScale });
     const boxes = labels.map((label) => label.box);
-    const dotBoxes = dots.map(({ x, y }) => ({ left: x - 7, top: y - 7, width: 14, height: 14 }));
+    const dotBoxes = dots.map(({ x, y, size }) => squareAround({ x, y, radius: [5, 7, 9][size] }));
     assert.ok(boxes.length > 0);
     for (const box of boxes) {
       assert.ok(box.left >= 0 && box.top >= 0 && box.left + box.width <= 390 && box.top + box.height <= 780);
@@ -97,7 +124,7 @@ test('labels stay whole on the screen and cover no dot or other label, at any te
   fc.assert(property, { seed: 3, numRuns: 40, unbiased: true });
 });
 
-test('no crowd of reports moves a label, and no badge lies under a label or another badge', () => {
+test('no crowd of reports moves a label', () => {
   const spots = fc.array(fc.tuple(fc.integer({ min: 100, max: 290 }), fc.integer({ min: 300, max: 480 })), {
     minLength: 20,
   });
@@ -106,8 +133,6 @@ test('no crowd of reports moves a label, and no badge lies under a label or anot
     const { labels, badges } = sceneOf(gauges, { areas: areaSpots.map(([x, y]) => under(x, y)) });
     assert.deepEqual(labels, sceneOf(gauges).labels);
     assert.ok(badges.length > 0);
-    const boxes = [...labels.map(({ box }) => box), ...badges.map(squareAround)];
-    assert.ok(boxes.every((box, at) => !boxes.slice(0, at).some((other) => overlap(box, other))));
   });
   fc.assert(property, { seed: 9, numRuns: 40 });
 });

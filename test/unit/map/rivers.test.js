@@ -4,9 +4,7 @@ import * as fc from 'fast-check';
 import { screenPoint, viewOf } from '../../../rules/map/camera.js';
 import { buildRivers } from '../../../rules/map/rivers.js';
 import { DAY } from '../../../rules/time.js';
-import { CLOSE, gaugeAt, NO_FLOW, NOW, SIZE, under } from './builders.js';
-
-const coordsOf = (points) => points.map(([x, y]) => under(x, y)).flatMap(({ lat, lon }) => [lon, lat]);
+import { CLOSE, coordsOf, gaugeAt, NO_FLOW, NOW, SIZE, under } from './builders.js';
 
 /** A river that runs from right to left across the screen. */
 const riverAt = (y, changes) => ({
@@ -27,16 +25,16 @@ test('lines keep their downstream order, larger streams are wider, and far ones 
     riverAt(200, { order: 7 }),
     riverAt(-900),
   ]);
-  assert.equal(creek.path, 'M400 100l-100 0 -100 0 -100 0 -100 0');
+  assert.equal(creek.path, 'M4000 1000l-1000 0 -1000 0 -1000 0 -1000 0');
   assert.ok(river.width > creek.width);
   assert.deepEqual(others, []);
 });
 
-/** Where a path of one line ends. */
+/** Where a path of one line ends, in dp. */
 function endOf(path) {
   const numbers = path.match(/-?[\d.]+/g).map(Number);
   const sumOf = (parity) => numbers.reduce((sum, each, at) => (at % 2 === parity ? sum + each : sum), 0);
-  return { x: sumOf(0), y: sumOf(1) };
+  return { x: sumOf(0) / 10, y: sumOf(1) / 10 };
 }
 
 test('after any pans and zooms, a long river still ends where it should', () => {
@@ -76,6 +74,7 @@ test('a river takes its pace from its gauge', () => {
   assert.equal(paceWith({ flowClass: 'veryHigh' }), 'fast');
   assert.equal(paceWith({ flowClass: 'veryHigh', latestAt: NOW - 2 * DAY }), 'usual');
   assert.equal(paceWith({ ...NO_FLOW, status: 'flood' }), 'fast');
+  assert.equal(paceWith({ ...NO_FLOW, floodCategory: 'minor' }), 'fast');
   assert.equal(paceWith(NO_FLOW), 'usual');
   assert.equal(paceWith({ ...NO_FLOW, status: 'ice' }), 'still');
   assert.equal(paceWith({ ...NO_FLOW, status: 'dry' }), 'still');
@@ -95,9 +94,17 @@ test('each stretch follows the nearest gauge on its own river, and no other rive
   assert.deepEqual(
     strokes.map(({ pace, path }) => [pace, path]),
     [
-      ['still', 'M400 100l-100 0 -100 0'],
-      ['fast', 'M200 100l-100 0 -100 0'],
-      ['usual', 'M400 105l-100 0 -100 0 -100 0 -100 0'],
+      ['still', 'M4000 1000l-1000 0 -1000 0'],
+      ['fast', 'M2000 1000l-1000 0 -1000 0'],
+      ['usual', 'M4000 1050l-1000 0 -1000 0 -1000 0 -1000 0'],
     ],
   );
+});
+
+test('a straight reach is drawn across the screen though both its ends are far outside', () => {
+  const coords = coordsOf([
+    [-900, 300],
+    [1200, 400],
+  ]);
+  assert.equal(strokesOf([riverAt(0, { coords })])[0].dashedPath, 'M-9000 3000l21000 1000');
 });

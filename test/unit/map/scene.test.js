@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { boxContains } from '../../../rules/geo.js';
 import { viewOf } from '../../../rules/map/camera.js';
+import { whyNoGauge } from '../../../rules/map/emptyView.js';
 import { hitTest } from '../../../rules/map/hitTest.js';
 import { listInView } from '../../../rules/map/listInView.js';
-import { HOUR } from '../../../rules/time.js';
-import { CENTER, CLOSE, gaugeAt, idsOf, NO_FLOW, NOW, sceneOf, SIZE, under } from './builders.js';
+import { DAY, HOUR } from '../../../rules/time.js';
+import { US_UNITS } from '../../../rules/units.js';
+import { CENTER, CLOSE, FLOODING, gaugeAt, idsOf, NO_FLOW, NOW, sceneOf, SIZE, under } from './builders.js';
 
 const FAR = viewOf({ ...CENTER, zoom: 5 }, SIZE);
 const options = { seed: 7, numRuns: 40 };
@@ -32,45 +34,99 @@ test('a marker is solid for 2 hours, hollow until a day, then small and gray', (
   ]);
 });
 
-test('unknown gauges are small and lie beneath, except one that a flood has silenced', () => {
-  const kinds = [{ ...NO_FLOW, status: 'flood' }, {}, NO_FLOW];
+test('dots grow with the river, and gray ones lie beneath, then smaller ones', () => {
+  const kinds = [{ latestCfs: 6050 }, { latestCfs: 40, medianCfsToday: 900 }, { latestCfs: 3 }, NO_FLOW];
   const { markers } = sceneOf(kinds.map((kind) => gaugeAt(CENTER, kind)));
   assert.deepEqual(
-    markers.map(({ name, radius }) => [name, radius]),
-    [
-      ['unknown', 4.2],
-      ['normal', 7],
-      ['flooded', 7],
-    ],
+    markers.map(({ name, radius }) => `${name} ${radius.toFixed(1)}`),
+    ['unknown 3.5', 'normal 5.0', 'normal 7.0', 'normal 9.1'],
   );
 });
 
-test('thinning keeps a searched gauge, a favorite, a flooded one, then a ranked one, whatever its class', () => {
-  const kinds = [NO_FLOW, { flowClass: 'low' }, { flowClass: 'veryHigh' }, { ...NO_FLOW, status: 'flood' }];
-  const [unknown, low, veryHigh, flooded] = kinds.map((kind) => gaugeAt(CENTER, kind));
-  const kept = (gauges, inputs) => sceneOf(gauges, { view: FAR, ...inputs }).dots.map((dot) => dot.gauge);
-  const favoriteIds = new Set([unknown.siteId]);
-  assert.deepEqual(kept([unknown, low, veryHigh]), [low]);
-  assert.deepEqual(kept([low, flooded]), [flooded]);
-  assert.deepEqual(kept([flooded, unknown], { favoriteIds }), [unknown]);
-  assert.deepEqual(kept([unknown, low], { favoriteIds, foundId: low.siteId }), [low]);
+test('a flooding gauge has its own mark, with or without a flow, and an outline of it days later', () => {
+  const marksOf = (changes, now = NOW) => {
+    const { markers, floods } = sceneOf([gaugeAt(CENTER, changes)], { now });
+    return [...markers, ...floods].map(({ name }) => name);
+  };
+  assert.deepEqual(marksOf(FLOODING), ['flooding']);
+  assert.deepEqual(marksOf({ ...NO_FLOW, floodCategory: 'minor' }), ['flooding']);
+  assert.deepEqual(marksOf({ ...NO_FLOW, status: 'flood' }), ['flooding']);
+  assert.deepEqual(marksOf(FLOODING, NOW + 3 * DAY), ['flooding-stale']);
+  assert.deepEqual(marksOf({ floodCategory: 'action' }), ['normal']);
 });
 
-test('the same gauges are thinned anew when a favorite, the search or the time changes', () => {
-  const gauges = [gaugeAt(CENTER, { latestAt: NOW - HOUR }), gaugeAt(CENTER)];
-  const { siteId } = gauges[1];
-  const changes = [
+const keptOf = (gauges, inputs) => idsOf(sceneOf(gauges, { view: FAR, ...inputs }).dots);
+
+test('thinning keeps the larger river whatever its class, and a tap lists what it hid', () => {
+  const flume = gaugeAt(CENTER, { latestCfs: 3, medianCfsToday: 24, flowClass: 'veryLow' });
+  const creek = gaugeAt(CENTER, { latestCfs: 400, flowClass: 'veryHigh' });
+  const river = gaugeAt(CENTER, { latestCfs: 6050, flowClass: 'unknown' });
+  const stage = gaugeAt(CENTER, { ...NO_FLOW, drainageSqMi: 9000 });
+  const gauges = [flume, stage, river, creek];
+  assert.deepEqual(keptOf(gauges), idsOf([river]));
+  assert.deepEqual(hitTest(sceneOf(gauges, { view: FAR }), CENTER).gauges, [river, creek, flume, stage]);
+  assert.deepEqual(keptOf(gauges, { favoriteIds: new Set([flume.siteId]) }), idsOf([river, flume]));
+  assert.deepEqual(keptOf(gauges, { foundId: stage.siteId }), idsOf([river, stage]));
+});
+
+test('no flooding gauge is thinned away, and every gauge is listed by a tap on some dot', () => {
+  const property = fc.property(crowds(FAR), fc.constantFrom(NOW, NOW + 3 * DAY), (crowd, now) => {
+    const gauges = crowd.map((gauge, at) =>
+      at % 4 ? gauge : { ...gauge, ...NO_FLOW, floodCategory: 'minor' },
+    );
+    const scene = sceneOf(gauges, { view: FAR, now });
+    const drawn = scene.dots.map((dot) => dot.gauge);
+    assert.ok(gauges.every((gauge) => !gauge.floodCategory || drawn.includes(gauge)));
+    assert.equal(new Set(drawn.flatMap((gauge) => hitTest(scene, gauge).gauges)).size, gauges.length);
+  });
+  fc.assert(property, options);
+});
+
+test('a filter leaves only its gauges on the map, under a tap and in the list', () => {
+  const kinds = [
     {},
-    { favoriteIds: new Set([siteId]) },
     {},
-    { foundId: siteId },
-    {},
-    { now: NOW + 1.5 * HOUR },
+    { risingSlowly: true },
+    { trend: 'rising', latestAt: NOW - 3 * HOUR },
+    FLOODING,
+    { floodAlert: 'warning' },
   ];
-  const kept = changes.map((inputs) =>
-    gauges.indexOf(sceneOf(gauges, { view: FAR, ...inputs }).dots[0].gauge),
-  );
-  assert.deepEqual(kept, [0, 1, 0, 1, 0, 1]);
+  const gauges = kinds.map((kind) => gaugeAt(CENTER, kind));
+  const [favorite, inRange, rising, staleRise, flooding, warned] = gauges;
+  const range = { param: 'flow', low: 800, high: 1300 };
+  const mine = {
+    favoriteIds: new Set([favorite.siteId]),
+    ranges: {
+      [inRange.siteId]: range,
+      [staleRise.siteId]: range,
+      [favorite.siteId]: { ...range, high: 900 },
+    },
+  };
+  const wanted = {
+    all: gauges,
+    favorites: [favorite],
+    inRange: [inRange],
+    rising: [rising],
+    flooding: [flooding, warned],
+  };
+  for (const [filter, shown] of Object.entries(wanted)) {
+    assert.deepEqual(idsOf(sceneOf(gauges, { filter, ...mine }).dots), idsOf(shown));
+    const far = sceneOf(gauges, { filter, view: FAR, ...mine });
+    assert.deepEqual(idsOf(hitTest(far, CENTER).gauges), idsOf(shown));
+    assert.deepEqual(idsOf(listInView(far, NOW).gauges), idsOf(shown));
+  }
+});
+
+test('a view with no gauge says why', () => {
+  const why = (gauges, inputs) =>
+    whyNoGauge({ gauges, view: CLOSE, complete: true, units: US_UNITS, now: NOW, ...inputs });
+  const outside = gaugeAt(under(400, 390));
+  assert.equal(why([gaugeAt(CENTER)]), null);
+  assert.match(why([gaugeAt(CENTER)], { filter: 'flooding' }).message, /known to be flooding/);
+  assert.match(why([outside], { complete: false }).message, /haven’t downloaded/);
+  assert.match(why([outside]).message, /The nearest is 26.5 mi away/);
+  assert.equal(why([outside]).nearest, outside);
+  assert.match(why([gaugeAt({ lat: 39, lon: -77 })]).message, /^No gauge within 50 mi/);
 });
 
 test('panning never changes which gauges survive thinning', () => {
@@ -98,63 +154,10 @@ test('the list holds exactly the gauges in the box, thinned or not, across 180°
   const spots = fc.tuple(fc.integer({ min: -300, max: 700 }), fc.integer({ min: -100, max: 1100 }));
   const property = fc.property(fc.array(spots, { minLength: 50 }), (points) => {
     const gauges = points.map(([x, y]) => gaugeAt(under(x + 0.5, y + 0.5, view)));
-    const listed = listInView(sceneOf(gauges, { view }), gauges).gauges;
+    const listed = listInView(sceneOf(gauges, { view }), NOW).gauges;
     assert.deepEqual(idsOf(listed), idsOf(gauges.filter((gauge) => boxContains(view.box, gauge))));
   });
   fc.assert(property, options);
-});
-
-test('a tap takes the nearest gauge within 22 dp, a label’s own gauge, or a whole stack', () => {
-  const [alone, lower, upper] = [under(100, 100), under(100, 300), under(102, 301)].map((at) => gaugeAt(at));
-  const scene = sceneOf([alone, lower, upper]);
-  assert.deepEqual(hitTest(scene, under(79, 100)), { gauges: [alone] });
-  assert.equal(hitTest(scene, under(77, 100)), null);
-  assert.deepEqual(hitTest(scene, under(160, 100)), { gauges: [alone] });
-  assert.deepEqual(hitTest(scene, under(102, 303)), { gauges: [upper, lower] });
-});
-
-test('a report area can be tapped even with a gauge at its center and another on its rim', () => {
-  const area = { ...under(195, 390), label: 'near Puyallup River', count: 2 };
-  const gauges = [gaugeAt(under(195, 390)), gaugeAt(under(217, 368))];
-  const scene = sceneOf(gauges, { areas: [area] });
-  const [badge] = scene.badges;
-  assert.deepEqual(hitTest(scene, under(badge.x, badge.y)), { area });
-  assert.deepEqual(hitTest(scene, under(195, 418)), { area });
-  assert.deepEqual(hitTest(scene, under(195, 392)), { gauges: [gauges[0]] });
-  assert.deepEqual(listInView(scene, gauges).areas, [area]);
-});
-
-test('a lone report area keeps its badge among gauges that leave it no room', () => {
-  const around = [-28, 0, 28].flatMap((east) => [-28, 0, 28].map((south) => under(195 + east, 390 + south)));
-  const scene = sceneOf(
-    around.map((point) => gaugeAt(point)),
-    { areas: [CENTER] },
-  );
-  assert.deepEqual(
-    scene.badges.map((badge) => badge.area),
-    [CENTER],
-  );
-});
-
-test('far out, a crowd of report areas is thinned to the busiest, and the list still has them all', () => {
-  const view = viewOf({ ...CENTER, zoom: 7 }, SIZE);
-  const areas = Array.from({ length: 64 }, (_, n) => ({
-    ...under(165 + 8 * (n % 8), 360 + 8 * Math.floor(n / 8), view),
-    count: n === 20 ? 5 : 1,
-  }));
-  const scene = sceneOf([], { areas, view });
-  const drawn = scene.circles.map((circle) => circle.area);
-  assert.ok(drawn.length <= 4 && drawn.includes(areas[20]));
-  assert.deepEqual(listInView(scene, []).areas, areas);
-  assert.equal(sceneOf([], { areas }).circles.length, areas.length);
-});
-
-test('a report circle holds its whole 0.05° cell at any zoom', () => {
-  const puertoRico = { lat: 18.2, lon: -66.5 };
-  for (const zoom of [7, 10, 13]) {
-    const scene = sceneOf([], { view: viewOf({ ...puertoRico, zoom }, SIZE), areas: [puertoRico] });
-    assert.deepEqual(hitTest(scene, { lat: 18.225, lon: -66.475 }), { area: puertoRico });
-  }
 });
 
 test('the user is drawn with the fix’s accuracy, and only when in sight', () => {

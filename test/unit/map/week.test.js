@@ -9,16 +9,18 @@ import {
   joinWeeks,
   statesToPlay,
 } from '../../../rules/map/week.js';
+import { levelsOf } from '../../../rules/playback.js';
 import { HOUR } from '../../../rules/time.js';
 import { CENTER, CLOSE, gaugeAt, NOW, SIZE, under } from './builders.js';
 
 process.env.TZ = 'America/New_York';
 
-const playbackOf = ({ siteId }, start, classes, rising = '') => ({
+const playbackOf = ({ siteId }, start, classes, rising = '', levels = '') => ({
   start,
   siteIds: [siteId],
   classes: [classes.padEnd(168, '2')],
   rising: [rising.padEnd(168, '0')],
+  levels: [levels.padEnd(168, '0')],
 });
 
 const pathsOf = (layers) => Object.fromEntries(layers.map(({ name, path }) => [name, path]));
@@ -65,4 +67,23 @@ test('a week across the clock change has 168 steps and a 25-hour Sunday', () => 
   assert.deepEqual(days, ['Wed 6', 'Thu 24', 'Fri 24', 'Sat 24', 'Sun 25', 'Mon 24', 'Tue 24', 'Wed 17']);
   assert.equal(formatStepTime(start, 0), 'Wed, Oct 28 · 6 PM');
   assert.equal(formatStepTime(start, 167), 'Wed, Nov 4 · 4 PM');
+});
+
+test('a level runs from a week’s lowest to its peak, and a steady river’s ripples stay low', () => {
+  assert.equal(levelsOf('flow', [20_000, 60_000, 133_000, null, 108_000]), '03907');
+  assert.equal(levelsOf('flow', [1000, 1020, 990]), '010');
+  assert.equal(levelsOf('flow', [0, 0, 0]), '000');
+  assert.equal(levelsOf('height', [2, 2.1, 3]), '003');
+  assert.equal(levelsOf('height', [null, null]), '00');
+});
+
+test('a dot swells toward its own peak while its class stays the same', () => {
+  const gauge = gaugeAt(CENTER);
+  const week = joinWeeks([playbackOf(gauge, NOW, '44444', '', '05898')]);
+  const scene = buildWeekScene({ gauges: [gauge], week, view: CLOSE });
+  const [low, middle, high, peak, after] = [0, 1, 2, 3, 4].map(
+    (step) => frameAt(scene, step).markers[0].radius,
+  );
+  assert.ok(low < middle && middle < high && high < peak && after === high);
+  assert.ok(peak > 2.5 * low);
 });

@@ -1,10 +1,13 @@
 // The dashes are drawn once in each of a few positions, and the drawings fade into one another in turn.
 // That reads as steady motion, and costs no JavaScript and no repainting from frame to frame.
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
+import { LAYERS } from '../../../../rules/map/layers.js';
+import { RIVER_UNITS_PER_DP as DP } from '../../../../rules/map/riverTracer.js';
 import { useTheme } from '../../ui/theme.js';
+import { FollowMap } from '../motion.js';
 import { Layer } from './Layer.js';
 
 const PHASES = [0, 1, 2, 3];
@@ -34,35 +37,62 @@ const turnOf = (phase) => ({
 
 const PHASE_STYLES = PHASES.map((phase) => [StyleSheet.absoluteFill, turnOf(phase)]);
 
-function Dashes({ strokes, size, phase }) {
+const Dashes = memo(function Dashes({ rivers, phase }) {
   const { dash } = useTheme();
+  const strokes = rivers?.strokes.filter((stroke) => stroke.dashedPath !== '') ?? [];
+  if (strokes.length === 0) return null;
   return (
-    <Layer size={size} margin={0}>
-      {strokes.map(({ key, pace, width, dashedPath }) => (
-        <Path
-          key={key}
-          testID={`dashes-${pace}`}
-          d={dashedPath}
-          stroke={dash}
-          strokeWidth={0.4 + width * 0.35}
-          strokeLinecap="butt"
-          strokeLinejoin="bevel"
-          strokeDasharray={[DASH_SHARE * SPACING_DP[pace], (1 - DASH_SHARE) * SPACING_DP[pace]]}
-          strokeDashoffset={(1 - phase / PHASES.length) * SPACING_DP[pace]}
-        />
-      ))}
+    <Layer view={rivers.view} {...LAYERS.dashes} unitsPerDp={DP}>
+      {strokes.map(({ key, pace, width, dashedPath }) => {
+        const spacing = SPACING_DP[pace] * DP;
+        return (
+          <Path
+            key={key}
+            testID={`dashes-${pace}`}
+            d={dashedPath}
+            stroke={dash}
+            strokeWidth={(0.4 + width * 0.35) * DP}
+            strokeLinecap="butt"
+            strokeLinejoin="bevel"
+            strokeDasharray={[DASH_SHARE * spacing, (1 - DASH_SHARE) * spacing]}
+            strokeDashoffset={(1 - phase / PHASES.length) * spacing}
+          />
+        );
+      })}
     </Layer>
   );
+});
+
+/** The `value` of the frame before, and null in the first. */
+function useFrameBehind(value) {
+  const [behind, setBehind] = useState(null);
+  useEffect(() => {
+    if (value === behind) return;
+    const frame = requestAnimationFrame(() => setBehind(value));
+    return () => cancelAnimationFrame(frame);
+  }, [value, behind]);
+  return behind;
 }
 
-/** Dashes on every river that runs. They travel downstream while `moving`. */
-export const Current = memo(function Current({ rivers, size, moving }) {
-  const strokes = rivers.strokes.filter((stroke) => stroke.dashedPath !== '');
-  if (strokes.length === 0) return null;
-  if (!moving) return <Dashes strokes={strokes} size={size} phase={0} />;
-  return PHASES.map((phase) => (
+/** Painted in one frame, the four drawings would stall the map, so each waits for the one before. */
+function MovingDashes({ rivers }) {
+  const first = useFrameBehind(rivers);
+  const second = useFrameBehind(first);
+  const third = useFrameBehind(second);
+  const fourth = useFrameBehind(third);
+  return [first, second, third, fourth].map((drawn, phase) => (
     <Animated.View key={phase} testID="current-phase" style={PHASE_STYLES[phase]}>
-      <Dashes strokes={strokes} size={size} phase={phase} />
+      <Dashes rivers={drawn} phase={phase} />
     </Animated.View>
   ));
+}
+
+/** Dashes on every river that runs, hidden during a gesture. They travel downstream while `flowing`. */
+export const Current = memo(function Current({ rivers, flowing }) {
+  if (!rivers?.strokes.some((stroke) => stroke.dashedPath !== '')) return null;
+  return (
+    <FollowMap view={rivers.view} atRestOnly>
+      {flowing ? <MovingDashes rivers={rivers} /> : <Dashes rivers={rivers} phase={0} />}
+    </FollowMap>
+  );
 });

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { LABEL } from '../../../../rules/map/labels.js';
+import { flowClassOfMarker } from '../../../../rules/map/markers.js';
 import { FONTS } from '../../ui/fonts.js';
 import { makeStyles, useTheme } from '../../ui/theme.js';
 
@@ -17,50 +18,62 @@ const useStyles = makeStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: groundOf(theme),
   },
+  line: { textAlign: 'center', includeFontPadding: false },
+  // The label's width is an estimate, and a number or a warning must never wrap or be cut short by it.
+  whole: { marginHorizontal: -16 },
+  small: { fontSize: LABEL.quietSize, lineHeight: LABEL.lineHeight },
+  danger: { color: theme.danger, fontFamily: FONTS.strong },
   strong: {
-    // The label's width is an estimate, and a number must never wrap or lose a digit to it.
-    marginHorizontal: -16,
-    textAlign: 'center',
     color: theme.ink,
     fontFamily: FONTS.strong,
     fontSize: LABEL.strongSize,
     fontVariant: ['tabular-nums'],
-    includeFontPadding: false,
   },
   quiet: { color: theme.muted, fontFamily: FONTS.regular, fontSize: LABEL.quietSize },
 }));
 
-// A pan moves every label and changes none of their words.
-const Words = memo(function Words({ strong, quiet }) {
+/** Stems are stout and in their mark's color: a thin dark one would read as a minus sign. */
+export function LabelStems({ labels }) {
+  const theme = useTheme();
+  const paths = {};
+  for (const { mark, stem } of labels) {
+    const color = mark.spot ? theme.accent : (theme.flow[flowClassOfMarker(mark.marker)] ?? theme.floodMark);
+    paths[color] = (paths[color] ?? '') + stem;
+  }
+  return Object.entries(paths).map(([color, path]) => (
+    <Path key={color} d={path} stroke={color} strokeWidth={3} strokeLinecap="butt" />
+  ));
+}
+
+const Line = (props) => <Text maxFontSizeMultiplier={LABEL.maxFontScale} {...props} />;
+
+// A new fix, the clock or a report rebuilds the scene and changes hardly any label.
+const Label = memo(function Label({ testID, strong, quiet, danger, name, ...box }) {
   const styles = useStyles();
   return (
-    <Text maxFontSizeMultiplier={LABEL.maxFontScale} style={styles.strong}>
-      {strong}
-      {quiet !== '' && <Text style={styles.quiet}>{` ${quiet}`}</Text>}
-    </Text>
-  );
-});
-
-/** Stems are stout and in their dot's color: a thin dark one would read as a minus sign. */
-export const LabelStems = memo(function LabelStems({ stems }) {
-  const { flow } = useTheme();
-  return stems.map(({ name, flowClass, path }) => (
-    <Path key={name} d={path} stroke={flow[flowClass]} strokeWidth={3.5} strokeLinecap="butt" />
-  ));
-});
-
-// A new fix, the clock or a report rebuilds the scene and moves hardly any label.
-const Label = memo(function Label({ siteId, strong, quiet, left, top, width, height }) {
-  return (
-    <View testID={`label-${siteId}`} style={[useStyles().label, { left, top, width, height }]}>
-      <Words strong={strong} quiet={quiet} />
+    <View testID={testID} style={[styles.label, box]}>
+      {Boolean(strong) && (
+        <Line style={[styles.line, styles.whole, styles.strong]}>
+          {strong}
+          {Boolean(quiet) && <Text style={styles.quiet}>{` ${quiet}`}</Text>}
+        </Line>
+      )}
+      {Boolean(danger) && (
+        <Line style={[styles.line, styles.whole, styles.small, styles.danger]}>{danger}</Line>
+      )}
+      {Boolean(name) && (
+        <Line numberOfLines={1} style={[styles.line, styles.small, styles.quiet]}>
+          {name}
+        </Line>
+      )}
     </View>
   );
 });
 
 /** Ordinary text, because Android lays out SVG text a glyph at a time. */
-export const Labels = memo(function Labels({ labels }) {
-  return labels.map(({ gauge: { siteId }, strong, quiet, box }) => (
-    <Label key={siteId} siteId={siteId} strong={strong} quiet={quiet} {...box} />
-  ));
-});
+export function Labels({ labels }) {
+  return labels.map(({ mark: { gauge, spot }, text, box }) => {
+    const id = gauge ? `label-${gauge.siteId}` : `spot-label-${spot.id}`;
+    return <Label key={id} testID={id} {...text} {...box} />;
+  });
+}

@@ -11,7 +11,7 @@ const Dots = memo(function Dots({ path, radius, color, testID }) {
 /** Marker layers, each a disc of color on a halo, with a hole once its reading is stale. */
 export function Markers({ markers }) {
   const theme = useTheme();
-  return markers.map(({ name, key = name, flowClass, hollow, radius, path }) => (
+  return markers.map(({ key, name, flowClass, hollow, radius, path }) => (
     <Fragment key={key}>
       <Dots path={path} radius={radius + haloOf(radius)} color={theme.card} />
       <Dots path={path} radius={radius} color={theme.flow[flowClass]} testID={`markers-${name}`} />
@@ -23,7 +23,7 @@ export function Markers({ markers }) {
 /** Rings around marker layers. Drawn beneath them, so that a ring never hides a neighbor's color. */
 export function Rings({ rings }) {
   const theme = useTheme();
-  return rings.map(({ name, key = name, radius, path }) => (
+  return rings.map(({ key, radius, path }) => (
     <Dots
       key={key}
       path={path}
@@ -31,5 +31,23 @@ export function Rings({ rings }) {
       color={theme.ink}
       testID="rising-rings"
     />
+  ));
+}
+
+/** Flood layers: warning triangles, in outline once the flood is only the last thing known. */
+export function FloodMarks({ floods }) {
+  const { card, floodMark, onFloodMark } = useTheme();
+  return floods.map(({ name, hollow, radius, path, signPath }) => (
+    <Fragment key={name}>
+      <Path d={path} stroke={card} strokeWidth={radius / 5 + 2 * haloOf(radius)} />
+      <Path
+        testID={`marks-${name}`}
+        d={path}
+        fill={hollow ? card : floodMark}
+        stroke={floodMark}
+        strokeWidth={radius / 5}
+      />
+      <Path d={signPath} stroke={hollow ? floodMark : onFloodMark} strokeWidth={radius / 4.5} />
+    </Fragment>
   ));
 }

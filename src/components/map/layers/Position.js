@@ -27,7 +27,7 @@ const discAt = ({ x, y }, radius) => ({
 export function Position({ position, gaugeRadius }) {
   const styles = useStyles();
   // Wider than a gauge, so that it shows from beneath one.
-  const radius = gaugeRadius + 6;
+  const radius = gaugeRadius + 5;
   return (
     <>
       <View style={[styles.glow, discAt(position, Math.max(1.7 * radius, position.accuracyRadius))]} />

@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { nearbyReach } from '../../../rules/gauges/nearby.js';
+import { SMALL_CREEK_BELOW_CFS } from '../../../rules/gauges/riverSize.js';
+import { distanceMeters } from '../../../rules/geo.js';
+import { formatMeasure } from '../../../rules/units.js';
+import { CardRow } from '../ui/CardRow.js';
+import { List } from '../ui/List.js';
+import { Text } from '../ui/Text.js';
+import { MARGIN } from '../ui/theme.js';
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN },
+  heading: { paddingTop: 16, paddingBottom: 8 },
+  firstHeading: { paddingTop: 0 },
+  note: { paddingTop: 12 },
+});
+
+export const noneFlowing = ({ leftOut }, units) =>
+  `${leftOut > 0 ? 'Only small creeks are flowing' : 'No flowing gauges'} within ${nearbyReach(units)}`;
+
+export function leftOutNote({ leftOut }, units) {
+  const limit = formatMeasure('flow', SMALL_CREEK_BELOW_CFS, units);
+  return `${leftOut === 1 ? '1 small creek' : `${leftOut} small creeks`}, under ${limit}, left out.`;
+}
+
+/** The flowing gauges have a heading only when danger comes before them. */
+function itemsOf({ danger, flowing }) {
+  const rows = (gauges) => gauges.map((gauge, index) => ({ gauge, index, count: gauges.length }));
+  const section = (heading, color, gauges) =>
+    gauges.length > 0 ? [{ heading, color }, ...rows(gauges)] : [];
+  if (danger.length === 0) return rows(flowing);
+  return [...section('Floods and warnings', 'danger', danger), ...section('Also flowing', 'ink', flowing)];
+}
+
+/** What `nearbyLists` gives, as one scrolling list. `renderRow` takes a GaugeRow's props. Others go to the List. */
+export function NearbyRows({ lists, from, units, now, onPress, renderRow, ...listProps }) {
+  function renderItem({ item: { heading, color, gauge, ...place }, index }) {
+    return heading ? (
+      <Text variant="heading" color={color} style={[styles.heading, index === 0 && styles.firstHeading]}>
+        {heading}
+      </Text>
+    ) : (
+      <CardRow {...place}>
+        {renderRow({ gauge, meters: distanceMeters(from, gauge), units, now, onPress })}
+      </CardRow>
+    );
+  }
+
+  return (
+    <List
+      data={itemsOf(lists)}
+      keyExtractor={({ heading, gauge }) => heading ?? gauge.siteId}
+      getItemType={({ heading }) => (heading ? 'heading' : 'gauge')}
+      renderItem={renderItem}
+      contentContainerStyle={styles.content}
+      ListFooterComponent={
+        lists.leftOut > 0 ? (
+          <Text variant="caption" color="muted" center style={styles.note}>
+            {leftOutNote(lists, units)}
+          </Text>
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+}
