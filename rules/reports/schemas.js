@@ -56,3 +56,8 @@ export const reportListSchema = z.object({
   reports: z.array(reportSchema),
   truncated: z.boolean().default(false),
 });
+
+/** Every area in a box that has reports. */
+export const reportAreasSchema = z.object({
+  areas: z.array(z.object({ areaLat: z.number(), areaLon: z.number(), count: z.int(), newestAt: wireTime })),
+});

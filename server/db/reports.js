@@ -32,17 +32,17 @@ const toReport = (row) => ({
   ...toPost(row),
 });
 
+const SHOWN = 'reports WHERE created_at >= $1 AND flag_count < $2';
+
+const inBox = ([west, , east]) =>
+  `${west <= east ? 'area_lon BETWEEN $3 AND $5' : '(area_lon >= $3 OR area_lon <= $5)'} AND area_lat BETWEEN $4 AND $6`;
+
 const shownWhere = (where, values, { since, limit }) => ({
-  text: `SELECT * FROM reports WHERE created_at >= $1 AND flag_count < $2 AND ${where}
-         ORDER BY created_at DESC, id LIMIT $3`,
-  values: [new Date(since), FLAGS_TO_HIDE, limit, ...values],
+  text: `SELECT * FROM ${SHOWN} AND ${where} ORDER BY created_at DESC, id LIMIT $${values.length + 3}`,
+  values: [new Date(since), FLAGS_TO_HIDE, ...values, limit],
 });
 
-function shownInBox(box, range) {
-  const [west, , east] = box;
-  const longitudes = west <= east ? 'area_lon BETWEEN $4 AND $6' : '(area_lon >= $4 OR area_lon <= $6)';
-  return shownWhere(`${longitudes} AND area_lat BETWEEN $5 AND $7`, box, range);
-}
+const shownInBox = (box, range) => shownWhere(inBox(box), box, range);
 
 const list = async (db, query) => (await db.query(query)).rows.map(toReport);
 
@@ -70,8 +70,18 @@ export const createReportStore = (db) => ({
     return rows.map(toPost);
   },
 
-  listForSite: (siteId, range) => list(db, shownWhere('site_id = $4', [siteId], range)),
+  listForSite: (siteId, range) => list(db, shownWhere('site_id = $3', [siteId], range)),
   listInBox: (box, range) => list(db, shownInBox(box, range)),
+
+  /** `{areaLat, areaLon, count, newestAt}` for every area in the box that has a report. */
+  async areasInBox(box, { since }) {
+    const { rows } = await db.query(
+      `SELECT area_lat AS "areaLat", area_lon AS "areaLon", count(*)::int, max(created_at) AS "newestAt"
+       FROM ${SHOWN} AND ${inBox(box)} GROUP BY 1, 2 ORDER BY 1, 2`,
+      [new Date(since), FLAGS_TO_HIDE, ...box],
+    );
+    return rows.map((area) => ({ ...area, newestAt: area.newestAt.getTime() }));
+  },
 
   /** Changes whenever `listInBox` would, and costs far less to read. */
   async versionOfBox(box, range) {

@@ -9,6 +9,7 @@ import { sendAnswer, sendJson } from './send.js';
 const KEY_HEADER = 'X-Author-Key';
 
 const keyHeader = z.object({ [KEY_HEADER]: uuidSchema });
+const areasQuery = z.object({ bbox: bboxParam });
 const listQuery = z
   .object({ siteId: siteIdSchema.optional(), bbox: bboxParam.optional() })
   .refine(({ siteId, bbox }) => !siteId !== !bbox, 'needs either siteId or bbox');
@@ -19,6 +20,10 @@ export function reportsRoutes(router, { domain: { reports }, limits }) {
   router.get('/reports', async (req, res) => {
     const { siteId, bbox } = parse(listQuery, req.query);
     sendAnswer(req, res, await (siteId ? reports.listForSite(siteId) : reports.listInBox(bbox)));
+  });
+
+  router.get('/reports/areas', async (req, res) => {
+    sendAnswer(req, res, await reports.areasInBox(parse(areasQuery, req.query).bbox));
   });
 
   router.post('/reports', jsonBody, async (req, res) => {

@@ -26,6 +26,16 @@ export function createMemoryStore() {
     versionOfBox: (box, range) => JSON.stringify(store.listInBox(box, range)),
     remove: (id) => reports.delete(id),
 
+    areasInBox(box, { since }) {
+      const areas = new Map();
+      for (const { areaLat, areaLon, createdAt } of store.listInBox(box, { since })) {
+        const key = `${areaLat},${areaLon}`;
+        if (!areas.has(key)) areas.set(key, { areaLat, areaLon, count: 0, newestAt: createdAt });
+        areas.get(key).count++;
+      }
+      return [...areas.values()];
+    },
+
     insert(report) {
       if (posts.has(report.id)) return false;
       posts.set(report.id, report);

@@ -72,6 +72,15 @@ export function createReports({ pool, now, responseCache, gauges, store = create
         build: async () => toList(await store.listInBox(box, liveRange())),
       }),
 
+    areasInBox: (box) =>
+      responseCache.get(`reportAreas:${box}`, {
+        localWrites: writes,
+        async build() {
+          const areas = await store.areasInBox(box, liveRange());
+          return { areas: areas.map((area) => ({ ...area, newestAt: toIso(area.newestAt) })) };
+        },
+      }),
+
     /** For weather that came after its report was sent. It never replaces any. */
     async addWeather(reportId, authorKey, weather) {
       const { id } = await findOwn(reportId, authorKey);

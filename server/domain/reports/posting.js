@@ -3,6 +3,7 @@ import { seenAt } from '../../../rules/reports/delay.js';
 import { LIMIT_WORDS, limitOnPosting } from '../../../rules/reports/limits.js';
 import { readingsAtPosting } from '../../../rules/reports/rise.js';
 import { Problem } from '../../lib/errors.js';
+import { isFromFuture } from '../../lib/freshness.js';
 import { placeOf } from './place.js';
 
 const idTaken = () => new Problem('badInput', 'id belongs to another report.');
@@ -18,7 +19,8 @@ async function findResent(store, id, authorHash) {
 }
 
 function checkLimits(draft, posts, now) {
-  const limit = limitOnPosting(draft, posts, now);
+  const counted = posts.filter(({ createdAt }) => !isFromFuture(createdAt, now));
+  const limit = limitOnPosting(draft, counted, now);
   if (limit) throw new Problem('reportLimit', LIMIT_WORDS[limit.kind], { retryAfterMs: limit.retryAt - now });
 }
 

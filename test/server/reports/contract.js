@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { fullName } from '../../../rules/gauges/names/index.js';
 import { reportListSchema } from '../../../rules/reports/schemas.js';
 import { DAY, HOUR, MINUTE, toIso } from '../../../rules/time.js';
-import { countStatuses, createInstall, draftAt } from './install.js';
+import { call, countStatuses, createInstall, draftAt } from './install.js';
 
 const WEATHER = { tempC: 11.1, condition: 'light rain', windKph: 14.5, precipMm: 0.4 };
 
@@ -114,6 +114,17 @@ export function testReportsContract(name, { url, world, clock }) {
     assert.equal((await me.post(draft)).status, 404);
     assert.equal((await me.post(draftAt(place))).status, 429);
     assert.deepEqual(await idsIn('-111,44,-110,45'), []);
+  });
+
+  check('areas count the reports that are shown, and name the newest', async () => {
+    const postAt = async (lon) => (await createInstall(url).post(draftAt({ lat: 41, lon }))).body;
+    const [hidden] = [await postAt(-101), await postAt(-101), await postAt(-103)];
+    clock.advance(MINUTE);
+    const { createdAt } = await postAt(-101);
+    for (let flags = 0; flags < 3; flags++) await createInstall(url).flag(hidden.id);
+    const { body } = await call(`${url}/reports/areas?bbox=-102,40,-100,42`);
+    assert.deepEqual(body.areas, [{ areaLat: 41, areaLon: -101, count: 2, newestAt: createdAt }]);
+    assert.equal((await call(`${url}/reports/areas`)).body.error.message, 'bbox is required.');
   });
 
   check('it takes three installs to hide a report', async (me) => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { sampleReports, storeReports } from '../../../dev/server/reports/sampleReports.js';
-import { reportListSchema } from '../../../rules/reports/schemas.js';
+import { reportAreasSchema, reportListSchema } from '../../../rules/reports/schemas.js';
 import { startStack } from '../../support/stack.js';
 import { call, countStatuses, createInstall, draftAt } from './install.js';
 
@@ -34,6 +34,22 @@ test('one post sent 50 times at once gets the same report every time', async (t)
   assert.deepEqual(countStatuses(answers), { 200: 49, 201: 1 });
   for (const { body } of answers) assert.deepEqual(body, answers[0].body);
   assert.equal((await rowsOf('reports')).length, 1);
+});
+
+test('600 reports at one gauge hide no other area from the map', async (t) => {
+  t.after(emptyTables);
+  await stack.pool.query(
+    `INSERT INTO reports (id, author_hash, area_lat, area_lon, area_label, debris, crowds, wadeable, created_at)
+     SELECT gen_random_uuid(), '', 40, -100 + least(n, 36) * 0.25, '', true, false, false, now() + (n - 999) * interval '1 s'
+     FROM generate_series(0, 635) n`,
+  );
+  const { areas } = reportAreasSchema.parse(
+    (await call(`${stack.url}/reports/areas?bbox=-100,39,-90,41`)).body,
+  );
+  assert.deepEqual(
+    areas.map(({ count }) => count),
+    [...Array(36).fill(1), 600],
+  );
 });
 
 test('flags that race a deletion never fail', async (t) => {
