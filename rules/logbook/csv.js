@@ -2,9 +2,10 @@ import Papa from 'papaparse';
 import { fullName } from '../gauges/names/index.js';
 import { formatWeather } from '../reports/weather.js';
 import { chosenWords } from '../reports/words.js';
-import { MINUTE, toIso } from '../time.js';
+import { wallClock } from '../timeText.js';
 import { measureParts, MEASURES } from '../units.js';
 import { kindWords } from './text.js';
+import { zoneOf } from './zones.js';
 
 // Without it, Excel does not read the file as UTF-8.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -12,10 +13,10 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // Papa's own pattern misses a formula that has a line break after it or a space before it.
 const FORMULA = /^\s*[=+\-@]|^[\t\r]/;
 
-const localIso = (time) => toIso(time - new Date(time).getTimezoneOffset() * MINUTE);
+const localIso = (entry) => wallClock(Date.parse(entry.at), zoneOf(entry)).toISOString();
 
 /** "2027-01-07" in the phone's zone. */
-export const localDate = (time) => localIso(time).slice(0, 10);
+export const localDate = (time) => wallClock(time).toISOString().slice(0, 10);
 
 // A spreadsheet drops the zero of 01646500, quoted or not. USGS's own long form of the id stays text.
 const siteText = (siteId) => (/^\d/.test(siteId) ? `USGS-${siteId}` : siteId);
@@ -32,8 +33,8 @@ function measureColumn(title, param, field, units) {
 const weatherText = (weather, units) => `Air ${formatWeather(weather, units)}`;
 
 const columnsIn = (units) => [
-  ['Date', ({ at }) => localDate(Date.parse(at))],
-  ['Time', ({ at }) => localIso(Date.parse(at)).slice(11, 16)],
+  ['Date', (entry) => localIso(entry).slice(0, 10)],
+  ['Time', (entry) => localIso(entry).slice(11, 16)],
   ['Place', ({ siteId, gaugeName }) => (siteId && gaugeName ? fullName(gaugeName) : gaugeName)],
   ['Site', ({ siteId }) => siteId && siteText(siteId)],
   measureColumn('Flow', 'flow', 'cfs', units),
@@ -46,7 +47,7 @@ const columnsIn = (units) => [
   ['Time (UTC)', ({ at }) => at],
 ];
 
-/** The logbook for a spreadsheet, in the user's units and the phone's zone. */
+/** The logbook for a spreadsheet, in the user's units and each gauge's zone. */
 export function writeCsv(entries, units) {
   const columns = columnsIn(units);
   const titles = columns.map(([title]) => title);

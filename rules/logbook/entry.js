@@ -1,5 +1,6 @@
 // A logbook entry, as stored on the phone and in a backup. Every later release must read this shape.
 import { z } from 'zod';
+import { surelyExpiredAt } from '../reports/expiry.js';
 import { weatherSchema } from '../reports/weather.js';
 import { NO_WORDS, wordsSchema } from '../reports/words.js';
 import { siteIdSchema } from '../schemas.js';
@@ -10,13 +11,16 @@ export const RATINGS = [1, 2, 3, 4, 5];
 /** In code points, so that a fish emoji is one character and not two. */
 export const noteLength = (note) => [...note].length;
 
-const fitsNote = (note) => note.length <= NOTE_LIMIT || noteLength(note) <= NOTE_LIMIT;
+// A code point is one or two units long, so only a note between those lengths has to be counted.
+const fitsNote = (note) =>
+  note.length <= NOTE_LIMIT || (note.length <= 2 * NOTE_LIMIT && noteLength(note) <= NOTE_LIMIT);
 
 // Always as `toISOString` writes it, so that times sort as text.
 const storedTime = z.iso.datetime({ precision: 3 });
 
 /**
  * `gaugeName` is the gauge's name as the server gives it, or the river's where there is no gauge.
+ * `timeZone` is the gauge's, in which `at` is typed and shown.
  * `cfs` and `heightFt` are the snapshot for `at`; once `snapshotFinal`, no better one is looked for.
  */
 export const entrySchema = z.object({
@@ -24,6 +28,7 @@ export const entrySchema = z.object({
   kind: z.enum(['visit', 'report']),
   siteId: siteIdSchema.nullable(),
   gaugeName: z.string().max(500).nullable(),
+  timeZone: z.string().max(64).nullable().default(null),
   at: storedTime,
   cfs: z.number().nullable(),
   heightFt: z.number().nullable(),
@@ -33,7 +38,7 @@ export const entrySchema = z.object({
   words: wordsSchema,
   weather: weatherSchema.nullable(),
   reportId: z.guid().nullable(),
-  sharing: z.enum(['private', 'waiting', 'shared', 'notShared']),
+  sharing: z.enum(['private', 'waiting', 'shared', 'notShared', 'unconfirmed']),
   createdAt: storedTime,
   updatedAt: storedTime,
 });
@@ -42,6 +47,7 @@ export const BLANK_ENTRY = {
   kind: 'visit',
   siteId: null,
   gaugeName: null,
+  timeZone: null,
   cfs: null,
   heightFt: null,
   snapshotFinal: false,
@@ -53,8 +59,11 @@ export const BLANK_ENTRY = {
   sharing: 'private',
 };
 
-/** Whether the server has a copy of this entry's report, or may be about to. */
-export const mayBeShared = ({ sharing }) => sharing === 'waiting' || sharing === 'shared';
+/** Whether others can have read this entry's report, or may be about to. */
+export const mayBeShared = ({ sharing }) => ['waiting', 'shared', 'unconfirmed'].includes(sharing);
+
+export const mayBePublic = (entry, now) =>
+  mayBeShared(entry) && entry.reportId !== null && now < surelyExpiredAt(entry.at);
 
 const descending = (a, b) => Number(a < b) - Number(a > b);
 

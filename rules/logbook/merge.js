@@ -1,9 +1,9 @@
 // How a backup joins what is on the phone: nothing is deleted, and nothing comes twice.
 
-// The phone knows best how its report fared. A backup has no outbox, so nothing would send a waiting one.
+// The phone knows best how its report fared. One that was waiting at the backup may have been sent since.
 function sharingOf(restored, kept) {
   if (kept) return kept.sharing;
-  return restored.sharing === 'waiting' ? 'notShared' : restored.sharing;
+  return restored.sharing === 'waiting' ? 'unconfirmed' : restored.sharing;
 }
 
 /** The entries to save: those that the phone lacks, and later edits of those that it has. */

@@ -1,4 +1,6 @@
 import { displayName } from '../gauges/names/index.js';
+import { surelyExpiredAt } from '../reports/expiry.js';
+import { formatMoment } from '../timeText.js';
 import { formatNumber } from '../units.js';
 
 const SHARING_WORDS = {
@@ -6,6 +8,7 @@ const SHARING_WORDS = {
   waiting: 'waiting to be shared',
   shared: 'shared report',
   notShared: 'not shared',
+  unconfirmed: 'may have been shared',
 };
 
 /** "1 entry" or "1,200 entries". */
@@ -16,8 +19,14 @@ export const countOfEntries = (count) => countOf(count, 'entry', 'entries');
 /** "a", "a and b" or "a, b and c". */
 export const listed = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 
-/** "visit", "shared report" and so on. */
-export const kindWords = (entry) => (entry.kind === 'report' ? SHARING_WORDS[entry.sharing] : 'visit');
+/** "visit", "shared report" and so on. With `now`, a report that may still be public says until when. */
+export function kindWords({ kind, sharing, at }, now = Infinity) {
+  if (kind !== 'report') return 'visit';
+  const mayBePublic = sharing === 'unconfirmed' && now < surelyExpiredAt(at);
+  return mayBePublic
+    ? `may be public until ${formatMoment(surelyExpiredAt(at), now)}`
+    : SHARING_WORDS[sharing];
+}
 
 /** `{river, place}`. Without a gauge, the name is a river's and is shown as it stands. */
 export function titleOf({ siteId, gaugeName }) {
@@ -31,3 +40,9 @@ export const measuresOf = ({ cfs, heightFt }) =>
     { param: 'flow', value: cfs },
     { param: 'height', value: heightFt },
   ].filter(({ value }) => value !== null);
+
+/** What a list says in place of the reading that an entry at a gauge lacks, or null. */
+export function missingReadingWords(entry) {
+  if (entry.siteId === null || measuresOf(entry).length > 0) return null;
+  return entry.snapshotFinal ? 'No reading' : 'Flow to come';
+}

@@ -1,11 +1,14 @@
 // The server's lists of reports, as this phone shows them.
 import { seenAt } from './delay.js';
-import { isShown } from './expiry.js';
-import { deadlineOf, wasShared } from './outbox.js';
+import { isExpired, isShown } from './expiry.js';
+import { deadlineOf, findAction, wasShared } from './outbox.js';
 import { reportSchema } from './schemas.js';
 
-const asWaitingReport = (post) => ({
+const lateWeather = (outbox, id) => findAction(outbox, 'weather', id)?.weather ?? null;
+
+const asWaitingReport = (post, outbox) => ({
   ...post.draft,
+  weather: post.draft.weather ?? lateWeather(outbox, post.draft.id),
   areaLabel: null,
   cfs: null,
   heightFt: null,
@@ -20,16 +23,18 @@ const asWaitingReport = (post) => ({
  * those that have since expired or that the user has flagged or deleted. Newest first.
  */
 export function reportsToShow({ reports, listedAt }, outbox, now) {
-  const hiddenIds = new Set(outbox.errands.map(({ id }) => id));
+  const hiddenIds = new Set(outbox.actions.filter(({ kind }) => kind !== 'weather').map(({ id }) => id));
   const sharedSince = outbox.shared
     .filter(({ at }) => Date.parse(at) >= listedAt)
     .map(({ report }) => reportSchema.parse(report));
   const shared = [...sharedSince, ...reports].map((report) => ({
     ...report,
+    weather: report.weather ?? lateWeather(outbox, report.id),
     isOwn: wasShared(outbox, report.id),
     waitingUntil: null,
   }));
-  const byId = new Map([...shared, ...outbox.posts.map(asWaitingReport)].map((each) => [each.id, each]));
+  const waiting = outbox.posts.map((post) => asWaitingReport(post, outbox));
+  const byId = new Map([...shared, ...waiting].map((each) => [each.id, each]));
   return [...byId.values()]
     .filter((report) => isShown(report, now) && !hiddenIds.has(report.id))
     .sort((a, b) => seenAt(b) - seenAt(a));
@@ -55,4 +60,13 @@ export function areasOf(reports) {
     label: labelOfArea(group),
     count: group.length,
   }));
+}
+
+/** `areas` from a list that was cut short, with the server's `counted` areas filled in. */
+export function withCountedAreas(areas, counted, now) {
+  const byCell = new Map(areas.map((area) => [`${area.lat},${area.lon}`, area]));
+  for (const { areaLat: lat, areaLon: lon, count, newestAt } of counted) {
+    if (!isExpired({ createdAt: newestAt }, now)) byCell.set(`${lat},${lon}`, { lat, lon, count });
+  }
+  return [...byCell.values()];
 }

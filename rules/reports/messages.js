@@ -4,6 +4,7 @@ import { MINUTE } from '../time.js';
 import { formatAge, formatMoment } from '../timeText.js';
 import { formatDistance, formatMeasure } from '../units.js';
 import { seenAt } from './delay.js';
+import { surelyExpiredAt } from './expiry.js';
 import { formatWeather } from './weather.js';
 import { wordLabel } from './words.js';
 
@@ -51,10 +52,10 @@ function tooFarWords({ meters }, units) {
   };
 }
 
-/** `{title, detail}` for what `standingOf` gave. */
-export function standingWords(standing, units) {
-  if (standing.kind === 'atWater') return atWaterWords(standing);
-  return standing.kind === 'tooFar' ? tooFarWords(standing, units) : OBSTACLES[standing.kind];
+/** `{title, detail}` for what `eligibilityOf` gave. */
+export function eligibilityWords(eligibility, units) {
+  if (eligibility.kind === 'atWater') return atWaterWords(eligibility);
+  return eligibility.kind === 'tooFar' ? tooFarWords(eligibility, units) : OBSTACLES[eligibility.kind];
 }
 
 // Rounded up, so that trying at the stated minute works.
@@ -68,6 +69,10 @@ const yourReport = (river) => (river ? `Your report from ${withArticle(river)}` 
 
 export const sharedLateWords = (river) => `${yourReport(river)} is now shared.`;
 
+/** For a deletion that the server has answered. */
+export const deletedWords = (river, { wasThere }) =>
+  `${yourReport(river)} ${wasThere ? 'is removed' : 'isn’t public'}.`;
+
 const DISCARD_REASONS = {
   expired: 'It couldn’t be sent within 30 minutes.',
   leftArea: 'You left the area before it could be sent.',
@@ -75,14 +80,33 @@ const DISCARD_REASONS = {
   rejected: 'The server didn’t accept it.',
 };
 
-/** `{title, detail}` for one of the outbox's notices. */
-export function discardWords({ reason, river, at, retryAt }, now) {
-  const sentences = [
-    DISCARD_REASONS[reason],
-    Date.parse(retryAt) > now && retryWords(Date.parse(retryAt), now),
-    `Your logbook still has it, from ${formatMoment(Date.parse(at), now)}.`,
-  ];
-  return { title: `${yourReport(river)} wasn’t shared`, detail: sentences.filter(Boolean).join(' ') };
+/** `{title, detail}` for one of the outbox's notices, by how its report's `deletion` stands. */
+export function noticeWords({ reason, river, at, retryAt }, deletion, now) {
+  const words = (verdict, ...sentences) => ({
+    title: `${yourReport(river)} ${verdict}`,
+    detail: sentences.filter(Boolean).join(' '),
+  });
+  const why = DISCARD_REASONS[reason];
+  const expiry = formatMoment(surelyExpiredAt(at), now);
+
+  if (deletion !== 'pending' && deletion !== 'refused') {
+    const retry = Date.parse(retryAt) > now && retryWords(Date.parse(retryAt), now);
+    return words(
+      'isn’t shared',
+      why,
+      retry,
+      `Your logbook still has it, from ${formatMoment(Date.parse(at), now)}.`,
+    );
+  }
+  if (now > surelyExpiredAt(at)) return words('has expired', why, `It may have been public until ${expiry}.`);
+  if (reason === 'otherInstall') {
+    const verdict = deletion === 'refused' ? 'is still public' : 'may still be public';
+    return words(verdict, `Only the install that posted it can remove it. It expires by ${expiry}.`);
+  }
+  const plan = `Creekword removes it when it is open with signal. Otherwise it expires by ${expiry}.`;
+  return why
+    ? words('may be public', 'It was sent, but no answer came.', plan)
+    : words('may still be public', plan);
 }
 
 function readingWords({ cfs, heightFt }, units) {

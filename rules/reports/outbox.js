@@ -7,47 +7,85 @@ import { QUEUE_LIFETIME } from './delay.js';
 import { REPORT_LIFETIME } from './expiry.js';
 import { limitOnPosting } from './limits.js';
 import { newReportSchema, reportSchema, uuidSchema } from './schemas.js';
+import { weatherSchema } from './weather.js';
 
 const LEFT_AREA_M = 5000;
 const REMEMBERED_FOR = REPORT_LIFETIME + HOUR;
 
 const time = z.iso.datetime();
+const river = z.string().nullable();
+
+// An action that is done has no `dueAt`. It stays, so that saved lists still follow it.
+const action = { id: uuidSchema, at: time, dueAt: time.nullable() };
+
+const actionSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('flag'), ...action }),
+  z.object({ kind: z.literal('weather'), ...action, weather: weatherSchema }),
+  // `sentAt` is that of a post that was never answered. A `refused` report is another install's.
+  z.object({
+    kind: z.literal('delete'),
+    ...action,
+    river,
+    madeAt: time,
+    sentAt: time.nullable(),
+    refused: z.boolean(),
+  }),
+]);
 
 export const outboxSchema = z.object({
-  // Posts on their way. `spot` is where Post was tapped, and never leaves the phone.
+  // Posts on their way. `spot` is where Post was tapped, and never leaves the phone. `sentAt` is saved before
+  // each try, so a post without one has surely not arrived.
   posts: z.array(
     z.object({
       draft: newReportSchema,
-      river: z.string().nullable(),
+      river,
       spot: z.object({ lat: z.number(), lon: z.number() }),
       at: time,
+      sentAt: time.nullable(),
     }),
   ),
   // Posts that arrived, deleted ones included, each with the server's answer.
   shared: z.array(z.object({ report: reportSchema.extend({ createdAt: time, expiresAt: time }), at: time })),
-  // Deletions and flags. One that is done has no `dueAt`, and stays to keep its report out of saved lists.
-  errands: z.array(
-    z.object({ kind: z.enum(['delete', 'flag']), id: uuidSchema, at: time, dueAt: time.nullable() }),
-  ),
-  // Discarded posts, until the user has been told.
+  actions: z.array(actionSchema),
+  // Discarded posts and deletions that did not go through, until the user has been told.
   notices: z.array(
     z.object({
       id: uuidSchema,
-      reason: z.enum(['expired', 'leftArea', 'rateLimited', 'rejected']),
-      river: z.string().nullable(),
+      reason: z.enum(['expired', 'leftArea', 'rateLimited', 'rejected', 'deleted', 'otherInstall']),
+      river,
       at: time,
       retryAt: time.nullable(),
     }),
   ),
 });
 
-export const EMPTY_OUTBOX = { posts: [], shared: [], errands: [], notices: [] };
+export const EMPTY_OUTBOX = { posts: [], shared: [], actions: [], notices: [] };
+
+export const OUTBOX_UPGRADES = {
+  // Version 1 did not record what had been sent, so any of its posts may have been.
+  1: ({ posts, errands, ...rest }) => ({
+    ...rest,
+    posts: posts.map((post) => ({ ...post, sentAt: post.at })),
+    actions: errands.map((each) => ({
+      ...each,
+      river: null,
+      madeAt: each.at,
+      sentAt: each.at,
+      refused: false,
+    })),
+  }),
+};
 
 export const findPost = ({ posts }, id) => posts.find((post) => post.draft.id === id) ?? null;
 
 export const wasShared = ({ shared }, id) => shared.some(({ report }) => report.id === id);
 
-const hasErrand = ({ errands }, kind, id) => errands.some((each) => each.kind === kind && each.id === id);
+export const findAction = ({ actions }, kind, id) =>
+  actions.find((each) => each.kind === kind && each.id === id) ?? null;
+
+/** Whether this install made a report. That of a restored logbook entry can be another's. */
+export const isOwnReport = (outbox, id) =>
+  Boolean(wasShared(outbox, id) || findPost(outbox, id) || findAction(outbox, 'delete', id)?.sentAt);
 
 export const deadlineOf = (post) => Date.parse(post.at) + QUEUE_LIFETIME;
 
@@ -69,19 +107,36 @@ export function limitOn(draft, { posts, shared }, now) {
   return limitOnPosting(draft, counted, now);
 }
 
+/** How a report's deletion stands: 'pending', 'refused', 'done', or null where none was needed. */
+export function deletionOf(outbox, id) {
+  const deletion = findAction(outbox, 'delete', id);
+  if (!deletion) return null;
+  if (deletion.dueAt !== null) return 'pending';
+  return deletion.refused ? 'refused' : 'done';
+}
+
+const SHARING_BY_DELETION = { pending: 'unconfirmed', refused: 'shared', done: 'notShared' };
+
 /** What a logbook entry's `sharing` should be. The outbox decides, and the logbook follows. */
 export function sharingOf({ sharing, reportId }, outbox) {
   if (sharing === 'private' || sharing === 'notShared') return sharing;
-  if (hasErrand(outbox, 'delete', reportId)) return 'notShared';
+  const deletion = deletionOf(outbox, reportId);
+  if (deletion) return SHARING_BY_DELETION[deletion];
   if (sharing === 'shared' || wasShared(outbox, reportId)) return 'shared';
-  return findPost(outbox, reportId) ? 'waiting' : 'notShared';
+  return findPost(outbox, reportId) ? 'waiting' : 'unconfirmed';
 }
 
 export const withPost = (outbox, post) => ({ ...outbox, posts: [...outbox.posts, post] });
 
-export const withoutPost = (outbox, id) => ({
+const withoutPost = (outbox, id) => ({
   ...outbox,
   posts: outbox.posts.filter((post) => post.draft.id !== id),
+});
+
+/** A null `sentAt` says that the post is known not to have arrived. */
+export const withSentAt = (outbox, id, sentAt) => ({
+  ...outbox,
+  posts: outbox.posts.map((post) => (post.draft.id === id ? { ...post, sentAt: toIso(sentAt) } : post)),
 });
 
 export const withShared = (outbox, report, now) => ({
@@ -89,27 +144,32 @@ export const withShared = (outbox, report, now) => ({
   shared: [...outbox.shared, { report, at: toIso(now) }],
 });
 
-export function withErrand(outbox, kind, id, now) {
-  if (hasErrand(outbox, kind, id)) return outbox;
-  return { ...outbox, errands: [...outbox.errands, { kind, id, at: toIso(now), dueAt: toIso(now) }] };
+/** `fields` are the action's `kind` and `id`, and those of its kind. It is due at once, and is added only once. */
+export function withAction(outbox, fields, now) {
+  if (findAction(outbox, fields.kind, fields.id)) return outbox;
+  return { ...outbox, actions: [...outbox.actions, { at: toIso(now), dueAt: toIso(now), ...fields }] };
 }
 
-/** A null `dueAt` marks the errand as done. */
-export const withErrandDue = (outbox, { kind, id }, dueAt) => ({
+export const withActionChanged = (outbox, { kind, id }, changes) => ({
   ...outbox,
-  errands: outbox.errands.map((each) =>
-    each.kind === kind && each.id === id ? { ...each, dueAt: toIso(dueAt) } : each,
+  actions: outbox.actions.map((each) =>
+    each.kind === kind && each.id === id ? { ...each, ...changes } : each,
   ),
 });
 
-/** Even a post that seems never to have left is deleted: it may have arrived, and only its answer been lost. */
-export const withWithdrawn = (outbox, id, now) => withErrand(withoutPost(outbox, id), 'delete', id, now);
-
-export function withDiscarded(outbox, id, { reason, retryAt = null }, now) {
+/** Takes a report back. A post that was sent is deleted too: it may have arrived, and only its answer been lost. */
+export function withWithdrawn(outbox, { id, river: name, at }, now) {
   const post = findPost(outbox, id);
-  if (!post) return outbox;
-  const notice = { id, reason, river: post.river, at: post.at, retryAt: toIso(retryAt) };
-  return { ...withWithdrawn(outbox, id, now), notices: [...outbox.notices, notice] };
+  const deletion = {
+    kind: 'delete',
+    id,
+    river: name,
+    madeAt: at,
+    sentAt: post?.sentAt ?? null,
+    refused: false,
+  };
+  const neverLeft = post?.sentAt === null;
+  return withAction(withoutPost(outbox, id), neverLeft ? { ...deletion, dueAt: null } : deletion, now);
 }
 
 export const withoutNotice = (outbox, id) => ({
@@ -117,9 +177,31 @@ export const withoutNotice = (outbox, id) => ({
   notices: outbox.notices.filter((notice) => notice.id !== id),
 });
 
-/** Forgets the reports that have expired on the server. */
+export const withNotice = (outbox, notice) => ({
+  ...outbox,
+  notices: [...withoutNotice(outbox, notice.id).notices, { retryAt: null, ...notice }],
+});
+
+export function withDiscarded(outbox, id, { reason, retryAt = null }, now) {
+  const post = findPost(outbox, id);
+  if (!post) return outbox;
+  const report = { id, river: post.river, at: post.at };
+  return withNotice(withWithdrawn(outbox, report, now), { ...report, reason, retryAt: toIso(retryAt) });
+}
+
+/** Records the server's last word on a deletion. A refusal gets a notice, and a success ends one about the wait. */
+export function withDeletionAnswered(outbox, deletion, refused) {
+  const { id, madeAt } = deletion;
+  const answered = withActionChanged(outbox, deletion, { dueAt: null, refused });
+  if (refused) return withNotice(answered, { id, river: deletion.river, at: madeAt, reason: 'otherInstall' });
+  const reason = outbox.notices.find((notice) => notice.id === id)?.reason;
+  return reason === 'deleted' || reason === 'otherInstall' ? withoutNotice(answered, id) : answered;
+}
+
+/** Forgets the reports that have expired on the server, but for those that the user has yet to hear of. */
 export function withoutExpired(outbox, now) {
   const isRecent = ({ at }) => now - Date.parse(at) <= REMEMBERED_FOR;
-  if (outbox.shared.every(isRecent) && outbox.errands.every(isRecent)) return outbox;
-  return { ...outbox, shared: outbox.shared.filter(isRecent), errands: outbox.errands.filter(isRecent) };
+  const isNeeded = (each) => isRecent(each) || outbox.notices.some(({ id }) => id === each.id);
+  if (outbox.shared.every(isRecent) && outbox.actions.every(isNeeded)) return outbox;
+  return { ...outbox, shared: outbox.shared.filter(isRecent), actions: outbox.actions.filter(isNeeded) };
 }

@@ -1,14 +1,20 @@
 // Each task resolves with `{title, message}` when there is something to tell, and otherwise with null.
 import { useMutation } from '@tanstack/react-query';
 import { BACKUP_LIMIT_BYTES, BackupError, readBackup, writeBackup } from '../../rules/logbook/backup.js';
+import { BACKUP_PARTS, countMembers, fitsPart } from '../../rules/logbook/backupParts.js';
 import { localDate, writeCsv } from '../../rules/logbook/csv.js';
-import { mergeFavorites, mergeRanges } from '../../rules/logbook/merge.js';
+import { fitsLogbook } from '../../rules/logbook/limits.js';
+import { entriesToRestore } from '../../rules/logbook/merge.js';
 import { countOf, countOfEntries, listed } from '../../rules/logbook/text.js';
+import { withZone } from '../../rules/logbook/zones.js';
+import { useGauges } from './gauges.js';
 import { useCore } from './services/context.js';
 import { SaveError } from './storage/userData.js';
 
+const PART_NAMES = Object.keys(BACKUP_PARTS);
+
 function leftOut(damagedIds, unreadableNames = []) {
-  const parts = unreadableNames.map((name) => `your ${name}`);
+  const parts = unreadableNames.map((name) => `your ${BACKUP_PARTS[name].noun}s`);
   if (damagedIds.length > 0) parts.unshift(countOfEntries(damagedIds.length));
   if (parts.length === 0) return null;
   return {
@@ -19,31 +25,23 @@ function leftOut(damagedIds, unreadableNames = []) {
 
 export async function backUp({ logbook, stores, clock, services }) {
   const { entries, damagedIds } = await logbook.read();
-  const favorites = stores.favorites.getState().value;
-  const ranges = stores.ranges.getState().value;
-  const text = writeBackup({ entries, favorites, ranges }, clock.now());
+  const parts = Object.fromEntries(PART_NAMES.map((name) => [name, stores[name].getState().value]));
+  const text = writeBackup({ entries, ...parts }, clock.now());
   await services.files.share({
     name: `creekword-backup-${localDate(clock.now())}.json`,
     mimeType: 'application/json',
     text,
   });
-
-  if (new TextEncoder().encode(text).length > BACKUP_LIMIT_BYTES) {
-    return {
-      title: 'Too large to restore',
-      message:
-        'The file has your whole logbook, but it is over 20 MB, which is more than Creekword can restore.',
-    };
-  }
-  return leftOut(
-    damagedIds,
-    ['favorites', 'ranges'].filter((name) => stores[name].getState().unreadable),
-  );
+  const unreadableNames = PART_NAMES.filter((name) => stores[name].getState().unreadable);
+  return leftOut(damagedIds, unreadableNames);
 }
 
-export async function exportCsv({ logbook, stores, clock, services }) {
+export async function exportCsv({ logbook, stores, clock, services, findGauge }) {
   const { entries, damagedIds } = await logbook.read();
-  const text = writeCsv(entries, stores.settings.getState().value);
+  const text = writeCsv(
+    entries.map((entry) => withZone(entry, findGauge)),
+    stores.settings.getState().value,
+  );
   await services.files.share({
     name: `creekword-logbook-${localDate(clock.now())}.csv`,
     mimeType: 'text/csv',
@@ -52,23 +50,28 @@ export async function exportCsv({ logbook, stores, clock, services }) {
   return leftOut(damagedIds);
 }
 
-/** Merges a list or a record into its store, and gives how many members that gained. */
-async function mergeInto(store, merge, inBackup) {
-  const sizeOf = (members) => Object.keys(members).length;
-  if (sizeOf(inBackup) === 0) return 0;
-  const before = sizeOf(store.getState().value);
-  return sizeOf(await store.update((onPhone) => merge(onPhone, inBackup))) - before;
+const partsIn = (backup) => PART_NAMES.filter((name) => countMembers(backup[name] ?? []) > 0);
+
+/** Two backups that each fit can be too much together, and the next backup could then not be restored. */
+async function checkRoom({ logbook, stores }, backup) {
+  const { entries } = await logbook.read();
+  const together = [...entries, ...entriesToRestore(entries, backup.entries)];
+  const merged = (name) => BACKUP_PARTS[name].merge(stores[name].getState().value, backup[name]);
+  const fits =
+    fitsLogbook([...new Map(together.map((entry) => [entry.id, entry])).values()]) &&
+    partsIn(backup).every((name) => fitsPart(name, merged(name)));
+  if (!fits) throw new BackupError('noRoom');
 }
 
 async function mergeBackup({ logbook, stores }, backup) {
   const entries = await logbook.restore(backup.entries);
-  const favorites = await mergeInto(stores.favorites, mergeFavorites, backup.favorites);
-  const ranges = await mergeInto(stores.ranges, mergeRanges, backup.ranges);
-  const gains = [
-    entries > 0 && countOfEntries(entries),
-    favorites > 0 && countOf(favorites, 'favorite'),
-    ranges > 0 && countOf(ranges, 'range'),
-  ].filter(Boolean);
+  const gains = entries > 0 ? [countOfEntries(entries)] : [];
+  for (const name of partsIn(backup)) {
+    const { merge, noun } = BACKUP_PARTS[name];
+    const before = countMembers(stores[name].getState().value);
+    const after = countMembers(await stores[name].update((onPhone) => merge(onPhone, backup[name])));
+    if (after > before) gains.push(countOf(after - before, noun));
+  }
   if (gains.length === 0)
     return { title: 'Nothing to restore', message: 'Everything in that backup is already on this phone.' };
   return { title: 'Backup restored', message: `Restored ${listed(gains)}.` };
@@ -79,6 +82,7 @@ export async function restore(core) {
   if (!file) return null;
   if (file.sizeBytes > BACKUP_LIMIT_BYTES) throw new BackupError('tooLarge');
   const backup = readBackup(await file.text());
+  await checkRoom(core, backup);
   try {
     return await mergeBackup(core, backup);
   } catch (error) {
@@ -110,7 +114,7 @@ async function outcomeOf({ perform, failure }, core) {
 
 /** `run(task)` starts one of TASKS, which is `running` until it has an `outcome` to show, or none. */
 export function useBackup() {
-  const core = useCore();
+  const core = { ...useCore(), findGauge: useGauges({ enabled: false }).find };
   const { mutate, isPending, variables, data, reset } = useMutation({
     mutationFn: (task) => outcomeOf(TASKS[task], core),
   });

@@ -14,10 +14,12 @@ import { readSaved, resourceQuery } from './resource.js';
 import { createTileQueue } from './rivers.js';
 import { isForeground, onForegroundChange } from './services/foreground.js';
 import { createCache } from './storage/cache.js';
+import { createDrafts } from './storage/drafts.js';
 import { createUserStores } from './storage/stores.js';
 import { createUserData } from './storage/userData.js';
 import { createPlans } from './sync/plans.js';
 import { createSync } from './sync/queue.js';
+import { createSaver } from './sync/saver.js';
 
 // The first screen has asked for what it needs by then, so that background work can yield to it.
 const SYNC_STARTS_AFTER = 2 * SECOND;
@@ -49,10 +51,12 @@ export function createCore(services) {
     ownReadings: createOwnReadings(queryClient),
     tileQueue: createTileQueue(),
     logbook: createLogbook({ userData, clock, newId: randomUUID }),
+    drafts: createDrafts(stores.drafts),
     newId: randomUUID,
     authorKey: () => stores.authorKey.update((key) => key ?? randomUUID()),
   };
-  return Object.assign(core, { outbox: createOutbox(core), sync: createSync(core, createPlans()) });
+  core.sync = createSync(core, createPlans());
+  return Object.assign(core, { outbox: createOutbox(core), saver: createSaver(core) });
 }
 
 /** Reads what the first screen needs. */
@@ -96,6 +100,7 @@ export function startCore(core) {
     clock.ticks.subscribe(doDueWork),
     logbook.subscribe(({ status }, before) => status !== before.status && flushOutbox()),
     ...[logbook, ...Object.values(stores)].map((store) => store.subscribe(sync.pass)),
+    locator.subscribe(({ fix }, before) => fix && !before.fix && sync.pass()),
     onForegroundChange((foreground) => {
       clock.tick();
       focusManager.setFocused(foreground);

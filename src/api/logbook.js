@@ -2,8 +2,10 @@ import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
-import { BLANK_ENTRY, entrySchema, mayBeShared, newestFirst } from '../../rules/logbook/entry.js';
+import { BLANK_ENTRY, entrySchema, mayBePublic, newestFirst } from '../../rules/logbook/entry.js';
+import { fitsLogbook } from '../../rules/logbook/limits.js';
 import { entriesToRestore } from '../../rules/logbook/merge.js';
+import { titleOf } from '../../rules/logbook/text.js';
 import { toIso } from '../../rules/time.js';
 import { useCore } from './services/context.js';
 import { SaveError } from './storage/userData.js';
@@ -46,8 +48,11 @@ export function createLogbook({ userData, clock, newId }) {
 
   async function save(fields) {
     const entry = entrySchema.parse(fields);
+    const entries = [entry, ...entriesBut(entry.id)];
+    if (!fitsLogbook(entries))
+      throw new SaveError('Your logbook is full. Back it up, then delete some entries.');
     await userData.write(PREFIX + entry.id, FORMAT, entry);
-    store.setState({ entries: [entry, ...entriesBut(entry.id)].sort(newestFirst) });
+    store.setState({ entries: entries.sort(newestFirst) });
     return entry;
   }
 
@@ -117,9 +122,15 @@ export function createLogbook({ userData, clock, newId }) {
 }
 
 /** The removal of a shared copy is queued first, so that none is left behind with no entry to delete it by. */
-export async function deleteEntry({ logbook, outbox }, id) {
+export async function deleteEntry({ logbook, outbox, clock }, id) {
   const entry = logbook.find(id);
-  if (entry && mayBeShared(entry)) await outbox.withdraw(entry);
+  if (entry && mayBePublic(entry, clock.now())) {
+    await outbox.withdraw({
+      id: entry.reportId,
+      river: entry.gaugeName && titleOf(entry).river,
+      at: entry.at,
+    });
+  }
   await logbook.remove(id);
 }
 

@@ -1,5 +1,5 @@
 import { boxContains } from '../../rules/geo.js';
-import { reportListSchema } from '../../rules/reports/schemas.js';
+import { reportAreasSchema, reportListSchema } from '../../rules/reports/schemas.js';
 import { WEATHER_TIMEOUT, weatherSchema } from '../../rules/reports/weather.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
 
@@ -21,6 +21,13 @@ export const boxReportsResource = (box, freshMs = 0) => ({
   schema: reportListSchema,
   freshMs,
   lagMs: 3 * SECOND,
+});
+
+export const reportAreasResource = (box) => ({
+  key: [...REPORTS_KEY, 'areas', box],
+  path: `/reports/areas?bbox=${box.join()}`,
+  schema: reportAreasSchema,
+  freshMs: 2 * MINUTE,
 });
 
 export const weatherResource = ({ lat, lon }) => ({

@@ -1,6 +1,9 @@
+import { useSavedAreas } from '../api/areas.js';
 import { useBackup } from '../api/backups.js';
+import { useNow } from '../api/device/hooks.js';
 import { useGoBack } from '../api/screens/navigation.js';
 import { APP_VERSION, useCache, useUnreadable } from '../api/screens/settings.js';
+import { useServices } from '../api/services/context.js';
 import { useSettings } from '../api/settings.js';
 import { BackupSettings } from '../components/logbook/BackupSettings.js';
 import { About } from '../components/settings/About.js';
@@ -22,8 +25,8 @@ export default function SettingsScreen() {
       <UnreadableNotice records={unreadable.records} onStartOver={unreadable.startOver} />
       <UnitSettings units={settings} onChange={change} />
       <BackupSettings {...useBackup()} />
-      <CacheSettings size={cache.size} onClear={cache.clear} />
-      <About version={APP_VERSION} />
+      <CacheSettings things={useSavedAreas()} now={useNow()} size={cache.size} onClear={cache.clear} />
+      <About version={APP_VERSION} privacyUrl={`${useServices().backend.baseUrl}/privacy`} />
     </Screen>
   );
 }

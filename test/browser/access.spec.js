@@ -59,7 +59,7 @@ test('axe finds nothing serious on any screen or sheet, light or dark', async ({
   await tap('Next');
   await tap('Next');
   await check('Look before you step in');
-  await tap('Allow location');
+  await tap('Continue');
 
   await page.getByTestId('report-badge').waitFor({ state: 'attached' });
   await check('Very high');

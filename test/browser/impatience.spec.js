@@ -1,5 +1,7 @@
+import { createInstall, draftAt } from '../server/reports/install.js';
 import { expect, test } from '../support/browser.js';
-import { BESIDE_THE_GAUGE, chip, post, reportCards, sheet } from '../support/reportScreens.js';
+import { POTOMAC } from '../support/potomac.js';
+import { BESIDE_THE_GAUGE, chip, DETAIL, post, reportCards, sheet } from '../support/reportScreens.js';
 import { button } from '../support/screens.js';
 
 test('a double tap presses once, the browser’s Back asks first, and a new report comes into view', async ({
@@ -24,4 +26,32 @@ test('a double tap presses once, the browser’s Back asks first, and a new repo
   await expect(chip(page, 'Wadeable')).toBeInViewport();
   await post(page, 'Muddy');
   await expect(reportCards(page)).toBeInViewport();
+});
+
+test('a second tap skips no panel and goes through no sheet, and a toast covers no control', async ({
+  page,
+  app,
+  stack,
+}) => {
+  await createInstall(stack.url).post(draftAt(POTOMAC));
+  await app.open({ fresh: true });
+  await button(page, 'Next').click();
+  await button(page, 'Next').dblclick();
+  await expect(page.getByText('Look before you step in')).toBeVisible();
+  await button(page, 'Not now').dblclick();
+  await expect(page.getByRole('tab', { name: 'Map' })).toHaveAttribute('aria-selected', 'true');
+
+  await app.restart(DETAIL);
+  await button(page, 'Flag this report').click();
+  await button(page, 'Cancel').dblclick({ position: { x: 30, y: 25 } });
+  await expect(page).toHaveURL(new RegExp(`${DETAIL}$`));
+  await button(page, 'Flag this report').click();
+  await button(page, 'Flag report').click();
+
+  const toast = await page.getByRole('status').filter({ hasText: 'Flagged' }).boundingBox();
+  const [back, postReport] = await Promise.all(
+    ['Back', 'Post report'].map((name) => button(page, name).boundingBox()),
+  );
+  expect(toast.y).toBeGreaterThan(back.y + back.height);
+  expect(toast.y + toast.height).toBeLessThan(postReport.y);
 });

@@ -82,6 +82,73 @@ test('the form loses nothing to leaving, a long paste or a failed save, and save
   await expect(page.getByTestId('entry')).toHaveText([/Short$/]);
 });
 
+test('an entry that is open twice loses no edit, and does not come back once deleted', async ({
+  page,
+  app,
+}) => {
+  const visit = entryWith({ ...POTOMAC, note: 'First', cfs: 900, snapshotFinal: true });
+  async function openTwice() {
+    await page.getByTestId('entry').click();
+    await button(page, 'Open this gauge').click();
+    await page.getByTestId('visits').getByRole('button').click();
+  }
+  await app.open({ path: '/logbook', stored: asStored([visit]) });
+
+  await openTwice();
+  await noteField(page).fill('Second');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('visits')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(noteField(page)).toHaveValue('Second');
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('entry')).toHaveAccessibleName(/4 stars, Second$/);
+
+  await openTwice();
+  await button(page, 'Delete entry').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Add to logbook')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Go back').click();
+  await expect(page.getByText('No entries yet')).toBeVisible();
+});
+
+test('a blank entry is refused, a half-written one outlives the app, and a saved one comes into view', async ({
+  page,
+  app,
+}) => {
+  const entries = Array.from({ length: 60 }, (_, days) =>
+    entryWith({ at: toIso(daysAgo(days + 1)), note: `Trip ${days}` }),
+  );
+  await app.open({ path: '/logbook', stored: asStored(entries), offline: true });
+  await button(page, 'New entry').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Add a gauge, a rating or a note first.')).toBeVisible();
+
+  await setTime(page, daysAgo(45) + HOUR);
+  await noteField(page).fill('Two steelhead, and then');
+  await expect.poll(async () => JSON.stringify(await app.storage.read('user:drafts'))).toContain('and then');
+  await app.restart('/logbook');
+  await button(page, 'Finish your unsaved entry').click();
+  await expect(noteField(page)).toHaveValue('Two steelhead, and then');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('entry').filter({ hasText: 'Two steelhead' })).toBeInViewport({ ratio: 1 });
+  expect(await app.storage.read('user:drafts')).toEqual({});
+});
+
+test.describe('on a phone in Seattle', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a time at a Maryland gauge is typed and shown in Eastern time', async ({ page, app, stack }) => {
+    await app.open({ path: `/entry/new?siteId=${POTOMAC.siteId}` });
+    await expect(page.getByText(/^At the gauge \(E[SD]T\)$/)).toBeVisible();
+    await setTime(page, daysAgo(5));
+    await expect(page.getByTestId('snapshot')).toContainText(flowAt(stack, POTOMAC.siteId, daysAgo(5)));
+    await button(page, 'Save').click();
+    await expect(page.getByTestId('entry')).toContainText(/11:00 AM EST|12:00 PM EDT/);
+  });
+});
+
 test('the snapshot follows the entry’s time and gauge', async ({ page, app, stack }) => {
   const other = stack.world.examples.high;
   const [saturday, spring] = [daysAgo(5), floorTo(daysAgo(250), 7 * DAY) + 2 * DAY + 16 * HOUR];
@@ -134,7 +201,7 @@ test('offline, a saved chart gives the snapshot, and any other is filled in late
   await expect(page.getByTestId('snapshot')).toHaveText(/^You’re offline\..*later\.$/);
   await button(page, 'Save').click();
   await expect(page.getByTestId('entry')).toContainText('Potomac River');
-  await expect(page.getByTestId('entry')).not.toContainText('cfs');
+  await expect(page.getByTestId('entry')).toContainText('Flow to come');
 
   await app.goOnline();
   await expect(page.getByTestId('entry')).toContainText(flowAt(stack, POTOMAC.siteId, daysAgo(40)));
@@ -171,7 +238,7 @@ test('a long logbook shows its newest entries, a posted report, and that one is 
   await expect(page.getByRole('link', { name: 'Open-Meteo' })).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
   await button(page, 'Delete entry').click();
-  await expect(page.getByText('its shared report will be removed too')).toBeVisible();
+  await expect(page.getByText('another install, so it may stay public until')).toBeVisible();
   expect(await cards.count()).toBeLessThan(40);
   await button(page, 'Delete').click();
   await expect(cards.first()).toHaveText(/Trip 0$/);

@@ -4,7 +4,7 @@ import { tilesAround } from '../../rules/rivers/wantedTiles.js';
 import { expect, test } from '../support/browser.js';
 import { drawnMap } from '../support/drawnMap.js';
 import { POTOMAC } from '../support/potomac.js';
-import { BESIDE_THE_GAUGE, post, reportCards, standing, storedReports } from '../support/reportScreens.js';
+import { BESIDE_THE_GAUGE, post, reportCards, eligibility, storedReports } from '../support/reportScreens.js';
 import { button } from '../support/screens.js';
 
 // The browser writes these itself, with version numbers in them.
@@ -48,7 +48,7 @@ test('a whole visit tells nobody but our server anything, and that nothing finer
   }).toPass({ intervals: [0] });
 
   await button(page, 'Report').click();
-  await expect(standing(page)).toContainText('No gauge here');
+  await expect(eligibility(page)).toContainText('No gauge here');
   await expect(page.getByTestId('weather-line')).toContainText('°F');
   await post(page, 'Clear');
   await expect(page.getByText('Report posted')).toBeVisible();

@@ -9,17 +9,17 @@ import {
   reportCards,
   sentPosts,
   sheet,
-  standing,
+  eligibility,
   storedReports,
 } from '../support/reportScreens.js';
 import { button, COUNTRY, untilSaved } from '../support/screens.js';
 
 const entries = (page) => page.getByTestId('entry');
-const notice = (page) => page.getByTestId('discard-notice');
+const notice = (page) => page.getByTestId('lasting-notice');
 
 async function postWithoutSignal({ app, page, stack }) {
   await app.open({ path: POST_SHEET, location: BESIDE_THE_GAUGE, stack });
-  await expect(standing(page)).toContainText('You’re at');
+  await expect(eligibility(page)).toContainText('You’re at');
   await untilSaved(app, ...COUNTRY);
   await app.goOffline();
   await post(page, 'Muddy');
@@ -45,6 +45,7 @@ test('a queued post outlives a restart, and so does its deletion, which gives no
   await expect(sheet(page)).toContainText('its shared report will be removed too');
   await button(page, 'Delete').click();
   await expect(page.getByText('No entries yet')).toBeVisible();
+  await expect(notice(page)).toContainText(/Potomac River may still be public.*expires by/);
   await app.restart(DETAIL);
   await expect(page.getByTestId('reports')).toBeVisible();
   await expect(reportCards(page)).toHaveCount(0);
@@ -52,6 +53,8 @@ test('a queued post outlives a restart, and so does its deletion, which gives no
 
   await app.goOnline();
   await expect.poll(() => storedReports(stack)).toEqual([]);
+  await expect(page.getByText('Your report from the Potomac River is removed.')).toBeVisible();
+  await expect(notice(page)).toHaveCount(0);
   await button(page, 'Post report').click();
   await expect(sheet(page)).toContainText('one report per gauge every 30 minutes');
 });
@@ -65,7 +68,11 @@ test('a post that waited for a signal shows its true age, to others too', async 
   await app.goOnline();
   await expect.poll(() => storedReports(stack)).toHaveLength(1);
 
-  await app.open({ path: DETAIL, stack, stored: { 'user:outbox': EMPTY_OUTBOX } });
+  await app.open({
+    path: DETAIL,
+    stack,
+    stored: { 'user:outbox': JSON.stringify({ version: 2, value: EMPTY_OUTBOX }) },
+  });
   await expect(reportCards(page)).toHaveText([/^Muddy.*2\d min ago/]);
   await expect(reportCards(page)).not.toContainText('Yours');
 });
@@ -78,7 +85,7 @@ test('after 30 minutes a post is discarded, with a notice that stays until it is
   await page.clock.setSystemTime(Date.now() + 31 * MINUTE);
   await app.toBackground();
   await app.toForeground();
-  await expect(notice(page)).toContainText(/Potomac River wasn’t shared.*within 30 minutes/);
+  await expect(notice(page)).toContainText(/Potomac River isn’t shared.*within 30 minutes/);
   await expect(reportCards(page)).toHaveCount(0);
 
   await app.restart('/logbook');

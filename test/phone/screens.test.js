@@ -35,7 +35,7 @@ test('the splash screen gives way to onboarding, which asks for location', async
   await tap('Next');
   await tap('Next');
   expect(gps.native.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
-  await tap('Allow location');
+  await tap('Continue');
   await screen.findByTestId('live-map');
   expect(gps.native.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });

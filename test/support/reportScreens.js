@@ -9,7 +9,7 @@ export const POST_SHEET = `/post?siteId=${POTOMAC.siteId}`;
 
 export const chip = (page, name) => page.getByRole('checkbox', { name });
 export const sheet = (page) => page.getByRole('dialog');
-export const standing = (page) => page.getByTestId('standing');
+export const eligibility = (page) => page.getByTestId('eligibility');
 export const reportCards = (scope) => scope.getByTestId('report').filter({ visible: true });
 
 export async function post(page, ...words) {

@@ -1,18 +1,25 @@
 import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 import { LIMIT_WORDS } from '../../../rules/reports/limits.js';
 import {
   deadlineOf,
+  deletionOf,
+  isOwnReport,
   limitOn,
   sharingOf,
-  withErrand,
+  withAction,
+  withNotice,
   withoutExpired,
   withPost,
   withWithdrawn,
 } from '../../../rules/reports/outbox.js';
-import { toIso } from '../../../rules/time.js';
+import { SECOND, toIso } from '../../../rules/time.js';
 import { logFault } from '../failures.js';
 import { sendActions } from './actionSender.js';
 import { createPostSender } from './postSender.js';
+
+// After this long without an answer, the user is told that a deleted report may still be public.
+const DELETION_WAIT = 4 * SECOND;
 
 /**
  * Runs `task` once more after the run in hand, however often it is asked for meanwhile. What a run could not
@@ -40,7 +47,7 @@ export function createOutbox(core) {
 
   async function enqueue({ content, entry, river, spot }) {
     const id = newId();
-    const post = { draft: { ...content, id }, river, spot, at: toIso(clock.now()) };
+    const post = { draft: { ...content, id }, river, spot, at: toIso(clock.now()), sentAt: null };
     await authorKey();
     await logbook.add({ ...entry, id, reportId: id, at: post.at, sharing: 'waiting' });
     try {
@@ -57,7 +64,7 @@ export function createOutbox(core) {
     mutex(async () => {
       const { value: outbox, unreadable } = store.getState();
       if (unreadable) return;
-      if (outbox.shared.length + outbox.errands.length > 0) await logbook.load();
+      if (outbox.shared.length + outbox.actions.length > 0) await logbook.load();
       const { status, entries } = logbook.getState();
       for (const entry of entries) {
         const sharing = sharingOf(entry, outbox);
@@ -66,25 +73,33 @@ export function createOutbox(core) {
       if (status === 'ready') await store.update((latest) => withoutExpired(latest, clock.now()));
     }).catch(logFault);
 
-  const flushActions = coalesced(() => sendActions(core, sender.isSending));
-
-  const followUp = () => updateLogbook().then(flushActions);
-
-  const flush = coalesced(async () => {
-    await store.load();
+  const flushActions = coalesced(async () => {
     await updateLogbook();
-    await sender.sendWaiting().catch(logFault);
-    await followUp();
+    await sendActions(core, sender.isSending);
+    await updateLogbook();
   });
 
-  async function addAction(change) {
-    await store.update(change);
+  const flushPosts = coalesced(async () => {
+    await store.load();
+    await sender.sendWaiting().catch(logFault);
+    await flushActions();
+  });
+
+  async function addAction(action) {
+    await store.update((outbox) => withAction(outbox, action, clock.now()));
     flushActions();
+  }
+
+  async function warnUnlessDeleted(notice) {
+    await pTimeout(flushActions(), { milliseconds: DELETION_WAIT, message: false });
+    await store.update((outbox) =>
+      deletionOf(outbox, notice.id) === 'done' ? outbox : withNotice(outbox, notice),
+    );
   }
 
   return {
     /** Sends what is due, discards what is too late, and brings the logbook up to date. */
-    flush,
+    flush: () => Promise.all([flushActions(), flushPosts()]),
 
     /**
      * Gives `{kind: 'shared'}`, `{kind: 'queued', deadline}` or `{kind: 'refused', reason, message, retryAt}`,
@@ -102,16 +117,24 @@ export function createOutbox(core) {
           message: LIMIT_WORDS[limit.kind],
           retryAt: limit.retryAt,
         };
-      const outcome = await sender.sendNew(post, { onFinished: followUp });
+      const outcome = await sender.sendNew(post, { onFinished: flushActions });
       return { id: post.draft.id, ...(outcome ?? { kind: 'queued', deadline: deadlineOf(post) }) };
     },
 
-    /** Takes back a logbook entry's report, sent or not. Resolves once that is saved, or rejects with a SaveError. */
-    async withdraw({ reportId }) {
-      if (reportId) await addAction((outbox) => withWithdrawn(outbox, reportId, clock.now()));
+    /**
+     * Takes back a report, `{id, river, at}`, sent or not. Resolves once that is saved, or rejects with a
+     * SaveError. The user hears the server's answer, or that there is none yet.
+     */
+    async withdraw(report) {
+      const reason = isOwnReport(store.getState().value, report.id) ? 'deleted' : 'otherInstall';
+      await store.update((outbox) => withWithdrawn(outbox, report, clock.now()));
+      warnUnlessDeleted({ ...report, reason }).catch(logFault);
     },
 
+    /** For weather that came after its report was posted. */
+    addWeather: (id, weather) => addAction({ kind: 'weather', id, weather }),
+
     /** Hides a report on this phone at once, and tells the server when it can. */
-    flag: (id) => addAction((outbox) => withErrand(outbox, 'flag', id, clock.now())),
+    flag: (id) => addAction({ kind: 'flag', id }),
   };
 }

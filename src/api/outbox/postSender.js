@@ -5,18 +5,23 @@ import {
   findPost,
   reasonToDiscard,
   withDiscarded,
-  withoutPost,
+  withSentAt,
   withShared,
+  withWithdrawn,
 } from '../../../rules/reports/outbox.js';
 import { reportSchema } from '../../../rules/reports/schemas.js';
-import { SECOND } from '../../../rules/time.js';
+import { MINUTE, SECOND } from '../../../rules/time.js';
 import { freshFix } from '../device/position.js';
 import { logFault } from '../failures.js';
 import { REPORTS_KEY } from '../reports.js';
 
 // On one bar of signal, nobody should have to watch a spinner until the request times out.
 const USER_WAITS = 4 * SECOND;
-const FIX_TIMEOUT = 8 * SECOND;
+// A first fix under trees can take this long.
+const FIX_TIMEOUT = MINUTE;
+
+const withAnswer = (outbox, id, { mayHaveArrived = true }) =>
+  mayHaveArrived ? outbox : withSentAt(outbox, id, null);
 
 /** Sends the outbox's posts, and records what became of each. */
 export function createPostSender({ stores, connection, clock, authorKey, services, queryClient, toasts }) {
@@ -28,17 +33,22 @@ export function createPostSender({ stores, connection, clock, authorKey, service
   const isOffline = () => connection.getState().offline;
 
   /** `{kind: 'shared', report}`, `{kind: 'refused', ...}`, or null when it is worth trying again. */
-  async function send({ draft, at }) {
+  async function send({ draft, at, sentAt }) {
     try {
+      await store.update((outbox) => withSentAt(outbox, draft.id, clock.now()));
+      if (!isWaiting({ draft })) return null;
       const delaySeconds = delaySince(Date.parse(at), clock.now());
       const options = { method: 'POST', body: { ...draft, delaySeconds }, authorKey: await authorKey() };
       const { body } = await connection.request('/reports', options);
       return reportSchema.safeParse(body).success ? { kind: 'shared', report: body } : null;
     } catch (error) {
       logFault(error);
-      const { kind, message, retryAfterMs } = error;
+      const { kind, code, message, retryAfterMs } = error;
       if (kind !== 'rateLimited' && kind !== 'rejected') return null;
-      return { kind: 'refused', reason: kind, message, retryAt: retryAfterMs && clock.now() + retryAfterMs };
+      // The server looks for an earlier try before it refuses, unless it turns the whole address away.
+      const mayHaveArrived = sentAt !== null && code === 'tooManyRequests';
+      const retryAt = retryAfterMs && clock.now() + retryAfterMs;
+      return { kind: 'refused', reason: kind, message, retryAt, mayHaveArrived };
     }
   }
 
@@ -57,13 +67,15 @@ export function createPostSender({ stores, connection, clock, authorKey, service
   }
 
   const discard = ({ draft }, why) =>
-    store.update((outbox) => withDiscarded(outbox, draft.id, why, clock.now()));
+    store.update((outbox) => withDiscarded(withAnswer(outbox, draft.id, why), draft.id, why, clock.now()));
 
   /** The user is looking, so a refusal needs no notice. */
-  const recordPrompt = (post, outcome) =>
+  const recordPrompt = ({ draft: { id }, river, at }, outcome) =>
     outcome.kind === 'shared'
       ? recordShared(outcome)
-      : store.update((outbox) => withoutPost(outbox, post.draft.id));
+      : store.update((outbox) =>
+          withWithdrawn(withAnswer(outbox, id, outcome), { id, river, at }, clock.now()),
+        );
 
   async function recordLate(post, outcome) {
     if (outcome?.kind === 'refused') await discard(post, outcome);

@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { draftOf, editOf, isChanged, problemsOf } from '../../../rules/logbook/draft.js';
-import { BLANK_ENTRY } from '../../../rules/logbook/entry.js';
+import { useMemo, useState } from 'react';
+import { editOf, isChanged, placeOf, problemsOf, withChanges } from '../../../rules/logbook/draft.js';
+import { BLANK_ENTRY, entrySchema } from '../../../rules/logbook/entry.js';
+import { withZone } from '../../../rules/logbook/zones.js';
 import { toIso } from '../../../rules/time.js';
 import { useNow } from '../device/hooks.js';
 import { useFavorites } from '../favorites.js';
@@ -9,60 +10,110 @@ import { useClosingAction } from '../hooks.js';
 import { deleteEntry, useLogbook } from '../logbook.js';
 import { useCore } from '../services/context.js';
 import { useSnapshot } from '../snapshots.js';
+import { useDrafts } from '../storage/drafts.js';
 import { SaveError } from '../storage/userData.js';
 import { useLeaveGuard } from './navigation.js';
 
-/** The first `value` that is not null, for good: what a form began with must not change under it. */
+/** `useLogbook`, with each entry in its gauge's zone, and the `unfinished` forms as `{key, entry}`. */
+export function useEntries() {
+  const logbook = useLogbook();
+  const { find } = useGauges({ enabled: false });
+  const entries = useMemo(
+    () => logbook.entries.map((entry) => withZone(entry, find)),
+    [logbook.entries, find],
+  );
+  const unfinished = Object.entries(useDrafts()).flatMap(([key, { start, changes }]) => {
+    const entry = start ?? entries.find(({ id }) => id === key);
+    return entry ? { key, entry: { ...entry, ...changes } } : [];
+  });
+  return { ...logbook, entries, unfinished };
+}
+
+/** What a form edits: the entry as it is now, or null. One that this form deletes stays while it closes. */
+export function useSavedEntry(id) {
+  const { entries, status, retry } = useEntries();
+  const [deleted, onDelete] = useState(null);
+  const entry = entries.find((each) => each.id === id) ?? deleted;
+  return { key: id, isNew: false, entry, status, retry, onDelete };
+}
+
+/** The first `value` that is not null, for good. */
 function useFirst(value) {
   const [first, setFirst] = useState(value);
   if (first === null && value !== null) setFirst(value);
   return first;
 }
 
-/** `{entry, status, retry}`, with the entry as it was when its form opened, or null. */
-export function useSavedEntry(id) {
-  const { entries, status, retry } = useLogbook();
-  return { entry: useFirst(entries.find((entry) => entry.id === id) ?? null), status, retry };
-}
-
-/** An unsaved entry for now, at the gauge `siteId` if there is one. Null while its name is loading. */
-export function useNewEntry(siteId) {
-  const { clock, newId } = useCore();
-  const [blank] = useState(() => ({ ...BLANK_ENTRY, id: newId(), at: toIso(clock.now()) }));
+/** A new entry's place: the gauge `siteId`, even one that is off for the season, else the water's `name`. */
+function usePlace({ siteId, name }) {
   const country = useGauges({ wholeCountry: true });
   const { favorites } = useFavorites();
+  const logbook = useLogbook();
+  if (!siteId) return { gaugeName: entrySchema.shape.gaugeName.safeParse(name).data ?? null };
+
   const gauge = country.find(siteId) ?? favorites.find((favorite) => favorite.siteId === siteId);
-  const withoutGauge = siteId && country.status === 'loading' ? null : blank;
-  return useFirst(gauge ? { ...blank, siteId, gaugeName: gauge.name } : withoutGauge);
+  if (gauge && country.status !== 'loading') return placeOf(gauge, country.gauges);
+  const visit = logbook.entries.find((entry) => entry.siteId === siteId);
+  const known = gauge?.timeZone ? gauge : visit && { ...visit, name: visit.gaugeName };
+  if (known) return placeOf(known, country.gauges);
+  return country.status === 'loading' || logbook.status === 'loading' ? null : {};
+}
+
+/** What a form edits: an unsaved entry for now, or the one left unfinished here. Null while its place loads. */
+export function useNewEntry({ siteId, name }) {
+  const { clock, newId } = useCore();
+  const [blank] = useState(() => {
+    const at = toIso(clock.now());
+    return { ...BLANK_ENTRY, id: newId(), at, createdAt: at, updatedAt: at };
+  });
+  const key = siteId || name ? `new?${new URLSearchParams(siteId ? { siteId } : { name })}` : 'new';
+  const place = usePlace({ siteId, name });
+  const entry = useFirst(useDrafts()[key]?.start ?? (place && { ...blank, ...place }));
+  return { key, isNew: true, entry, status: 'loading' };
 }
 
 const failureWords = (error) =>
   error instanceof SaveError ? error.message : 'That didn’t work. Please try again.';
 
-/** The state and actions of an entry's form. The screen closes only once a save or delete is done. */
-export function useEntryForm(entry) {
+/**
+ * The state and actions of an entry's form. Two forms of one entry share its draft, so neither can undo the other.
+ * The screen closes only once a save or delete is done.
+ */
+export function useEntryForm({ key, isNew, entry, onDelete }) {
   const core = useCore();
-  const { logbook, clock, toasts } = core;
-  const [draft, setDraft] = useState(() => draftOf(entry));
+  const { logbook, drafts, clock, toasts } = core;
+  const unsaved = useDrafts()[key]?.changes;
+  const [lastShown, setLastShown] = useState({});
+  const changes = unsaved ?? lastShown;
+  const draft = { ...entry, ...changes };
   const { busyWith, run } = useClosingAction();
   const [failure, setFailure] = useState(null);
   const reading = useSnapshot(entry, draft);
-  const guard = useLeaveGuard(isChanged(entry, draft), '/logbook');
+  const guard = useLeaveGuard(Boolean(unsaved), '/logbook');
   const problems = problemsOf(entry, draft, useNow());
+
+  // The form keeps its words while it slides away.
+  function forgetDraft() {
+    setLastShown(changes);
+    return drafts.remove(key);
+  }
 
   const finish = (write, doneMessage) =>
     run('write', async () => {
       setFailure(null);
       await write();
+      await forgetDraft();
       toasts.success(doneMessage);
       guard.leave();
     }).catch((error) => setFailure(failureWords(error)));
 
-  // The logbook lacks a new entry, and also one that was deleted while this form was open.
+  // A new entry can be there already, if the app closed between saving it and forgetting its draft.
   async function store() {
-    const edit = (current) => editOf(current, draft, reading.snapshot, clock.now());
-    const edited = await logbook.update(entry.id, edit);
-    if (!edited) await logbook.add({ id: entry.id, ...draft, ...reading.snapshot });
+    const edited = await logbook.update(entry.id, (saved) =>
+      editOf(saved, changes, reading.snapshot, clock.now()),
+    );
+    const { createdAt, updatedAt, ...fields } = draft;
+    if (!edited && isNew) await logbook.add({ ...fields, ...reading.snapshot });
   }
 
   return {
@@ -71,17 +122,23 @@ export function useEntryForm(entry) {
     problems,
     busy: busyWith !== null,
     failure,
-    guard,
-    change(changes) {
-      setDraft((current) => ({ ...current, ...changes }));
+    guard: { ...guard, discard: () => forgetDraft().then(guard.discard) },
+    change(more) {
+      const next = withChanges(entry, changes, more, { isNew });
+      if (isChanged(entry, { ...entry, ...next }))
+        drafts.set(key, { start: isNew ? entry : null, changes: next });
+      else drafts.remove(key);
       setFailure(null);
     },
     save() {
       // The field at fault may be scrolled out of view.
-      const problem = problems.at ?? problems.note;
+      const problem = Object.values(problems).find(Boolean);
       if (problem) setFailure(`Not saved yet. ${problem}`);
       else finish(store, 'Saved to your logbook');
     },
-    remove: () => finish(() => deleteEntry(core, entry.id), 'Entry deleted'),
+    remove() {
+      onDelete(entry);
+      finish(() => deleteEntry(core, entry.id), 'Entry deleted');
+    },
   };
 }

@@ -1,14 +1,14 @@
-import pTimeout from 'p-timeout';
 import { useEffect, useRef, useState } from 'react';
 import { LIMIT_WORDS } from '../../../rules/reports/limits.js';
 import { queuedWords, retryWords } from '../../../rules/reports/messages.js';
 import { limitOn } from '../../../rules/reports/outbox.js';
 import { readingsAtPosting } from '../../../rules/reports/rise.js';
-import { addressOf, standingOf, subjectOf } from '../../../rules/reports/standing.js';
+import { addressOf, eligibilityOf, subjectOf } from '../../../rules/reports/eligibility.js';
 import { hasAnyWord, NO_WORDS } from '../../../rules/reports/words.js';
 import { judgeFix } from '../../../rules/rivers/proximity.js';
 import { SECOND } from '../../../rules/time.js';
 import { useLocation, useNow } from '../device/hooks.js';
+import { logFault } from '../failures.js';
 import { useGauges } from '../gauges.js';
 import { useClosingAction } from '../hooks.js';
 import { weatherResource } from '../reports.js';
@@ -17,10 +17,9 @@ import { useWaterAt } from '../rivers.js';
 import { useCore } from '../services/context.js';
 import { useUserStore } from '../storage/stores.js';
 
-const LONGEST_HOLD = 0.7 * SECOND;
 const NO_AREA = { lat: 0, lon: 0 };
 
-/** `{weather, isLoading, forPosting()}`. The last waits a moment for a lookup that is under way, and no more. */
+/** `{weather, isLoading, whenLoaded()}`. The last gives the answer of a lookup that is under way, or null. */
 function useAreaWeather(area) {
   const resource = weatherResource(area ?? NO_AREA);
   const { data, savedAt, error, refresh } = useResource(resource, { enabled: area !== null });
@@ -28,16 +27,12 @@ function useAreaWeather(area) {
   const weather = useNow() - savedAt < 2 * resource.freshMs ? data : null;
   const isLoading = area !== null && !weather && !error;
 
-  async function forPosting() {
-    if (!isLoading) return weather;
-    const lookup = await pTimeout(refresh({ cancelRefetch: false }), {
-      milliseconds: LONGEST_HOLD,
-      message: false,
-    });
-    return lookup?.isSuccess ? lookup.data.value : null;
+  async function whenLoaded() {
+    const lookup = isLoading && (await refresh({ cancelRefetch: false }));
+    return lookup.isSuccess ? lookup.data.value : null;
   }
 
-  return { weather, isLoading, forPosting };
+  return { weather, isLoading, whenLoaded };
 }
 
 /** The phone's own time, uncorrected, since that is what it stamps a fix with. */
@@ -50,26 +45,27 @@ function useDeviceNow() {
   return now;
 }
 
-/** Live `standingOf` and `subjectOf`, for a sheet that was opened from a gauge or, with null, from the Map. */
+/** Live `eligibilityOf` and `subjectOf`, for a sheet that was opened from a gauge or, with null, from the Map. */
 function useEligibility(siteId) {
   const { permission, fix, ask, openSettings } = useLocation({ precise: true });
   const openedGauge = useGauges().find(siteId);
   const place = useWaterAt(fix, siteId);
-  const standing = standingOf({ permission, fix, place }, useDeviceNow());
+  const eligibility = eligibilityOf({ permission, fix, place }, useDeviceNow());
 
   // Where the system no longer shows its question, the answer comes back unchanged.
   async function allowLocation() {
-    const answer = standing.canAsk ? await ask() : permission;
+    const answer = eligibility.canAsk ? await ask() : permission;
     if (answer.status === permission.status && answer.status !== 'undetermined') openSettings();
   }
 
-  return { standing, fix, subject: subjectOf(standing, fix, openedGauge), allowLocation };
+  return { eligibility, fix, subject: subjectOf(eligibility, fix, openedGauge), allowLocation };
 }
 
 const logbookCopy = ({ gauge, river }, words, weather, now) => ({
   kind: 'report',
   siteId: gauge?.siteId ?? null,
   gaugeName: gauge?.name ?? river,
+  timeZone: gauge?.timeZone ?? null,
   ...readingsAtPosting(gauge, now),
   words,
   weather,
@@ -98,9 +94,9 @@ function useIsOpen() {
 /** The Post Report sheet's state and its two actions. `onPosted` is given the report's subject. */
 export function useReportForm(siteId, { onPosted, onKept }) {
   const { outbox, logbook, clock, toasts } = useCore();
-  const { standing, fix, subject, allowLocation } = useEligibility(siteId);
+  const { eligibility, fix, subject, allowLocation } = useEligibility(siteId);
   const lookup = useAreaWeather(subject.area);
-  const isAtWater = standing.kind === 'atWater';
+  const isAtWater = eligibility.kind === 'atWater';
   const limitWords = useLimitWords(isAtWater ? subject : null);
   const [words, setWords] = useState(NO_WORDS);
   const { busyWith, run } = useClosingAction();
@@ -117,15 +113,23 @@ export function useReportForm(siteId, { onPosted, onKept }) {
       if (isOpen.current) onDone(subject);
     }).catch(({ message }) => (isOpen.current ? setProblem(message) : toasts.notice(message)));
 
+  // Nothing waits for the weather. It joins the report when it comes.
+  async function addLateWeather(id, late) {
+    const weather = await late;
+    const entry = weather && (await logbook.update(id, () => ({ weather })));
+    if (entry?.reportId) await outbox.addWeather(id, weather);
+  }
+
   async function post() {
     if (judgeFix(fix, Date.now()) !== 'good') throw new Error('Your location is out of date. Try again.');
-    const weather = await lookup.forPosting();
+    const [weather, late] = [lookup.weather, lookup.whenLoaded()];
     const outcome = await outbox.post({
       content: { ...addressOf(subject), ...words, weather },
       entry: logbookCopy(subject, words, weather, clock.now()),
       river: subject.river,
       spot: { lat: fix.lat, lon: fix.lon },
     });
+    if (outcome.kind !== 'refused') addLateWeather(outcome.id, late).catch(logFault);
     if (outcome.kind === 'shared') return toasts.success('Report posted');
     if (outcome.kind === 'queued') return toasts.notice(queuedWords(outcome.deadline, clock.now()));
     // An open sheet still has the words, and trying again must not leave two copies.
@@ -134,13 +138,17 @@ export function useReportForm(siteId, { onPosted, onKept }) {
   }
 
   async function keepPrivate() {
-    const weather = await lookup.forPosting();
-    await logbook.add({ ...logbookCopy(subject, words, weather, clock.now()), sharing: 'private' });
+    const [weather, late] = [lookup.weather, lookup.whenLoaded()];
+    const { id } = await logbook.add({
+      ...logbookCopy(subject, words, weather, clock.now()),
+      sharing: 'private',
+    });
+    addLateWeather(id, late).catch(logFault);
     toasts.success('Saved to your logbook only');
   }
 
   return {
-    standing,
+    eligibility,
     allowLocation,
     isElsewhere: isAtWater && siteId !== null && subject.gauge?.siteId !== siteId,
     lookup: subject.area && lookup,

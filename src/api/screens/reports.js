@@ -1,15 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { areaOf, widenToWholeDegrees } from '../../../rules/geo.js';
-import { areasOf, reportsToShow } from '../../../rules/reports/lists.js';
-import { discardWords } from '../../../rules/reports/messages.js';
-import { withoutNotice } from '../../../rules/reports/outbox.js';
-import { MINUTE, SECOND } from '../../../rules/time.js';
+import { seenAt } from '../../../rules/reports/delay.js';
+import { areasOf, reportsToShow, withCountedAreas } from '../../../rules/reports/lists.js';
+import { noticeWords } from '../../../rules/reports/messages.js';
+import { deletionOf, isOwnReport, withoutNotice } from '../../../rules/reports/outbox.js';
+import { MINUTE, SECOND, toIso } from '../../../rules/time.js';
 import { useOffline } from '../device/connection.js';
 import { useIsVisible, useNow, useStoreInFront } from '../device/hooks.js';
 import { useGauges } from '../gauges.js';
-import { bestListFor, boxReportsResource, gaugeReportsResource, newestBoxList } from '../reports.js';
-import { resourceQuery } from '../resource.js';
+import {
+  bestListFor,
+  boxReportsResource,
+  gaugeReportsResource,
+  newestBoxList,
+  reportAreasResource,
+} from '../reports.js';
+import { resourceQuery, useResource } from '../resource.js';
 import { useCore } from '../services/context.js';
 import { useUserStore } from '../storage/stores.js';
 
@@ -49,19 +56,25 @@ function useReportList(resource, { enabled = true, chooseList }) {
   return {
     reports,
     status: statusOf(list, useOffline() || query.isError, now),
+    truncated: list?.value.truncated ?? false,
     savedAt: list?.savedAt ?? null,
     retry: () => query.refetch(),
   };
 }
 
-function useFlagReport() {
+/** What a report's card can do. */
+function useReportActions() {
   const { outbox, toasts } = useCore();
-  return ({ id }) =>
-    outbox.flag(id).then(
-      () => toasts.success('Report flagged and hidden'),
-      (error) => toasts.notice(error.message),
-    );
+  const sayFailure = (error) => toasts.notice(error.message);
+  return {
+    flag: ({ id }) =>
+      outbox.flag(id).then(() => toasts.success('Flagged, and hidden on this phone'), sayFailure),
+    withdraw: (report) =>
+      outbox.withdraw({ id: report.id, river: null, at: toIso(seenAt(report)) }).catch(sayFailure),
+  };
 }
+
+export const useIsOwnReport = (id) => isOwnReport(useUserStore('outbox').value, id);
 
 /** A gauge's reports: the `list` that `GaugeReports` draws. */
 export function useGaugeReports(siteId) {
@@ -70,7 +83,7 @@ export function useGaugeReports(siteId) {
     chooseList: (queryClient, own) => bestListFor(queryClient, gauge && areaOf(gauge), own),
   });
   const reports = list.reports.filter((report) => report.siteId === siteId);
-  return { ...list, reports, flag: useFlagReport() };
+  return { ...list, reports, ...useReportActions() };
 }
 
 /** One 0.05° area's reports, at once from what the Map has loaded. */
@@ -79,30 +92,37 @@ export function useAreaReports({ lat, lon }) {
     chooseList: (queryClient, own) => bestListFor(queryClient, { lat, lon }, own),
   });
   const reports = list.reports.filter((report) => report.areaLat === lat && report.areaLon === lon);
-  return { ...list, reports, flag: useFlagReport() };
+  return { ...list, reports, ...useReportActions() };
 }
 
 // Panning back and forth asks for nothing twice.
 const FRESH_FOR = 30 * SECOND;
 const NO_BOX = [0, 0, 0, 0];
 
-/** `[{lat, lon, label, count}]` for the Map's view. A null `box` asks for nothing. */
+/**
+ * `[{lat, lon, label, count}]` for the Map's view. A null `box` asks for nothing. The reports themselves are
+ * loaded, so that they can be read without signal, and areas are counted by the server only if they are too many.
+ */
 export function useReportAreas(box) {
-  const { reports } = useReportList(boxReportsResource(widenToWholeDegrees(box ?? NO_BOX), FRESH_FOR), {
+  const wholeDegrees = widenToWholeDegrees(box ?? NO_BOX);
+  const { reports, truncated } = useReportList(boxReportsResource(wholeDegrees, FRESH_FOR), {
     enabled: Boolean(box),
     chooseList: (queryClient, own) => own ?? newestBoxList(queryClient, ([west, , east]) => west !== east),
   });
-  return useMemo(() => areasOf(reports), [reports]);
+  const { data } = useResource(reportAreasResource(wholeDegrees), { enabled: Boolean(box) && truncated });
+  const counted = truncated ? data?.areas : undefined;
+  const now = useNow();
+  return useMemo(() => withCountedAreas(areasOf(reports), counted ?? [], now), [reports, counted, now]);
 }
 
-/** Props for `DiscardNotice`: the oldest discarded post that the user has not acknowledged, or null. */
-export function useDiscardNotice() {
+/** The oldest word on a discarded or deleted report that the user has not acknowledged, or null. */
+export function useOutboxNotice() {
   const { value, update } = useUserStore('outbox');
   const now = useNow();
   const [notice] = value.notices;
   if (!notice) return null;
   return {
-    ...discardWords(notice, now),
+    ...noticeWords(notice, deletionOf(value, notice.id), now),
     onDismiss: () => update((outbox) => withoutNotice(outbox, notice.id)),
   };
 }

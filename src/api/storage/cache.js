@@ -2,6 +2,8 @@ import pLimit from 'p-limit';
 import { readIndex, toChunks } from './cacheChunks.js';
 
 const BUDGET = 16_000_000;
+// The rest is left for what the user looks at, and for new favorites.
+const PINNED_SHARE = 0.8;
 
 /** How long a resource holds out when room is needed. Within a rank, the least recently used goes first. */
 export const RANK = { ordinary: 0, nearFavorite: 1, country: 2, pinned: 3 };
@@ -60,7 +62,8 @@ export function createCache(storage, { budget = BUDGET } = {}) {
   async function write(name, text, savedAt) {
     const previous = entries.get(name);
     if (previous?.savedAt === savedAt) return;
-    const room = { maxRank: rankOf(name), sparing: name };
+    // Something newly pinned never takes the place of what was pinned before it.
+    const room = { maxRank: Math.min(rankOf(name), previous ? RANK.pinned : RANK.country), sparing: name };
     const excess = () => size() - (previous?.size ?? 0) + text.length - budget;
     if (excess() > 0) await evict(excess(), room);
     if (excess() > 0) return;
@@ -88,9 +91,15 @@ export function createCache(storage, { budget = BUDGET } = {}) {
         await removeKeys(index.strayKeys);
       }),
     has: (name) => entries.has(name),
-    budget,
     size,
     sizeOf: (name) => entries.get(name)?.size ?? 0,
+    savedAtOf: (name) => entries.get(name)?.savedAt ?? null,
+    /** How much may still be pinned without evicting the country, not counting what `names` take now. */
+    roomForPinned(names = []) {
+      const own = new Set(names);
+      const kept = [...entries.values()].filter(({ name }) => rankOf(name) >= RANK.country && !own.has(name));
+      return Math.max(0, PINNED_SHARE * budget - kept.reduce((sum, entry) => sum + entry.size, 0));
+    },
     /** `{text, savedAt}`, or null. */
     get: (name) => mutex(() => read(name)),
     set: (name, text, savedAt) => mutex(() => write(name, text, Math.round(savedAt))),

@@ -1,13 +1,16 @@
 import { useCallback } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
+import { BACKUP_PARTS, fitsPart } from '../../../rules/logbook/backupParts.js';
+import { draftsSchema } from '../../../rules/logbook/draft.js';
 import {
   DEFAULT_SETTINGS,
   favoritesSchema,
   rangesSchema,
   settingsSchema,
 } from '../../../rules/preferences.js';
-import { EMPTY_OUTBOX, outboxSchema } from '../../../rules/reports/outbox.js';
+import { EMPTY_OUTBOX, OUTBOX_UPGRADES, outboxSchema } from '../../../rules/reports/outbox.js';
+import { savedAreasSchema } from '../../../rules/saved/areas.js';
 import { logFault } from '../failures.js';
 import { useCore } from '../services/context.js';
 import { createUserStore } from './userData.js';
@@ -20,19 +23,26 @@ export const RECORDS = [
   { name: 'favorites', title: 'favorites', version: 1, schema: favoritesSchema, initial: [] },
   { name: 'ranges', title: 'ranges', version: 1, schema: rangesSchema, initial: {} },
   { name: 'settings', title: 'settings', version: 1, schema: settingsSchema, initial: DEFAULT_SETTINGS },
+  { name: 'areas', title: 'saved areas', version: 1, schema: savedAreasSchema, initial: [] },
+  { name: 'drafts', title: 'unsaved entries', version: 1, schema: draftsSchema, initial: {} },
   { name: 'camera', title: 'last map view', version: 1, schema: cameraSchema, initial: null },
   { name: 'authorKey', title: 'key for posting reports', version: 1, schema: keySchema, initial: null },
   {
     name: 'outbox',
     title: 'reports waiting to be sent',
-    version: 1,
+    version: 2,
     schema: outboxSchema,
+    upgrades: OUTBOX_UPGRADES,
     initial: EMPTY_OUTBOX,
   },
 ];
 
+// What goes into a backup must stay small enough to be restored.
+const withLimit = (record) =>
+  record.name in BACKUP_PARTS ? { ...record, fits: (value) => fitsPart(record.name, value) } : record;
+
 export const createUserStores = (userData) =>
-  Object.fromEntries(RECORDS.map((record) => [record.name, createUserStore(userData, record)]));
+  Object.fromEntries(RECORDS.map((record) => [record.name, createUserStore(userData, withLimit(record))]));
 
 /** `{value, unreadable, update}`. A failed update tells the user and resolves with false. */
 export function useUserStore(name) {

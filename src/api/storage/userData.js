@@ -100,7 +100,7 @@ export function createUserData(storage, cache) {
 }
 
 /** One record of the user's as a zustand store of `{value, unreadable}`. It changes only once saved. */
-export function createUserStore(userData, { name, initial, ...format }) {
+export function createUserStore(userData, { name, title, initial, fits = () => true, ...format }) {
   const store = createStore(() => ({ value: initial, unreadable: false }));
   const mutex = pLimit(1);
   let isRead = false;
@@ -130,7 +130,10 @@ export function createUserStore(userData, { name, initial, ...format }) {
         if (unreadable)
           throw new SaveError('Couldn’t save, because earlier data can’t be read. See Settings.');
         const changed = change(value);
-        return changed === value ? value : save(changed);
+        if (changed === value) return value;
+        if (!fits(changed) && fits(value))
+          throw new SaveError(`There is no room for more ${title}. Remove some first.`);
+        return save(changed);
       }),
 
     /** Sets an unreadable record aside and begins a new one. */

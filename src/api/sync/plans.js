@@ -1,8 +1,10 @@
 // What is kept on the phone for when there is no signal, whichever screen is open.
 import memoizeOne from 'memoize-one';
+import { areaOf } from '../../../rules/geo.js';
 import { GAUGE_REACH_M } from '../../../rules/rivers/proximity.js';
 import { tilesAround } from '../../../rules/rivers/wantedTiles.js';
 import { QUARTER_HOUR } from '../../../rules/time.js';
+import { areaResources } from '../areas.js';
 import { summaryResources } from '../favorites.js';
 import { CATALOG, gaugeResource, LATEST, seriesResource } from '../gauges.js';
 import { alertsResource, outlookResource } from '../outlook.js';
@@ -42,8 +44,33 @@ const favoriteRivers = planFor('favorites', (favorites) =>
     .map((key) => ({ resource: tileResource(key), priority: PRIORITY.rivers, rank: RANK.nearFavorite })),
 );
 
+const riversAround = memoizeOne((lat, lon) =>
+  [0, GAUGE_REACH_M]
+    .flatMap((meters) => tilesAround({ lat, lon }, meters))
+    .map((key) => ({ resource: tileResource(key), priority: PRIORITY.spots, rank: RANK.nearFavorite })),
+);
+
+/** A wide Map draws coarse tiles, which cannot say who is at the water. Posting without signal needs fine ones. */
+function ownRivers({ locator }) {
+  const { fix } = locator.getState();
+  return fix ? riversAround(areaOf(fix).lat, areaOf(fix).lon) : [];
+}
+
+// An area can be large, so it is renewed only when the user asks.
+const savedAreas = planFor('areas', (areas) =>
+  areas.flatMap(areaResources).map((resource) => ({ resource, rank: RANK.pinned, refresh: false })),
+);
+
 // Launch does not wait for a long logbook, and its snapshots cannot be filled until it is read.
 const openLogbook = ({ logbook }) =>
   logbook.getState().status === 'loading' ? [{ id: 'logbook', run: logbook.load }] : [];
 
-export const createPlans = () => [country, favoriteGauges, favoriteRivers, openLogbook, createSnapshotPlan()];
+export const createPlans = () => [
+  country,
+  favoriteGauges,
+  favoriteRivers,
+  ownRivers,
+  savedAreas,
+  openLogbook,
+  createSnapshotPlan(),
+];

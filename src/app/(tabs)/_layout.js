@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useOnboarding } from '../../api/screens/settings.js';
 import { Onboarding } from '../../components/onboarding/Onboarding.js';
+import { InTabs } from '../../components/ui/Messages.js';
 import { TabBar } from '../../components/ui/TabBar.js';
 
 const TABS = [
@@ -24,10 +25,12 @@ export default function TabsLayout() {
   const { showing, finish } = useOnboarding();
   if (showing) return <Onboarding onFinish={finish} />;
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, title }) => (
-        <Tabs.Screen key={name} name={name} options={{ title }} />
-      ))}
-    </Tabs>
+    <InTabs value>
+      <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ name, title }) => (
+          <Tabs.Screen key={name} name={name} options={{ title }} />
+        ))}
+      </Tabs>
+    </InTabs>
   );
 }

@@ -1,16 +1,19 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useNow } from '../../api/device/hooks.js';
-import { useLogbook } from '../../api/logbook.js';
+import { useEntries } from '../../api/screens/entry.js';
 import { openSettings } from '../../api/screens/navigation.js';
 import { useUnits } from '../../api/settings.js';
 import { EntryList } from '../../components/logbook/EntryList.js';
 import { LogbookHeader } from '../../components/logbook/LogbookHeader.js';
+import { Unfinished } from '../../components/logbook/Unfinished.js';
 import { Screen } from '../../components/ui/Screen.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 
 export default function LogbookScreen() {
   const router = useRouter();
+  const logbook = useEntries();
+  const unfinished = logbook.unfinished.at(-1);
   return (
     <Screen
       scroll={false}
@@ -18,8 +21,11 @@ export default function LogbookScreen() {
         <LogbookHeader onNewEntry={() => router.navigate('/entry/new')} onOpenSettings={openSettings} />
       }
     >
+      {unfinished && (
+        <Unfinished entry={unfinished.entry} onPress={() => router.navigate(`/entry/${unfinished.key}`)} />
+      )}
       <EntryList
-        {...useLogbook()}
+        {...logbook}
         isCovered={!useIsFocused()}
         units={useUnits()}
         now={useNow()}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { measuresOf } from '../../../rules/logbook/text.js';
+import { measuresOf, missingReadingWords } from '../../../rules/logbook/text.js';
+import { zoneOf } from '../../../rules/logbook/zones.js';
 import { formatDate, formatWeekday } from '../../../rules/timeText.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { Stars } from '../logbook/Stars.js';
@@ -20,9 +21,9 @@ const styles = StyleSheet.create({
 
 function Visit({ visit, units, now, onPress }) {
   const at = Date.parse(visit.at);
-  const when = `${formatWeekday(at)}, ${formatDate(at, now)}`;
+  const when = `${formatWeekday(at, zoneOf(visit))}, ${formatDate(at, now, zoneOf(visit))}`;
   const [headline] = measuresOf(visit);
-  const level = headline && formatMeasure(headline.param, headline.value, units);
+  const level = headline ? formatMeasure(headline.param, headline.value, units) : missingReadingWords(visit);
   const spoken = [when, level, visit.rating && `${visit.rating} of 5 stars`].filter(Boolean);
   return (
     <Touchable label={spoken.join(', ')} onPress={() => onPress(visit)} style={styles.visit}>
@@ -36,7 +37,7 @@ function Visit({ visit, units, now, onPress }) {
       </View>
       <View style={styles.level}>
         {level && (
-          <Text variant="strong" tabular>
+          <Text variant={headline ? 'strong' : 'caption'} color={headline ? 'ink' : 'muted'} tabular>
             {level}
           </Text>
         )}

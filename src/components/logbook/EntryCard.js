@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { countOf, kindWords, measuresOf, titleOf } from '../../../rules/logbook/text.js';
+import { countOf, kindWords, measuresOf, missingReadingWords, titleOf } from '../../../rules/logbook/text.js';
+import { formatEntryTime } from '../../../rules/logbook/zones.js';
 import { chosenWords } from '../../../rules/reports/words.js';
-import { formatDayAndTime } from '../../../rules/timeText.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
@@ -20,11 +20,12 @@ export function EntryCard({ entry, units, now, onPress }) {
   const { river, place } = titleOf(entry);
   const [headline] = measuresOf(entry);
   const reading = headline && formatMeasure(headline.param, headline.value, units);
-  const time = formatDayAndTime(Date.parse(entry.at), now);
-  const facts = entry.kind === 'report' ? [time, kindWords(entry)] : [time];
+  const time = formatEntryTime(entry, now);
+  const hint = missingReadingWords(entry);
+  const facts = entry.kind === 'report' ? [time, kindWords(entry, now)] : [time];
   const note = entry.note.trim();
   const stars = entry.rating && countOf(entry.rating, 'star');
-  const spoken = [river, place, ...facts, reading, stars, ...chosenWords(entry.words), note];
+  const spoken = [river, place, ...facts, reading, hint, stars, ...chosenWords(entry.words), note];
 
   return (
     <Touchable
@@ -40,6 +41,11 @@ export function EntryCard({ entry, units, now, onPress }) {
               {river}
             </Text>
             {reading && <Text variant="strong">{reading}</Text>}
+            {hint && (
+              <Text variant="caption" color="muted">
+                {hint}
+              </Text>
+            )}
           </View>
           {place !== '' && (
             <Text variant="caption" color="muted" numberOfLines={1}>

@@ -1,5 +1,6 @@
 import { weatherAfter } from '../../../rules/logbook/draft.js';
 import { mayBeShared, NOTE_LIMIT, noteLength } from '../../../rules/logbook/entry.js';
+import { sameClockTime, zoneLabelOf, zoneOf } from '../../../rules/logbook/zones.js';
 import { toIso } from '../../../rules/time.js';
 import { formatNumber } from '../../../rules/units.js';
 import { DataBanner } from '../gauges/DataBanner.js';
@@ -14,8 +15,25 @@ import { PostedReport } from './PostedReport.js';
 import { Snapshot } from './Snapshot.js';
 import { RatingField } from './Stars.js';
 
+/** The system's picker knows only the phone's zone, so it is handed the times that read the same there. */
+function TimeField({ draft, latest, error, DateTimeField, onChange }) {
+  const zone = zoneOf(draft);
+  const zoneLabel = zoneLabelOf(draft);
+  return (
+    <Field label="Date and time" aside={zoneLabel && `At the gauge (${zoneLabel})`} error={error}>
+      <DateTimeField
+        label="Date and time"
+        value={sameClockTime(Date.parse(draft.at), { from: zone })}
+        maximum={sameClockTime(latest, { from: zone })}
+        colors={useTheme()}
+        Button={Button}
+        onChange={(time) => onChange({ at: toIso(sameClockTime(time, { to: zone })) })}
+      />
+    </Field>
+  );
+}
+
 export function EntryFields({ entry, form, units, now, notice, DateTimeField, renderPicker }) {
-  const theme = useTheme();
   const { draft, problems, change } = form;
   const isPosted = mayBeShared(entry);
   const weather = weatherAfter(entry, draft);
@@ -26,16 +44,13 @@ export function EntryFields({ entry, form, units, now, notice, DateTimeField, re
       ) : (
         <>
           <GaugeField draft={draft} onChange={change} renderPicker={renderPicker} />
-          <Field label="Date and time" error={problems.at}>
-            <DateTimeField
-              label="Date and time"
-              value={Date.parse(draft.at)}
-              maximum={Math.max(now, Date.parse(entry.at))}
-              colors={theme}
-              Button={Button}
-              onChange={(time) => change({ at: toIso(time) })}
-            />
-          </Field>
+          <TimeField
+            draft={draft}
+            latest={Math.max(now, Date.parse(entry.at))}
+            error={problems.at}
+            DateTimeField={DateTimeField}
+            onChange={change}
+          />
         </>
       )}
       {draft.siteId && !problems.at && <Snapshot {...form.reading} units={units} />}

@@ -11,14 +11,16 @@ import { EntryFields } from './EntryFields.js';
 const styles = StyleSheet.create({ fields: { gap: 12, paddingTop: 8 }, footer: { flex: 1, gap: 8 } });
 
 /** `form` is what `useEntryForm` gives. Other props go to the fields. */
-export function EntryForm({ entry, isNew, form, onOpenGauge, ...fieldProps }) {
+export function EntryForm({ entry, isNew, form, isOwnReport, onOpenGauge, ...fieldProps }) {
   const { draft, guard } = form;
   const header = (
     <BackHeader title={isNew ? 'New entry' : 'Edit entry'} onBack={guard.goBack}>
       {!isNew && draft.siteId && (
         <IconButton icon="analytics-outline" label="Open this gauge" onPress={() => onOpenGauge(draft)} />
       )}
-      {!isNew && <DeleteEntry entry={entry} onDelete={form.remove} />}
+      {!isNew && (
+        <DeleteEntry entry={entry} isOwnReport={isOwnReport} now={fieldProps.now} onDelete={form.remove} />
+      )}
     </BackHeader>
   );
   const footer = (

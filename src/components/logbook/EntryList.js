@@ -1,3 +1,4 @@
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOfEntries } from '../../../rules/logbook/text.js';
 import { List } from '../ui/List.js';
@@ -6,6 +7,9 @@ import { StateView } from '../ui/StateView.js';
 import { MARGIN } from '../ui/theme.js';
 import { EntryCard } from './EntryCard.js';
 import { Unopened } from './Unopened.js';
+
+// A list that has just come back has no rows to scroll to.
+const LAYOUT_WAIT_MS = 100;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: MARGIN, paddingTop: 4 },
@@ -19,7 +23,30 @@ function DamageNotice({ count, style }) {
   return <Notice message={message} style={style} />;
 }
 
+const lastEditedOf = (entries) =>
+  entries.reduce((last, entry) => (entry.updatedAt > last.updatedAt ? entry : last), { updatedAt: '' });
+
+/** A ref for the list, which scrolls to an entry that was saved while it was out of sight. */
+function useSavedEntryInView(entries, isShown) {
+  const list = useRef(null);
+  const seenUntil = useRef(null);
+  const lastEdited = useMemo(() => lastEditedOf(entries), [entries]);
+
+  useEffect(() => {
+    if (!isShown) return undefined;
+    seenUntil.current ??= lastEdited.updatedAt;
+    if (lastEdited.updatedAt <= seenUntil.current) return undefined;
+    const timer = setTimeout(() => {
+      seenUntil.current = lastEdited.updatedAt;
+      list.current?.scrollToItem({ item: lastEdited, viewPosition: 0.5 });
+    }, LAYOUT_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [isShown, lastEdited]);
+  return list;
+}
+
 export function EntryList({ isCovered, status, entries, damagedIds, retry, units, now, onOpen }) {
+  const list = useSavedEntryInView(entries, status === 'ready' && !isCovered);
   if (status !== 'ready') return <Unopened status={status} onRetry={retry} />;
   if (entries.length === 0 && damagedIds.length > 0)
     return <DamageNotice count={damagedIds.length} style={styles.alone} />;
@@ -34,6 +61,7 @@ export function EntryList({ isCovered, status, entries, damagedIds, retry, units
   }
   return (
     <List
+      ref={list}
       data={entries}
       isCovered={isCovered}
       keyExtractor={(entry) => entry.id}

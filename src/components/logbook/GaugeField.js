@@ -9,7 +9,7 @@ import { makeStyles, RADIUS } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 import { PlaceName } from './PlaceName.js';
 
-const NO_GAUGE = { siteId: null, gaugeName: null };
+const NO_GAUGE = { siteId: null, gaugeName: null, timeZone: null };
 
 const useStyles = makeStyles((theme) => ({
   box: {
@@ -30,15 +30,15 @@ const useStyles = makeStyles((theme) => ({
   },
 }));
 
-/** `renderPicker({onPick, onClose})` draws the search. `onChange` gets `{siteId, gaugeName}`. */
+/** `renderPicker({onPick, onClose})` draws the search. `onChange` gets `{siteId, gaugeName, timeZone}`. */
 export function GaugeField({ draft, onChange, renderPicker }) {
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
   const title = draft.siteId || draft.gaugeName ? titleOf(draft) : null;
 
-  function onPick({ siteId, name }) {
+  function onPick(place) {
     setPicking(false);
-    onChange({ siteId, gaugeName: name });
+    onChange(place);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { kindWords, titleOf } from '../../../rules/logbook/text.js';
-import { formatDayAndTime } from '../../../rules/timeText.js';
+import { formatEntryTime } from '../../../rules/logbook/zones.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
 import { WordTags } from '../words/WordTags.js';
@@ -16,7 +16,7 @@ export function PostedReport({ entry, now }) {
         <PlaceName {...titleOf(entry)} />
       </View>
       <Text variant="caption" color="muted">
-        {formatDayAndTime(Date.parse(entry.at), now)} · {kindWords(entry)}
+        {formatEntryTime(entry, now)} · {kindWords(entry, now)}
       </Text>
       <WordTags words={entry.words} />
       <Text variant="caption" color="muted">

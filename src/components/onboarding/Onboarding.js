@@ -24,7 +24,8 @@ const PANELS = [
     Picture: StaffGaugePicture,
     title: 'Look before you step in',
     message: 'Gauge data is provisional and for general information. Verify conditions at the water.',
-    aside: 'Location finds the gauges near you. Your exact position stays on this phone.',
+    aside:
+      'Next, your phone asks about location, which finds the gauges near you. Your exact position stays on this phone.',
   },
 ];
 
@@ -59,7 +60,7 @@ export function Onboarding({ onFinish }) {
     ? { title: 'Not now', onPress: () => onFinish({ askForLocation: false }) }
     : { title: 'Back', onPress: goBack };
   const major = isLast
-    ? { title: 'Allow location', onPress: () => onFinish({ askForLocation: true }) }
+    ? { title: 'Continue', onPress: () => onFinish({ askForLocation: true }) }
     : { title: 'Next', onPress: () => setStep(step + 1) };
 
   return (

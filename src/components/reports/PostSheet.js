@@ -4,7 +4,7 @@ import { Notice } from '../ui/Notice.js';
 import { Sheet } from '../ui/Sheet.js';
 import { Text } from '../ui/Text.js';
 import { WordPicker } from '../words/WordPicker.js';
-import { Standing } from './Standing.js';
+import { Eligibility } from './Eligibility.js';
 import { WeatherLine } from './WeatherLine.js';
 
 // On a shorter screen, captions would push the last row of words out of sight.
@@ -13,6 +13,8 @@ const HEIGHT_FOR_CAPTIONS = 700;
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 8 },
   action: { flex: 1 },
+  // Two lines, which the weather can take once it has loaded.
+  weather: { minHeight: 36, marginVertical: -4 },
 });
 
 function weatherPlaceholder(lookup) {
@@ -20,10 +22,9 @@ function weatherPlaceholder(lookup) {
   return lookup.isLoading ? 'Checking the weather' : null;
 }
 
-function Actions({ form: { notice, busyWith, canPost, canKeep, post, keepPrivate } }) {
+function Actions({ form: { busyWith, canPost, canKeep, post, keepPrivate } }) {
   return (
     <>
-      {notice && <Notice message={notice} />}
       <View style={styles.actions}>
         <Button
           title="Keep private"
@@ -48,25 +49,28 @@ function Actions({ form: { notice, busyWith, canPost, canKeep, post, keepPrivate
   );
 }
 
-/** `form` comes from `useReportForm`. The live location is on top, so that its changes move no word. */
+/** `form` comes from `useReportForm`. All that comes and goes is above the words, so that none of them moves. */
 export function PostSheet({ form, units, onClose }) {
   const { height, fontScale } = useWindowDimensions();
+  const compact = height / fontScale < HEIGHT_FOR_CAPTIONS;
+  // A short screen has room for only one of the two.
+  const hidesEligibility = compact && form.notice && form.eligibility.kind === 'atWater';
   return (
     <Sheet title="How’s the water?" onClose={onClose} footer={<Actions form={form} />}>
-      <Standing
-        standing={form.standing}
-        isElsewhere={form.isElsewhere}
-        units={units}
-        onAllowLocation={form.allowLocation}
-      />
-      <WordPicker
-        words={form.words}
-        compact={height / fontScale < HEIGHT_FOR_CAPTIONS}
-        onChange={form.setWords}
-      />
+      {!hidesEligibility && (
+        <Eligibility
+          eligibility={form.eligibility}
+          isElsewhere={form.isElsewhere}
+          units={units}
+          onAllowLocation={form.allowLocation}
+        />
+      )}
+      {form.notice && <Notice message={form.notice} />}
+      <WordPicker words={form.words} compact={compact} onChange={form.setWords} />
       <WeatherLine
         weather={form.lookup?.weather}
         units={units}
+        style={styles.weather}
         placeholder={weatherPlaceholder(form.lookup)}
       />
     </Sheet>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { stampWords } from '../../../rules/reports/messages.js';
-import { hasRisenSince } from '../../../rules/reports/rise.js';
+import { hasRisenSince, wadingWarning } from '../../../rules/reports/rise.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
@@ -13,34 +13,31 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   words: { flex: 1 },
   // The target keeps its size without making the card taller.
-  flag: { marginVertical: -9, marginRight: -12 },
+  action: { marginVertical: -9, marginRight: -12 },
   own: { paddingVertical: 4 },
 });
 
 /** `gauge` is the report's own, as it reads now. Children go at the foot of the card. */
-export function ReportCard({ report, gauge, units, now, onFlag, children }) {
+export function ReportCard({ report, gauge, units, now, onFlag, onDelete, children }) {
+  const warning = wadingWarning(report, gauge, now);
+  const action = report.isOwn
+    ? { icon: 'trash-outline', label: 'Delete your report', onPress: onDelete }
+    : { icon: 'flag-outline', label: 'Flag this report', onPress: onFlag };
   return (
     <Card testID="report" style={styles.card}>
       <View style={styles.top}>
         <WordTags words={report} style={styles.words} />
-        {report.isOwn ? (
+        {report.isOwn && (
           <Text variant="caption" color="muted" style={styles.own}>
             Yours
           </Text>
-        ) : (
-          <IconButton
-            icon="flag-outline"
-            label="Flag this report"
-            size={18}
-            color="muted"
-            onPress={onFlag}
-            style={styles.flag}
-          />
         )}
+        <IconButton {...action} size={18} color="muted" style={styles.action} />
       </View>
       <Text variant="caption" color="muted">
         {stampWords(report, units, now)}
       </Text>
+      {warning && <Tag tone="danger" icon="warning" title={warning} />}
       {hasRisenSince(report, gauge) && <Tag tone="notice" icon="trending-up" title="River has risen since" />}
       {report.waitingUntil && (
         <Tag

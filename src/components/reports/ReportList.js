@@ -18,6 +18,20 @@ const WITHOUT_REPORTS = {
   error: { icon: 'cloud-offline-outline', message: 'Couldn’t load reports.' },
 };
 
+const QUESTIONS = {
+  flag: {
+    title: 'Flag this report?',
+    message:
+      'Flag a report that is wrong or misleading. It disappears from your phone now, and for everyone once three people have flagged it.',
+    confirmTitle: 'Flag report',
+  },
+  withdraw: {
+    title: 'Delete your report?',
+    message: 'It is removed for everyone as soon as you have signal. Your logbook keeps its copy.',
+    confirmTitle: 'Delete',
+  },
+};
+
 const styles = StyleSheet.create({
   list: { gap: 8 },
   empty: { minHeight: 72, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
@@ -40,12 +54,12 @@ function NoReports({ status, retry }) {
 /** `gaugeOf(report)` gives a report's gauge or null, and `footOf(report)` anything more for its card. */
 export function ReportList({ list, gaugeOf, footOf, units, now }) {
   const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
-  const [toFlag, setToFlag] = useState(null);
+  const [asked, setAsked] = useState(null);
   const { reports, status, savedAt } = list;
 
-  function flag() {
-    list.flag(toFlag);
-    setToFlag(null);
+  function confirm() {
+    list[asked.action](asked.report);
+    setAsked(null);
   }
 
   return (
@@ -58,7 +72,8 @@ export function ReportList({ list, gaugeOf, footOf, units, now }) {
           gauge={gaugeOf(report)}
           units={units}
           now={now}
-          onFlag={() => setToFlag(report)}
+          onFlag={() => setAsked({ action: 'flag', report })}
+          onDelete={() => setAsked({ action: 'withdraw', report })}
         >
           {footOf?.(report)}
         </ReportCard>
@@ -75,15 +90,7 @@ export function ReportList({ list, gaugeOf, footOf, units, now }) {
           Last checked {formatMoment(savedAt, now)}. There may be newer reports.
         </Text>
       )}
-      {toFlag && (
-        <Confirm
-          title="Flag this report?"
-          message="Flag a report that is wrong or misleading. It disappears from your phone now, and for everyone after three flags."
-          confirmTitle="Flag report"
-          onConfirm={flag}
-          onCancel={() => setToFlag(null)}
-        />
-      )}
+      {asked && <Confirm {...QUESTIONS[asked.action]} onConfirm={confirm} onCancel={() => setAsked(null)} />}
     </View>
   );
 }

@@ -22,9 +22,9 @@ const styles = StyleSheet.create({
 export const WeatherCredit = () => <Link url="https://open-meteo.com/">Open-Meteo</Link>;
 
 /** The weather with its credit. `placeholder` is said in place of "Weather unavailable". */
-export function WeatherLine({ weather, units, placeholder }) {
+export function WeatherLine({ weather, units, placeholder, style }) {
   return (
-    <View testID="weather-line" style={styles.line}>
+    <View testID="weather-line" style={[styles.line, style]}>
       <Icon name={iconFor(weather?.condition)} color={weather ? 'ink' : 'muted'} />
       <Text variant="caption" color={weather ? 'ink' : 'muted'} style={styles.words}>
         {placeholder ?? formatWeather(weather, units)}

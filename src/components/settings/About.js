@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Link } from '../ui/Link.js';
 import { Text } from '../ui/Text.js';
-import { SettingsGroup } from './SettingsGroup.js';
+import { ActionRow, SettingsGroup } from './SettingsGroup.js';
 
 const styles = StyleSheet.create({ passage: { gap: 4, paddingVertical: 12 } });
 
@@ -16,7 +16,7 @@ function Passage({ title, children }) {
   );
 }
 
-export function About({ version }) {
+export function About({ version, privacyUrl }) {
   return (
     <SettingsGroup title="About">
       <Passage title="Disclaimer">
@@ -40,6 +40,11 @@ export function About({ version }) {
         <Link url="https://water.noaa.gov">NOAA’s National Weather Service</Link>. Weather by{' '}
         <Link url="https://open-meteo.com">Open-Meteo</Link> (CC BY 4.0).
       </Passage>
+      <ActionRow
+        icon="shield-checkmark-outline"
+        title="Privacy policy"
+        onPress={() => Linking.openURL(privacyUrl)}
+      />
       {version && <Passage title="Version">{version}</Passage>}
     </SettingsGroup>
   );

@@ -1,16 +1,19 @@
 import { useState } from 'react';
-import { formatNumber } from '../../../rules/units.js';
+import { formatBytes } from '../../../rules/saved/parts.js';
+import { SavedSheet, savedWords } from '../saved/SavedSheet.js';
+import { Button } from '../ui/Button.js';
 import { Confirm } from '../ui/Confirm.js';
 import { ActionRow, SettingsGroup } from './SettingsGroup.js';
 
-function describeSize(bytes) {
-  if (bytes === 0) return 'Empty';
-  const size = bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${formatNumber(bytes / 1e6, 1)} MB`;
-  return `${size} of gauges, charts and rivers`;
-}
+const SHOWN_AT_FIRST = 5;
+const ICONS = { area: 'map-outline', spot: 'location-outline' };
 
-export function CacheSettings({ size, onClear }) {
+/** `things` are the saved areas and spots, and `size` the whole cache's. */
+export function CacheSettings({ things, size, now, onClear }) {
   const [asking, setAsking] = useState(false);
+  const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
+  const [openId, setOpenId] = useState(null);
+  const open = things.find(({ id }) => id === openId);
 
   function clear() {
     setAsking(false);
@@ -19,18 +22,36 @@ export function CacheSettings({ size, onClear }) {
 
   return (
     <>
-      <SettingsGroup title="Saved for offline">
+      <SettingsGroup title="Saved for offline" testID="saved">
+        {things.slice(0, shownCount).map((thing) => (
+          <ActionRow
+            key={thing.id}
+            icon={ICONS[thing.kind]}
+            title={thing.name}
+            detail={savedWords(thing, now)}
+            warning={!thing.progress && thing.savedAt !== null && thing.missing && `Missing ${thing.missing}`}
+            onPress={() => setOpenId(thing.id)}
+          />
+        ))}
+        {things.length > shownCount && (
+          <Button
+            title={`Show all ${things.length}`}
+            variant="plain"
+            onPress={() => setShownCount(Infinity)}
+          />
+        )}
         <ActionRow
           icon="trash-outline"
           title="Clear cache"
-          detail={describeSize(size)}
+          detail={size === 0 ? 'Empty' : `${formatBytes(size)} of gauges, charts and rivers`}
           onPress={() => setAsking(true)}
         />
       </SettingsGroup>
+      {open && <SavedSheet thing={open} now={now} onClose={() => setOpenId(null)} />}
       {asking && (
         <Confirm
           title="Clear cache?"
-          message="You’ll need signal to load gauges, charts and rivers again. Your logbook, favorites and settings stay."
+          message={`You’ll need signal to load gauges, charts and rivers again${things.length > 0 ? ', for saved areas and spots too' : ''}. Your logbook, favorites and settings stay.`}
           confirmTitle="Clear"
           onConfirm={clear}
           onCancel={() => setAsking(false)}

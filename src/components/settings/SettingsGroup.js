@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
 
 export { Section as SettingsGroup } from '../ui/Section.js';
 
-function Words({ title, detail }) {
+function Words({ title, detail, warning }) {
   return (
     <View style={styles.words}>
       <Text variant="strong">{title}</Text>
@@ -23,21 +23,26 @@ function Words({ title, detail }) {
           {detail}
         </Text>
       )}
+      {warning && (
+        <Text variant="caption" color="notice">
+          {warning}
+        </Text>
+      )}
     </View>
   );
 }
 
-export function ActionRow({ icon, title, detail, onPress, disabled }) {
+export function ActionRow({ icon, title, detail, warning, onPress, disabled }) {
   return (
     <Touchable
       label={title}
-      accessibilityHint={detail}
+      accessibilityHint={[detail, warning].filter(Boolean).join('. ')}
       onPress={() => onPress()}
       disabled={disabled}
       style={styles.row}
     >
       <Icon name={icon} size={22} color="accent" />
-      <Words title={title} detail={detail} />
+      <Words title={title} detail={detail} warning={warning} />
       <Icon name="chevron-forward" size={18} color="muted" />
     </Touchable>
   );

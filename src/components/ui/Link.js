@@ -1,4 +1,5 @@
 import { Linking, StyleSheet } from 'react-native';
+import { oncePerDoubleTap } from './DoubleTapShield.js';
 import { Text } from './Text.js';
 
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
@@ -11,7 +12,7 @@ export function Link({ url, variant = 'caption', color = 'muted', children }) {
       variant={variant}
       color={color}
       style={styles.link}
-      onPress={() => Linking.openURL(url)}
+      onPress={oncePerDoubleTap(() => Linking.openURL(url))}
     >
       {children}
     </Text>

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InTabs, MessageSlot } from './Messages.js';
 import { makeStyles, MARGIN } from './theme.js';
 
 const useStyles = makeStyles((theme) => ({
@@ -24,6 +26,7 @@ const useStyles = makeStyles((theme) => ({
 export function Screen({ header, footer, scroll = true, children, ...scrollProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const inTabs = useContext(InTabs);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: Math.max(insets.top, 8) }]}>
       {header}
@@ -38,6 +41,7 @@ export function Screen({ header, footer, scroll = true, children, ...scrollProps
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      {!inTabs && <MessageSlot bottomInset={footer ? 0 : insets.bottom} />}
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>{footer}</View>
       )}

@@ -8,8 +8,9 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DoubleTapShield } from './DoubleTapShield.js';
+import { DoubleTapShield, oncePerDoubleTap } from './DoubleTapShield.js';
 import { IconButton } from './IconButton.js';
+import { MessageSlot } from './Messages.js';
 import { Text } from './Text.js';
 import { makeStyles, MARGIN } from './theme.js';
 
@@ -58,9 +59,10 @@ export function Sheet({ title, onClose, footer, scroll = true, inModal = false, 
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        onPress={oncePerDoubleTap(onClose)}
         style={StyleSheet.absoluteFill}
       />
+      <MessageSlot aboveSheet />
       <View
         {...(!inModal && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
         collapsable={false}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { FONTS } from './fonts.js';
 import { Icon } from './Icon.js';
+import { MessageSlot } from './Messages.js';
 import { Text } from './Text.js';
 import { makeStyles } from './theme.js';
 import { Touchable } from './Touchable.js';
@@ -16,26 +17,29 @@ const useStyles = makeStyles((theme) => ({
 export const TabBar = memo(function TabBar({ tabs, current, bottomInset, onSelect }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottomInset, 4) }]}>
-      {tabs.map(({ name, title, icon }) => {
-        const chosen = name === current;
-        const color = chosen ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={title}
-            aria-selected={chosen}
-            onPress={() => onSelect(name)}
-            style={styles.tab}
-          >
-            <Icon name={chosen ? icon : `${icon}-outline`} size={24} color={color} />
-            <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3} style={chosen && styles.chosen}>
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <MessageSlot />
+      <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottomInset, 4) }]}>
+        {tabs.map(({ name, title, icon }) => {
+          const chosen = name === current;
+          const color = chosen ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={title}
+              aria-selected={chosen}
+              onPress={() => onSelect(name)}
+              style={styles.tab}
+            >
+              <Icon name={chosen ? icon : `${icon}-outline`} size={24} color={color} />
+              <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3} style={chosen && styles.chosen}>
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 });

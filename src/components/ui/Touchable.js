@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { noteTouch } from './DoubleTapShield.js';
+import { oncePerDoubleTap } from './DoubleTapShield.js';
 import { TOUCH_TARGET } from './theme.js';
 
 const styles = StyleSheet.create({
@@ -8,12 +8,12 @@ const styles = StyleSheet.create({
 });
 
 /** The base of all that can be tapped: large enough for a thumb, and it shows the press. */
-export function Touchable({ label, role = 'button', style, ...props }) {
+export function Touchable({ label, role = 'button', style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPressIn={noteTouch}
+      onPress={oncePerDoubleTap(onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

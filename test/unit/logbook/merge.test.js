@@ -35,7 +35,7 @@ test('a restore leaves each entry once, as its latest edit, and a second restore
 test('a restored report never waits for a queue that the backup does not have', () => {
   const waiting = entryWith({ kind: 'report', sharing: 'waiting', updatedAt: '2026-06-01T00:00:00.000Z' });
   const sentSince = { ...waiting, sharing: 'shared', updatedAt: waiting.createdAt };
-  assert.equal(entriesToRestore([], [waiting])[0].sharing, 'notShared');
+  assert.equal(entriesToRestore([], [waiting])[0].sharing, 'unconfirmed');
   assert.equal(entriesToRestore([sentSince], [waiting])[0].sharing, 'shared');
 });
 

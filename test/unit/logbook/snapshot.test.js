@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { frameOf } from '../../../rules/gauges/slots.js';
-import { draftOf, editOf, problemsOf } from '../../../rules/logbook/draft.js';
+import { editOf, problemsOf } from '../../../rules/logbook/draft.js';
 import { NO_SNAPSHOT, snapshotAt, windowsAround } from '../../../rules/logbook/snapshot.js';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR, toIso } from '../../../rules/time.js';
 import { entryWith, POTOMAC } from '../../support/entries.js';
@@ -93,7 +93,7 @@ test('an edit keeps the snapshot and weather only while the entry stays where an
   const entry = entryWith({ ...POTOMAC, cfs: 500, heightFt: 5, snapshotFinal: true, weather });
   const edited = (changes, now = NOW) => ({
     ...entry,
-    ...editOf(entry, { ...draftOf(entry), ...changes }, NO_SNAPSHOT, now),
+    ...editOf(entry, changes, NO_SNAPSHOT, now),
   });
 
   assert.deepEqual(edited({ note: 'More' }), { ...entry, note: 'More', updatedAt: toIso(NOW) });
@@ -114,9 +114,11 @@ test('a draft in the future or with too long a note says so', () => {
   assert.deepEqual(problemsOf(entry, { at: toIso(NOW), note: '🐟'.repeat(1000) }, NOW), {
     at: null,
     note: null,
+    blank: null,
   });
   assert.deepEqual(problemsOf(entry, { at: toIso(NOW + DAY), note: 'a'.repeat(1001) }, NOW), {
     at: 'Choose a time that isn’t in the future.',
     note: 'Shorten your note by 1 character.',
+    blank: null,
   });
 });

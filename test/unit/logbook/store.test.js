@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR, toIso } from '../../../rules/time.js';
 import { deleteEntry } from '../../../src/api/logbook.js';
@@ -129,15 +130,22 @@ test('storage that cannot be listed is an error and not an empty logbook, until 
 
 test('a waiting or shared report is withdrawn before its entry goes, or else stays', async () => {
   const entries = ['private', 'notShared', 'waiting', 'shared'].map((sharing) =>
-    entryWith({ id: sharing, kind: 'report', sharing }),
+    entryWith({
+      id: sharing,
+      kind: 'report',
+      sharing,
+      reportId: randomUUID(),
+      at: '2027-01-07T12:00:00.000Z',
+    }),
   );
-  const { logbook } = await launch(phoneWith(entries));
+  const { logbook, clock } = await launch(phoneWith(entries));
   const refusing = { withdraw: () => Promise.reject(new SaveError('No room')) };
-  await assert.rejects(deleteEntry({ logbook, outbox: refusing }, 'shared'), SaveError);
+  await assert.rejects(deleteEntry({ logbook, clock, outbox: refusing }, 'shared'), SaveError);
 
   const withdrawn = [];
-  const outbox = { withdraw: async ({ id }) => withdrawn.push(logbook.find(id)?.id) };
-  for (const { id } of entries) await deleteEntry({ logbook, outbox }, id);
+  const entryOf = (report) => logbook.getState().entries.find(({ reportId }) => reportId === report.id);
+  const outbox = { withdraw: async (report) => withdrawn.push(entryOf(report).id) };
+  for (const { id } of entries) await deleteEntry({ logbook, clock, outbox }, id);
   assert.deepEqual(withdrawn, ['waiting', 'shared']);
   assert.deepEqual(logbook.getState().entries, []);
 });

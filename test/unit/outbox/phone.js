@@ -4,7 +4,9 @@ import { QueryClient } from '@tanstack/react-query';
 import { listen } from '../../../dev/server/listen.js';
 import { createMemoryReports } from '../../../dev/server/reports/memoryServer.js';
 import { areaOf } from '../../../rules/geo.js';
-import { addressOf } from '../../../rules/reports/standing.js';
+import { addressOf } from '../../../rules/reports/eligibility.js';
+import { noticeWords } from '../../../rules/reports/messages.js';
+import { deletionOf } from '../../../rules/reports/outbox.js';
 import { NO_WORDS } from '../../../rules/reports/words.js';
 import { createLogger } from '../../../server/logger.js';
 import { readSettings } from '../../../server/settings.js';
@@ -84,6 +86,14 @@ export async function startPhone(t) {
     restart: () => launch(phone),
     sharings: () => phone.logbook.getState().entries.map((entry) => entry.sharing),
     notices: () => phone.stores.outbox.getState().value.notices.map((notice) => notice.reason),
+    noticeWords() {
+      const outbox = phone.stores.outbox.getState().value;
+      const words = outbox.notices.map((notice) =>
+        noticeWords(notice, deletionOf(outbox, notice.id), clock.now()),
+      );
+      return words.map(({ title, detail }) => `${title}. ${detail}`).join();
+    },
+    toast: () => phone.toasts.getState().toast?.message ?? null,
     onServer: () => createInstall(url).list({ bbox: '-180,-90,180,90' }),
     async reconnect() {
       phone.fetch = fetch;

@@ -24,6 +24,9 @@ const holdNextRequest = (phone) =>
     };
   });
 
+const untilNotice = ({ stores }) =>
+  new Promise((resolve) => stores.outbox.subscribe(({ value }) => value.notices.length > 0 && resolve()));
+
 const FAILURES = {
   'no signal': noSignal,
   'a lost answer': losesAnswers,
@@ -138,6 +141,79 @@ test('withdrawing a waiting post deletes the copy whose answer was lost', async 
   assert.deepEqual([await phone.onServer(), phone.sharings(), phone.notices()], [[], [], []]);
 });
 
+test('a post whose answer was lost may be public until the server says that it is not', async (t) => {
+  const { phone } = await postThrough(t, losesAnswers);
+  phone.clock.advance(31 * MINUTE);
+  await phone.outbox.flush();
+  assert.deepEqual([(await phone.onServer()).length, phone.sharings()], [1, ['unconfirmed']]);
+  assert.match(phone.noticeWords(), /Rock Creek may be public\. .*no answer came.* expires by May [45]/);
+
+  await phone.reconnect();
+  assert.deepEqual([await phone.onServer(), phone.sharings()], [[], ['notShared']]);
+  assert.match(phone.noticeWords(), /Rock Creek isn’t shared\. .*within 30 minutes/);
+});
+
+test('a post that never left is not shared, with no need to ask the server', async (t) => {
+  const phone = await startPhone(t);
+  phone.fetch = noSignal;
+  await assert.rejects(phone.connection.request('/reports?bbox=0,0,0,0'));
+  await phone.outbox.post(reportFrom());
+  phone.clock.advance(31 * MINUTE);
+  await phone.outbox.flush();
+  assert.deepEqual(phone.sharings(), ['notShared']);
+  assert.match(phone.noticeWords(), /isn’t shared/);
+});
+
+test('a report is called removed only once the server has said so', async (t) => {
+  const { phone, outcome } = await postThrough(t, fetch);
+  phone.fetch = noSignal;
+  await deleteEntry(phone, outcome.id);
+  await untilNotice(phone);
+  assert.equal(phone.toast(), null);
+  assert.match(phone.noticeWords(), /may still be public\. .*with signal.* expires by May [45]/);
+
+  await phone.reconnect();
+  assert.deepEqual([phone.noticeWords(), phone.toast()], ['', 'Your report from Rock Creek is removed.']);
+});
+
+test('a report restored from another install is said to stay public, and until when', async (t) => {
+  const phone = await startPhone(t);
+  const { body } = await createInstall(phone.url).post(draftAt(CREEK));
+  const restore = () => phone.logbook.add({ kind: 'report', sharing: 'shared', reportId: body.id });
+  await deleteEntry(phone, (await restore()).id);
+  await untilNotice(phone);
+  assert.match(phone.noticeWords(), /^Your report is still public\. Only the install .* by May [45]/);
+  assert.deepEqual([(await phone.onServer()).length, phone.toast()], [1, null]);
+});
+
+test('weather that comes late joins its report, whether that was sent or is waiting', async (t) => {
+  const weather = { tempC: 11.1, condition: 'light rain', windKph: 14.5, precipMm: 0.4 };
+  for (const firstTry of [fetch, noSignal]) {
+    const { phone, outcome } = await postThrough(t, firstTry);
+    await phone.outbox.addWeather(outcome.id, weather);
+    await phone.reconnect();
+    assert.deepEqual((await phone.onServer())[0].weather, weather);
+  }
+});
+
+test('a retry waits for a slow fix, which can show that the user has left', async (t) => {
+  const { phone } = await postThrough(t, noSignal);
+  await phone.outbox.flush();
+  await phone.restart();
+  phone.fetch = fetch;
+  const watched = new Promise((resolve) => {
+    phone.services.location.watch = (_options, onFix) => resolve(onFix) ?? (() => {});
+  });
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const flushing = phone.outbox.flush();
+  const onFix = await watched;
+  t.mock.timers.tick(59 * SECOND);
+  t.mock.timers.reset();
+  onFix({ ...northBy(9000), accuracyM: 5, at: Date.now() });
+  await flushing;
+  assert.deepEqual([phone.notices(), await phone.onServer()], [['leftArea'], []]);
+});
+
 test('a post that reaches the server after its own deletion is still deleted', async (t) => {
   let straggler;
   const { phone, outcome } = await postThrough(t, (...request) => noSignal((straggler = request)));
@@ -161,13 +237,13 @@ test('a slow server frees the user after 4 s, and the post can be withdrawn on i
   assert.equal(kind, 'queued');
 
   await deleteEntry(phone, id);
-  const errandDone = new Promise((resolve) =>
-    phone.stores.outbox.subscribe(({ value }) => value.errands[0].dueAt === null && resolve()),
+  const deleted = new Promise((resolve) =>
+    phone.stores.outbox.subscribe(({ value }) => value.actions[0].dueAt === null && resolve()),
   );
   arrive();
-  await errandDone;
+  await deleted;
   assert.deepEqual([await phone.onServer(), phone.sharings()], [[], []]);
-  assert.equal(phone.toasts.getState().toast, null);
+  assert.doesNotMatch(phone.toast() ?? '', /is now shared/);
 });
 
 test('a flag made without signal arrives later, and all is forgotten once the reports expire', async (t) => {

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { areasOf, reportsToShow } from '../../../rules/reports/lists.js';
-import { retryWords, standingWords, stampWords } from '../../../rules/reports/messages.js';
-import { EMPTY_OUTBOX, withErrand, withShared } from '../../../rules/reports/outbox.js';
+import { areasOf, reportsToShow, withCountedAreas } from '../../../rules/reports/lists.js';
+import { retryWords, eligibilityWords, stampWords } from '../../../rules/reports/messages.js';
+import { EMPTY_OUTBOX, withAction, withShared } from '../../../rules/reports/outbox.js';
 import { newReportSchema, reportSchema } from '../../../rules/reports/schemas.js';
-import { addressOf, standingOf, subjectOf } from '../../../rules/reports/standing.js';
+import { addressOf, eligibilityOf, subjectOf } from '../../../rules/reports/eligibility.js';
 import { HOUR, toIso } from '../../../rules/time.js';
 import { US_UNITS } from '../../../rules/units.js';
 
@@ -34,8 +34,10 @@ const report = (changes) => reportSchema.parse(wireReport(changes));
 
 test('each thing in the way of posting has its own words', () => {
   const titleOf = (changes) =>
-    standingWords(standingOf({ permission: ALLOWED, fix: FIX, place: AT_GAUGE, ...changes }, NOW), US_UNITS)
-      .title;
+    eligibilityWords(
+      eligibilityOf({ permission: ALLOWED, fix: FIX, place: AT_GAUGE, ...changes }, NOW),
+      US_UNITS,
+    ).title;
   const cases = [
     [{}, 'You’re at the Puyallup River'],
     [{ place: { kind: 'atWater', gauge: null, riverName: 'Rock Creek' } }, 'You’re at Rock Creek'],
@@ -66,7 +68,11 @@ test('a saved list loses what has expired or been flagged, and gains only later 
   const [oldest, expired] = [0, 1].map((past) => report({ createdAt: toIso(NOW - 72 * HOUR - past) }));
   const flagged = report();
   const own = wireReport();
-  const outbox = withShared(withErrand(EMPTY_OUTBOX, 'flag', flagged.id, NOW), own, NOW - 2 * HOUR);
+  const outbox = withShared(
+    withAction(EMPTY_OUTBOX, { kind: 'flag', id: flagged.id }, NOW),
+    own,
+    NOW - 2 * HOUR,
+  );
   const shownAfter = (listedAt) =>
     reportsToShow({ reports: [flagged, oldest, expired], listedAt }, outbox, NOW).map(({ id, isOwn }) => [
       id,
@@ -87,6 +93,20 @@ test('an area counts its reports and prefers a gauge’s name to the state’s',
     { lat: 47.2, lon: -122.25, label: 'near Puyallup River', count: 2 },
     { lat: 47.25, lon: -122.25, label: 'Washington', count: 1 },
   ]);
+});
+
+test('areas that a cut-off list leaves out come from the server’s counts, until they expire', () => {
+  const counted = [1, 73].map((hours) => ({
+    areaLat: hours,
+    areaLon: -122,
+    count: 3,
+    newestAt: NOW - hours * HOUR,
+  }));
+  const areas = withCountedAreas(areasOf([report()]), counted, NOW);
+  assert.deepEqual(
+    areas.map(({ lat, count }) => `${lat}: ${count}`),
+    ['47.2: 1', '1: 3'],
+  );
 });
 
 test('a stamp gives the reading at posting in the user’s units, and a wait is rounded up', () => {

@@ -87,5 +87,5 @@ test('an unreadable outbox is kept and blocks posting, and starting over frees w
 
   await phone.stores.outbox.startOver(phone.clock.now());
   await phone.outbox.flush();
-  assert.deepEqual([phone.sharings(), await phone.onServer()], [['notShared'], []]);
+  assert.deepEqual([phone.sharings(), await phone.onServer()], [['unconfirmed'], []]);
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { isShown } from '../../../rules/reports/expiry.js';
 import { limitOnPosting } from '../../../rules/reports/limits.js';
-import { hasRisenSince, readingsAtPosting } from '../../../rules/reports/rise.js';
+import { hasRisenSince, wadingWarning, readingsAtPosting } from '../../../rules/reports/rise.js';
 import { newReportSchema } from '../../../rules/reports/schemas.js';
 import { formatWeather } from '../../../rules/reports/weather.js';
 import { chosenWords, NO_WORDS, toggleWord } from '../../../rules/reports/words.js';
@@ -96,6 +96,40 @@ test('the river has risen once flow is up 25% or height 0.5 ft', () => {
 
   const savedTheDayBefore = { latestCfs: 900, latestHeightFt: 5, latestAt: 0 };
   assert.equal(hasRisenSince({ cfs: 400, heightFt: 3.6, createdAt: DAY }, savedTheDayBefore), false);
+});
+
+test('a rise is still told when a flood silences the gauge, or only its flow has stopped', () => {
+  const report = { cfs: 400, heightFt: 3.6, createdAt: NOW - HOUR };
+  const silent = { latestCfs: null, latestHeightFt: null, latestAt: NOW, heightAt: NOW };
+  assert.equal(hasRisenSince(report, { ...silent, status: 'flood' }), true);
+  assert.equal(hasRisenSince(report, { ...silent, status: 'ice' }), false);
+  assert.equal(
+    hasRisenSince({ ...report, cfs: null, heightFt: null }, { ...silent, status: 'flood' }),
+    false,
+  );
+  const deadFlow = { ...silent, lead: 'height', latestCfs: 300, latestAt: NOW - 2 * DAY, latestHeightFt: 6 };
+  assert.equal(hasRisenSince({ ...report, cfs: null }, deadFlow), true);
+});
+
+test('"Wadeable" carries a warning while its gauge speaks against it, in the past tense once that is old', () => {
+  const calm = { latestCfs: 400, latestHeightFt: null, latestAt: NOW, fetchedAt: NOW, flowClass: 'high' };
+  const warning = (changes, now = NOW) => wadingWarning({ wadeable: true }, { ...calm, ...changes }, now);
+  for (const [changes, state] of [
+    [{ flowClass: 'veryHigh' }, 'very high'],
+    [{ risingFast: true }, 'rising fast'],
+    [{ floodCategory: 'minor' }, 'flooding'],
+    [{ status: 'flood', latestCfs: null }, 'flooding'],
+    [{ floodAlert: 'warning' }, 'under a flood warning'],
+  ]) {
+    assert.equal(warning(changes), `May not be wadeable: the river is ${state}`);
+    assert.equal(
+      warning(changes, NOW + 2 * DAY),
+      `May not be wadeable: the river was ${state} when last checked`,
+    );
+    assert.equal(wadingWarning({ wadeable: false }, { ...calm, ...changes }, NOW), null);
+  }
+  assert.match(warning({ status: 'unconfirmed' }), /can’t show a rise/);
+  assert.equal(warning({ floodAlert: 'watch' }), null);
 });
 
 test('weather reads in the units of the height setting', () => {

@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { standingWords } from '../../../rules/reports/messages.js';
+import { eligibilityWords } from '../../../rules/reports/messages.js';
 import { Button } from '../ui/Button.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
@@ -14,24 +14,24 @@ const OBSTACLE_ICONS = {
 };
 
 const useStyles = makeStyles((theme) => ({
-  standing: { gap: 8 },
+  eligibility: { gap: 8 },
   obstacle: { padding: 12, borderRadius: RADIUS.control, backgroundColor: theme.noticeGround },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   words: { flex: 1 },
 }));
 
 /** Where the user stands: at which water, or what keeps them from posting. */
-export function Standing({ standing, isElsewhere, units, onAllowLocation }) {
+export function Eligibility({ eligibility, isElsewhere, units, onAllowLocation }) {
   const theme = useTheme();
   const styles = useStyles();
-  const { kind } = standing;
-  const { title, detail } = standingWords(standing, units);
+  const { kind } = eligibility;
+  const { title, detail } = eligibilityWords(eligibility, units);
   const isObstacle = kind in OBSTACLE_ICONS;
   const icon = kind === 'atWater' ? 'checkmark-circle' : OBSTACLE_ICONS[kind];
 
   return (
-    <View style={styles.standing}>
-      <View testID="standing" aria-live="polite" style={[styles.row, isObstacle && styles.obstacle]}>
+    <View style={styles.eligibility}>
+      <View testID="eligibility" aria-live="polite" style={[styles.row, isObstacle && styles.obstacle]}>
         {icon ? (
           <Icon name={icon} color={isObstacle ? 'notice' : 'accent'} />
         ) : (
@@ -48,7 +48,7 @@ export function Standing({ standing, isElsewhere, units, onAllowLocation }) {
       </View>
       {(kind === 'denied' || kind === 'approximate') && (
         <Button
-          title={standing.canAsk ? 'Allow location' : 'Open Settings'}
+          title={eligibility.canAsk ? 'Continue' : 'Open Settings'}
           variant="soft"
           onPress={onAllowLocation}
         />

@@ -7,7 +7,7 @@ import { judgeFix } from '../rivers/proximity.js';
  * The first thing in the way, as `{kind}`: 'denied', 'approximate', 'searching' or 'rough'. With a good fix it
  * is `place`: 'loading', 'noRiverMap', 'tooFar' or 'atWater'.
  */
-export function standingOf({ permission, fix, place }, deviceNow) {
+export function eligibilityOf({ permission, fix, place }, deviceNow) {
   if (!permission) return { kind: 'searching' };
   if (permission.status !== 'granted') return { kind: 'denied', canAsk: permission.canAskAgain };
   if (!permission.precise) return { kind: 'approximate' };
@@ -21,11 +21,11 @@ const atGauge = (gauge) => ({ gauge, river: displayName(gauge.name).river, area:
  * `{gauge, river, area}`, each of which can be null. Away from the water, words that are kept private go with
  * the gauge that is open. A gauge lends its own area, which hides where along its river the user stands.
  */
-export function subjectOf(standing, fix, openedGauge) {
-  if (standing.kind !== 'atWater' && openedGauge) return atGauge(openedGauge);
-  if (standing.gauge) return atGauge(standing.gauge);
-  const isPlaced = ['atWater', 'tooFar', 'noRiverMap'].includes(standing.kind);
-  return { gauge: null, river: standing.riverName ?? null, area: isPlaced ? areaOf(fix) : null };
+export function subjectOf(eligibility, fix, openedGauge) {
+  if (eligibility.kind !== 'atWater' && openedGauge) return atGauge(openedGauge);
+  if (eligibility.gauge) return atGauge(eligibility.gauge);
+  const isPlaced = ['atWater', 'tooFar', 'noRiverMap'].includes(eligibility.kind);
+  return { gauge: null, river: eligibility.riverName ?? null, area: isPlaced ? areaOf(fix) : null };
 }
 
 /** The fields of a post that say where it belongs. */

@@ -1,0 +1,67 @@
+// A saved area or spot is made of parts, one for each answer: `{kind, bytes, savedAt, isWhole}`. A part that is
+// not on the phone has 0 bytes and a null `savedAt`.
+import { countOf, listed } from '../logbook/text.js';
+import { formatNumber } from '../units.js';
+
+const KINDS = {
+  alerts: { noun: 'flood alert check', usualBytes: 200 },
+  outlook: { noun: 'outlook', usualBytes: 3500 },
+  series: { noun: 'chart', usualBytes: 18_000 },
+  reading: { noun: 'reading', usualBytes: 2200 },
+  reports: { noun: 'report list', usualBytes: 200 },
+  rivers: { usualBytes: 12_000 },
+};
+
+export const PART_KINDS = Object.keys(KINDS);
+
+const bytesOf = (parts) => parts.reduce((sum, { bytes }) => sum + bytes, 0);
+const ofKind = (parts, kind) => parts.filter((part) => part.kind === kind);
+
+/** About how many bytes the parts that are not on the phone will take. */
+export const bytesToCome = (parts) =>
+  parts.reduce((sum, { kind, savedAt }) => sum + (savedAt === null ? KINDS[kind].usualBytes : 0), 0);
+
+/** "3 charts, 1 outlook and part of the river map" for some of `all` the parts, or null for none. */
+function partsWords(some, all) {
+  const words = PART_KINDS.flatMap((kind) => {
+    const count = ofKind(some, kind).length;
+    if (count === 0) return [];
+    if (kind !== 'rivers') return countOf(count, KINDS[kind].noun);
+    return count < ofKind(all, kind).length ? 'part of the river map' : 'the river map';
+  });
+  return listed(words) || null;
+}
+
+/** `{bytes, savedAt, missing}`. It is as old as its oldest part, leaving out the rivers, which do not move. */
+export function summaryOf(parts) {
+  const saved = parts.filter(({ savedAt }) => savedAt !== null);
+  const perishable = saved.filter(({ kind }) => kind !== 'rivers');
+  const times = (perishable.length > 0 ? perishable : saved).map(({ savedAt }) => savedAt);
+  const lacking = parts.filter(({ isWhole }) => !isWhole);
+  return {
+    bytes: bytesOf(parts),
+    savedAt: times.length > 0 ? Math.min(...times) : null,
+    missing: partsWords(lacking, parts),
+  };
+}
+
+const CUT_OFF_WORDS = {
+  stopped: 'Stopped.',
+  offline: 'There is no signal.',
+  noRoom: 'There is no more room. Remove a saved area, or free up space on this phone.',
+};
+
+/** Why a save left some of `all` its parts `unsaved`, and which of those are on the phone from before. Or null. */
+export function failureWords(cutOff, unsaved, all) {
+  if (unsaved.length === 0) return null;
+  const why = CUT_OFF_WORDS[cutOff] ?? 'The server couldn’t send everything.';
+  const older = partsWords(
+    unsaved.filter(({ isWhole }) => isWhole),
+    all,
+  );
+  return older ? `${why} Not refreshed: ${older}.` : why;
+}
+
+/** "340 kB" or "1.2 MB". */
+export const formatBytes = (bytes) =>
+  bytes < 999_000 ? `${Math.ceil(bytes / 1e3)} kB` : `${formatNumber(bytes / 1e6, 1)} MB`;
