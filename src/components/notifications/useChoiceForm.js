@@ -8,7 +8,7 @@ export function useChoiceForm(choice, { gauge, range, units }) {
   const [changes, setChanges] = useState({});
   const level = useRangeForm({
     range: choice?.above && levelAsRange(choice.above),
-    gauge,
+    gauge: gauge ?? {},
     units,
   });
   const saved = {
