@@ -1,3 +1,4 @@
+import { choicesSchema, restoreChoices } from '../notifications/choices.js';
 import { favoritesSchema, rangesSchema } from '../preferences.js';
 import { bytesInBackup, RECORD_LIMIT_BYTES } from './limits.js';
 import { mergeFavorites, mergeRanges } from './merge.js';
@@ -15,6 +16,7 @@ export const BACKUP_PARTS = {
     required: true,
   },
   ranges: { schema: rangesSchema, noun: 'range', limit: 4000, merge: mergeRanges, required: true },
+  notifications: { schema: choicesSchema, noun: 'notification', limit: 4000, merge: restoreChoices },
 };
 
 export const countMembers = (part) => Object.keys(part).length;

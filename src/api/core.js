@@ -9,6 +9,7 @@ import { createBackoff, logFault } from './failures.js';
 import { summaryResources } from './favorites.js';
 import { CATALOG, createOwnReadings, LATEST, localResource } from './gauges.js';
 import { createLogbook } from './logbook.js';
+import { createNotifications } from './notifications.js';
 import { createOutbox } from './outbox/outbox.js';
 import { readSaved, resourceQuery } from './resource.js';
 import { createTileQueue } from './rivers.js';
@@ -55,6 +56,7 @@ export function createCore(services) {
     newId: randomUUID,
     authorKey: () => stores.authorKey.update((key) => key ?? randomUUID()),
   };
+  core.notifications = createNotifications(core);
   core.sync = createSync(core, createPlans());
   return Object.assign(core, { outbox: createOutbox(core), saver: createSaver(core) });
 }
@@ -75,7 +77,8 @@ export async function loadCore({ cache, clock, stores, queryClient, authorKey })
 
 /** Starts listening to the device and working in the background. Gives a function that stops it all. */
 export function startCore(core) {
-  const { clock, connection, backoff, locator, queryClient, outbox, sync, logbook, stores } = core;
+  const { clock, connection, backoff, locator, queryClient, outbox, notifications, sync, logbook, stores } =
+    core;
 
   // In the background there is no location, and so no telling whether a post's author has left the area.
   const flushOutbox = () => isForeground() && outbox.flush();
@@ -96,6 +99,7 @@ export function startCore(core) {
     clock.start(),
     locator.start(),
     connection.start(),
+    notifications.start(),
     connection.onReconnect(onReconnect),
     clock.ticks.subscribe(doDueWork),
     logbook.subscribe(({ status }, before) => status !== before.status && flushOutbox()),
@@ -104,7 +108,9 @@ export function startCore(core) {
     onForegroundChange((foreground) => {
       clock.tick();
       focusManager.setFocused(foreground);
-      if (foreground) connection.probe();
+      if (!foreground) return;
+      connection.probe();
+      notifications.checkPermission();
     }),
   ];
   doDueWork();

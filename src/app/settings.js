@@ -2,10 +2,12 @@ import { useSavedAreas } from '../api/areas.js';
 import { useBackup } from '../api/backups.js';
 import { useNow } from '../api/device/hooks.js';
 import { useGoBack } from '../api/screens/navigation.js';
+import { openBell, useNotificationChoices } from '../api/screens/notifications.js';
 import { APP_VERSION, useCache, useUnreadable } from '../api/screens/settings.js';
 import { useServices } from '../api/services/context.js';
 import { useSettings } from '../api/settings.js';
 import { BackupSettings } from '../components/logbook/BackupSettings.js';
+import { NotificationSettings } from '../components/notifications/NotificationSettings.js';
 import { About } from '../components/settings/About.js';
 import { CacheSettings } from '../components/settings/CacheSettings.js';
 import { UnitSettings } from '../components/settings/UnitSettings.js';
@@ -24,6 +26,7 @@ export default function SettingsScreen() {
     <Screen header={<BackHeader title="Settings" onBack={useGoBack()} />}>
       <UnreadableNotice records={unreadable.records} onStartOver={unreadable.startOver} />
       <UnitSettings units={settings} onChange={change} />
+      <NotificationSettings notifications={useNotificationChoices()} units={settings} onOpen={openBell} />
       <BackupSettings {...useBackup()} />
       <CacheSettings things={useSavedAreas()} now={useNow()} size={cache.size} onClear={cache.clear} />
       <About version={APP_VERSION} privacyUrl={`${useServices().backend.baseUrl}/privacy`} />

@@ -99,6 +99,9 @@ export function createAppDriver(page, defaultStack) {
     goOffline: () => page.evaluate(changeSwitches, { offline: true }),
     goOnline: () => page.evaluate(changeSwitches, { offline: false }),
 
+    /** Changes the dev panel's switches, if given any, and gives them all. */
+    switches: (changes = {}) => page.evaluate(changeSwitches, changes),
+
     toBackground: () => page.evaluate(setVisibility, 'hidden'),
     toForeground: () => page.evaluate(setVisibility, 'visible'),
 

@@ -25,7 +25,7 @@ export const test = base.extend({
     await workerStack.stop();
     workerStack.feeds.reset();
     await workerStack.pool.query(
-      'TRUNCATE reports, deleted_reports, lookups, noaa_statuses, budget_requests, budget_pauses CASCADE',
+      'TRUNCATE subscriptions, reports, deleted_reports, lookups, noaa_statuses, budget_requests, budget_pauses CASCADE',
     );
     await workerStack.start();
     await workerStack.refreshFloods();

@@ -9,7 +9,7 @@ import { useCore } from '../services/context.js';
 export const openSettings = () => router.navigate('/settings');
 
 /** The routes that open over a screen and leave it in sight. */
-export const SHEET_ROUTES = ['post', 'area'];
+export const SHEET_ROUTES = ['post', 'area', 'notify'];
 
 /** Whether this tab is wholly hidden, by another tab or by a screen that is no sheet. */
 export function useIsTabCovered() {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import pTimeout from 'p-timeout';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
@@ -41,17 +41,16 @@ function useNotificationState() {
 /** A saved copy can be older than what the server judges by, and than the push that has just been read. */
 const reload = (core, resource) => loadResource(core, { ...resource, freshMs: 0 }).catch(logFault);
 
+export const openBell = (siteId) => router.navigate(`/notify?siteId=${siteId}`);
+
 /** `{stateOf(siteId), open(siteId)}`, or null where there are no notifications to be had. */
 export function useBells() {
   const state = useNotificationState();
-  const router = useRouter();
-  return useMemo(() => {
-    if (!state.subscription.isOffered) return null;
-    return {
-      stateOf: (siteId) => bellOf(siteId, state),
-      open: (siteId) => router.navigate(`/notify?siteId=${siteId}`),
-    };
-  }, [state, router]);
+  return useMemo(
+    () =>
+      state.subscription.isOffered ? { stateOf: (siteId) => bellOf(siteId, state), open: openBell } : null,
+    [state],
+  );
 }
 
 /** The choices, for one gauge's sheet or for Settings. Each change resolves with whether it was saved. */
@@ -104,7 +103,6 @@ export function useNotificationChoices(siteId) {
 /** Opens the gauge of each push that is tapped, also of the one that launched the app. */
 export function useOpenTappedGauge() {
   const core = useCore();
-  const router = useRouter();
   useEffect(
     () =>
       core.services.notifications.onTap((data) => {
@@ -115,6 +113,6 @@ export function useOpenTappedGauge() {
           reload(core, resourceOf(siteId));
         }
       }),
-    [core, router],
+    [core],
   );
 }

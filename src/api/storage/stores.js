@@ -4,6 +4,11 @@ import { useStore } from 'zustand';
 import { BACKUP_PARTS, fitsPart } from '../../../rules/logbook/backupParts.js';
 import { draftsSchema } from '../../../rules/logbook/draft.js';
 import {
+  choicesSchema,
+  knownSubscriptionSchema,
+  NO_SUBSCRIPTION,
+} from '../../../rules/notifications/choices.js';
+import {
   DEFAULT_SETTINGS,
   favoritesSchema,
   rangesSchema,
@@ -34,6 +39,14 @@ export const RECORDS = [
     schema: outboxSchema,
     upgrades: OUTBOX_UPGRADES,
     initial: EMPTY_OUTBOX,
+  },
+  { name: 'notifications', title: 'notifications', version: 1, schema: choicesSchema, initial: {} },
+  {
+    name: 'subscription',
+    title: 'key for notifications',
+    version: 1,
+    schema: knownSubscriptionSchema,
+    initial: NO_SUBSCRIPTION,
   },
 ];
 

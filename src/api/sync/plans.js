@@ -65,7 +65,10 @@ const savedAreas = planFor('areas', (areas) =>
 const openLogbook = ({ logbook }) =>
   logbook.getState().status === 'loading' ? [{ id: 'logbook', run: logbook.load }] : [];
 
+const subscription = ({ notifications }) => notifications.plan();
+
 export const createPlans = () => [
+  subscription,
   country,
   favoriteGauges,
   favoriteRivers,
