@@ -15,6 +15,7 @@ import { HOUR } from '../time.js';
  * @property {{range: Object<string, Readings>, level: Object<string, Readings>}} readings By param.
  * @property {Flood|null} flood Null while NOAA's category is unknown.
  * @property {object[]} warnings The warnings and emergencies in force.
+ * @property {object} [outlook] A `currentOutlook`, added where somebody's range needs its forecast.
  *
  * @typedef {object} Readings
  * @property {object[]} counted The recent ones that are not ignored, and cannot yet prove a glitch. Any can re-arm.

@@ -2,6 +2,7 @@
 import { conditionOf, headlineOf } from '../gauges/condition.js';
 import { formatReading } from '../gauges/readingWords.js';
 import { trendBetween } from '../gauges/trend.js';
+import { nextChange, rangeAhead } from '../judgment/range.js';
 import { FLOOD_CATEGORIES } from '../outlook/schemas.js';
 import { alertTitle, alertWhen } from '../outlook/words.js';
 import { formatMeasure } from '../units.js';
@@ -33,8 +34,13 @@ function crossingWords(river, param, what, reader) {
   return { title: river.fullName, body: river.danger ? `${river.danger}. ${sentence}` : sentence };
 }
 
-export const rangeWords = (river, { param }, reader) =>
-  crossingWords(river, param, 'is in your range', reader);
+export function rangeWords(river, range, reader) {
+  const { title, body } = crossingWords(river, range.param, 'is in your range', reader);
+  const { changes } = rangeAhead({ gauge: river.gauge, outlook: river.outlook, range, ...reader });
+  const leaving = changes.filter(({ verdict }) => verdict !== 'within');
+  const ahead = nextChange('within', leaving, reader);
+  return { title, body: ahead ? `${body}. Forecast to be ${ahead.next}` : body };
+}
 
 export const levelWords = (river, { param, value }, reader) =>
   crossingWords(river, param, `has passed ${formatMeasure(param, value, reader.units)}`, reader);

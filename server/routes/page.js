@@ -12,7 +12,7 @@ const STYLE = `
 }
 body { max-width: 36rem; margin: 0 auto; padding: 1.5rem 1rem 3rem; background: var(--ground); color: var(--ink);
   font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: break-word; }
-header, a { color: var(--accent); }
+header, a, .accent { color: var(--accent); }
 header, .big, .danger, .notice, .button { font-weight: 600; }
 h1, h2 { margin: 1.75rem 0 0.5rem; font-family: ui-serif, Georgia, serif; line-height: 1.2; }
 h1 { margin-top: 0.5rem; }

@@ -49,6 +49,24 @@ const policy = (contact) => html`
     </li>
   </ul>
 
+  <h2>Notifications</h2>
+  <ul>
+    <li>Nothing about notifications leaves your phone until you turn one on.</li>
+    <li>
+      Our server then holds the gauges, ranges and levels that you chose, your units and time zone, what it
+      has told you, the day that you last opened the app, and your phone’s push address. These are stored
+      under a scrambled random key of their own, apart from your reports.
+    </li>
+    <li>
+      Each message is carried by Expo, then by Apple or Google. They can read it, and they keep an identifier
+      for your phone. See <a href="https://expo.dev/privacy">Expo’s privacy policy</a>.
+    </li>
+    <li>
+      Turning off the last one, or the switch in Settings, erases all of this from our server. So does a year
+      without opening the app, or a message that finds the app removed.
+    </li>
+  </ul>
+
   <h2>Other services</h2>
   <ul>
     <li>

@@ -1,8 +1,11 @@
 // The rivers as they stand at one moment, for judging subscriptions against.
 import pLimit from 'p-limit';
 import { describeFlood, describeRiver, FIRES_WITHIN } from '../../../rules/notifications/river.js';
-import { DAY, HOUR } from '../../../rules/time.js';
+import { currentOutlook } from '../../../rules/outlook/current.js';
+import { outlookSchema } from '../../../rules/outlook/schemas.js';
+import { DAY, HOUR, toIso } from '../../../rules/time.js';
 import { inBatches } from '../../lib/batches.js';
+import { STORED_ONLY } from '../../lib/readThrough.js';
 
 // The oldest reading that can fire, and before it enough to tell a sensor's glitch.
 const RECENT = FIRES_WITHIN + 2 * HOUR;
@@ -35,10 +38,18 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
     }
   }
 
-  async function loadFloodLevels(siteId) {
-    const river = rivers.get(siteId);
-    withLevels.add(siteId);
-    river.flood = describeFlood(statuses.of(river.gauge), await forecasts.floodLevelsOf(river.gauge), now);
+  async function addFloodLevels(river) {
+    withLevels.add(river);
+    const { noaaStages, floodFlows } = await forecasts.stationOf(river.gauge);
+    river.flood = describeFlood(statuses.of(river.gauge), { height: noaaStages, flow: floodFlows }, now);
+  }
+
+  async function addForecast(river) {
+    river.outlook = null;
+    if (!statuses.of(river.gauge)?.crest) return;
+    const { parts } = await forecasts.partsAt(river.gauge, STORED_ONLY);
+    const answer = outlookSchema.parse({ ...parts, checkedAt: toIso(now), rain: null, upstream: null });
+    river.outlook = currentOutlook(answer, { now });
   }
 
   async function load(subscriptions) {
@@ -46,14 +57,18 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
     const missing = new Set(watched.filter((siteId) => !rivers.has(siteId) && bySiteId.has(siteId)));
     for (const siteIds of inBatches([...missing], SITES_PER_READ)) await loadReadings(siteIds);
 
-    // Flood levels matter only where a river has fallen out of a category that somebody was told.
-    const fallen = new Set();
-    for (const { state } of subscriptions) {
-      for (const [siteId, { category }] of Object.entries(state?.gauges ?? {})) {
-        if (category > rivers.get(siteId)?.flood?.category && !withLevels.has(siteId)) fallen.add(siteId);
+    const extras = [];
+    for (const { gauges: watches, state } of subscriptions) {
+      for (const { siteId, range } of watches) {
+        const river = rivers.get(siteId);
+        if (!river || !state) continue;
+        if (range && river.outlook === undefined) extras.push(addForecast(river));
+        // Flood levels matter only where a river has fallen out of a category that somebody was told.
+        const hasFallen = state.gauges[siteId].category > river.flood?.category;
+        if (hasFallen && !withLevels.has(river)) extras.push(addFloodLevels(river));
       }
     }
-    await Promise.all([...fallen].map(loadFloodLevels));
+    await Promise.all(extras);
   }
 
   return {

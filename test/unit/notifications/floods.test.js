@@ -70,10 +70,18 @@ test('nothing mutes worse news', () => {
   );
 });
 
-test('good news never stands alone beside a warning', () => {
+test('good news never stands alone beside a warning, or a forecast that ends it', () => {
   const watcher = createWatcher().read(700).subscribe({ range: RANGE });
   watcher.site.fields = { floodAlert: 'warning' };
-  assert.match(watcher.read(850, 900).bodies().join(), /^Flood warning\. Klickitat River is in your range/);
+  const points = Object.entries({ '18:00': 1000, '23:00': 3000 }).map(([clock, flow]) => ({
+    t: at(clock),
+    flow,
+    height: null,
+  }));
+  watcher.site.outlook = { forecast: { points, start: { t: at('09:00'), flow: 900, height: null } } };
+  assert.deepEqual(watcher.read(850, 900).bodies(), [
+    'Flood warning. Klickitat River is in your range: 900 cfs and rising at 9:30 AM. Forecast to be above it tonight',
+  ]);
 });
 
 test('each rise of NOAA’s category is told, from minor up, and a river that hovers at a stage only once', () => {

@@ -41,12 +41,12 @@ export function createWatcher({ start = at('09:00'), units = US_UNITS, timeZone 
   let now = start - QUARTER_HOUR;
 
   function riverOf(siteId) {
-    const { flow, height, alerts, noaa, levels, fields, forecast } = sites[siteId];
+    const { flow, height, alerts, noaa, levels, fields, outlook } = sites[siteId];
     const readings = describeReadings(summarizeSite({ flow, height }), 1000, now, {});
     if (!readings) return null;
     const gauge = { siteId, name: NAMES[siteId], timeZone: PACIFIC, fetchedAt: now, ...readings, ...fields };
     const flood = describeFlood(noaa, levels, now);
-    return describeRiver({ gauge, stored: { flow, height }, flood, alerts, forecast }, now);
+    return { ...describeRiver({ gauge, stored: { flow, height }, flood, alerts }, now), outlook };
   }
 
   const watcher = {
