@@ -1,10 +1,11 @@
 // A state's week in hourly steps. Step `i` is at `start + i * HOUR`.
 import { z } from 'zod';
-import { classifyFlow, FLOW_CLASSES } from './gauges/flowClass.js';
+import { classOf, FLOW_CLASSES } from './gauges/flowClass.js';
+import { runsBothWays, trustedReadings } from './gauges/glitches.js';
 import { listOf } from './gauges/schemas.js';
-import { trendBetween, valueBefore } from './gauges/trend.js';
+import { movementOf, TREND_SPAN, valueBefore } from './gauges/trend.js';
 import { noticeSchema, wireTime } from './schemas.js';
-import { floorTo, HOUR } from './time.js';
+import { DAY, floorTo, HOUR } from './time.js';
 
 export const PLAYBACK_STEPS = 168;
 
@@ -12,8 +13,9 @@ export const PLAYBACK_STEPS = 168;
 export const playbackStart = (now) => floorTo(now, HOUR) - (PLAYBACK_STEPS - 1) * HOUR;
 
 const STEP_REACH = 2 * HOUR;
-// With one reading an hour, the one 3 hours earlier is among this many.
-const TREND_READINGS = 4;
+
+/** How far before the first step a week's readings begin: that step's reach, and then its trend's. */
+export const LEAD_IN = 6 * HOUR;
 
 export const TOP_LEVEL = 9;
 const FULL_SWING_FT = 3;
@@ -31,26 +33,53 @@ export function levelsOf(param, values) {
     .join('');
 }
 
-/**
- * One gauge's `{classes, rising, levels}`, from at most one reading an hour in time order, and each step's median.
- * A step takes the newest reading in the 2 hours up to it.
- */
-export function playWeek({ param, readings, medians, start }) {
-  const week = { classes: '', rising: '' };
-  const values = [];
-  let newest = -1;
+/** For each step, `{t, value, caveat, earlier}` of the newest reading in the 2 hours up to it, or null if no value. */
+function stepsOf(readings, start) {
+  const known = readings.filter(({ value }) => value !== null);
+  const steps = [];
+  let [newest, before] = [-1, 0];
   for (let step = 0; step < PLAYBACK_STEPS; step++) {
     const time = start + step * HOUR;
-    while (readings[newest + 1]?.t <= time) newest++;
-    const reading = readings[newest];
-    const value = reading && time - reading.t <= STEP_REACH ? reading.value : null;
-    const before = readings.slice(Math.max(0, newest - TREND_READINGS), newest);
-    const earlier = value === null ? null : valueBefore(before, reading.t);
-    week.classes += FLOW_CLASSES.indexOf(classifyFlow(param === 'flow' ? value : null, medians[step]));
-    week.rising += trendBetween(param, earlier, value) === 'rising' ? '1' : '0';
-    values.push(value);
+    while (newest + 1 < readings.length && readings[newest + 1].t <= time) newest++;
+    if (newest < 0 || readings[newest].value === null || time - readings[newest].t > STEP_REACH) {
+      steps.push(null);
+      continue;
+    }
+    const { t, value, caveat } = readings[newest];
+    while (before + 1 < known.length && known[before + 1].t <= t - TREND_SPAN) before++;
+    steps.push({ t, value, caveat, earlier: valueBefore(known.slice(before, before + 2), t) });
   }
-  return { ...week, levels: levelsOf(param, values) };
+  return steps;
+}
+
+/** Gives `time => whether the flow ran both ways in the day up to then`. The first day stands for its own hours. */
+function tidesIn(flow) {
+  if (!runsBothWays(flow)) return () => false;
+  return (time) => {
+    const from = Math.max(time - DAY, flow[0].t);
+    return runsBothWays(flow.filter(({ t }) => t >= from && t <= from + DAY));
+  };
+}
+
+/**
+ * One gauge's `{classes, rising, levels}`, from its `{flow, height}` Readings and each step's median.
+ * `tidal` says that the agency lists the site as a tidal stream.
+ */
+export function playWeek({ readings, medians, start, tidal = false }) {
+  const trusted = trustedReadings(readings);
+  const [flows, heights] = [stepsOf(trusted.flow, start), stepsOf(trusted.height, start)];
+  const hadTideAt = tidal ? () => true : tidesIn(trusted.flow);
+  const [classes, rising] = [[], []];
+  flows.forEach((flow, step) => {
+    const height = heights[step]?.t < flow?.t - HOUR ? null : heights[step];
+    const isTidal = flow !== null && hadTideAt(flow.t);
+    const { trend, risingFast, risingSlowly } = movementOf({ flow, height }, flow ? 'flow' : 'height');
+    classes.push(FLOW_CLASSES.indexOf(flow && !isTidal ? classOf(flow, medians[step]) : 'unknown'));
+    rising.push(trend === 'rising' || ((risingFast || risingSlowly) && !isTidal) ? 1 : 0);
+  });
+  const [param, steps] = flows.some(Boolean) ? ['flow', flows] : ['height', heights];
+  const values = steps.map((reading) => reading?.value ?? null);
+  return { classes: classes.join(''), rising: rising.join(''), levels: levelsOf(param, values) };
 }
 
 function weeksOf(digits) {
@@ -60,7 +89,7 @@ function weeksOf(digits) {
 
 /**
  * Per gauge, a character a step: in `classes` an index into FLOW_CLASSES, in `rising` 0 or 1, in `levels` 0 to 9.
- * `partial` marks a week with days that USGS could not give.
+ * `partial` marks a week that is not yet whole.
  */
 export const playbackSchema = z
   .object({

@@ -63,6 +63,7 @@ export const latestSchema = z
     ages: lookupOf(z.number()),
     heightLags: maybeNumbers,
     conditions: lookupOf(fieldsSchema([...ALWAYS_SENT, ...SENT_WHEN_SET])),
+    fetches: z.array(z.tuple([z.number(), wireTime])).default([]),
   })
   .refine((all) =>
     equallyLong(
@@ -131,6 +132,11 @@ export function encodeLatest({ gauges, fetchedAt, notice = null }) {
     ages: toLookup(rows.map((gauge) => secondsBetween(gauge.latestAt, fetchedAt))),
     heightLags: rows.map((gauge) => secondsBetween(gauge.heightAt, gauge.latestAt)),
     conditions: toLookup(rows.map(conditionFields)),
+    // Each network has its own time, and its ids sort together.
+    fetches: rows.flatMap((gauge, row) => {
+      const [before, own] = [rows[row - 1], gauge].map((one) => one?.fetchedAt ?? fetchedAt);
+      return own === before ? [] : [[row, toIso(own)]];
+    }),
   };
 }
 
@@ -141,8 +147,11 @@ export function joinColumns(catalog, latest) {
   const { siteIds: latestIds, fetchedAt, flows, heights, medians, ages, heightLags, conditions } = latest;
   const readTimes = ages.values.map((age) => Math.round(fetchedAt - age * 1000));
   const gauges = [];
+  const fetches = new Map(latest.fetches);
+  let ownFetchedAt = fetchedAt;
   let entry = 0;
   for (let row = 0; row < latestIds.length; row++) {
+    ownFetchedAt = fetches.get(row) ?? ownFetchedAt;
     const siteId = latestIds[row];
     if (catalogIds[entry] !== siteId) {
       while (catalogIds[entry] < siteId) entry++;
@@ -178,7 +187,7 @@ export function joinColumns(catalog, latest) {
       floodSeenAt: condition.floodSeenAt,
       floodAlert: condition.floodAlert,
       alertSeenAt: condition.alertSeenAt,
-      fetchedAt,
+      fetchedAt: ownFetchedAt,
     });
     entry++;
   }

@@ -36,3 +36,10 @@ export const toReading = (t, value, qualifiers = NONE, provisional = true) => ({
   status: value === null ? (firstOf(STATUSES, qualifiers) ?? 'unavailable') : null,
   caveat: value === null ? null : (firstOf(CAVEATS, qualifiers) ?? null),
 });
+
+const ABSENT = Object.freeze(['ABSENT']);
+
+/** For a network that writes "no value just now" and "not measured here" alike. */
+export const toReadingOrAbsent = (t, value) => toReading(t, value, value === null ? ABSENT : NONE);
+
+export const isAbsent = (reading) => reading.qualifiers[0] === ABSENT[0];

@@ -19,12 +19,12 @@ export const SILENT_AFTER = 14 * DAY;
 export const SUMMARY_SPAN = DAY;
 
 /**
- * The first of a site's sensors, in their order of preference, that reported within a day of the newest.
- * `lastReadAt(sensor)` is undefined for one with no readings.
+ * The first of a site's series, in their order of preference, that reported within a day of the newest.
+ * `lastReadAt(id)` is undefined for one with no readings.
  */
-export function chooseSensor(sensors, lastReadAt) {
-  const newest = Math.max(...sensors.map((sensor) => lastReadAt(sensor) ?? -Infinity));
-  return sensors.find((sensor) => lastReadAt(sensor) >= newest - DAY) ?? null;
+export function chooseSeries(ids, lastReadAt) {
+  const newest = Math.max(...ids.map((id) => lastReadAt(id) ?? -Infinity));
+  return ids.find((id) => lastReadAt(id) >= newest - DAY) ?? null;
 }
 
 /** A series' last reading, with `earlier`, its value 3 hours before. */

@@ -111,6 +111,7 @@ export const seriesSchema = z.object({
   temperature: maybeNumbers.default([]),
   turbidity: maybeNumbers.default([]),
   changes: z.record(z.string(), z.array(changeSchema)).default({}),
+  keptDays: maybeNumber.default(null),
   provisional: z.boolean(),
   partial: z.boolean().default(false),
   fetchedAt: wireTime,

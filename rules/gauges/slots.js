@@ -2,6 +2,7 @@
 import { DAY, floorTo, QUARTER_HOUR } from '../time.js';
 
 export const CHART_DAYS = 14;
+export const MAX_CHART_DAYS = 30;
 
 const REACH = QUARTER_HOUR / 2;
 

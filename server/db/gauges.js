@@ -1,32 +1,46 @@
+import { MAIN_PARAMS } from '../../rules/parameters.js';
 import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
 
-const SITE = 'site_id AS "siteId", source, sensor_ids AS "sensorIds"';
+const PLACE = 'site_id AS "siteId", source, name, lat, lon, below_dam AS "belowDam"';
+const ALIASES = 'usgs_number AS "usgsNumber", lid';
+const SITE = `${PLACE}, ${ALIASES}, series_ids AS "seriesIds", twin_of AS "twinOf", was_shown AS "wasShown"`;
 
 export async function saveSites(db, source, sites, listedAt) {
   await db.query(
-    `INSERT INTO gauges (site_id, name, lat, lon, state_cd, time_zone, drainage_sq_mi, sensor_ids, source, listed_at)
-     SELECT site.*, $2, $3 FROM json_to_recordset($1) AS site (
-       "siteId" text, name text, lat float8, lon float8, "stateCd" text, "timeZone" text,
-       "drainageSqMi" float8, "sensorIds" json
+    `INSERT INTO gauges (
+       site_id, name, lat, lon, state_cd, time_zone, drainage_sq_mi, series_ids, tidal, below_dam, usgs_number, lid,
+       source, listed_at
+     )
+     SELECT "siteId", name, lat, lon, "stateCd", "timeZone", "drainageSqMi", "seriesIds", tidal IS TRUE,
+       "belowDam" IS TRUE, "usgsNumber", lid, $2, $3
+     FROM json_to_recordset($1) AS site (
+       "siteId" text, name text, lat float8, lon float8, "stateCd" text, "timeZone" text, "drainageSqMi" float8,
+       "seriesIds" json, tidal boolean, "belowDam" boolean, "usgsNumber" text, lid text
      )
      ON CONFLICT (site_id) DO UPDATE SET
        name = excluded.name, lat = excluded.lat, lon = excluded.lon, state_cd = excluded.state_cd,
-       time_zone = excluded.time_zone, drainage_sq_mi = excluded.drainage_sq_mi,
-       sensor_ids = excluded.sensor_ids, listed_at = excluded.listed_at`,
+       time_zone = excluded.time_zone, drainage_sq_mi = excluded.drainage_sq_mi, series_ids = excluded.series_ids,
+       tidal = excluded.tidal, below_dam = excluded.below_dam, usgs_number = excluded.usgs_number,
+       lid = excluded.lid, listed_at = excluded.listed_at
+     WHERE gauges.source = excluded.source`,
     [JSON.stringify(sites), source, new Date(listedAt)],
   );
 }
 
-export async function countSitesListedSince(db, source, since) {
-  const sql = 'SELECT count(*)::int FROM gauges WHERE source = $1 AND listed_at >= $2';
-  return (await db.query(sql, [source, new Date(since)])).rows[0].count;
+export async function countSitesListedAt(db, source, listedAt) {
+  const sql = 'SELECT count(*)::int FROM gauges WHERE source = $1 AND listed_at = $2';
+  return (await db.query(sql, [source, new Date(listedAt)])).rows[0].count;
 }
 
+/** A site whose id phones may hold stays for as long as it leads to a twin. */
 export async function deleteSitesListedBefore(db, source, before) {
-  await db.query('DELETE FROM gauges WHERE source = $1 AND listed_at < $2', [source, new Date(before)]);
+  await db.query(
+    'DELETE FROM gauges WHERE source = $1 AND listed_at < $2 AND NOT (was_shown AND twin_of IS NOT NULL)',
+    [source, new Date(before)],
+  );
 }
 
-/** `{siteId, source, sensorIds}`, or null. */
+/** The Site, with `source`, `twinOf` and `wasShown`, or null. */
 export async function readSite(db, siteId) {
   return (await db.query(`SELECT ${SITE} FROM gauges WHERE site_id = $1`, [siteId])).rows[0] ?? null;
 }
@@ -35,22 +49,47 @@ export async function readSites(db, source) {
   return (await db.query(`SELECT ${SITE} FROM gauges WHERE source = $1 ORDER BY site_id`, [source])).rows;
 }
 
-/** Each site's place, its sensors' summaries, and its `medians` on each of `monthDays`. */
-export async function readGauges(db, siteIds, monthDays) {
+/** The sites of these networks that are live gauges or twins of one, with that gauge's `gaugeId` and `hasFlow`. */
+export async function readShownSites(db, sources) {
   const { rows } = await db.query(
-    `SELECT g.site_id AS "siteId", g.source, g.name, g.lat, g.lon, g.state_cd AS "stateCd",
-       g.time_zone AS "timeZone", g.drainage_sq_mi AS "drainageSqMi",
-       round(extract(epoch FROM s.latest_fetched_at) * 1000)::float8 AS "fetchedAt",
-       flow.summary AS flow, flow.sensor_id AS "flowSensorId",
-       height.summary AS height, height.sensor_id AS "heightSensorId",
-       (SELECT json_object_agg(day, n.days -> day -> 'p50') FROM unnest($2::text[]) AS day) AS medians
-     FROM ${WANTED_SITES}
-     JOIN ${rowsOfSite('gauges')} g ON true
-     JOIN gauge_sources s USING (source)
-     LEFT JOIN ${rowsOfSite('sensors', "param = 'flow'")} flow ON true
-     LEFT JOIN ${rowsOfSite('sensors', "param = 'height'")} height ON true
-     LEFT JOIN ${rowsOfSite('normals')} n ON true
-     ORDER BY g.site_id`,
+    `SELECT ${PLACE}, ${ALIASES}, gauge.id AS "gaugeId", gauge.has_flow AS "hasFlow" FROM gauges, LATERAL (
+       SELECT site_id AS id, bool_or(param = 'flow') AS has_flow FROM series
+       WHERE site_id = coalesce(twin_of, gauges.site_id) AND source = ANY($1) AND param = ANY($2) GROUP BY site_id
+     ) AS gauge
+     WHERE source = ANY($1)`,
+    [sources, MAIN_PARAMS],
+  );
+  return rows;
+}
+
+/** Stores `[{siteId, twinOf, wasShown}]`. */
+export async function saveTwins(db, sites) {
+  await db.query(
+    `UPDATE gauges SET twin_of = "twinOf", was_shown = was_shown OR "wasShown"
+     FROM json_to_recordset($1) AS site ("siteId" text, "twinOf" text, "wasShown" boolean) WHERE site_id = "siteId"`,
+    [JSON.stringify(sites.map(({ siteId, twinOf, wasShown }) => ({ siteId, twinOf, wasShown })))],
+  );
+}
+
+/** The sites that have a series or stand behind another. */
+export async function readIdsInUse(db) {
+  const { rows } = await db.query(
+    'SELECT site_id FROM series UNION SELECT site_id FROM gauges WHERE twin_of IS NOT NULL ORDER BY site_id',
+  );
+  return rows.map((row) => row.site_id);
+}
+
+/** Each site with its `medians` on `monthDays`, and its `series` as `{param: [key, seriesId, version, latestAt]}`. */
+export async function readSitesInUse(db, siteIds, monthDays) {
+  const { rows } = await db.query(
+    `SELECT ${PLACE}, state_cd AS "stateCd", time_zone AS "timeZone", drainage_sq_mi AS "drainageSqMi", tidal,
+       twin_of AS "twinOf", was_shown AS "wasShown",
+       (SELECT coalesce(json_object_agg(
+          param, json_build_array(key, series_id, version, round(date_part('epoch', latest_at) * 1000))
+        ), '{}') FROM series WHERE site_id = wanted) AS series,
+       (SELECT coalesce(json_object_agg(day, days -> day -> 'p50'), '{}')
+        FROM normals, unnest($2::text[]) AS day WHERE site_id = wanted) AS medians
+     FROM ${WANTED_SITES}, ${rowsOfSite('gauges')} AS site`,
     [siteIds, monthDays],
   );
   return rows;

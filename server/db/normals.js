@@ -1,11 +1,14 @@
-/** `{siteId, shortAnswers}` for a source's live flow sites whose normals are missing or due, the longest due first. */
-export async function readSitesDueNormals(db, source, now) {
+import { CLOCK_SKEW } from '../lib/freshness.js';
+
+/** `{siteId, shortAnswers}` for a network's live flows whose normals are missing or due, the longest due first. */
+export async function readSitesDueNormals(db, source, { now, longestWaitMs }) {
+  // A time further ahead than any wait was set by a wrong clock.
   const { rows } = await db.query(
     `SELECT site_id AS "siteId", coalesce(short_answers, 0) AS "shortAnswers"
-     FROM gauges JOIN sensors USING (site_id) LEFT JOIN normals USING (site_id)
-     WHERE source = $1 AND param = 'flow' AND coalesce(due_at <= $2, true)
+     FROM series LEFT JOIN normals USING (site_id)
+     WHERE source = $1 AND param = 'flow' AND coalesce(due_at <= $2 OR due_at > $3, true)
      ORDER BY due_at NULLS FIRST, site_id`,
-    [source, new Date(now)],
+    [source, new Date(now), new Date(now + longestWaitMs + CLOCK_SKEW)],
   );
   return rows;
 }
@@ -35,4 +38,14 @@ export async function putOffNormals(db, siteIds, at) {
 export async function readNormals(db, siteIds) {
   const { rows } = await db.query('SELECT site_id, days FROM normals WHERE site_id = ANY($1)', [siteIds]);
   return new Map([...siteIds.map((siteId) => [siteId, {}]), ...rows.map((row) => [row.site_id, row.days])]);
+}
+
+/** A Map from each site id that has normals to `{'MM-DD': median}` on `monthDays`. */
+export async function readMedians(db, siteIds, monthDays) {
+  const { rows } = await db.query(
+    `SELECT site_id, (SELECT json_object_agg(day, days -> day -> 'p50') FROM unnest($2::text[]) AS day) AS medians
+     FROM normals WHERE site_id = ANY($1)`,
+    [siteIds, monthDays],
+  );
+  return new Map(rows.map((row) => [row.site_id, row.medians]));
 }

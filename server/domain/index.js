@@ -1,15 +1,16 @@
 import { createLookups } from '../db/storedLookups.js';
 import { createAlerts } from './alerts/index.js';
 import { createForecasts } from './forecasts/index.js';
+import { createCharts } from './charts/index.js';
 import { createGauges } from './gauges/index.js';
 import { createHealth } from './health.js';
-import { createNoaa } from './noaa/index.js';
+import { createNetworks } from './networks/index.js';
 import { createOutlook } from './outlook/index.js';
 import { createUpstream } from './outlook/upstream.js';
-import { createPlayback } from './playback/index.js';
+import { createPlayback } from './playback.js';
+import { createReadings } from './readings/index.js';
 import { createReports } from './reports/index.js';
 import { createRivers } from './rivers/index.js';
-import { createUsgs } from './usgs/index.js';
 import { createWeather } from './weather/index.js';
 
 /** Builds each area from what it needs. */
@@ -17,10 +18,12 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
   const outside = { settings, feedClient, budget, logger, signal };
   const lookups = createLookups(pool);
 
-  const gauges = createGauges({ pool, now, responseCache, settings, logger, signal });
-  const usgs = createUsgs({ ...outside, pool, now, responseCache, gauges });
-  const noaa = createNoaa({ ...outside, pool, now, gauges });
-  const playback = createPlayback({ pool, now, responseCache, settings, logger, signal, gauges, usgs });
+  const networks = createNetworks({ settings, feedClient, budget, now });
+  const { noaa } = networks;
+  const readings = createReadings({ pool, now, responseCache, settings, logger, signal, networks });
+  const gauges = createGauges({ pool, now, responseCache, settings, networks, readings });
+  const charts = createCharts({ pool, now, responseCache, logger, signal, networks, readings, gauges });
+  const playback = createPlayback({ pool, now, responseCache, settings, networks, readings, gauges });
   const rivers = createRivers({ ...outside, pool, now, responseCache, gauges });
   const weather = createWeather({ ...outside, lookups, now });
   const reports = createReports({ pool, now, responseCache, gauges });
@@ -35,9 +38,10 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
   gauges.addFields(alerts.gaugeFields);
 
   return {
+    networks,
+    readings,
     gauges,
-    usgs,
-    noaa,
+    charts,
     playback,
     rivers,
     weather,

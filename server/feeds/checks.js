@@ -9,7 +9,7 @@ import { createNws } from './nws.js';
 import { createOpenMeteo } from './openMeteo.js';
 import { fetchCatalog } from './usgs/catalog.js';
 import { toLocationId } from './usgs/ids.js';
-import { fetchLatest, fetchSeries } from './usgs/readings.js';
+import { fetchLatest, fetchReadings } from './usgs/readings.js';
 import { fetchNormals } from './usgs/statistics.js';
 
 const GAUGE = { siteId: '01646500', lid: 'BRKM2', lat: 38.9498, lon: -77.1276 };
@@ -35,29 +35,28 @@ const aboutGaugeOnly = (feedClient) => ({
   },
 });
 
-const valuesIn = (readingsBySensor) =>
-  [...readingsBySensor.values()].flat().flatMap(({ value }) => value ?? []);
+const valuesIn = (readingsById) => [...readingsById.values()].flat().flatMap(({ value }) => value ?? []);
 
 function usgsChecks({ settings, feedClient, now }) {
   const { siteId } = GAUGE;
   const connection = { service: 'USGS', feedClient, baseUrl: settings.usgsUrl, apiKey: settings.usgsApiKey };
   const narrowed = { ...connection, feedClient: aboutGaugeOnly(feedClient) };
-  let sensorIds = [];
+  let seriesIds = [];
 
   // They read height, because ice can blank a working gauge's flow.
   return {
     async 'USGS catalog'() {
       const site = found((await fetchCatalog(narrowed))[0], 'site');
-      sensorIds = site.sensorIds.height;
+      seriesIds = site.seriesIds.height;
       return site.name;
     },
     async 'USGS latest values'() {
-      return `${found(valuesIn(await fetchLatest(narrowed, 'height'))[0], 'height')} ft`;
+      return `${found(valuesIn(await fetchLatest(narrowed, ['height']))[0], 'height')} ft`;
     },
     async 'USGS readings'() {
-      if (sensorIds.length === 0) throw new Error('Not asked, because the catalog named no series.');
-      const sensors = sensorIds.map((sensorId) => ({ siteId, sensorId, param: 'height' }));
-      const readings = await fetchSeries(connection, sensors, { from: now() - DAY, to: now() });
+      if (seriesIds.length === 0) throw new Error('Not asked, because the catalog named no series.');
+      const series = seriesIds.map((seriesId) => ({ siteId, seriesId, param: 'height' }));
+      const readings = await fetchReadings(connection, series, { from: now() - DAY, to: now() });
       return counted(valuesIn(readings), 'readings');
     },
     async 'USGS statistics'() {

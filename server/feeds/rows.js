@@ -8,3 +8,7 @@ export const rowsThatFit = (rowSchema, rows) =>
 
 /** The schema of a list that drops its bad rows. */
 export const readableRows = (rowSchema) => uncheckedRows.transform((rows) => rowsThatFit(rowSchema, rows));
+
+/** Readings come in no promised order, and one can come twice. The last at each time is kept. */
+export const inTimeOrder = (readings) =>
+  readings.sort((a, b) => a.t - b.t).filter((reading, index, all) => reading.t !== all[index + 1]?.t);

@@ -11,9 +11,10 @@ const playbackQuery = z.object({
     .refine((code) => STATE_BY_CODE.has(code), 'must be a postal code such as WA'),
 });
 
-export function playbackRoutes(router, { domain }) {
+export function playbackRoutes(router, { domain, limits }) {
   router.get('/playback', async (req, res) => {
-    const { answer, progress } = await domain.playback.forState(parse(playbackQuery, req.query).state);
+    const { state } = parse(playbackQuery, req.query);
+    const { answer, progress } = await domain.playback.forState(state, limits.caller(req, 'chart'));
     if (answer) sendAnswer(req, res, answer);
     else sendJson(res.status(202), { progress });
   });

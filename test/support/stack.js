@@ -142,7 +142,7 @@ export async function startStack({
       await database.pool.query(
         `DELETE FROM lookups WHERE kind IN ('forecast', 'levels', 'crests', 'datum');
          DELETE FROM budget_requests WHERE service LIKE 'NOAA%';
-         UPDATE jobs SET due_at = 'epoch' WHERE name IN ('noaaStations', 'noaaCatalog', 'floodAlerts')`,
+         UPDATE jobs SET due_at = 'epoch' WHERE name IN ('noaaCatalog', 'floodAlerts')`,
       );
       await first.app.schedule.idle();
       await first.app.schedule.runNow('noaaLatest');

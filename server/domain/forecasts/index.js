@@ -63,7 +63,7 @@ export function createForecasts({
   // Every outlook reads the levels, so the long lists that come with them are stored apart.
   const levels = fromNoaa({
     what: "A gauge's flood levels",
-    backgroundAllowance: allowances.history,
+    backgroundAllowance: allowances.fill,
     staleWaitMs: 0,
     read: stored.levels.read,
     keepMs: () => LEVELS_KEPT,

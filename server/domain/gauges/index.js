@@ -1,54 +1,67 @@
-import { describeReadings, summarize } from '../../../rules/gauges/readings.js';
-import { readSensors } from '../../db/sensors.js';
-import { createSeries } from '../series/index.js';
+import { withoutLoneReadings } from '../../../rules/gauges/glitches.js';
+import { describeReadings, summarizeSite, SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
+import { MAIN_PARAMS, perParam } from '../../../rules/parameters.js';
+import { createGaugeAnswers } from './answers.js';
 import { createSnapshot } from './snapshot.js';
-import { createGaugeStore } from './store.js';
-import { createGaugeAnswers } from './wire.js';
 
-/** A Gauge here also has `source`, `drainageSqMi` and `sensorIds: {flow, height}`. */
-export function createGauges(context) {
-  const snapshot = createSnapshot(context);
-  const store = createGaugeStore(context);
-  const series = createSeries({ ...context, snapshot, store });
-  const answers = createGaugeAnswers({ ...context, snapshot });
+/**
+ * On the server a Gauge also has:
+ * - `source`, its network's name, and `tidal`, as that network lists it
+ * - `series`: for each parameter `{key, siteId, source, param, seriesId}` or null. Its flow can be a twin's.
+ * - `twinIds`, its other ids, and `formerIds`, those of them that have been on the map
+ * - `usgsId` and `lid`: what USGS and NOAA know it as, or null
+ */
+export function createGauges({ pool, responseCache, networks, readings, settings, now }) {
+  const snapshot = createSnapshot({ pool, responseCache, networks, readings, now });
+  const answers = createGaugeAnswers({ pool, responseCache, settings, now, snapshot });
+
+  /** A twin's id gives the gauge that is shown in its place. */
   const find = async (siteId) => (await snapshot.read()).bySiteId.get(siteId) ?? null;
 
+  /** A Map from each live gauge's id, as given, to `{flow, height}` or other `params`: its stored Readings. */
+  async function readingsOf(siteIds, { from, to, params = MAIN_PARAMS }) {
+    const { bySiteId } = await snapshot.read();
+    const live = siteIds.filter((siteId) => bySiteId.has(siteId));
+    const keyOf = (siteId, param) => bySiteId.get(siteId).series[param]?.key;
+    const keys = new Set(live.flatMap((siteId) => params.flatMap((param) => keyOf(siteId, param) ?? [])));
+    const byKey = await readings.read([...keys].map((key) => ({ key, from, to })));
+    return new Map(
+      live.map((siteId) => [siteId, perParam((param) => byKey.get(keyOf(siteId, param)) ?? [], params)]),
+    );
+  }
+
   return {
-    store,
-    series,
     answers,
     snapshot: snapshot.read,
-
     find,
+    readingsOf,
+
+    /** Lays fields over every Gauge. `of()` gives `gauge => fields`, and is asked again when `version()` changes. */
     addFields: snapshot.addFields,
 
-    async readingsOf(siteIds) {
-      const heights = (await readSensors(context.pool, siteIds)).filter(({ param }) => param === 'height');
-      return new Map(heights.map(({ siteId, recent }) => [siteId, { height: recent }]));
-    },
+    /** `listener(siteIds)` hears of new or revised latest readings, under every id of their gauges. */
+    onChange: (listener) =>
+      readings.onChange(async (siteIds) => {
+        const { bySiteId } = await snapshot.peek();
+        const changed = new Set(siteIds.flatMap((siteId) => bySiteId.get(siteId) ?? []));
+        await listener([...changed].flatMap((gauge) => [gauge.siteId, ...gauge.twinIds]));
+      }),
 
-    /** The gauge as it read at a time in the last few hours. What it had not read by then is null. */
+    /** The gauge as it read at a time in the last weeks. What it had not read in the day up to then is null. */
     async findAsOf(siteId, time) {
       const gauge = await find(siteId);
       if (!gauge) return null;
-      const summaries = {};
-      for (const { param, recent } of await readSensors(context.pool, [siteId])) {
-        const byThen = recent.filter(({ t }) => t <= time);
-        if (byThen.length > 0) summaries[param] = summarize(param, byThen);
-      }
-      return {
-        ...gauge,
-        latestCfs: null,
-        latestHeightFt: null,
-        ...describeReadings(summaries, gauge.medianCfsToday, time),
-      };
+      const stored = await readingsOf([siteId], { from: time - SUMMARY_SPAN, to: time + SUMMARY_SPAN });
+      const believed = withoutLoneReadings(stored.get(siteId) ?? {});
+      const byThen = perParam((param) => believed[param].filter(({ t }) => t <= time), MAIN_PARAMS);
+      const described = describeReadings(summarizeSite(byThen), gauge.medianCfsToday, time, gauge);
+      return { ...gauge, latestCfs: null, latestHeightFt: null, ...described };
     },
 
     inBox: async (box) => (await snapshot.read()).inBox(box),
 
     /** Builds what every phone asks for, so that the first to ask after a refresh does not wait for it. */
     async prepareNationalAnswers() {
-      await context.responseCache.renewAll();
       await Promise.all([answers.latest(), answers.catalog()]);
     },
 

@@ -1,7 +1,7 @@
 // What is coming at a gauge or in an area. Each part has a source of its own, and fails alone.
 import { areaOf } from '../../../rules/geo.js';
 import { toIso } from '../../../rules/time.js';
-import { noSuchGauge } from '../gauges/wire.js';
+import { noSuchGauge } from '../gauges/answers.js';
 
 /** Each source gives `{parts, states}`, both by the names of its parts. */
 function assemble(found, now) {

@@ -1,8 +1,8 @@
 // NOAA's readings and forecasts as points: `{t, flow, height}` in cfs and feet, either of which can be null.
 import { z } from 'zod';
 import { FLOOD_CATEGORIES } from '../../../rules/outlook/schemas.js';
+import { isPossible } from '../../../rules/parameters.js';
 import { wireTime } from '../../../rules/schemas.js';
-import { isPossible } from '../possible.js';
 import { readableRows } from '../rows.js';
 
 const NO_DATA = [-999, -9999];

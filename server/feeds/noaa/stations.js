@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import { z } from 'zod';
 import { STATE_BY_CODE } from '../../../rules/states.js';
 import { readableRows } from '../rows.js';
+import { toUsgsNumber } from '../usgs/ids.js';
 
 const PIECE_LENGTH = 100_000;
 
@@ -36,9 +37,6 @@ function namesRiver(name) {
   const water = name.replace(PLACE, '');
   return !TIDE_GAUGE.test(name) && (!STILL_WATER.test(water) || RUNNING_WATER.test(water));
 }
-
-/** A USGS site number as the report may have it, with its leading zeros lost. Null for any other text. */
-export const toUsgsNumber = (id) => /^0*([1-9]\d{5,14})$/.exec(id)?.[1] ?? null;
 
 export const lidSchema = z
   .string()

@@ -1,113 +1,98 @@
-// Each fetch gives a Map from a series id to its readings, `{t, value, status, provisional}`, in time order.
-// A sensor is `{sensorId, siteId, param}`, where `sensorId` is USGS's series id.
+// A series here is `{seriesId, siteId, param}`.
 import { z } from 'zod';
+import { toReading } from '../../../rules/gauges/qualifiers.js';
+import { isPossible, PARAMETERS } from '../../../rules/parameters.js';
 import { toIso } from '../../../rules/time.js';
-import { isPossible } from '../possible.js';
-import { parameterCodes, PARAMETERS, toLocationId } from './ids.js';
+import { inTimeOrder } from '../rows.js';
+import { parameterCodes, toLocationId } from './ids.js';
 import { readItems, readSplitting } from './requests.js';
 
-export const SITES_PER_REQUEST = 200;
+/** As many ids, of sites or of series, as one URL holds. */
+export const IDS_PER_REQUEST = 200;
 
-// Of several qualifiers, the first one here is the one that matters most at the water.
-const STATUS_BY_QUALIFIER = Object.entries({
-  FLOOD: 'flood',
-  ICE: 'ice',
-  DRY: 'dry',
-  ZEROFLOW: 'dry',
-  EQUIP: 'equipment',
-  MAINT: 'equipment',
-  SEASONAL: 'seasonal',
-});
+const PROPERTIES = 'time_series_id,time,value,qualifier,approval_status';
 
 const rowSchema = z.object({
   properties: z.object({
     time_series_id: z.string(),
     time: z.iso.datetime({ offset: true }),
     value: z.union([z.string(), z.number()]).nullable(),
-    qualifier: z.array(z.string()).nullish(),
-    approval_status: z.string().nullish(),
-    unit_of_measure: z.string().nullish(),
+    // Whatever is in these never costs the reading.
+    qualifier: z.unknown().optional(),
+    approval_status: z.unknown().optional(),
+    parameter_code: z.unknown().optional(),
+    unit_of_measure: z.unknown().optional(),
   }),
 });
 
-const statusOf = (qualifiers) =>
-  STATUS_BY_QUALIFIER.find(([word]) => qualifiers?.includes(word))?.[1] ?? 'unavailable';
-
 /** Null for anything but a possible number in the expected unit. Number() alone reads null and '' as 0. */
-function valueOf(row, param) {
-  const { unit } = PARAMETERS[param];
-  if (String(row.value ?? '').trim() === '' || (row.unit_of_measure ?? unit) !== unit) return null;
-  const value = Number(row.value);
+function valueOf({ value: text, unit_of_measure: unit }, param) {
+  const isOtherUnit = typeof unit === 'string' && unit !== PARAMETERS[param].usgs.unit;
+  if (isOtherUnit || String(text ?? '').trim() === '') return null;
+  const value = Number(text);
   return isPossible(param, value) ? value : null;
 }
 
-function toReading(row, param) {
-  const value = valueOf(row, param);
-  return {
-    t: Date.parse(row.time),
-    value,
-    status: value === null ? statusOf(row.qualifier) : null,
-    provisional: row.approval_status !== 'Approved',
-  };
-}
+const wordsIn = (qualifier) => [qualifier].flat().filter((word) => typeof word === 'string');
 
-// Rows come in no promised order, and one can come twice.
-function groupBySensor(rows, paramOf) {
-  const bySensor = new Map();
+const readingOf = (row, param) =>
+  toReading(
+    Date.parse(row.time),
+    valueOf(row, param),
+    row.qualifier ? wordsIn(row.qualifier) : undefined,
+    row.approval_status !== 'Approved',
+  );
+
+function groupBySeries(rows, paramOf) {
+  const bySeries = new Map();
   for (const { properties } of rows) {
-    const sensorId = properties.time_series_id;
-    const param = paramOf(sensorId);
+    const seriesId = properties.time_series_id;
+    const param = paramOf(properties);
     if (!param) continue;
-    if (!bySensor.has(sensorId)) bySensor.set(sensorId, []);
-    bySensor.get(sensorId).push(toReading(properties, param));
+    if (!bySeries.has(seriesId)) bySeries.set(seriesId, []);
+    bySeries.get(seriesId).push(readingOf(properties, param));
   }
-  const isLastAtItsTime = (reading, index, all) => reading.t !== all[index + 1]?.t;
-  for (const [sensorId, readings] of bySensor) {
-    bySensor.set(sensorId, readings.sort((a, b) => a.t - b.t).filter(isLastAtItsTime));
-  }
-  return bySensor;
+  return [...bySeries].map(([seriesId, readings]) => [seriesId, inTimeOrder(readings)]);
 }
 
-/** The newest reading of every series of `param` in the country, dead ones included. */
-export async function fetchLatest(connection, param) {
+/** A Map from the id of each of the country's series of `params`, dead ones included, to its newest Reading. */
+export async function fetchLatest(connection, params) {
   const query = {
-    parameter_code: parameterCodes([param]),
+    parameter_code: parameterCodes(params),
     skipGeometry: true,
-    properties: 'time_series_id,time,value,unit_of_measure,qualifier',
+    properties: `${PROPERTIES},parameter_code,unit_of_measure`,
   };
-  return groupBySensor(await readItems(connection, 'latest-continuous', query, rowSchema), () => param);
+  const rows = await readItems(connection, 'latest-continuous', query, rowSchema);
+  const paramOf = (row) =>
+    params.find((param) => params.length === 1 || PARAMETERS[param].usgs.codes.includes(row.parameter_code));
+  return new Map(groupBySeries(rows, paramOf).map(([seriesId, readings]) => [seriesId, readings.at(-1)]));
 }
 
 const toWholeSeconds = (time) => `${toIso(time).slice(0, 19)}Z`;
 
-const distinct = (sensors, field) => [...new Set(sensors.map((sensor) => sensor[field]))];
+const distinct = (series, field) => [...new Set(series.map((one) => one[field]))];
 
-async function fetchContinuous(connection, sensors, { from, to }, { ids, queryFor }) {
-  const common = { time: `${toWholeSeconds(from)}/${toWholeSeconds(to)}`, skipGeometry: true };
-  const read = (some) => readItems(connection, 'continuous', { ...queryFor(some), ...common }, rowSchema);
-  // With no ids USGS would answer for the whole country.
-  const rows = ids.length === 0 ? [] : await readSplitting(ids, read);
-  const params = new Map(sensors.map(({ sensorId, param }) => [sensorId, param]));
-  return groupBySensor(rows, (sensorId) => params.get(sensorId));
+/** Site ids make the shorter URL, but bring the sites' other series too. */
+function naming(series) {
+  if (series.length <= IDS_PER_REQUEST) return { time_series_id: distinct(series, 'seriesId').join(',') };
+  return {
+    monitoring_location_id: distinct(series, 'siteId').map(toLocationId).join(','),
+    parameter_code: parameterCodes(distinct(series, 'param')),
+  };
 }
 
-/** A few sensors over a long span, with their approval. */
-export const fetchSeries = (connection, sensors, span) =>
-  fetchContinuous(connection, sensors, span, {
-    ids: distinct(sensors, 'sensorId'),
-    queryFor: (sensorIds) => ({
-      time_series_id: sensorIds.join(','),
-      properties: 'time_series_id,time,value,qualifier,approval_status',
-    }),
-  });
-
-/** The sensors of up to SITES_PER_REQUEST sites, over a day or less. Site ids make the shorter URL. */
-export const fetchSites = (connection, sensors, span) =>
-  fetchContinuous(connection, sensors, span, {
-    ids: distinct(sensors, 'siteId'),
-    queryFor: (siteIds) => ({
-      monitoring_location_id: siteIds.map(toLocationId).join(','),
-      parameter_code: parameterCodes(distinct(sensors, 'param')),
-      properties: 'time_series_id,time,value,qualifier',
-    }),
-  });
+/** A Map from the id of each of `series` that has readings in the span to those Readings, in time order. */
+export async function fetchReadings(connection, series, { from, to }) {
+  const time = `${toWholeSeconds(from)}/${toWholeSeconds(to)}`;
+  const read = (some) =>
+    readItems(
+      connection,
+      'continuous',
+      { ...naming(some), properties: PROPERTIES, time, skipGeometry: true },
+      rowSchema,
+    );
+  // With no ids USGS would answer for the whole country.
+  const rows = series.length === 0 ? [] : await readSplitting(series, read);
+  const params = new Map(series.map(({ seriesId, param }) => [seriesId, param]));
+  return new Map(groupBySeries(rows, (row) => params.get(row.time_series_id)));
+}

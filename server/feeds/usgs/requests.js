@@ -63,8 +63,12 @@ export function readItems(connection, collection, query, rowSchema) {
 }
 
 // A query cancelled for its length is a 400, and an overlong URL is a 414 or a firewall's HTML page.
-const askedTooMuch = ({ status, body }) =>
-  status === 414 || (status === 403 && isHtmlPage({ body })) || (status === 400 && /cancel/i.test(body));
+const askedTooMuch = ({ kind, status, body }) =>
+  kind === 'timeout' ||
+  status === 504 ||
+  status === 414 ||
+  (status === 403 && isHtmlPage({ body })) ||
+  (status === 400 && /cancel/i.test(body));
 
 /** The rows of `read(ids)`, asked for in halves whenever USGS finds a request too much. */
 export async function readSplitting(ids, read) {

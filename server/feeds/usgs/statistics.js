@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { utcDate } from '../../../rules/time.js';
 import { uncheckedRows } from '../rows.js';
-import { PARAMETERS, toLocationId, toSiteId } from './ids.js';
+import { parameterCodes, toLocationId, toSiteId } from './ids.js';
 import { readPages, readSplitting } from './requests.js';
 
 /** Keeps a URL under the 2,000 characters or so that the service's firewall lets through. */
@@ -20,7 +20,7 @@ const daySchema = z.object({
 });
 
 const seriesSchema = z.object({
-  parameter_code: z.literal(PARAMETERS.flow.code),
+  parameter_code: z.literal(parameterCodes(['flow'])),
   parent_statistic_id: z.literal(DAILY_MEAN),
   values: z.array(daySchema.catch(null)),
 });
@@ -47,7 +47,7 @@ function dateRanges({ from, to }) {
 function readRange(connection, siteIds, [first, last]) {
   const url = new URL(`${connection.baseUrl}/statistics/v0/observationNormals`);
   url.search = new URLSearchParams({
-    parameter_code: PARAMETERS.flow.code,
+    parameter_code: parameterCodes(['flow']),
     normal_type: 'DOY',
     computation_type: 'percentile',
     start_date: first,

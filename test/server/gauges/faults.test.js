@@ -37,7 +37,7 @@ test('a fault at USGS and Statistics erases nothing, is logged, and passes', asy
     const chart = await stack.series(SITE);
     assert.deepEqual([chart.fetchedAt, chart.flow[0], chart.flow.at(-1)], [toIso(START), 100, null]);
     const logged = JSON.stringify(stack.warnings());
-    for (const name of [/usgsCatalog/, /usgsLatest/, /USGS Statistics/, /chart/]) assert.match(logged, name);
+    for (const name of [/usgsCatalog/, /usgsLatest/, /normals/i]) assert.match(logged, name);
     assert.deepEqual(stack.takeRequests('foreign'), []);
 
     for (const service of ['usgs', 'statistics']) stack.feeds.setFault(service, null);

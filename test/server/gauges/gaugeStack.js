@@ -1,12 +1,11 @@
 // A stack whose rivers a test writes itself, on a clock that moves only when told to.
+import { PARAMS } from '../../../rules/parameters.js';
 import { DAY, floorTo, QUARTER_HOUR } from '../../../rules/time.js';
 import { startStack } from '../../support/stack.js';
 import { waitFor } from '../plumbing/waitFor.js';
 
 /** Noon in Washington. */
 export const START = Date.parse('2027-01-20T20:00Z');
-
-const PARAMS = ['flow', 'height', 'temperature'];
 
 function readingAt(sensor, t) {
   const value = typeof sensor === 'function' ? sensor(t) : sensor;

@@ -1,16 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { playbackSchema } from '../../../rules/playback.js';
-import { DAY, HOUR, MINUTE, toIso } from '../../../rules/time.js';
+import { HOUR, MINUTE } from '../../../rules/time.js';
 import { copiesOf, isForReadings, START, startGauges } from './gaugeStack.js';
-
-const isWhole = (week) => week.partial === false;
-const datesAsked = (stack) =>
-  stack
-    .takeRequests()
-    .filter(isForReadings)
-    .map((url) => new URL(url).searchParams.get('time').slice(5, 10))
-    .sort();
 
 test("a week has 168 steps across a clock change, each against its own day's median", async (t) => {
   const lastStep = Date.parse('2026-11-03T20:00Z');
@@ -41,55 +33,47 @@ test("a week has 168 steps across a clock change, each against its own day's med
   assert.deepEqual((await stack.playback('VI')).siteIds, []);
 });
 
-test("a state's history", async (t) => {
-  const scripts = copiesOf({ flow: 100 }, 10);
-  const stack = await startGauges(t, scripts);
-  const allNormal = Array(10).fill('2'.repeat(168));
+test('a week rises with a slow flood, and shows neither a glitch nor a tide', async (t) => {
+  const hoursTo = (time) => Math.max(-12, (time - START) / HOUR);
+  const stack = await startGauges(t, {
+    10000001: { flow: (time) => 60_000 + 900 * hoursTo(time), height: (time) => 28 + 0.2 * hoursTo(time) },
+    10000002: { flow: (time) => (time === START - 5 * HOUR ? 30 : 100) },
+    10000005: { flow: (time) => Math.round(5000 + 30_000 * Math.sin(time / (2 * HOUR))), median: 5000 },
+  });
+  const { classes, rising } = await stack.playback();
+  assert.equal(rising[0], '1'.repeat(12).padStart(168, '0'));
+  assert.deepEqual([classes[1], rising[1]], ['2'.repeat(168), '0'.repeat(168)]);
+  assert.equal(classes[2], '5'.repeat(168));
+  assert.equal((await stack.gauge('10000005')).caveat, 'tidal');
+});
 
-  await t.test('is a 502 when USGS gives none of it', async () => {
+test("a state's week", async (t) => {
+  const stack = await startGauges(t, copiesOf({ flow: 100 }, 60));
+  const seriesAsked = () =>
+    stack
+      .takeRequests()
+      .filter(isForReadings)
+      .flatMap((url) => new URL(url).searchParams.get('time_series_id').split(','));
+  const lastSeries = seriesAsked().at(-1);
+  const wholeWeeks = ({ classes }) => classes.filter((week) => week === '2'.repeat(168)).length;
+
+  await t.test('plays the hours that are stored when USGS gives no more, and says so', async () => {
     stack.feeds.setFault('usgs', { kind: 'empty' });
-    assert.equal((await stack.playback()).error.code, 'feedDown');
+    const { partial, classes } = await stack.playback();
+    assert.deepEqual([partial, classes[0]], [true, '2'.repeat(7).padStart(168, '5')]);
   });
 
-  await t.test('plays the days that it has when USGS fails partway', async () => {
-    stack.feeds.setFault('usgs', { kind: 'html', match: /time=2027-01-1[345]/ });
+  await t.test('keeps what came before USGS failed, and a restart fetches only the rest', async () => {
+    stack.feeds.setFault('usgs', { kind: 'html', match: lastSeries });
     await stack.advance(MINUTE);
-    const week = await stack.playback('WA', (body) => !body.error);
-    assert.equal(week.partial, true);
-    assert.equal(week.classes[0], '2'.repeat(116).padStart(168, '5'));
-  });
+    const week = await stack.playback();
+    assert.ok(week.partial && wholeWeeks(week) > 30);
 
-  await t.test('resumes after a restart with the days that it lacks', async () => {
     stack.feeds.setFault('usgs', null);
     await stack.restart();
     stack.takeRequests();
-    assert.deepEqual((await stack.playback()).classes, allNormal);
-    assert.deepEqual(datesAsked(stack), ['01-13', '01-14', '01-15']);
-  });
-
-  await t.test('grows from latest values, at no cost', async () => {
-    for (let turn = 0; turn < 6; turn++) await stack.advance(30 * MINUTE);
-    const { start, classes } = await stack.get('/playback?state=WA');
-    assert.deepEqual([start, classes], [toIso(START - 164 * HOUR), allNormal]);
-    assert.deepEqual(datesAsked(stack), []);
-  });
-
-  await t.test('closes the gap of a day with the server off, and takes in revisions', async () => {
-    await stack.stop();
-    stack.clock.advance(DAY);
-    scripts[12000000].flow = (time) => (time === START - 3 * DAY ? 'EQUIP' : 100);
-    await stack.start();
-    assert.equal((await stack.gauge('12000000')).trend, 'steady');
-    assert.equal((await stack.call('/playback?state=WA')).status, 202);
-    const week = await stack.playback('WA', (body) => isWhole(body) && body.classes[0].includes('5'));
-    assert.equal(week.classes[0], `${'2'.repeat(68)}5${'2'.repeat(99)}`);
-  });
-
-  await t.test('is purged after 8 days', async () => {
-    await stack.advance(10 * DAY);
-    const { rows } = await stack.pool.query(
-      'SELECT day FROM hourly_readings UNION SELECT day FROM history_loads',
-    );
-    assert.deepEqual(rows, [{ day: Math.floor(stack.clock.now() / DAY) }]);
+    const whole = await stack.playback();
+    assert.deepEqual([whole.partial, wholeWeeks(whole)], [false, 60]);
+    assert.equal(seriesAsked().length, 60 - wholeWeeks(week));
   });
 });

@@ -31,7 +31,7 @@ test('gauges show what their sensors say, and no more', async (t) => {
     assert.deepEqual(Object.fromEntries(gauges.map((gauge) => [gauge.siteId, shown(gauge)])), {
       '01646500': [200, 4.61, 'high', 'steady', null],
       10000001: [null, null, 'unknown', 'unknown', 'unavailable'],
-      10000002: [null, 2, 'unknown', 'unknown', 'ice'],
+      10000002: [null, 2, 'unknown', 'steady', 'ice'],
       10000003: [500, null, 'veryHigh', 'steady', null],
       10000004: [500, null, 'veryHigh', 'steady', null],
       10000005: [938, null, 'unknown', 'unknown', 'unconfirmed'],
@@ -82,7 +82,7 @@ test('gauges show what their sensors say, and no more', async (t) => {
       ['/gauges/10000010', 404, /no live gauge 10000010/],
       ['/gauges/99999999/series', 404, /no live gauge/],
       ['/gauges/99999999/series?end=2026-05-01', 404, /no live gauge/],
-      ['/gauges/01646500/series?days=15', 400, /days must be/],
+      ['/gauges/01646500/series?days=31', 400, /days must be/],
       ['/gauges/01646500/series?end=2026-02-30', 400, /end must be a date/],
       ['/gauges/01646500/series?end=0000-01-01', 400, /end must not/],
       ['/gauges/01646500/series?end=9999-01-01', 400, /future/],
@@ -141,6 +141,6 @@ test("the median is for the gauge's local date, through a leap day and with USGS
   await stack.advance(HOUR);
   assert.deepEqual(await medians(), [1231, 1231, 1231]);
   const { normals } = gaugeDetailSchema.parse(await stack.get('/gauges/10000001'));
-  assert.equal(normals[0].p50, 1217);
-  assert.deepEqual(normals[15], { start: Date.parse('2029-01-01T08:00Z'), p25: 50.5, p50: 101, p75: 202 });
+  assert.equal(normals[0].p50, 1201);
+  assert.deepEqual(normals[31], { start: Date.parse('2029-01-01T08:00Z'), p25: 50.5, p50: 101, p75: 202 });
 });

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
-import { withSourceLock } from '../../../server/db/gaugeSources.js';
+import { withNetworkLock } from '../../../server/db/networks.js';
 import { waitFor } from '../plumbing/waitFor.js';
 import { copiesOf, isForReadings, pick, scriptedWorld, START, startGauges, valueAt } from './gaugeStack.js';
 
@@ -28,12 +28,16 @@ test('120 gauges', async (t) => {
     assert.equal((await stack.gauge('12000099')).flowClass, 'normal');
   });
 
-  await t.test('charts fetched during a refresh leave connections for other requests', () =>
-    withSourceLock(stack.pool, 'USGS', async () => {
-      for (let n = 0; n < 20; n++) assert.equal((await stack.series(12_000_000 + n)).partial, false);
+  await t.test('charts that wait to be stored leave connections for other requests', async () => {
+    const charts = await withNetworkLock(stack.pool, 'USGS', async () => {
+      stack.takeRequests();
+      const asked = Array.from({ length: 20 }, (_, n) => stack.series(12_000_000 + n));
+      await waitFor(() => stack.feeds.requests.length >= 4);
       assert.equal((await stack.call('/health')).status, 200);
-    }),
-  );
+      return asked;
+    });
+    for (const chart of await Promise.all(charts)) assert.equal(chart.flow.at(-1), 100);
+  });
 
   await t.test('a heap of country-sized boxes does not hold up a small one', async () => {
     const { answers } = stack.app.domain.gauges;
@@ -50,7 +54,7 @@ test('while USGS gives no past readings', async (t) => {
   await stack.series('10000001');
   await stack.playback();
 
-  await t.test('a stored chart goes on with hourly history, so that it shows a flood', async () => {
+  await t.test('a stored chart goes on with latest values, so that it shows a flood', async () => {
     stack.feeds.setFault('usgs', { kind: 'html', match: '/continuous/' });
     for (let turn = 0; turn < 4; turn++) await stack.advance(30 * MINUTE);
     const chart = await stack.series('10000001');
@@ -75,17 +79,15 @@ test('a frozen state has a week, even if USGS lists no readings under the ice', 
 
 test('without a key, a week loads over the hours, and no request is made twice', async (t) => {
   const young = since(START - DAY / 4, 100);
-  const scripts = { ...copiesOf({ flow: young, median: null }, 201), 13000000: { height: young } };
+  const scripts = { ...copiesOf({ flow: young, median: null }, 701), 13000000: { height: young } };
   scripts[12_000_000].flow = 100;
   const stack = await startGauges(t, scripts, { env: { USGS_API_KEY: '' } });
   stack.takeRequests();
 
-  const failures = () => stack.warnings().filter(({ msg }) => msg.startsWith('History')).length;
-  const isWhole = async () => (await stack.get('/playback?state=WA')).partial === false;
-  for (let quarter = 0; quarter < 12 && !(await isWhole()); quarter++) {
-    await waitFor(async () => failures() > quarter || isWhole());
-    await stack.advance(QUARTER_HOUR);
-  }
+  const isWhole = async () => (await stack.playback()).partial === false;
+  for (let quarter = 0; quarter < 12 && !(await isWhole()); quarter++) await stack.advance(QUARTER_HOUR);
   assert.ok(await isWhole());
-  assert.equal(stack.takeRequests().filter(isForReadings).length, 8 * 3);
+  const asked = stack.takeRequests().filter((url) => isForReadings(url) && url.includes('time=2027-01-13'));
+  const seriesIds = asked.flatMap((url) => new URL(url).searchParams.get('time_series_id').split(','));
+  assert.deepEqual([asked.length, new Set(seriesIds).size], [16, 702]);
 });

@@ -45,6 +45,7 @@ test("NOAA's own gauges", async (t) => {
 
   await t.test('lend their forecast to a USGS twin that NOAA has no number for', async () => {
     stack.feeds.setForecast('NWS-OAKW1', { points: FORECAST });
+    await stack.refreshFloods();
     assert.equal((await stack.outlook('02000003')).forecast.points[1].flow, 2000);
   });
 
@@ -53,7 +54,7 @@ test("NOAA's own gauges", async (t) => {
     for (let sweeps = 0; sweeps < 2; sweeps++) {
       await stack.advance(QUARTER_HOUR);
       const gauge = await stack.gauge(OWN);
-      assert.deepEqual(numbersOf(gauge), [null, 3, 'unknown', 'unavailable']);
+      assert.deepEqual(numbersOf(gauge), [null, 3, 'steady', 'unavailable']);
       assert.equal(gauge.latestAt, toIso(stack.clock.now()));
     }
   });
@@ -94,7 +95,7 @@ test("no fault of NOAA's loses a gauge, shows a wrong number or touches USGS's",
   ];
   async function refreshAt(height) {
     for (const siteId of [MAIN, OWN]) stack.scripts[siteId].height = height;
-    await stack.app.schedule.runNow('noaaStations');
+    await stack.app.schedule.runNow('noaaCatalog');
     await stack.advance(QUARTER_HOUR);
     assert.deepEqual(await stack.siteIds(), ALL_IDS);
   }
@@ -105,10 +106,7 @@ test("no fault of NOAA's loses a gauge, shows a wrong number or touches USGS's",
     stack.feeds.setFault('nwps', { kind });
     await refreshAt(height + 1);
     assert.deepEqual(await heights(), [height + 1, height], kind);
-    assert.deepEqual(
-      new Set(stack.warnings().map(({ job }) => job)),
-      new Set(['noaaStations', 'noaaLatest']),
-    );
+    assert.deepEqual(new Set(stack.warnings().map(({ job }) => job)), new Set(['noaaCatalog', 'noaaLatest']));
     stack.feeds.setFault('nwps', null);
     await refreshAt(++height);
     assert.deepEqual(await heights(), [height, height], `after ${kind}`);

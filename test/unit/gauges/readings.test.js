@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isUnconfirmedDrop } from '../../../rules/gauges/glitches.js';
-import { chooseSensor, describeReadings } from '../../../rules/gauges/readings.js';
+import { chooseSeries, describeReadings } from '../../../rules/gauges/readings.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 
 const NOW = Date.UTC(2027, 0, 7, 12);
@@ -32,7 +32,7 @@ test('a doubted drop is to under half, from 20 cfs, within 75 minutes', () => {
 });
 
 test('the preferred sensor stands until it is over a day behind another', () => {
-  const chosen = (times) => chooseSensor(['main', 'backup'], (sensor) => times[sensor]);
+  const chosen = (times) => chooseSeries(['main', 'backup'], (sensor) => times[sensor]);
   assert.equal(chosen({ main: NOW - DAY, backup: NOW }), 'main');
   assert.equal(chosen({ main: NOW - DAY - 1, backup: NOW }), 'backup');
   assert.equal(chosen({ backup: NOW }), 'backup');

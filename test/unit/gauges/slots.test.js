@@ -35,7 +35,8 @@ test('a playback step takes the newest reading of the 2 hours up to it, and inve
     [4, null],
     [5.25, 10],
   ].map(([hour, value]) => ({ t: hour * HOUR, value }));
-  const play = (param) => playWeek({ param, readings, medians: Array(168).fill(100), start: 0 });
+  const play = (param) =>
+    playWeek({ readings: { [param]: readings }, medians: Array(168).fill(100), start: 0 });
   assert.equal(play('flow').classes, '22235500'.padEnd(168, '5'));
   assert.equal(play('flow').rising, '0001'.padEnd(168, '0'));
   assert.equal(play('height').classes, '5'.repeat(168));

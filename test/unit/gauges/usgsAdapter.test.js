@@ -4,12 +4,12 @@ import { describe, test } from 'node:test';
 import { HOUR } from '../../../rules/time.js';
 import { FeedError } from '../../../server/lib/errors.js';
 import { fetchCatalog } from '../../../server/feeds/usgs/catalog.js';
-import { fetchLatest, fetchSeries, fetchSites } from '../../../server/feeds/usgs/readings.js';
+import { fetchLatest, fetchReadings } from '../../../server/feeds/usgs/readings.js';
 import { fetchNormals } from '../../../server/feeds/usgs/statistics.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
 
 const SPAN = { from: Date.parse('2026-06-10'), to: Date.parse('2026-06-24') };
-const FLOW = { siteId: '01646500', param: 'flow', sensorId: 'a' };
+const FLOW = { siteId: '01646500', param: 'flow', seriesId: 'a' };
 
 /** A connection whose every answer is `answerTo(url, how many came before)`. */
 function connectionTo(answerTo) {
@@ -61,9 +61,59 @@ test('what is no possible number becomes null, with its reason, and never 0', as
     [{ value: '5', unit_of_measure: 'm^3/s' }, null, 'unavailable'],
   ];
   for (const [row, ...expected] of cases) {
-    const [{ value, status }] = (await fetchLatest(answering(rows(row)), 'flow')).get('a');
+    const { value, status } = (await fetchLatest(answering(rows(row)), ['flow'])).get('a');
     assert.deepEqual([value, status], expected, JSON.stringify(row));
   }
+});
+
+test('a number keeps its caveat, and an odd side field costs nothing', async () => {
+  const cases = [
+    [{ qualifier: ['ESTIMATED'] }, 'estimated'],
+    [{ qualifier: ['ESTIMATED', 'ICE'] }, 'ice'],
+    [{ qualifier: ['BACKWATER'] }, 'backwater'],
+    [{ qualifier: 'GREATERTHAN' }, 'over'],
+    [{ qualifier: [null, 'LESSTHAN'] }, 'under'],
+    [{ qualifier: [null], approval_status: 7, unit_of_measure: {} }, null],
+  ];
+  for (const [row, expected] of cases) {
+    const { value, caveat } = (await fetchLatest(answering(rows({ value: '120', ...row })), ['flow'])).get(
+      'a',
+    );
+    assert.deepEqual([value, caveat], [120, expected], JSON.stringify(row));
+  }
+});
+
+async function siteWith(...series) {
+  const site = {
+    monitoring_location_id: 'USGS-12000000',
+    monitoring_location_name: 'A',
+    site_type_code: 'ST-TS',
+  };
+  const features = series.map((properties) => ({ properties }));
+  return (await fetchCatalog(answering(withFields({ features }, site))))[0];
+}
+
+test('the whole river is preferred to an older series of a part of it', async () => {
+  const site = await siteWith(
+    { id: 'a', parameter_code: '00060', web_description: 'Spillway', begin: '1990-01-01' },
+    {
+      id: 'b',
+      parameter_code: '00060',
+      web_description: 'Total, spillway and turbines',
+      begin: '2010-01-01',
+    },
+  );
+  assert.deepEqual([site.seriesIds.flow, site.tidal], [['b', 'a'], true]);
+});
+
+test('an elevation is the height only of a site that has no gage height, or has long given it up', async () => {
+  const elevation = { id: 'elevation', parameter_code: '63160', end: '2026-06-01' };
+  const heightsWith = async (...ends) =>
+    (await siteWith(elevation, ...ends.map((end) => ({ id: 'stage', parameter_code: '00065', end }))))
+      .seriesIds.height;
+  assert.deepEqual(await heightsWith(), ['elevation']);
+  assert.deepEqual(await heightsWith('2026-03-01'), ['stage']);
+  assert.deepEqual(await heightsWith('2019-10-01'), ['elevation']);
 });
 
 test('readings are sorted by instant, once each, across a clock change', async () => {
@@ -74,7 +124,7 @@ test('readings are sorted by instant, once each, across a clock change', async (
     { time: second, value: '2' },
     { time: 'noon', value: '9' },
   );
-  const readings = (await fetchSeries(answering(page), [FLOW], SPAN)).get('a');
+  const readings = (await fetchReadings(answering(page), [FLOW], SPAN)).get('a');
   assert.deepEqual(
     readings.map(({ t, value }) => [t - Date.parse(first), value]),
     [
@@ -84,24 +134,26 @@ test('readings are sorted by instant, once each, across a clock change', async (
   );
 });
 
-test('a cancelled or overlong query is split, and any other refusal is final', async () => {
-  const sensors = ['1', '2', '3'].map((id) => ({ siteId: id, param: 'flow', sensorId: `USGS-${id}` }));
+test('a slow, cancelled or overlong query is split, and any other refusal is final', async () => {
+  const series = ['1', '2', '3'].map((id) => ({ siteId: id, param: 'flow', seriesId: `USGS-${id}` }));
   const refusingLists = (refusal) =>
     connectionTo((url) => {
-      const ids = url.searchParams.get('monitoring_location_id');
-      if (ids.includes(',')) throw new FeedError('USGS', 'rejected', refusal);
+      const ids = url.searchParams.get('time_series_id');
+      if (ids.includes(',')) throw new FeedError('USGS', refusal.kind ?? 'rejected', refusal);
       return rows({ time_series_id: ids, value: '1' });
     });
   const tooMuch = [
     { status: 400, body: '{"code":"InvalidQuery","description":"Long running query has been cancelled."}' },
     { status: 403, body: '<html>' },
     { status: 414 },
+    { kind: 'serverError', status: 504 },
+    { kind: 'timeout' },
   ];
   for (const refusal of tooMuch)
-    assert.equal((await fetchSites(refusingLists(refusal), sensors, SPAN)).size, 3);
+    assert.equal((await fetchReadings(refusingLists(refusal), series, SPAN)).size, 3);
 
   const badKey = refusingLists({ status: 403, body: '{"error":{"code":"API_KEY_INVALID"}}' });
-  await assert.rejects(fetchSites(badKey, sensors, SPAN), { status: 403 });
+  await assert.rejects(fetchReadings(badKey, series, SPAN), { status: 403 });
   assert.equal(badKey.urls.length, 1);
 });
 
@@ -111,12 +163,14 @@ describe('recorded answers', needsShared, () => {
       withFields(recording(`v1_continuous_chain_page${page}`), { time_series_id: 'a' }),
     );
     const connection = answering(...pages);
-    const readings = (await fetchSeries(connection, [FLOW], SPAN)).get('a');
+    const readings = (await fetchReadings(connection, [FLOW], SPAN)).get('a');
     assert.deepEqual([connection.urls.length, readings.length], [3, 6]);
     assert.deepEqual(readings.at(-1), {
       t: Date.parse('2026-10-01T00:25Z'),
       value: 2700,
+      qualifiers: [],
       status: null,
+      caveat: null,
       provisional: true,
     });
   });
@@ -133,18 +187,19 @@ describe('recorded answers', needsShared, () => {
       const published = page.features
         .map((row) => row.properties)
         .filter((row) => params[row.parameter_code]);
-      const sensors = published.map((row) => ({
-        sensorId: row.time_series_id,
+      const series = published.map((row) => ({
+        siteId: row.monitoring_location_id,
+        seriesId: row.time_series_id,
         param: params[row.parameter_code],
       }));
-      const readings = await fetchSeries(answering({ features: page.features }), sensors, SPAN);
+      const readings = await fetchReadings(answering({ features: page.features }), series, SPAN);
       assert.ok(published.length > 0);
       for (const row of published) {
         const { value } = readings.get(row.time_series_id).find(({ t }) => t === Date.parse(row.time));
         assert.equal(value, row.value && Number(row.value));
       }
     }
-    assert.equal((await fetchSeries(answering(recording('v0_continuous_empty')), [FLOW], SPAN)).size, 0);
+    assert.equal((await fetchReadings(answering(recording('v0_continuous_empty')), [FLOW], SPAN)).size, 0);
   });
 
   test('the national sample keeps its numbers, and a reason for each missing one', async () => {
@@ -153,7 +208,7 @@ describe('recorded answers', needsShared, () => {
       ...properties,
       time_series_id: `${index}`,
     }));
-    const latest = [...(await fetchLatest(answering(rows(...published)), 'flow')).values()].flat();
+    const latest = [...(await fetchLatest(answering(rows(...published)), ['flow'])).values()].flat();
     assert.deepEqual(
       latest.map(({ value }) => value),
       published.map(({ value }) => value && Number(value)),
@@ -180,7 +235,9 @@ describe('recorded answers', needsShared, () => {
       stateCd: 'CA',
       timeZone: 'America/Phoenix',
       drainageSqMi: null,
-      sensorIds: { flow: [], height: ['02d8b2a80bec4b09840092611dd2e94f'], temperature: [] },
+      seriesIds: { flow: [], height: ['02d8b2a80bec4b09840092611dd2e94f'], temperature: [], turbidity: [] },
+      tidal: false,
+      usgsNumber: '204289402',
     });
     assert.deepEqual(await sitesOfType('LK'), []);
   });
@@ -193,10 +250,10 @@ describe('recorded answers', needsShared, () => {
     };
     const { features } = withFields(recording('v1_combined-metadata_sublocations'), site);
     for (const order of [features, features.toReversed()]) {
-      const [{ siteId, sensorIds }] = await fetchCatalog(answering({ features: order }));
+      const [{ siteId, seriesIds }] = await fetchCatalog(answering({ features: order }));
       assert.equal(siteId, 'MD007-02431011');
       assert.deepEqual(
-        sensorIds.height.map((id) => id.slice(0, 4)),
+        seriesIds.height.map((id) => id.slice(0, 4)),
         ['0001', '4f9b', 'e415'],
       );
     }

@@ -38,6 +38,7 @@ test('the rules for choosing a series see past every decoy to exactly the worldâ
     reporting: ({ id }) => latestById.has(id),
     primary: ({ properties }) => properties.primary === 'Primary',
     noSublocation: ({ properties }) => properties.sublocation_identifier === null,
+    wholeRiver: ({ properties }) => properties.web_description === null,
   };
   let chosen = features;
   for (const [name, rule] of Object.entries(rules)) {

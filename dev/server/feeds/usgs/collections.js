@@ -12,7 +12,11 @@ export const PARAMETERS = {
   flow: { code: '00060', name: 'Discharge', unit: 'ft^3/s' },
   height: { code: '00065', name: 'Gage height', unit: 'ft' },
   temperature: { code: '00010', name: 'Temperature, water', unit: 'degC' },
+  turbidity: { code: '63680', name: 'Turbidity, Form Neph', unit: '_FNU' },
 };
+
+/** A site with `heightCode: '63160'` gives its height only as an elevation. */
+const codeOf = ({ site, param }) => (param === 'height' && site.heightCode) || PARAMETERS[param].code;
 
 // A million rows share a few hundred times, and spelling one is the dearest part of a row.
 const timeTexts = new LRUCache({ max: 10000, memoMethod: (time) => toIsoSeconds(time, '+00:00') });
@@ -36,7 +40,7 @@ const SITE_FIELDS = {
 
 const SERIES_FIELDS = {
   monitoring_location_id: ({ series }) => series.locationId,
-  parameter_code: ({ series }) => PARAMETERS[series.param].code,
+  parameter_code: ({ series }) => codeOf(series),
   statistic_id: ({ series }) => series.statistic,
   unit_of_measure: ({ series }) => PARAMETERS[series.param].unit,
 };
@@ -52,7 +56,7 @@ const CATALOG_FILTERS = {
   computation_identifier: ({ series }) => (isDaily(series) ? 'Mean' : 'Instantaneous'),
   primary: ({ series }) => (series.primary ? 'Primary' : null),
   sublocation_identifier: ({ series }) => series.sublocation,
-  web_description: () => null,
+  web_description: ({ series }) => series.description,
 };
 
 const READING_IDS = { time_series_id: ({ series }) => series.id, ...SERIES_FIELDS };

@@ -1,4 +1,4 @@
-// A series is `{id, site, locationId, param, statistic, primary, sublocation, begin}` with
+// A series is `{id, site, locationId, param, statistic, primary, sublocation, description, begin}` with
 // `latest(now)` and `readings(from, to)`. Beside the world's own come decoys like those in USGS's catalog.
 // A reader that picks a decoy shows a plainly wrong number; one that follows the rules never sees them.
 import { hexId } from '../shared/stable.js';
@@ -24,6 +24,7 @@ const makeSeries = (site, param, role, traits) => ({
   statistic: INSTANTANEOUS,
   primary: true,
   sublocation: null,
+  description: null,
   begin: BEGIN,
   ...traits,
 });
@@ -62,6 +63,7 @@ function decoyAt(world, site, index) {
     () => makeSeries(site, param, 'tailwater', { ...twin(), sublocation: 'Tailwater' }),
     () => makeSeries(site, param, 'unused', { ...noSensor, begin: null }),
     () => makeSeries(site, param, 'daily', { ...noSensor, statistic: DAILY_MEAN }),
+    () => makeSeries(site, param, 'spillway', { ...twin(), description: 'Spillway' }),
   ];
   return kinds[index % 40]?.() ?? [];
 }

@@ -9,6 +9,7 @@ import { noaaSiteId, numberSites } from './siteNumbers.js';
 
 const NOAA_ONLY_SHARE = 0.02;
 const TEMPERATURE_SHARE = 0.2;
+const TURBIDITY_SHARE = 0.07;
 const GAUGES_PER_SLOT = 25_000;
 /** The rank that the last of 15,000 gauges has in the whole country. */
 const USUAL_LAST_RANK = 0.1;
@@ -41,7 +42,10 @@ const nearestToPotomacFirst = (spots) =>
 
 function paramsOf(kind, roll) {
   const params = kind === 'heightOnly' ? ['height'] : ['flow', 'height'];
-  return kind === 'potomac' || roll() < TEMPERATURE_SHARE ? [...params, 'temperature'] : params;
+  const luck = kind === 'potomac' ? 0 : roll();
+  if (luck < TEMPERATURE_SHARE) params.push('temperature');
+  if (luck < TURBIDITY_SHARE) params.push('turbidity');
+  return params;
 }
 
 const describeSite = (cell, place, params) => ({

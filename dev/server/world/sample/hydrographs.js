@@ -78,9 +78,16 @@ export function createHydrographs({ seed, storms, potomacCell, now }) {
     return (time) => medianAt(gauge, time) * (baseRatioAt(cell, time) + surge(rises, time));
   }
 
+  /** High water is muddy. */
+  function turbidityAt(gauge, flowAt, t) {
+    const ratio = flowAt(t) / (medianAt(gauge, t) || gauge.cell.drainageSqMi);
+    return roundTo(Math.min(1500, 0.6 + (1 + 5 * gauge.quirk) * ratio ** 2.6), 10);
+  }
+
   function readingAt(gauge, param, flowAt, t) {
     if (param === 'temperature') return { t, value: temperatureAt(gauge, t), qualifier: null };
     if (gauge.kind === 'broken') return { t, value: null, qualifier: 'EQUIP' };
+    if (param === 'turbidity') return { t, value: turbidityAt(gauge, flowAt, t), qualifier: null };
     if (param === 'height') return { t, value: heightAt(gauge, flowAt(t)), qualifier: null };
     if (isIced(gauge, t)) return { t, value: null, qualifier: 'ICE' };
     return { t, value: roundFlow(flowAt(t)), qualifier: null };

@@ -1,0 +1,45 @@
+import { lockForTransaction } from './locks.js';
+import { withTransaction } from './transaction.js';
+
+/** One transaction at a time writes a network's sites and readings, so none undoes or deadlocks another. */
+export const withNetworkLock = (pool, source, work) =>
+  withTransaction(pool, async (client) => {
+    await lockForTransaction(client, `network:${source}`);
+    return work(client);
+  });
+
+/** A Map from each network's name to `{catalogFetchedAt, fetchedAt}`. The second is null until its first values. */
+export async function readFetchTimes(db) {
+  const { rows } = await db.query('SELECT * FROM networks');
+  return new Map(
+    rows.map((row) => [
+      row.source,
+      {
+        catalogFetchedAt: row.catalog_fetched_at.getTime(),
+        fetchedAt: row.latest_fetched_at?.getTime() ?? null,
+      },
+    ]),
+  );
+}
+
+export async function readRevision(db) {
+  const { rows } = await db.query('SELECT sum(revision) AS revision FROM networks');
+  return rows[0].revision;
+}
+
+/** Has every server show what has been stored. `fetchedAt` is given when that includes new latest values. */
+export async function markChanged(db, source, fetchedAt = null) {
+  await db.query(
+    `UPDATE networks SET latest_fetched_at = coalesce($2, latest_fetched_at), revision = revision + 1
+     WHERE source = $1`,
+    [source, fetchedAt && new Date(fetchedAt)],
+  );
+}
+
+export async function recordCatalogFetch(db, source, fetchedAt) {
+  await db.query(
+    `INSERT INTO networks (source, catalog_fetched_at) VALUES ($1, $2)
+     ON CONFLICT (source) DO UPDATE SET catalog_fetched_at = $2, revision = networks.revision + 1`,
+    [source, new Date(fetchedAt)],
+  );
+}

@@ -1,0 +1,75 @@
+// A row holds a series' day as runs: `[offsetMs, stepMs, values, qualifiers, provisional]` for each stretch of
+// evenly spaced readings that share their qualifiers and approval. A usual day is one run.
+import { toReading } from '../../rules/gauges/qualifiers.js';
+import { DAY } from '../../rules/time.js';
+
+export const dayOf = (time) => Math.floor(time / DAY);
+
+export const haveSameQualifiers = (a, b) => a.length === b.length && a.every((word, at) => word === b[at]);
+
+function continues([offset, step, values, qualifiers, provisional], reading, readingOffset) {
+  const isInStep = values.length === 1 || readingOffset === offset + step * values.length;
+  return (
+    isInStep && provisional === reading.provisional && haveSameQualifiers(qualifiers, reading.qualifiers)
+  );
+}
+
+export function toRuns(day, readings) {
+  const runs = [];
+  for (const reading of readings) {
+    const offset = reading.t - day * DAY;
+    const run = runs.at(-1);
+    if (run && continues(run, reading, offset)) {
+      run[1] ||= offset - run[0];
+      run[2].push(reading.value);
+    } else {
+      runs.push([offset, 0, [reading.value], reading.qualifiers, reading.provisional]);
+    }
+  }
+  return runs;
+}
+
+/** Adds the day's readings that are in the span to `readings`, and gives that list. */
+export function fromRuns(day, runs, { from, to }, readings = []) {
+  for (const [offset, step, values, qualifiers, provisional] of runs) {
+    for (let at = 0, t = day * DAY + offset; at < values.length; at++, t += step) {
+      if (t >= from && t <= to) readings.push(toReading(t, values[at], qualifiers, provisional));
+    }
+  }
+  return readings;
+}
+
+/** A Map from the key of each of `spans`, `[{key, from, to}]`, to its Readings in time order. */
+export async function readReadings(db, spans) {
+  const { rows } = await db.query({
+    name: 'readings',
+    text: `SELECT key, found.day, found.runs FROM unnest($1::int[], $2::int[], $3::int[]) AS wanted (key, first, last),
+      LATERAL (SELECT * FROM readings WHERE series_key = key AND day BETWEEN first AND last ORDER BY day) AS found`,
+    values: [
+      spans.map(({ key }) => key),
+      spans.map(({ from }) => dayOf(from)),
+      spans.map(({ to }) => dayOf(to)),
+    ],
+  });
+  const spanOf = new Map(spans.map((span) => [span.key, span]));
+  const readings = new Map(spans.map(({ key }) => [key, []]));
+  rows.sort((a, b) => a.day - b.day);
+  for (const { key, day, runs } of rows) fromRuns(day, runs, spanOf.get(key), readings.get(key));
+  return readings;
+}
+
+/** Replaces whole days, `[{key, day, readings}]`. */
+export async function saveDays(db, days) {
+  if (days.length === 0) return;
+  const rows = days.map(({ key, day, readings }) => ({ key, day, runs: toRuns(day, readings) }));
+  await db.query(
+    `INSERT INTO readings (series_key, day, runs)
+     SELECT * FROM json_to_recordset($1) AS changed (key int, day int, runs json)
+     ON CONFLICT (series_key, day) DO UPDATE SET runs = excluded.runs`,
+    [JSON.stringify(rows)],
+  );
+}
+
+export async function deleteReadingsBefore(db, day) {
+  await db.query('DELETE FROM readings WHERE day < $1', [day]);
+}

@@ -1,0 +1,76 @@
+// The gauge answers, each built and compressed once for a snapshot.
+import pLimit from 'p-limit';
+import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
+import { toWireGauge } from '../../../rules/gauges/schemas.js';
+import { MAX_CHART_DAYS } from '../../../rules/gauges/slots.js';
+import { DAY, toIso } from '../../../rules/time.js';
+import { readNormals } from '../../db/normals.js';
+import { Problem } from '../../lib/errors.js';
+import { localDaysIn, onDay, zoneOf } from './localDays.js';
+
+// As far as a forecast is drawn.
+const NORMALS_AHEAD = 7 * DAY;
+const WIDE_FROM_DEGREES = 20;
+
+const isWide = ([west, , east]) => (west <= east ? east - west : east - west + 360) >= WIDE_FROM_DEGREES;
+
+export const noSuchGauge = (siteId) => new Problem('notFound', `There is no live gauge ${siteId}.`);
+
+export function createGaugeAnswers({ pool, responseCache, settings: { notice }, now, snapshot }) {
+  // A box around the country is megabytes, so hundreds built at once would fill the memory.
+  const inTurn = pLimit(1);
+
+  async function answer(name, build, versionOf = ({ version }) => version) {
+    const current = await snapshot.read();
+    const version = versionOf(current);
+    return responseCache.get(`gauges:${version}:${name}`, {
+      version: () => version,
+      build: () => build(current),
+    });
+  }
+
+  const boxAnswer = (box) =>
+    answer(`box:${box}`, (current) => ({
+      fetchedAt: toIso(current.fetchedAt),
+      notice,
+      gauges: current.inBox(box).map(toWireGauge),
+    }));
+
+  async function normalsOf(gauge) {
+    const { siteId } = gauge.series.flow ?? gauge;
+    const normals = (await readNormals(pool, [siteId])).get(siteId);
+    const span = { from: now() - (MAX_CHART_DAYS + 1) * DAY, to: now() + NORMALS_AHEAD };
+    const days = localDaysIn(zoneOf(gauge), span).map(({ start, monthDay }) => ({
+      start: toIso(start),
+      ...(onDay(normals, monthDay) ?? { p25: null, p50: null, p75: null }),
+    }));
+    return days.some((day) => day.p50 !== null) ? days : [];
+  }
+
+  return {
+    catalog: () =>
+      answer(
+        'catalog',
+        ({ gauges, catalogFetchedAt }) => encodeCatalog({ gauges, fetchedAt: catalogFetchedAt }),
+        ({ catalogVersion }) => catalogVersion,
+      ),
+
+    latest: () => answer('latest', ({ gauges, fetchedAt }) => encodeLatest({ gauges, fetchedAt, notice })),
+
+    inBox: (box) => (isWide(box) ? inTurn(() => boxAnswer(box)) : boxAnswer(box)),
+
+    detail: (siteId) =>
+      answer(`site:${siteId}`, async ({ bySiteId }) => {
+        const gauge = bySiteId.get(siteId);
+        if (!gauge) throw noSuchGauge(siteId);
+        return {
+          fetchedAt: toIso(gauge.fetchedAt),
+          notice,
+          // A phone that holds a twin's id knows the gauge by no other.
+          gauge: toWireGauge({ ...gauge, siteId }),
+          sameAs: gauge.siteId === siteId ? null : gauge.siteId,
+          normals: await normalsOf(gauge),
+        };
+      }),
+  };
+}

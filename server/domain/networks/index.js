@@ -1,0 +1,66 @@
+// The agencies that publish gauges. Each is one module of one shape, and all else works from this list.
+import { createNoaa } from './noaa.js';
+import { createUsgs } from './usgs.js';
+
+/**
+ * @typedef {object} Site A place in a network's catalog, live or not.
+ * @property {string} siteId
+ * @property {string} name
+ * @property {number} lat
+ * @property {number} lon
+ * @property {string | null} stateCd
+ * @property {string | null} timeZone
+ * @property {number | null} [drainageSqMi]
+ * @property {boolean} [tidal]
+ * @property {boolean} [belowDam]
+ * @property {string | null} [usgsNumber] What the network says that USGS calls it, without leading zeros.
+ * @property {string | null} [lid] What it says that NOAA calls it.
+ * @property {Object<string, string[]>} seriesIds For each parameter, ids that no other site uses, the preferred first.
+ */
+
+/**
+ * @typedef {object} Network
+ * @property {string} id Begins the names of its jobs.
+ * @property {string} name Its gauges' `source`.
+ * @property {() => Promise<Site[]>} catalog
+ * @property {number} latestEveryMs
+ * @property {(sites: Site[]) => Promise<{latestById: Map, failure?: Error}>} latest The newest Reading of each
+ *   series, or null for one that is listed with none. With a `failure`, it is only a part of them.
+ * @property {(series, span, priority) => Promise<Map>} readings Each series' Readings in the span, by its id.
+ *   The priority is 'sweep', 'view', 'week' or 'fill'.
+ * @property {{sites: number, seriesDays: number, givesAll?: boolean}} perRequest What one call of `readings` can
+ *   hold. With `givesAll`, a short span costs as much as all that is kept.
+ * @property {number} [keptDays] How far back it keeps readings, if not for ever.
+ * @property {boolean} keptWhole Its quota allows sweeps and rechecks. Another network is made whole on a view.
+ * @property {object} allowance The quota that a view spends.
+ * @property {(siteId) => object} [idsOf] What a gauge gains from having one of its sites, as itself or as a twin.
+ * @property {{sitesPerRequest: number, fetch: Function}} [normals] `fetch(siteIds, span)` gives a Map from a site id
+ *   to `{'MM-DD': {p25, p50, p75}}`.
+ */
+
+// Of twins, the one whose network comes first is shown.
+const NETWORKS = [createUsgs, createNoaa];
+
+export function createNetworks({ settings, feedClient, budget, now }) {
+  const all = NETWORKS.map((create) => create({ settings, feedClient, budget, now }));
+  const of = ({ source }) => all.find(({ name }) => name === source);
+  return {
+    ...Object.fromEntries(all.map((network) => [network.id, network])),
+    all,
+
+    /** The one that the map cannot do without. */
+    first: all[0],
+
+    /** The network of a gauge, site or series. */
+    of,
+
+    namesBefore: (network) => all.slice(0, all.indexOf(network)).map(({ name }) => name),
+
+    /** `{usgsId, lid}` for the gauge that these sites make up. The first site to have each gives it. */
+    idsOf: (sites) =>
+      Object.assign(
+        { usgsId: null, lid: null },
+        ...sites.map((site) => of(site).idsOf?.(site.siteId)).reverse(),
+      ),
+  };
+}

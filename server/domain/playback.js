@@ -1,0 +1,101 @@
+import { MAIN_PARAMS } from '../../rules/parameters.js';
+import { LEAD_IN, PLAYBACK_STEPS, playbackStart, playWeek } from '../../rules/playback.js';
+import { HOUR, toIso } from '../../rules/time.js';
+import { readMedians } from '../db/normals.js';
+import { forEachLimited, inBatches } from '../lib/batches.js';
+import { isFresh } from '../lib/freshness.js';
+import { monthDayIn, oncePerZone, onDay } from './gauges/localDays.js';
+import { isWhole } from './readings/spans.js';
+
+const WEEK_MS = PLAYBACK_STEPS * HOUR + LEAD_IN;
+// Few enough that working out their weeks does not hold up other requests.
+const GAUGES_PER_BATCH = 20;
+// With no latest values for this long, the last step may lack its readings.
+const OUTAGE_AFTER = HOUR;
+
+export function createPlayback({ pool, responseCache, networks, readings, gauges, settings, now }) {
+  /** Starts on what the gauges' week lacks, where a network can give it for many at once. */
+  async function survey(inState, caller) {
+    const loads = await Promise.all(
+      networks.all
+        .filter((network) => network.keptWhole)
+        .map((network) => {
+          const series = inState.flatMap((gauge) =>
+            MAIN_PARAMS.flatMap((param) => gauge.series[param] ?? []),
+          );
+          const keys = series.filter((one) => networks.of(one) === network).map(({ key }) => key);
+          return readings.onView(network).region(keys, WEEK_MS, caller);
+        }),
+    );
+    const series = loads.flatMap((load) => load.series);
+    const lacking = series.filter((one) => !isWhole(one, now() - WEEK_MS));
+    return {
+      progress: lacking.length === 0 ? 1 : 1 - lacking.length / series.length,
+      isLoading: loads.some((load) => load.isLoading),
+    };
+  }
+
+  async function weeksOf(inState, start) {
+    const stepDaysAt = oncePerZone((zone) =>
+      Array.from({ length: PLAYBACK_STEPS }, (_, step) => monthDayIn(zone, start + step * HOUR)),
+    );
+    const days = [...new Set([...new Set(inState.map(stepDaysAt))].flat()), '02-28'];
+    const weeks = new Map();
+    await forEachLimited(inBatches(inState, GAUGES_PER_BATCH), 2, async (batch) => {
+      const siteIds = batch.map((gauge) => gauge.siteId);
+      const stored = await gauges.readingsOf(siteIds, { from: start - LEAD_IN });
+      const flowSiteIds = batch.flatMap((gauge) => gauge.series.flow?.siteId ?? []);
+      const allMedians = await readMedians(pool, flowSiteIds, days);
+      for (const gauge of batch) {
+        const byDay = allMedians.get(gauge.series.flow?.siteId) ?? {};
+        const medians = stepDaysAt(gauge).map((day) => onDay(byDay, day));
+        const week = { readings: stored.get(gauge.siteId) ?? {}, medians, start, tidal: gauge.tidal };
+        weeks.set(gauge, playWeek(week));
+      }
+    });
+    return inState.map((gauge) => weeks.get(gauge));
+  }
+
+  async function build(inState, start, partial) {
+    const weeks = await weeksOf(inState, start);
+    return {
+      start: toIso(start),
+      notice: settings.notice,
+      partial,
+      siteIds: inState.map((gauge) => gauge.siteId),
+      classes: weeks.map((week) => week.classes),
+      rising: weeks.map((week) => week.rising),
+      levels: weeks.map((week) => week.levels),
+    };
+  }
+
+  async function stateOf(stateCd, caller) {
+    const snapshot = await gauges.snapshot();
+    const inState = snapshot.gauges.filter((gauge) => gauge.stateCd === stateCd);
+    const { progress, isLoading } = await survey(inState, caller);
+    const inOutage = !isFresh(snapshot.fetchedAt, OUTAGE_AFTER, now());
+    // When the network fails or its quota is spent, what is stored is played.
+    const isPlayable = progress === 1 || !isLoading || inOutage;
+    const partial = progress < 1 || inOutage;
+    return {
+      inState,
+      progress,
+      partial,
+      version: isPlayable ? `${snapshot.storeVersion} ${progress} ${partial}` : null,
+    };
+  }
+
+  return {
+    /** `{answer}`, or `{progress}` while the state's week loads. */
+    async forState(stateCd, caller) {
+      const start = playbackStart(now());
+      let state;
+      const answer = await responseCache.get(`playback:${stateCd}:${start}`, {
+        outlastsOutage: true,
+        version: async () => (state = await stateOf(stateCd, caller)).version,
+        build: (version) => version && build(state.inState, start, state.partial),
+      });
+      return answer ? { answer } : { progress: (state ?? (await stateOf(stateCd, caller))).progress };
+    },
+  };
+}

@@ -1,0 +1,140 @@
+// A network's latest values decide which of its series are live, and which of its sites are shown.
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { chooseSeries, SILENT_AFTER } from '../../../rules/gauges/readings.js';
+import { isAbsent } from '../../../rules/gauges/qualifiers.js';
+import { MAIN_PARAMS, PARAMETERS, PARAMS } from '../../../rules/parameters.js';
+import { MINUTE } from '../../../rules/time.js';
+import { readShownSites, readSites, saveTwins } from '../../db/gauges.js';
+import { deleteSeries, readListed, startSeries } from '../../db/series.js';
+import { forEachLimited, inBatches } from '../../lib/batches.js';
+import { refuseShortAnswer } from '../../lib/errors.js';
+import { isFresh } from '../../lib/freshness.js';
+import { matchTwins } from '../networks/twins.js';
+import { isSameReading } from './intake.js';
+import { lastPossibleAt, TAIL } from './spans.js';
+
+// Small enough that no batch holds up requests, or takes much memory.
+const PER_BATCH = 400;
+// Latest values fetched further apart than this may have missed readings.
+const OUTAGE_AFTER = 40 * MINUTE;
+
+/** Fails unless the answer speaks of half the flows that were live, and half the heights. */
+function refuseShortLatest(network, stored, latestById, now) {
+  for (const param of MAIN_PARAMS) {
+    const live = stored.filter(
+      (series) => series.param === param && !(now - series.listed?.t > SILENT_AFTER),
+    );
+    const got = live.filter(({ seriesId }) => latestById.has(seriesId)).length;
+    refuseShortAnswer(network.name, `${param} readings`, { got, expected: live.length });
+  }
+  refuseShortAnswer(network.name, 'readings', { got: latestById.size, expected: 1 });
+}
+
+/** `{siteId, param, seriesId, stored, latest}` for the live series of a site's parameter, or nothing. */
+function liveSeries(site, param, current, latestById, now) {
+  // One row missing from a catalog or an answer must not hand the gauge to a lesser series.
+  const listedIds = site.seriesIds[param] ?? [];
+  const ids = current && !listedIds.includes(current.seriesId) ? [current.seriesId, ...listedIds] : listedIds;
+  const storedOf = (id) => (id === current?.seriesId ? current : undefined);
+
+  // An absent value ends a run of values. It starts no series, and keeps none alive.
+  function latestOf(id) {
+    const latest = latestById.get(id) ?? undefined;
+    return latest && isAbsent(latest) && (storedOf(id)?.listed?.value ?? null) === null ? undefined : latest;
+  }
+  function lastReadAt(id) {
+    const time = latestOf(id)?.t ?? storedOf(id)?.latestAt;
+    return time && Math.min(time, now);
+  }
+
+  const seriesId = chooseSeries(ids, lastReadAt);
+  if (seriesId === null || now - lastReadAt(seriesId) > SILENT_AFTER) return [];
+  return { siteId: site.siteId, param, seriesId, stored: storedOf(seriesId), latest: latestOf(seriesId) };
+}
+
+async function withLiveSeries(sites, stored, latestById, now) {
+  const current = new Map(stored.map((series) => [`${series.siteId} ${series.param}`, series]));
+  for (const batch of inBatches(sites, PER_BATCH)) {
+    await letRequestsIn();
+    for (const site of batch) {
+      const seriesOf = (param) =>
+        liveSeries(site, param, current.get(`${site.siteId} ${param}`), latestById, now);
+      site.series = PARAMS.flatMap(seriesOf);
+      site.isLive = site.series.some(({ param }) => PARAMETERS[param].main);
+      site.hasFlow = site.series.some(({ param }) => param === 'flow');
+    }
+  }
+  return sites;
+}
+
+/** A twin keeps only its flow, and only to lend it to a gauge that has none. */
+function seriesToKeep(site, twin) {
+  if (!twin) return site.isLive ? site.series : [];
+  return twin.hasFlow ? [] : site.series.filter(({ param }) => param === 'flow');
+}
+
+/** The changes to store. The id of a gauge that has fallen silent leads on to the twin that takes its place. */
+function twinChanges(sites, twins, shown) {
+  const liveIds = new Set([...shown, ...sites.filter((site) => site.isLive)].map(({ siteId }) => siteId));
+  const changes = new Map();
+  for (const site of sites) {
+    const { siteId, isLive } = site;
+    const twinOf = twins.get(siteId)?.gaugeId ?? (!isLive && site.wasShown ? site.twinOf : null);
+    const isShown = isLive && twinOf === null;
+    if (twinOf !== site.twinOf || (isShown && !site.wasShown)) {
+      changes.set(siteId, { siteId, twinOf, wasShown: isShown });
+    }
+    if (isShown && site.twinOf !== null && !liveIds.has(site.twinOf)) {
+      changes.set(site.twinOf, { siteId: site.twinOf, twinOf: siteId, wasShown: true });
+    }
+  }
+  return [...changes.values()];
+}
+
+/** Stores a network's latest values, and gives `{fetchedAt, failure}`. `previousAt` is the time of the last ones. */
+export async function storeLatest({ pool, intake, networks, now }, network, previousAt) {
+  const fetchedAt = now();
+  const catalog = await readSites(pool, network.name);
+  const { latestById, failure = null } = await network.latest(catalog);
+  if (failure && latestById.size === 0) throw failure;
+  const stored = await readListed(pool, network.name);
+  if (!failure) refuseShortLatest(network, stored, latestById, fetchedAt);
+
+  const sites = await withLiveSeries(catalog, stored, latestById, fetchedAt);
+  if (network === networks.first) {
+    refuseShortAnswer(network.name, 'live gauges', {
+      got: sites.filter((site) => site.isLive).length,
+      expected: 1,
+    });
+  }
+  const shown = await readShownSites(pool, networks.namesBefore(network));
+  const twins = network === networks.first ? new Map() : await matchTwins(sites, shown);
+  const kept = sites.flatMap((site) => seriesToKeep(site, twins.get(site.siteId)));
+
+  const keptKeys = new Set(kept.map((series) => series.stored?.key));
+  await intake.write(network, async (db) => {
+    await deleteSeries(
+      db,
+      stored.map(({ key }) => key).filter((key) => !keptKeys.has(key)),
+    );
+    await saveTwins(db, twinChanges(sites, twins, shown));
+  });
+
+  function hasNews({ stored: series, latest }) {
+    if (!latest) return network.keptWhole && series.listed !== null && PARAMETERS[series.param].main;
+    return !series?.listed || !isSameReading(series.listed, latest);
+  }
+  const toStart = ({ siteId, param, seriesId, latest: { t } }) => ({
+    siteId,
+    param,
+    seriesId,
+    latestAt: t > lastPossibleAt(fetchedAt) ? fetchedAt - TAIL : t,
+  });
+  const unbroken = isFresh(previousAt, OUTAGE_AFTER, fetchedAt);
+  await forEachLimited(inBatches(kept.filter(hasNews), PER_BATCH), 2, async (batch) => {
+    await startSeries(pool, network.name, batch.filter((series) => !series.stored).map(toStart), fetchedAt);
+    const readingsById = new Map(batch.map(({ seriesId, latest }) => [seriesId, latest ? [latest] : []]));
+    await intake.takeIn(network, batch, { readingsById, fetchedAt, unbroken });
+  });
+  return { fetchedAt, failure };
+}
