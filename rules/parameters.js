@@ -26,6 +26,7 @@ export const PARAMETERS = {
   },
   temperature: {
     name: 'Water temperature',
+    shortName: 'Temp',
     unit: '°C',
     main: false,
     least: -5,

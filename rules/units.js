@@ -42,6 +42,12 @@ export const MEASURES = {
     fromShown: (shown, units) => (isMetric(units) ? shown : (shown - 32) / 1.8),
     format: (shown) => formatNumber(shown, 1),
   },
+  turbidity: {
+    unit: () => 'FNU',
+    toShown: (fnu) => fnu,
+    fromShown: (fnu) => fnu,
+    format: (fnu) => formatNumber(fnu, Math.abs(fnu) < 10 ? 1 : 0),
+  },
 };
 
 /** `{number: '5,670', unit: 'cfs'}` */

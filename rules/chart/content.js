@@ -1,16 +1,27 @@
-// What belongs on a gauge's chart, before it has a size. Values are in cfs, feet and °C.
+// What belongs on a gauge's chart, before it has a size. Values are in each parameter's own unit.
+import { headlineOf } from '../gauges/condition.js';
 import { latestOf } from '../gauges/latest.js';
+import { isFlood, stageOf } from '../outlook/course.js';
+import { forecastReadings } from '../outlook/forecast.js';
+import { floodLevels } from '../outlook/words.js';
+import { PARAMETERS, PARAMS, perParam } from '../parameters.js';
 import { DAY } from '../time.js';
 import { endOfSeries, readingsOf } from './readings.js';
 
-export const SPANS_IN_DAYS = [2, 7, 14];
-const PARAMS = ['flow', 'height', 'temperature'];
+export const SPANS_IN_DAYS = [2, 7, 14, 30];
 
-export const PARAM_WORDS = { flow: 'Flow', height: 'Gage height', temperature: 'Water temperature' };
+export const PARAM_WORDS = { ...perParam((param) => PARAMETERS[param].name), height: 'Gage height' };
 
 /** What the gauge has a chart of. `series` is null until it has loaded. */
 export const chartedParams = (gauge, series) =>
   PARAMS.filter((param) => latestOf(gauge, param) || series?.[param].some((value) => value !== null));
+
+/** The chart to show until the user picks one: the height in a flood, else that of their range or the big number. */
+export function firstParam({ gauge, outlook, range }) {
+  const heights = [gauge.latestHeightFt, ...(outlook?.forecast?.points.map(({ height }) => height) ?? [])];
+  const floods = Boolean(outlook) && heights.some((height) => isFlood(stageOf({ height }, outlook)));
+  return floods ? 'height' : (range?.param ?? headlineOf(gauge)?.param);
+}
 
 /** Each day's percentiles with its `from` and `to`, cut to the chart's own. */
 function normalsWithin(normals, from, to) {
@@ -24,16 +35,22 @@ function normalsWithin(normals, from, to) {
 }
 
 /**
- * The last `days` of `param`, and as many again of the `forecast` readings at most. The days are counted back
- * from where the data ends, so that a saved chart is still whole long after its download.
+ * The last `days` of `param`, and as many again of the `outlook`'s forecast at most. The days are counted back
+ * from where the data ends, so that a saved chart is still whole long after its download. `forecastLine` sets
+ * out from NOAA's own reading, since a line from the gauge's could draw a rise or fall that nobody forecast.
  */
 export function chartContent({ gauge, series, param, days, now, ...context }) {
-  const { normals = [], range = null, forecast = [], stages = [] } = context;
+  const { normals = [], range = null, outlook = null } = context;
   const readings = readingsOf(series, param, gauge);
   const end = Math.max(endOfSeries(series), readings.at(-1)?.t ?? -Infinity);
   const isAhead = ({ t }) => t > Math.max(now, end) && t <= now + days * DAY;
-  const ahead = param === 'temperature' ? [] : forecast.filter(isAhead);
+  const forecast = PARAMETERS[param].main && outlook?.forecast;
+  const ahead = forecast ? forecastReadings(forecast, param).filter(isAhead) : [];
   const from = end - days * DAY;
+  const start =
+    ahead.length > 0 && forecast.start?.t >= from
+      ? forecastReadings({ points: [forecast.start] }, param)
+      : [];
   const to = ahead.at(-1)?.t ?? end;
   return {
     param,
@@ -43,9 +60,10 @@ export function chartContent({ gauge, series, param, days, now, ...context }) {
     now,
     readings: readings.filter(({ t }) => t >= from),
     forecast: ahead,
+    forecastLine: [...start, ...ahead],
     normals: param === 'flow' ? normalsWithin(normals, from, to) : [],
     range: range?.param === param ? range : null,
-    stages: param === 'height' ? stages : [],
+    stages: floodLevels(outlook, param),
   };
 }
 

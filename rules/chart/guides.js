@@ -6,24 +6,23 @@ import { CHART_DAYS } from '../gauges/slots.js';
 // level among its guides, less so on the shorter spans, which people choose for a closer look.
 const REACH_IN_SPREADS = 1.5;
 const LEAST_REACH = {
-  flow: (cfs, days) => (Math.abs(cfs) * days) / CHART_DAYS,
+  flow: (cfs, days) => Math.abs(cfs) * Math.min(days / CHART_DAYS, 1),
   height: () => 2,
-  temperature: () => 0,
 };
 
 /** `[low, high]` widened to the guides that are near enough. */
 export function withNearGuides([low, high], { param, days, normals, range, stages }) {
-  const reach = Math.max((high - low) * REACH_IN_SPREADS, LEAST_REACH[param](high, days));
+  const reach = Math.max((high - low) * REACH_IN_SPREADS, LEAST_REACH[param]?.(high, days) ?? 0);
   const near = [
-    ...normals.flatMap(({ p25, p50, p75 }) => [p25, p50, p75]),
-    ...(range ? [range.low, range.high] : []),
-    ...stages.map(({ value }) => value),
+    ...(range ? [range.low, range.high] : normals.flatMap(({ p25, p50, p75 }) => [p25, p50, p75])),
+    // A flood zone lies above its level, so a little more must show.
+    ...stages.map(({ value }) => (value > low ? value + reach / 50 : value)),
   ].filter((level) => level !== null && level >= low - reach && level <= high + reach);
   return [Math.min(low, ...near), Math.max(high, ...near)];
 }
 
 /** The paths of the usual range and the median, through the middle of each day. They may leave the plot. */
-export function traceNormals(normals, { x, y }) {
+function traceNormals(normals, { x, y }) {
   const points = normals.flatMap((day, index) => {
     const times = [(day.from + day.to) / 2];
     if (index === 0) times.unshift(day.from);
@@ -43,7 +42,7 @@ export function traceNormals(normals, { x, y }) {
 }
 
 /** `{top, bottom}` of the user's range, just past the plot's edge where it goes on, or null. */
-export function placeRange(range, { y, floor }) {
+function placeRange(range, { y, floor }) {
   if (!range) return null;
   const [above, below] = [-2, floor + 2];
   const top = range.high === null ? above : Math.max(y(range.high), above);
@@ -51,15 +50,18 @@ export function placeRange(range, { y, floor }) {
   return top <= bottom ? { top, bottom } : null;
 }
 
-/** The flood stages inside the plot, lowest first. One too close to the last has no room for its name. */
-export function placeStages(stages, { y, floor }, lineHeight) {
-  let lastNamedY = Infinity;
+/** The flood zones that reach into the plot, lowest first. One that a higher zone covers whole is left out. */
+function placeZones(stages, { y, floor }) {
   return stages
-    .map(({ name, value }) => ({ name, y: y(value) }))
-    .filter((stage) => stage.y >= 0 && stage.y <= floor)
-    .map((stage) => {
-      const named = lastNamedY - stage.y >= lineHeight;
-      if (named) lastNamedY = stage.y;
-      return { ...stage, named };
-    });
+    .filter(({ value }, at) => y(value) > 0 && !(y(stages[at + 1]?.value) >= floor))
+    .map((stage) => ({ ...stage, bottom: Math.min(y(stage.value), floor) }));
+}
+
+/** `{zones, range, normals, shaded}`. One thing is `shaded` at a time: 'flood', else 'range', else 'usual', or null. */
+export function placeGuides(content, scales) {
+  const zones = placeZones(content.stages, scales);
+  const range = placeRange(content.range, scales);
+  const normals = traceNormals(zones.length > 0 || range ? [] : content.normals, scales);
+  const shaded = (zones.length > 0 && 'flood') || (range && 'range') || (normals.usual && 'usual') || null;
+  return { zones, range, normals, shaded };
 }

@@ -3,21 +3,28 @@ import { latestOf } from '../gauges/latest.js';
 import { MINUTE, QUARTER_HOUR } from '../time.js';
 
 export const JOIN_WITHIN = 75 * MINUTE;
+const SLOT_REACH = QUARTER_HOUR / 2;
 
 const slotTime = (series, slot) => series.start + slot * series.stepMinutes * MINUTE;
 
 export const endOfSeries = (series) => slotTime(series, series.flow.length - 1);
 
-/** A series' readings of `param`. The gauge's latest is added when newer, so the line ends at the big number. */
+/** A series' readings of `param`. Unless it has a newer one, they end with the gauge's latest, at its true time. */
 export function readingsOf(series, param, gauge) {
   const readings = [];
   series[param].forEach((value, slot) => {
     if (value !== null) readings.push({ t: slotTime(series, slot), value });
   });
   const latest = latestOf(gauge, param);
-  const coveredUntil = (readings.at(-1)?.t ?? -Infinity) + QUARTER_HOUR / 2;
-  const wasWithdrawn = series.fetchedAt > gauge.fetchedAt;
-  if (latest && latest.t > coveredUntil && !wasWithdrawn) readings.push(latest);
+  const last = readings.at(-1) ?? { t: -Infinity };
+  if (!latest || latest.t < last.t - SLOT_REACH) return readings;
+
+  const hasSlot = latest.t <= last.t + SLOT_REACH;
+  const wasWithdrawn =
+    !hasSlot && latest.t <= endOfSeries(series) + SLOT_REACH && series.fetchedAt > gauge.fetchedAt;
+  if (wasWithdrawn) return readings;
+  if (hasSlot && (latest.t <= last.t || latest.value === last.value)) readings.pop();
+  readings.push(latest);
   return readings;
 }
 

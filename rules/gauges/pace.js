@@ -1,5 +1,5 @@
 import { HOUR } from '../time.js';
-import { measureParts } from '../units.js';
+import { formatMeasure, measureParts, MEASURES } from '../units.js';
 import { trustedReadings } from './glitches.js';
 import { valueBefore } from './trend.js';
 
@@ -26,7 +26,9 @@ export function changesOf(readingsByParam) {
 
 /** "+1,200 cfs", "−0.35 ft" or "No change". */
 export function formatChange(param, change, units) {
-  const { number, unit } = measureParts(param, Math.abs(change), units);
-  if (Number(number) === 0) return 'No change';
-  return `${change > 0 ? '+' : '−'}${number} ${unit}`;
+  const { toShown, fromShown } = MEASURES[param];
+  // A change of 1°C is one of 1.8°F, though a temperature of 1°C is not.
+  const size = fromShown(Math.abs(toShown(change, units) - toShown(0, units)), units);
+  if (Number(measureParts(param, size, units).number) === 0) return 'No change';
+  return (change > 0 ? '+' : '−') + formatMeasure(param, size, units);
 }

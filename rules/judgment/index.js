@@ -23,6 +23,8 @@ export { rangeAhead } from './range.js';
 /** Worst first. */
 export const TONES = ['danger', 'notice', 'plain'];
 
+const DAM_CAUTION = 'Below a dam. Releases can change without warning.';
+
 function uncheckedFinding({ outlook, alerts }) {
   const parts = [
     alerts?.state === 'notChecked' && 'flood alerts',
@@ -90,6 +92,7 @@ function longWords({ worstFirst, worst, forecast, missed, range }, input) {
  * `gauge`, `units` and `now` are required. `outlook` is a `currentOutlook`, `alerts` a `currentAlerts`, `zone` is as
  * in timeText.js, and `recordFt` is the highest height on record.
  * `short` is null when it would add nothing to class and trend. `note` holds what `long` leaves out, or is null.
+ * A gauge below a dam also has a `caution`, which holds on any day.
  */
 export function judgeGauge(given) {
   const { gauge, outlook, now } = given;
@@ -100,5 +103,6 @@ export function judgeGauge(given) {
     kind: findings.worst?.kind ?? 'info',
     short: shortWords(findings),
     ...longWords(findings, input),
+    ...(gauge.belowDam && { caution: DAM_CAUTION }),
   };
 }

@@ -102,3 +102,9 @@ export function currentAlerts(answer, check) {
     checkedAt: answer?.checkedAt ?? null,
   };
 }
+
+/** A `currentAlerts`, or in its place the server's last good check, if the outlook has a later one. */
+export function withLastAlerts(check, { lastAlerts }, now) {
+  const isLater = lastAlerts?.checkedAt > (check.checkedAt ?? -Infinity);
+  return isLater ? currentAlerts(lastAlerts, { failed: true, now }) : check;
+}

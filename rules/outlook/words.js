@@ -4,11 +4,9 @@ import { formatWeekday, isToday } from '../timeText.js';
 import { formatMeasure, formatRain } from '../units.js';
 import { formatGaugeMoment } from '../zoneText.js';
 import { endOfAlert } from './alerts.js';
-import { FLOOD_STAGES } from './schemas.js';
 import { momentWords } from './when.js';
 
 export const STAGE_NAMES = {
-  action: 'Action',
   minor: 'Minor flood',
   moderate: 'Moderate flood',
   major: 'Major flood',
@@ -31,11 +29,15 @@ export const LEVEL_WORDS = {
 
 const PART_WORDS = { forecast: 'river forecast', rain: 'rain', upstream: 'upstream gauges' };
 
-/** `[{name, value}]`, lowest first. */
-export const namedStages = (floodStages) =>
-  FLOOD_STAGES.map((stage) => ({ name: STAGE_NAMES[stage], value: floodStages?.[stage] ?? null })).filter(
-    ({ value }) => value !== null,
-  );
+const LEVEL_NAMES = { minor: 'Flood stage', moderate: STAGE_NAMES.moderate, major: STAGE_NAMES.major };
+
+/** An outlook's flood levels in `param`, as `[{name, value}]`, lowest first. */
+export function floodLevels(outlook, param) {
+  const levels = { height: outlook?.floodStages, flow: outlook?.floodFlows }[param];
+  return Object.entries(LEVEL_NAMES)
+    .map(([stage, name]) => ({ name, value: levels?.[stage] ?? null }))
+    .filter(({ value }) => value !== null);
+}
 
 /** "6:00 PM today" or "Fri, Jan 8, 6:00 PM". */
 function formatAhead(time, now, gaugeZone) {
@@ -43,10 +45,19 @@ function formatAhead(time, now, gaugeZone) {
   return isToday(time, now) ? `${moment} today` : `${formatWeekday(time)}, ${moment}`;
 }
 
-export function categoryLine({ floodCategory, floodStages }, { units }) {
-  const floodsAt = floodStages?.minor ?? null;
-  const level = floodsAt === null ? '' : ` Flood stage is ${formatMeasure('height', floodsAt, units)}.`;
-  return { title: `${CATEGORY_WORDS[floodCategory]} now`, detail: `From NOAA.${level}` };
+/** NOAA's flood levels or, where those cannot be compared with the gauge, its word for the river. Null with neither. */
+export function floodLevelsLine(outlook, { units }) {
+  const param = floodLevels(outlook, 'height').length > 0 ? 'height' : 'flow';
+  const levels = floodLevels(outlook, param).map(
+    ({ name, value }) => `${name.toLowerCase()} ${formatMeasure(param, value, units)}`,
+  );
+  const { floodCategory } = outlook;
+  if (levels.length > 0)
+    return {
+      title: 'NOAA’s flood levels',
+      detail: `${levels.join(', ').replace(/^./, (first) => first.toUpperCase())}.`,
+    };
+  return floodCategory && { title: CATEGORY_WORDS[floodCategory], detail: 'From NOAA’s latest reading.' };
 }
 
 export function rainLine({ rain }, { gauge, units, now }) {

@@ -58,12 +58,40 @@ test('a link opens the feed’s latest reading and its 14 days, 15 minutes apart
   expect(steps).toContain(QUARTER_HOUR);
   expect(Math.max(...steps)).toBeLessThanOrEqual(2 * QUARTER_HOUR);
 
+  await button(page, 'Gage height, 4.61 ft').click();
+  const explanation = page.getByRole('dialog', { name: 'What the numbers mean' });
+  await expect(explanation).toContainText(/is not depth.*cubic feet per second.*Normal does not mean safe/);
+  await button(explanation, 'Close').click();
+
   await expect(page.getByText('Gauge data is provisional. Verify conditions at the water.')).toBeVisible();
   await button(page, 'Add to favorites').click();
   await expect(button(page, 'Remove from favorites')).toBeVisible();
   expect(await app.storage.read('user:favorites')).toMatchObject([{ siteId: POTOMAC_ID }]);
   await button(page, 'Add to logbook').click();
   await expect(page).toHaveURL(/\/entry\/new\?siteId=01646500$/);
+});
+
+test('a gauge’s chart is remembered, and another gauge’s still opens on 14 days', async ({
+  page,
+  app,
+  stack,
+}) => {
+  await app.open({ path: `/gauge/${POTOMAC_ID}` });
+  const chart = page.getByTestId('chart');
+  await choose(page, 'Height');
+  await choose(page, '30 days');
+  const monthAgo = inNewYork(Date.now() - 30 * DAY, { month: 'short', day: 'numeric' });
+  const dayAfter = inNewYork(Date.now() - 29 * DAY, { month: 'short', day: 'numeric' });
+  await chart.hover({ position: { x: 2, y: 80 } });
+  await expect(page.getByTestId('crosshair')).toContainText(new RegExp(`ft(${monthAgo}|${dayAfter}),`));
+
+  await expect
+    .poll(() => app.storage.read('user:charts'))
+    .toEqual([{ siteId: POTOMAC_ID, param: 'height', span: 30 }]);
+  await app.restart();
+  await expect(chart).toHaveAccessibleName(/^Gage height chart, 30 days/);
+  await app.restart(`/gauge/${stack.world.examples.dry.siteId}`);
+  await expect(chart).toHaveAccessibleName(/^Flow chart, 14 days/);
 });
 
 test.describe('on a small phone in Denver', () => {

@@ -60,18 +60,18 @@ for (const [system, { low, high, typed, offered, flood }] of Object.entries(IN_E
     await sheet.getByLabel('High').fill(high);
     await button(sheet, 'Save').click();
     await expect(button(page, `My range, ${typed}`)).toBeVisible();
-    await expect(page.getByTestId('reading')).toContainText('In your range');
+    await expect(page.getByTestId('judgment')).toContainText('In your range');
     await expect(page.getByTestId('chart-range')).toBeVisible();
 
     await expect(page.getByTestId('my-range')).toContainText(`${offered}From your 2 visits`);
     await button(page, 'Use this range').click();
-    await expect(page.getByTestId('reading')).toContainText('Above your range');
+    await expect(page.getByTestId('judgment')).toContainText('Above your range');
     await expect(button(page, 'Use this range')).toBeHidden();
     expect(await app.storage.read('user:ranges')).toEqual({
       [POTOMAC_ID]: { param: 'flow', low: 3000, high: 5000 },
     });
     await button(page, 'Back').click();
-    await expect(button(page, /^Potomac River.*Above your range/)).toBeVisible();
+    await expect(button(page, /^Potomac River.*Above range/)).toBeVisible();
   });
 }
 
@@ -97,7 +97,9 @@ test('a typed range is never lost unasked, and a stale reading gets no verdict',
   await button(sheet, 'Save').click();
 
   await expect(page.getByTestId('chart')).toHaveAccessibleName(/^Gage height/);
-  await expect(page.getByTestId('reading')).not.toContainText('your range');
+  await expect(page.getByTestId('judgment')).toContainText(
+    'Can’t tell if it is in your range: the height is stale',
+  );
   await button(page, 'My range, Up to 30.00 ft').click();
   await button(sheet, 'Remove').click();
   await expect(button(page, 'Set my range')).toBeVisible();

@@ -1,18 +1,25 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { withChartChoice } from '../../../rules/chart/choices.js';
+import { CHART_DAYS } from '../../../rules/gauges/slots.js';
 import { distanceMeters } from '../../../rules/geo.js';
+import { judgeGauge } from '../../../rules/judgment/index.js';
+import { withLastAlerts } from '../../../rules/outlook/current.js';
 import { GAUGE_REACH_M, judgeFix } from '../../../rules/rivers/proximity.js';
 import { useLocation, useNow, useStoreInFront } from '../device/hooks.js';
 import { useFavorites, useRanges } from '../favorites.js';
-import { useGauge, useRefreshGauges } from '../gauges.js';
+import { seriesResource, useGauge, useRefreshGauges, useSeries } from '../gauges.js';
 import { useFrameAfter } from '../hooks.js';
 import { useAlerts, useOutlook } from '../outlook.js';
 import { gaugeReportsResource } from '../reports.js';
+import { useResource } from '../resource.js';
 import { useWaterAt } from '../rivers.js';
 import { useCore } from '../services/context.js';
 import { useUnits } from '../settings.js';
+import { useUserStore } from '../storage/stores.js';
 import { useBanner } from './banner.js';
 
 const CHART_HEAD_START_MS = 600;
+const LONG_CHART_DAYS = 30;
 
 /** The screen is built in stages, so that nothing slows what is above it: numbers, chart, then the rest. */
 export function useStages(chartIsLoading) {
@@ -29,6 +36,34 @@ export function useStages(chartIsLoading) {
 }
 
 /**
+ * `{choice, onChoose, series}`: the `{param, span}` last chosen at this gauge, and its readings. The usual
+ * 14 days stand in for a longer span until it loads, and are marked `isCutShort` if it cannot.
+ */
+export function useChartChoice(siteId) {
+  const { value: choices, update } = useUserStore('charts');
+  const [choice, setChoice] = useState(
+    () => choices.find((each) => each.siteId === siteId) ?? { siteId, param: null, span: CHART_DAYS },
+  );
+  const onChoose = useCallback(
+    (change) => {
+      setChoice({ ...choice, ...change });
+      update((all) => withChartChoice(all, { ...choice, ...change }));
+    },
+    [choice, update],
+  );
+
+  const isLonger = choice.span === LONG_CHART_DAYS;
+  const usual = useSeries(siteId);
+  const longer = useResource(seriesResource(siteId, { days: LONG_CHART_DAYS }), { enabled: isLonger });
+  const series = useMemo(() => {
+    if (!isLonger) return usual;
+    const isBehind = longer.error && longer.data?.fetchedAt < usual.data?.fetchedAt;
+    return longer.data && !isBehind ? longer : { ...usual, isCutShort: Boolean(longer.error) };
+  }, [isLonger, usual, longer]);
+  return { choice, onChoose, series };
+}
+
+/**
  * All that is known of one gauge. `view` is what most of its sections draw from. A favorite keeps the
  * `name` of a gauge that is gone. `toggleFavorite` is null where there is nothing to star.
  * Nothing is asked for until `loading.enabled`.
@@ -39,8 +74,9 @@ export function useDetail(siteId, loading) {
   // Requests leave in this order, and none waits for another.
   const reading = useGauge(siteId, loading);
   const { gauge, findGauge, normals, status } = reading;
-  const check = useAlerts(siteId, { ...loading, now });
+  const ownCheck = useAlerts(siteId, { ...loading, now });
   const outlook = useOutlook(siteId, { ...loading, findGauge, now });
+  const check = withLastAlerts(ownCheck, outlook, now);
 
   const { favorites, toggle } = useFavorites();
   const { ranges, setRange } = useRanges();
@@ -48,13 +84,15 @@ export function useDetail(siteId, loading) {
   const place = gauge ?? favorite;
   const refreshGauge = useRefreshGauges([siteId]);
   const refreshReports = () => queryClient.refetchQueries({ queryKey: gaugeReportsResource(siteId).key });
+  const view = { gauge, outlook, range: ranges[siteId], units: useUnits(), now };
 
   return {
     status,
     name: place?.name ?? null,
     normals,
     check,
-    view: { gauge, outlook, range: ranges[siteId], units: useUnits(), now },
+    view,
+    judgment: gauge && judgeGauge({ ...view, alerts: check }),
     banner: useBanner(reading),
     isFavorite: Boolean(favorite),
     toggleFavorite: place ? () => toggle(place) : null,

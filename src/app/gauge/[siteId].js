@@ -1,9 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { memo, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { useSeries } from '../../api/gauges.js';
 import { useSaveRiversAround } from '../../api/rivers.js';
-import { useDetail, useIsAtWater, useStages, useVisits } from '../../api/screens/detail.js';
+import { useChartChoice, useDetail, useIsAtWater, useStages, useVisits } from '../../api/screens/detail.js';
 import { useGoBack, useOpenGauge } from '../../api/screens/navigation.js';
 import { useGaugeReports } from '../../api/screens/reports.js';
 import { Alerts } from '../../components/detail/Alerts.js';
@@ -11,6 +10,7 @@ import { ChartCard } from '../../components/detail/ChartCard.js';
 import { DetailHeader } from '../../components/detail/DetailHeader.js';
 import { FinePrint } from '../../components/detail/FinePrint.js';
 import { GaugeName } from '../../components/detail/GaugeName.js';
+import { Judgment } from '../../components/detail/Judgment.js';
 import { MyRange } from '../../components/detail/MyRange.js';
 import { NoGauge } from '../../components/detail/NoGauge.js';
 import { Outlook } from '../../components/detail/Outlook.js';
@@ -86,33 +86,31 @@ function WithoutReading({ siteId, name, status, view, refresh }) {
 }
 
 function GaugeScreen({ siteId }) {
-  const series = useSeries(siteId);
-  const { showsChart, showsRest } = useStages(series.status === 'loading');
+  const chart = useChartChoice(siteId);
+  const { showsChart, showsRest } = useStages(chart.series.status === 'loading');
   const detail = useDetail(siteId, { enabled: showsChart });
-  const { name, view, normals, check } = detail;
-  const [scrubbing, setScrubbing] = useState(false);
+  const { name, view, normals, check, judgment } = detail;
   const [isScrolled, setIsScrolled] = useState(false);
   const scroller = useRef(null);
   const showReports = (top) => scroller.current?.scrollTo({ y: top - ROOM_ABOVE_REPORTS });
 
   return (
     <Screen
-      key={siteId}
       ref={scroller}
       header={<DetailHeader {...detail} isScrolled={isScrolled} onBack={useGoBack()} />}
       footer={showsChart && view.gauge && <Actions gauge={view.gauge} mayLocate={showsRest} />}
-      refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} enabled={!scrubbing} />}
-      scrollEnabled={!scrubbing}
+      refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} />}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NAME_GONE_AT)}
     >
-      <Alerts alerts={check.alerts} now={view.now} timeZone={view.gauge?.timeZone} />
+      <Alerts {...check} now={view.now} timeZone={view.gauge?.timeZone} />
       <DataBanner {...detail.banner} />
       {view.gauge ? (
         <>
           <GaugeName name={name} siteId={siteId} />
-          <Reading {...view} />
-          {showsChart && <ChartCard {...view} series={series} normals={normals} onScrub={setScrubbing} />}
+          <Reading gauge={view.gauge} units={view.units} now={view.now} />
+          <Judgment {...judgment} />
+          {showsChart && <ChartCard {...view} {...chart} normals={normals} />}
           {showsRest && <Sections {...detail} onPosted={showReports} />}
         </>
       ) : (
@@ -124,5 +122,6 @@ function GaugeScreen({ siteId }) {
 
 export default function GaugeRoute() {
   // USGS's own pages, and the logbook's CSV, put the agency before the number.
-  return <GaugeScreen siteId={useLocalSearchParams().siteId.replace(/^USGS-/i, '')} />;
+  const siteId = useLocalSearchParams().siteId.replace(/^USGS-/i, '');
+  return <GaugeScreen key={siteId} siteId={siteId} />;
 }

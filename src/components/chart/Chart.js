@@ -1,51 +1,34 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { layOutChart } from '../../../rules/chart/layout.js';
 import { summarizeChart } from '../../../rules/chart/summary.js';
+import { formatClock, formatDate, formatWeekday } from '../../../rules/timeText.js';
+import { formatMeasure } from '../../../rules/units.js';
+import { zoneSuffix } from '../../../rules/zoneText.js';
 import { Crosshair } from './Crosshair.js';
 import { Plot } from './Plot.js';
-import { LARGEST_TEXT, PlotLabels } from './PlotLabels.js';
-import { usePointer } from './usePointer.js';
+import { PlotLabels } from './PlotLabels.js';
+import { Scrubber } from './Scrubber.js';
 
-const styles = StyleSheet.create({
-  chart: { userSelect: 'none', touchAction: 'pan-y' },
-  // Touches must land on the chart itself, which is what their position is measured from.
-  parts: { flex: 1, pointerEvents: 'none' },
-});
-
-/** Draws a `chartContent` that has readings. `timeZone` is the gauge's. */
-export const Chart = memo(function Chart({ content, units, timeZone, width, height, onScrub }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
-  const layout = useMemo(
-    () => layOutChart(content, { width, height, units, fontScale }),
-    [content, width, height, units, fontScale],
-  );
+/** Draws a `chartContent` in its `layOutChart`. `timeZone` is the gauge's. */
+export const Chart = memo(function Chart({ content, layout, units, timeZone, width, height }) {
   const summary = useMemo(() => summarizeChart(content, units), [content, units]);
-  const { x, handlers } = usePointer(onScrub);
-  const { plot } = layout;
+
+  function crosshairAt(position) {
+    const { t, value, x, y, isForecast } = layout.readingAt(position - layout.plot.left);
+    return (
+      <Crosshair
+        x={x}
+        y={y}
+        plot={layout.plot}
+        title={formatMeasure(content.param, value, units) + (isForecast ? ' forecast' : '')}
+        detail={`${isForecast ? `${formatWeekday(t)}, ` : ''}${formatDate(t)}, ${formatClock(t)}${zoneSuffix(t, timeZone)}`}
+      />
+    );
+  }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      testID="chart"
-      style={[styles.chart, { height }]}
-      {...handlers}
-    >
-      <View style={styles.parts}>
-        <Plot layout={layout} width={width} height={height} />
-        <PlotLabels layout={layout} width={width} />
-        {x !== null && (
-          <Crosshair
-            reading={layout.readingAt(x - plot.left)}
-            plot={plot}
-            param={content.param}
-            units={units}
-            timeZone={timeZone}
-          />
-        )}
-      </View>
-    </View>
+    <Scrubber label={summary} height={height} renderAt={crosshairAt}>
+      <Plot layout={layout} width={width} height={height} />
+      <PlotLabels layout={layout} width={width} />
+    </Scrubber>
   );
 });

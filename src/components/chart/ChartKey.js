@@ -12,35 +12,32 @@ const BAND = 'M-1 .5H17V9.5H-1Z';
 const RULE = 'M1 5.5H16';
 
 const styles = StyleSheet.create({
-  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4, paddingTop: 10 },
+  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4, paddingTop: 4 },
   entry: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 5 },
   title: { flexShrink: 1 },
 });
 
-function entriesOf(content, units) {
+function entriesOf(content, { shaded, labels }, units) {
   const { param, range, forecast, stages } = content;
-  const { usual, median } = latestNormals(content);
+  const { usual, median } =
+    shaded === 'flood' || shaded === 'range' ? { median: null } : latestNormals(content);
+  const say = (value) => formatMeasure(param, value, units);
+  const unlabeled = stages.filter(({ name }) => !labels.some(({ words }) => words.startsWith(name)));
+  const floods = unlabeled.filter((stage) => shaded === 'flood' || stage === stages[0]);
+  const rangeMark = shaded === 'flood' ? { mark: 'rangeEdge', shape: RULE } : { mark: 'range', shape: BAND };
   return [
     usual && { mark: 'usual', shape: BAND, title: `Usual ${formatRange(usual, units)}` },
-    median !== null && {
-      mark: 'median',
-      shape: RULE,
-      title: `Median ${formatMeasure(param, median, units)}`,
-    },
-    range && { mark: 'range', shape: BAND, title: 'My range' },
+    median !== null && { mark: 'median', shape: RULE, title: `Median ${say(median)}` },
+    range && { ...rangeMark, title: 'My range' },
     forecast.length > 0 && { mark: 'forecast', shape: RULE, title: 'Forecast' },
-    ...stages.map(({ name, value }) => ({
-      mark: 'stage',
-      shape: RULE,
-      title: `${name} ${formatMeasure(param, value, units)}`,
-    })),
+    ...floods.map(({ name, value }) => ({ mark: 'floodKey', shape: BAND, title: `${name} ${say(value)}` })),
   ].filter(Boolean);
 }
 
-/** Names the guides, with their levels, since those far from the readings lie outside the plot. */
-export const ChartKey = memo(function ChartKey({ content, units }) {
+/** Names the guides that have no label on the plot, with their levels, since some lie outside it. */
+export const ChartKey = memo(function ChartKey({ content, layout, units }) {
   const marks = marksFor(useTheme());
-  const entries = entriesOf(content, units);
+  const entries = entriesOf(content, layout, units);
   if (entries.length === 0) return null;
   return (
     <View testID="chart-key" style={styles.key}>

@@ -1,7 +1,4 @@
 import { View } from 'react-native';
-import { formatClock, formatDate } from '../../../rules/timeText.js';
-import { formatMeasure } from '../../../rules/units.js';
-import { zoneSuffix } from '../../../rules/zoneText.js';
 import { Text } from '../ui/Text.js';
 import { makeStyles } from '../ui/theme.js';
 import { LARGEST_TEXT } from './PlotLabels.js';
@@ -25,10 +22,9 @@ const useStyles = makeStyles((theme) => ({
   bubble: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: 9, backgroundColor: theme.ink },
 }));
 
-/** Marks one reading. Its bubble takes the roomier side, stays inside the plot and keeps clear of the dot. */
-export function Crosshair({ reading, plot, param, units, timeZone }) {
+/** Marks one point of a plot. Its bubble takes the roomier side, stays inside the plot and keeps clear of the dot. */
+export function Crosshair({ x, y, plot, title, detail }) {
   const styles = useStyles();
-  const { t, value, x, y, isForecast } = reading;
   const onTheLeft = x > plot.width / 2;
   const nearTheMiddle = Math.abs(x - plot.width / 2) < plot.width / 10;
   const end = nearTheMiddle && y < plot.height / 3 ? { bottom: 4 } : { top: -plot.top };
@@ -40,11 +36,10 @@ export function Crosshair({ reading, plot, param, units, timeZone }) {
         <View style={[styles.spacer, { width: (onTheLeft ? plot.width - x : x) + 8 }]} />
         <View testID="crosshair" style={styles.bubble}>
           <Text variant="label" color="background" tabular maxFontSizeMultiplier={LARGEST_TEXT}>
-            {formatMeasure(param, value, units)}
-            {isForecast && ' forecast'}
+            {title}
           </Text>
           <Text variant="tiny" color="background" tabular maxFontSizeMultiplier={LARGEST_TEXT}>
-            {`${formatDate(t)}, ${formatClock(t)}${zoneSuffix(t, timeZone)}`}
+            {detail}
           </Text>
         </View>
       </View>

@@ -4,12 +4,10 @@ import { useTheme } from '../ui/theme.js';
 import { FORECAST_DASH, marksFor } from './marks.js';
 import { Line, Trace } from './Trace.js';
 
-const across = (levels, plot) => levels.map(({ y }) => `M0 ${y}H${plot.width}`).join('');
-const notches = (times, plot) => times.map(({ x }) => `M${x} ${plot.height}v4`).join('');
-
-function Guides({ layout: { plot, normals, range, stages } }) {
+function Guides({ layout: { plot, shaded, normals, range, zones } }) {
   const marks = marksFor(useTheme());
   const clipId = useId();
+  const band = (top, bottom) => `M0 ${top}H${plot.width}V${bottom}H0Z`;
   return (
     <>
       <Defs>
@@ -18,17 +16,16 @@ function Guides({ layout: { plot, normals, range, stages } }) {
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${clipId})`}>
-        {normals.usual !== '' && <Path testID="chart-usual" d={normals.usual} {...marks.usual} />}
-        {range && (
-          <Path
-            testID="chart-range"
-            d={`M-2 ${range.top}H${plot.width + 2}V${range.bottom}H-2Z`}
-            {...marks.range}
-          />
+        {zones.map(({ name, bottom }) => (
+          <Path key={name} testID="chart-flood" d={band(0, bottom)} {...marks.flood} />
+        ))}
+        {shaded === 'range' && (
+          <Path testID="chart-range" d={band(range.top, range.bottom)} {...marks.range} />
         )}
+        {shaded === 'usual' && <Path testID="chart-usual" d={normals.usual} {...marks.usual} />}
         {normals.median !== '' && <Path testID="chart-median" d={normals.median} {...marks.median} />}
       </G>
-      {stages.length > 0 && <Path testID="chart-stages" d={across(stages, plot)} {...marks.stage} />}
+      {Boolean(range?.edges) && <Path d={range.edges} {...marks.rangeEdge} />}
     </>
   );
 }
@@ -36,20 +33,16 @@ function Guides({ layout: { plot, normals, range, stages } }) {
 /** A chart's shapes. Its text is drawn apart, because Android lays out SVG text glyph by glyph. */
 export const Plot = memo(function Plot({ layout, width, height }) {
   const theme = useTheme();
-  const { plot, valueTicks, timeTicks, measured, last, forecast } = layout;
+  const { plot, grid, midnights, measured, last, forecast, shaded } = layout;
+  const notches = midnights.map((x) => `M${x} ${plot.height}v4`).join('');
   return (
     <Svg width={width} height={height}>
       <G transform={`translate(${plot.left} ${plot.top})`}>
-        <Path d={across(valueTicks, plot)} stroke={theme.line} />
-        <Path d={notches(timeTicks, plot)} stroke={theme.muted} strokeOpacity={0.5} />
+        <Path d={grid} stroke={theme.line} />
+        <Path d={notches} stroke={theme.muted} strokeOpacity={0.5} />
         <Guides layout={layout} />
-        {forecast && (
-          <>
-            <Path d={`M${forecast.nowX} 0V${plot.height}`} stroke={theme.muted} strokeOpacity={0.5} />
-            <Line testID="chart-forecast" {...forecast} dash={FORECAST_DASH} />
-          </>
-        )}
-        <Trace testID="chart-line" {...measured} last={last} />
+        {forecast && <Line testID="chart-forecast" {...forecast} dash={FORECAST_DASH} />}
+        <Trace testID="chart-line" {...measured} fill={shaded ? '' : measured.fill} last={last} />
       </G>
     </Svg>
   );

@@ -5,6 +5,11 @@ import { Text } from '../ui/Text.js';
 /** Past this, axis text would leave no room for the chart. */
 export const LARGEST_TEXT = 1.4;
 
+const LABEL_LOOKS = {
+  peak: { color: 'ink', textAlign: 'center' },
+  zone: { color: 'danger', paddingLeft: 4 },
+};
+
 const styles = StyleSheet.create({ label: { position: 'absolute' } });
 
 function Label({ color = 'muted', children, ...place }) {
@@ -15,9 +20,9 @@ function Label({ color = 'muted', children, ...place }) {
   );
 }
 
+/** The text of a layout's two axes, and its `labels` if it has any. */
 export const PlotLabels = memo(function PlotLabels({ layout, width }) {
-  const { plot, text, valueTicks, timeTicks, stages, forecast } = layout;
-  const centeredOn = (x) => ({ left: plot.left + x - text.date / 2, width: text.date, textAlign: 'center' });
+  const { plot, text, valueTicks, timeTicks, labels = [] } = layout;
   return (
     <>
       {valueTicks.map(({ label, y }) => (
@@ -25,23 +30,22 @@ export const PlotLabels = memo(function PlotLabels({ layout, width }) {
           {label}
         </Label>
       ))}
-      {timeTicks.map(({ t, label, x }) => (
-        <Label key={t} {...centeredOn(x)} bottom={0}>
+      {timeTicks.map(({ label, x }) => (
+        <Label key={x} left={plot.left + x - text.date / 2} width={text.date} textAlign="center" bottom={0}>
           {label}
         </Label>
       ))}
-      {stages
-        .filter(({ named }) => named)
-        .map(({ name, y }) => (
-          <Label key={name} color="notice" left={plot.left + 4} top={plot.top + y - text.line}>
-            {name}
-          </Label>
-        ))}
-      {forecast && (
-        <Label {...centeredOn(forecast.nowX)} top={0}>
-          now
+      {labels.map(({ words, kind, left, top, width: minWidth }) => (
+        <Label
+          key={words}
+          {...LABEL_LOOKS[kind]}
+          left={plot.left + left}
+          top={plot.top + top}
+          minWidth={minWidth}
+        >
+          {words}
         </Label>
-      )}
+      ))}
     </>
   );
 });

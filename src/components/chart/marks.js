@@ -4,7 +4,10 @@ export const FORECAST_DASH = '4 5';
 export const marksFor = (theme) => ({
   usual: { fill: theme.river, fillOpacity: theme.isDark ? 0.45 : 0.3 },
   median: { fill: 'none', stroke: theme.muted, strokeDasharray: '3 3' },
-  range: { fill: theme.flow.low, fillOpacity: 0.16, stroke: theme.flow.low },
-  stage: { stroke: theme.notice },
+  range: { fill: theme.accent, fillOpacity: 0.14 },
+  rangeEdge: { fill: 'none', stroke: theme.accent, strokeOpacity: 0.55 },
+  // Each flood zone runs to the top, so that the higher ones lie darker.
+  flood: { fill: theme.danger, fillOpacity: 0.08 },
+  floodKey: { fill: theme.danger, fillOpacity: 0.2 },
   forecast: { stroke: theme.accent, strokeWidth: 2, strokeDasharray: FORECAST_DASH, strokeLinecap: 'round' },
 });

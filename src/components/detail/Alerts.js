@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { alertPeriod, alertStory, eventsOf } from '../../../rules/outlook/words.js';
+import { momentWords } from '../../../rules/outlook/when.js';
+import { alertPeriod, alertStory, alertTitle, alertWhen, eventsOf } from '../../../rules/outlook/words.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { ModalSheet } from '../ui/Sheet.js';
@@ -8,8 +9,8 @@ import { Text } from '../ui/Text.js';
 import { makeStyles, RADIUS, useTheme } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 
-const URGENT = { ground: 'notice', color: 'background' };
-const CALM = { ground: 'noticeGround', color: 'notice' };
+const URGENT = { ground: 'danger', color: 'onDanger', tone: 'danger' };
+const CALM = { ground: 'noticeGround', color: 'notice', tone: 'notice' };
 const LOOKS = { emergency: URGENT, warning: URGENT, advisory: CALM, watch: CALM };
 
 const useStyles = makeStyles(() => ({
@@ -31,9 +32,10 @@ function AlertText({ alert, now, timeZone }) {
   return (
     <Card style={styles.text}>
       <View>
-        <Text variant="heading">{alert.event}</Text>
-        <Text variant="label" color="notice">
+        <Text variant="heading">{alertTitle(alert)}</Text>
+        <Text variant="label" color={LOOKS[alert.level].tone}>
           {alertPeriod(alert, now, timeZone)}
+          {alert.county && `, for part of ${alert.county}`}
         </Text>
       </View>
       {Boolean(alert.instruction) && <Text variant="strong">{alert.instruction}</Text>}
@@ -42,8 +44,18 @@ function AlertText({ alert, now, timeZone }) {
   );
 }
 
-/** One banner for all of a gauge's alerts, so that in a flood they never push its reading off the screen. */
-export function Alerts({ alerts, now, timeZone }) {
+/**
+ * One banner for all the alerts of a `currentAlerts`, so that in a flood they never push the reading off the screen.
+ * `timeZone` is that of the `place` that they are for.
+ */
+export function Alerts({
+  alerts,
+  state = 'checked',
+  checkedAt,
+  now,
+  timeZone,
+  place = 'where this gauge stands',
+}) {
   const theme = useTheme();
   const styles = useStyles();
   const [reading, setReading] = useState(false);
@@ -52,30 +64,36 @@ export function Alerts({ alerts, now, timeZone }) {
   const [worst] = alerts;
   const { ground, color } = LOOKS[worst.level];
   const others = eventsOf(alerts).slice(1);
-  const lines = [alertPeriod(worst, now, timeZone), others.length > 0 && `Also ${others.join(', ')}`].filter(
-    Boolean,
-  );
+  const also = others.length > 0 && `Also ${others.join(', ')}`;
+  const clock = { now, gauge: timeZone === undefined ? null : { timeZone } };
+  const lastChecked = state !== 'checked' && `when last checked, ${momentWords(checkedAt, clock)}`;
+  const when = lastChecked || alertWhen(worst, clock);
   return (
     <View role="alert" testID="alerts">
       <Touchable
-        label={[worst.event, ...lines].join('. ')}
+        label={[`${alertTitle(worst)} ${when}`, also].filter(Boolean).join('. ')}
         onPress={() => setReading(true)}
         style={[styles.banner, { backgroundColor: theme[ground] }]}
       >
-        <Icon name="warning" size={22} color={color} />
+        <Icon name="warning" size={18} color={color} />
         <View style={styles.words}>
-          <Text variant="strong" color={color}>
-            {worst.event}
-          </Text>
           <Text variant="caption" color={color}>
-            {lines.join('\n')}
+            <Text variant="label" color={color}>
+              {alertTitle(worst)}
+            </Text>
+            {` ${when}`}
           </Text>
+          {also && (
+            <Text variant="caption" color={color}>
+              {also}
+            </Text>
+          )}
         </View>
-        <Icon name="chevron-forward" color={color} />
+        <Icon name="chevron-forward" size={18} color={color} />
       </Touchable>
       {reading && (
         <ModalSheet title="Flood alerts" onClose={() => setReading(false)}>
-          <Text color="muted">From the National Weather Service, for where this gauge stands.</Text>
+          <Text color="muted">{`From the National Weather Service, for ${place}${lastChecked ? `, ${lastChecked}` : ''}.`}</Text>
           {alerts.map((alert) => (
             <AlertText key={alert.id} alert={alert} now={now} timeZone={timeZone} />
           ))}

@@ -41,16 +41,17 @@ function Blank({ message, onRetry }) {
   );
 }
 
-function blankFor(series, { param, days }) {
+function blankFor(series, param, days) {
   if (series.status === 'loading') return {};
   if (series.status === 'error') return { message: 'The chart couldn’t be loaded', onRetry: series.refresh };
   return { message: `No ${PARAM_WORDS[param].toLowerCase()} readings in the last ${days} days` };
 }
 
-function Caveat({ series: { partial, fetchedAt }, now }) {
+function Caveat({ series: { data, isCutShort }, now }) {
   const caveats = [
-    partial && 'Some readings are missing. The full chart is unavailable right now.',
-    now - fetchedAt > HOUR && `Chart as of ${formatMoment(fetchedAt, now)}.`,
+    isCutShort && 'The older readings couldn’t be loaded.',
+    data.partial && 'Some readings are missing. The full chart is unavailable right now.',
+    now - data.fetchedAt > HOUR && `Chart as of ${formatMoment(data.fetchedAt, now)}.`,
   ].filter(Boolean);
   if (caveats.length === 0) return null;
   return (
@@ -60,33 +61,33 @@ function Caveat({ series: { partial, fetchedAt }, now }) {
   );
 }
 
-/** `series` is what `useSeries` gave. `onScrub` says when a finger is sliding along the chart. */
-export const ChartCard = memo(function ChartCard({ series, onScrub, ...view }) {
+/** `series`, `choice` and `onChoose` come from `useChartChoice`. */
+export const ChartCard = memo(function ChartCard({ series, choice, onChoose, ...view }) {
   const { gauge, units, now } = view;
-  const { controls, content, facts } = useChart({ ...view, series: series.data });
   const [width, onLayout] = useWidth(2 * (MARGIN + BORDER + PADDING));
-  const hasReadings = content?.readings.length > 0;
+  const size = { width, height: CHART_HEIGHT };
+  const { params, param, content, layout, facts } = useChart({ ...view, choice, series: series.data }, size);
 
   return (
     <Card style={styles.card}>
-      <ChartControls {...controls}>
+      <ChartControls params={params} param={param} span={choice.span} onChoose={onChoose}>
         <View onLayout={onLayout} style={styles.chart}>
-          {!hasReadings && <Blank {...blankFor(series, controls)} />}
-          {hasReadings && (
+          {layout ? (
             <Chart
-              key={controls.days}
+              key={choice.span}
               content={content}
+              layout={layout}
               units={units}
               timeZone={gauge.timeZone}
-              width={width}
-              height={CHART_HEIGHT}
-              onScrub={onScrub}
+              {...size}
             />
+          ) : (
+            <Blank {...blankFor(series, param, choice.span)} />
           )}
         </View>
       </ChartControls>
-      {hasReadings && <ChartKey content={content} units={units} />}
-      {series.data && <Caveat series={series.data} now={now} />}
+      {layout && <ChartKey content={content} layout={layout} units={units} />}
+      {series.data && <Caveat series={series} now={now} />}
       <Facts facts={facts} />
     </Card>
   );

@@ -1,41 +1,43 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PARAM_WORDS, SPANS_IN_DAYS } from '../../../rules/chart/content.js';
+import { PARAMETERS } from '../../../rules/parameters.js';
 import { Segmented } from '../ui/Segmented.js';
 import { Text } from '../ui/Text.js';
 
-const PARAM_TITLES = { flow: 'Flow', height: 'Height', temperature: 'Temp' };
 const SPANS = SPANS_IN_DAYS.map((days) => ({ value: days, title: `${days}d`, label: `${days} days` }));
 
-/** The screen width that both choices need to share a line, with this many charts to choose from. */
-const widthForOneLine = (paramCount) => 200 + 60 * paramCount;
-
-export const paramOptions = (params) => params.map((param) => ({ value: param, title: PARAM_TITLES[param] }));
+export const paramOptions = (params) =>
+  params.map((param) => ({ value: param, title: PARAMETERS[param].shortName ?? PARAMETERS[param].name }));
 
 const styles = StyleSheet.create({
-  above: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  only: { paddingLeft: 4 },
-  beneath: { alignSelf: 'center', marginTop: 4 },
+  only: { paddingLeft: 4, paddingTop: 4 },
+  spans: { alignSelf: 'stretch' },
 });
 
-/** The choice of chart and of span, around the chart itself. On a narrow screen the span goes beneath it. */
-export function ChartControls({ params, param, onParam, days, onDays, children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const shareLine = width / fontScale >= widthForOneLine(params.length);
-  const span = { label: 'Span', options: SPANS, value: days, onChange: onDays };
+/** The choice of quantity above the chart, and of span beneath it. */
+export function ChartControls({ params, param, span, onChoose, children }) {
   return (
     <>
-      <View style={styles.above}>
-        {params.length > 1 ? (
-          <Segmented label="Chart" options={paramOptions(params)} value={param} onChange={onParam} />
-        ) : (
-          <Text variant="strong" style={styles.only}>
-            {PARAM_WORDS[param]}
-          </Text>
-        )}
-        {shareLine && <Segmented {...span} />}
-      </View>
+      {params.length > 1 ? (
+        <Segmented
+          label="Chart"
+          options={paramOptions(params)}
+          value={param}
+          onChange={(chosen) => onChoose({ param: chosen })}
+        />
+      ) : (
+        <Text variant="strong" style={styles.only}>
+          {PARAM_WORDS[param]}
+        </Text>
+      )}
       {children}
-      {!shareLine && <Segmented {...span} style={styles.beneath} />}
+      <Segmented
+        label="Span"
+        options={SPANS}
+        value={span}
+        onChange={(chosen) => onChoose({ span: chosen })}
+        style={styles.spans}
+      />
     </>
   );
 }

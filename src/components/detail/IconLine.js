@@ -7,16 +7,18 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
 });
 
-/** A row of a card: an icon, a title over its detail, and a child at the far end. */
+/** A row of a card: an icon, a title over any detail, and a child at the far end. */
 export function IconLine({ icon, title, detail, children }) {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={22} color="accent" />
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
-        <Text variant="caption" color="muted">
-          {detail}
-        </Text>
+        {detail && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
       </View>
       {children}
     </View>

@@ -7,17 +7,17 @@ import { Touchable } from '../ui/Touchable.js';
 import { IconLine } from './IconLine.js';
 import { RangeSheet } from './RangeSheet.js';
 
-const UNSET = { title: 'Set my range', detail: 'See when the level suits you' };
+const UNSET = { title: 'Set my range' };
 
 /** The user's range for a gauge, and the one that their best visits suggest. */
 export function MyRange({ gauge, range, visits, units, onSave }) {
   const [editing, setEditing] = useState(false);
-  const line = range ? { title: formatRange(range, units), detail: 'The levels that suit you here' } : UNSET;
+  const line = range ? { title: formatRange(range, units), detail: 'My range' } : UNSET;
   const offer = rangeOfGoodVisits(visits);
   const offered = offer && formatRange(offer.range, units);
   return (
     <>
-      <Section testID="my-range" title="My range">
+      <Section testID="my-range">
         <Touchable label={range ? `My range, ${line.title}` : line.title} onPress={() => setEditing(true)}>
           <IconLine icon="options-outline" {...line}>
             <Icon name="chevron-forward" color="muted" />

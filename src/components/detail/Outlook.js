@@ -1,14 +1,15 @@
 import { memo } from 'react';
-import { categoryLine, rainLine } from '../../../rules/outlook/words.js';
+import { floodLevelsLine, rainLine } from '../../../rules/outlook/words.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { GaugeRow } from '../gauges/GaugeRow.js';
 import { Section } from '../ui/Section.js';
 import { IconLine } from './IconLine.js';
 
-/** The forecast, the rain and the gauges upstream, as far as the `currentOutlook` has them. */
+/** The rain, the flood levels and the gauges upstream, as far as the `currentOutlook` has them. */
 export const Outlook = memo(function Outlook({ outlook, gauge, units, now, onOpenGauge }) {
-  const { floodCategory, rain, upstream, checkedAt } = outlook;
+  const { rain, upstream, checkedAt } = outlook;
   const view = { gauge, units, now };
+  const levels = floodLevelsLine(outlook, view);
   return (
     <>
       <Section
@@ -16,8 +17,8 @@ export const Outlook = memo(function Outlook({ outlook, gauge, units, now, onOpe
         title="What’s coming"
         aside={checkedAt && `checked ${formatMoment(checkedAt, now)}`}
       >
-        {floodCategory && <IconLine icon="water-outline" {...categoryLine(outlook, view)} />}
         {rain && <IconLine icon="rainy-outline" {...rainLine(outlook, view)} />}
+        {levels && <IconLine icon="water-outline" {...levels} />}
       </Section>
       <Section testID="upstream" title="Upstream" aside="where a rise shows first">
         {upstream?.map((above) => (

@@ -1,28 +1,51 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { conditionOf, freshnessOf, headlineOf } from '../../../rules/gauges/condition.js';
-import { readAtWords, conditionWords } from '../../../rules/gauges/readingWords.js';
+import { PARAM_WORDS } from '../../../rules/chart/content.js';
+import { conditionOf, freshnessOf, headlineOf, readAtOf } from '../../../rules/gauges/condition.js';
+import { latestOf } from '../../../rules/gauges/latest.js';
+import { conditionWords, formatReading, readAtWords } from '../../../rules/gauges/readingWords.js';
+import { PARAMETERS } from '../../../rules/parameters.js';
 import { ClassDot } from '../gauges/ClassDot.js';
 import { Measure } from '../gauges/Measure.js';
-import { outlookTags, rangeTags } from '../gauges/tags.js';
 import { TrendMark } from '../gauges/TrendMark.js';
-import { Tag } from '../ui/Tag.js';
 import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+import { ReadingSheet } from './ReadingSheet.js';
 
-const WARNING_STATUSES = ['unconfirmed', 'flood'];
+const STATUS_COLORS = { unconfirmed: 'notice', flood: 'danger' };
 
 const styles = StyleSheet.create({
   reading: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, rowGap: 4 },
-  numbers: { alignItems: 'baseline', marginBottom: -4 },
+  numbers: { alignItems: 'flex-end', marginBottom: -4 },
   standing: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexBasis: '50%', columnGap: 8 },
   class: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
   word: { flexShrink: 1 },
-  height: { fontSize: 22, lineHeight: 28 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
+  number: { maxWidth: '100%', justifyContent: 'flex-end' },
+  second: { fontSize: 22, lineHeight: 28, marginBottom: 4 },
 });
 
-const inkFor = (readAt, now) => (freshnessOf(readAt, now) === 'old' ? 'muted' : 'ink');
+function ExplainedNumber({ reading, units, now, onPress, ...look }) {
+  const { param, value, caveat, t } = reading;
+  return (
+    <Touchable
+      label={`${PARAM_WORDS[param]}, ${formatReading(reading, units)}`}
+      accessibilityHint="Explains this number"
+      onPress={() => onPress(param)}
+      style={styles.number}
+    >
+      <Measure
+        param={param}
+        value={value}
+        caveat={caveat}
+        units={units}
+        unitVariant="body"
+        color={freshnessOf(t, now) === 'old' ? 'muted' : 'ink'}
+        {...look}
+      />
+    </Touchable>
+  );
+}
 
 function ReadAt({ what, readAt, now, timeZone }) {
   return (
@@ -40,7 +63,7 @@ function Standing({ gauge, condition }) {
         <ClassDot condition={condition} />
         <Text
           variant={headlineOf(gauge) ? 'strong' : 'figure'}
-          color={WARNING_STATUSES.includes(gauge.status) ? 'notice' : 'ink'}
+          color={STATUS_COLORS[gauge.status] ?? 'ink'}
           style={styles.word}
         >
           {word}
@@ -51,29 +74,22 @@ function Standing({ gauge, condition }) {
   );
 }
 
-/** The big number, what it means and when it was read. */
-export const Reading = memo(function Reading({ gauge, range, outlook, units, now }) {
-  const { latestAt, heightAt, latestHeightFt, timeZone } = gauge;
+/** The big number and the other one, how they stand and when they were read. A tap on either explains it. */
+export const Reading = memo(function Reading({ gauge, units, now }) {
+  const [explained, setExplained] = useState(null);
   const condition = conditionOf(gauge, now);
-  const headline = headlineOf(gauge);
-  const hasBoth = headline?.param === 'flow' && latestHeightFt !== null;
-  const tags = [...outlookTags(outlook, now), ...rangeTags({ gauge, range, units, now })];
-  const measure = { units, unitVariant: 'body' };
+  const [first, second] = (headlineOf(gauge)?.param === 'flow' ? ['flow', 'height'] : ['height', 'flow'])
+    .filter((param) => latestOf(gauge, param))
+    .map((param) => ({ param, ...latestOf(gauge, param) }));
+  const number = { units, now, onPress: setExplained };
+  const clock = { now, timeZone: gauge.timeZone };
 
   return (
     <View testID="reading" style={styles.reading}>
-      {headline && (
+      {first && (
         <View style={[styles.row, styles.numbers]}>
-          <Measure {...measure} {...headline} variant="hero" color={inkFor(latestAt, now)} />
-          {hasBoth && (
-            <Measure
-              {...measure}
-              param="height"
-              value={latestHeightFt}
-              color={inkFor(heightAt, now)}
-              style={styles.height}
-            />
-          )}
+          <ExplainedNumber {...number} reading={first} variant="hero" />
+          {second && <ExplainedNumber {...number} reading={second} style={styles.second} />}
         </View>
       )}
       <View style={styles.row}>
@@ -82,17 +98,11 @@ export const Reading = memo(function Reading({ gauge, range, outlook, units, now
           <TrendMark condition={condition} />
         </View>
       </View>
-      <ReadAt what="Updated" readAt={latestAt} now={now} timeZone={timeZone} />
-      {hasBoth && heightAt !== latestAt && (
-        <ReadAt what="Height updated" readAt={heightAt} now={now} timeZone={timeZone} />
+      <ReadAt what="Updated" readAt={readAtOf(gauge)} {...clock} />
+      {second && second.t !== first.t && (
+        <ReadAt what={`${PARAMETERS[second.param].name} updated`} readAt={second.t} {...clock} />
       )}
-      {tags.length > 0 && (
-        <View style={styles.tags}>
-          {tags.map((tag) => (
-            <Tag key={tag.title} {...tag} />
-          ))}
-        </View>
-      )}
+      {explained && <ReadingSheet param={explained} units={units} onClose={() => setExplained(null)} />}
     </View>
   );
 });

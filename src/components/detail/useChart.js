@@ -1,33 +1,33 @@
-import { useMemo, useState } from 'react';
-import { chartContent, chartedParams } from '../../../rules/chart/content.js';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { chartContent, chartedParams, firstParam } from '../../../rules/chart/content.js';
 import { chartFacts } from '../../../rules/chart/facts.js';
-import { headlineOf } from '../../../rules/gauges/condition.js';
-import { CHART_DAYS } from '../../../rules/gauges/slots.js';
-import { forecastReadings } from '../../../rules/outlook/forecast.js';
-import { namedStages } from '../../../rules/outlook/words.js';
+import { layOutChart } from '../../../rules/chart/layout.js';
+import { LARGEST_TEXT } from '../chart/PlotLabels.js';
 
-/** The chosen chart: props for its `controls`, its `content` (null until `series` loads) and its `facts`. */
-export function useChart({ gauge, series, normals, range, outlook: { forecast, floodStages }, units, now }) {
-  const [chosenParam, onParam] = useState(null);
-  const [days, onDays] = useState(CHART_DAYS);
+/**
+ * The chart of a `choice`: the `params` on offer, the `param` shown, its `content` (null until `series` loads),
+ * its `layout` (null without readings) and its `facts`.
+ */
+export function useChart({ gauge, series, choice, normals, range, outlook, units, now }, { width, height }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
   const params = chartedParams(gauge, series);
-  const mainParam = headlineOf(gauge)?.param ?? params[0] ?? 'flow';
-  const param = [chosenParam, range?.param].find((wanted) => params.includes(wanted)) ?? mainParam;
-  const paceParam = param === 'temperature' ? mainParam : param;
+  const param =
+    [choice.param, firstParam({ gauge, outlook, range }), ...params].find((each) => params.includes(each)) ??
+    'flow';
+  const days = choice.span;
 
-  const content = useMemo(() => {
-    if (!series) return null;
-    const noaa = {
-      forecast: forecast ? forecastReadings(forecast, param) : [],
-      stages: namedStages(floodStages),
-    };
-    return chartContent({ gauge, series, param, days, now, normals, range, ...noaa });
-  }, [gauge, series, param, days, now, normals, range, forecast, floodStages]);
-
-  const facts = useMemo(
-    () => (series ? chartFacts({ gauge, series, param: paceParam, units, now }) : []),
-    [gauge, series, paceParam, units, now],
+  const content = useMemo(
+    () => series && chartContent({ gauge, series, param, days, now, normals, range, outlook }),
+    [gauge, series, param, days, now, normals, range, outlook],
   );
-
-  return { controls: { params, param, onParam, days, onDays }, content, facts };
+  const layout = useMemo(
+    () => (content?.readings.length > 0 ? layOutChart(content, { width, height, units, fontScale }) : null),
+    [content, width, height, units, fontScale],
+  );
+  const facts = useMemo(
+    () => (series ? chartFacts({ gauge, series, param, units, now }) : []),
+    [gauge, series, param, units, now],
+  );
+  return { params, param, content, layout, facts };
 }

@@ -12,6 +12,7 @@ const styles = StyleSheet.create({ section: { gap: 8 } });
  */
 export function GaugeReports({ list, gauge, units, now, onPosted }) {
   const postedAt = list.reports.find(({ isOwn }) => isOwn)?.createdAt ?? 0;
+  const hasAny = list.reports.length > 0;
   const seenUntil = useRef(Math.max(now, postedAt));
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -23,11 +24,13 @@ export function GaugeReports({ list, gauge, units, now, onPosted }) {
 
   return (
     <View testID="reports" onLayout={handleLayout} style={styles.section}>
-      <SectionHeader title="Word from the water" aside="last 72 h" />
+      {hasAny && <SectionHeader title="Word from the water" aside="last 72 h" />}
       <ReportList list={list} gaugeOf={() => gauge} units={units} now={now} />
-      <Text variant="caption" color="muted">
-        Reports can come from up to {units.heightUnit === 'm' ? '16 km' : '10 miles'} along the river.
-      </Text>
+      {hasAny && (
+        <Text variant="caption" color="muted">
+          Reports can come from up to {units.heightUnit === 'm' ? '16 km' : '10 miles'} along the river.
+        </Text>
+      )}
     </View>
   );
 }

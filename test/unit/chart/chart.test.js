@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { chartedParams, latestNormals } from '../../../rules/chart/content.js';
+import { chartedParams, firstParam, latestNormals } from '../../../rules/chart/content.js';
 import { readingsOf } from '../../../rules/chart/readings.js';
 import { layOutSparkline } from '../../../rules/chart/sparkline.js';
 import { summarizeChart } from '../../../rules/chart/summary.js';
 import { timeTicks } from '../../../rules/chart/timeAxis.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 import { US_UNITS } from '../../../rules/units.js';
+import { zoneNamed } from '../../../server/lib/zones.js';
 import {
   contentOf,
+  forecasting,
   gaugeWith,
   labelsOf,
   layoutOf,
@@ -69,7 +71,7 @@ test('the axis and the summary change units together', () => {
 test('the summary gives the latest, highest and lowest readings, the gaps and the forecast', () => {
   const forecast = [900, 2000, 700].map((value, step) => ({ t: NOW + (step + 1) * 6 * HOUR, value }));
   assert.equal(
-    summarizeChart(contentOf([100, 1500, ...nulls(8), 400], { forecast }), US_UNITS),
+    summarizeChart(contentOf([100, 1500, ...nulls(8), 400], { outlook: forecasting(forecast) }), US_UNITS),
     'Flow chart, 14 days. Latest 400 cfs at 2:00 PM. Highest 1,500 cfs at 11:45 AM. ' +
       'Lowest 100 cfs at 11:30 AM. 1 gap in the readings. Highest forecast 2,000 cfs at Jan 8, 2:00 AM.',
   );
@@ -86,7 +88,8 @@ test('the line ends at a newer latest reading, and never has it twice', () => {
   const valuesWith = (latestAt) =>
     readingsOf(seriesOf([1, 2]), 'flow', gaugeWith({ latestCfs: 3, latestAt })).map(({ value }) => value);
   assert.deepEqual(valuesWith(NOW + 15 * MINUTE), [1, 2, 3]);
-  assert.deepEqual(valuesWith(NOW), [1, 2]);
+  assert.deepEqual(valuesWith(NOW + 5 * MINUTE), [1, 2, 3]);
+  assert.deepEqual(valuesWith(NOW), [1, 3]);
   assert.deepEqual(valuesWith(NOW - HOUR), [1, 2]);
 });
 
@@ -104,10 +107,10 @@ test('a chart saved weeks ago is still whole', () => {
 
 test('a forecast lies beyond now, on the axis, and is never taken for a reading', () => {
   const forecast = [-1, 1, 2, 5].map((days) => ({ t: NOW + days * DAY, value: 2000 }));
-  const layout = layoutOf([390, 400], { forecast, days: 2 });
+  const layout = layoutOf([390, 400], { outlook: forecasting(forecast), days: 2 });
   const [stroke] = strokesOf(layout.forecast.line);
   assert.equal(layout.last.value, 400);
-  assert.equal(layoutOf([12, 13], { forecast, param: 'temperature' }).forecast, null);
+  assert.equal(layoutOf([12, 13], { outlook: forecasting(forecast), param: 'temperature' }).forecast, null);
   assert.equal(stroke.length, 2);
   assert.ok(stroke.every(([x, y]) => x > layout.forecast.nowX && y >= 0));
   assert.equal(layout.readingAt(layout.plot.width).isForecast, true);
@@ -122,32 +125,74 @@ test('near guides widen the axis, and far ones do not flatten the line', () => {
   assert.deepEqual(latestNormals(contentOf([118, 120], far)).usual, { param: 'flow', low: 4000, high: 6000 });
 });
 
-test('each guide is drawn only on the chart that shares its measure', () => {
-  const guides = {
-    normals: normalsOf(4, 5, 6),
-    range: { param: 'flow', low: 4, high: null },
-    stages: [5, 5.01, 128].map((value) => ({ name: `${value}`, value })),
-  };
-  const flow = layoutOf([3, 4.6], guides);
-  const height = layoutOf([3, 4.6], { ...guides, param: 'height' });
-  assert.deepEqual(flow.stages, []);
-  assert.ok(flow.range.top < 0 && flow.normals.median !== '');
-  assert.deepEqual([height.range, height.normals.median], [null, '']);
+const floodStages = { action: 4, minor: 5, moderate: 6, major: 128 };
+
+test('one thing is shaded: flood zones, else my range, else the usual band, each on its own quantity', () => {
+  const normals = normalsOf(4, 5, 6);
+  const range = { param: 'flow', low: 4, high: null };
+  const shadedWith = (guides) => layoutOf([3, 4.6], { normals, ...guides }).shaded;
+  assert.equal(shadedWith({ range, outlook: { floodFlows: floodStages } }), 'flood');
+  assert.equal(shadedWith({ range, outlook: { floodStages } }), 'range');
+  assert.equal(shadedWith({ range: { ...range, param: 'height' } }), 'usual');
+  assert.equal(shadedWith({ range, param: 'height' }), null);
+  const { zones } = layoutOf([3, 4.6], { outlook: { floodStages }, param: 'height' });
   assert.deepEqual(
-    height.stages.map(({ name, named }) => [name, named]),
-    [
-      ['5', true],
-      ['5.01', false],
-    ],
+    zones.map(({ name }) => name),
+    ['Flood stage', 'Moderate flood'],
   );
 });
 
-test('dates stay on midnight across a clock change', () => {
+test('a chart that is in flood all through is shaded all over', () => {
+  const { zones, plot, labels } = layoutOf([20, 20.4], { outlook: { floodStages }, param: 'height' });
+  assert.deepEqual(
+    zones.map(({ bottom }) => bottom),
+    [plot.height],
+  );
+  assert.equal(labels[0].words, 'Moderate flood 6.00 ft');
+});
+
+test('a flood, now or forecast, opens on the height', () => {
+  const range = { param: 'flow', low: 1, high: 2 };
+  const paramAt = (latestHeightFt, height) =>
+    firstParam({
+      gauge: gaugeWith({ latestCfs: 9, latestHeightFt }),
+      range,
+      outlook: { floodStages, forecast: { points: [{ height }] } },
+    });
+  assert.deepEqual([paramAt(3, 4.5), paramAt(5, 3), paramAt(3, 5)], ['flow', 'height', 'height']);
+});
+
+test('a peak and a forecast crest are labeled, but not a lone spike or a line that still climbs', () => {
+  const wordsOn = (...chart) => layoutOf(...chart).labels.map(({ words }) => words);
+  const outlook = forecasting([900, 2000, 700].map((value, day) => ({ t: NOW + (day + 1) * DAY, value })));
+  assert.deepEqual(wordsOn([500, 800, 1000, 700, 400], { outlook }), ['Peak 1,000 cfs', 'Crest 2,000 cfs']);
+  assert.deepEqual(wordsOn([400, 400, 9000, 400]), []);
+  assert.deepEqual(wordsOn([400, 600, 900]), []);
+});
+
+test('a forecast’s line sets out from NOAA’s own reading', () => {
+  const outlook = forecasting([{ t: NOW + DAY, value: 900 }], { t: NOW, flow: 650, height: 3 });
+  assert.deepEqual(
+    contentOf([960, 960], { outlook }).forecastLine.map(({ value }) => value),
+    [650, 900],
+  );
+});
+
+test('days are named by weekday where there is room, across a clock change and in any zone', () => {
   const to = Date.parse('2026-11-02T15:00:00-05:00');
-  assert.deepEqual(labelsOf(timeTicks({ from: to - 2 * DAY, to }, 5)), ['Nov 1', '12 PM', 'Nov 2', '12 PM']);
-  const fortnight = timeTicks({ from: to - 14 * DAY, to }, 5);
-  assert.deepEqual(labelsOf(fortnight), ['Oct 21', 'Oct 24', 'Oct 27', 'Oct 30', 'Nov 2']);
-  assert.ok(fortnight.every(({ t }) => new Date(t).getHours() === 0));
+  const ticksFor = (days, zone) => timeTicks({ from: to - days * DAY, to, zone }, 5);
+  assert.deepEqual(labelsOf(ticksFor(2)), ['Sun', '12 PM', 'Mon', '12 PM']);
+  assert.deepEqual(
+    ticksFor(2).map(({ t }) => new Date(t).getHours()),
+    [0, 12, 0, 12],
+  );
+  assert.deepEqual(labelsOf(ticksFor(7)), ['Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun', 'Mon']);
+  assert.deepEqual(labelsOf(ticksFor(14)), ['Wed 21', 'Sat 24', 'Tue 27', 'Fri 30', 'Mon 2']);
+  assert.equal(ticksFor(30).at(-1).label, 'Nov 2');
+  assert.deepEqual(ticksFor(2, zoneNamed('Pacific/Guam')).at(-1), {
+    t: Date.parse('2026-11-03T00:00+10:00'),
+    label: 'Tue',
+  });
 });
 
 test('the small line shows two days, and is level for a river that hardly moved', () => {

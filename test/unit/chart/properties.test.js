@@ -20,9 +20,9 @@ const values = fc
   .map((runs) => runs.flatMap(([run, missing]) => [...run, ...nulls(missing)]));
 
 const options = fc.record({
-  param: fc.constantFrom('flow', 'height', 'temperature'),
+  param: fc.constantFrom('flow', 'height', 'temperature', 'turbidity'),
   units: fc.constantFrom(US_UNITS, METRIC),
-  days: fc.constantFrom(2, 7, 14),
+  days: fc.constantFrom(2, 7, 14, 30),
   width: fc.integer({ min: 240, max: 700 }),
 });
 
@@ -56,8 +56,32 @@ test('every reading is drawn inside the plot, and dates never overlap', () => {
       assert.ok(x >= 0 && x <= plot.width && y >= 0 && y <= plot.height, `${x}, ${y}`);
     }
     assert.ok(timeTicks.length >= 1);
-    timeTicks.slice(1).forEach(({ x }, index) => assert.ok(x - timeTicks[index].x >= text.date * 0.9));
+    timeTicks
+      .slice(1)
+      .forEach(({ x, label }, index) => assert.ok(x - timeTicks[index].x >= label.length * text.digit));
   });
+});
+
+test('no line crosses a label', () => {
+  const heights = fc.array(fc.integer({ min: 1, max: 20 }), { minLength: 3, maxLength: 6 });
+  const outlook = { floodStages: { minor: 8, moderate: 11, major: 15 } };
+  let checked = 0;
+  const staysClear = fc.property(heights, (turns) => {
+    const ramps = turns
+      .slice(1)
+      .flatMap((to, at) => nulls(40).map((_, step) => turns[at] + ((to - turns[at]) * step) / 40));
+    const { labels, measured } = layoutOf(ramps, { param: 'height', days: 2, outlook });
+    for (const { left, top, width, height } of labels) {
+      assert.ok(
+        !strokesOf(measured.line)
+          .flat()
+          .some(([x, y]) => x > left && x < left + width && y > top + 0.1 && y < top + height - 0.1),
+      );
+      checked++;
+    }
+  });
+  fc.assert(staysClear, SEEDED);
+  assert.ok(checked > 200);
 });
 
 test('there is one line or dot between any two outages', () => {

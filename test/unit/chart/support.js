@@ -36,7 +36,14 @@ export const seriesOf = (values, { param = 'flow', end = NOW } = {}) => ({
   flow: nulls(values.length),
   height: nulls(values.length),
   temperature: [],
+  turbidity: [],
+  changes: {},
   [param]: values,
+});
+
+/** An outlook whose forecast has these readings of flow. */
+export const forecasting = (readings, start = null) => ({
+  forecast: { start, points: readings.map(({ t, value }) => ({ t, flow: value, height: null })) },
 });
 
 export const contentOf = (values, { param = 'flow', end, ...options } = {}) =>

@@ -7,8 +7,8 @@ import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
 import { US_UNITS } from '../../../rules/units.js';
 import { gaugeWith, METRIC, NOW, nulls, SEEDED, seriesOf } from '../chart/support.js';
 
-const factsOf = (gauge, series, now = NOW) =>
-  chartFacts({ gauge: gaugeWith(gauge), series, param: 'flow', units: US_UNITS, now }).map(
+const factsOf = (gauge, series, now = NOW, param = 'flow') =>
+  chartFacts({ gauge: gaugeWith(gauge), series, param, units: US_UNITS, now }).map(
     ({ title, value }) => `${title}: ${value}`,
   );
 
@@ -65,4 +65,23 @@ test('water temperature gives its age once stale, and a dead sensor shows nothin
   assert.deepEqual(readAt(NOW), ['Water: 54.5°F']);
   assert.deepEqual(readAt(NOW - 5 * HOUR), ['Water, 5 h ago: 54.5°F']);
   assert.deepEqual(readAt(NOW - 2 * DAY), []);
+});
+
+test('off the quarter-hour, changes come from the true readings or not at all', () => {
+  const gauge = { latestCfs: 33.4, latestAt: NOW + 5 * MINUTE };
+  const changes = { flow: [{ hours: 3, change: -4.5, t: gauge.latestAt }] };
+  assert.deepEqual(factsOf(gauge, { ...A_DAY_OF_FLOW, changes }), ['Last 3 h: −4.5 cfs']);
+  assert.deepEqual(factsOf(gauge, A_DAY_OF_FLOW), []);
+});
+
+test('the changes belong to the quantity shown, and a capped one has none', () => {
+  const series = {
+    ...seriesOf([12.5], { param: 'temperature' }),
+    changes: { temperature: [{ hours: 3, change: -1, t: NOW }] },
+  };
+  assert.deepEqual(factsOf({ latestCfs: 9 }, series, NOW, 'temperature'), [
+    'Last 3 h: −1.8°F',
+    'Latest: 54.5°F',
+  ]);
+  assert.deepEqual(factsOf({ latestCfs: 1600, caveat: 'over' }, A_DAY_OF_FLOW), []);
 });
