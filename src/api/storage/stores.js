@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
+import { chartChoicesSchema } from '../../../rules/chart/choices.js';
 import { BACKUP_PARTS, fitsPart } from '../../../rules/logbook/backupParts.js';
 import { draftsSchema } from '../../../rules/logbook/draft.js';
 import {
@@ -31,6 +32,7 @@ export const RECORDS = [
   { name: 'areas', title: 'saved areas', version: 1, schema: savedAreasSchema, initial: [] },
   { name: 'drafts', title: 'unsaved entries', version: 1, schema: draftsSchema, initial: {} },
   { name: 'camera', title: 'last map view', version: 1, schema: cameraSchema, initial: null },
+  { name: 'charts', title: 'choices of chart', version: 1, schema: chartChoicesSchema, initial: [] },
   { name: 'authorKey', title: 'key for posting reports', version: 1, schema: keySchema, initial: null },
   {
     name: 'outbox',
