@@ -51,9 +51,14 @@ export function placeLabels({ peaks, zones, points }, plot, text) {
   }
   // Where not all fit, the lowest and the highest matter most.
   for (const { words, bottom } of new Set([zones[0], ...[...zones].reverse()].filter(Boolean))) {
+    // Flood stage is named from beneath, since its own zone is often too thin for a label.
+    const sides = words === zones[0].words ? [0, 1] : [1, 0];
     place(words, 'zone', ({ width, height }) =>
-      [bottom - height, bottom].flatMap((top) =>
-        [0, 0.25, 0.5, 1].map((share) => ({ left: (plot.width - width) * share, top })),
+      sides.flatMap((side) =>
+        [0, 0.25, 0.5, 1].map((share) => ({
+          left: (plot.width - width) * share,
+          top: bottom - side * height,
+        })),
       ),
     );
   }

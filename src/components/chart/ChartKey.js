@@ -22,8 +22,7 @@ function entriesOf(content, { shaded, labels }, units) {
   const { usual, median } =
     shaded === 'flood' || shaded === 'range' ? { median: null } : latestNormals(content);
   const say = (value) => formatMeasure(param, value, units);
-  const unlabeled = stages.filter(({ name }) => !labels.some(({ words }) => words.startsWith(name)));
-  const floods = unlabeled.filter((stage) => shaded === 'flood' || stage === stages[0]);
+  const floods = labels.some(({ kind }) => kind === 'zone') ? [] : stages.slice(0, 1);
   const rangeMark = shaded === 'flood' ? { mark: 'rangeEdge', shape: RULE } : { mark: 'range', shape: BAND };
   return [
     usual && { mark: 'usual', shape: BAND, title: `Usual ${formatRange(usual, units)}` },

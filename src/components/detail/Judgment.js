@@ -14,13 +14,15 @@ const useStyles = makeStyles((theme) => ({
   words: { flex: 1 },
 }));
 
+const withUnitsAttached = (sentence) => sentence.replace(/(\d) (?=(cfs|ft|m|mi|km|AM|PM)\b)/g, '$1\u00a0');
+
 /** The long form of a `judgeGauge`, on its tone's ground. */
 export const Judgment = memo(function Judgment({ tone, long, note, caution }) {
   const styles = useStyles();
   return (
     <View testID="judgment" accessible style={[styles.box, styles[tone]]}>
       <Text variant="strong" color={tone === 'plain' ? 'ink' : tone}>
-        {long}
+        {withUnitsAttached(long)}
       </Text>
       {note && (
         <Text variant="caption" color="muted">

@@ -18,7 +18,14 @@ const styles = StyleSheet.create({
   reading: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, rowGap: 4 },
   numbers: { alignItems: 'flex-end', marginBottom: -4 },
-  standing: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexBasis: '50%', columnGap: 8 },
+  standing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexBasis: '50%',
+    columnGap: 8,
+  },
   class: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
   word: { flexShrink: 1 },
   number: { maxWidth: '100%', justifyContent: 'flex-end' },
@@ -69,7 +76,11 @@ function Standing({ gauge, condition }) {
           {word}
         </Text>
       </View>
-      {note && <Text color="muted">{note}</Text>}
+      {note && (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }
