@@ -11,16 +11,31 @@ const alwaysAnswers = (permission) => ({
   requestPermission: async () => permission,
 });
 
+// Chromium tells a second watch nothing until the position changes, so it starts from what the first has heard.
+const positionByWatch = new Map();
+
 const browser = {
   getPermission: deviceLocation.getPermission,
   requestPermission: deviceLocation.requestPermission,
   // expo-location's web watch confuses its own ids with the browser's.
   follow(onPosition) {
+    function hear(position) {
+      positionByWatch.set(id, position);
+      onPosition(position);
+    }
     const id = navigator.geolocation.watchPosition(
-      ({ coords }) => onPosition({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
-      () => onPosition(null),
+      ({ coords }) => hear({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
+      () => hear(null),
     );
-    return () => navigator.geolocation.clearWatch(id);
+    const timer = setTimeout(() => {
+      const [known] = positionByWatch.values();
+      if (known && !positionByWatch.has(id)) hear(known);
+    });
+    return () => {
+      clearTimeout(timer);
+      positionByWatch.delete(id);
+      navigator.geolocation.clearWatch(id);
+    };
   },
 };
 

@@ -3,33 +3,37 @@
 import { countOf, listed } from '../logbook/text.js';
 import { formatNumber } from '../units.js';
 
-const KINDS = {
-  alerts: { noun: 'flood alert check', usualBytes: 200 },
-  outlook: { noun: 'outlook', usualBytes: 3500 },
-  series: { noun: 'chart', usualBytes: 18_000 },
-  reading: { noun: 'reading', usualBytes: 2200 },
-  reports: { noun: 'report list', usualBytes: 200 },
-  rivers: { usualBytes: 12_000 },
+const USUAL_BYTES = {
+  alerts: 200,
+  outlook: 3500,
+  series: 18_000,
+  reading: 2200,
+  reports: 200,
+  rivers: 12_000,
 };
 
-export const PART_KINDS = Object.keys(KINDS);
+export const PART_KINDS = Object.keys(USUAL_BYTES);
 
 const bytesOf = (parts) => parts.reduce((sum, { bytes }) => sum + bytes, 0);
 const ofKind = (parts, kind) => parts.filter((part) => part.kind === kind);
 
 /** About how many bytes the parts that are not on the phone will take. */
 export const bytesToCome = (parts) =>
-  parts.reduce((sum, { kind, savedAt }) => sum + (savedAt === null ? KINDS[kind].usualBytes : 0), 0);
+  parts.reduce((sum, { kind, savedAt }) => sum + (savedAt === null ? USUAL_BYTES[kind] : 0), 0);
 
 /** "3 charts, 1 outlook and part of the river map" for some of `all` the parts, or null for none. */
 function partsWords(some, all) {
-  const words = PART_KINDS.flatMap((kind) => {
-    const count = ofKind(some, kind).length;
-    if (count === 0) return [];
-    if (kind !== 'rivers') return countOf(count, KINDS[kind].noun);
-    return count < ofKind(all, kind).length ? 'part of the river map' : 'the river map';
-  });
-  return listed(words) || null;
+  const count = (kind) => ofKind(some, kind).length;
+  const counted = (number, noun) => number > 0 && countOf(number, noun);
+  const words = [
+    counted(count('alerts'), 'flood alert check'),
+    counted(count('outlook'), 'outlook'),
+    // A gauge's own answer holds the usual flows that its chart shows.
+    counted(Math.max(count('series'), count('reading')), 'chart'),
+    count('reports') > 0 && 'reports',
+    count('rivers') > 0 && `${count('rivers') < ofKind(all, 'rivers').length ? 'part of ' : ''}the river map`,
+  ];
+  return listed(words.filter(Boolean)) || null;
 }
 
 /** `{bytes, savedAt, missing}`. It is as old as its oldest part, leaving out the rivers, which do not move. */
@@ -56,7 +60,7 @@ export function failureWords(cutOff, unsaved, all) {
   if (unsaved.length === 0) return null;
   const why = CUT_OFF_WORDS[cutOff] ?? 'The server couldn’t send everything.';
   const older = partsWords(
-    unsaved.filter(({ isWhole }) => isWhole),
+    unsaved.filter(({ kind, isWhole }) => isWhole && kind !== 'rivers'),
     all,
   );
   return older ? `${why} Not refreshed: ${older}.` : why;

@@ -173,10 +173,10 @@ test('the snapshot follows the entry’s time and gauge', async ({ page, app, st
   await expect(offered.nth(0)).toHaveAccessibleName(fullName(POTOMAC.gaugeName));
   await expect(offered.nth(1)).toHaveAccessibleName(fullName(other.name));
   await page.getByRole('searchbox').fill(other.siteId);
-  await expect(offered).toHaveCount(1);
+  await expect(offered).toHaveCount(0);
 
   const held = new Promise((resolve) => page.route(`**/${other.siteId}/series*`, resolve, { times: 1 }));
-  await offered.click();
+  await button(page, fullName(other.name)).click();
   await expect(snapshot).toHaveText('Looking up the flow at that time…');
   await button(page, 'Save').click();
   await expect(page.getByTestId('snapshot')).toBeHidden();

@@ -18,7 +18,7 @@ test('an area says its size first, says what a stopped save lacks, and opens two
   await button(page, 'Save').click();
   await expect(page.getByRole('progressbar', { name: 'Saving' })).toHaveAttribute('aria-valuenow', /^[1-9]/);
   await button(page, 'Stop').click();
-  await expect(sheet(page)).toContainText(/Not fully saved.*Stopped\..* Missing .*\d+ charts.*river map/);
+  await expect(sheet(page)).toContainText(/Not fully saved.*Stopped\..*Missing .*\d+ charts.*river map/);
 
   await page.unroute('**/series?*');
   await app.restart('/settings');

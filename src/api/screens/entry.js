@@ -34,7 +34,7 @@ export function useSavedEntry(id) {
   const { entries, status, retry } = useEntries();
   const [deleted, onDelete] = useState(null);
   const entry = entries.find((each) => each.id === id) ?? deleted;
-  return { key: id, isNew: false, entry, status, retry, onDelete };
+  return { draftKey: id, isNew: false, entry, status, retry, onDelete };
 }
 
 /** The first `value` that is not null, for good. */
@@ -69,7 +69,7 @@ export function useNewEntry({ siteId, name }) {
   const key = siteId || name ? `new?${new URLSearchParams(siteId ? { siteId } : { name })}` : 'new';
   const place = usePlace({ siteId, name });
   const entry = useFirst(useDrafts()[key]?.start ?? (place && { ...blank, ...place }));
-  return { key, isNew: true, entry, status: 'loading' };
+  return { draftKey: key, isNew: true, entry, status: 'loading' };
 }
 
 const failureWords = (error) =>
@@ -79,7 +79,7 @@ const failureWords = (error) =>
  * The state and actions of an entry's form. Two forms of one entry share its draft, so neither can undo the other.
  * The screen closes only once a save or delete is done.
  */
-export function useEntryForm({ key, isNew, entry, onDelete }) {
+export function useEntryForm({ draftKey: key, isNew, entry, onDelete }) {
   const core = useCore();
   const { logbook, drafts, clock, toasts } = core;
   const unsaved = useDrafts()[key]?.changes;

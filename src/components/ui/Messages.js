@@ -83,13 +83,15 @@ function LastingNotice({ title, detail, onDismiss }) {
 export function MessageSlot({ aboveSheet = false, bottomInset = 0 }) {
   const { toast, notice, slots, setSlots } = useContext(MessagesContext);
   const id = useId();
+  // A toast that was up before a sheet opened stays behind it.
+  const [earlierToast] = useState(aboveSheet && toast);
 
   useLayoutEffect(() => {
-    setSlots((all) => [...all, { id, aboveSheet }]);
+    setSlots((all) => [...all, { id, aboveSheet, earlierToast }]);
     return () => setSlots((all) => all.filter((slot) => slot.id !== id));
-  }, [id, aboveSheet, setSlots]);
+  }, [id, aboveSheet, earlierToast, setSlots]);
 
-  const hasToast = toast && slots.at(-1)?.id === id;
+  const hasToast = toast && slots.findLast((slot) => slot.earlierToast !== toast)?.id === id;
   const hasNotice = notice && slots.findLast((slot) => !slot.aboveSheet)?.id === id;
   if (!hasToast && !hasNotice) return null;
   return (
