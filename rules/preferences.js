@@ -7,6 +7,7 @@ export const settingsSchema = z.object({
   flowUnit: z.enum(['cfs', 'cms']),
   heightUnit: z.enum(['ft', 'm']),
   onboarded: z.boolean(),
+  hideSmallCreeks: z.boolean().optional(),
   // Stored by releases whose Nearby tab held the favorites too.
   nearbyList: z.enum(['nearby', 'favorites']).optional(),
 });

@@ -19,18 +19,17 @@ export function gaugesNear(gauges, point) {
 }
 
 /**
- * Nearby's two lists, each nearest first. `danger` has the gauges that are or were flooding, then those under a
+ * Nearby's two lists, each nearest first. `danger` has the gauges that are or were flooding or under a
  * warning, whatever their flow, age or size. `flowing` has the others that were flowing at `judgedAt`, and
  * `leftOut` counts the small creeks that it leaves out.
  */
-export function nearbyLists({ gauges, point, judgedAt, now, smallCreeks = true }) {
-  const near = gaugesNear(gauges, point).map((gauge) => ({ gauge, flood: floodOf(gauge, now) }));
-  const those = (test) => near.filter(test).map(({ gauge }) => gauge);
+export function nearbyLists({ gauges, point, judgedAt, now, hideSmallCreeks = false }) {
+  const near = gaugesNear(gauges, point);
   const isFlowing = (gauge) => gauge.latestCfs > 0 && judgedAt - gauge.latestAt < STALE_AFTER;
-  const allFlowing = those(({ gauge, flood }) => !flood && isFlowing(gauge));
-  const flowing = allFlowing.filter((gauge) => smallCreeks || !isSmallCreek(gauge));
+  const allFlowing = near.filter((gauge) => isFlowing(gauge) && !floodOf(gauge, now));
+  const flowing = allFlowing.filter((gauge) => !(hideSmallCreeks && isSmallCreek(gauge)));
   return {
-    danger: [...those(({ flood }) => flood?.flooding), ...those(({ flood }) => flood && !flood.flooding)],
+    danger: near.filter((gauge) => floodOf(gauge, now)),
     flowing,
     leftOut: allFlowing.length - flowing.length,
   };

@@ -62,11 +62,11 @@ function placeAround({ x, y, radius }, { width, height }, gap, fits) {
 
 const within = (value, from, to) => Math.max(from, Math.min(to, value));
 
-/** From inside a mark to just under its label. */
+/** From just inside a mark's rim to just under its label. */
 function stemOf({ x, y, radius }, { left, top, width, height }) {
   const endX = within(x, left + 2, left + width - 2);
   const endY = within(y, top + 2, top + height - 2);
-  const rim = radius / 3;
+  const rim = radius * 0.65;
   return `M${pointText(within(endX, x - rim, x + rim), within(endY, y - rim, y + rim))}L${pointText(endX, endY)}`;
 }
 

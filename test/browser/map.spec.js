@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser.js';
 import { drawnMap } from '../support/drawnMap.js';
+import { watchMapWork } from '../support/mapWork.js';
 import { POTOMAC_POINT } from '../support/potomac.js';
 import { button } from '../support/screens.js';
 
@@ -99,6 +100,7 @@ test('search opens a gauge and leaves the map on it, colored by its flow and age
     await search(page, site.siteId);
     await expect(page).toHaveURL(new RegExp(`gauge/${site.siteId}`));
     await button(page, /^Back$/).click();
+    await button(page, 'Clear search').click();
     await expectColor(page, { ...site, zoom: 10 }, site, color);
     await expect(labelOf(page, site)).toContainText('cfs');
     await drawnMap(page, 'live-map', { ...site, zoom: 10 }).tap(site);
@@ -150,7 +152,7 @@ test('with no data the map offers a retry, and with saved data it says how old t
   await expect(page.getByText(/^Offline – showing data from .*\d:\d\d [AP]M$/)).toBeVisible();
 
   await button(page, /^Legend/).click();
-  await expect(page.getByRole('dialog')).toContainText(/Normal does not mean safe.*Hollow.*gray/);
+  await expect(page.getByRole('dialog')).toContainText(/Normal does not mean safe.*Hollow.*Gray/);
   await button(page, 'Close').click();
 
   await button(page, 'Show my location').click();
@@ -183,6 +185,7 @@ test('rivers move downstream, and stop when hidden or when motion is reduced', a
   await app.open({ camera: CLOSE });
   await expectAnimations(4);
 
+  await expect(phases.last().locator('path').first()).toBeAttached();
   const advances = await phases.evaluateAll(dashAdvances);
   for (const moment of [1, 2, 3]) expect(advances[moment]).toBeGreaterThan(advances[moment - 1]);
 
@@ -197,4 +200,71 @@ test('rivers move downstream, and stop when hidden or when motion is reduced', a
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await expectAnimations(0);
   await expect(page.getByTestId(/^river-/).first()).toBeAttached();
+});
+
+test('a drag renders nothing until it reveals gauges, and then repaints one screen, and three at its end', async ({
+  page,
+  app,
+}) => {
+  const framesDuring = await watchMapWork(page);
+  const total = (frames, name) => frames.reduce((sum, frame) => sum + frame[name], 0);
+  const lastDashes = page.getByTestId('current-phase').last().locator('svg');
+  const dashesAreShown = () =>
+    lastDashes.evaluate((svg) => svg.checkVisibility() && !svg.closest('[style*="opacity: 0;"]'));
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.open({ camera: CLOSE });
+  await lastDashes.waitFor({ state: 'attached' });
+  await page.waitForLoadState('networkidle');
+  // Rivers that arrive later are news, and are painted apart from the gesture.
+  await page.route('**/flowlines/**', () => {});
+  await page.waitForTimeout(1000);
+  const before = await labelOf(page).boundingBox();
+
+  await page.mouse.move(60, 200);
+  await page.mouse.down();
+  const short = await framesDuring(() => page.mouse.move(60, 320, { steps: 40 }));
+  // The clock's tick may fall in one frame.
+  expect(short.filter((frame) => frame.renders > 0).length).toBeLessThan(short.length / 10);
+  expect(total(short, 'screens')).toBe(0);
+  await expect.poll(async () => (await labelOf(page).boundingBox()).y - before.y).toBeCloseTo(120, -0.5);
+  expect(await dashesAreShown()).toBe(false);
+
+  const long = await framesDuring(() => page.mouse.move(60, 480, { steps: 20 }));
+  expect(total(long, 'screens')).toBeGreaterThan(0);
+  expect(total(long, 'screens')).toBeLessThanOrEqual(1);
+
+  await page.waitForTimeout(100);
+  const settling = await framesDuring(async () => {
+    await page.mouse.up();
+    await expect.poll(dashesAreShown).toBe(true);
+  });
+  expect(total(settling, 'screens')).toBeGreaterThan(2);
+  expect(total(settling, 'screens')).toBeLessThanOrEqual(3);
+});
+
+test('a filter shows while it is on, and an empty view says why and leads to the nearest gauge', async ({
+  page,
+  app,
+}) => {
+  const ranges = { '01646500': { param: 'flow', low: 5000, high: 9000 } };
+  await app.open({ camera: CLOSE, stored: { 'user:ranges': ranges } });
+  const choose = async (name) => {
+    await button(page, /^Filter: /).click();
+    await page.getByRole('radio', { name }).click();
+  };
+  await choose(/^In my range/);
+  await expect(button(page, 'Filter: In my range only')).toBeVisible();
+  await expect(page.getByTestId(/^label-/)).toHaveText(['8,120 cfs']);
+  await choose(/^Favorites/);
+  await expect(page.getByText('None of your favorites is in this view.')).toBeVisible();
+  await button(page, 'Show all gauges').click();
+  await expect(page.getByTestId(/^label-/).nth(3)).toBeVisible();
+
+  await app.open({ camera: { ...POTOMAC_POINT, lat: POTOMAC_POINT.lat + 0.01, zoom: 16 } });
+  await expect(
+    page.getByText('No water in this view has a gauge. The nearest is 0.7 mi away.'),
+  ).toBeVisible();
+  await button(page, 'Show the nearest gauge').click();
+  await expect(labelOf(page)).toContainText('Potomac River');
+  await expect(page.getByText(/^No water/)).toBeHidden();
 });

@@ -54,12 +54,6 @@ async function weekReceived(app, siteId) {
   };
 }
 
-async function scrubTo(page, step) {
-  const { x, y, width } = await page.getByRole('slider').boundingBox();
-  await page.touchscreen.tap(x + 11 + ((width - 22) * step) / 167, y + 16);
-  await expect.poll(() => stepOf(page)).toBe(step);
-}
-
 /** Runs in the page. */
 function recordSteps(slider) {
   window.shownSteps = [Number(slider.ariaValueNow)];
@@ -102,7 +96,7 @@ test('play recolors the markers through all 168 hours, and a loaded week plays o
   expect(await page.evaluate(() => window.shownSteps)).toEqual([...Array(168).keys()]);
 
   for (const step of [0, rising.indexOf('1'), 40, 100, 160]) {
-    await scrubTo(page, step);
+    await map.scrubTo(step);
     await expectStep(step);
   }
   expect(potomacColors.size).toBeGreaterThan(1);
@@ -125,7 +119,7 @@ test('a pan keeps the place, and opening a gauge or leaving the tab pauses', asy
     .filter(Boolean);
   expect(['DC', 'MD', 'VA']).toEqual(expect.arrayContaining(states));
 
-  await scrubTo(page, 20);
+  await map.scrubTo(20);
   await page.getByRole('radio', { name: '1×', exact: true }).click();
   await button(page, 'Play').click();
   await map.tap(POTOMAC_POINT);
@@ -137,7 +131,14 @@ test('a pan keeps the place, and opening a gauge or leaving the tab pauses', asy
   await page.getByRole('tab', { name: 'Week' }).click();
   await expect(button(page, 'Play')).toBeVisible();
 
-  await scrubTo(page, 50);
+  const { x, y, width } = await page.getByRole('slider').boundingBox();
+  await page.mouse.move(x + 40, y + 16);
+  await page.mouse.down();
+  await page.mouse.move(x + width + 10, y - 60, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(() => stepOf(page)).toBe(167);
+
+  await map.scrubTo(50);
   await page.getByRole('slider').press('ArrowRight');
   await map.drag(80, 80);
   expect(await stepOf(page)).toBe(51);

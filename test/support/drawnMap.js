@@ -5,12 +5,12 @@ const mercator = ({ lat, lon }) => ({
   y: -Math.log(Math.tan(Math.PI / 4 + (lat * Math.PI) / 360)) / (2 * Math.PI),
 });
 
-/** Runs in the page: the color of the topmost path whose stroke covers each point, or null. */
-function strokesAt(paths, points) {
+/** Runs in the page: an attribute of the topmost path whose stroke covers each point, or null. */
+function strokesAt(paths, { points, attribute }) {
   return points.map(({ x, y }) => {
     const covers = (path) =>
       path.isPointInStroke(new DOMPoint(x, y).matrixTransform(path.getScreenCTM().inverse()));
-    return paths.findLast(covers)?.getAttribute('stroke') ?? null;
+    return paths.findLast(covers)?.getAttribute(attribute) ?? null;
   });
 }
 
@@ -27,15 +27,24 @@ export function drawnMap(page, testId, camera) {
     }));
   }
 
-  const strokesOf = async (id, places) => map.getByTestId(id).evaluateAll(strokesAt, await pixelsOf(places));
+  const strokesOf = async (id, places, attribute = 'stroke') =>
+    map.getByTestId(id).evaluateAll(strokesAt, { points: await pixelsOf(places), attribute });
 
   return {
     colorsAt: (places) => strokesOf(/^markers-/, places),
+    widthsAt: async (places) => (await strokesOf(/^markers-/, places, 'stroke-width')).map(Number),
     ringsAt: async (places) => (await strokesOf('rising-rings', places)).map(Boolean),
 
     async tap(place) {
       const [{ x, y }] = await pixelsOf([place]);
       await page.touchscreen.tap(x, y);
+    },
+
+    /** Taps Week's timeline at a step. */
+    async scrubTo(step) {
+      const { x, y, width } = await map.getByRole('slider').boundingBox();
+      await page.touchscreen.tap(x + 11 + ((width - 22) * step) / 167, y + 16);
+      await map.locator(`[role="slider"][aria-valuenow="${step}"]`).waitFor();
     },
 
     /** Drags the map, and rests before letting go so that it does not coast. */

@@ -1,20 +1,19 @@
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { nearbyReach } from '../../../rules/gauges/nearby.js';
 import { judgeGauge } from '../../../rules/judgment/index.js';
 import { useLocation, useNow } from '../../api/device/hooks.js';
 import { useRanges } from '../../api/favorites.js';
 import { useGauges } from '../../api/gauges.js';
 import { useBanner } from '../../api/screens/banner.js';
 import { openSettings, useOpenGauge } from '../../api/screens/navigation.js';
-import { useFlowingNear } from '../../api/screens/nearby.js';
-import { useUnits } from '../../api/settings.js';
+import { useNearbyLists } from '../../api/screens/nearby.js';
+import { useSettings, useUnits } from '../../api/settings.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { GaugeRow } from '../../components/gauges/GaugeRow.js';
 import { NearbyList } from '../../components/nearby/NearbyList.js';
+import { NearbyScope } from '../../components/nearby/NearbyScope.js';
 import { TabHeader } from '../../components/ui/headers.js';
 import { Screen } from '../../components/ui/Screen.js';
-import { Text } from '../../components/ui/Text.js';
 import { MARGIN } from '../../components/ui/theme.js';
 import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
@@ -29,6 +28,7 @@ function RowWithRange(row) {
 
 export default function NearbyScreen() {
   const units = useUnits();
+  const { settings, change } = useSettings();
   const country = useGauges({ wholeCountry: true });
   const location = useLocation();
   // The screen then has a "Settings" button of its own, for the phone's, and two would be confused.
@@ -40,20 +40,23 @@ export default function NearbyScreen() {
       header={<TabHeader title="Nearby" onOpenSettings={isDenied ? null : openSettings} />}
     >
       <View style={styles.controls}>
-        <Text variant="caption" color="muted">
-          Flowing within {nearbyReach(units)}
-        </Text>
+        <NearbyScope
+          units={units}
+          hideSmallCreeks={settings.hideSmallCreeks}
+          onChange={(hideSmallCreeks) => change({ hideSmallCreeks })}
+        />
         <DataBanner {...useBanner(country)} />
       </View>
       <NearbyList
         {...usePullToRefresh(country.refresh)}
-        gauges={useFlowingNear(country, location.fix)}
+        lists={useNearbyLists(country, location.fix)}
         location={location}
         status={country.status}
         units={units}
         now={useNow()}
         isCovered={!useIsFocused()}
         onPress={useOpenGauge()}
+        onOpenWaterHere={() => router.navigate('/creek')}
         onRetry={country.refresh}
         renderRow={(row) => <RowWithRange {...row} />}
       />

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { nearbyReach } from '../../../rules/gauges/nearby.js';
 import { SMALL_CREEK_BELOW_CFS } from '../../../rules/gauges/riverSize.js';
 import { distanceMeters } from '../../../rules/geo.js';
 import { formatMeasure } from '../../../rules/units.js';
+import { PlaceRow, WATER_HERE } from '../map/PlaceRow.js';
+import { Card } from '../ui/Card.js';
 import { CardRow } from '../ui/CardRow.js';
 import { List } from '../ui/List.js';
 import { Text } from '../ui/Text.js';
@@ -10,15 +11,13 @@ import { MARGIN } from '../ui/theme.js';
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN },
+  here: { marginBottom: 12, paddingVertical: 0 },
   heading: { paddingTop: 16, paddingBottom: 8 },
   firstHeading: { paddingTop: 0 },
   note: { paddingTop: 12 },
 });
 
-export const noneFlowing = ({ leftOut }, units) =>
-  `${leftOut > 0 ? 'Only small creeks are flowing' : 'No flowing gauges'} within ${nearbyReach(units)}`;
-
-export function leftOutNote({ leftOut }, units) {
+function leftOutNote({ leftOut }, units) {
   const limit = formatMeasure('flow', SMALL_CREEK_BELOW_CFS, units);
   return `${leftOut === 1 ? '1 small creek' : `${leftOut} small creeks`}, under ${limit}, left out.`;
 }
@@ -33,7 +32,7 @@ function itemsOf({ danger, flowing }) {
 }
 
 /** What `nearbyLists` gives, as one scrolling list. `renderRow` takes a GaugeRow's props. Others go to the List. */
-export function NearbyRows({ lists, from, units, now, onPress, renderRow, ...listProps }) {
+export function NearbyRows({ lists, from, units, now, onPress, onOpenWaterHere, renderRow, ...listProps }) {
   function renderItem({ item: { heading, color, gauge, ...place }, index }) {
     return heading ? (
       <Text variant="heading" color={color} style={[styles.heading, index === 0 && styles.firstHeading]}>
@@ -53,6 +52,11 @@ export function NearbyRows({ lists, from, units, now, onPress, renderRow, ...lis
       getItemType={({ heading }) => (heading ? 'heading' : 'gauge')}
       renderItem={renderItem}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Card style={styles.here}>
+          <PlaceRow {...WATER_HERE} onPress={onOpenWaterHere} />
+        </Card>
+      }
       ListFooterComponent={
         lists.leftOut > 0 ? (
           <Text variant="caption" color="muted" center style={styles.note}>

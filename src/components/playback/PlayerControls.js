@@ -12,7 +12,7 @@ import { Timeline } from './Timeline.js';
 const SPEEDS = [1, 4, 16].map((value) => ({ value, title: `${value}×` }));
 const MARKS = [
   { word: 'Rising', radius: 4, ringed: true },
-  { word: 'At peak', radius: 9 },
+  { word: 'Peak', radius: 9 },
 ];
 
 const styles = StyleSheet.create({

@@ -53,7 +53,7 @@ test('Nearby agrees with brute force anywhere, across 180° too', () => {
 
 const milesNorth = (miles, changes) => gaugeAt({ ...CENTER, lat: CENTER.lat + miles / 69 }, changes);
 
-test('floods lead, then warnings, with or without a flow, and still do days later', () => {
+test('floods and warnings lead, with or without a flow, and still do days later', () => {
   const calm = milesNorth(1);
   const warned = milesNorth(2, { floodAlert: 'warning' });
   const silenced = milesNorth(30, { ...NO_FLOW, status: 'flood' });
@@ -61,7 +61,7 @@ test('floods lead, then warnings, with or without a flow, and still do days late
   const gauges = [milesNorth(51, { floodCategory: 'major' }), heightOnly, calm, silenced, warned];
   for (const now of [NOW, NOW + 3 * DAY]) {
     assert.deepEqual(nearbyLists({ gauges, point: CENTER, judgedAt: NOW, now }), {
-      danger: [silenced, heightOnly, warned],
+      danger: [warned, silenced, heightOnly],
       flowing: [calm],
       leftOut: 0,
     });
@@ -73,7 +73,7 @@ test('small creeks can be left out, but not one in flood, nor a river that is me
   const flooding = milesNorth(2, { latestCfs: 90, floodCategory: 'minor' });
   const lowRiver = milesNorth(3, { latestCfs: 60, medianCfsToday: 400 });
   const inputs = { gauges: [creek, flooding, lowRiver], point: CENTER, judgedAt: NOW, now: NOW };
-  assert.deepEqual(nearbyLists({ ...inputs, smallCreeks: false }), {
+  assert.deepEqual(nearbyLists({ ...inputs, hideSmallCreeks: true }), {
     danger: [flooding],
     flowing: [lowRiver],
     leftOut: 1,

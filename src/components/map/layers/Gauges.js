@@ -30,10 +30,10 @@ export const Gauges = memo(function Gauges({ scene, highlight }) {
         {highlight && <CreekHighlight highlight={highlight} />}
         <ReportBadges badges={scene.badges} />
         {found && <Circle cx={found.x} cy={found.y} r={largest + 10} fill={accent} fillOpacity={0.3} />}
-        <LabelStems labels={labels} />
         <SpotPins pins={scene.pins} />
         <Markers markers={scene.markers} />
         <FloodMarks floods={scene.floods} />
+        <LabelStems labels={labels} />
       </Layer>
       {!isUserBeneath && user}
       <Labels labels={labels} />
