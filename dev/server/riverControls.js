@@ -55,7 +55,7 @@ export function riverControls({ app, settings }) {
     const reading = { ...readingAt(gauge, headline.param, value), holds: true };
     async function publish() {
       await steer('addReading', gauge.siteId, reading);
-      await app.schedule.runNow(`${gauge.network}Latest`);
+      await app.schedule.runNow(`${app.domain.networks.of(gauge).id}Latest`);
     }
     // A range needs two readings, and feeds give their times in whole seconds.
     await Promise.all([publish(), sleep(1.2 * SECOND)]);

@@ -5,6 +5,7 @@ import { createCharts } from './charts/index.js';
 import { createGauges } from './gauges/index.js';
 import { createHealth } from './health.js';
 import { createNetworks } from './networks/index.js';
+import { createNotifications } from './notifications/index.js';
 import { createOutlook } from './outlook/index.js';
 import { createUpstream } from './outlook/upstream.js';
 import { createPlayback } from './playback.js';
@@ -31,7 +32,16 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
   const forecasts = createForecasts({ ...outside, pool, lookups, now, responseCache, gauges, noaa });
   const upstream = createUpstream({ ...outside, lookups, now, gauges });
   const outlook = createOutlook({ now, gauges, alerts, forecasts, weather, upstream });
-  const health = createHealth({ pool, gauges });
+  const notifications = createNotifications({
+    ...outside,
+    pool,
+    now,
+    responseCache,
+    gauges,
+    alerts,
+    forecasts,
+  });
+  const health = createHealth({ notifications, pool, gauges });
 
   noaa.onList(forecasts.takeInList);
   gauges.addFields(forecasts.gaugeFields);
@@ -50,6 +60,8 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
     forecasts,
     upstream,
     outlook,
+    notifications,
     health,
+    now,
   };
 }

@@ -1,5 +1,6 @@
 import express from 'express';
 import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
+import { appLinksRoutes } from './appLinks.js';
 import { handleErrors, unknownRoute } from './errors.js';
 import { gaugesRoutes } from './gauges.js';
 import { healthRoutes } from './health.js';
@@ -10,6 +11,7 @@ import { privacyRoutes } from './privacy.js';
 import { reportsRoutes } from './reports.js';
 import { logRequests } from './requestLog.js';
 import { riversRoutes } from './rivers.js';
+import { subscriptionsRoutes } from './subscriptions.js';
 import { weatherRoutes } from './weather.js';
 
 const AREAS = [
@@ -20,7 +22,9 @@ const AREAS = [
   outlookRoutes,
   weatherRoutes,
   healthRoutes,
+  subscriptionsRoutes,
   privacyRoutes,
+  appLinksRoutes,
 ];
 
 // Helmet's other headers guard HTML pages, and would add half a kilobyte to every answer.

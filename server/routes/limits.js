@@ -33,6 +33,7 @@ export function createLimits({ requestsPerMinute }) {
   const requests = counter('requests', requestsPerMinute * READS_PER_REQUEST, MINUTE);
   const posts = hourly('reports', 120);
   const flags = hourly('flags', 20);
+  const subscriptions = hourly('new subscriptions', 120);
   const outsideWork = {
     chart: hourly('new charts', 120),
     history: hourly('new histories', 120),
@@ -45,6 +46,7 @@ export function createLimits({ requestsPerMinute }) {
     request: (req) => requests(clientOf(req), isRead(req) ? 1 : READS_PER_REQUEST),
     post: (req) => posts(clientOf(req)),
     flag: (req) => flags(clientOf(req)),
+    subscribe: (req) => subscriptions(clientOf(req)),
 
     /**
      * Who is asking, for a read-through. `kind` is a key of `outsideWork`. Background requests are counted

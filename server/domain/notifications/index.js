@@ -26,8 +26,18 @@ const BATCHES_AT_ONCE = 3;
 // Keys are random UUIDs, so a plain hash cannot be turned back into one.
 const hashOf = (pushKey) => hash('sha256', pushKey);
 
-export function createNotifications({ settings, feedClient, pool, logger, now, signal, ...sources }) {
-  const { responseCache, gauges, alerts, forecasts } = sources;
+export function createNotifications({
+  settings,
+  feedClient,
+  pool,
+  logger,
+  now,
+  signal,
+  responseCache,
+  gauges,
+  alerts,
+  forecasts,
+}) {
   const isOffered = settings.expoAccessToken !== null;
   const sender = createSender({ pool, logger, now, expoPush: createExpoPush({ settings, feedClient }) });
   // Only a saving of work: a server that has just started judges everything, which sends nothing twice.

@@ -9,6 +9,7 @@ import { FeedError } from '../../lib/errors.js';
 const PUSH_LIFETIME = 3 * HOUR;
 const RECEIPT_READY_AFTER = QUARTER_HOUR;
 const RECEIPT_KEPT = DAY;
+const ROUNDS_PER_RUN = 60;
 
 const CHANNEL_BY_KIND = { range: 'range', level: 'level', category: 'floods', warning: 'floods' };
 const CREDENTIAL_FAULTS = ['InvalidCredentials', 'MismatchSenderId'];
@@ -33,7 +34,14 @@ function toMessage({ id, token, siteId, kind, title, body, queuedAt }, now) {
 
 const stays = ({ result, ticket }) => Boolean(ticket) || result === 'tryLater';
 
-/** `send` and `readReceipts` are jobs. Each does one round, and asks to run again while there is more. */
+// A receipt uses up its ticket, so one that says to try later puts the push back in the queue.
+const withReceipt = (push, receipt) => (receipt ? { ...push, ...receipt, ticket: null } : push);
+
+const inRounds = (round) => async () => {
+  for (let count = 0; count < ROUNDS_PER_RUN; count++) if (!(await round())) return undefined;
+  return { againInMs: 0 };
+};
+
 export function createSender({ pool, expoPush, logger, now }) {
   /** Acts on the Outcome that each push carries. A fault that the operator should see fails the job. */
   async function settle(pushes) {
@@ -49,33 +57,36 @@ export function createSender({ pool, expoPush, logger, now }) {
     if (lost.length > 0) logger.warn({ count: lost.length, codes }, 'Pushes were not delivered');
     const badCredentials = codes.find((code) => CREDENTIAL_FAULTS.includes(code));
     if (badCredentials) throw new FeedError(EXPO, 'refused', { detail: badCredentials });
-    const failed = pushes.find(({ failure }) => failure);
+    // One message that is rejected among many is no reason to make the rest wait.
+    const anyAccepted = pushes.some(({ result }) => result === 'accepted');
+    const failed = pushes.find(({ failure }) => failure && !(anyAccepted && failure.kind === 'rejected'));
     if (failed) throw failed.failure;
   }
 
+  /** Each round gives whether it was full. */
+  async function sendRound() {
+    const limit = MESSAGES_PER_SECOND;
+    const due = await readDuePushes(pool, { limit, lifetimeMs: PUSH_LIFETIME, now: now() });
+    if (due.length === 0) return false;
+    const paced = sleep((due.length / limit) * SECOND);
+    const outcomes = await expoPush.send(due.map((push) => toMessage(push, now())));
+    await settle(due.map((push, at) => ({ ...push, ...outcomes[at] })));
+    await paced;
+    return due.length === limit;
+  }
+
+  async function receiptsRound() {
+    const limit = RECEIPTS_PER_REQUEST;
+    const due = await readDueTickets(pool, { limit, waitMs: RECEIPT_READY_AFTER, now: now() });
+    if (due.length === 0) return false;
+    const receipts = await expoPush.receipts(due.map(({ ticket }) => ticket));
+    await settle(due.map((push) => withReceipt(push, receipts[push.ticket])));
+    return due.length === limit;
+  }
+
   return {
-    async send() {
-      const limit = MESSAGES_PER_SECOND;
-      const due = await readDuePushes(pool, { limit, lifetimeMs: PUSH_LIFETIME, now: now() });
-      if (due.length === 0) return undefined;
-      const paced = sleep((due.length / limit) * SECOND);
-      const outcomes = await expoPush.send(due.map((push) => toMessage(push, now())));
-      await settle(due.map((push, at) => ({ ...push, ...outcomes[at] })));
-      await paced;
-      return due.length === limit ? { againInMs: 0 } : undefined;
-    },
-
-    async readReceipts() {
-      const limit = RECEIPTS_PER_REQUEST;
-      const due = await readDueTickets(pool, { limit, waitMs: RECEIPT_READY_AFTER, now: now() });
-      if (due.length === 0) return undefined;
-      const receipts = await expoPush.receipts(due.map(({ ticket }) => ticket));
-      // A receipt uses up its ticket, so one that says to try later puts the push back in the queue.
-      const withReceipt = (push, receipt) => (receipt ? { ...push, ...receipt, ticket: null } : push);
-      await settle(due.map((push) => withReceipt(push, receipts[push.ticket])));
-      return due.length === limit ? { againInMs: 0 } : undefined;
-    },
-
+    send: inRounds(sendRound),
+    readReceipts: inRounds(receiptsRound),
     purge: (time) =>
       purgePushes(pool, { unsentBefore: time - PUSH_LIFETIME, sentBefore: time - RECEIPT_KEPT }),
   };

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR, MINUTE } from '../../../rules/time.js';
+import { ABOVE_1000, startPushes } from './pushStack.js';
+
+async function phonesAbove1000(stack, count) {
+  const phones = [];
+  while (phones.length < count) phones.push(await stack.subscribed({ above: ABOVE_1000 }));
+  return phones;
+}
+
+const sends = (stack) => stack.feeds.push.requests.filter(({ name }) => name === 'send');
+const countsOf = (phones) => phones.map((phone) => phone.pushes().length);
+
+test('pushes go 100 to a request, and only those that failed are sent again', async (t) => {
+  const stack = await startPushes(t, 900);
+  const phones = await phonesAbove1000(stack, 101);
+  const unlucky = phones.at(-1);
+  stack.feeds.push.setFault(unlucky.token, { status: 503, times: 1 });
+  await stack.read(1100);
+  assert.deepEqual(
+    sends(stack)
+      .map(({ body }) => body.length)
+      .sort(),
+    [1, 100],
+  );
+  const missed = phones.filter((phone) => phone.pushes().length === 0);
+  assert.ok(missed.includes(unlucky) && missed.length < phones.length);
+
+  await stack.advance(MINUTE);
+  const retried = sends(stack)
+    .slice(2)
+    .flatMap(({ body }) => body.map(({ to }) => to));
+  assert.deepEqual(retried.sort(), missed.map(({ token }) => token).sort());
+  assert.deepEqual(new Set(countsOf(phones)), new Set([1]));
+  assert.equal(unlucky.pushes()[0].ttl, 10_740);
+});
+
+test('a dead, foreign or refused token costs only itself, and no log holds a token or key', async (t) => {
+  const stack = await startPushes(t, 900);
+  const phones = await phonesAbove1000(stack, 7);
+  const [good, refused, slowed, hurried, dead, deadLater, foreign] = phones;
+  const { setFault } = stack.feeds.push;
+  setFault(refused.token, { status: 400 });
+  setFault(slowed.token, { receipt: 'MessageRateExceeded', times: 1 });
+  setFault(hurried.token, { ticket: 'MessageRateExceeded', times: 1 });
+  setFault(dead.token, { ticket: 'DeviceNotRegistered' });
+  setFault(deadLater.token, { receipt: 'DeviceNotRegistered' });
+  setFault(foreign.token, { project: '@someone/else' });
+  await stack.read(1100);
+  assert.deepEqual([countsOf(phones), await stack.count('subscriptions')], [[1, 0, 0, 0, 0, 0, 0], 5]);
+
+  await stack.advance(20 * MINUTE);
+  await stack.advance(MINUTE);
+  const { rows } = await stack.pool.query('SELECT token FROM subscriptions ORDER BY id');
+  assert.deepEqual(
+    rows,
+    [good, refused, slowed].map(({ token }) => ({ token })),
+  );
+  assert.deepEqual([countsOf(phones), await stack.count('pushes')], [[1, 0, 1, 1, 0, 0, 0], 3]);
+
+  const logged = JSON.stringify(stack.logs);
+  assert.ok(!logged.includes('PushToken') && phones.every(({ key }) => !logged.includes(key)));
+});
+
+test('a waiting push is dropped once it is 3 hours old, or is no longer wanted', async (t) => {
+  const stack = await startPushes(t, 900);
+  const phones = await phonesAbove1000(stack, 3);
+  const [late, changed, erased] = phones;
+  stack.feeds.push.setFault(late.token, { status: 503 });
+  await stack.read(1100);
+  await changed.subscribe({ floods: true });
+  await erased.call('DELETE');
+  assert.equal(await stack.count('pushes'), 1);
+
+  stack.feeds.push.reset();
+  await stack.advance(3 * HOUR + MINUTE);
+  await stack.advance(HOUR);
+  assert.deepEqual([countsOf(phones), await stack.count('pushes')], [[0, 0, 0], 0]);
+});
+
+test('the operator is told of a wrong access token and of bad credentials, and no subscription is lost', async (t) => {
+  const stack = await startPushes(t, 900, { env: { EXPO_ACCESS_TOKEN: 'wrong' } });
+  const [phone, android] = await phonesAbove1000(stack, 2);
+  stack.feeds.push.setFault(android.token, { ticket: 'InvalidCredentials' });
+  await stack.read(1100);
+  assert.match(stack.warnings().at(-1).err.message, /push service refused our key/);
+
+  await stack.stop();
+  await stack.advance(MINUTE);
+  await stack.addServer({ env: { EXPO_ACCESS_TOKEN: stack.feeds.env.EXPO_ACCESS_TOKEN } });
+  assert.deepEqual([countsOf([phone, android]), await stack.count('subscriptions')], [[1, 0], 2]);
+  assert.match(stack.warnings().at(-1).err.message, /InvalidCredentials/);
+});
