@@ -1,4 +1,5 @@
 // What each row of Favorites says, now or for a day ahead, and the order of the rows.
+import { conditionOf } from '../gauges/condition.js';
 import { formatRange } from '../gauges/range.js';
 import { standingOf, verdictOf } from '../gauges/verdict.js';
 import { judgeDay, judgeGauge } from '../judgment/index.js';
@@ -23,11 +24,15 @@ export function waterFact({ temperature, clarity }, { units, now, hiddenReportId
 }
 
 /** The dry-weather estimate stands in only for a plain "No forecast", and never without its "if". */
-function withEstimate(judgment, { outlook, range, units, now }, { from, to }, toneNow) {
+function withEstimate(judgment, { gauge, outlook, range, units, now }, { from, to }, toneNow) {
   const { estimate } = outlook;
   const isCalm = judgment.tone === 'plain' && toneNow !== 'danger' && outlook.forecastState === 'none';
+  // The phone can hold newer readings than those that the estimate was made from.
+  const isRising = [gauge, ...(outlook.upstream ?? [])].some(
+    (each) => conditionOf(each, now).trend === 'rising',
+  );
   const day = estimate?.days.find(({ at }) => Math.abs(at - (from + to) / 2) <= DAY / 2);
-  if (!isCalm || !day || now - estimate.from > ESTIMATE_HOLDS) return judgment;
+  if (!isCalm || isRising || !day || now - estimate.from > ESTIMATE_HOLDS) return judgment;
   const ends = [day.low, day.high];
   const isWithin = range?.param === 'flow' && ends.every((end) => standingOf(end, range, units) === 'within');
   const flows = formatRange({ param: 'flow', low: day.low, high: day.high }, units);
@@ -47,7 +52,7 @@ function judge(input, daylight) {
 function rowOf(favorite, known) {
   const { summaries, ranges, findGauge, date, failed, checking, units, now } = known;
   const summary = summaries.get(favorite.siteId);
-  const gauge = findGauge(summary?.gauge.siteId ?? favorite.siteId);
+  const gauge = findGauge(favorite.siteId);
   const range = ranges[favorite.siteId] ?? null;
   if (!gauge) return { favorite, gauge, range };
   const outlook = currentOutlook(summary?.outlook, { failed, findGauge, now });

@@ -11,7 +11,6 @@ export const RECENT_SPAN = 2 * DAY;
 
 const maybeNumbers = z.array(z.number().nullable());
 
-/** `siteId` is as it was asked for. The gauge has another if that was a twin's. */
 const summarySchema = z.object({
   siteId: siteIdSchema,
   gauge: gaugeSchema,

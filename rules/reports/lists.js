@@ -18,12 +18,16 @@ const asWaitingReport = (post, outbox) => ({
   waitingUntil: deadlineOf(post),
 });
 
+/** The reports that the user has flagged or deleted. */
+export const hiddenReportIds = ({ actions }) =>
+  actions.filter(({ kind }) => kind !== 'weather').map(({ id }) => id);
+
 /**
  * The `reports` that the server had at `listedAt`, with the user's own later and waiting ones, and without
  * those that have since expired or that the user has flagged or deleted. Newest first.
  */
 export function reportsToShow({ reports, listedAt }, outbox, now) {
-  const hiddenIds = new Set(outbox.actions.filter(({ kind }) => kind !== 'weather').map(({ id }) => id));
+  const hiddenIds = new Set(hiddenReportIds(outbox));
   const sharedSince = outbox.shared
     .filter(({ at }) => Date.parse(at) >= listedAt)
     .map(({ report }) => reportSchema.parse(report));

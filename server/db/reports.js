@@ -83,6 +83,15 @@ export const createReportStore = (db) => ({
     return rows.map((area) => ({ ...area, newestAt: area.newestAt.getTime() }));
   },
 
+  /** The newest report of each gauge that says how clear it is. */
+  latestClarity: (siteIds, { since }) =>
+    list(db, {
+      text: `SELECT DISTINCT ON (site_id) * FROM reports
+             WHERE site_id = ANY($1) AND created_at >= $2 AND flag_count < $3 AND clarity IS NOT NULL
+             ORDER BY site_id, created_at DESC`,
+      values: [siteIds, new Date(since), FLAGS_TO_HIDE],
+    }),
+
   /** Changes whenever `listInBox` would, and costs far less to read. */
   async versionOfBox(box, range) {
     const { text, values } = shownInBox(box, range);

@@ -70,7 +70,7 @@ export const gaugeResource = (siteId) => ({
   schema: gaugeDetailSchema,
   freshMs: readingsFreshMs,
   readingsIn: ({ gauge }, error) => ({
-    [gauge.siteId]: { gauge: error?.kind === 'rejected' ? null : gauge },
+    [siteId]: { gauge: error?.kind === 'rejected' ? null : gauge },
   }),
 });
 
@@ -153,8 +153,7 @@ export function useGauge(siteId, options) {
   const own = useResource(gaugeResource(siteId), options);
   // Opened from a link, the gauge's own answer goes ahead of the national download.
   const all = useGauges({ enabled: own.status !== 'loading' });
-  // The server answers an id that was a twin's with the gauge that took its place.
-  const gauge = all.find(own.data?.gauge.siteId ?? siteId);
+  const gauge = all.find(siteId);
   const lastFetch = !gauge || own.data?.fetchedAt >= all.fetchedAt ? { ...own, ...own.data } : all;
   const { fetchedAt = null, notice, savedAt, error } = lastFetch;
   const status = gauge ? 'ready' : own.error?.kind === 'rejected' ? 'missing' : own.status;

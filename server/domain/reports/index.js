@@ -65,6 +65,8 @@ export function createReports({ pool, now, responseCache, gauges, store = create
     /** Never from memory, so that a report shows at once whichever server took it. */
     listForSite: async (siteId) => packAnswer(toList(await store.listForSite(siteId, liveRange()))),
 
+    latestClarity: (siteIds) => store.latestClarity(siteIds, liveRange()),
+
     listInBox: (box) =>
       responseCache.get(`reports:${box}`, {
         localWrites: writes,

@@ -5,6 +5,7 @@ import { withFavoriteAt, withNickname, withoutFavorite } from '../../../rules/fa
 import { favoriteRows } from '../../../rules/favorites/rows.js';
 import { largerRiversNear } from '../../../rules/favorites/suggestions.js';
 import { areaOf } from '../../../rules/geo.js';
+import { hiddenReportIds } from '../../../rules/reports/lists.js';
 import { useOffline } from '../device/connection.js';
 import { useLocation } from '../device/hooks.js';
 import { useRanges, useSummaries } from '../favorites.js';
@@ -23,18 +24,8 @@ export function useFavoriteRows(favorites, { country, units, now }) {
   const findGauge = country.find;
 
   const rows = useMemo(() => {
-    const hiddenReportIds = outbox.errands.map(({ id }) => id);
-    return favoriteRows(favorites, {
-      summaries,
-      ranges,
-      findGauge,
-      date,
-      failed,
-      checking,
-      hiddenReportIds,
-      units,
-      now,
-    });
+    const known = { summaries, ranges, findGauge, date, failed, checking, units, now };
+    return favoriteRows(favorites, { ...known, hiddenReportIds: hiddenReportIds(outbox) });
   }, [favorites, summaries, ranges, findGauge, date, failed, checking, outbox, units, now]);
 
   return {

@@ -6,6 +6,7 @@ import { useGauges } from '../../api/gauges.js';
 import { useBanner } from '../../api/screens/banner.js';
 import { useFavoriteEdits, useFavoriteRows, useSuggestions } from '../../api/screens/favorites.js';
 import { openSettings, useOpenGauge } from '../../api/screens/navigation.js';
+import { useBells } from '../../api/screens/notifications.js';
 import { useUnits } from '../../api/settings.js';
 import { EditList, UndoRemoval } from '../../components/favorites/EditList.js';
 import { FavoriteSheet } from '../../components/favorites/FavoriteSheet.js';
@@ -36,9 +37,13 @@ export default function FavoritesScreen() {
   const [isAdding, setIsAdding] = useState(false);
   const [edited, setEdited] = useState(null);
 
-  const [units, now, openGauge, country] = [useUnits(), useNow(), useOpenGauge(), useGauges()];
+  const units = useUnits();
+  const now = useNow();
+  const openGauge = useOpenGauge();
+  const country = useGauges();
   const list = useFavoriteRows(favorites, { country, units, now });
   const banner = useBanner(list.freshness);
+  const bells = useBells();
   const edits = useFavoriteEdits();
   const { suggested, fix } = useSuggestions(country.gauges, { enabled: isAdding || view === 'first' });
   const withoutRange = favorites.filter(({ siteId }) => !edits.ranges[siteId]);
@@ -71,6 +76,7 @@ export default function FavoritesScreen() {
     ),
     edit: (
       <EditList
+        bells={bells}
         favorites={favorites}
         edits={edits}
         units={units}
@@ -80,6 +86,7 @@ export default function FavoritesScreen() {
     ),
     list: (
       <FavoritesList
+        bells={bells}
         list={list}
         banner={banner}
         units={units}
@@ -125,6 +132,7 @@ export default function FavoritesScreen() {
       )}
       {edited && (
         <FavoriteSheet
+          bells={bells}
           favorites={edited}
           ranges={edits.ranges}
           findGauge={country.find}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { titleOf } from '../../../rules/favorites/list.js';
 import { displayName, fullName } from '../../../rules/gauges/names/index.js';
 import { formatRange } from '../../../rules/gauges/range.js';
+import { Bell } from '../notifications/Bell.js';
 import { Button } from '../ui/Button.js';
 import { CardRow } from '../ui/CardRow.js';
 import { IconButton } from '../ui/IconButton.js';
@@ -20,7 +21,7 @@ const styles = StyleSheet.create({
   undo: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: MARGIN, paddingVertical: 8 },
 });
 
-function EditRow({ favorite, index, count, edits, units, onEdit }) {
+function EditRow({ favorite, index, count, edits, bells, units, onEdit }) {
   const name = favorite.nickname ?? fullName(favorite.name);
   const place = favorite.nickname ? fullName(favorite.name) : displayName(favorite.name).place;
   const range = edits.ranges[favorite.siteId];
@@ -57,8 +58,11 @@ function EditRow({ favorite, index, count, edits, units, onEdit }) {
           {rangeWords}
         </Text>
       </Touchable>
-      {mover('up', index - 1)}
-      {mover('down', index + 1)}
+      {bells && <Bell state={bells.stateOf(favorite.siteId)} onPress={() => bells.open(favorite.siteId)} />}
+      <View>
+        {mover('up', index - 1)}
+        {mover('down', index + 1)}
+      </View>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { formatRange } from '../../../rules/gauges/range.js';
 import { Sparkline } from '../chart/Sparkline.js';
 import { GaugeRow } from '../gauges/GaugeRow.js';
 import { JudgmentLine } from '../gauges/JudgmentLine.js';
+import { BELL_WORDS, BellMark } from '../notifications/Bell.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
@@ -51,7 +52,7 @@ function PlainRow({ favorite, figure, words, onPress, children }) {
 }
 
 /** One of `favoriteRows`. On a day ahead it shows the forecast's figures, and never today's. */
-export function FavoriteRow({ row, whyNoGauge, units, now, onPress, ...gaugeRowProps }) {
+export function FavoriteRow({ row, whyNoGauge, units, now, bells, onPress }) {
   const { favorite, gauge, judgment, daylight, fact } = row;
   if (!gauge) {
     const words = WHY_NO_GAUGE[whyNoGauge(favorite)];
@@ -74,9 +75,11 @@ export function FavoriteRow({ row, whyNoGauge, units, now, onPress, ...gaugeRowP
       </PlainRow>
     );
   }
+  const bell = bells?.stateOf(favorite.siteId) ?? 'off';
   return (
     <GaugeRow
-      {...gaugeRowProps}
+      badge={<BellMark state={bell} />}
+      badgeLabel={bell !== 'off' && BELL_WORDS[bell]}
       gauge={gauge}
       judgment={judgment}
       title={favorite.nickname}

@@ -4,6 +4,7 @@ import { displayName } from '../../../rules/gauges/names/index.js';
 import { LONGEST_NICKNAME } from '../../../rules/preferences.js';
 import { RangeFields } from '../detail/RangeSheet.js';
 import { useRangeForm } from '../detail/useRangeForm.js';
+import { Bell } from '../notifications/Bell.js';
 import { Button } from '../ui/Button.js';
 import { confirmSheet } from '../ui/Confirm.js';
 import { Notice } from '../ui/Notice.js';
@@ -29,7 +30,7 @@ const styles = StyleSheet.create({
  * The range and nickname of each of `favorites` in turn. A range left blank is none.
  * `onSave(favorite, {nickname, range})` resolves with whether it was saved.
  */
-export function FavoriteSheet({ favorites, ranges, findGauge, units, onSave, onClose }) {
+export function FavoriteSheet({ favorites, ranges, findGauge, bells, units, onSave, onClose }) {
   const [step, setStep] = useState(0);
   const favorite = favorites[step];
   const gauge = findGauge(favorite.siteId) ?? NO_READINGS;
@@ -70,6 +71,12 @@ export function FavoriteSheet({ favorites, ranges, findGauge, units, onSave, onC
     setStep(step + 1);
   }
 
+  async function saveAndOpenBell() {
+    if (!(await save())) return;
+    onClose();
+    bells.open(favorite.siteId);
+  }
+
   if (leaving) {
     return (
       <ModalSheet {...confirmSheet({ ...DISCARD, onConfirm: onClose, onCancel: () => setLeaving(false) })} />
@@ -80,6 +87,9 @@ export function FavoriteSheet({ favorites, ranges, findGauge, units, onSave, onC
     <>
       {saveFailed && <Notice message="Your changes couldn’t be saved." />}
       <View style={styles.buttons}>
+        {bells && !isOneOfSeveral && (
+          <Bell state={bells.stateOf(favorite.siteId)} onPress={saveAndOpenBell} />
+        )}
         <Button
           title={isLast ? 'Save' : isChanged ? 'Save and next' : 'Skip'}
           variant={isLast || isChanged ? 'primary' : 'soft'}

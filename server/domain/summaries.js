@@ -1,0 +1,84 @@
+// All that the rows of Favorites need, for many gauges in one answer.
+import { RECENT_SPAN } from '../../rules/favorites/summaries.js';
+import { toWireGauge } from '../../rules/gauges/schemas.js';
+import { MAIN_PARAMS, perParam } from '../../rules/parameters.js';
+import { seenAt } from '../../rules/reports/delay.js';
+import { DAY, floorTo, HOUR, MINUTE, QUARTER_HOUR, toIso } from '../../rules/time.js';
+import { FeedError, Problem } from '../lib/errors.js';
+
+/** The highest value in the hour up to each slot, so that no crest is missed. The latest reading ends the line. */
+function hourlyHighs(readings, start) {
+  const end = (readings.at(-1)?.t ?? start) - QUARTER_HOUR;
+  const highs = new Array(Math.max(Math.floor((end - start) / HOUR) + 1, 0)).fill(null);
+  for (const { t, value } of readings) {
+    const slot = Math.ceil((t - start) / HOUR);
+    if (value !== null && slot >= 0 && slot < highs.length)
+      highs[slot] = Math.max(highs[slot] ?? value, value);
+  }
+  return highs;
+}
+
+function latestTemperature(readings) {
+  const latest = readings.findLast(({ value }) => value !== null);
+  return latest ? { t: toIso(latest.t), value: latest.value } : null;
+}
+
+// A row names an alert, and its text can be kilobytes.
+const withoutText = (check) =>
+  check && {
+    ...check,
+    alerts: check.alerts.map((alert) => ({ ...alert, headline: null, description: null, instruction: null })),
+  };
+
+function briefOutlook({ rain, lastAlerts, ...outlook }) {
+  const totals = rain && { last24hMm: rain.last24hMm, next48hMm: rain.next48hMm, at: rain.at };
+  return { ...outlook, rain: totals, lastAlerts: withoutText(lastAlerts) };
+}
+
+export function createSummaries({ gauges, charts, outlook, alerts, reports, settings: { notice }, now }) {
+  async function isWhole(siteId, caller) {
+    try {
+      return await charts.ensure(siteId, { days: RECENT_SPAN / DAY }, caller);
+    } catch (error) {
+      if (error instanceof Problem || error instanceof FeedError) return false;
+      throw error;
+    }
+  }
+
+  /** It never waits for an outside service: what is missing is marked so, and fetched for the next request. */
+  async function read(siteIds, asker) {
+    const caller = { ...asker, background: true };
+    const { bySiteId, fetchedAt } = await gauges.snapshot();
+    const liveIds = siteIds.filter((siteId) => bySiteId.has(siteId));
+    const forEach = (find) => Promise.all(liveIds.map(find));
+    const start = floorTo(now() - RECENT_SPAN, HOUR) + HOUR;
+
+    const [wholes, outlooks, checks, clarityReports] = await Promise.all([
+      forEach((siteId) => isWhole(siteId, caller)),
+      forEach((siteId) => outlook.read(siteId, caller)),
+      forEach((siteId) => alerts.answerAt(bySiteId.get(siteId))),
+      reports.latestClarity(liveIds),
+    ]);
+    const params = [...MAIN_PARAMS, 'temperature'];
+    const readingsById = await gauges.readingsOf(liveIds, { from: start - HOUR, params });
+
+    const summaries = liveIds.map((siteId, index) => {
+      const readings = readingsById.get(siteId) ?? perParam(() => []);
+      const highs = perParam((param) => hourlyHighs(readings[param], start), MAIN_PARAMS);
+      const report = clarityReports.find((each) => each.siteId === siteId);
+      return {
+        siteId,
+        gauge: toWireGauge({ ...bySiteId.get(siteId), siteId }),
+        recent: { start: toIso(start), stepMinutes: HOUR / MINUTE, ...highs, partial: !wholes[index] },
+        temperature: latestTemperature(readings.temperature),
+        clarity: report ? { t: toIso(seenAt(report)), word: report.clarity, reportId: report.id } : null,
+        outlook: briefOutlook(outlooks[index]),
+        alerts: withoutText(checks[index].alerts),
+      };
+    });
+    const unknown = siteIds.filter((siteId) => !bySiteId.has(siteId));
+    return { fetchedAt: toIso(fetchedAt), notice, summaries, unknown };
+  }
+
+  return { read };
+}
