@@ -1,5 +1,6 @@
 // Stands in for the native halves that jest-expo leaves out. The libraries' JavaScript stays real.
 import { NativeModules, Platform } from 'react-native';
+import 'react-native-gesture-handler/jestSetup.js';
 
 // Babel writes this into what it compiles. The router, which needs no compiling, reads it here.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
