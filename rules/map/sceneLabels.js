@@ -12,16 +12,19 @@ const NAMES_FROM_ZOOM = 11;
 // Far out, a wide flood's labels would bury the map. Its marks still say where it is.
 const FAR_FLOOD_LABELS = 5;
 
+const CENTERED_WITHIN_DP = 12;
 const RANK = { height: 0, flow: 2, flooding: 4, found: 6, nearest: 7 };
 
-function priorityOf({ gauge, marker }, { nearestId, foundId, favoriteIds }) {
+function priorityOf({ gauge, marker, x, y }, { view, nearestId, foundId, favoriteIds }) {
   if (gauge.siteId === nearestId) return { rank: RANK.nearest, featured: true, required: true };
   if (gauge.siteId === foundId) return { rank: RANK.found, featured: true, required: true };
-  // A favorite goes first among its kind.
-  const isFavorite = favoriteIds.has(gauge.siteId);
-  if (isFloodMarker(marker)) return { rank: RANK.flooding + isFavorite, featured: true, required: false };
+  // A favorite goes first among its kind, and so does a gauge that the map is centered on.
+  const isWatched =
+    favoriteIds.has(gauge.siteId) ||
+    Math.hypot(x - view.width / 2, y - view.height / 2) <= CENTERED_WITHIN_DP;
+  if (isFloodMarker(marker)) return { rank: RANK.flooding + isWatched, featured: true, required: false };
   const rank = gauge.latestCfs === null ? RANK.height : RANK.flow;
-  return { rank: rank + isFavorite, featured: isFavorite, required: false };
+  return { rank: rank + isWatched, featured: isWatched, required: false };
 }
 
 /** Below zoom 9: the gauge nearest the user, and the worst floods on the largest rivers. */
