@@ -4,8 +4,8 @@ import { PARAM_WORDS } from './content.js';
 import { extremesOf, splitAtGaps } from './readings.js';
 
 /** A chart in words, for a screen reader. */
-export function summarizeChart({ param, days, now, readings, forecast }, units) {
-  const say = ({ t, value }) => `${formatMeasure(param, value, units)} at ${formatMoment(t, now)}`;
+export function summarizeChart({ param, days, now, readings, forecast }, units, zone) {
+  const say = ({ t, value }) => `${formatMeasure(param, value, units)} at ${formatMoment(t, now, zone)}`;
   const { lowest, highest } = extremesOf(readings);
   const gaps = splitAtGaps(readings).length - 1;
   const sentences = [

@@ -4,6 +4,7 @@ import { createForecasts } from './forecasts/index.js';
 import { createCharts } from './charts/index.js';
 import { createGauges } from './gauges/index.js';
 import { createHealth } from './health.js';
+import { createHistory } from './history/index.js';
 import { createNetworks } from './networks/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createOutlook } from './outlook/index.js';
@@ -32,6 +33,17 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
   const forecasts = createForecasts({ ...outside, pool, lookups, now, responseCache, gauges, noaa });
   const upstream = createUpstream({ ...outside, lookups, now, gauges });
   const outlook = createOutlook({ now, gauges, alerts, forecasts, weather, upstream });
+  const history = createHistory({
+    pool,
+    now,
+    logger,
+    signal,
+    settings,
+    responseCache,
+    networks,
+    gauges,
+    forecasts,
+  });
   const notifications = createNotifications({
     ...outside,
     pool,
@@ -60,6 +72,7 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
     forecasts,
     upstream,
     outlook,
+    history,
     notifications,
     health,
     now,

@@ -8,5 +8,6 @@ export const allJobs = ({ domain, settings }) => [
   ...readingsJobs(domain, settings),
   ...outlookJobs(domain, settings),
   ...notificationJobs(domain),
+  { name: 'dailyRecords', everyMs: HOUR, after: 'usgsLatest', optional: true, run: domain.history.upkeep },
   { name: 'purgeReports', everyMs: HOUR, purges: true, run: domain.reports.purge },
 ];

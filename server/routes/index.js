@@ -4,6 +4,7 @@ import { appLinksRoutes } from './appLinks.js';
 import { handleErrors, unknownRoute } from './errors.js';
 import { gaugesRoutes } from './gauges.js';
 import { healthRoutes } from './health.js';
+import { historyRoutes } from './history.js';
 import { createLimits } from './limits.js';
 import { outlookRoutes } from './outlook.js';
 import { playbackRoutes } from './playback.js';
@@ -20,6 +21,7 @@ const AREAS = [
   playbackRoutes,
   reportsRoutes,
   outlookRoutes,
+  historyRoutes,
   weatherRoutes,
   healthRoutes,
   subscriptionsRoutes,

@@ -36,6 +36,8 @@ import { createUsgs } from './usgs.js';
  * @property {(siteId) => object} [idsOf] What a gauge gains from having one of its sites, as itself or as a twin.
  * @property {{sitesPerRequest: number, fetch: Function}} [normals] `fetch(siteIds, span)` gives a Map from a site id
  *   to `{'MM-DD': {p25, p50, p75}}`.
+ * @property {{perRequest: {sites, days}, describe: Function, dailyMeans: Function}} [records] Its daily means and
+ *   annual peaks, in the shapes of feeds/usgs/records.js.
  */
 
 // Of twins, the one whose network comes first is shown.

@@ -3,6 +3,7 @@ import { HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
 import { fetchCatalog } from '../../feeds/usgs/catalog.js';
 import { USGS } from '../../feeds/usgs/ids.js';
 import { fetchLatest, fetchReadings, IDS_PER_REQUEST } from '../../feeds/usgs/readings.js';
+import { describeRecords, fetchDailyMeans } from '../../feeds/usgs/records.js';
 import { fetchNormals, SITES_PER_REQUEST } from '../../feeds/usgs/statistics.js';
 
 // Each kind of request stops once its share of the hour's quota is spent, by anyone.
@@ -21,6 +22,7 @@ const WITHOUT_KEY = {
 const STATISTICS_LIMIT = 4000;
 // At 130 readings a day, this fits one page of 50,000.
 const SERIES_DAYS_PER_REQUEST = 320;
+const RECORDS_PER_REQUEST = { sites: 100, days: 48_000 };
 
 export function createUsgs({ settings, feedClient, budget }) {
   const connect = (service, limit, share) => ({
@@ -57,6 +59,12 @@ export function createUsgs({ settings, feedClient, budget }) {
     keptWhole: true,
     allowance: connections.view.allowance,
     idsOf: (siteId) => ({ usgsId: siteId }),
+    records: {
+      perRequest: RECORDS_PER_REQUEST,
+      describe: (sites, priority) => describeRecords(connections[priority], sites),
+      dailyMeans: (seriesIds, fromDay, priority) =>
+        fetchDailyMeans(connections[priority], seriesIds, fromDay),
+    },
     normals: {
       sitesPerRequest: SITES_PER_REQUEST,
       fetch: (siteIds, span) => fetchNormals(statistics, siteIds, span),

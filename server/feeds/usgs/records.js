@@ -120,9 +120,9 @@ export async function describeRecords(connection, sites) {
   });
 }
 
-/** A Map from each series id to its `[{day, value, approved}]`, from `fromDay` or, with null, from the first. */
+/** A Map from each series id to its `[{day, value, approved}]`, from `fromDay` on. */
 export async function fetchDailyMeans(connection, seriesIds, fromDay) {
-  const query = { ...DAILY_MEAN_FLOW, ...(fromDay !== null && { time: `${dateOf(fromDay)}T00:00:00Z/..` }) };
+  const query = { ...DAILY_MEAN_FLOW, time: `${dateOf(fromDay)}T00:00:00Z/..` };
   const rows = await readAll(connection, 'daily', {
     idField: 'time_series_id',
     ids: seriesIds,

@@ -50,7 +50,7 @@ describe('recorded answers', needsShared, () => {
   async function daysOf(name) {
     const daily = recording(name);
     const id = daily.features[0].properties.time_series_id;
-    return (await fetchDailyMeans(answering({ daily }), [id], null)).get(id);
+    return (await fetchDailyMeans(answering({ daily }), [id], 0)).get(id);
   }
 
   test('an ended series of the same place follows the live one', async () => {
