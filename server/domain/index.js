@@ -13,6 +13,7 @@ import { createPlayback } from './playback.js';
 import { createReadings } from './readings/index.js';
 import { createReports } from './reports/index.js';
 import { createRivers } from './rivers/index.js';
+import { createSummaries } from './summaries.js';
 import { createWeather } from './weather/index.js';
 
 /** Builds each area from what it needs. */
@@ -53,6 +54,7 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
     alerts,
     forecasts,
   });
+  const summaries = createSummaries({ gauges, charts, outlook, alerts, reports, settings, now });
   const health = createHealth({ notifications, pool, gauges });
 
   noaa.onList(forecasts.takeInList);
@@ -74,6 +76,7 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
     outlook,
     history,
     notifications,
+    summaries,
     health,
     now,
   };
