@@ -59,6 +59,9 @@ const environmentSchema = z.object({
     'https://water.noaa.gov/resources/downloads/reports/nwps_all_gauges_report.csv',
   ),
   NWS_URL: address('https://api.weather.gov'),
+  CODWR_URL: address('https://dwr.state.co.us/Rest/GET/api/v2'),
+  CODWR_API_KEY: headerText().optional(),
+  USACE_URL: address('https://water.usace.army.mil/cda/reporting'),
   PUSH_URL: address('https://exp.host/--/api/v2/push'),
   EXPO_ACCESS_TOKEN: headerText().optional(),
   APPLE_APP_ID: z

@@ -1,6 +1,8 @@
 /** In this order everywhere: playback sends a class as its index. */
 export const FLOW_CLASSES = ['veryLow', 'low', 'normal', 'high', 'veryHigh', 'unknown'];
 
+export const YEARS_FOR_A_MEDIAN = 5;
+
 /** Flow over the day's median, or null. A usually dry creek (median 0) is compared with 1 cfs. */
 export function flowRatio(cfs, medianCfs) {
   if (cfs === null || medianCfs === null || cfs < 0 || medianCfs < 0) return null;

@@ -8,7 +8,7 @@ export const YEARS_FOR_A_BAND = 10;
 const DAYS_FOR_A_MONTH = 28;
 
 /** By rank over n + 1, as USGS works out its percentiles. */
-function percentile(sorted, share) {
+export function percentile(sorted, share) {
   const rank = Math.min(Math.max(share * (sorted.length + 1) - 1, 0), sorted.length - 1);
   const below = Math.floor(rank);
   return sorted[below] + (rank - below) * (sorted[Math.ceil(rank)] - sorted[below]);

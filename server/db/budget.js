@@ -44,6 +44,11 @@ export const createBudgetStore = (pool) => ({
       return 0;
     }),
 
+  async record(service, { at, count }) {
+    const sql = 'INSERT INTO budget_requests (service, sent_at) SELECT $1, $2 FROM generate_series(1, $3)';
+    await pool.query(sql, [service, new Date(at), count]);
+  },
+
   async countSince(service, since) {
     const sql = 'SELECT count(*)::int FROM budget_requests WHERE service = $1 AND sent_at > $2';
     return (await pool.query(sql, [service, new Date(since)])).rows[0].count;

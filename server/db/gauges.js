@@ -49,11 +49,12 @@ export async function readSites(db, source) {
   return (await db.query(`SELECT ${SITE} FROM gauges WHERE source = $1 ORDER BY site_id`, [source])).rows;
 }
 
-/** The sites of these networks that are live gauges or twins of one, with that gauge's `gaugeId` and `hasFlow`. */
+/** The sites of these networks that are live gauges or twins of one, with that gauge's id, source and `hasFlow`. */
 export async function readShownSites(db, sources) {
   const { rows } = await db.query(
-    `SELECT ${PLACE}, ${ALIASES}, gauge.id AS "gaugeId", gauge.has_flow AS "hasFlow" FROM gauges, LATERAL (
-       SELECT site_id AS id, bool_or(param = 'flow') AS has_flow FROM series
+    `SELECT ${PLACE}, ${ALIASES}, gauge.id AS "gaugeId", gauge.network AS "gaugeSource", gauge.has_flow AS "hasFlow"
+     FROM gauges, LATERAL (
+       SELECT site_id AS id, min(source) AS network, bool_or(param = 'flow') AS has_flow FROM series
        WHERE site_id = coalesce(twin_of, gauges.site_id) AND source = ANY($1) AND param = ANY($2) GROUP BY site_id
      ) AS gauge
      WHERE source = ANY($1)`,

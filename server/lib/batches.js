@@ -4,6 +4,17 @@ import pMap from 'p-map';
 export const inBatches = (items, size) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));
 
+/** A Map from each `keyOf(item)` to its items, in order. Node 20 has no Map.groupBy. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
 /** Runs `work` on each item. A failure starts no more, and is thrown once those in progress have ended. */
 export async function forEachLimited(items, concurrency, work) {
   const failures = [];

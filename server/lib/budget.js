@@ -41,6 +41,10 @@ export function createBudget({ store, now }) {
         throwIfRefused();
         await inTurn(() => reserve(now()));
       },
+
+      /** Counts more against the quota, for one that is measured by what an answer turned out to hold. */
+      spend: (count) => store.record(service, { at: now(), count }),
+
       pause: (ms) => store.pause(service, { at: now(), ms: ms ?? pauseMs }),
 
       /** How much of the whole quota is spent, from 0 to 1, in its fullest window. */

@@ -1,5 +1,7 @@
 import express from 'express';
 import { listen } from '../listen.js';
+import { COLORADO_PATH, coloradoService } from './colorado.js';
+import { CORPS_PATH, corpsService } from './corps.js';
 import { fabricService } from './fabric.js';
 import { nldiService } from './nldi.js';
 import { createNoaaGauges } from './nwps/gauges.js';
@@ -46,6 +48,8 @@ export async function startFeeds({ world: ownWorld, now = Date.now, port = 0 }) 
     weather: weatherService({ world, now }),
     nwps: nwpsService({ noaaGauges, now }),
     nws: nwsService({ alerts, now }),
+    colorado: coloradoService({ world, now }),
+    corps: corpsService({ world, now }),
   };
 
   const requests = [];
@@ -88,6 +92,8 @@ export async function startFeeds({ world: ownWorld, now = Date.now, port = 0 }) 
       NWPS_URL: `${url}/nwps/v1`,
       NWPS_GAUGES_CSV_URL: `${url}/resources/downloads/reports/nwps_all_gauges_report.csv`,
       NWS_URL: url,
+      CODWR_URL: url + COLORADO_PATH,
+      USACE_URL: url + CORPS_PATH,
       PUSH_URL: url + PUSH_PATH,
       EXPO_ACCESS_TOKEN: ACCESS_TOKEN,
     },

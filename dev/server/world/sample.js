@@ -35,12 +35,24 @@ export function createSampleWorld({ seed = 1, gaugeCount = 15000, now = Date.now
   const storms = createStorms(seed);
   const hydrographs = createHydrographs({ seed, storms, potomacCell, now });
   const recordOf = createRecords({ seed, hydrographs, now });
-  const { usgs, noaaOnly } = placeGauges({ seed, gaugeCount, isSmall, cells, potomacCell, channels, names });
-  const gauges = new Map([...usgs, ...noaaOnly].map((gauge) => [gauge.site.siteId, gauge]));
+  const { usgs, noaaOnly, colorado, dams } = placeGauges({
+    seed,
+    gaugeCount,
+    isSmall,
+    cells,
+    potomacCell,
+    channels,
+    names,
+  });
+  const gauges = new Map(
+    [...usgs, ...noaaOnly, ...colorado, ...dams].map((gauge) => [gauge.site.siteId, gauge]),
+  );
 
   return {
     sites: usgs.map(({ site }) => site),
     noaaOnlySites: noaaOnly.map(({ site }) => site),
+    coloradoSites: colorado.map(({ site }) => site),
+    damSites: dams.map(({ site }) => site),
     /** In a small world, a site for each kind in `ONE_OF_EACH`. */
     examples: Object.fromEntries(usgs.filter(({ script }) => script).map(({ kind, site }) => [kind, site])),
     site: (siteId) => gauges.get(siteId)?.site ?? null,

@@ -14,8 +14,9 @@ const IN_A_RIVER = new Map(Object.entries({ CR: 'CREEK', ST: 'SAINT', US: 'US', 
 /** Words and numbers in capitals without accents, and the marks that end a river or a line. */
 export const plainTokens = (text) =>
   text
+    .replace(/[`‘’ʻʼʽ´‛]/g, '')
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f`‘’ʻ]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .toUpperCase()
     .replaceAll('U.S', 'US')
     .replace(LOCK_AND_DAM, 'LOCK AND DAM ')

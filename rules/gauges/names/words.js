@@ -5,7 +5,7 @@ export const LOCK_AND_DAM = /\bL ?[&/] ?D(?![A-Z])\.?/gi;
 
 /** Applied in order, so that every name is spaced and punctuated the same way. */
 const TIDYING = [
-  [/[`’]/g, "'"],
+  [/[`‘’ʼʽ´‛]/g, "'"],
   [/@/g, ' at '],
   [/\bU\. ?S\b\.?/gi, 'US '],
   [/\b([NS])\.([EW])\./g, '$1$2 '],

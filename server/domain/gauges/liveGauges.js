@@ -39,11 +39,12 @@ function withTwins(sites) {
   );
 }
 
-/** A gauge that has only a stage borrows a twin's flow, one with a median if it can. */
-function flowSiteOf([site, ...twins]) {
-  if (site.series.flow) return site;
-  const lenders = twins.filter((twin) => twin.series.flow);
-  return lenders.find((twin) => Object.values(twin.medians).some(Number.isFinite)) ?? lenders[0] ?? site;
+/** A gauge shows a twin's flow where it has none, or where only the twin's has a median. */
+function flowSiteOf(group) {
+  const withFlow = group.filter((site) => site.series.flow);
+  return (
+    withFlow.find((site) => Object.values(site.medians).some(Number.isFinite)) ?? withFlow[0] ?? group[0]
+  );
 }
 
 function seriesAt({ siteId, source, series }, param) {

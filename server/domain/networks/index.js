@@ -1,4 +1,6 @@
 // The agencies that publish gauges. Each is one module of one shape, and all else works from this list.
+import { createColorado } from './colorado.js';
+import { createCorps } from './corps.js';
 import { createNoaa } from './noaa.js';
 import { createUsgs } from './usgs.js';
 
@@ -24,7 +26,7 @@ import { createUsgs } from './usgs.js';
  * @property {string} name Its gauges' `source`.
  * @property {() => Promise<Site[]>} catalog
  * @property {number} latestEveryMs
- * @property {(sites: Site[]) => Promise<{latestById: Map, failure?: Error}>} latest The newest Reading of each
+ * @property {(readCatalog) => Promise<{latestById: Map, failure?: Error}>} latest The newest Reading of each
  *   series, or null for one that is listed with none. With a `failure`, it is only a part of them.
  * @property {(series, span, priority) => Promise<Map>} readings Each series' Readings in the span, by its id.
  *   The priority is 'sweep', 'view', 'week' or 'fill'.
@@ -41,7 +43,7 @@ import { createUsgs } from './usgs.js';
  */
 
 // Of twins, the one whose network comes first is shown.
-const NETWORKS = [createUsgs, createNoaa];
+const NETWORKS = [createUsgs, createNoaa, createColorado, createCorps];
 
 export function createNetworks({ settings, feedClient, budget, now }) {
   const all = NETWORKS.map((create) => create({ settings, feedClient, budget, now }));
@@ -56,6 +58,7 @@ export function createNetworks({ settings, feedClient, budget, now }) {
     /** The network of a gauge, site or series. */
     of,
 
+    after: (network) => all.slice(all.indexOf(network) + 1),
     namesBefore: (network) => all.slice(0, all.indexOf(network)).map(({ name }) => name),
 
     /** `{usgsId, lid}` for the gauge that these sites make up. The first site to have each gives it. */

@@ -59,7 +59,8 @@ export function createNoaa({ settings, feedClient, budget, now }) {
   }
 
   /** One region at a time, which is all that NOAA can take. One that fails costs only its own gauges. */
-  async function latest(sites) {
+  async function latest(readCatalog) {
+    const sites = await readCatalog();
     const failures = [];
     for (const region of toRegions(sites)) await readRegion(region).catch((error) => failures.push(error));
     const latestById = new Map([...answered.values()].flatMap((region) => region.latest));

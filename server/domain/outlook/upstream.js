@@ -5,7 +5,7 @@ import { isWorthWatching } from '../../../rules/outlook/upstream.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 import { createNldi, NLDI } from '../../feeds/nldi.js';
 import { createReadThrough } from '../../lib/readThrough.js';
-import { isOnSameRiver } from '../networks/twins.js';
+import { isOnSameRiver } from '../networks/siteNames.js';
 
 export const FILL_UPSTREAM_EVERY = 5 * MINUTE;
 

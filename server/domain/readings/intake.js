@@ -5,6 +5,7 @@ import { DAY } from '../../../rules/time.js';
 import { markChanged, withNetworkLock } from '../../db/networks.js';
 import { dayOf, haveSameQualifiers, readReadings, saveDays } from '../../db/readings.js';
 import { readSeriesOfSites, saveSeries } from '../../db/series.js';
+import { groupBy } from '../../lib/batches.js';
 import { refuseShortAnswer } from '../../lib/errors.js';
 import { withLatest, withSpan } from './merge.js';
 import { lastPossibleAt, LONGEST_USUAL_GAP } from './spans.js';
@@ -15,15 +16,7 @@ export const isSameReading = (a, b) =>
   a.provisional === b.provisional &&
   haveSameQualifiers(a.qualifiers, b.qualifiers);
 
-function byDay(readings) {
-  const days = new Map();
-  for (const reading of readings) {
-    const day = dayOf(reading.t);
-    if (days.has(day)) days.get(day).push(reading);
-    else days.set(day, [reading]);
-  }
-  return days;
-}
+const byDay = (readings) => groupBy(readings, ({ t }) => dayOf(t));
 
 function changedDays(key, stored, merged) {
   const [before, after] = [byDay(stored), byDay(merged)];
@@ -96,7 +89,7 @@ export function createIntake({ pool, responseCache, logger }) {
     const merge = ({ series, stored, fetched }) =>
       span
         ? withSpan(series, stored, { readings: fetched, span, fetchedAt, keptWhole })
-        : withLatest(series, stored, { reading: fetched[0], fetchedAt, keptWhole, unbroken });
+        : withLatest(series, stored, { reading: fetched[0], fetchedAt, network, unbroken });
 
     const siteIds = await write(network, async (db) => {
       const entries = await readEntries(db, wanted, { readingsById, span, fetchedAt });

@@ -1,5 +1,6 @@
 // A network's latest values decide which of its series are live, and which of its sites are shown.
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { chooseSeries, SILENT_AFTER } from '../../../rules/gauges/readings.js';
 import { isAbsent } from '../../../rules/gauges/qualifiers.js';
 import { MAIN_PARAMS, PARAMETERS, PARAMS } from '../../../rules/parameters.js';
@@ -67,10 +68,11 @@ async function withLiveSeries(sites, stored, latestById, now) {
   return sites;
 }
 
-/** A twin keeps only its flow, and only to lend it to a gauge that has none. */
-function seriesToKeep(site, twin) {
+/** A twin keeps only its flow, and only to lend it to a gauge that has none, or none with a median. */
+function seriesToKeep(site, twin, networks) {
   if (!twin) return site.isLive ? site.series : [];
-  return twin.hasFlow ? [] : site.series.filter(({ param }) => param === 'flow');
+  const bringsMedian = networks.of(site).normals && !networks.of({ source: twin.gaugeSource }).normals;
+  return twin.hasFlow && !bringsMedian ? [] : site.series.filter(({ param }) => param === 'flow');
 }
 
 /** The changes to store. The id of a gauge that has fallen silent leads on to the twin that takes its place. */
@@ -91,15 +93,15 @@ function twinChanges(sites, twins, shown) {
   return [...changes.values()];
 }
 
-/** Stores a network's latest values, and gives `{fetchedAt, failure}`. `previousAt` is the time of the last ones. */
-export async function storeLatest({ pool, intake, networks, now }, network, previousAt) {
-  const fetchedAt = now();
-  const catalog = await readSites(pool, network.name);
-  const { latestById, failure = null } = await network.latest(catalog);
-  if (failure && latestById.size === 0) throw failure;
-  const stored = await readListed(pool, network.name);
-  if (!failure) refuseShortLatest(network, stored, latestById, fetchedAt);
-
+/**
+ * Stores an answer of `network.latest(catalog)`, and gives how many series that began.
+ * With an empty `latestById` it only matches the network's twins anew.
+ */
+async function store(
+  { pool, intake, networks },
+  network,
+  { catalog, stored, latestById, fetchedAt, unbroken },
+) {
   const sites = await withLiveSeries(catalog, stored, latestById, fetchedAt);
   if (network === networks.first) {
     refuseShortAnswer(network.name, 'live gauges', {
@@ -109,7 +111,7 @@ export async function storeLatest({ pool, intake, networks, now }, network, prev
   }
   const shown = await readShownSites(pool, networks.namesBefore(network));
   const twins = network === networks.first ? new Map() : await matchTwins(sites, shown);
-  const kept = sites.flatMap((site) => seriesToKeep(site, twins.get(site.siteId)));
+  const kept = sites.flatMap((site) => seriesToKeep(site, twins.get(site.siteId), networks));
 
   const keptKeys = new Set(kept.map((series) => series.stored?.key));
   await intake.write(network, async (db) => {
@@ -130,11 +132,41 @@ export async function storeLatest({ pool, intake, networks, now }, network, prev
     seriesId,
     latestAt: t > lastPossibleAt(fetchedAt) ? fetchedAt - TAIL : t,
   });
-  const unbroken = isFresh(previousAt, OUTAGE_AFTER, fetchedAt);
   await forEachLimited(inBatches(kept.filter(hasNews), PER_BATCH), 2, async (batch) => {
     await startSeries(pool, network.name, batch.filter((series) => !series.stored).map(toStart), fetchedAt);
     const readingsById = new Map(batch.map(({ seriesId, latest }) => [seriesId, latest ? [latest] : []]));
     await intake.takeIn(network, batch, { readingsById, fetchedAt, unbroken });
   });
-  return { fetchedAt, failure };
+  return kept.filter((series) => !series.stored).length;
+}
+
+/** Gives `storeLatest(network, previousAt)`, which gives `{fetchedAt, failure}`. `previousAt` is the last fetch's time. */
+export function createLatestStore({ pool, intake, networks, now }) {
+  // Twins are matched against what the other networks have stored, which must hold still meanwhile.
+  const inTurn = pLimit(1);
+
+  async function storeAnswer(network, answer, check = () => {}) {
+    const [catalog, stored] = await Promise.all([
+      readSites(pool, network.name),
+      readListed(pool, network.name),
+    ]);
+    check(stored);
+    return store({ pool, intake, networks }, network, { ...answer, catalog, stored });
+  }
+
+  return async function storeLatest(network, previousAt) {
+    const fetchedAt = now();
+    const { latestById, failure = null } = await network.latest(() => readSites(pool, network.name));
+    if (failure && latestById.size === 0) throw failure;
+    const answer = { latestById, fetchedAt, unbroken: isFresh(previousAt, OUTAGE_AFTER, fetchedAt) };
+    const check = (stored) => failure || refuseShortLatest(network, stored, latestById, fetchedAt);
+
+    await inTurn(async () => {
+      if ((await storeAnswer(network, answer, check)) === 0) return;
+      // A gauge that is new, or back, may be the twin of one that a later network shows.
+      for (const later of networks.after(network))
+        await storeAnswer(later, { latestById: new Map(), fetchedAt });
+    });
+    return { fetchedAt, failure };
+  };
 }

@@ -28,7 +28,8 @@ const isJump = ({ param }, before, reading) =>
  * Takes in the network's latest value, which is undefined where it gave none, or one from the future.
  * `unbroken` says that we have missed none of its latest values since the last.
  */
-export function withLatest(series, stored, { reading, fetchedAt, keptWhole, unbroken }) {
+export function withLatest(series, stored, { reading, fetchedAt, network, unbroken }) {
+  const { keptWhole, perRequest } = network;
   if (!reading) return { series: { ...series, listed: null, sweptAt: null }, readings: stored };
 
   const { t, value, qualifiers, provisional } = reading;
@@ -39,7 +40,8 @@ export function withLatest(series, stored, { reading, fetchedAt, keptWhole, unbr
   const isSurprise = !same && (!before || isJump(series, before, reading));
   // Where there are no sweeps, an unbroken run of latest values is as whole as a series is kept.
   const carriesOn = !keptWhole && (unbroken || before) && series.wholeTo >= series.latestAt;
-  const needsSweep = keptWhole ? wentBack || isSurprise : !same && !before && !unbroken;
+  const isGapWorthReading = !same && !before && !(unbroken && perRequest.givesAll);
+  const needsSweep = keptWhole ? wentBack || isSurprise : isGapWorthReading;
   return {
     readings: overlay(stored, [reading]),
     series: {

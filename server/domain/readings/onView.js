@@ -46,7 +46,7 @@ export function createOnView({ pool, intake, loader, settings, logger, now, sign
     const [request] = loader.planWhole(
       network,
       [...own, ...neighbors.filter(loader.isIdle)],
-      { since },
+      { since, sinceChecked: !network.keptWhole },
       limits,
     );
 

@@ -28,14 +28,23 @@ export const isWhole = (series, since) => !series.doubted && series.wholeFrom <=
 
 export const tailAt = (now) => ({ from: now - TAIL, to: now });
 
-/** The one span that makes a series whole from `since`, and checks it if that was not done within `checkWithinMs`. */
-export function spanToRead(series, { since = Infinity, checkWithinMs = CHECK_WITHIN }, now) {
+/**
+ * The one span that makes a series whole from `since`, and checks it if that was not done within `checkWithinMs`.
+ * With `sinceChecked` it also takes in what has come only as latest values, since the last check.
+ */
+export function spanToRead(
+  series,
+  { since = Infinity, checkWithinMs = CHECK_WITHIN, sinceChecked = false },
+  now,
+) {
   const { wholeFrom, wholeTo, latestAt, doubted, checkedAt } = series;
   const lacksPast = wholeFrom > since;
   const isChecked = isFresh(checkedAt, checkWithinMs, now);
-  const lacksOnlyPast = lacksPast && isChecked && !doubted && !hasGap(series) && now - wholeFrom > DAY;
+  const lacksOnlyPast =
+    lacksPast && isChecked && !sinceChecked && !doubted && !hasGap(series) && now - wholeFrom > DAY;
   const from = Math.min(
-    now - TAIL,
+    (now - latestAt < DAY ? Math.min(latestAt, now) : now) - TAIL,
+    sinceChecked && isChecked ? checkedAt - 2 * TAIL : Infinity,
     lacksPast ? since : Infinity,
     latestAt > wholeTo ? wholeTo - OVERLAP : Infinity,
     isChecked ? Infinity : Math.max(wholeFrom, now - RECENT),

@@ -6,7 +6,7 @@ import { HOUR, MINUTE, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 import { readFetchTimes } from '../../db/networks.js';
 import { countSeries, readSeriesToFill, readSeriesToSweep } from '../../db/series.js';
 import { fetchAndStore } from '../../lib/batches.js';
-import { storeLatest } from './latest.js';
+import { createLatestStore } from './latest.js';
 import { isOutOfQuota } from './loader.js';
 import {
   CHECK_WITHIN,
@@ -48,6 +48,7 @@ function mayBeTidal(flows = []) {
 
 export function createUpkeep({ pool, intake, loader, networks, settings, logger, now, signal }) {
   const fillsCountry = settings.fill === 'country';
+  const storeLatest = createLatestStore({ pool, intake, networks, now });
   const followUps = new Map();
 
   /** Makes the most needed requests, one at a time, and gives how many. `needs` are for `readSeriesToFill`. */
@@ -143,7 +144,7 @@ export function createUpkeep({ pool, intake, loader, networks, settings, logger,
   return {
     async refreshLatest(network) {
       const previousAt = (await readFetchTimes(pool)).get(network.name).fetchedAt;
-      const { fetchedAt, failure } = await storeLatest({ pool, intake, networks, now }, network, previousAt);
+      const { fetchedAt, failure } = await storeLatest(network, previousAt);
       const followed = network.keptWhole ? followUp(network) : Promise.resolve(true);
       const isDone = previousAt !== null && (await waitAtMost(followed, HOLD_LATEST_FOR));
       await intake.publish(network, fetchedAt);

@@ -2,7 +2,7 @@ import { fullName } from '../../../rules/gauges/names/index.js';
 import { areaOf, distanceMeters } from '../../../rules/geo.js';
 import { METERS_PER_MILE } from '../../../rules/units.js';
 import { Problem } from '../../lib/errors.js';
-import { stateAt } from './stateAt.js';
+import { stateAt } from '../stateAt.js';
 
 const MAX_MILES_FROM_GAUGE = 15;
 

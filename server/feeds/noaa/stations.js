@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import { STATE_BY_CODE } from '../../../rules/states.js';
-import { readableRows } from '../rows.js';
+import { degrees, readableRows } from '../rows.js';
 import { toUsgsNumber } from '../usgs/ids.js';
 
 const PIECE_LENGTH = 100_000;
@@ -43,9 +43,6 @@ export const lidSchema = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z0-9]{3,8}$/);
-
-// A blank would be read as 0, which is far out at sea either way.
-const degrees = (limit) => z.coerce.number().refine((value) => value !== 0 && Math.abs(value) <= limit);
 
 const cell = z.string().trim();
 

@@ -3,6 +3,8 @@ import { PARAMETERS, PARAMS, perParam } from '../../../rules/parameters.js';
 import { siteIdSchema } from '../../../rules/schemas.js';
 import { STATE_BY_FIPS } from '../../../rules/states.js';
 import { DAY } from '../../../rules/time.js';
+import { groupBy } from '../../lib/batches.js';
+import { maybe } from '../rows.js';
 import { parameterCodes, toSiteId, toUsgsNumber } from './ids.js';
 import { readItems } from './requests.js';
 import { timeZoneOf } from './timeZones.js';
@@ -17,7 +19,7 @@ const WHOLE_RIVER = /\b(total|combined)\b/i;
 // Heights under two codes are on two datums, so a gauge does not go over to the second for a passing fault.
 const RETIRED_AFTER = 365 * DAY;
 
-const maybeText = z.string().nullish().catch(null);
+const maybeText = maybe(z.string());
 
 const seriesSchema = z.object({
   id: z.string(),
@@ -93,10 +95,6 @@ export async function fetchCatalog(connection) {
     properties: Object.keys(seriesSchema.shape).join(','),
     limit: ROWS_PER_PAGE,
   };
-  const rowsBySite = new Map();
-  for (const row of await readItems(connection, 'combined-metadata', query, riverSeriesSchema)) {
-    const siteId = row.properties.monitoring_location_id;
-    rowsBySite.set(siteId, [...(rowsBySite.get(siteId) ?? []), row]);
-  }
-  return [...rowsBySite.values()].map(toSite);
+  const rows = await readItems(connection, 'combined-metadata', query, riverSeriesSchema);
+  return [...groupBy(rows, (row) => row.properties.monitoring_location_id).values()].map(toSite);
 }

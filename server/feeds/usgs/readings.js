@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { toReading } from '../../../rules/gauges/qualifiers.js';
 import { isPossible, PARAMETERS } from '../../../rules/parameters.js';
 import { toIso } from '../../../rules/time.js';
+import { groupBy } from '../../lib/batches.js';
 import { inTimeOrder } from '../rows.js';
 import { parameterCodes, toLocationId } from './ids.js';
 import { readItems, readSplitting } from './requests.js';
@@ -43,16 +44,12 @@ const readingOf = (row, param) =>
     row.approval_status !== 'Approved',
   );
 
+/** `[seriesId, readings]` for each series to which `paramOf(row)` gives a parameter. */
 function groupBySeries(rows, paramOf) {
-  const bySeries = new Map();
-  for (const { properties } of rows) {
-    const seriesId = properties.time_series_id;
-    const param = paramOf(properties);
-    if (!param) continue;
-    if (!bySeries.has(seriesId)) bySeries.set(seriesId, []);
-    bySeries.get(seriesId).push(readingOf(properties, param));
-  }
-  return [...bySeries].map(([seriesId, readings]) => [seriesId, inTimeOrder(readings)]);
+  return [...groupBy(rows, ({ properties }) => properties.time_series_id)].flatMap(([seriesId, own]) => {
+    const param = paramOf(own[0].properties);
+    return param ? [[seriesId, inTimeOrder(own.map(({ properties }) => readingOf(properties, param)))]] : [];
+  });
 }
 
 /** A Map from the id of each of the country's series of `params`, dead ones included, to its newest Reading. */

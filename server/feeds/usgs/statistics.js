@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { YEARS_FOR_A_MEDIAN } from '../../../rules/gauges/flowClass.js';
 import { utcDate } from '../../../rules/time.js';
 import { uncheckedRows } from '../rows.js';
 import { parameterCodes, toLocationId, toSiteId } from './ids.js';
@@ -8,13 +9,12 @@ import { readPages, readSplitting } from './requests.js';
 export const SITES_PER_REQUEST = 40;
 
 const DAILY_MEAN = '00003';
-const LEAST_YEARS = 5;
 
 const pageSchema = z.object({ features: uncheckedRows, next: z.string().nullish() });
 
 const daySchema = z.object({
   time_of_year: z.string().regex(/^\d\d-\d\d$/),
-  sample_count: z.number().min(LEAST_YEARS),
+  sample_count: z.number().min(YEARS_FOR_A_MEDIAN),
   percentiles: z.array(z.string()),
   values: z.array(z.string().nullable()),
 });

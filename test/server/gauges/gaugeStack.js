@@ -49,7 +49,21 @@ export function scriptedWorld(scripts) {
   }
 
   const site = (siteId) => sites.find((candidate) => candidate.siteId === siteId);
-  return { sites, noaaOnlySites: [], site, readings, latest, normals, upstream: () => [] };
+  const sitesOf = (pattern) => sites.filter(({ siteId }) => pattern.test(siteId));
+  const others = {
+    noaaOnlySites: sitesOf(/^NWS-/),
+    coloradoSites: sitesOf(/^CODWR-/),
+    damSites: sitesOf(/^USACE-/),
+  };
+  return {
+    sites: sitesOf(/^(?!NWS-|CODWR-|USACE-)/),
+    ...others,
+    site,
+    readings,
+    latest,
+    normals,
+    upstream: () => [],
+  };
 }
 
 /** `count` copies of a script, with the site ids 12000000 and up. */

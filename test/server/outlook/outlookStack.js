@@ -32,11 +32,8 @@ function riverScripts() {
 export async function startOutlook(t, { moreScripts, ...options } = {}) {
   const scripts = { ...riverScripts(), ...moreScripts };
   const scripted = scriptedWorld(scripts);
-  const isNoaas = ({ siteId }) => siteId.startsWith('NWS-');
   const world = {
     ...scripted,
-    sites: scripted.sites.filter((site) => !isNoaas(site)),
-    noaaOnlySites: scripted.sites.filter(isNoaas),
     // Without a future, the stand-in makes up no forecasts of its own.
     readings: (siteId, param, from, to) =>
       from > START + 99 * DAY ? [] : scripted.readings(siteId, param, from, to),

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { areaOf } from '../../../rules/geo.js';
-import { stateAt } from '../../../server/domain/reports/stateAt.js';
+import { stateAt } from '../../../server/domain/stateAt.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
 
 const nameAt = (lat, lon) => stateAt({ lat, lon })?.name ?? null;

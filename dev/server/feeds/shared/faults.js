@@ -4,11 +4,12 @@
 import { withParams } from './query.js';
 import { htmlPage, problem, withHeaders } from './replies.js';
 
-const ROW_LISTS = ['features', 'gauges', 'data'];
+const ROW_LISTS = ['features', 'gauges', 'data', 'ResultList', 'values'];
 const COUNTS = ['numberReturned', 'numberMatched'];
 
 /** `body` with its list of rows changed, and its counts kept true. A body with no list is its own one row. */
 function changeRows(body, change) {
+  if (Array.isArray(body)) return change(body);
   const list = ROW_LISTS.find((name) => body[name]);
   if (!list) return change([body]).at(-1) ?? {};
   const changed = { ...body, [list]: change(body[list]) };

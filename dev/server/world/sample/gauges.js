@@ -1,15 +1,21 @@
 // A sample gauge is `{site, cell, along, kind, quirk, script}`. `quirk`, in [0, 1), sets it apart from others.
-import { distanceMeters } from '../../../../rules/geo.js';
+import { boxContains, distanceMeters } from '../../../../rules/geo.js';
 import { groundAt, stateAt } from '../land.js';
 import { timeZoneOf } from '../timeZones.js';
 import { chooseKind, ONE_OF_EACH } from './kinds.js';
 import { POTOMAC } from './potomac.js';
 import { between, createDice, rollsFor } from './random.js';
 import { noaaSiteId, numberSites } from './siteNumbers.js';
+import { nearestTown } from './towns.js';
 
 const NOAA_ONLY_SHARE = 0.02;
+const COLORADO_SHARE = 0.012;
+const DAM_SHARE = 0.016;
+const DAM_FROM_ORDER = 5;
+const ELEVATION_SHARE = 0.1;
 const TEMPERATURE_SHARE = 0.2;
 const TURBIDITY_SHARE = 0.07;
+const COLORADO_BOX = [-108.9, 37.1, -102.2, 40.9];
 const GAUGES_PER_SLOT = 25_000;
 /** The rank that the last of 15,000 gauges has in the whole country. */
 const USUAL_LAST_RANK = 0.1;
@@ -58,7 +64,34 @@ const describeSite = (cell, place, params) => ({
   levelPath: cell.river.levelPath,
 });
 
-/** Stands gauges on the drained `cells`, and returns `{usgs, noaaOnly}`. */
+/** Colorado's own gauges and the Corps' dams, on `spots` that USGS and NOAA have left free. */
+function placeOthers({ gaugeCount, spots, traits, channels, names }) {
+  const [colorado, dams] = [[], []];
+  const lacks = (gauges, share) => gauges.length < Math.round(gaugeCount * share);
+  spots.forEach(({ cell, along }, index) => {
+    const isDam = cell.order >= DAM_FROM_ORDER && cell.lat < 49 && lacks(dams, DAM_SHARE);
+    const isStates = boxContains(COLORADO_BOX, cell) && lacks(colorado, COLORADO_SHARE);
+    const point = (isDam || isStates) && cell.down.river && channels.pointAlong(cell, along);
+    if (!point || groundAt(point) !== 'land') return;
+
+    const place = { ...point, stateCd: stateAt(point) };
+    const roll = rollsFor(traits, -1 - index);
+    const site = describeSite(cell, place, isStates || roll() < 0.25 ? ['flow', 'height'] : ['flow']);
+    if (isStates) {
+      const name = names.noaaName(cell.river, place, roll).toUpperCase();
+      Object.assign(site, { siteId: `CODWR-SAM${100 + colorado.length}CO`, name });
+      colorado.push({ site, cell, along, kind: 'plain', quirk: roll() });
+    } else {
+      const [district, code] = ['SAM', `DAM${100 + dams.length}`];
+      const name = `${nearestTown(place).town} Dam`;
+      Object.assign(site, { siteId: `USACE-${district}${code}`, district, code, name });
+      dams.push({ site, cell, along, kind: 'release', quirk: roll() });
+    }
+  });
+  return { colorado, dams };
+}
+
+/** Stands gauges on the drained `cells`, and returns `{usgs, noaaOnly, colorado, dams}`. */
 export function placeGauges({ seed, gaugeCount, isSmall, cells, potomacCell, channels, names }) {
   const traits = createDice(seed, 'traits');
   const noaaCount = Math.max(2, Math.round(gaugeCount * NOAA_ONLY_SHARE));
@@ -95,7 +128,16 @@ export function placeGauges({ seed, gaugeCount, isSmall, cells, potomacCell, cha
   }
 
   numberSites(usgs);
-  return { usgs: usgs.sort((a, b) => a.site.siteId - b.site.siteId), noaaOnly };
+  for (const { site, kind, quirk, script } of usgs) {
+    if (kind === 'heightOnly' && !script && quirk < ELEVATION_SHARE) site.heightCode = '63160';
+  }
+  const taken = new Set([...usgs, ...noaaOnly].flatMap(({ cell }) => [cell, cell.down]));
+  const spots = isSmall ? [] : ranked.filter(({ cell }) => !taken.has(cell) && !taken.has(cell.down));
+  return {
+    usgs: usgs.sort((a, b) => a.site.siteId - b.site.siteId),
+    noaaOnly,
+    ...placeOthers({ gaugeCount, spots, traits, channels, names }),
+  };
 }
 
 /** The gauges whose water passes `gauge`, nearest first. */

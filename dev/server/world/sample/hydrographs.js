@@ -33,6 +33,16 @@ function temperatureAt({ site, quirk }, time) {
 const isIced = ({ kind, site, quirk }, time) =>
   kind === 'iced' || (kind === 'freezes' && seasonalWarmth(site.lat, time) < -2 * quirk);
 
+/** A power dam runs its turbines through the afternoon and evening. Another lets out an even flow. */
+function releaseShare({ site, quirk }, time) {
+  const hour = (((time / HOUR + site.lon / 15) % 24) + 24) % 24;
+  if (quirk > 0.4) return 1;
+  return hour >= 13 && hour < 21 ? 2.4 : 0.3;
+}
+
+// Dams report hourly.
+const stepOf = ({ kind }) => (kind === 'release' ? HOUR : QUARTER_HOUR);
+
 /** Most gauges send once an hour, each at its own minute. */
 function lastSentAt({ kind, quirk }, nowMs) {
   if (kind === 'potomac') return nowMs;
@@ -73,6 +83,7 @@ export function createHydrographs({ seed, storms, potomacCell, now }) {
       const lead = travelTime(potomacCell.basin) - travelTime(cell.basin);
       return (time) => shareOfPotomac(cell) * potomacFlow(time + lead, now);
     }
+    if (kind === 'release') return (time) => medianAt(gauge, floorTo(time, DAY)) * releaseShare(gauge, time);
     const rises = storms.risesAt(cell, from, to);
     if (kind === 'dry') return (time) => cell.drainageSqMi * Math.max(0, surge(rises, time) - 1);
     return (time) => medianAt(gauge, time) * (baseRatioAt(cell, time) + surge(rises, time));
@@ -97,7 +108,8 @@ export function createHydrographs({ seed, storms, potomacCell, now }) {
     if (!gauge?.site.params.includes(param)) return [];
     const flowAt = flowCurve(gauge, from, to);
     const found = [];
-    for (let t = Math.ceil(from / QUARTER_HOUR) * QUARTER_HOUR; t <= to; t += QUARTER_HOUR) {
+    const step = stepOf(gauge);
+    for (let t = Math.ceil(from / step) * step; t <= to; t += step) {
       found.push(readingAt(gauge, param, flowAt, t));
     }
     return found;
@@ -105,7 +117,7 @@ export function createHydrographs({ seed, storms, potomacCell, now }) {
 
   function latest(gauge, param, nowMs) {
     if (!gauge?.site.params.includes(param)) return null;
-    const t = floorTo(lastSentAt(gauge, nowMs) - UPLINK_DELAY, QUARTER_HOUR);
+    const t = floorTo(lastSentAt(gauge, nowMs) - UPLINK_DELAY, stepOf(gauge));
     const [reading] = readings(gauge, param, t, t);
     // Even on a clock set back before the world was made.
     return gauge.kind === 'potomac' ? { ...reading, value: POTOMAC_LATEST[param] ?? reading.value } : reading;

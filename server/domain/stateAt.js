@@ -1,5 +1,5 @@
-import { metersToPath, nearestOf, ringsContain } from '../../../rules/rivers/geometry.js';
-import { STATE_OUTLINES } from '../atlas.js';
+import { metersToPath, nearestOf, ringsContain } from '../../rules/rivers/geometry.js';
+import { STATE_OUTLINES } from './atlas.js';
 
 // The outlines are coarse, and the center of an area on a coast or a border river can lie beyond them.
 const BORDER_SLACK_M = 15_000;

@@ -1,0 +1,109 @@
+// Colorado's Division of Water Resources. Its quota counts rows too, so an allowance here also has `spendRows`.
+import { z } from 'zod';
+import { DAY, HOUR, SECOND } from '../../../rules/time.js';
+import { groupBy } from '../../lib/batches.js';
+import { FeedError } from '../../lib/errors.js';
+import { isHtmlPage } from '../client.js';
+import { inTimeOrder, rowsThatFit, uncheckedRows } from '../rows.js';
+import {
+  dailyMeanSchema,
+  formatDate,
+  PARAMETER_CODES,
+  readingOf,
+  readingSchema,
+  stationSchema,
+} from './rows.js';
+
+export const COLORADO = 'Colorado DWR';
+
+const PAGE_SIZE = 50_000;
+// Each request is sized to fit one page.
+const MAX_PAGES = 3;
+
+const pageSchema = z.object({ PageCount: z.number(), ResultList: uncheckedRows });
+const NO_ROWS = { PageCount: 0, ResultList: [] };
+
+export function createColoradoFeed({ settings, feedClient }) {
+  async function readPage(url, allowance) {
+    try {
+      const options = {
+        service: COLORADO,
+        allowance,
+        schema: pageSchema,
+        timeoutMs: 60 * SECOND,
+        retries: 0,
+      };
+      return await feedClient.getJson(url, options);
+    } catch (error) {
+      if (error.status === 404 && /zero records/i.test(error.body)) return NO_ROWS;
+      // A spent quota is a 403.
+      if (error.status === 403 && !isHtmlPage(error)) await allowance?.pause();
+      throw error;
+    }
+  }
+
+  async function readRows(path, query, rowSchema, allowance) {
+    const key = settings.codwrApiKey && { apiKey: settings.codwrApiKey };
+    let rows = [];
+    for (let pageIndex = 1; ; pageIndex++) {
+      const search = new URLSearchParams({
+        format: 'json',
+        ...query,
+        pageSize: PAGE_SIZE,
+        pageIndex,
+        ...key,
+      });
+      const page = await readPage(`${settings.codwrUrl}/${path}/?${search}`, allowance);
+      await allowance?.spendRows(page.ResultList.length);
+      if (page.PageCount > MAX_PAGES)
+        throw new FeedError(COLORADO, 'malformed', { detail: 'its pages never end' });
+      rows = rows.concat(rowsThatFit(rowSchema, page.ResultList));
+      if (pageIndex >= page.PageCount) return rows;
+    }
+  }
+
+  return {
+    /** Every river station, live or not: `{abbrev, name, lat, lon, drainageSqMi, usgsNumber, latest}`. */
+    stations: (allowance, narrowing) =>
+      readRows(
+        'telemetrystations/telemetrystation',
+        { includeThirdParty: true, ...narrowing },
+        stationSchema,
+        allowance,
+      ),
+
+    /** A Map from each station that has readings of `param` in the span to those Readings, in time order. */
+    async readings(abbrevs, param, { from, to }, allowance) {
+      const query = {
+        abbrev: abbrevs.join(','),
+        parameter: PARAMETER_CODES[param],
+        includeThirdParty: true,
+        startDate: formatDate(from),
+        // An end date stops at its first minute.
+        endDate: formatDate(to + DAY + HOUR),
+      };
+      const rows = await readRows(
+        'telemetrystations/telemetrytimeseriesraw',
+        query,
+        readingSchema,
+        allowance,
+      );
+      const inSpan = rows.filter(({ measDateTime }) => measDateTime >= from && measDateTime <= to);
+      const toReadings = (list) => inTimeOrder(list.map((row) => readingOf(param, row)));
+      return new Map(
+        [...groupBy(inSpan, (row) => row.abbrev)].map(([abbrev, list]) => [abbrev, toReadings(list)]),
+      );
+    },
+
+    /** `{abbrev, date, value}` for each published daily mean flow in the span. */
+    async dailyMeans(abbrevs, { from, to }, allowance) {
+      const query = {
+        abbrev: abbrevs.join(','),
+        'min-measDate': formatDate(from),
+        'max-measDate': formatDate(to),
+      };
+      const rows = await readRows('surfacewater/surfacewatertsday', query, dailyMeanSchema, allowance);
+      return rows.map(({ abbrev, measDate, value }) => ({ abbrev, date: measDate.slice(0, 10), value }));
+    },
+  };
+}
