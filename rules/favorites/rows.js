@@ -1,9 +1,8 @@
 // What each row of Favorites says, now or for a day ahead, and the order of the rows.
-import { conditionOf } from '../gauges/condition.js';
-import { formatRange } from '../gauges/range.js';
 import { standingOf, verdictOf } from '../gauges/verdict.js';
 import { judgeDay, judgeGauge } from '../judgment/index.js';
 import { currentAlerts, currentOutlook } from '../outlook/current.js';
+import { currentEstimate, formatBand } from '../outlook/dryWeather.js';
 import { REPORT_LIFETIME } from '../reports/expiry.js';
 import { wordLabel } from '../reports/words.js';
 import { DAY, HOUR } from '../time.js';
@@ -12,7 +11,6 @@ import { formatAirTemperature } from '../units.js';
 import { daylightOn } from './days.js';
 
 const TEMPERATURE_HOLDS = 6 * HOUR;
-const ESTIMATE_HOLDS = DAY;
 
 /** One short fact about the water: a report of the last day, else its temperature, else an older report. */
 export function waterFact({ temperature, clarity }, { units, now, hiddenReportIds = [] }) {
@@ -24,18 +22,15 @@ export function waterFact({ temperature, clarity }, { units, now, hiddenReportId
 }
 
 /** The dry-weather estimate stands in only for a plain "No forecast", and never without its "if". */
-function withEstimate(judgment, { gauge, outlook, range, units, now }, { from, to }, toneNow) {
-  const { estimate } = outlook;
+function withEstimate(judgment, input, { from, to }, toneNow) {
+  const { outlook, range, units } = input;
+  const estimate = currentEstimate(input);
   const isCalm = judgment.tone === 'plain' && toneNow !== 'danger' && outlook.forecastState === 'none';
-  // The phone can hold newer readings than those that the estimate was made from.
-  const isRising = [gauge, ...(outlook.upstream ?? [])].some(
-    (each) => conditionOf(each, now).trend === 'rising',
-  );
   const day = estimate?.days.find(({ at }) => Math.abs(at - (from + to) / 2) <= DAY / 2);
-  if (!isCalm || isRising || !day || now - estimate.from > ESTIMATE_HOLDS) return judgment;
+  if (!isCalm || !day) return judgment;
   const ends = [day.low, day.high];
   const isWithin = range?.param === 'flow' && ends.every((end) => standingOf(end, range, units) === 'within');
-  const flows = formatRange({ param: 'flow', low: day.low, high: day.high }, units);
+  const flows = formatBand(day, units);
   return {
     ...judgment,
     short: `If dry: ${flows}${isWithin ? ', in range' : ''}`,

@@ -13,9 +13,11 @@ export function formatRange({ param, low, high }, units) {
   return low === high ? highText : `${measureParts(param, low, units).number} to ${highText}`;
 }
 
+export const isGoodVisit = ({ rating }) => rating >= GOOD_FROM_STARS;
+
 /** `{range, count}` of the user's 4- and 5-star visits, in flow where they have it, or null with too few. */
 export function rangeOfGoodVisits(visits) {
-  const good = visits.filter(({ rating }) => rating >= GOOD_FROM_STARS);
+  const good = visits.filter(isGoodVisit);
   for (const [param, field] of Object.entries(VISIT_FIELDS)) {
     const values = good.map((visit) => visit[field]).filter((value) => value !== null);
     if (values.length >= FEWEST_GOOD_VISITS) {

@@ -45,6 +45,9 @@ const columnsIn = (units) => [
   ['Weather (by Open-Meteo)', ({ weather }) => weather && weatherText(weather, units)],
   ['Kind', kindWords],
   ['Time (UTC)', ({ at }) => at],
+  measureColumn('Water temperature', 'temperature', 'waterTempC', units),
+  measureColumn('Turbidity', 'turbidity', 'turbidityFnu', units),
+  ['Flow is a daily mean', ({ cfsIsDailyMean }) => (cfsIsDailyMean ? 'yes' : null)],
 ];
 
 /** The logbook for a spreadsheet, in the user's units and each gauge's zone. */

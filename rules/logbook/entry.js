@@ -4,6 +4,7 @@ import { surelyExpiredAt } from '../reports/expiry.js';
 import { weatherSchema } from '../reports/weather.js';
 import { NO_WORDS, wordsSchema } from '../reports/words.js';
 import { siteIdSchema } from '../schemas.js';
+import { NO_SNAPSHOT } from './snapshot.js';
 
 export const NOTE_LIMIT = 1000;
 export const RATINGS = [1, 2, 3, 4, 5];
@@ -21,7 +22,7 @@ const storedTime = z.iso.datetime({ precision: 3 });
 /**
  * `gaugeName` is the gauge's name as the server gives it, or the river's where there is no gauge.
  * `timeZone` is the gauge's, in which `at` is typed and shown.
- * `cfs` and `heightFt` are the snapshot for `at`; once `snapshotFinal`, no better one is looked for.
+ * The fields from `cfs` on are the snapshot for `at`; once `snapshotFinal`, no better one is looked for.
  */
 export const entrySchema = z.object({
   id: z.string().regex(/^[\w-]{1,64}$/),
@@ -32,6 +33,9 @@ export const entrySchema = z.object({
   at: storedTime,
   cfs: z.number().nullable(),
   heightFt: z.number().nullable(),
+  waterTempC: z.number().nullable().default(null),
+  turbidityFnu: z.number().nullable().default(null),
+  cfsIsDailyMean: z.boolean().default(false),
   snapshotFinal: z.boolean(),
   note: z.string().refine(fitsNote),
   rating: z.literal(RATINGS).nullable(),
@@ -48,9 +52,7 @@ export const BLANK_ENTRY = {
   siteId: null,
   gaugeName: null,
   timeZone: null,
-  cfs: null,
-  heightFt: null,
-  snapshotFinal: false,
+  ...NO_SNAPSHOT,
   note: '',
   rating: null,
   words: NO_WORDS,

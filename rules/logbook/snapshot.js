@@ -1,8 +1,9 @@
-// An entry's snapshot, `{cfs, heightFt, snapshotFinal}`, belongs to its moment, `{siteId, at}`.
+// An entry's snapshot, the fields of NO_SNAPSHOT, belongs to its moment, `{siteId, at}`.
 import { endOfSeries } from '../chart/readings.js';
 import { latestOf } from '../gauges/latest.js';
 import { isUnconfirmedDrop } from '../gauges/glitches.js';
 import { CHART_DAYS } from '../gauges/slots.js';
+import { dayAt, meanOn } from '../history/days.js';
 import { DAY, floorTo, HOUR, MINUTE, nearestInTime, QUARTER_HOUR, utcDate } from '../time.js';
 
 const REACH = 2 * HOUR;
@@ -10,7 +11,14 @@ const WEEK = 7 * DAY;
 // A gauge that loses its link sends the missed readings afterwards.
 const LATE_READINGS_WITHIN = 2 * DAY;
 
-export const NO_SNAPSHOT = { cfs: null, heightFt: null, snapshotFinal: false };
+export const NO_SNAPSHOT = {
+  cfs: null,
+  heightFt: null,
+  waterTempC: null,
+  turbidityFnu: null,
+  cfsIsDailyMean: false,
+  snapshotFinal: false,
+};
 
 export const hasReading = ({ cfs, heightFt }) => cfs !== null || heightFt !== null;
 
@@ -76,7 +84,20 @@ export function snapshotAt({ siteId, at }, charts, gauge = null) {
   const ownGauge = gauge?.siteId === siteId ? gauge : null;
   const flow = readingAt(Date.parse(at), 'flow', bestFirst, ownGauge);
   const height = readingAt(Date.parse(at), 'height', bestFirst, ownGauge);
-  return { cfs: flow.value, heightFt: height.value, snapshotFinal: flow.isFinal && height.isFinal };
+  return {
+    cfs: flow.value,
+    heightFt: height.value,
+    waterTempC: readingAt(Date.parse(at), 'temperature', bestFirst).value,
+    turbidityFnu: readingAt(Date.parse(at), 'turbidity', bestFirst).value,
+    cfsIsDailyMean: false,
+    snapshotFinal: flow.isFinal && height.isFinal,
+  };
+}
+
+/** A snapshot that has no reading takes the mean of that day in the gauge's `zone`, if its History has one. */
+export function withDailyMean(snapshot, { at, zone }, history) {
+  const cfs = meanOn(history, dayAt(Date.parse(at), zone));
+  return { ...snapshot, cfs, cfsIsDailyMean: cfs !== null };
 }
 
 /** One snapshot from two of the same moment. Only a final one replaces a number, and none erases one. */
@@ -85,6 +106,9 @@ export function betterSnapshot(kept, found) {
   return {
     cfs: first.cfs ?? second.cfs,
     heightFt: first.heightFt ?? second.heightFt,
+    waterTempC: first.waterTempC ?? second.waterTempC,
+    turbidityFnu: first.turbidityFnu ?? second.turbidityFnu,
+    cfsIsDailyMean: (first.cfs === null ? second : first).cfsIsDailyMean,
     snapshotFinal: first.snapshotFinal,
   };
 }

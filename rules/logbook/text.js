@@ -1,7 +1,7 @@
 import { displayName } from '../gauges/names/index.js';
 import { surelyExpiredAt } from '../reports/expiry.js';
 import { formatMoment } from '../timeText.js';
-import { formatNumber } from '../units.js';
+import { formatAirTemperature, formatMeasure, formatNumber } from '../units.js';
 
 const SHARING_WORDS = {
   private: 'private report',
@@ -40,6 +40,21 @@ export const measuresOf = ({ cfs, heightFt }) =>
     { param: 'flow', value: cfs },
     { param: 'height', value: heightFt },
   ].filter(({ value }) => value !== null);
+
+/** A snapshot's main number, such as "1,200 cfs" or "1,200 cfs (daily mean)", or null. */
+export function formatSnapshot(snapshot, units) {
+  const [main] = measuresOf(snapshot);
+  return main
+    ? formatMeasure(main.param, main.value, units) + (snapshot.cfsIsDailyMean ? ' (daily mean)' : '')
+    : null;
+}
+
+/** A snapshot's temperature and turbidity, as far as it has them: ["54°F", "3.1 FNU"]. */
+export const waterWords = ({ waterTempC, turbidityFnu }, units) =>
+  [
+    waterTempC !== null && formatAirTemperature(waterTempC, units),
+    turbidityFnu !== null && formatMeasure('turbidity', turbidityFnu, units),
+  ].filter(Boolean);
 
 /** What a list says in place of the reading that an entry at a gauge lacks, or null. */
 export function missingReadingWords(entry) {

@@ -1,6 +1,6 @@
 // When the estimate of a falling river may be shown. It cannot foresee a storm, a thaw or a dam, so anything
 // that hints at one, or that is not known, withholds it.
-import { conditionOf } from '../gauges/condition.js';
+import { conditionOf, headlineOf } from '../gauges/condition.js';
 import { formatRange } from '../gauges/range.js';
 import { DAY, HOUR } from '../time.js';
 import { formatDayName } from '../timeText.js';
@@ -53,24 +53,29 @@ function staysDry(rain, now) {
   return !thaws && meanOf(amounts) * amounts.length < MOST_RAIN_MM;
 }
 
-function isQuiet(gauge, now) {
+export function isQuiet(gauge, now) {
   const { freshness, trend } = conditionOf(gauge, now);
   const isFlagged = gauge.caveat || gauge.status || gauge.belowDam || gauge.floodAlert || gauge.floodCategory;
   return (
-    gauge.lead === 'flow' && freshness === 'fresh' && ['falling', 'steady'].includes(trend) && !isFlagged
+    headlineOf(gauge)?.param === 'flow' &&
+    freshness === 'fresh' &&
+    ['falling', 'steady'].includes(trend) &&
+    !isFlagged
   );
 }
+
+const risesUpstream = ({ upstream }, now) =>
+  upstream?.some((above) => conditionOf(above, now).trend === 'rising' || above.status === 'flood');
 
 /** Whether everything but the gauge's own week allows an estimate. `alerts` is null unless just checked. */
 export function allowsEstimate({ gauge, outlook, alerts, now }) {
   const unknown = [...outlook.pending, ...outlook.failed];
-  const isRising = (other) => conditionOf(other, now).trend === 'rising' || other.status === 'flood';
   return (
     isQuiet(gauge, now) &&
     alerts?.length === 0 &&
     !['forecast', 'rain', 'upstream'].some((part) => unknown.includes(part)) &&
     !outlook.forecast &&
-    !outlook.upstream?.some(isRising) &&
+    !risesUpstream(outlook, now) &&
     staysDry(outlook.rain, now)
   );
 }
@@ -89,11 +94,11 @@ export function estimateFromReadings(readings, drainageSqMi) {
   return { from, days: days.map((day, index) => ({ at: from + (index + 0.5) * DAY, ...day })) };
 }
 
-/** An outlook's estimate, unless it is old or the gauge has since given cause for doubt. */
+/** An outlook's estimate, unless it is old or newer readings or alerts give cause for doubt. */
 export function currentEstimate({ gauge, outlook, alerts, now }) {
   const estimate = outlook?.estimate;
-  const holds = estimate && now - estimate.from < KEPT && isQuiet(gauge, now) && !(alerts?.alerts.length > 0);
-  return holds ? estimate : null;
+  if (!estimate || now - estimate.from >= KEPT || alerts?.alerts.length > 0) return null;
+  return isQuiet(gauge, now) && !risesUpstream(outlook, now) ? estimate : null;
 }
 
 /** To two figures as they are shown, and outward, so that the band never narrows. */
@@ -110,8 +115,10 @@ export const formatBand = ({ low, high }, units) =>
     units,
   );
 
-/** "With no rain or dam release: 900 to 1,300 cfs by Saturday" */
-export function estimateWords({ days }, units) {
+export function estimateLine({ days }, units) {
   const last = days.at(-1);
-  return `With no rain or dam release: ${formatBand(last, units)} by ${formatDayName(last.at)}`;
+  return {
+    title: `With no rain or dam release: ${formatBand(last, units)} by ${formatDayName(last.at)}`,
+    detail: 'Creekword’s estimate of that day’s mean, from the last week here. It is not a forecast.',
+  };
 }

@@ -8,11 +8,14 @@ import {
   snapshotAt,
   wantsSnapshot,
   windowsAround,
+  withDailyMean,
 } from '../../rules/logbook/snapshot.js';
+import { zoneOf } from '../../rules/logbook/zones.js';
 import { DAY, QUARTER_HOUR } from '../../rules/time.js';
 import { useOffline } from './device/connection.js';
 import { backoffMs, isRetryable, logFault } from './failures.js';
 import { seriesResource, useGauges } from './gauges.js';
+import { historyResource } from './history.js';
 import { loadResource, readHeld } from './resource.js';
 import { useCore } from './services/context.js';
 
@@ -29,8 +32,7 @@ async function savedCharts(core, moment) {
   return held.flatMap((copy) => copy?.value ?? []);
 }
 
-/** `{snapshot, failure}`, asking the server for no more than the saved charts leave open. Never rejects. */
-async function lookUpSnapshot(core, moment, { gauge, background }) {
+async function lookUpReadings(core, moment, { gauge, background }) {
   const charts = await savedCharts(core, moment);
   try {
     for (const resource of resourcesFor(core, moment)) {
@@ -43,6 +45,19 @@ async function lookUpSnapshot(core, moment, { gauge, background }) {
     if (failure.kind !== 'rejected') return { snapshot, failure };
     // The server knows no such gauge or date, so there is nothing more to wait for.
     return { snapshot: { ...snapshot, snapshotFinal: true }, failure: null };
+  }
+}
+
+/** `{snapshot, failure}`, asking the server for no more than the saved charts leave open. Never rejects. */
+async function lookUpSnapshot(core, moment, { gauge, background }) {
+  const found = await lookUpReadings(core, moment, { gauge, background });
+  if (hasReading(found.snapshot) || !found.snapshot.snapshotFinal) return found;
+  try {
+    const { value: history } = await loadResource(core, historyResource(moment.siteId), { background });
+    const day = { at: moment.at, zone: zoneOf(gauge ?? moment) };
+    return { snapshot: withDailyMean(found.snapshot, day, history), failure: null };
+  } catch (failure) {
+    return failure.kind === 'rejected' ? found : { snapshot: NO_SNAPSHOT, failure };
   }
 }
 

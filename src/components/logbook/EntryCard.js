@@ -1,8 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { countOf, kindWords, measuresOf, missingReadingWords, titleOf } from '../../../rules/logbook/text.js';
+import {
+  countOf,
+  formatSnapshot,
+  kindWords,
+  missingReadingWords,
+  titleOf,
+} from '../../../rules/logbook/text.js';
 import { formatEntryTime } from '../../../rules/logbook/zones.js';
 import { chosenWords } from '../../../rules/reports/words.js';
-import { formatMeasure } from '../../../rules/units.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -18,8 +23,7 @@ const styles = StyleSheet.create({
 
 export function EntryCard({ entry, units, now, onPress }) {
   const { river, place } = titleOf(entry);
-  const [headline] = measuresOf(entry);
-  const reading = headline && formatMeasure(headline.param, headline.value, units);
+  const reading = formatSnapshot(entry, units);
   const time = formatEntryTime(entry, now);
   const hint = missingReadingWords(entry);
   const facts = entry.kind === 'report' ? [time, kindWords(entry, now)] : [time];

@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { measuresOf } from '../../../rules/logbook/text.js';
+import { measuresOf, waterWords } from '../../../rules/logbook/text.js';
 import { Measure } from '../gauges/Measure.js';
 import { Text } from '../ui/Text.js';
 import { makeStyles, RADIUS, useTheme } from '../ui/theme.js';
@@ -18,19 +18,23 @@ const useStyles = makeStyles((theme) => ({
   snapshot: {
     minHeight: 64,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    alignContent: 'center',
+    columnGap: 10,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: RADIUS.control,
     backgroundColor: theme.soft,
   },
   fill: { flex: 1 },
+  water: { width: '100%', paddingTop: 4 },
 }));
 
 export function Snapshot({ snapshot, status, units }) {
   const theme = useTheme();
   const styles = useStyles();
+  const water = waterWords(snapshot, units);
   return (
     <View testID="snapshot" aria-live="polite" style={styles.snapshot}>
       {status === 'loading' && <ActivityIndicator color={theme.accent} aria-hidden />}
@@ -42,11 +46,18 @@ export function Snapshot({ snapshot, status, units }) {
       {measuresOf(snapshot).map((measure) => (
         <View key={measure.param} style={styles.fill}>
           <Text variant="caption" color="muted">
-            {TITLES[measure.param]}
+            {snapshot.cfsIsDailyMean && measure.param === 'flow'
+              ? 'Mean flow that day'
+              : TITLES[measure.param]}
           </Text>
           <Measure {...measure} units={units} />
         </View>
       ))}
+      {water.length > 0 && (
+        <Text variant="caption" color="muted" style={styles.water}>
+          Water: {water.join(' · ')}
+        </Text>
+      )}
     </View>
   );
 }

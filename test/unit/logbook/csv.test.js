@@ -28,13 +28,19 @@ const REPORT = entryWith({
 });
 
 test('the file is UTF-8 for Excel, in local time, with plain numbers and a site that stays text', () => {
-  assert.deepEqual(writeCsv([REPORT, entryWith({ cfs: 0 })], US_UNITS).split('\r\n'), [
-    '\uFEFF"Date","Time","Place","Site","Flow (cfs)","Gage height (ft)","Rating","Note","Water",' +
-      '"Weather (by Open-Meteo)","Kind","Time (UTC)"',
-    '"2027-01-02","21:15","Potomac River at Little Falls, MD","USGS-01646500",8120,-0.4,4,' +
-      '"One ""keeper"" 🎣,\ncold","clear, debris","Air -4°F, snow, wind 10 mph","shared report","2027-01-03T02:15:00.000Z"',
-    '"2026-05-02","10:00",,,0,,,"","",,"visit","2026-05-02T14:00:00.000Z"',
-  ]);
+  assert.deepEqual(
+    writeCsv(
+      [REPORT, entryWith({ cfs: 0, waterTempC: 12.5, turbidityFnu: 3.1, cfsIsDailyMean: true })],
+      US_UNITS,
+    ).split('\r\n'),
+    [
+      '\uFEFF"Date","Time","Place","Site","Flow (cfs)","Gage height (ft)","Rating","Note","Water",' +
+        '"Weather (by Open-Meteo)","Kind","Time (UTC)","Water temperature (°F)","Turbidity (FNU)","Flow is a daily mean"',
+      '"2027-01-02","21:15","Potomac River at Little Falls, MD","USGS-01646500",8120,-0.4,4,' +
+        '"One ""keeper"" 🎣,\ncold","clear, debris","Air -4°F, snow, wind 10 mph","shared report","2027-01-03T02:15:00.000Z",,,',
+      '"2026-05-02","10:00",,,0,,,"","",,"visit","2026-05-02T14:00:00.000Z",54.5,3.1,"yes"',
+    ],
+  );
 });
 
 test('numbers and their headings follow the units together', () => {
@@ -55,7 +61,7 @@ test('any logbook gives one row an entry, with its whole note and no formula', (
     assert.equal(rows.length, entries.length);
     entries.forEach(({ note, cfs, siteId }, index) => {
       const row = rows[index];
-      assert.equal(Object.keys(row).length, 12);
+      assert.equal(Object.keys(row).length, 15);
       assert.ok([note, `'${note}`].includes(row.Note));
       assert.doesNotMatch(row.Note.trimStart(), /^[=+\-@]/);
       assert.equal(row['Flow (cfs)'], String(cfs ?? ''));

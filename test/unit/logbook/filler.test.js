@@ -23,6 +23,18 @@ function chartFor(path, now, valueAt = flowAt) {
   return { siteId: path.split('/')[2], ...times, flow, height: flow, provisional: true };
 }
 
+/** A gauge with no readings, whose daily means are those of April 10 and 11. */
+function withMeansOnly(path, now) {
+  const history = {
+    siteId: POTOMAC.siteId,
+    start: '2026-04-10',
+    flow: [410, 411],
+    peaks: [],
+    fetchedAt: toIso(now),
+  };
+  return path.endsWith('/history') ? history : chartFor(path, now, () => null);
+}
+
 /** An app whose server answers with `answer(path, now)`. */
 async function launchWith(answer) {
   const app = { ...(await launch()), asked: [], offline: false };
@@ -97,8 +109,16 @@ test('a report’s flow stays until the reading for its own time has come', asyn
   assert.equal(app.logbook.find('a').cfs, flowAt(NOW));
 });
 
+test('an old visit with no reading takes the mean of its day at the gauge, marked as such', async () => {
+  const app = await launchWith(withMeansOnly);
+  await app.logbook.add({ ...POTOMAC, timeZone: 'America/New_York', at: '2026-04-11T01:00:00.000Z' });
+  await app.fill();
+  const [{ cfs, heightFt, cfsIsDailyMean, snapshotFinal }] = app.entries();
+  assert.deepEqual([cfs, heightFt, cfsIsDailyMean, snapshotFinal], [410, null, true, true]);
+});
+
 const DEAD_ENDS = {
-  'a gauge that stays silent': { answer: (path, now) => chartFor(path, now, () => null), within: 5 * DAY },
+  'a gauge that stays silent': { answer: withMeansOnly, within: 5 * DAY },
   'a gauge that the server does not know': {
     answer: () => Promise.reject(new BackendError('rejected')),
     within: MINUTE,

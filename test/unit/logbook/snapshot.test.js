@@ -22,6 +22,8 @@ function chartOf(flows, { untilMinutes = 360, ...fields } = {}) {
     stepMinutes: 15,
     flow,
     height,
+    temperature: flow.map((cfs) => (cfs === null ? null : 12.5)),
+    turbidity: [],
     partial: false,
     fetchedAt: NOW,
     ...fields,
@@ -32,7 +34,13 @@ const at = (minutes, ...rest) => snapshotAt({ siteId, at: toIso(NOON + minutes *
 
 test('the snapshot is the nearest reading within 2 hours', () => {
   const charts = [chartOf({ 0: 0, 60: 500 })];
-  assert.deepEqual(at(29, charts), { cfs: 0, heightFt: 0, snapshotFinal: true });
+  assert.deepEqual(at(29, charts), {
+    ...NO_SNAPSHOT,
+    cfs: 0,
+    heightFt: 0,
+    waterTempC: 12.5,
+    snapshotFinal: true,
+  });
   assert.equal(at(31, charts).cfs, 500);
   assert.equal(at(-120, charts).cfs, 0);
   assert.equal(at(180, charts).cfs, 500);
