@@ -6,7 +6,8 @@ import { parseFilter } from './shared/cql.js';
 import { round } from './shared/format.js';
 import { isOnRiverNetwork, squareAround } from './shared/geometry.js';
 import * as ogc from './shared/ogc.js';
-import { json, notPlayed } from './shared/replies.js';
+import { rollingQuota } from './shared/quota.js';
+import { json, notPlayed, problem } from './shared/replies.js';
 
 const SQ_KM_PER_SQ_MI = (METERS_PER_MILE / 1000) ** 2;
 const BLANK = ' ';
@@ -111,6 +112,12 @@ export function fabricService({ world, now }) {
 
   return {
     routes: { '/fabric/pygeoapi/collections/:collection/items': items },
+    // USGS publishes no quota for it. This is the one that it sets for lookups on the same host.
+    quota: rollingQuota({
+      now,
+      allowanceOf: () => ({ limit: 3600 }),
+      rateLimited: problem(429, 'Too Many Requests', 'The hourly limit is used up'),
+    }),
     paging: {
       sizeParam: 'limit',
       pageParams: ['offset'],
