@@ -41,7 +41,17 @@ export async function openApp({ settings, logger, now = Date.now, jobsOf = allJo
   const budget = createBudget({ store: createBudgetStore(pool), now });
   const responseCache = createResponseCache({ now });
 
-  const domain = createDomain({ settings, pool, logger, now, signal, feedClient, budget, responseCache });
+  const domain = createDomain({
+    settings,
+    pool,
+    logger,
+    now,
+    signal,
+    feedClient,
+    budget,
+    responseCache,
+    outsideClock,
+  });
   const handler = createHandler({ domain, settings, logger });
   const schedule = await startSchedule(jobsOf({ domain, settings }), {
     store: createJobStore({ pool, lockSession }),

@@ -54,4 +54,9 @@ export function createPool(databaseUrl, logger, options) {
 export const createSession = (databaseUrl, logger) =>
   createPool(databaseUrl, logger, { max: 1, idleTimeoutMillis: 0 });
 
-export const ping = (pool) => pool.query({ text: 'SELECT 1', query_timeout: 2 * SECOND });
+/** Tries a write that changes no row. Fails if the database is down. */
+export const acceptsWrites = (pool) =>
+  pool.query({ text: 'DELETE FROM jobs WHERE false', query_timeout: 2 * SECOND }).then(
+    () => true,
+    (error) => (error.kind === 'down' ? Promise.reject(error) : false),
+  );

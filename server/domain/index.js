@@ -1,7 +1,7 @@
-import { createLookups } from '../db/storedLookups.js';
+import { createLookups } from '../db/lookups.js';
 import { createAlerts } from './alerts/index.js';
-import { createForecasts } from './forecasts/index.js';
 import { createCharts } from './charts/index.js';
+import { createForecasts } from './forecasts/index.js';
 import { createGauges } from './gauges/index.js';
 import { createHealth } from './health.js';
 import { createHistory } from './history/index.js';
@@ -17,7 +17,17 @@ import { createSummaries } from './summaries.js';
 import { createWeather } from './weather/index.js';
 
 /** Builds each area from what it needs. */
-export function createDomain({ settings, pool, logger, now, signal, feedClient, budget, responseCache }) {
+export function createDomain({
+  settings,
+  pool,
+  logger,
+  now,
+  signal,
+  feedClient,
+  budget,
+  responseCache,
+  outsideClock,
+}) {
   const outside = { settings, feedClient, budget, logger, signal };
   const lookups = createLookups(pool);
 
@@ -55,7 +65,16 @@ export function createDomain({ settings, pool, logger, now, signal, feedClient, 
     forecasts,
   });
   const summaries = createSummaries({ gauges, charts, outlook, alerts, reports, settings, now });
-  const health = createHealth({ notifications, pool, gauges });
+  const health = createHealth({
+    pool,
+    now,
+    responseCache,
+    outsideClock,
+    gauges,
+    notifications,
+    feeds: [readings.fetchTimes, alerts.fetchTime],
+    fills: { readings: readings.filled, rivers: rivers.filled, history: history.filled },
+  });
 
   noaa.onList(forecasts.takeInList);
   gauges.addFields(forecasts.gaugeFields);

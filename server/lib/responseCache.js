@@ -40,6 +40,7 @@ const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value
  * data, asked at most every 2 s. `build(version)` runs when it has changed, or at every check if there is no
  * `version`. A build that gives null is not kept. A recipe may add:
  * - `localWrites`, a count of this server's changes to its data, to have those show at once
+ * - `background`, if its caller waits for no outside service, so that it shares no check with one who does
  * - `outlastsOutage`, if the answer states its own age, to have it served while the database is down
  */
 export function createResponseCache({ now }) {
@@ -83,7 +84,7 @@ export function createResponseCache({ now }) {
   }
 
   function recheckOnce(store, key, recipe, pack) {
-    const id = `${revisionOf(recipe)}:${key}`;
+    const id = `${revisionOf(recipe)}:${recipe.background}:${key}`;
     if (!checks.has(id)) {
       const check = recheck(store, key, recipe, pack).finally(() => checks.delete(id));
       checks.set(id, check);

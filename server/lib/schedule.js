@@ -57,15 +57,14 @@ export async function startSchedule(jobs, { store, afterRun, outsideClock, logge
     try {
       const result = await (job.purges ? job.run(Math.min(began, outsideClock.now())) : job.run());
       const next = result?.againInMs === undefined ? wait(began, job.everyMs) : wait(now(), result.againInMs);
-      await afterRun();
       await store.recordSuccess(job.name, { at: now(), ...next });
       logger.info({ job: job.name, ms: now() - began }, 'Job done');
     } catch (err) {
       if (signal.aborted) return;
       logger.error({ job: job.name, err }, 'Job failed');
-      await afterRun();
       await store.recordFailure(job.name, wait(now(), retryDelay(job, failures, err)));
     }
+    await afterRun();
   }
 
   /** Gives false if the job is already running, here or on another server. */

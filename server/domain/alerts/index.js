@@ -113,6 +113,8 @@ export function createAlerts({ settings, feedClient, budget, lookups, responseCa
       throw new Problem('feedDown', `${NWS} has not been heard from lately.`, { retryAfterMs: 30 * SECOND });
     },
 
+    fetchTime: async () => ({ name: NWS, fetchedAt: (await read()).checkedAt, everyMs: CHECK_ALERTS_EVERY }),
+
     gaugeFields: {
       version: async () => (await read()).version,
       async of() {

@@ -65,6 +65,7 @@ export function createCharts({ pool, responseCache, networks, readings, gauges, 
     return {
       key: `series:${siteId}:${frame.start}:${frame.count}:${lastDay}`,
       outlastsOutage: true,
+      background: caller?.background,
       async version() {
         const gauge = (await gauges.snapshot()).bySiteId.get(siteId);
         if (!gauge && lastDay === null) throw noSuchGauge(siteId);

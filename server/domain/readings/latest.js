@@ -28,7 +28,9 @@ function refuseShortLatest(network, stored, latestById, now) {
     const got = live.filter(({ seriesId }) => latestById.has(seriesId)).length;
     refuseShortAnswer(network.name, `${param} readings`, { got, expected: live.length });
   }
-  refuseShortAnswer(network.name, 'readings', { got: latestById.size, expected: 1 });
+  // When a whole network seems silent it is our clock that is wrong, and believing it would erase every series.
+  const isAnyRecent = [...latestById.values()].some((reading) => Math.abs(now - reading?.t) <= SILENT_AFTER);
+  refuseShortAnswer(network.name, 'recent readings', { got: Number(isAnyRecent), expected: 1 });
 }
 
 /** `{siteId, param, seriesId, stored, latest}` for the live series of a site's parameter, or nothing. */

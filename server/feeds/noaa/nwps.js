@@ -35,8 +35,8 @@ export function createNwps({ settings, feedClient }) {
 
   return {
     /** Every river station in service. */
-    async stations(options) {
-      const request = { service: NOAA, timeoutMs: BULK_TIMEOUT, retries: 0, ...options };
+    async stations() {
+      const request = { service: NOAA, timeoutMs: BULK_TIMEOUT, retries: 0 };
       return parseStations(await feedClient.getText(settings.nwpsGaugesCsvUrl, request));
     },
 
