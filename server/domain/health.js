@@ -42,7 +42,16 @@ function clockProblems(outsideNow, now) {
  * `feeds` give `{name, fetchedAt, everyMs}` or lists of them, and each of `fills` gives the share of something
  * that is stored.
  */
-export function createHealth({ pool, responseCache, outsideClock, gauges, notifications, feeds, fills, now }) {
+export function createHealth({
+  pool,
+  responseCache,
+  outsideClock,
+  gauges,
+  notifications,
+  feeds,
+  fills,
+  now,
+}) {
   async function readFilled(isLoaded) {
     const shareOf = async ([name, read]) => [name, isLoaded ? Math.floor((await read()) * 1000) / 1000 : 0];
     return Object.fromEntries(await Promise.all(Object.entries(fills).map(shareOf)));
