@@ -52,7 +52,8 @@ export function createHealth({
   fills,
   now,
 }) {
-  async function readFilled(isLoaded) {
+  async function readFilled() {
+    const isLoaded = (await gauges.summary()).fetchedAt !== null;
     const shareOf = async ([name, read]) => [name, isLoaded ? Math.floor((await read()) * 1000) / 1000 : 0];
     return Object.fromEntries(await Promise.all(Object.entries(fills).map(shareOf)));
   }
@@ -67,7 +68,7 @@ export function createHealth({
         gauges: count,
         fetchedAt: toIso(fetchedAt),
         notifications: notifications.isOffered,
-        filled: await readFilled(fetchedAt !== null),
+        filled: await responseCache.value('filled', { recheckMs: MINUTE, build: readFilled }),
         problems: [
           ...fetchTimes.flatMap((feed) => feedProblems(feed, now())),
           ...[...(await readJobs(pool))].flatMap((job) => jobProblems(job, now())),

@@ -40,6 +40,7 @@ const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value
  * data, asked at most every 2 s. `build(version)` runs when it has changed, or at every check if there is no
  * `version`. A build that gives null is not kept. A recipe may add:
  * - `localWrites`, a count of this server's changes to its data, to have those show at once
+ * - `recheckMs`, to be checked less often than that
  * - `background`, if its caller waits for no outside service, so that it shares no check with one who does
  * - `outlastsOutage`, if the answer states its own age, to have it served while the database is down
  */
@@ -55,12 +56,13 @@ export function createResponseCache({ now }) {
   const checkedWithin = (entry, ms) => entry.checkedAt <= now() && isFresh(entry.checkedAt, ms, now());
 
   function isCurrent(entry, revision) {
-    return entry.revision === revision && (entry.servedMeanwhile || checkedWithin(entry, RECHECK_AFTER));
+    return entry.revision === revision && (entry.servedMeanwhile || checkedWithin(entry, entry.recheckMs));
   }
 
   async function recheck(store, key, recipe, pack) {
     const held = store.get(key);
-    const checked = { revision: revisionOf(recipe), checkedAt: now(), servedMeanwhile: false };
+    const { recheckMs = RECHECK_AFTER } = recipe;
+    const checked = { revision: revisionOf(recipe), checkedAt: now(), recheckMs, servedMeanwhile: false };
     // One request waits for the check. For an answer in steady use, the others need not.
     if (held) held.servedMeanwhile = checkedWithin(held, RECENTLY);
     try {

@@ -4,7 +4,7 @@ import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
 import { countStoredTiles, readTile } from '../../db/rivers.js';
 import { countryTiles } from './countryTiles.js';
 import { gaugeRivers } from './gaugeRivers.js';
-import { createTileStore, FILL_TILES_EVERY } from './tileStore.js';
+import { createTileStore } from './tileStore.js';
 
 const NO_WATER = { partial: false, lines: [], banks: [], reaches: [] };
 
@@ -56,15 +56,6 @@ export function createRivers({
     };
   }
 
-  let fills = 0;
-  const shareStored = {
-    version: () => `${fills} ${floorTo(now(), FILL_TILES_EVERY)}`,
-    async build() {
-      const keys = await wantedTiles();
-      return keys.length === 0 ? 1 : (await countStoredTiles(pool, keys)) / keys.length;
-    },
-  };
-
   return {
     /** The packed answer for a tile. */
     async tile(key, caller) {
@@ -75,12 +66,12 @@ export function createRivers({
       );
     },
 
-    async fill() {
-      await tiles.fill(await wantedTiles());
-      fills++;
-    },
+    fill: async () => tiles.fill(await wantedTiles()),
 
     /** The share of the country's tiles that are stored. */
-    filled: () => responseCache.value('riversFilled', shareStored),
+    async filled() {
+      const keys = await wantedTiles();
+      return keys.length === 0 ? 1 : (await countStoredTiles(pool, keys)) / keys.length;
+    },
   };
 }
