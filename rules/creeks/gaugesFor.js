@@ -112,6 +112,7 @@ function neighborsOn(river, creek, lines) {
  * times as much, or a tenth. Only then does it get `similar` gauges, the best first.
  */
 export function gaugesFor(creek, gauges, tiles) {
+  if (!gauges) return { neighbors: [], isGauged: null, similar: [], timeZone: null };
   const nearby = gaugesNear(gauges, creek);
   const river = ownRiverOf(creek, { gauges, nearby, tiles });
   const lines = fineLinesOf(tiles).filter((line) => line.levelPath === creek.levelPath);
@@ -121,7 +122,7 @@ export function gaugesFor(creek, gauges, tiles) {
   );
   return {
     neighbors,
-    isGauged: gauges.length > 0 ? isGauged : null,
+    isGauged,
     similar: isGauged ? [] : similarGauges(creek, nearby, river),
     timeZone: nearby[0]?.timeZone ?? null,
   };

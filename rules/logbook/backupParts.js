@@ -1,3 +1,4 @@
+import { mergeSpots, MOST_SPOTS, spotsSchema } from '../creeks/spots.js';
 import { choicesSchema, restoreChoices } from '../notifications/choices.js';
 import { favoritesSchema, rangesSchema } from '../preferences.js';
 import { bytesInBackup, RECORD_LIMIT_BYTES } from './limits.js';
@@ -17,6 +18,7 @@ export const BACKUP_PARTS = {
   },
   ranges: { schema: rangesSchema, noun: 'range', limit: 4000, merge: mergeRanges, required: true },
   notifications: { schema: choicesSchema, noun: 'notification', limit: 4000, merge: restoreChoices },
+  spots: { schema: spotsSchema, noun: 'saved spot', limit: MOST_SPOTS, merge: mergeSpots },
 };
 
 export const countMembers = (part) => Object.keys(part).length;

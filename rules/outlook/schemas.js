@@ -81,4 +81,7 @@ export const outlookSchema = z.object({
 /** The outlook of a 0.05° area. Its `alerts` are null, and named in `failed`, unless the check is current. */
 export const areaOutlookSchema = outlookSchema
   .pick({ checkedAt: true, lastAlerts: true, rain: true, pending: true, failed: true })
-  .extend({ alerts: alertsSchema.nullable() });
+  .extend({
+    alerts: alertsSchema.nullable(),
+    dailyLows: z.array(z.object({ siteId: z.string(), hourUtc: z.number() })).default([]),
+  });

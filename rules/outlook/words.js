@@ -109,12 +109,10 @@ export const alertStory = ({ description, headline }) =>
 export const eventsOf = (alerts) => [...new Set(alerts.map(alertTitle))];
 
 /** What the last look for flood alerts can vouch for. */
-export function alertCheckWords({ alerts, state, checkedAt }, now, gaugeZone) {
+export function alertCheckWords({ alerts, state, checkedAt }, now, gaugeZone, where = 'at the gauge') {
   if (state === 'checking') return 'Checking for flood alerts.';
   if (checkedAt === null) return 'Flood alerts couldn’t be checked.';
   const when = formatGaugeMoment(checkedAt, now, gaugeZone);
   if (state === 'notChecked') return `Flood alerts were last checked at ${when}.`;
-  return alerts.length > 0
-    ? `Flood alerts checked at ${when}.`
-    : `No flood alerts at the gauge as of ${when}.`;
+  return alerts.length > 0 ? `Flood alerts checked at ${when}.` : `No flood alerts ${where} as of ${when}.`;
 }

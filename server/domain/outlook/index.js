@@ -2,6 +2,7 @@
 import { areaOf } from '../../../rules/geo.js';
 import { toIso } from '../../../rules/time.js';
 import { noSuchGauge } from '../gauges/answers.js';
+import { createDailyLows } from './dailyLows.js';
 
 /** Each source gives `{parts, states}`, both by the names of its parts. */
 function assemble(found, now) {
@@ -14,6 +15,8 @@ function assemble(found, now) {
 }
 
 export function createOutlook({ gauges, alerts, forecasts, weather, upstream, now }) {
+  const dailyLows = createDailyLows({ gauges, now });
+
   async function findGauge(siteId) {
     const gauge = await gauges.find(siteId);
     if (!gauge) throw noSuchGauge(siteId);
@@ -40,6 +43,7 @@ export function createOutlook({ gauges, alerts, forecasts, weather, upstream, no
           .answerInArea(area)
           .then((parts) => ({ parts, states: { alerts: parts.alerts ? 'fresh' : 'failed' } })),
         weather.rainAt(area, caller),
+        dailyLows.around(area),
       ]);
       return assemble(found, now());
     },

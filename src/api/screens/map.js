@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { CLOSE_ZOOM, viewOf } from '../../../rules/map/camera.js';
 import { REPORTS_FROM_ZOOM } from '../../../rules/map/reportCircles.js';
 import { SECOND } from '../../../rules/time.js';
+import { useSpots } from '../creeks.js';
 import { useIsVisible } from '../device/hooks.js';
 import { nextFix } from '../device/position.js';
 import { useFavorites, useRanges } from '../favorites.js';
@@ -14,7 +15,6 @@ import { useReportAreas } from './reports.js';
 
 // Farther out, a box holds so much of the country that the national download is as quick.
 const LOCAL_FROM_ZOOM = 8;
-const NO_SPOTS = [];
 const FIX_TIMEOUT = 15 * SECOND;
 
 /** All that the Map draws. */
@@ -33,7 +33,7 @@ export function useMapContent({ ready, camera, view: settledView }) {
 
   const { favorites } = useFavorites();
   const favoriteIds = useMemo(() => new Set(favorites.map((favorite) => favorite.siteId)), [favorites]);
-  return { gaugeData, tiles, areas, spots: NO_SPOTS, favoriteIds, ranges: useRanges().ranges };
+  return { gaugeData, tiles, areas, spots: useSpots().spots, favoriteIds, ranges: useRanges().ranges };
 }
 
 /** Props for `LocateButton`. `status` is 'idle', 'searching' or 'denied'. */

@@ -2,14 +2,17 @@ import { router, useNavigation, useRouter } from 'expo-router';
 import { usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
+import { creekParams } from '../../../rules/creeks/creek.js';
 import { seriesResource } from '../gauges.js';
 import { resourceQuery } from '../resource.js';
 import { useCore } from '../services/context.js';
 
 export const openSettings = () => router.navigate('/settings');
+export const openRiver = ({ siteId }) => router.navigate(`/river/${siteId}`);
+export const openCreek = (creek) => router.navigate({ pathname: '/creek', params: creekParams(creek) });
 
 /** The routes that open over a screen and leave it in sight. */
-export const SHEET_ROUTES = ['post', 'area', 'notify'];
+export const SHEET_ROUTES = ['post', 'area', 'creek', 'notify'];
 
 /** Whether this tab is wholly hidden, by another tab or by a screen that is no sheet. */
 export function useIsTabCovered() {

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { chartChoicesSchema } from '../../../rules/chart/choices.js';
+import { spotsSchema } from '../../../rules/creeks/spots.js';
 import { BACKUP_PARTS, fitsPart } from '../../../rules/logbook/backupParts.js';
 import { draftsSchema } from '../../../rules/logbook/draft.js';
 import {
@@ -29,6 +30,7 @@ export const RECORDS = [
   { name: 'favorites', title: 'favorites', version: 1, schema: favoritesSchema, initial: [] },
   { name: 'ranges', title: 'ranges', version: 1, schema: rangesSchema, initial: {} },
   { name: 'settings', title: 'settings', version: 1, schema: settingsSchema, initial: DEFAULT_SETTINGS },
+  { name: 'spots', title: 'saved spots', version: 1, schema: spotsSchema, initial: [] },
   { name: 'areas', title: 'saved areas', version: 1, schema: savedAreasSchema, initial: [] },
   { name: 'drafts', title: 'unsaved entries', version: 1, schema: draftsSchema, initial: {} },
   { name: 'camera', title: 'last map view', version: 1, schema: cameraSchema, initial: null },

@@ -5,6 +5,7 @@ import { GAUGE_REACH_M } from '../../../rules/rivers/proximity.js';
 import { tilesAround } from '../../../rules/rivers/wantedTiles.js';
 import { QUARTER_HOUR } from '../../../rules/time.js';
 import { areaResources } from '../areas.js';
+import { spotResources } from '../creeks.js';
 import { summaryResources } from '../favorites.js';
 import { CATALOG, gaugeResource, LATEST, seriesResource } from '../gauges.js';
 import { alertsResource, outlookResource } from '../outlook.js';
@@ -56,6 +57,16 @@ function ownRivers({ locator }) {
   return fix ? riversAround(areaOf(fix).lat, areaOf(fix).lon) : [];
 }
 
+/** Each spot's sheet, and then the tiles that say which gauge a report from it belongs to. */
+const savedSpots = planFor('spots', (spots) => [
+  ...spots
+    .flatMap(spotResources)
+    .map((resource) => ({ resource, priority: PRIORITY.spots, rank: RANK.pinned })),
+  ...spots
+    .flatMap(({ creek }) => tilesAround(creek, GAUGE_REACH_M))
+    .map((key) => ({ resource: tileResource(key), priority: PRIORITY.rivers, rank: RANK.nearFavorite })),
+]);
+
 // An area can be large, so it is renewed only when the user asks.
 const savedAreas = planFor('areas', (areas) =>
   areas.flatMap(areaResources).map((resource) => ({ resource, rank: RANK.pinned, refresh: false })),
@@ -73,6 +84,7 @@ export const createPlans = () => [
   favoriteGauges,
   favoriteRivers,
   ownRivers,
+  savedSpots,
   savedAreas,
   openLogbook,
   createSnapshotPlan(),

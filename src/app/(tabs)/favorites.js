@@ -1,13 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
+import { useCreek, useSpots } from '../../api/creeks.js';
 import { useNow } from '../../api/device/hooks.js';
 import { useFavorites } from '../../api/favorites.js';
 import { useGauges } from '../../api/gauges.js';
 import { useBanner } from '../../api/screens/banner.js';
 import { useFavoriteEdits, useFavoriteRows, useSuggestions } from '../../api/screens/favorites.js';
-import { openSettings, useOpenGauge } from '../../api/screens/navigation.js';
+import { openCreek, openRiver, openSettings, useOpenGauge } from '../../api/screens/navigation.js';
 import { useBells } from '../../api/screens/notifications.js';
 import { useUnits } from '../../api/settings.js';
+import { SpotRow } from '../../components/creek/SpotRow.js';
 import { EditList, UndoRemoval } from '../../components/favorites/EditList.js';
 import { FavoriteSheet } from '../../components/favorites/FavoriteSheet.js';
 import { FavoritesHeader } from '../../components/favorites/FavoritesHeader.js';
@@ -16,6 +18,7 @@ import { FirstFavorites, Suggestions } from '../../components/favorites/Suggesti
 import { SearchSheet } from '../../components/search/SearchSheet.js';
 import { Button } from '../../components/ui/Button.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
 import { StateView } from '../../components/ui/StateView.js';
 
 export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
@@ -26,10 +29,16 @@ const UNREADABLE = {
   message: 'They have been left as they are. Settings shows what you can do.',
 };
 
+function SavedSpot({ spot, units, now }) {
+  const water = useCreek(spot.creek, { units, now });
+  return <SpotRow spot={spot} water={water} units={units} onPress={() => openCreek(spot.creek)} />;
+}
+
 export default function FavoritesScreen() {
   const starred = useFavorites();
   const { favorites } = starred;
-  const isEmpty = favorites.length === 0;
+  const { spots } = useSpots();
+  const isEmpty = favorites.length + spots.length === 0;
   const isCovered = !useIsFocused();
   // 'list', 'edit', or 'first' from the empty tab until the user is done with its suggestions.
   const [chosenView, setView] = useState('list');
@@ -56,6 +65,11 @@ export default function FavoritesScreen() {
   function onPick(gauge) {
     setIsAdding(false);
     openGauge(gauge);
+  }
+
+  function onOpenRiver(gauge) {
+    setIsAdding(false);
+    openRiver(gauge);
   }
 
   function starSuggestion(gauge) {
@@ -102,6 +116,11 @@ export default function FavoritesScreen() {
             onPress={() => setEdited(withoutRange)}
           />
         )}
+        <Section title="Saved spots" aside={list.date !== null && 'now, with no forecast'}>
+          {spots.map((spot) => (
+            <SavedSpot key={spot.id} spot={spot} units={units} now={now} />
+          ))}
+        </Section>
       </FavoritesList>
     ),
   };
@@ -109,7 +128,7 @@ export default function FavoritesScreen() {
   const header = (
     <FavoritesHeader
       onAdd={startAdding}
-      onEdit={isEmpty ? null : () => setView('edit')}
+      onEdit={favorites.length === 0 ? null : () => setView('edit')}
       onDone={isEmpty || view === 'list' ? null : () => setView('list')}
       onOpenSettings={openSettings}
     />
@@ -124,6 +143,7 @@ export default function FavoritesScreen() {
           {...choosing}
           title="Add favorites"
           gaugeData={country}
+          onOpenRiver={onOpenRiver}
           autoFocus
           onClose={() => setIsAdding(false)}
         >

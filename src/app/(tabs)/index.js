@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { creekParams } from '../../../rules/creeks/creek.js';
 import { useAreaOffer } from '../../api/areas.js';
+import { useState } from 'react';
 import { useIsVisible, useLocation, useNow } from '../../api/device/hooks.js';
 import { useFavorites } from '../../api/favorites.js';
 import { useBanner } from '../../api/screens/banner.js';
 import { useLocateMe, useMapContent } from '../../api/screens/map.js';
-import { useOpenGauge } from '../../api/screens/navigation.js';
+import { openCreek, openRiver, useOpenGauge } from '../../api/screens/navigation.js';
 import { useMapViewport } from '../../api/screens/viewport.js';
 import { useServices } from '../../api/services/context.js';
 import { useUnits } from '../../api/settings.js';
@@ -33,7 +32,7 @@ export default function MapRoute() {
         viewport={viewport}
         content={content}
         banner={useBanner(content.gaugeData)}
-        search={{ favorites: useFavorites() }}
+        search={{ favorites: useFavorites(), onOpenRiver: openRiver }}
         locate={useLocateMe(viewport)}
         fix={useLocation().fix}
         now={useNow()}
@@ -41,7 +40,7 @@ export default function MapRoute() {
         visible={useIsVisible()}
         onOpenGauge={useOpenGauge()}
         onOpenArea={({ lat, lon }) => router.navigate({ pathname: '/area', params: { lat, lon } })}
-        onOpenCreek={(creek) => router.navigate({ pathname: '/creek', params: creekParams(creek) })}
+        onOpenCreek={openCreek}
         onOpenWaterHere={() => router.navigate('/creek')}
         onSaveArea={setViewToSave}
         onReport={openPostSheet}

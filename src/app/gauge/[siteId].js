@@ -1,9 +1,10 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { memo, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import { useGauges } from '../../api/gauges.js';
 import { useSaveRiversAround } from '../../api/rivers.js';
 import { useChartChoice, useDetail, useIsAtWater, useStages, useVisits } from '../../api/screens/detail.js';
-import { useGoBack, useOpenGauge } from '../../api/screens/navigation.js';
+import { openRiver, useGoBack, useOpenGauge } from '../../api/screens/navigation.js';
 import { useGaugeReports } from '../../api/screens/reports.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
@@ -18,6 +19,7 @@ import { Reading } from '../../components/detail/Reading.js';
 import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { GaugeReports } from '../../components/reports/GaugeReports.js';
+import { RiverLink } from '../../components/river/RiverLink.js';
 import { Button } from '../../components/ui/Button.js';
 import { Crash } from '../../components/ui/Crash.js';
 import { Screen } from '../../components/ui/Screen.js';
@@ -60,6 +62,7 @@ function Sections({ view, check, saveRange, onPosted }) {
       <Reports view={view} onPosted={onPosted} />
       <MyRange {...view} visits={visits} onSave={saveRange} />
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
+      <RiverLink siteId={view.gauge.siteId} gauges={useGauges().gauges} onPress={openRiver} />
       <PastVisits view={view} visits={visits} />
       <FinePrint {...view} check={check} />
     </>

@@ -8,7 +8,8 @@ const ROWS = [
     task: 'backUp',
     icon: 'share-outline',
     title: 'Back up',
-    detail: 'Your logbook, favorites and ranges, which cloud backups leave out',
+    detail:
+      'Your logbook, favorites, ranges and the exact places of saved spots, which cloud backups leave out',
   },
   {
     task: 'restore',

@@ -27,7 +27,7 @@ function GaugeLink({ gauge, onPress }) {
 }
 
 /** An area's reports. It can hold several waters, so each report says which it is about. */
-export function AreaSheet({ list, findGauge, units, now, onOpenGauge, onClose }) {
+export function AreaReports({ list, findGauge, units, now, onOpenGauge }) {
   const gaugeOf = ({ siteId }) => findGauge(siteId);
 
   function footOf(report) {
@@ -41,15 +41,23 @@ export function AreaSheet({ list, findGauge, units, now, onOpenGauge, onClose })
   }
 
   return (
-    <Sheet title="Word from the water" onClose={onClose}>
-      <Text color="muted" style={styles.label}>
-        {wordLabel(labelOfArea(list.reports))}
-      </Text>
+    <>
       <ReportList list={list} gaugeOf={gaugeOf} footOf={footOf} units={units} now={now} />
       <Text variant="caption" color="muted">
         Reports show a general area, for 72 hours. Verify conditions at the water. Weather by{' '}
         <WeatherCredit />.
       </Text>
+    </>
+  );
+}
+
+export function AreaSheet({ onClose, ...reports }) {
+  return (
+    <Sheet title="Word from the water" onClose={onClose}>
+      <Text color="muted" style={styles.label}>
+        {wordLabel(labelOfArea(reports.list.reports))}
+      </Text>
+      <AreaReports {...reports} />
     </Sheet>
   );
 }
