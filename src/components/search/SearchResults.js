@@ -16,6 +16,7 @@ import { Touchable } from '../ui/Touchable.js';
 import { useSpokenOnIos } from '../ui/useSpokenOnIos.js';
 
 const styles = StyleSheet.create({
+  matches: { flex: 1 },
   content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN },
   guess: { paddingHorizontal: MARGIN, paddingBottom: 4 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET + 6, paddingTop: 6 },
@@ -86,7 +87,7 @@ function Matches({ search: { found, words }, complete, renderGauge, onOpenRiver,
   }
 
   return (
-    <>
+    <View role="group" aria-label="Matches" style={styles.matches}>
       <View aria-live="polite">
         {guess && (
           <Text variant="caption" color="muted" style={styles.guess}>
@@ -111,7 +112,7 @@ function Matches({ search: { found, words }, complete, renderGauge, onOpenRiver,
           </Text>
         }
       />
-    </>
+    </View>
   );
 }
 
