@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { areaInView, isFarTooLarge, tilesOfArea } from '../../rules/saved/areas.js';
 import { bytesToCome, failureWords, PART_KINDS, summaryOf } from '../../rules/saved/parts.js';
 import { toIso } from '../../rules/time.js';
+import { spotResources } from './creeks.js';
 import { useOffline } from './device/connection.js';
 import { gaugeResource, seriesResource, useGauges } from './gauges.js';
 import { alertsResource, outlookResource } from './outlook.js';
@@ -32,7 +33,7 @@ function partsOf(cache, resources, partial = null) {
 }
 
 /** Gives a function that adds to a saved area or spot what the phone holds of it, and how its last save went. */
-export function useSavedThing() {
+function useSavedThing() {
   const { cache, saver } = useCore();
   const saves = useStore(saver);
   return ({ resources, partial, onSaved, ...thing }) => {
@@ -66,10 +67,24 @@ function useAreas() {
   return { areas, thingOf, update };
 }
 
-export function useSavedAreas() {
+/** Every saved area and spot. */
+export function useSavedThings() {
   const { areas, thingOf } = useAreas();
   const resources = useMemo(() => areas.map(areaResources), [areas]);
-  return areas.map((area, i) => thingOf(area, resources[i]));
+  const { value: spots, update } = useUserStore('spots');
+  const savedThing = useSavedThing();
+
+  function thingOfSpot(spot) {
+    const remove = () => update((all) => all.filter(({ id }) => id !== spot.id));
+    return savedThing({
+      kind: 'spot',
+      id: spot.id,
+      name: spot.label,
+      resources: spotResources(spot),
+      remove,
+    });
+  }
+  return [...areas.map((area, i) => thingOf(area, resources[i])), ...spots.map(thingOfSpot)];
 }
 
 /**

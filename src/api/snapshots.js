@@ -39,7 +39,7 @@ async function lookUpReadings(core, moment, { gauge, background }) {
       if (snapshotAt(moment, charts).snapshotFinal) break;
       charts.unshift((await loadResource(core, resource, { background })).value);
     }
-    return { snapshot: snapshotAt(moment, charts, gauge), failure: null };
+    return { snapshot: snapshotAt(moment, charts, gauge), failure: null, keptDays: charts[0].keptDays };
   } catch (failure) {
     const snapshot = snapshotAt(moment, charts, gauge);
     if (failure.kind !== 'rejected') return { snapshot, failure };
@@ -55,7 +55,7 @@ async function lookUpSnapshot(core, moment, { gauge, background }) {
   try {
     const { value: history } = await loadResource(core, historyResource(moment.siteId), { background });
     const day = { at: moment.at, zone: zoneOf(gauge ?? moment) };
-    return { snapshot: withDailyMean(found.snapshot, day, history), failure: null };
+    return { ...found, snapshot: withDailyMean(found.snapshot, day, history) };
   } catch (failure) {
     return failure.kind === 'rejected' ? found : { snapshot: NO_SNAPSHOT, failure };
   }
@@ -109,14 +109,15 @@ function statusOf(snapshot, answer, offline) {
 }
 
 /**
- * The snapshot for a draft of `entry`, with a `status` that says why it is empty. The moment is in the query
- * keys, so a late answer for another gauge or time can never show.
+ * The snapshot for a draft of `entry`, with a `status` that says why it is empty, and `keptDays` if the gauge's
+ * source has dropped readings that old. The moment is in the query keys, so a late answer for another gauge or
+ * time can never show.
  */
-export function useSnapshot(entry, { siteId, at }) {
+export function useSnapshot(entry, { siteId, at, timeZone }) {
   const core = useCore();
   const offline = useOffline();
   const gauge = useGauges().find(siteId);
-  const moment = { siteId, at };
+  const moment = { siteId, at, timeZone };
   const kept = isSameMoment(entry, moment) ? entry : NO_SNAPSHOT;
   const enabled = siteId !== null && !(kept.snapshotFinal && hasReading(kept));
 
@@ -135,5 +136,10 @@ export function useSnapshot(entry, { siteId, at }) {
   });
 
   const snapshot = betterSnapshot(kept, answer?.snapshot ?? saved ?? NO_SNAPSHOT);
-  return { snapshot, status: statusOf(snapshot, answer, offline) };
+  const isTooOld = answer?.keptDays && core.clock.now() - Date.parse(at) > answer.keptDays * DAY;
+  return {
+    snapshot,
+    status: statusOf(snapshot, answer, offline),
+    keptDays: isTooOld ? answer.keptDays : null,
+  };
 }

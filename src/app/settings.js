@@ -1,4 +1,4 @@
-import { useSavedAreas } from '../api/areas.js';
+import { useSavedThings } from '../api/areas.js';
 import { useBackup } from '../api/backups.js';
 import { useNow } from '../api/device/hooks.js';
 import { useGoBack } from '../api/screens/navigation.js';
@@ -28,7 +28,7 @@ export default function SettingsScreen() {
       <UnitSettings units={settings} onChange={change} />
       <NotificationSettings notifications={useNotificationChoices()} units={settings} onOpen={openBell} />
       <BackupSettings {...useBackup()} />
-      <CacheSettings things={useSavedAreas()} now={useNow()} size={cache.size} onClear={cache.clear} />
+      <CacheSettings things={useSavedThings()} now={useNow()} size={cache.size} onClear={cache.clear} />
       <About version={APP_VERSION} privacyUrl={`${useServices().backend.baseUrl}/privacy`} />
     </Screen>
   );

@@ -185,6 +185,29 @@ test('the snapshot follows the entry’s time and gauge', async ({ page, app, st
   await expect(page.getByTestId('entry')).toContainText(flowAt(stack, other.siteId, spring));
 });
 
+test('a favorite that is off for the season can be logged, and a source that keeps no old readings says so', async ({
+  page,
+  app,
+  stack,
+}) => {
+  const seasonal = { ...POTOMAC_FAVORITE, siteId: '01999990', name: 'SNOW CREEK NEAR ALPINE, MD' };
+  await app.open({ path: '/favorites', stored: { 'user:favorites': [seasonal] } });
+  await page.getByRole('button', { name: /^Snow Creek/ }).click();
+  await button(page, 'Add to logbook').click();
+  await button(page, 'Remove gauge').click();
+  await button(page, 'Choose a gauge').click();
+  await page.getByRole('searchbox').fill('snow creek');
+  await button(page, fullName(seasonal.name)).click();
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('visits')).toContainText('No reading');
+
+  await app.restart(`/entry/new?siteId=${stack.world.noaaOnlySites[0].siteId}`);
+  await setTime(page, daysAgo(90));
+  await expect(page.getByTestId('snapshot')).toHaveText(
+    'This gauge’s source keeps readings for only 30 days.',
+  );
+});
+
 test('offline, a saved chart gives the snapshot, and any other is filled in later', async ({
   page,
   app,

@@ -49,3 +49,29 @@ test('an area too large for the cache is refused with the reason', async ({ app,
   await expect(sheet(page)).toContainText(/too large.*there is room for [\d.]+ MB\. Zoom in/);
   await expect(button(page, 'Save')).toBeDisabled();
 });
+
+test('Settings lists a saved spot with its age and size, and removes it', async ({ app, page }) => {
+  const creek = {
+    lat: 38.97123,
+    lon: -77.15432,
+    levelPath: null,
+    name: null,
+    drainageSqMi: null,
+    into: null,
+  };
+  const spot = {
+    id: '0b9f6c1e-52d4-4c0a-9d57-3f1a2b7c8e90',
+    label: 'Upper ford',
+    addedAt: '2027-01-01T00:00:00.000Z',
+    creek,
+  };
+  await app.open({ path: '/settings', stored: { 'user:spots': [spot] }, offline: true });
+  await expect(button(page, 'Upper ford')).toContainText('Nothing is saved');
+  await button(page, 'Upper ford').click();
+  await app.goOnline();
+  await button(page, /Save the rest|Refresh/).click();
+  await expect(sheet(page)).toContainText(/Saved just now · \d+ kB/);
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Upper ford')).toHaveCount(0);
+  expect(await app.storage.read('user:spots')).toEqual([]);
+});

@@ -1,6 +1,5 @@
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useCallback, useReducer, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { countOf } from '../../../rules/logbook/text.js';
 import { useLocationPermission } from '../device/hooks.js';
@@ -58,12 +57,11 @@ export function useUnreadable() {
 
 export function useCache() {
   const { cache, ownReadings, queryClient, sync, toasts } = useCore();
-  const [size, setSize] = useState(cache.size);
-  useFocusEffect(useCallback(() => setSize(cache.size()), [cache]));
+  const [, redraw] = useReducer((count) => count + 1, 0);
 
   async function clear() {
     await cache.clear();
-    setSize(cache.size());
+    redraw();
     // What is still in memory would otherwise look fresh, and so not be saved again for the next trip.
     queryClient.resetQueries({ predicate: ({ meta }) => Boolean(meta?.resource) });
     ownReadings.setState({}, true);
@@ -71,5 +69,5 @@ export function useCache() {
     toasts.success('Cache cleared');
   }
 
-  return { size, clear };
+  return { size: cache.size(), clear };
 }

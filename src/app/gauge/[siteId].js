@@ -81,6 +81,7 @@ function WithoutReading({ siteId, name, status, view, refresh }) {
         status={status}
         wasKnown={wasKnown}
         onRetry={refresh}
+        onAddEntry={() => router.navigate(`/entry/new?siteId=${siteId}`)}
         onOpenMap={() => router.dismissTo('/')}
       />
       {status !== 'loading' && <PastVisits view={view} visits={visits} />}

@@ -11,9 +11,11 @@ const UNKNOWN = {
 };
 
 /** Why there is no reading to show. A gauge `wasKnown` if the user's own data names it. */
-export function NoGauge({ status, wasKnown, onRetry, onOpenMap }) {
+export function NoGauge({ status, wasKnown, onRetry, onAddEntry, onOpenMap }) {
   if (status === 'loading') return <StateView title="Loading the gauge" />;
   if (status === 'error') return <GaugesUnavailable onRetry={onRetry} />;
-  const action = { title: 'Open the map', onPress: onOpenMap };
+  const action = wasKnown
+    ? { title: 'Add to logbook', onPress: onAddEntry }
+    : { title: 'Open the map', onPress: onOpenMap };
   return <StateView icon="water-outline" {...(wasKnown ? SILENT : UNKNOWN)} action={action} />;
 }

@@ -31,7 +31,7 @@ const useStyles = makeStyles((theme) => ({
   water: { width: '100%', paddingTop: 4 },
 }));
 
-export function Snapshot({ snapshot, status, units }) {
+export function Snapshot({ snapshot, status, keptDays, units }) {
   const theme = useTheme();
   const styles = useStyles();
   const water = waterWords(snapshot, units);
@@ -40,7 +40,7 @@ export function Snapshot({ snapshot, status, units }) {
       {status === 'loading' && <ActivityIndicator color={theme.accent} aria-hidden />}
       {status !== 'found' && (
         <Text variant="caption" color="muted" style={styles.fill}>
-          {WHY_EMPTY[status]}
+          {keptDays ? `This gauge’s source keeps readings for only ${keptDays} days.` : WHY_EMPTY[status]}
         </Text>
       )}
       {measuresOf(snapshot).map((measure) => (
