@@ -54,6 +54,7 @@ export const readAtOf = (gauge) => (gauge.lead === 'height' ? gauge.heightAt : g
 
 function wordFor(gauge, flowClass, freshness) {
   const { status, caveat, latestCfs } = gauge;
+  if (status === 'unavailable' && gauge.latestHeightFt !== null) return 'No flow reading';
   if (status) return STATUS_WORDS[status].short;
   if (freshness === 'old') return 'Old reading';
   if (caveat && flowClass === 'unknown') return CAVEAT_WORDS[caveat].short;

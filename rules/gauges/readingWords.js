@@ -36,7 +36,8 @@ function rankNote({ latestCfs, medianCfsToday, caveat }, flowClass) {
 }
 
 function noteOn(gauge, { flowClass, freshness }) {
-  if (gauge.latestCfs === null) return gauge.latestHeightFt === null ? null : 'no flow reading';
+  if (gauge.latestCfs === null)
+    return gauge.latestHeightFt === null || gauge.status === 'unavailable' ? null : 'no flow reading';
   if (gauge.lead === 'height') return 'no recent flow reading';
   if (gauge.status || freshness === 'old') return null;
   const note = rankNote(gauge, flowClass);
@@ -44,7 +45,7 @@ function noteOn(gauge, { flowClass, freshness }) {
 }
 
 function longWord({ status, caveat }, { word }) {
-  if (status) return STATUS_WORDS[status].long;
+  if (word === STATUS_WORDS[status]?.short) return STATUS_WORDS[status].long;
   return word === CAVEAT_WORDS[caveat]?.short ? CAVEAT_WORDS[caveat].long : word;
 }
 

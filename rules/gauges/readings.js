@@ -28,7 +28,7 @@ export function chooseSeries(ids, lastReadAt) {
 }
 
 /** A series' last reading, with `earlier`, its value 3 hours before. */
-export function summarize(param, readings) {
+function summarize(param, readings) {
   if (readings.length === 0) return null;
   const { t, value, status = null, caveat = null } = readings.at(-1);
   const summary = { t, value, status, caveat, earlier: valueBefore(readings, t) };

@@ -1,5 +1,6 @@
 // What the readings of a gauge and of those above it give reason to say.
-import { CAVEAT_WORDS, conditionOf, headlineOf, readAtOf, STATUS_WORDS } from '../gauges/condition.js';
+import { conditionOf, headlineOf, readAtOf, STATUS_WORDS } from '../gauges/condition.js';
+import { conditionWords } from '../gauges/readingWords.js';
 import { momentWords } from '../outlook/when.js';
 import { formatDistance } from '../units.js';
 import { floodOf } from './flood.js';
@@ -53,13 +54,12 @@ export function staleFinding(input) {
   return { tone: 'notice', kind: 'unchecked', short: null, long };
 }
 
-function stateWords(gauge, { flowClass, word }) {
-  if (flowClass !== 'unknown')
+function stateWords(gauge, condition) {
+  const { word } = conditionWords(gauge, condition);
+  if (condition.flowClass !== 'unknown')
     return word === 'Usually dry' ? 'Usually dry on this date' : `${word} for the date`;
-  if (gauge.status) return STATUS_WORDS[gauge.status].long;
-  if (gauge.caveat) return CAVEAT_WORDS[gauge.caveat].long;
   if (word === 'Not ranked') return 'No record to compare with';
-  return headlineOf(gauge)?.param === 'height' ? 'No flow reading' : word;
+  return word === 'Height only' ? 'No flow reading' : word;
 }
 
 /** "High for the date, and falling.", for when there is nothing else to say. */

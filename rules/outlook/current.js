@@ -1,5 +1,6 @@
 // What the phone may still claim of an outlook or an alert check, which can be saved copies of any age.
 import { STALE_AFTER } from '../gauges/condition.js';
+import { newerReading } from '../gauges/newer.js';
 import { DAY } from '../time.js';
 import { byGravity, isCheckCurrent } from './alerts.js';
 import { currentFloodCategory, forecastAhead } from './forecast.js';
@@ -27,9 +28,7 @@ export function keepSavedParts(answer, saved) {
   return kept;
 }
 
-function newestOf(upstreamGauge, listed) {
-  return listed?.latestAt >= upstreamGauge.latestAt ? { ...upstreamGauge, ...listed } : upstreamGauge;
-}
+const newestOf = (upstreamGauge, listed) => ({ ...upstreamGauge, ...newerReading(upstreamGauge, listed) });
 
 /** The points still ahead. `start` is the last that NOAA measured or expected before them. */
 function currentForecast(forecast, now) {

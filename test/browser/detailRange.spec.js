@@ -1,8 +1,8 @@
 import { BLANK_ENTRY } from '../../rules/logbook/entry.js';
-import { DAY, toIso } from '../../rules/time.js';
+import { DAY, HOUR, toIso } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import { POTOMAC_ID } from '../support/potomac.js';
-import { button } from '../support/screens.js';
+import { button, COUNTRY, untilSaved } from '../support/screens.js';
 import { choose, storedFavorites, UNITS } from './detailSupport.js';
 
 function storedVisit(daysAgo, rating, cfs) {
@@ -104,4 +104,32 @@ test('a typed range is never lost unasked, and a stale reading gets no verdict',
   await button(sheet, 'Remove').click();
   await expect(button(page, 'Set my range')).toBeVisible();
   expect(await app.storage.read('user:ranges')).toEqual({});
+});
+
+test('no screen says “in range” alone beside a forecast that ends it, offline too', async ({
+  page,
+  app,
+  stack,
+}) => {
+  const points = [6, 12].map((hours) => ({ t: Date.now() + hours * HOUR, flow: 16_000, height: 4.9 }));
+  stack.feeds.setForecast(POTOMAC_ID, { points });
+  await stack.refreshFloods();
+  const site = stack.world.site(POTOMAC_ID);
+  const ranges = { [POTOMAC_ID]: { param: 'flow', low: 6000, high: 9000 } };
+  await app.open({
+    path: '/nearby',
+    location: site,
+    stored: { ...storedFavorites([site]), 'user:ranges': ranges },
+  });
+  const row = button(page, /^Potomac River.*In range now; above it /);
+  await expect(row).toBeVisible();
+  await untilSaved(app, ...COUNTRY, '/outlook', 'summaries');
+
+  await app.goOffline();
+  for (const path of ['/nearby', '/favorites']) {
+    await app.restart(path);
+    await expect(row).toBeVisible();
+  }
+  await row.click();
+  await expect(page.getByTestId('judgment')).toContainText(/^In your range now; above it .*16,000/);
 });

@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
 import { nearbyLists } from '../../../rules/gauges/nearby.js';
+import { judgeGauge } from '../../../rules/judgment/index.js';
 import { useOffline } from '../device/connection.js';
 import { useNow } from '../device/hooks.js';
+import { useFavorites, useRanges } from '../favorites.js';
 import { DELAYED_AFTER } from '../gauges.js';
+import { useOutlook } from '../outlook.js';
 import { useSettings } from '../settings.js';
 
 /** `nearbyLists` around `fix`, from what `useGauges` gave, or null with no fix. */
@@ -14,5 +17,16 @@ export function useNearbyLists({ gauges, fetchedAt }, fix) {
   return useMemo(
     () => fix && nearbyLists({ gauges, point: fix, judgedAt, now, hideSmallCreeks }),
     [gauges, fix, judgedAt, now, hideSmallCreeks],
+  );
+}
+
+/** A favorite, or a gauge with a range, is judged with its forecast, so that "In range" never hides a rise. */
+export function useRowJudgment({ gauge, units, now }) {
+  const range = useRanges().ranges[gauge.siteId];
+  const isFavorite = useFavorites().favorites.some(({ siteId }) => siteId === gauge.siteId);
+  const outlook = useOutlook(gauge.siteId, { enabled: isFavorite || Boolean(range), now });
+  return useMemo(
+    () => judgeGauge({ gauge, outlook, range, units, now }),
+    [gauge, outlook, range, units, now],
   );
 }

@@ -1,12 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { judgeGauge } from '../../../rules/judgment/index.js';
 import { useLocation, useNow } from '../../api/device/hooks.js';
-import { useRanges } from '../../api/favorites.js';
 import { useGauges } from '../../api/gauges.js';
 import { useBanner } from '../../api/screens/banner.js';
 import { openSettings, useOpenGauge } from '../../api/screens/navigation.js';
-import { useNearbyLists } from '../../api/screens/nearby.js';
+import { useNearbyLists, useRowJudgment } from '../../api/screens/nearby.js';
 import { useSettings, useUnits } from '../../api/settings.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { GaugeRow } from '../../components/gauges/GaugeRow.js';
@@ -21,10 +19,7 @@ export { Crash as ErrorBoundary } from '../../components/ui/Crash.js';
 
 const styles = StyleSheet.create({ controls: { gap: 6, paddingHorizontal: MARGIN, paddingBottom: 8 } });
 
-function RowWithRange(row) {
-  const range = useRanges().ranges[row.gauge.siteId];
-  return <GaugeRow {...row} judgment={judgeGauge({ ...row, range })} />;
-}
+const JudgedRow = (row) => <GaugeRow {...row} judgment={useRowJudgment(row)} />;
 
 export default function NearbyScreen() {
   const units = useUnits();
@@ -58,7 +53,7 @@ export default function NearbyScreen() {
         onPress={useOpenGauge()}
         onOpenWaterHere={() => router.navigate('/creek')}
         onRetry={country.refresh}
-        renderRow={(row) => <RowWithRange {...row} />}
+        renderRow={(row) => <JudgedRow {...row} />}
       />
     </Screen>
   );

@@ -30,7 +30,8 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   fixed: { flexShrink: 0, maxWidth: '100%' },
   reading: { alignItems: 'flex-end', maxWidth: '50%' },
-  standing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  word: { textAlign: 'right' },
+  number: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   foot: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: DOT_COLUMN },
   judgment: { flex: 1 },
 });
@@ -120,15 +121,19 @@ export const GaugeRow = memo(function GaugeRow({
             />
           </View>
           <View style={!stacked && styles.reading}>
-            {headline && (
-              <Measure {...headline} units={units} color={condition.freshness === 'old' ? 'muted' : 'ink'} />
-            )}
-            <View style={styles.standing}>
-              <Text variant="caption" color="muted" style={styles.shrinks}>
-                {condition.word}
-              </Text>
+            <View style={styles.number}>
               <TrendArrow condition={condition} size={16} />
+              {headline && (
+                <Measure
+                  {...headline}
+                  units={units}
+                  color={condition.freshness === 'old' ? 'muted' : 'ink'}
+                />
+              )}
             </View>
+            <Text variant="caption" color="muted" style={!stacked && styles.word}>
+              {condition.word}
+            </Text>
           </View>
         </View>
       </View>

@@ -31,7 +31,7 @@ test('a blank flow gives way to the height, with its trend', () => {
   const flow = readingsOf(ramp(null, null, 3), { status: 'unavailable' });
   assert.equal(
     shown({ flow, height: readingsOf(ramp(2.4, 3.2, 3)) }, 100),
-    '3.20 ft | Reading unavailable | no flow reading | Rising',
+    '3.20 ft | No flow reading | Rising',
   );
 });
 

@@ -134,6 +134,19 @@ test('where two agencies give different flows, the direction is NOAA’s own and
   }
 });
 
+test('a crest too high to have a flow is still the crest', () => {
+  const forecast = forecastOf([
+    [800, 8],
+    [900, 9],
+    [null, 14],
+    [500, 5],
+  ]);
+  assert.equal(
+    judge({ gauge: riverAt(800), outlook: { forecast } }).long,
+    'Forecast to crest at 14.00 ft Friday afternoon.',
+  );
+});
+
 test('flood levels can be flows', () => {
   says(
     {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { activeAlerts, isCheckCurrent } from '../../../rules/outlook/alerts.js';
-import { crestAhead, currentFloodCategory, forecastAhead } from '../../../rules/outlook/forecast.js';
+import { currentFloodCategory, forecastAhead } from '../../../rules/outlook/forecast.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 
 /** A point a day, the first a day after the forecast is issued at time 0. */
@@ -10,23 +10,12 @@ const forecastOf = (...values) => ({
   points: values.map(([flow, height], day) => ({ t: (day + 1) * DAY, flow, height })),
 });
 
-test('the crest is the highest of what is still ahead', () => {
-  const forecast = forecastOf([900, 9], [300, 3], [500, 5], [500, 5]);
-  assert.deepEqual(crestAhead(forecast, 0), { t: DAY, flow: 900, height: 9, isFirst: true, isLast: false });
-  assert.equal(crestAhead(forecast, DAY).t, 3 * DAY);
-  assert.equal(crestAhead(forecastOf([1, null], [2, null]), 0).isLast, true);
-});
-
-test('a crest too high to have a flow is still the crest', () => {
-  assert.equal(crestAhead(forecastOf([900, 9], [null, 14], [500, 5]), 0).height, 14);
-});
-
 test('a forecast lapses with its last point, or two days after it was issued', () => {
   assert.equal(forecastAhead(forecastOf([1, 1]), DAY), null);
   const long = forecastOf([1, 1], [2, 2], [3, 3]);
   assert.equal(forecastAhead(long, 2 * DAY).points.length, 1);
-  assert.equal(crestAhead(long, 2 * DAY + 1), null);
-  assert.equal(crestAhead(null, 0), null);
+  assert.equal(forecastAhead(long, 2 * DAY + 1), null);
+  assert.equal(forecastAhead(null, 0), null);
 });
 
 test('a flood category lapses with its reading', () => {

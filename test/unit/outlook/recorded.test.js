@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { endOfAlert } from '../../../rules/outlook/alerts.js';
-import { crestAhead } from '../../../rules/outlook/forecast.js';
+import { greatest } from '../../../rules/outlook/course.js';
 import { toIso } from '../../../rules/time.js';
 import { createCoverage, hasPlace } from '../../../server/domain/alerts/coverage.js';
 import { needsShared } from '../../support/shared.js';
@@ -13,13 +13,14 @@ test('the recorded forecast crests at 7.5 ft and 3,590 cfs', needsShared, async 
   const forecast = await noaa('stageflow-forecast-AMAT2').forecast('AMAT2');
   assert.equal(forecast.issuedAt, Date.parse('2026-10-02T07:13Z'));
   assert.equal(forecast.points.length, 20);
-  assert.deepEqual(crestAhead(forecast, forecast.issuedAt), {
-    t: Date.parse('2026-10-03T06:00Z'),
-    height: 7.5,
-    flow: 3590,
-    isFirst: false,
-    isLast: false,
-  });
+  assert.deepEqual(
+    greatest(forecast.points, ({ flow }) => flow),
+    {
+      t: Date.parse('2026-10-03T06:00Z'),
+      height: 7.5,
+      flow: 3590,
+    },
+  );
   assert.equal(await noaa('stageflow-forecast-empty').forecast('HNFT2'), null);
 });
 
