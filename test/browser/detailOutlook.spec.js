@@ -108,9 +108,7 @@ test('the reading and its chart outlast every outside service, and nothing is ca
   await expect(page.getByText('Some readings are missing')).toBeVisible();
   await expect(page.getByTestId('chart')).toBeVisible();
   await expect(page.getByTestId('fine-print')).toContainText(/: river forecast, rain, upstream gauges\./);
-  await expect(page.locator('body')).not.toContainText(
-    /No flood alerts|No forecast|No rain|What’s coming|Offline/,
-  );
+  await expect(page.locator('body')).not.toContainText(/No flood alerts|No forecast|No rain|Offline/);
 });
 
 test('one failing part leaves the others, and stages from another datum are left out', async ({

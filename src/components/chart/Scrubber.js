@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 
 const SIDEWAYS_DP = 6;
 const SCROLLS_FROM_DP = 10;
-const HOLD_MS = 200;
+const HOLD_MS = 300;
 // A thumb hides what it points at, so the crosshair outstays it.
 const LINGER_MS = 5000;
 
