@@ -30,7 +30,7 @@ function project(platform) {
     transform: { [SOURCE_FILES]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${TO_COMPILE.join('|')})`, ...ALREADY_COMPILED],
     globalSetup: './test/phone/support/startServer.cjs',
-    setupFilesAfterEnv: ['./test/phone/support/nativeModules.js'],
+    setupFilesAfterEnv: ['./test/phone/support/nativeModules.js', './test/phone/support/closeApp.js'],
   };
 }
 

@@ -1,4 +1,5 @@
 // Every screen, from index.js through the real routes and phone services to the real server.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native';
@@ -28,8 +29,11 @@ afterEach(() => {
 });
 
 test('the splash screen gives way to onboarding, which asks for location', async () => {
+  let finishReading;
+  AsyncStorage.getAllKeys.mockReturnValueOnce(new Promise((resolve) => (finishReading = resolve)));
   await launch('/', { onboarded: false, permission: { status: 'undetermined', canAskAgain: true } });
   expect(hideSplashScreen).not.toHaveBeenCalled();
+  finishReading([]);
   await sees('See how your river is running');
   expect(hideSplashScreen).toHaveBeenCalled();
   await tap('Next');
@@ -93,10 +97,8 @@ test('a report is posted at the gauge, and shows in its area', async () => {
   await tap('Muddy', 'checkbox');
   await tap('Post');
   await sees('Report posted');
-  const aboveSheets = screen.root.findAllByType('RNSFullWindowOverlay');
-  expect(aboveSheets).toHaveLength(Platform.select({ ios: 1, android: 0 }));
   await sees('Yours');
-  screen.unmount();
+  await screen.unmountAsync();
 
   await launch('/area?lat=38.95&lon=-77.15');
   await sees('Muddy');
@@ -117,6 +119,20 @@ test('with location denied, Nearby leads to the phone’s Settings', async () =>
   await sees('Turn on location to see nearby gauges');
   await tap('Settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a suggested river becomes a favorite, with a range and a day ahead', async () => {
+  await launch('/favorites');
+  await tap(/^Add Potomac River/);
+  await tap('Done');
+  await screen.findByTestId('sparkline', DRAWN);
+  await tap('Set my range');
+  fireEvent.changeText(screen.getByLabelText(/^Low/), '3000');
+  await tap('Save');
+  await sees(/^In range/);
+  await screen.findByTestId('sparkline-range', DRAWN);
+  fireEvent.press(screen.getAllByRole('radio').at(-1));
+  await sees(/sunrise to sunset/);
 });
 
 test('the Week loads, and a screen reader can move its slider', async () => {

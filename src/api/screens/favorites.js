@@ -20,7 +20,7 @@ export function useFavoriteRows(favorites, { country, units, now }) {
   const days = nextDays(now);
   // At midnight the chosen day can become today.
   const date = days.some((day) => day.date === chosenDate) ? chosenDate : null;
-  const failed = useOffline() || fetched.error !== null;
+  const failed = (useOffline() && fetched.fetchedAt === null) || fetched.error !== null;
   const findGauge = country.find;
 
   const rows = useMemo(() => {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { titleOf } from '../../../rules/favorites/list.js';
 import { displayName, fullName } from '../../../rules/gauges/names/index.js';
 import { formatRange } from '../../../rules/gauges/range.js';
@@ -6,7 +6,6 @@ import { Bell } from '../notifications/Bell.js';
 import { Button } from '../ui/Button.js';
 import { CardRow } from '../ui/CardRow.js';
 import { IconButton } from '../ui/IconButton.js';
-import { List } from '../ui/List.js';
 import { Text } from '../ui/Text.js';
 import { MARGIN } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -68,10 +67,10 @@ function EditRow({ favorite, index, count, edits, bells, units, onEdit }) {
 }
 
 /** The favorites in the user's own order. `edits` is a `useFavoriteEdits`. */
-export function EditList({ favorites, isCovered, ...rowProps }) {
+export function EditList({ favorites, ...rowProps }) {
   const count = favorites.length;
   return (
-    <List
+    <FlatList
       testID="edit-favorites"
       data={favorites}
       keyExtractor={({ siteId }) => siteId}
@@ -80,7 +79,7 @@ export function EditList({ favorites, isCovered, ...rowProps }) {
           <EditRow favorite={item} index={index} count={count} {...rowProps} />
         </CardRow>
       )}
-      isCovered={isCovered}
+
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Text variant="caption" color="muted" style={styles.hint}>

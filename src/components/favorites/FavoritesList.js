@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { DataBanner } from '../gauges/DataBanner.js';
 import { CardRow } from '../ui/CardRow.js';
-import { List } from '../ui/List.js';
 import { Segmented } from '../ui/Segmented.js';
 import { Text } from '../ui/Text.js';
 import { MARGIN } from '../ui/theme.js';
@@ -15,8 +14,11 @@ const styles = StyleSheet.create({
   footer: { gap: 12, paddingTop: 12 },
 });
 
-/** The rows of a `useFavoriteRows`, under the choice of day. `children` follow them. */
-export function FavoritesList({ list, banner, isCovered, children, ...rowProps }) {
+/**
+ * The rows of a `useFavoriteRows`, under the choice of day. `children` follow them. The rows change places, and a
+ * list that recycles them would leave a screen reader with the old order.
+ */
+export function FavoritesList({ list, banner, children, ...rowProps }) {
   const { rows, days, date, chooseDate, whyNoGauge, refresh } = list;
   const day = days.find((each) => each.date === date);
   const options = [
@@ -31,7 +33,7 @@ export function FavoritesList({ list, banner, isCovered, children, ...rowProps }
         )}
         <DataBanner {...banner} />
       </View>
-      <List
+      <FlatList
         {...usePullToRefresh(refresh)}
         testID="favorites"
         data={rows}
@@ -41,7 +43,7 @@ export function FavoritesList({ list, banner, isCovered, children, ...rowProps }
             <FavoriteRow row={item} whyNoGauge={whyNoGauge} {...rowProps} />
           </CardRow>
         )}
-        isCovered={isCovered}
+
         contentContainerStyle={styles.content}
         ListFooterComponent={
           <View style={styles.footer}>

@@ -1,6 +1,13 @@
 // Launches the phone's own entry point, and does to it what a phone would.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { AppRegistry, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { DEFAULT_SETTINGS } from '../../../rules/preferences.js';
@@ -30,11 +37,11 @@ export async function launch(path, { onboarded = true, permission } = {}) {
   const link = `creekword:/${path}`;
   getLinkingURL.mockReturnValue(link);
   Linking.getInitialURL.mockResolvedValue(link);
-  render(<Entry />);
+  await renderAsync(<Entry />);
 }
 
 export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 
 export const layOut = (element, width, height) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } }, persist() {} });
