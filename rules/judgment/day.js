@@ -2,7 +2,6 @@
 import { endOfAlert } from '../outlook/alerts.js';
 import { courseOf, isFlood, stageOf } from '../outlook/course.js';
 import { CATEGORY_WORDS, STAGE_NAMES } from '../outlook/words.js';
-import { formatRange } from '../gauges/range.js';
 import { isFastRise, trendBetween } from '../gauges/trend.js';
 import { HOUR } from '../time.js';
 import { formatHour } from '../timeText.js';
@@ -38,7 +37,7 @@ function levelFinding(values, param, { units }) {
     return { ...finding, short: `Rising to ${say(high)}` };
   if (trendBetween(param, values[0], values.at(-1)) === 'falling')
     return { ...finding, short: `Falling from ${say(high)}` };
-  return { ...finding, short: formatRange({ param, low: Math.min(...values), high }, units) };
+  return { ...finding, short: 'Steady that day' };
 }
 
 function rangeFindingFor(input, { from, to }, level) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useCreek, useSpots } from '../../api/creeks.js';
 import { useNow } from '../../api/device/hooks.js';
@@ -39,7 +38,6 @@ export default function FavoritesScreen() {
   const { favorites } = starred;
   const { spots } = useSpots();
   const isEmpty = favorites.length + spots.length === 0;
-  const isCovered = !useIsFocused();
   // 'list', 'edit', or 'first' from the empty tab until the user is done with its suggestions.
   const [chosenView, setView] = useState('list');
   const view = isEmpty ? 'first' : chosenView;
@@ -94,20 +92,11 @@ export default function FavoritesScreen() {
         favorites={favorites}
         edits={edits}
         units={units}
-        isCovered={isCovered}
         onEdit={(favorite) => setEdited([favorite])}
       />
     ),
     list: (
-      <FavoritesList
-        bells={bells}
-        list={list}
-        banner={banner}
-        units={units}
-        now={now}
-        isCovered={isCovered}
-        onPress={openGauge}
-      >
+      <FavoritesList bells={bells} list={list} banner={banner} units={units} now={now} onPress={openGauge}>
         {withoutRange.length > 0 && (
           <Button
             title={withoutRange.length === 1 ? 'Set my range' : 'Set my ranges'}

@@ -65,7 +65,7 @@ test('on a day ahead no reading is carried forward, and an estimate keeps its "i
   assert.deepEqual(
     rowsOf(RIVERS, { date: IN_TWO_DAYS }).map((row) => row.replace(/\s/g, ' ')),
     [
-      'dropping: In range; 1,200 cfs',
+      'dropping: In range; steady that day',
       'estimated: If dry: 900 to 1,300 cfs, in range',
       'unforecast: No forecast',
       'unsure: If dry: 1,200 to 1,700 cfs',
