@@ -1,6 +1,7 @@
 // What belongs on a gauge's chart, before it has a size. Values are in each parameter's own unit.
 import { headlineOf } from '../gauges/condition.js';
 import { latestOf } from '../gauges/latest.js';
+import { TROUT_SUFFER_FROM_C } from '../gauges/water.js';
 import { isFlood, stageOf } from '../outlook/course.js';
 import { forecastReadings } from '../outlook/forecast.js';
 import { floodLevels } from '../outlook/words.js';
@@ -40,7 +41,7 @@ function normalsWithin(normals, from, to) {
  * out from NOAA's own reading, since a line from the gauge's could draw a rise or fall that nobody forecast.
  */
 export function chartContent({ gauge, series, param, days, now, ...context }) {
-  const { normals = [], range = null, outlook = null } = context;
+  const { normals = [], range = null, outlook = null, estimate = null } = context;
   const readings = readingsOf(series, param, gauge);
   const end = Math.max(endOfSeries(series), readings.at(-1)?.t ?? -Infinity);
   const isAhead = ({ t }) => t > Math.max(now, end) && t <= now + days * DAY;
@@ -51,7 +52,8 @@ export function chartContent({ gauge, series, param, days, now, ...context }) {
     ahead.length > 0 && forecast.start?.t >= from
       ? forecastReadings({ points: [forecast.start] }, param)
       : [];
-  const to = ahead.at(-1)?.t ?? end;
+  const ifDry = param === 'flow' && estimate ? estimate.days.filter(({ at }) => isAhead({ t: at })) : [];
+  const to = ahead.at(-1)?.t ?? ifDry.at(-1)?.at ?? end;
   return {
     param,
     days,
@@ -61,6 +63,8 @@ export function chartContent({ gauge, series, param, days, now, ...context }) {
     readings: readings.filter(({ t }) => t >= from),
     forecast: ahead,
     forecastLine: [...start, ...ahead],
+    estimate: ifDry,
+    troutLine: param === 'temperature' ? TROUT_SUFFER_FROM_C : null,
     normals: param === 'flow' ? normalsWithin(normals, from, to) : [],
     range: range?.param === param ? range : null,
     stages: floodLevels(outlook, param),

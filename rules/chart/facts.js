@@ -2,11 +2,14 @@
 import { freshnessOf } from '../gauges/condition.js';
 import { currentOf, isDoubted } from '../gauges/latest.js';
 import { changesOf, formatChange } from '../gauges/pace.js';
+import { dailySwings } from '../gauges/water.js';
 import { MAIN_PARAMS, PARAMETERS, perParam } from '../parameters.js';
 import { QUARTER_HOUR } from '../time.js';
 import { formatAge } from '../timeText.js';
 import { formatMeasure } from '../units.js';
 import { JOIN_WITHIN, readingsOf } from './readings.js';
+
+const MOST_SWINGS = 7;
 
 /** A doubted drop has no pace. The river is more likely to be where it was just before. */
 function beforeDropFacts({ gauge, series, param, units }) {
@@ -49,10 +52,17 @@ function latestFacts(title, param, { gauge, series, units, now }) {
   return [{ title: title + age, value: formatMeasure(param, latest.value, units) }];
 }
 
-/** How fast `param` is changing. Flow and height add the water's temperature, and others their own latest value. */
+/** How fast `param` is changing, or for temperature each day's low and high, with the water's latest reading. */
 export function chartFacts(chart) {
   const { series, param, now } = chart;
   if (PARAMETERS[param].main) return [...mainFacts(chart), ...latestFacts('Water', 'temperature', chart)];
+  if (param === 'temperature') {
+    const days = Math.min(chart.days, MOST_SWINGS);
+    return [
+      ...latestFacts('Latest', param, chart),
+      ...dailySwings(readingsOf(series, param, chart.gauge), { ...chart, days }),
+    ];
+  }
   const changes = series.changes[param]?.filter(({ t }) => freshnessOf(t, now) === 'fresh') ?? [];
   return [...changeFacts(changes, chart), ...latestFacts('Latest', param, chart)];
 }

@@ -8,13 +8,15 @@ const REACH_IN_SPREADS = 1.5;
 const LEAST_REACH = {
   flow: (cfs, days) => Math.abs(cfs) * Math.min(days / CHART_DAYS, 1),
   height: () => 2,
+  temperature: () => 3,
 };
 
 /** `[low, high]` widened to the guides that are near enough. */
-export function withNearGuides([low, high], { param, days, normals, range, stages }) {
+export function withNearGuides([low, high], { param, days, normals, range, stages, troutLine }) {
   const reach = Math.max((high - low) * REACH_IN_SPREADS, LEAST_REACH[param]?.(high, days) ?? 0);
   const near = [
     ...(range ? [range.low, range.high] : normals.flatMap(({ p25, p50, p75 }) => [p25, p50, p75])),
+    troutLine,
     // A flood zone lies above its level, so a little more must show.
     ...stages.map(({ value }) => (value > low ? value + reach / 50 : value)),
   ].filter((level) => level !== null && level >= low - reach && level <= high + reach);
@@ -42,12 +44,24 @@ function traceNormals(normals, { x, y }) {
 }
 
 /** `{top, bottom}` of the user's range, just past the plot's edge where it goes on, or null. */
-function placeRange(range, { y, floor }) {
+export function placeRange(range, { y, floor }) {
   if (!range) return null;
   const [above, below] = [-2, floor + 2];
   const top = range.high === null ? above : Math.max(y(range.high), above);
   const bottom = range.low === null ? below : Math.min(y(range.low), below);
   return top <= bottom ? { top, bottom } : null;
+}
+
+/** The path of the dry-weather band, which fans out from the last reading. */
+export function traceEstimate({ readings, estimate }, { x, y }) {
+  if (estimate.length === 0) return '';
+  const { t, value } = readings.at(-1);
+  const band = area(
+    ({ at }) => x(at),
+    ({ low }) => y(low),
+    ({ high }) => y(high),
+  );
+  return band.digits(1)([{ at: t, low: value, high: value }, ...estimate]);
 }
 
 /** The flood zones that reach into the plot, lowest first. One that a higher zone covers whole is left out. */

@@ -1,14 +1,15 @@
 // A chart's content placed in a box. Positions are in dp from the plot's own top left corner.
 import { scaleLinear } from 'd3-scale';
 import { withoutLoneReadings } from '../gauges/glitches.js';
+import { CHART_DAYS } from '../gauges/slots.js';
 import { nearestInTime } from '../time.js';
 import { formatMeasure, MEASURES } from '../units.js';
-import { placeGuides, withNearGuides } from './guides.js';
+import { placeGuides, traceEstimate, withNearGuides } from './guides.js';
 import { peakOf, placeLabels, rulesAround } from './labels.js';
 import { thin, traceReadings, traceRuns } from './lines.js';
 import { extremesOf } from './readings.js';
 import { midnightsIn, timeTicks } from './timeAxis.js';
-import { valueAxis } from './valueAxis.js';
+import { logAxis, scaleOf, valueAxis } from './valueAxis.js';
 
 /** The room that axis text takes at the phone's text size. */
 export const textSizes = (fontScale) => ({
@@ -24,7 +25,13 @@ const ABOVE_PEAK = 2;
 const LEAST_SPREAD = { height: 0.3, temperature: 1, turbidity: 5 };
 
 function axisFor(content, toShown) {
-  const { lowest, highest } = extremesOf([...content.readings, ...content.forecastLine]);
+  const band = content.estimate.flatMap(({ low, high }) => [{ value: low }, { value: high }]);
+  const drawn = [...content.readings, ...content.forecastLine, ...band];
+  // The shorter spans are for seeing a rise, which a log axis would flatten.
+  const mayBeLog = content.days > CHART_DAYS && ['flow', 'turbidity'].includes(content.param);
+  const log = mayBeLog && logAxis(drawn.map(({ value }) => toShown(value)));
+  if (log) return log;
+  const { lowest, highest } = extremesOf(drawn);
   const [low, high] = withNearGuides([lowest.value, highest.value], content);
   const room = Math.max((LEAST_SPREAD[content.param] ?? 0) - (high - low), 0);
   const roomBelow = low >= 0 ? Math.min(room / 2, low) : room / 2;
@@ -65,7 +72,7 @@ export function layOutChart(content, { width, height, units, zone, fontScale = 1
   const axis = axisFor(content, toShown);
   const plot = plotWithin({ width, height }, axis.ticks, text);
   const x = scaleLinear([from, to], [0, plot.width]);
-  const yOfShown = scaleLinear(axis.domain, [plot.height, 0]);
+  const yOfShown = scaleOf(axis, plot.height);
   const scales = { x, y: (value) => yOfShown(toShown(value)), floor: plot.height };
   const place = (reading) => ({ ...reading, x: x(reading.t), y: scales.y(reading.value) });
   const everyReading = [...readings, ...forecast.map((reading) => ({ ...reading, isForecast: true }))];
@@ -93,6 +100,9 @@ export function layOutChart(content, { width, height, units, zone, fontScale = 1
     measured: traceReadings(readings, scales),
     last: place(readings.at(-1)),
     forecast: forecast.length > 0 ? { ...traceRuns([forecastLine], scales), nowX: x(content.now) } : null,
+    estimate: traceEstimate(content, scales),
+    troutLine: content.troutLine === null ? '' : rulesAt([scales.y(content.troutLine)]),
+    isLog: Boolean(axis.linearUnder),
     ...guides,
     range: guides.range && { ...guides.range, edges: rulesAt([guides.range.top, guides.range.bottom]) },
     labels,

@@ -29,10 +29,10 @@ export function readingsOf(series, param, gauge) {
 }
 
 /** The runs of readings that one line may join. */
-export function splitAtGaps(readings) {
+export function splitAtGaps(readings, joinWithin = JOIN_WITHIN) {
   const runs = [];
   readings.forEach((reading, index) => {
-    if (index === 0 || reading.t - readings[index - 1].t > JOIN_WITHIN) runs.push([]);
+    if (index === 0 || reading.t - readings[index - 1].t > joinWithin) runs.push([]);
     runs.at(-1).push(reading);
   });
   return runs;

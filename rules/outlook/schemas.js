@@ -54,6 +54,12 @@ const rainSchema = z.object({
   snowDepthM: maybeNumber.default(null),
 });
 
+/** Creekword's own band for each of the three days after `from`, if they stay dry. `at` is a day's middle. */
+const estimateSchema = z.object({
+  from: wireTime,
+  days: z.array(z.object({ at: wireTime, low: z.number(), flow: z.number(), high: z.number() })).min(1),
+});
+
 /**
  * A null part that is named in `pending` is still being fetched, and one in `failed` could not be.
  * Any other null means that there is none. `floodCategoryAt` is the time of the reading that NOAA judged.
@@ -73,6 +79,7 @@ export const outlookSchema = z.object({
     .default(null),
   lastAlerts: alertsSchema.nullable().default(null),
   rain: rainSchema.nullable(),
+  estimate: estimateSchema.nullable().default(null),
   upstream: z.array(gaugeSchema.extend({ distanceM: z.number() })).nullable(),
   pending: partNames,
   failed: partNames,

@@ -64,6 +64,23 @@ function networkChecks(network, now) {
     },
     'last hours': network.keptWhole && readingsOfLast(TAIL, 'sweep'),
     '14 days': readingsOfLast(RECENT, 'fill'),
+    'daily records':
+      network.records &&
+      (async () => {
+        const { perRequest, describe, dailyMeans } = network.records;
+        const flows = requireLive()
+          .filter(({ param }) => param === 'flow')
+          .slice(0, perRequest.sites);
+        const records = await describe(
+          flows.map(({ siteId, seriesId }) => ({ siteId, flowSeriesId: seriesId })),
+          'view',
+        );
+        const [longest] = records
+          .filter(({ startDay }) => startDay !== null)
+          .sort((a, b) => a.startDay - b.startDay);
+        const means = await dailyMeans(found(longest, 'daily series').seriesIds, longest.startDay, 'view');
+        return `${counted(valuesIn(means), 'daily means')}, peaks: ${records.flatMap(({ peaks }) => peaks).length}`;
+      }),
     statistics:
       network.normals &&
       (async () => {

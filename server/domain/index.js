@@ -43,7 +43,7 @@ export function createDomain({
   const alerts = createAlerts({ ...outside, lookups, now, responseCache });
   const forecasts = createForecasts({ ...outside, pool, lookups, now, responseCache, gauges, noaa });
   const upstream = createUpstream({ ...outside, lookups, now, gauges });
-  const outlook = createOutlook({ now, gauges, alerts, forecasts, weather, upstream });
+  const outlook = createOutlook({ now, gauges, charts, alerts, forecasts, weather, upstream });
   const history = createHistory({
     pool,
     now,

@@ -1,6 +1,6 @@
 import { historySchema } from '../../rules/history/schemas.js';
 import { DAY } from '../../rules/time.js';
-import { gaugeKey, gaugePath } from './gauges.js';
+import { gaugeKey, gaugePath, seriesResource } from './gauges.js';
 
 /** A gauge's whole record of daily means, with its floods. */
 export const historyResource = (siteId) => ({
@@ -9,6 +9,7 @@ export const historyResource = (siteId) => ({
   schema: historySchema,
   freshMs: DAY / 2,
   slow: true,
+  after: seriesResource(siteId).key,
 });
 
 /** A record is large and gains one day a day, so a favorite's is renewed weekly unless it is looked at. */

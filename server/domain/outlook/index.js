@@ -3,6 +3,7 @@ import { areaOf } from '../../../rules/geo.js';
 import { toIso } from '../../../rules/time.js';
 import { noSuchGauge } from '../gauges/answers.js';
 import { createDailyLows } from './dailyLows.js';
+import { estimateAt } from './estimate.js';
 
 /** Each source gives `{parts, states}`, both by the names of its parts. */
 function assemble(found, now) {
@@ -14,7 +15,7 @@ function assemble(found, now) {
   });
 }
 
-export function createOutlook({ gauges, alerts, forecasts, weather, upstream, now }) {
+export function createOutlook({ gauges, charts, alerts, forecasts, weather, upstream, now }) {
   const dailyLows = createDailyLows({ gauges, now });
 
   async function findGauge(siteId) {
@@ -26,13 +27,16 @@ export function createOutlook({ gauges, alerts, forecasts, weather, upstream, no
   return {
     async read(siteId, caller) {
       const gauge = await findGauge(siteId);
+      const check = await alerts.answerAt(gauge);
       const found = await Promise.all([
         forecasts.partsAt(gauge, caller),
         weather.rainAt(gauge, caller),
         upstream.above(gauge, caller),
-        alerts.answerAt(gauge).then(({ lastAlerts }) => ({ parts: { lastAlerts } })),
+        { parts: { lastAlerts: check.lastAlerts } },
       ]);
-      return assemble(found, now());
+      const answer = assemble(found, now());
+      const known = { gauge, answer, alerts: check.alerts?.alerts ?? null };
+      return { ...answer, estimate: await estimateAt({ gauges, charts, now }, known, caller) };
     },
 
     /** For any water in the point's 0.05° area, so that the request says nothing of which. */

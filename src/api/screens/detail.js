@@ -2,12 +2,19 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { withChartChoice } from '../../../rules/chart/choices.js';
 import { CHART_DAYS } from '../../../rules/gauges/slots.js';
 import { distanceMeters } from '../../../rules/geo.js';
+import { RECORD_SPANS } from '../../../rules/history/chart.js';
+import { dayAt } from '../../../rules/history/days.js';
+import { floodsOf } from '../../../rules/history/floods.js';
+import { isHighOrWillBe } from '../../../rules/history/highWater.js';
+import { floodsBefore, recordOf } from '../../../rules/history/ranking.js';
 import { judgeGauge } from '../../../rules/judgment/index.js';
 import { withLastAlerts } from '../../../rules/outlook/current.js';
+import { currentEstimate } from '../../../rules/outlook/dryWeather.js';
 import { GAUGE_REACH_M, judgeFix } from '../../../rules/rivers/proximity.js';
 import { useLocation, useNow, useStoreInFront } from '../device/hooks.js';
 import { useFavorites, useRanges } from '../favorites.js';
 import { seriesResource, useGauge, useRefreshGauges, useSeries } from '../gauges.js';
+import { historyResource, savedHistory } from '../history.js';
 import { useFrameAfter } from '../hooks.js';
 import { useAlerts, useOutlook } from '../outlook.js';
 import { gaugeReportsResource } from '../reports.js';
@@ -54,13 +61,34 @@ export function useChartChoice(siteId) {
 
   const isLonger = choice.span === LONG_CHART_DAYS;
   const usual = useSeries(siteId);
-  const longer = useResource(seriesResource(siteId, { days: LONG_CHART_DAYS }), { enabled: isLonger });
+  // Clarity is put in words against the river's own month.
+  const hasTurbidity = usual.data?.turbidity.some((value) => value !== null) ?? false;
+  const longer = useResource(seriesResource(siteId, { days: LONG_CHART_DAYS }), {
+    enabled: isLonger || hasTurbidity,
+  });
   const series = useMemo(() => {
     if (!isLonger) return usual;
     const isBehind = longer.error && longer.data?.fetchedAt < usual.data?.fetchedAt;
     return longer.data && !isBehind ? longer : { ...usual, isCutShort: Boolean(longer.error) };
   }, [isLonger, usual, longer]);
-  return { choice, onChoose, series };
+  return { choice, onChoose, series, month: longer.data };
+}
+
+/** A gauge's record is large, so it is fetched only once its past `isOpen` or the river is high. */
+function usePast(siteId, view, { enabled, span }) {
+  const { cache } = useCore();
+  const [isAsked, setIsAsked] = useState(false);
+  const isOpen = isAsked || RECORD_SPANS.includes(span);
+  const isWanted = isOpen || Boolean(view.gauge && isHighOrWillBe(view));
+  const resource = isWanted ? historyResource(siteId) : savedHistory(siteId);
+  const record = useResource(resource, { enabled: enabled && (isWanted || cache.has(resource.path)) });
+  const floods = useMemo(() => record.data && floodsOf(record.data), [record.data]);
+  const today = dayAt(view.now);
+  const recordFt = useMemo(
+    () => (floods && recordOf(floodsBefore(floods, today), 'height')?.height) ?? null,
+    [floods, today],
+  );
+  return { record, floods, recordFt, isOpen, onOpen: () => setIsAsked(true) };
 }
 
 /**
@@ -68,7 +96,7 @@ export function useChartChoice(siteId) {
  * `name` of a gauge that is gone. `toggleFavorite` is null where there is nothing to star.
  * Nothing is asked for until `loading.enabled`.
  */
-export function useDetail(siteId, loading) {
+export function useDetail(siteId, { span, ...loading }) {
   const { queryClient } = useCore();
   const now = useNow();
   // Requests leave in this order, and none waits for another.
@@ -84,7 +112,9 @@ export function useDetail(siteId, loading) {
   const place = gauge ?? favorite;
   const refreshGauge = useRefreshGauges([siteId]);
   const refreshReports = () => queryClient.refetchQueries({ queryKey: gaugeReportsResource(siteId).key });
-  const view = { gauge, outlook, range: ranges[siteId], units: useUnits(), now };
+  const estimate = gauge && currentEstimate({ gauge, outlook, alerts: check, now });
+  const view = { gauge, outlook, estimate, range: ranges[siteId], units: useUnits(), now };
+  const past = usePast(siteId, view, { ...loading, span });
 
   return {
     status,
@@ -92,7 +122,8 @@ export function useDetail(siteId, loading) {
     normals,
     check,
     view,
-    judgment: gauge && judgeGauge({ ...view, alerts: check }),
+    past,
+    judgment: gauge && judgeGauge({ ...view, alerts: check, recordFt: past.recordFt }),
     banner: useBanner(reading),
     isFavorite: Boolean(favorite),
     toggleFavorite: place ? () => toggle(place) : null,

@@ -8,6 +8,7 @@ import { areaResources } from '../areas.js';
 import { spotResources } from '../creeks.js';
 import { summaryResources } from '../favorites.js';
 import { CATALOG, gaugeResource, LATEST, seriesResource } from '../gauges.js';
+import { savedHistory } from '../history.js';
 import { alertsResource, outlookResource } from '../outlook.js';
 import { tileResource } from '../rivers.js';
 import { createSnapshotPlan } from '../snapshots.js';
@@ -37,6 +38,14 @@ const favoriteGauges = planFor('favorites', (favorites) => {
     rank: RANK.pinned,
   }));
 });
+
+const favoriteRecords = planFor('favorites', (favorites) =>
+  favorites.map(({ siteId }) => ({
+    resource: savedHistory(siteId),
+    priority: PRIORITY.history,
+    rank: RANK.nearFavorite,
+  })),
+);
 
 /** The water at each favorite first, in case the signal does not last. Then as far as its reports come from. */
 const favoriteRivers = planFor('favorites', (favorites) =>
@@ -83,6 +92,7 @@ export const createPlans = () => [
   country,
   favoriteGauges,
   favoriteRivers,
+  favoriteRecords,
   ownRivers,
   savedSpots,
   savedAreas,

@@ -8,6 +8,7 @@ import { openRiver, useGoBack, useOpenGauge } from '../../api/screens/navigation
 import { useGaugeReports } from '../../api/screens/reports.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
+import { ChartNotes } from '../../components/detail/ChartNotes.js';
 import { DetailHeader } from '../../components/detail/DetailHeader.js';
 import { FinePrint } from '../../components/detail/FinePrint.js';
 import { GaugeName } from '../../components/detail/GaugeName.js';
@@ -18,6 +19,7 @@ import { Outlook } from '../../components/detail/Outlook.js';
 import { Reading } from '../../components/detail/Reading.js';
 import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
+import { Past } from '../../components/history/Past.js';
 import { GaugeReports } from '../../components/reports/GaugeReports.js';
 import { RiverLink } from '../../components/river/RiverLink.js';
 import { Button } from '../../components/ui/Button.js';
@@ -46,16 +48,18 @@ const Actions = memo(function Actions({ gauge, mayLocate }) {
   );
 });
 
-function PastVisits({ view, visits }) {
+function PastVisits({ view, visits, series }) {
   const router = useRouter();
-  return <Visits {...view} visits={visits} onPress={({ id }) => router.navigate(`/entry/${id}`)} />;
+  return (
+    <Visits {...view} visits={visits} series={series} onPress={({ id }) => router.navigate(`/entry/${id}`)} />
+  );
 }
 
 function Reports({ view, onPosted }) {
   return <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} onPosted={onPosted} />;
 }
 
-function Sections({ view, check, saveRange, onPosted }) {
+function Sections({ view, series, check, saveRange, onPosted }) {
   const visits = useVisits(view.gauge.siteId);
   return (
     <>
@@ -63,7 +67,7 @@ function Sections({ view, check, saveRange, onPosted }) {
       <MyRange {...view} visits={visits} onSave={saveRange} />
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
       <RiverLink siteId={view.gauge.siteId} gauges={useGauges().gauges} onPress={openRiver} />
-      <PastVisits view={view} visits={visits} />
+      <PastVisits view={view} visits={visits} series={series} />
       <FinePrint {...view} check={check} />
     </>
   );
@@ -92,8 +96,8 @@ function WithoutReading({ siteId, name, status, view, refresh }) {
 function GaugeScreen({ siteId }) {
   const chart = useChartChoice(siteId);
   const { showsChart, showsRest } = useStages(chart.series.status === 'loading');
-  const detail = useDetail(siteId, { enabled: showsChart });
-  const { name, view, normals, check, judgment } = detail;
+  const detail = useDetail(siteId, { enabled: showsChart, span: chart.choice.span });
+  const { name, view, normals, check, judgment, past } = detail;
   const [isScrolled, setIsScrolled] = useState(false);
   const scroller = useRef(null);
   const showReports = (top) => scroller.current?.scrollTo({ y: top - ROOM_ABOVE_REPORTS });
@@ -114,8 +118,18 @@ function GaugeScreen({ siteId }) {
           <GaugeName name={name} siteId={siteId} />
           <Reading gauge={view.gauge} units={view.units} now={view.now} />
           <Judgment {...judgment} />
-          {showsChart && <ChartCard {...view} {...chart} normals={normals} />}
-          {showsRest && <Sections {...detail} onPosted={showReports} />}
+          {showsChart && <ChartCard {...view} {...chart} record={past.record} normals={normals} />}
+          {showsRest && (
+            <ChartNotes
+              {...view}
+              series={chart.series.data}
+              month={chart.month}
+              history={past.record.data}
+              floods={past.floods}
+            />
+          )}
+          {showsRest && <Past {...view} {...past} />}
+          {showsRest && <Sections {...detail} series={chart.series.data} onPosted={showReports} />}
         </>
       ) : (
         <WithoutReading {...detail} siteId={siteId} />

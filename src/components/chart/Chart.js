@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { summarizeChart } from '../../../rules/chart/summary.js';
+import { swingOn } from '../../../rules/gauges/water.js';
 import { formatClock, formatDate, formatWeekday } from '../../../rules/timeText.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { zoneSuffix } from '../../../rules/zoneText.js';
@@ -14,12 +15,13 @@ export const Chart = memo(function Chart({ content, layout, units, timeZone, wid
 
   function crosshairAt(position) {
     const { t, value, x, y, isForecast } = layout.readingAt(position - layout.plot.left);
+    const swing = content.param === 'temperature' ? ` · ${swingOn(content.readings, t, units)} that day` : '';
     return (
       <Crosshair
         x={x}
         y={y}
         plot={layout.plot}
-        title={formatMeasure(content.param, value, units) + (isForecast ? ' forecast' : '')}
+        title={formatMeasure(content.param, value, units) + (isForecast ? ' forecast' : swing)}
         detail={`${isForecast ? `${formatWeekday(t)}, ` : ''}${formatDate(t)}, ${formatClock(t)}${zoneSuffix(t, timeZone)}`}
       />
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { latestNormals } from '../../../rules/chart/content.js';
 import { formatRange } from '../../../rules/gauges/range.js';
+import { troutWords } from '../../../rules/gauges/water.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { Text } from '../ui/Text.js';
 import { useTheme } from '../ui/theme.js';
@@ -17,8 +18,8 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
 });
 
-function entriesOf(content, { shaded, labels }, units) {
-  const { param, range, forecast, stages } = content;
+function entriesOf(content, { shaded, labels, troutLine, isLog }, units) {
+  const { param, range, forecast, estimate, stages } = content;
   const { usual, median } =
     shaded === 'flood' || shaded === 'range' ? { median: null } : latestNormals(content);
   const say = (value) => formatMeasure(param, value, units);
@@ -29,7 +30,10 @@ function entriesOf(content, { shaded, labels }, units) {
     median !== null && { mark: 'median', shape: RULE, title: `Median ${say(median)}` },
     range && { ...rangeMark, title: 'My range' },
     forecast.length > 0 && { mark: 'forecast', shape: RULE, title: 'Forecast' },
+    estimate.length > 0 && { mark: 'estimate', shape: BAND, title: 'Creekword’s estimate, if dry' },
+    troutLine !== '' && { mark: 'troutLine', shape: RULE, title: troutWords(units) },
     ...floods.map(({ name, value }) => ({ mark: 'floodKey', shape: BAND, title: `${name} ${say(value)}` })),
+    isLog && { title: 'Log scale' },
   ].filter(Boolean);
 }
 
@@ -42,9 +46,11 @@ export const ChartKey = memo(function ChartKey({ content, layout, units }) {
     <View testID="chart-key" style={styles.key}>
       {entries.map(({ mark, shape, title }) => (
         <View key={title} style={styles.entry}>
-          <Svg width={16} height={10} aria-hidden>
-            <Path d={shape} {...marks[mark]} />
-          </Svg>
+          {mark && (
+            <Svg width={16} height={10} aria-hidden>
+              <Path d={shape} {...marks[mark]} />
+            </Svg>
+          )}
           <Text variant="tiny" color="muted" style={styles.title}>
             {title}
           </Text>

@@ -33,7 +33,8 @@ function Guides({ layout: { plot, shaded, normals, range, zones } }) {
 /** A chart's shapes. Its text is drawn apart, because Android lays out SVG text glyph by glyph. */
 export const Plot = memo(function Plot({ layout, width, height }) {
   const theme = useTheme();
-  const { plot, grid, midnights, measured, last, forecast, shaded } = layout;
+  const marks = marksFor(theme);
+  const { plot, grid, midnights, measured, last, forecast, estimate, troutLine, shaded } = layout;
   const notches = midnights.map((x) => `M${x} ${plot.height}v4`).join('');
   return (
     <Svg width={width} height={height}>
@@ -41,6 +42,8 @@ export const Plot = memo(function Plot({ layout, width, height }) {
         <Path d={grid} stroke={theme.line} />
         <Path d={notches} stroke={theme.muted} strokeOpacity={0.5} />
         <Guides layout={layout} />
+        {troutLine !== '' && <Path testID="chart-trout" d={troutLine} {...marks.troutLine} />}
+        {estimate !== '' && <Path testID="chart-estimate" d={estimate} {...marks.estimate} />}
         {forecast && <Line testID="chart-forecast" {...forecast} dash={FORECAST_DASH} />}
         <Trace testID="chart-line" {...measured} fill={shaded ? '' : measured.fill} last={last} />
       </G>

@@ -9,5 +9,13 @@ export const marksFor = (theme) => ({
   // Each flood zone runs to the top, so that the higher ones lie darker.
   flood: { fill: theme.danger, fillOpacity: 0.08 },
   floodKey: { fill: theme.danger, fillOpacity: 0.2 },
+  estimate: {
+    fill: theme.muted,
+    fillOpacity: 0.16,
+    stroke: theme.muted,
+    strokeDasharray: '1 3',
+    strokeLinecap: 'round',
+  },
+  troutLine: { fill: 'none', stroke: theme.notice },
   forecast: { stroke: theme.accent, strokeWidth: 2, strokeDasharray: FORECAST_DASH, strokeLinecap: 'round' },
 });

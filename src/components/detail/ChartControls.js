@@ -6,16 +6,24 @@ import { Text } from '../ui/Text.js';
 
 const SPANS = SPANS_IN_DAYS.map((days) => ({ value: days, title: `${days}d`, label: `${days} days` }));
 
+const WITH_RECORD = [
+  ...SPANS,
+  { value: 'year', title: 'Year' },
+  { value: 'all', title: 'All', label: 'All years' },
+];
+
 export const paramOptions = (params) =>
   params.map((param) => ({ value: param, title: PARAMETERS[param].shortName ?? PARAMETERS[param].name }));
 
 const styles = StyleSheet.create({
   only: { paddingLeft: 4, paddingTop: 4 },
-  spans: { alignSelf: 'stretch' },
+  spans: { alignSelf: 'stretch', marginHorizontal: -4 },
 });
 
 /** The choice of quantity above the chart, and of span beneath it. */
-export function ChartControls({ params, param, span, onChoose, children }) {
+export function ChartControls({ params, param, span, hasRecord, onChoose, children }) {
+  // Only flow has a record.
+  const inDays = SPANS_IN_DAYS.includes(span) ? span : SPANS_IN_DAYS.at(-1);
   return (
     <>
       {params.length > 1 ? (
@@ -23,7 +31,7 @@ export function ChartControls({ params, param, span, onChoose, children }) {
           label="Chart"
           options={paramOptions(params)}
           value={param}
-          onChange={(chosen) => onChoose({ param: chosen })}
+          onChange={(chosen) => onChoose({ param: chosen, span: chosen === 'flow' ? span : inDays })}
         />
       ) : (
         <Text variant="strong" style={styles.only}>
@@ -33,7 +41,8 @@ export function ChartControls({ params, param, span, onChoose, children }) {
       {children}
       <Segmented
         label="Span"
-        options={SPANS}
+        options={hasRecord ? WITH_RECORD : SPANS}
+        tight
         value={span}
         onChange={(chosen) => onChoose({ span: chosen })}
         style={styles.spans}

@@ -29,11 +29,12 @@ const useStyles = makeStyles((theme) => ({
     paddingVertical: 4,
     borderRadius: 9,
   },
+  tight: { paddingHorizontal: 4 },
   chosen: { backgroundColor: theme.card },
 }));
 
-/** One choice among `options` of `{value, title, label?}`. `label` is a spoken name. */
-export function Segmented({ label, options, value, onChange, style }) {
+/** One choice among `options` of `{value, title, label?}`. `label` is a spoken name. `tight` fits more in a row. */
+export function Segmented({ label, options, value, onChange, tight, style }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
@@ -49,7 +50,7 @@ export function Segmented({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.option, chosen && styles.chosen]}>
+            <View style={[styles.option, tight && styles.tight, chosen && styles.chosen]}>
               <Text variant="label" color={chosen ? 'ink' : 'muted'} center>
                 {option.title}
               </Text>

@@ -33,7 +33,15 @@ function rowsOf(rivers, known) {
     Object.entries(rivers).map(([siteId, { cfs, gauge, ...parts }]) => [
       siteId,
       {
-        gauge: gaugeWith({ siteId, ...PLACE, latestCfs: cfs, latestAt: NOW, fetchedAt: NOW, ...gauge }),
+        gauge: gaugeWith({
+          siteId,
+          ...PLACE,
+          latestCfs: cfs,
+          trend: 'falling',
+          latestAt: NOW,
+          fetchedAt: NOW,
+          ...gauge,
+        }),
         outlook: outlookWith(parts),
         alerts: { alerts: [], checkedAt: NOW },
       },

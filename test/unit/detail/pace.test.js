@@ -76,12 +76,12 @@ test('off the quarter-hour, changes come from the true readings or not at all', 
 
 test('the changes belong to the quantity shown, and a capped one has none', () => {
   const series = {
-    ...seriesOf([12.5], { param: 'temperature' }),
-    changes: { temperature: [{ hours: 3, change: -1, t: NOW }] },
+    ...seriesOf([12.5], { param: 'turbidity' }),
+    changes: { turbidity: [{ hours: 3, change: -1, t: NOW }] },
   };
-  assert.deepEqual(factsOf({ latestCfs: 9 }, series, NOW, 'temperature'), [
-    'Last 3 h: −1.8°F',
-    'Latest: 54.5°F',
+  assert.deepEqual(factsOf({ latestCfs: 9 }, series, NOW, 'turbidity'), [
+    'Last 3 h: −1.0 FNU',
+    'Latest: 13 FNU',
   ]);
   assert.deepEqual(factsOf({ latestCfs: 1600, caveat: 'over' }, A_DAY_OF_FLOW), []);
 });

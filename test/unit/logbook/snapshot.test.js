@@ -22,7 +22,7 @@ function chartOf(flows, { untilMinutes = 360, ...fields } = {}) {
     stepMinutes: 15,
     flow,
     height,
-    temperature: flow.map((cfs) => (cfs === null ? null : 12.5)),
+    temperature: flow.map((cfs) => (cfs === 0 ? 12.5 : null)),
     turbidity: [],
     partial: false,
     fetchedAt: NOW,
@@ -53,7 +53,7 @@ test('it is not final while a nearer reading can still come', () => {
   const awaitingReadings = chartOf({ 0: 500 }, { fetchedAt: NOON + 6 * HOUR });
   const hourlyHistory = chartOf({ 0: 500 }, { partial: true });
   for (const chart of [savedAtNoon, awaitingReadings, hourlyHistory]) {
-    assert.deepEqual(at(90, [chart]), { cfs: 500, heightFt: 5, snapshotFinal: false });
+    assert.deepEqual(at(90, [chart]), { ...NO_SNAPSHOT, cfs: 500, heightFt: 5, snapshotFinal: false });
     assert.deepEqual(at(200, [chart]), NO_SNAPSHOT);
   }
 });
@@ -74,7 +74,7 @@ test('a later chart overrules an earlier one, and another gauge’s numbers neve
 
   const lagging = [chartOf({ 0: 500 }, { untilMinutes: 60, fetchedAt: NOON + HOUR })];
   const gauge = { siteId, latestAt: NOON + HOUR, latestCfs: 640, heightAt: null, latestHeightFt: null };
-  assert.deepEqual(at(70, lagging, gauge), { cfs: 640, heightFt: 5, snapshotFinal: false });
+  assert.deepEqual(at(70, lagging, gauge), { ...NO_SNAPSHOT, cfs: 640, heightFt: 5, snapshotFinal: false });
   assert.equal(at(70, lagging, { ...gauge, siteId: '12096500' }).cfs, 500);
 });
 

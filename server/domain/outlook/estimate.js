@@ -1,0 +1,36 @@
+import pTimeout from 'p-timeout';
+import { CHART_DAYS } from '../../../rules/gauges/slots.js';
+import { trustedReadings } from '../../../rules/gauges/glitches.js';
+import {
+  allowsEstimate,
+  ESTIMATE_READS,
+  estimateFromReadings,
+  isQuiet,
+} from '../../../rules/outlook/dryWeather.js';
+import { outlookSchema } from '../../../rules/outlook/schemas.js';
+import { SECOND, toIso } from '../../../rules/time.js';
+
+const toWireFlow = (cfs) => Number(cfs.toPrecision(3));
+
+/** An outlook's `estimate`, or null. `answer` is the rest of that outlook, and `alerts` is null unless just checked. */
+export async function estimateAt({ gauges, charts, now }, { gauge, answer, alerts }, caller) {
+  if (answer.forecast || !answer.rain || !isQuiet(gauge, now())) return null;
+  if (!allowsEstimate({ gauge, outlook: outlookSchema.parse(answer), alerts, now: now() })) return null;
+  // Until the store is filled, this shares the load of the gauge's chart. A week that is not whole has no estimate.
+  await Promise.allSettled([
+    pTimeout(charts.ensure(gauge.siteId, { days: CHART_DAYS }, caller), { milliseconds: SECOND }),
+  ]);
+  const span = { from: gauge.latestAt - ESTIMATE_READS, to: gauge.latestAt, params: ['flow'] };
+  const { flow } = trustedReadings((await gauges.readingsOf([gauge.siteId], span)).get(gauge.siteId) ?? {});
+  const estimate = estimateFromReadings(flow, gauge.drainageSqMi);
+  if (!estimate) return null;
+  return {
+    from: toIso(estimate.from),
+    days: estimate.days.map((day) => ({
+      at: toIso(day.at),
+      low: toWireFlow(day.low),
+      flow: toWireFlow(day.flow),
+      high: toWireFlow(day.high),
+    })),
+  };
+}
