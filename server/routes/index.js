@@ -2,6 +2,7 @@ import express from 'express';
 import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { appLinksRoutes } from './appLinks.js';
 import { handleErrors, unknownRoute } from './errors.js';
+import { gaugePageRoutes } from './gaugePage.js';
 import { gaugesRoutes } from './gauges.js';
 import { healthRoutes } from './health.js';
 import { historyRoutes } from './history.js';
@@ -25,6 +26,7 @@ const AREAS = [
   weatherRoutes,
   healthRoutes,
   subscriptionsRoutes,
+  gaugePageRoutes,
   privacyRoutes,
   appLinksRoutes,
 ];
