@@ -13,6 +13,7 @@ import { alertsSchema, outlookSchema } from '../../rules/outlook/schemas.js';
 import { formatFullMoment, shareWords } from '../../rules/sharing.js';
 import { MEASURES, US_UNITS } from '../../rules/units.js';
 import { toProblem } from '../lib/errors.js';
+import { STORED_ONLY } from '../lib/readThrough.js';
 import { zoneNamed } from '../lib/zones.js';
 import { html, sendPage } from './page.js';
 
@@ -146,12 +147,14 @@ export function gaugePageRoutes(router, { domain, limits, settings }) {
         domain.charts
           .read({ siteId, days: CHART.days }, limits.caller(req, 'chart'))
           .then(seriesSchema.parse),
-        domain.outlook.read(siteId, limits.caller(req, 'outlook')).then(outlookSchema.parse),
+        // Robots open these links too, and must not spend the weather's quota on rain that is not shown.
+        domain.outlook.read(siteId, STORED_ONLY).then(outlookSchema.parse),
         domain.alerts.answerAt(gauge).then(({ alerts }) => alerts && alertsSchema.parse(alerts)),
       ].map((part) => part.catch(nullIfUnavailable)),
     );
     const now = domain.now();
-    const outlook = currentOutlook(outlookAnswer, { now, failed: !outlookAnswer });
+    // A page cannot ask again, so what is still pending has failed.
+    const outlook = currentOutlook(outlookAnswer, { now, failed: true });
     const alerts = withLastAlerts(currentAlerts(alertsAnswer, { now }), outlook, now);
     const view = { gauge, outlook, alerts, units: US_UNITS, now, zone: zoneNamed(gauge.timeZone ?? 'UTC') };
     return sendPage(res, gaugePage(view, series, settings.notice));

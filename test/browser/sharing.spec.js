@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '../support/browser.js';
 import { POTOMAC_ID } from '../support/potomac.js';
 import { button } from '../support/screens.js';

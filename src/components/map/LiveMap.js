@@ -17,7 +17,7 @@ import { countGauges, useMapList } from './useMapList.js';
 
 /**
  * Today's map: gauges, moving rivers, saved spots and report areas, under the search box and the buttons.
- * `search` has more props for the search results.
+ * `search` has more props for the search results. `gaugeToShow` is marked as a found one is.
  */
 export function LiveMap({
   BaseMap,
@@ -25,6 +25,7 @@ export function LiveMap({
   content,
   banner,
   search,
+  gaugeToShow,
   locate,
   fix,
   now,
@@ -40,6 +41,7 @@ export function LiveMap({
   const scene = useRef(null);
   const { covered, cover } = useCoveredBoxes();
   const [foundId, setFoundId] = useState(null);
+  if (gaugeToShow && gaugeToShow.siteId !== foundId) setFoundId(gaugeToShow.siteId);
   // Not saved: a filter left on last week must not hide today's flood.
   const [filter, setFilter] = useState('all');
   const chosen = useChosenCreek({ viewport, visible, onOpenCreek });

@@ -32,7 +32,7 @@ test('a gauge’s page', async (t) => {
     const { html, text } = await open('USGS-12189500');
     assert.match(text, /Sauk River near Sauk, WA · USGS 12189500 · Sample data 6,940 cfs High · Steady/);
     assert.match(text, /Updated Jan 20, 12:00 PM PST · just now Flood Warning until Thu 11 AM\./);
-    assert.match(text, /Flow in cfs, 7 days.*Jan \d+.*provisional/);
+    assert.match(text, /Flow in cfs, 7 days.* Sun Mon .*provisional/);
     assert.match(html, /aria-label="Flow chart, 7 days\. Latest 6,940 cfs at 12:00 PM/);
     assert.match(html, /og:title" content="Sauk River near Sauk, WA: 6,940 cfs"/);
     assert.match(
