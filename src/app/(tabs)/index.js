@@ -6,6 +6,7 @@ import { useFavorites } from '../../api/favorites.js';
 import { useBanner } from '../../api/screens/banner.js';
 import { useLocateMe, useMapContent } from '../../api/screens/map.js';
 import { openCreek, openRiver, useOpenGauge } from '../../api/screens/navigation.js';
+import { useGaugeToShow } from '../../api/screens/sharing.js';
 import { useMapViewport } from '../../api/screens/viewport.js';
 import { useServices } from '../../api/services/context.js';
 import { useUnits } from '../../api/settings.js';
@@ -33,6 +34,7 @@ export default function MapRoute() {
         content={content}
         banner={useBanner(content.gaugeData)}
         search={{ favorites: useFavorites(), onOpenRiver: openRiver }}
+        gaugeToShow={useGaugeToShow(viewport, content.gaugeData.find)}
         locate={useLocateMe(viewport)}
         fix={useLocation().fix}
         now={useNow()}

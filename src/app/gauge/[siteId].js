@@ -5,12 +5,15 @@ import { useGauges } from '../../api/gauges.js';
 import { useSaveRiversAround } from '../../api/rivers.js';
 import { useChartChoice, useDetail, useIsAtWater, useStages, useVisits } from '../../api/screens/detail.js';
 import { openRiver, useGoBack, useOpenGauge } from '../../api/screens/navigation.js';
+import { useBells } from '../../api/screens/notifications.js';
 import { useGaugeReports } from '../../api/screens/reports.js';
+import { showOnMap, useShareGauge } from '../../api/screens/sharing.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
 import { ChartNotes } from '../../components/detail/ChartNotes.js';
 import { DetailHeader } from '../../components/detail/DetailHeader.js';
 import { FinePrint } from '../../components/detail/FinePrint.js';
+import { GaugeLinks } from '../../components/detail/GaugeLinks.js';
 import { GaugeName } from '../../components/detail/GaugeName.js';
 import { Judgment } from '../../components/detail/Judgment.js';
 import { MyRange } from '../../components/detail/MyRange.js';
@@ -20,10 +23,12 @@ import { Reading } from '../../components/detail/Reading.js';
 import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
 import { Past } from '../../components/history/Past.js';
+import { Bell } from '../../components/notifications/Bell.js';
 import { GaugeReports } from '../../components/reports/GaugeReports.js';
 import { RiverLink } from '../../components/river/RiverLink.js';
 import { Button } from '../../components/ui/Button.js';
 import { Crash } from '../../components/ui/Crash.js';
+import { IconButton } from '../../components/ui/IconButton.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
@@ -48,6 +53,18 @@ const Actions = memo(function Actions({ gauge, mayLocate }) {
   );
 });
 
+function HeaderButtons({ view, check, banner }) {
+  const { siteId } = view.gauge;
+  const bells = useBells();
+  const share = useShareGauge({ ...view, alerts: check, notice: banner.notice });
+  return (
+    <>
+      <IconButton icon="share-outline" label="Share" color="accent" onPress={share} />
+      {bells && <Bell state={bells.stateOf(siteId)} onPress={() => bells.open(siteId)} />}
+    </>
+  );
+}
+
 function PastVisits({ view, visits, series }) {
   const router = useRouter();
   return (
@@ -68,6 +85,7 @@ function Sections({ view, series, check, saveRange, onPosted }) {
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
       <RiverLink siteId={view.gauge.siteId} gauges={useGauges().gauges} onPress={openRiver} />
       <PastVisits view={view} visits={visits} series={series} />
+      <GaugeLinks gauge={view.gauge} onShowOnMap={() => showOnMap(view.gauge)} />
       <FinePrint {...view} check={check} />
     </>
   );
@@ -105,7 +123,11 @@ function GaugeScreen({ siteId }) {
   return (
     <Screen
       ref={scroller}
-      header={<DetailHeader {...detail} isScrolled={isScrolled} onBack={useGoBack()} />}
+      header={
+        <DetailHeader {...detail} isScrolled={isScrolled} onBack={useGoBack()}>
+          {view.gauge && <HeaderButtons {...detail} />}
+        </DetailHeader>
+      }
       footer={showsChart && view.gauge && <Actions gauge={view.gauge} mayLocate={showsRest} />}
       refreshControl={<RefreshControl {...usePullToRefresh(detail.refresh)} />}
       scrollEventThrottle={100}

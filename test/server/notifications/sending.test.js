@@ -85,6 +85,7 @@ test('the operator is told of a wrong access token and of bad credentials, and n
   stack.feeds.push.setFault(android.token, { ticket: 'InvalidCredentials' });
   await stack.read(1100);
   assert.match(stack.warnings().at(-1).err.message, /push service refused our key/);
+  assert.match(JSON.stringify((await stack.get('/health')).problems), /sendPushes/);
 
   await stack.stop();
   await stack.advance(MINUTE);
