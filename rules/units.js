@@ -71,10 +71,10 @@ export function formatDistance(meters, units) {
   return `${formatNumber(far, far < 99.95 ? 1 : 0)} ${metric ? 'km' : 'mi'}`;
 }
 
-/** "0.4 sq mi" or "3,100 sq mi", to the two figures that a drainage area is known to. */
+/** "0.4 sq mi" or "3,100 sq mi", to the two figures that a drainage area is known to. It never breaks. */
 export function formatArea(sqMi, units) {
   const area = Number((isMetric(units) ? sqMi * (METERS_PER_MILE / 1000) ** 2 : sqMi).toPrecision(2));
-  return `${area < 10 ? area : formatNumber(area)} ${isMetric(units) ? 'km²' : 'sq mi'}`;
+  return `${area < 10 ? area : formatNumber(area)}\u00a0${isMetric(units) ? 'km²' : 'sq\u00a0mi'}`;
 }
 
 export const formatAirTemperature = (celsius, units) =>

@@ -10,8 +10,8 @@ const ALERTS_NOT_CHECKED = { tone: 'notice', kind: 'unchecked', short: 'Flood al
 
 export const SIDE_WORDS = { upstream: 'Upstream', downstream: 'Downstream', null: 'On this river' };
 
-const worstOf = (findings) =>
-  findings.filter(Boolean).sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone))[0];
+const worstFirst = (findings) =>
+  findings.filter(Boolean).sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone));
 
 function neighborNews({ gauge, side }, { units, now }) {
   const { tone, kind, short } = judgeGauge({ gauge, units, now });
@@ -22,7 +22,10 @@ function neighborNews({ gauge, side }, { units, now }) {
 
 function gaugeNews({ creek, neighbors, isGauged, isLoading, similar, units, now }) {
   if (isLoading) return { tone: 'plain', kind: 'info', text: 'Looking for gauges around it.' };
-  if (isGauged) return worstOf(neighbors.map((neighbor) => neighborNews(neighbor, { units, now })));
+  if (isGauged) {
+    const both = worstFirst(neighbors.map((neighbor) => neighborNews(neighbor, { units, now })));
+    return { ...both[0], text: both.map(({ text }) => text).join(' ') };
+  }
   if (similar.length > 0)
     return similarNews(similar, now, creek.drainageSqMi ? 'similar creek' : 'nearby creek');
   const text =
@@ -47,10 +50,10 @@ export function creekNews(input) {
   ];
   return {
     card: { ...news, long: news.text, note: details.filter(Boolean).join(' ') },
-    line: worstOf([
+    line: worstFirst([
       alertFinding({ gauge: { timeZone }, alerts, now }),
       { ...news, short: news.text.slice(0, -1) },
       alerts.state === 'notChecked' && ALERTS_NOT_CHECKED,
-    ]),
+    ])[0],
   };
 }

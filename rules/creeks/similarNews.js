@@ -86,8 +86,8 @@ export function similarNews(gauges, now, noun = 'similar creek') {
       listed(words),
     ].join(' '),
   );
-  const when = isPast ? ` when last checked, ${momentWords(checkedAt, { gauge: gauges[0], now })}` : '';
-  const text = `${clauses.join('; ')}${when}.`.replace(/^./, (first) => first.toUpperCase());
+  const when = isPast ? `when last checked, ${momentWords(checkedAt, { gauge: gauges[0], now })}, ` : '';
+  const text = `${when}${clauses.join('; ')}.`.replace(/^./, (first) => first.toUpperCase());
 
   if (conditions.some(({ flooding }) => flooding)) return { tone: 'danger', kind: 'flood', text };
   if (worries.length > 0)

@@ -52,7 +52,7 @@ function endOfRain(hours) {
   return (hours.find(({ mm }) => (fallen += mm) > most) ?? hours.at(-1)).t;
 }
 
-/** "0.90 in of rain fell in 24 h; 1.40 in more by Friday." An old forecast is never passed off as rain that fell. */
+/** "0.90 in of rain fell in a day; 1.40 in more by Friday." An old forecast is never passed off as rain that fell. */
 export function rainText(rain, { units, now, timeZone }) {
   if (!rain?.hourlyMm?.length) return 'Rain couldn’t be checked.';
   const isCurrent = now - rain.fetchedAt <= RAIN_IS_CURRENT_FOR;
@@ -62,8 +62,8 @@ export function rainText(rain, { units, now, timeZone }) {
 
   function behindWords() {
     const isWhole = behind.length === DAY / HOUR;
-    if (fell === 0) return isWhole ? 'no rain in 24 h' : 'recent rain unknown';
-    return `${isWhole ? '' : 'at least '}${formatRain(fell, units)} of rain fell in 24 h`;
+    if (fell === 0) return isWhole ? 'no rain in a day' : 'recent rain unknown';
+    return `${isWhole ? '' : 'at least '}${formatRain(fell, units)} of rain fell in a day`;
   }
 
   function aheadWords() {

@@ -104,6 +104,11 @@ test('axe finds nothing serious on any screen or sheet, light or dark', async ({
 
   await app.restart('/area?lat=38.95&lon=-77.15');
   await check(/^Clear$/);
+  await app.restart('/creek');
+  await check(/^Gauge upstream/);
+  await checkSheet('Save this spot', /^It goes in Favorites/);
+  await app.restart(`/river/${POTOMAC.siteId}`);
+  await check(/^Each gauge has its own scale/);
   await app.restart('/nowhere');
   await check('That link leads nowhere');
 });

@@ -67,14 +67,14 @@ function ownRivers({ locator }) {
 }
 
 /** Each spot's sheet, and then the tiles that say which gauge a report from it belongs to. */
-const savedSpots = planFor('spots', (spots) => [
-  ...spots
-    .flatMap(spotResources)
-    .map((resource) => ({ resource, priority: PRIORITY.spots, rank: RANK.pinned })),
-  ...spots
-    .flatMap(({ creek }) => tilesAround(creek, GAUGE_REACH_M))
-    .map((key) => ({ resource: tileResource(key), priority: PRIORITY.rivers, rank: RANK.nearFavorite })),
-]);
+const savedSpots = planFor('spots', (spots) => {
+  const sheets = spots.length > 0 ? [CATALOG, LATEST, ...spots.flatMap(spotResources)] : [];
+  const tiles = spots.flatMap(({ creek }) => tilesAround(creek, GAUGE_REACH_M)).map(tileResource);
+  return [
+    ...sheets.map((resource) => ({ resource, priority: PRIORITY.spots, rank: RANK.pinned })),
+    ...tiles.map((resource) => ({ resource, priority: PRIORITY.rivers, rank: RANK.nearFavorite })),
+  ];
+});
 
 // An area can be large, so it is renewed only when the user asks.
 const savedAreas = planFor('areas', (areas) =>

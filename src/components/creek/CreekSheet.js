@@ -21,7 +21,7 @@ import { SpotSheet } from './SpotSheet.js';
 const styles = StyleSheet.create({
   facts: { marginTop: -4 },
   buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });
 
 function Gauges({ water: { creek, neighbors, similar }, units, now, onOpenGauge, onOpenRiver }) {

@@ -23,7 +23,7 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.background,
   },
   undimmed: { backgroundColor: 'transparent' },
-  overMap: { height: '64%', boxShadow: theme.shadow },
+  overMap: { height: '64%', boxShadow: `0 0 0 1px ${theme.line}, ${theme.shadow}` },
   tall: { height: '100%' },
   header: {
     flexDirection: 'row',

@@ -19,9 +19,9 @@ const creeks = (...states) => states.map((state) => gauge('ALDER CR', 6, 14, sta
 test('the facts under a creek’s name leave out what is unknown', () => {
   const ungauged = { creek, isGauged: false, neighbors: [] };
   const gauged = { creek: { ...creek, into: 'Elk Creek' }, isGauged: true };
-  assert.equal(creekFacts(ungauged, units), 'No gauge · drains 11 sq mi · into the Sauk River');
+  assert.equal(creekFacts(ungauged, units), 'No gauge · drains 11\u00a0sq\u00a0mi · into the Sauk River');
   assert.match(creekFacts(ungauged, units, { label: 'Upper ford' }), /^Texas Creek · no gauge · /);
-  assert.equal(creekFacts(gauged, { heightUnit: 'm' }), 'Drains 28 km² · into Elk Creek');
+  assert.equal(creekFacts(gauged, { heightUnit: 'm' }), 'Drains 28\u00a0km² · into Elk Creek');
   assert.equal(creekFacts({ creek: { drainageSqMi: null, into: null }, isGauged: null }, units), '');
 });
 
@@ -66,7 +66,7 @@ test('one sentence says what similar creeks are doing, the worst first', () => {
 
 test('two days later the same news is in the past tense, with its time', () => {
   const { text } = similarNews(creeks(HIGH_AND_RISING, HIGH_AND_RISING, {}), now + 2 * DAY);
-  assert.equal(text, '2 of 3 similar creeks were high and rising when last checked, Thu 7 PM.');
+  assert.equal(text, 'When last checked, Thu 7 PM, 2 of 3 similar creeks were high and rising.');
 });
 
 test('no sentence hides a high or rising creek, grows calmer with age, or gives a flow or a verdict', async () => {
@@ -101,6 +101,25 @@ test('no sentence hides a high or rising creek, grows calmer with age, or gives 
   await fc.assert(holds, RUNS);
 });
 
+test('a gauged river speaks of both its gauges, the worse first', () => {
+  const cardOf = (...states) => {
+    const neighbors = creeks(...states).map((each, at) => ({
+      gauge: each,
+      side: ['upstream', 'downstream'][at],
+    }));
+    return creekNews({ creek, isGauged: true, neighbors, alerts: { state: 'checking' }, units, now }).card;
+  };
+  assert.equal(
+    cardOf({}, { flowClass: 'veryHigh' }).long,
+    'Gauge upstream: Normal, steady. Gauge downstream: Very high, steady.',
+  );
+  const flood = cardOf({}, { floodCategory: 'major' });
+  assert.deepEqual(
+    [flood.tone, flood.long],
+    ['danger', 'Gauge downstream: Major flooding. Gauge upstream: Normal, steady.'],
+  );
+});
+
 test('a spot’s row leads with a warning, and says when alerts were not checked', () => {
   const warning = { event: 'Flash Flood Warning', level: 'warning', ends: now + HOUR, expires: now + HOUR };
   const lineOf = (alerts, state, time = now) =>
@@ -130,12 +149,12 @@ test('rain behind and ahead; an old forecast never becomes rain that fell, nor a
   });
   const words = (rain, time = now) => rainText(rain, { units, now: time, timeZone });
   const storm = rainOf((hour) => ({ '-3': 22.86, 15: 35.56 })[hour] ?? 0);
-  assert.equal(words(storm), '0.90 in of rain fell in 24 h; 1.40 in more forecast by Friday.');
+  assert.equal(words(storm), '0.90 in of rain fell in a day; 1.40 in more forecast by Friday.');
   assert.equal(
     words(storm, now + 2 * DAY),
-    'As of Thu 7 PM: 0.90 in of rain fell in 24 h; 1.40 in more was forecast by Friday.',
+    'As of Thu 7 PM: 0.90 in of rain fell in a day; 1.40 in more was forecast by Friday.',
   );
-  assert.equal(words(rainOf(() => 0)), 'No rain in 24 h; none forecast through Sunday.');
+  assert.equal(words(rainOf(() => 0)), 'No rain in a day; none forecast through Sunday.');
   assert.equal(words(rainOf((hour) => (hour < -5 ? 0 : null))), 'Recent rain unknown; no forecast.');
   assert.equal(words(null), 'Rain couldn’t be checked.');
 });
