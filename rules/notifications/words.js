@@ -47,7 +47,7 @@ export const levelWords = (river, { param, value }, reader) =>
 
 export function categoryWords(river, reader) {
   const { gauge, flood } = river;
-  const reading = headlineWords(river, reader);
+  const reading = readingWords(river, 'height', reader) ?? headlineWords(river, reader);
   const asOf = formatGaugeMoment(flood.at, reader.now, gauge.timeZone, reader.zone);
   const what = `${river.name} has reached ${FLOOD_CATEGORIES[flood.category]} flood stage`;
   return { title: river.fullName, body: reading ? `${what}: ${reading}` : `${what}, as of ${asOf}` };

@@ -7,6 +7,7 @@ import { POTOMAC } from '../support/potomac.js';
 import { gps } from './support/gps.js';
 import { nativeFaults } from './support/nativeFaults.js';
 import { goBack, launch, layOut, tap } from './support/phone.js';
+import { pushDevice } from './support/pushDevice.js';
 import { testOn } from './support/testOn.js';
 
 jest.mock('expo-splash-screen');
@@ -178,4 +179,20 @@ test('Android’s back button and iOS’s swipe ask before they leave a changed 
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Half a thought');
   goBack();
   await sees('Discard this entry?');
+});
+
+test('a tapped push opens its gauge from a cold start, where the bell turns on and off', async () => {
+  jest.spyOn(console, 'debug').mockReturnValue();
+  pushDevice.reset({ launchedBy: { siteId: POTOMAC.siteId } });
+  await launch('/logbook');
+  await sees(/USGS 01646500/);
+  await tap('Notify me');
+  await sees(/no warning system/);
+  expect(pushDevice.expoRequests).toEqual([]);
+  await tap('Continue');
+  await tap('Notifications on');
+  expect(pushDevice.expoRequests).toHaveLength(1);
+  await tap('Turn off');
+  await screen.findByRole('button', { name: 'Notify me' });
+  expect(pushDevice.native.tokens.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
 });

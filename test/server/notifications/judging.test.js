@@ -115,3 +115,19 @@ test('a push that cannot be queued leaves its crossing to be told later', async 
     'Klickitat River has passed 1,000 cfs: 1,100 cfs and rising at 12:15 PM',
   ]);
 });
+
+test('a flood is told at each of NOAA’s stages, and not again while the river hovers at one', async (t) => {
+  const noaa = { lid: 'PITW1', floodStages: { action: 9, minor: 10, moderate: 12, major: 14 } };
+  const stack = await startPushes(t, 900, { klickitat: { height: 8, noaa } });
+  stack.feeds.setAlerts(PLACE, []);
+  const phone = await stack.subscribed({ floods: true });
+  for (const height of [9.5, 10.5, 9.95, 10.2, 12.5, 9.5, 10.1]) {
+    stack.feeds.addReading(KLICKITAT, { t: stack.clock.now() + MINUTE, flow: 900, height });
+    await stack.advance(HOUR);
+    await stack.app.domain.forecasts.fillLevels();
+  }
+  assert.deepEqual(
+    phone.bodies().map((body) => body.match(/reached (.*? ft)/)[1]),
+    ['minor flood stage: 10.50 ft', 'moderate flood stage: 12.50 ft', 'minor flood stage: 10.10 ft'],
+  );
+});

@@ -43,9 +43,9 @@ function createPhone(stack) {
 }
 
 /** Both rivers have stood at `flow` for weeks. It is noon unless `at` says otherwise. */
-export async function startPushes(t, flow, options) {
+export async function startPushes(t, flow, { klickitat, ...options } = {}) {
   const scripts = {
-    [KLICKITAT]: { ...PLACE, name: 'KLICKITAT RIVER NEAR PITT, WA', flow },
+    [KLICKITAT]: { ...PLACE, name: 'KLICKITAT RIVER NEAR PITT, WA', flow, ...klickitat },
     [WIND]: { ...PLACE, lat: PLACE.lat + 0.01, name: 'WIND RIVER NEAR CARSON, WA', flow },
   };
   const stack = await startGauges(t, scripts, options);
