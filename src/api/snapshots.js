@@ -83,12 +83,14 @@ export function createSnapshotPlan() {
   async function fill(core) {
     const { logbook, clock } = core;
     for (let entry = nextEntry(core); entry; entry = nextEntry(core)) {
-      const { snapshot, failure } = await lookUpSnapshot(core, entry, { background: true });
+      const sinceEdit = clock.now() - Date.parse(entry.updatedAt);
+      // The server puts a background request off, and the author of a new entry is waiting.
+      const { snapshot, failure } = await lookUpSnapshot(core, entry, { background: sinceEdit > DAY });
       if (failure?.kind === 'unreachable') throw failure;
       const count = (tries.get(keyOf(entry))?.count ?? 0) + 1;
       tries.set(keyOf(entry), { at: clock.now(), count });
 
-      const isOld = clock.now() - Date.parse(entry.updatedAt) > GIVE_UP_AFTER;
+      const isOld = sinceEdit > GIVE_UP_AFTER;
       const keepsFailing = failure?.kind === 'server' && count > 5;
       const found = isOld && keepsFailing ? { ...snapshot, snapshotFinal: true } : snapshot;
       // The user may have moved the entry meanwhile. A failed save leaves it due for another try.

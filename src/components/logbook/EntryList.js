@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOfEntries } from '../../../rules/logbook/text.js';
 import { List } from '../ui/List.js';
@@ -7,9 +7,6 @@ import { StateView } from '../ui/StateView.js';
 import { MARGIN } from '../ui/theme.js';
 import { EntryCard } from './EntryCard.js';
 import { Unopened } from './Unopened.js';
-
-// A list that has just come back has no rows to scroll to.
-const LAYOUT_WAIT_MS = 100;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: MARGIN, paddingTop: 4 },
@@ -23,30 +20,23 @@ function DamageNotice({ count, style }) {
   return <Notice message={message} style={style} />;
 }
 
-const lastEditedOf = (entries) =>
-  entries.reduce((last, entry) => (entry.updatedAt > last.updatedAt ? entry : last), { updatedAt: '' });
-
-/** A ref for the list, which scrolls to an entry that was saved while it was out of sight. */
-function useSavedEntryInView(entries, isShown) {
-  const list = useRef(null);
-  const seenUntil = useRef(null);
-  const lastEdited = useMemo(() => lastEditedOf(entries), [entries]);
-
-  useEffect(() => {
-    if (!isShown) return undefined;
-    seenUntil.current ??= lastEdited.updatedAt;
-    if (lastEdited.updatedAt <= seenUntil.current) return undefined;
-    const timer = setTimeout(() => {
-      seenUntil.current = lastEdited.updatedAt;
-      list.current?.scrollToItem({ item: lastEdited, viewPosition: 0.5 });
-    }, LAYOUT_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [isShown, lastEdited]);
-  return list;
+/** The entry that was saved last, as the List's `reveal`, if that was after the logbook was first shown. */
+function useLastSaved(entries, status) {
+  const last = useMemo(
+    () =>
+      entries.reduce(
+        (best, { updatedAt }, index) => (updatedAt > best.version ? { index, version: updatedAt } : best),
+        { version: '' },
+      ),
+    [entries],
+  );
+  const [firstVersion, setFirstVersion] = useState(null);
+  if (firstVersion === null && status === 'ready') setFirstVersion(last.version);
+  return firstVersion !== null && last.version > firstVersion ? last : null;
 }
 
 export function EntryList({ isCovered, status, entries, damagedIds, retry, units, now, onOpen }) {
-  const list = useSavedEntryInView(entries, status === 'ready' && !isCovered);
+  const lastSaved = useLastSaved(entries, status);
   if (status !== 'ready') return <Unopened status={status} onRetry={retry} />;
   if (entries.length === 0 && damagedIds.length > 0)
     return <DamageNotice count={damagedIds.length} style={styles.alone} />;
@@ -61,7 +51,7 @@ export function EntryList({ isCovered, status, entries, damagedIds, retry, units
   }
   return (
     <List
-      ref={list}
+      reveal={lastSaved}
       data={entries}
       isCovered={isCovered}
       keyExtractor={(entry) => entry.id}

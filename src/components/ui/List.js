@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // Left on, a new or re-sorted top row would be hidden above the old one.
@@ -10,11 +10,19 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 /**
  * A FlashList that steps out while its screen is hidden with `display: none`, and comes back at the same row.
  * Every row measures 0 there, so it would draw them all in trying to fill the view.
+ * It scrolls to the row `reveal.index` each time that `reveal.version` grows.
  */
-function RoomAwareList({ ref, ...listProps }) {
+function RoomAwareList({ ref, reveal, ...listProps }) {
   const list = useRef(null);
   const [place, setPlace] = useState({ hasRoom: true, topRow: 0 });
   useImperativeHandle(ref, () => list.current);
+
+  const revealed = useRef(null);
+  useEffect(() => {
+    if (!place.isLoaded || !reveal || reveal.version <= revealed.current) return;
+    revealed.current = reveal.version;
+    list.current.scrollToIndex({ index: reveal.index, viewPosition: 0.5 });
+  }, [place.isLoaded, reveal]);
 
   function onLayout({ nativeEvent: { layout } }) {
     const hasRoom = layout.width > 0;
@@ -32,6 +40,7 @@ function RoomAwareList({ ref, ...listProps }) {
           ref={list}
           initialScrollIndex={topRow > 0 ? topRow : undefined}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
+          onLoad={() => setPlace((current) => ({ ...current, isLoaded: current.hasRoom }))}
           {...listProps}
         />
       )}
