@@ -55,6 +55,7 @@ test('axe finds nothing serious on any screen or sheet, light or dark', async ({
 
   await createInstall(stack.url).post(draftAt(POTOMAC));
   stack.feeds.setAlerts(POTOMAC, [{ event: 'Flood Warning', ends: Date.now() + HOUR }]);
+  await stack.refreshFloods();
   await app.open({ fresh: true, location: BESIDE_THE_GAUGE });
   await tap('Next');
   await tap('Next');
