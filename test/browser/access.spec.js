@@ -107,7 +107,8 @@ test('axe finds nothing serious on any screen or sheet, light or dark', async ({
   await check(/^Clear$/);
   await app.restart('/creek');
   await check(/^Gauge upstream/);
-  await checkSheet('Save this spot', /^It goes in Favorites/);
+  await tap('Save this spot');
+  await check(/^It goes in Favorites/);
   await app.restart(`/river/${POTOMAC.siteId}`);
   await check(/^Each gauge has its own scale/);
   await app.restart('/nowhere');
