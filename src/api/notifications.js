@@ -1,4 +1,5 @@
 // Keeps the server's copy of the user's notifications the same as their choices on the phone.
+import memoizeOne from 'memoize-one';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { watchesOf } from '../../rules/notifications/choices.js';
@@ -10,7 +11,8 @@ import { PRIORITY } from './sync/queue.js';
 
 const SOURCES = ['notifications', 'subscription', 'ranges', 'settings'];
 
-/** A store of `{permission, failure}`: the phone's permission, and why the last change was not sent. */
+const stopAll = (stops) => () => stops.forEach((stop) => stop());
+
 export function createNotifications({ services, stores, connection, clock, newId }) {
   const device = services.notifications;
   const store = createStore(() => ({ permission: null, failure: null }));
@@ -91,8 +93,19 @@ export function createNotifications({ services, stores, connection, clock, newId
     send().catch(logFault);
   }
 
+  const gather = memoizeOne((choices, ranges, subscription, own) => ({
+    choices,
+    ranges,
+    subscription,
+    ...own,
+  }));
+
   return {
-    ...store,
+    /** The `state` of rules/notifications/status.js. */
+    status: () =>
+      gather(valueOf('notifications'), valueOf('ranges'), valueOf('subscription'), store.getState()),
+    subscribe: (listener) =>
+      stopAll([store, ...SOURCES.map((name) => stores[name])].map((each) => each.subscribe(listener))),
     send,
     checkPermission,
     requestPermission: () => notePermission(device.requestPermission()),
@@ -106,8 +119,7 @@ export function createNotifications({ services, stores, connection, clock, newId
     start() {
       if (!device.isAvailable) return connection.subscribe(noteOffer);
       checkPermission();
-      const stops = [connection.subscribe(noteOffer), device.onTokenChange(resend)];
-      return () => stops.forEach((stop) => stop());
+      return stopAll([connection.subscribe(noteOffer), device.onTokenChange(resend)]);
     },
   };
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import pTimeout from 'p-timeout';
-import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { switchAll } from '../../../rules/notifications/choices.js';
 import { bellOf, DENIED, troubleOf } from '../../../rules/notifications/status.js';
 import { MAX_GAUGES } from '../../../rules/notifications/subscription.js';
@@ -18,24 +17,9 @@ const LONGEST_WAIT = 5 * SECOND;
 
 const TOO_MANY = `Creekword can watch ${MAX_GAUGES} gauges. Turn another off first.`;
 
-const stateOf = ({ stores, notifications }) => ({
-  choices: stores.notifications.getState().value,
-  ranges: stores.ranges.getState().value,
-  subscription: stores.subscription.getState().value,
-  ...notifications.getState(),
-});
-
-/** The `state` of rules/notifications/status.js. */
-function useNotificationState() {
-  const { stores, notifications } = useCore();
-  const choices = useStore(stores.notifications).value;
-  const ranges = useStore(stores.ranges).value;
-  const subscription = useStore(stores.subscription).value;
-  const device = useStore(notifications);
-  return useMemo(
-    () => ({ choices, ranges, subscription, ...device }),
-    [choices, ranges, subscription, device],
-  );
+function useStatus() {
+  const { subscribe, status } = useCore().notifications;
+  return useSyncExternalStore(subscribe, status);
 }
 
 /** A saved copy can be older than what the server judges by, and than the push that has just been read. */
@@ -45,7 +29,7 @@ export const openBell = (siteId) => router.navigate(`/notify?siteId=${siteId}`);
 
 /** `{stateOf(siteId), open(siteId)}`, or null where there are no notifications to be had. */
 export function useBells() {
-  const state = useNotificationState();
+  const state = useStatus();
   return useMemo(
     () =>
       state.subscription.isOffered ? { stateOf: (siteId) => bellOf(siteId, state), open: openBell } : null,
@@ -57,7 +41,7 @@ export function useBells() {
 export function useNotificationChoices(siteId) {
   const core = useCore();
   const { notifications, stores, connection, services, toasts } = core;
-  const state = useNotificationState();
+  const state = useStatus();
   const [isBusy, setIsBusy] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
@@ -70,7 +54,7 @@ export function useNotificationChoices(siteId) {
     if (!connection.getState().offline) {
       await pTimeout(notifications.send().catch(logFault), { milliseconds: LONGEST_WAIT, message: false });
     }
-    const trouble = troubleOf(stateOf(core), siteId);
+    const trouble = troubleOf(notifications.status(), siteId);
     if (!trouble) toasts.success(turnsOn ? 'Notifications are on' : 'Turned off, and erased from the server');
     else if (siteId) toasts.notice(trouble);
     return null;
