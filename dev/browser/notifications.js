@@ -29,6 +29,12 @@ export const browserNotifications = {
   // A new zone has to reach the server at once, as a new token does.
   onTokenChange: (listener) => onSwitch((switches) => switches.isNoon, listener),
 
+  onReceive: (listener) =>
+    onSwitch(
+      (switches) => switches.news?.at,
+      () => listener(currentSwitches().news),
+    ),
+
   onTap(listener) {
     function take() {
       const { tappedPush } = currentSwitches();

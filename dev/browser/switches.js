@@ -15,6 +15,7 @@ const DEFAULTS = {
   pushToken: null,
   dismissedPushes: [],
   tappedPush: null,
+  news: null,
   isNoon: false,
   shared: null,
 };

@@ -108,7 +108,8 @@ function gaugePage(view, series, notice) {
       <h1>${river}</h1>
       <p class="muted">${dotted(place, siteLabel(gauge.siteId), notice)}</p>
       ${headline && html`<p class="big">${formatReading(headline, units)}</p>`}
-      <p><strong>${dotted(word, condition.trendWord)}</strong> <span class="muted">${note}</span></p>
+      <p><strong>${dotted(word, condition.trendWord)}</strong></p>
+      ${note && html`<p class="muted">${note}</p>`}
       <p class="muted">Updated ${dotted(formatFullMoment(readAt, view), age)}</p>
       <div class="card">
         <p class="${judgment.tone}">${judgment.long}</p>

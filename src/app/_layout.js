@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentToast, useToast } from '../api/device/toasts.js';
 import { SHEET_ROUTES } from '../api/screens/navigation.js';
-import { useOpenTappedGauge } from '../api/screens/notifications.js';
+import { usePushes } from '../api/screens/notifications.js';
 import { useOutboxNotice } from '../api/screens/reports.js';
 import { Crash } from '../components/ui/Crash.js';
 import { DoubleTapShield } from '../components/ui/DoubleTapShield.js';
@@ -29,7 +29,7 @@ const CurrentMessages = ({ children }) => (
 export default function RootLayout() {
   const { isDark, background } = useTheme();
   useEffect(() => hideSplashScreen(), []);
-  useOpenTappedGauge();
+  usePushes();
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />

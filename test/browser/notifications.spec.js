@@ -42,9 +42,12 @@ test('a river that comes into my range sends one push, which opens its gauge', a
   }
   await expect(pushes).toContainText(/Potomac River is in your range: 10,150 cfs and rising at \d+:\d\d PM$/);
   await app.restart('/');
+  // The app has not heard of this reading, and its saved copy is still fresh.
+  stack.feeds.addReading(POTOMAC_ID, { flow: 13_000 });
+  await stack.app.schedule.runNow('usgsLatest');
   await expect(phone.getByRole('tab', { name: 'Map' })).toBeVisible();
   await pushes.click();
-  await expect(phone.getByText('12,688').first()).toBeVisible();
+  await expect(phone.getByText('13,000').first()).toBeVisible();
   await expect(page).toHaveURL(stack.siteUrl + DETAIL);
   expect(stack.feeds.push.delivered).toHaveLength(1);
 
@@ -121,7 +124,7 @@ test('a refused permission and a missing signal each say that it is not active',
   await expect(page.getByText(/Not active/)).toHaveCount(0);
   expect(await held(stack)).toMatchObject([{ gauges: [{ floods: true }], units: { heightUnit: 'ft' } }]);
 
-  await page.getByRole('radio', { name: /^(m|Meters.*|Metric)$/i }).click();
+  await page.getByRole('radio', { name: 'm', exact: true }).click();
   await expect.poll(() => held(stack)).toMatchObject([{ units: { heightUnit: 'm' } }]);
 
   await app.goOffline();

@@ -72,8 +72,12 @@ test('a new device token is told once, and only while registered', async () => {
   stop();
 });
 
-test('a push shows while the app is in front', async () => {
+test('a push shows while the app is in front, and the app hears of it', async () => {
+  const listener = jest.fn();
+  const stop = notifications.onReceive(listener);
   pushDevice.receive({ siteId: '01646500' });
+  stop();
+  expect(listener.mock.calls).toEqual([[{ siteId: '01646500' }]]);
   await settled();
   expect(handler.handleNotificationAsync.mock.calls).toMatchObject([
     ['push-1', { shouldShowBanner: true, shouldPlaySound: true }],

@@ -5,8 +5,8 @@ import { readSettings } from '../../server/settings.js';
 import { startStack } from './stack.js';
 import { WEB_BUILD } from './webBuild.js';
 
-const panelFor = ({ app, url, env, logger }) =>
-  createPanel({ app, apiUrl: url, settings: readSettings(env), logger });
+const panelFor = ({ app, handler, url, env, logger }) =>
+  createPanel({ app: { ...app, handler }, apiUrl: url, settings: readSettings(env), logger });
 
 /** `startStack`, with the exported app and the API together at `stack.siteUrl`. */
 export async function startWebStack({ withPanel = false, ...options } = {}) {

@@ -10,6 +10,8 @@ function Controls({ siteId }) {
   async function change(changes) {
     setOutcome({ isBusy: true, note: 'The server is reading the feed…' });
     setOutcome(await askServer(`rivers/${siteId}`, changes).catch(({ message }) => ({ problem: message })));
+    // The app looks again as it would at a push, so that the change shows even without one.
+    setSwitches({ news: { siteId, at: Date.now() } });
   }
 
   const button = (title, changes) => (

@@ -9,11 +9,13 @@ import { SECOND } from '../../../rules/time.js';
 import { logFault } from '../failures.js';
 import { gaugeResource, seriesResource } from '../gauges.js';
 import { alertsResource, outlookResource } from '../outlook.js';
-import { loadResource } from '../resource.js';
+import { resourceQuery } from '../resource.js';
 import { useCore } from '../services/context.js';
 
 // After this the user is told that it is not active yet, and the sending goes on.
 const LONGEST_WAIT = 5 * SECOND;
+
+const DETAIL_RESOURCES = [gaugeResource, alertsResource, outlookResource, seriesResource];
 
 const TOO_MANY = `Creekword can watch ${MAX_GAUGES} gauges. Turn another off first.`;
 
@@ -23,7 +25,8 @@ function useStatus() {
 }
 
 /** A saved copy can be older than what the server judges by, and than the push that has just been read. */
-const reload = (core, resource) => loadResource(core, { ...resource, freshMs: 0 }).catch(logFault);
+const reload = (core, resource) =>
+  core.queryClient.prefetchQuery(resourceQuery(core, { ...resource, freshMs: 0 }));
 
 export const openBell = (siteId) => router.navigate(`/notify?siteId=${siteId}`);
 
@@ -84,19 +87,20 @@ export function useNotificationChoices(siteId) {
   };
 }
 
-/** Opens the gauge of each push that is tapped, also of the one that launched the app. */
-export function useOpenTappedGauge() {
+/** Renews the gauge of each push, and opens it if the push is tapped, also when that launched the app. */
+export function usePushes() {
   const core = useCore();
-  useEffect(
-    () =>
-      core.services.notifications.onTap((data) => {
-        const siteId = siteIdSchema.safeParse(data?.siteId).data;
-        if (!siteId) return;
-        router.navigate(`/gauge/${siteId}`);
-        for (const resourceOf of [gaugeResource, alertsResource, outlookResource, seriesResource]) {
-          reload(core, resourceOf(siteId));
-        }
-      }),
-    [core],
-  );
+  useEffect(() => {
+    function renew(data) {
+      const siteId = siteIdSchema.safeParse(data?.siteId).data;
+      if (siteId) for (const resourceOf of DETAIL_RESOURCES) reload(core, resourceOf(siteId));
+      return siteId;
+    }
+    const device = core.services.notifications;
+    const stops = [
+      device.onReceive(renew),
+      device.onTap((data) => renew(data) && router.navigate(`/gauge/${data.siteId}`)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [core]);
 }

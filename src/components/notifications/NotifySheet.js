@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 });
 
 /** A switch, and what belongs under it while it is on. */
-function Wish({ note, children, ...row }) {
+function Wish({ note, noteColor, children, ...row }) {
   return (
     <>
       <SwitchRow {...row} />
@@ -25,7 +25,7 @@ function Wish({ note, children, ...row }) {
         <View style={styles.more}>
           {children}
           {note && (
-            <Text variant="label" color="accent">
+            <Text variant="label" color={noteColor}>
               {note}
             </Text>
           )}
@@ -42,7 +42,7 @@ function Wishes({ view, form: { wants, want, level }, onSetRange, onSubmit }) {
       {range ? (
         <Wish
           title="When it comes into my range"
-          detail={`${formatRange(range, units)}. Waits from 10 PM to 7 AM.`}
+          detail={`${formatRange(range, units)}\nFrom 7 AM to 10 PM`}
           note={gauge && rangeNote(view)}
           on={wants.inRange}
           onChange={want('inRange')}
@@ -79,6 +79,7 @@ function Wishes({ view, form: { wants, want, level }, onSetRange, onSubmit }) {
         title="When it floods"
         detail="A flood warning, or flood stage where NOAA has set one. At any hour."
         note={gauge && floodNote(view)}
+        noteColor="danger"
         on={wants.floods}
         onChange={want('floods')}
       />

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { LIGHT } from '../ui/colors.js';
 import { Icon } from '../ui/Icon.js';
 import { Segmented } from '../ui/Segmented.js';
 import { Text } from '../ui/Text.js';
@@ -50,7 +51,7 @@ export function ActionRow({ icon, title, detail, warning, onPress, disabled }) {
 
 /** The words are part of the target. */
 export function SwitchRow({ title, detail, on, disabled, onChange }) {
-  const { accent, muted, card } = useTheme();
+  const { accent, muted } = useTheme();
   return (
     <View style={styles.row}>
       <Pressable
@@ -67,8 +68,8 @@ export function SwitchRow({ title, detail, on, disabled, onChange }) {
         disabled={disabled}
         onValueChange={onChange}
         trackColor={{ false: muted, true: accent }}
-        thumbColor={card}
-        activeThumbColor={card}
+        thumbColor={LIGHT.card}
+        activeThumbColor={LIGHT.card}
         ios_backgroundColor={muted}
       />
     </View>

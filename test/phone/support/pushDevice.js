@@ -74,7 +74,11 @@ export const pushDevice = {
     return devicePushToken;
   },
 
-  receive: (data) => native.handler.emit('onHandleNotification', { id: 'push-1', ...responseTo(data) }),
+  receive(data) {
+    const { notification } = responseTo(data);
+    native.handler.emit('onHandleNotification', { id: 'push-1', notification });
+    native.taps.emit('onDidReceiveNotification', notification);
+  },
 
   tap: (data) => native.taps.emit('onDidReceiveNotificationResponse', responseTo(data)),
 };

@@ -77,6 +77,14 @@ export function createNotifications() {
       return () => subscription.remove();
     },
 
+    /** Calls `listener(data)` for each push that arrives while the app is in front. */
+    onReceive(listener) {
+      const subscription = Notifications.addNotificationReceivedListener(({ request }) =>
+        listener(request.content.data),
+      );
+      return () => subscription.remove();
+    },
+
     /** Calls `listener(data)` for each tapped push, the one that launched the app included. */
     onTap(listener) {
       function take(response) {
