@@ -1,4 +1,5 @@
 // What is known around a creek, in words. None of them gives it a flow, or a verdict on crossing.
+import { riverName } from '../gauges/names/index.js';
 import { dayWords, momentWords } from '../outlook/when.js';
 import { DAY, floorTo, HOUR } from '../time.js';
 import { formatDate, formatHour } from '../timeText.js';
@@ -78,7 +79,10 @@ export function rainText(rain, { units, now, timeZone }) {
   return `${asOf}${behindWords()}; ${aheadWords()}.`.replace(/^./, (first) => first.toUpperCase());
 }
 
-/** For gauges that swing each day, when they have been lowest; else null. `dailyLows` is `[{siteId, hourUtc}]`. */
+/**
+ * For gauges that swing each day, when they have been lowest; else null. `dailyLows` is `[{siteId, hourUtc}]`.
+ * It names no cause, since a sewage plant or a turbine can look just like melt.
+ */
 export function dailyLowText(gauges, { dailyLows, checkedAt }, now) {
   const hours = dailyLows
     .filter((low) => gauges.some(({ siteId }) => siteId === low.siteId))
@@ -92,11 +96,12 @@ export function dailyLowText(gauges, { dailyLows, checkedAt }, now) {
   const [{ from, length }] = stretches.sort((a, b) => a.length - b.length);
   const clock = (hour) => formatHour(floorTo(now, DAY) + hour * HOUR);
   const when = length <= 1 ? `around ${clock(from)}` : `between ${clock(from)} and ${clock(from + length)}`;
-  const some = hours.length === gauges.length ? ['It', 'They'] : ['One', hours.length];
-  const swing = hours.length === 1 ? `${some[0]} rises and falls` : `${some[1]} rise and fall`;
+  const only = gauges.find(({ siteId }) => dailyLows.some((low) => low.siteId === siteId));
+  const several = hours.length === gauges.length ? 'They' : hours.length;
+  const swing = hours.length === 1 ? `${riverName(only.name)} rises and falls` : `${several} rise and fall`;
   const lately =
     now - checkedAt > DAY
       ? `In the days to ${formatDate(checkedAt, now)} the low came`
       : 'Lately the low has come';
-  return `${swing} each day, as snowmelt does. ${lately} ${when}${zoneSuffix(now, gauges[0].timeZone)}.`;
+  return `${swing} each day. ${lately} ${when}${zoneSuffix(now, gauges[0].timeZone)}.`;
 }

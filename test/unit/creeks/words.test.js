@@ -202,10 +202,7 @@ test('the daily low is said for the creeks that have one, and dated once it is o
       time,
     );
   assert.equal(words([]), null);
-  assert.equal(
-    words([15]),
-    'One rises and falls each day, as snowmelt does. Lately the low has come around 8 AM.',
-  );
+  assert.equal(words([15]), 'Alder Creek rises and falls each day. Lately the low has come around 8 AM.');
   assert.match(words([1, 22]), /^They rise .* between 3 PM and 6 PM\.$/);
   assert.match(words([15, 15], now + 2 * DAY), /In the days to Jun 4 the low came around 8 AM\.$/);
 });
