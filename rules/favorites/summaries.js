@@ -1,6 +1,7 @@
 // The answer of /gauges/summaries: all that the rows of Favorites need.
 import { z } from 'zod';
 import { gaugeSchema } from '../gauges/schemas.js';
+import { twinsSchema } from '../gauges/twins.js';
 import { keepSavedParts } from '../outlook/current.js';
 import { alertsSchema, outlookSchema } from '../outlook/schemas.js';
 import { noticeSchema, siteIdSchema, wireTime } from '../schemas.js';
@@ -32,6 +33,7 @@ export const summariesSchema = z.object({
   notice: noticeSchema,
   summaries: z.array(summarySchema),
   unknown: z.array(siteIdSchema),
+  twins: twinsSchema,
   // The phone's own count of answers in a row that the server had not finished gathering.
   unfinished: z.number().default(0),
 });

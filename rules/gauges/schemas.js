@@ -5,6 +5,7 @@ import { toIso } from '../time.js';
 import { CAVEAT_WORDS, STATUS_WORDS } from './condition.js';
 import { FLOW_CLASSES } from './flowClass.js';
 import { TRENDS } from './trend.js';
+import { twinsSchema } from './twins.js';
 
 const maybeNumber = z.number().nullable();
 
@@ -91,11 +92,13 @@ export const gaugeListSchema = z.object({
   gauges: z.array(gaugeSchema),
 });
 
-/** `normals` has the flow percentiles of each local day, which begins at `start`. */
+/** `flowSiteId` can be a twin's. `normals` has the flow percentiles of each local day, which begins at `start`. */
 export const gaugeDetailSchema = z.object({
   fetchedAt: wireTime,
   notice: noticeSchema,
   gauge: gaugeSchema,
+  twins: twinsSchema,
+  flowSiteId: siteIdSchema.nullable().default(null),
   normals: z.array(z.object({ start: wireTime, p25: maybeNumber, p50: maybeNumber, p75: maybeNumber })),
 });
 

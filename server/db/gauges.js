@@ -3,7 +3,8 @@ import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
 
 const PLACE = 'site_id AS "siteId", source, name, lat, lon, below_dam AS "belowDam"';
 const ALIASES = 'usgs_number AS "usgsNumber", lid';
-const SITE = `${PLACE}, ${ALIASES}, series_ids AS "seriesIds", twin_of AS "twinOf", was_shown AS "wasShown"`;
+const TWIN = 'twin_of AS "twinOf", height_offset_ft AS "heightOffset"';
+const SITE = `${PLACE}, ${ALIASES}, series_ids AS "seriesIds", ${TWIN}, was_shown AS "wasShown"`;
 
 export async function saveSites(db, source, sites, listedAt) {
   await db.query(
@@ -49,10 +50,11 @@ export async function readSites(db, source) {
   return (await db.query(`SELECT ${SITE} FROM gauges WHERE source = $1 ORDER BY site_id`, [source])).rows;
 }
 
-/** The sites of these networks that are live gauges or twins of one, with that gauge's id, source and `hasFlow`. */
+/** The sites of these networks that are live gauges or twins of one, with that gauge's id, source, height and `hasFlow`. */
 export async function readShownSites(db, sources) {
   const { rows } = await db.query(
-    `SELECT ${PLACE}, ${ALIASES}, gauge.id AS "gaugeId", gauge.network AS "gaugeSource", gauge.has_flow AS "hasFlow"
+    `SELECT ${PLACE}, ${ALIASES}, gauge.id AS "gaugeId", gauge.network AS "gaugeSource", gauge.has_flow AS "hasFlow",
+       (SELECT listed FROM series WHERE site_id = gauge.id AND param = 'height') AS "gaugeHeight"
      FROM gauges, LATERAL (
        SELECT site_id AS id, min(source) AS network, bool_or(param = 'flow') AS has_flow FROM series
        WHERE site_id = coalesce(twin_of, gauges.site_id) AND source = ANY($1) AND param = ANY($2) GROUP BY site_id
@@ -63,12 +65,13 @@ export async function readShownSites(db, sources) {
   return rows;
 }
 
-/** Stores `[{siteId, twinOf, wasShown}]`. */
+/** Stores `[{siteId, twinOf, heightOffset, wasShown}]`. */
 export async function saveTwins(db, sites) {
   await db.query(
-    `UPDATE gauges SET twin_of = "twinOf", was_shown = was_shown OR "wasShown"
-     FROM json_to_recordset($1) AS site ("siteId" text, "twinOf" text, "wasShown" boolean) WHERE site_id = "siteId"`,
-    [JSON.stringify(sites.map(({ siteId, twinOf, wasShown }) => ({ siteId, twinOf, wasShown })))],
+    `UPDATE gauges SET twin_of = "twinOf", height_offset_ft = "heightOffset", was_shown = was_shown OR "wasShown"
+     FROM json_to_recordset($1) AS site ("siteId" text, "twinOf" text, "heightOffset" float8, "wasShown" boolean)
+     WHERE site_id = "siteId"`,
+    [JSON.stringify(sites)],
   );
 }
 
@@ -84,7 +87,7 @@ export async function readIdsInUse(db) {
 export async function readSitesInUse(db, siteIds, monthDays) {
   const { rows } = await db.query(
     `SELECT ${PLACE}, state_cd AS "stateCd", time_zone AS "timeZone", drainage_sq_mi AS "drainageSqMi", tidal,
-       twin_of AS "twinOf", was_shown AS "wasShown",
+       ${TWIN},
        (SELECT coalesce(json_object_agg(
           param, json_build_array(key, series_id, version, round(date_part('epoch', latest_at) * 1000))
         ), '{}') FROM series WHERE site_id = wanted) AS series,

@@ -70,7 +70,7 @@ export const createReportStore = (db) => ({
     return rows.map(toPost);
   },
 
-  listForSite: (siteId, range) => list(db, shownWhere('site_id = $3', [siteId], range)),
+  listForSites: (siteIds, range) => list(db, shownWhere('site_id = ANY($3)', [siteIds], range)),
   listInBox: (box, range) => list(db, shownInBox(box, range)),
 
   /** `{areaLat, areaLon, count, newestAt}` for every area in the box that has a report. */

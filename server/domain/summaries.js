@@ -57,15 +57,16 @@ export function createSummaries({ gauges, charts, outlook, alerts, reports, sett
       forEach((siteId) => isWhole(siteId, caller)),
       forEach((siteId) => outlook.read(siteId, caller)),
       forEach((siteId) => alerts.answerAt(bySiteId.get(siteId))),
-      reports.latestClarity(liveIds),
+      forEach(gauges.idsOf).then((ids) => reports.latestClarity(ids.flat())),
     ]);
+    const newestFirst = clarityReports.toSorted((a, b) => b.createdAt - a.createdAt);
     const params = [...MAIN_PARAMS, 'temperature'];
     const readingsById = await gauges.readingsOf(liveIds, { from: start - HOUR, params });
 
     const summaries = liveIds.map((siteId, index) => {
       const readings = readingsById.get(siteId) ?? perParam(() => []);
       const highs = perParam((param) => hourlyHighs(readings[param], start), MAIN_PARAMS);
-      const report = clarityReports.find((each) => each.siteId === siteId);
+      const report = newestFirst.find((each) => bySiteId.get(each.siteId) === bySiteId.get(siteId));
       return {
         siteId,
         gauge: toWireGauge({ ...bySiteId.get(siteId), siteId }),
@@ -77,7 +78,8 @@ export function createSummaries({ gauges, charts, outlook, alerts, reports, sett
       };
     });
     const unknown = siteIds.filter((siteId) => !bySiteId.has(siteId));
-    return { fetchedAt: toIso(fetchedAt), notice, summaries, unknown };
+    const twins = Object.fromEntries(liveIds.map((siteId) => [siteId, bySiteId.get(siteId).twins[siteId]]));
+    return { fetchedAt: toIso(fetchedAt), notice, summaries, unknown, twins };
   }
 
   return { read };

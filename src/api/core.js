@@ -21,6 +21,7 @@ import { createUserData } from './storage/userData.js';
 import { createPlans } from './sync/plans.js';
 import { createSync } from './sync/queue.js';
 import { createSaver } from './sync/saver.js';
+import { createTwins } from './twins.js';
 
 // The first screen has asked for what it needs by then, so that background work can yield to it.
 const SYNC_STARTS_AFTER = 2 * SECOND;
@@ -38,6 +39,7 @@ export function createCore(services) {
   const clock = createClock(userData);
   const stores = createUserStores(userData);
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
+  const twins = createTwins(queryClient, stores);
   const core = {
     services,
     cache,
@@ -49,7 +51,8 @@ export function createCore(services) {
     backoff: createBackoff(clock),
     locator: createLocator(services),
     toasts: createToasts(),
-    ownReadings: createOwnReadings(queryClient),
+    twins,
+    ownReadings: createOwnReadings(queryClient, twins),
     tileQueue: createTileQueue(),
     logbook: createLogbook({ userData, clock, newId: randomUUID }),
     drafts: createDrafts(stores.drafts),

@@ -89,13 +89,20 @@ export const seriesResource = (siteId, { days = 14, end } = {}) => ({
  * A store of `{gauge, series}` by site id, filled from each resource's `readingsIn`. These can be ahead of the
  * country's list. Every list takes them in, so that no two screens disagree.
  */
-export function createOwnReadings(queryClient) {
+export function createOwnReadings(queryClient, twins) {
   const store = createStore(() => ({}));
+  // Under a twin's id, a gauge would be in the list twice.
+  const isShown = ([siteId]) => !twins.getState()[siteId];
+  twins.subscribe(() => {
+    const all = Object.entries(store.getState());
+    if (!all.every(isShown)) store.setState(Object.fromEntries(all.filter(isShown)), true);
+  });
   queryClient.getQueryCache().subscribe(({ type, query: { meta, state } }) => {
     if (type !== 'updated' || !state.data) return;
     const readings = meta?.resource?.readingsIn?.(state.data.value, state.error) ?? {};
     const all = store.getState();
     const changed = Object.entries(readings)
+      .filter(isShown)
       .map(([siteId, parts]) => [siteId, { ...all[siteId], ...parts }])
       .filter(([siteId, own]) => !shallow(own, all[siteId]));
     if (changed.length > 0) store.setState(Object.fromEntries(changed));

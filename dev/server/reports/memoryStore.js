@@ -20,7 +20,7 @@ export function createMemoryStore() {
     find: (id) => reports.get(id) ?? null,
     findPost: (id) => posts.get(id) ?? null,
     postsBy: (authorHash) => [...posts.values()].filter((post) => post.authorHash === authorHash),
-    listForSite: (siteId, range) => listShown(range, (report) => report.siteId === siteId),
+    listForSites: (siteIds, range) => listShown(range, (report) => siteIds.includes(report.siteId)),
     listInBox: (box, range) =>
       listShown(range, ({ areaLat, areaLon }) => boxContains(box, { lat: areaLat, lon: areaLon })),
     versionOfBox: (box, range) => JSON.stringify(store.listInBox(box, range)),

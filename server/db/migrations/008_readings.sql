@@ -12,6 +12,8 @@ ALTER TABLE gauges
   ADD COLUMN lid text,
   -- The site that is shown in its place.
   ADD COLUMN twin_of text COLLATE "C",
+  -- What to add to its heights to get that site's.
+  ADD COLUMN height_offset_ft double precision NOT NULL DEFAULT 0,
   -- Whether it has been on the map, so that a phone may hold its id.
   ADD COLUMN was_shown boolean NOT NULL DEFAULT false;
 

@@ -68,7 +68,8 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
           notice,
           // A phone that holds a twin's id knows the gauge by no other.
           gauge: toWireGauge({ ...gauge, siteId }),
-          sameAs: gauge.siteId === siteId ? null : gauge.siteId,
+          twins: gauge.twins,
+          flowSiteId: gauge.series.flow?.siteId ?? null,
           normals: await normalsOf(gauge),
         };
       }),

@@ -2,13 +2,13 @@ import { withoutLoneReadings } from '../../../rules/gauges/glitches.js';
 import { describeReadings, summarizeSite, SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
 import { MAIN_PARAMS, perParam } from '../../../rules/parameters.js';
 import { createGaugeAnswers } from './answers.js';
-import { createSnapshot } from './snapshot.js';
+import { createSnapshot, everyIdOf } from './snapshot.js';
 
 /**
  * On the server a Gauge also has:
  * - `source`, its network's name, and `tidal`, as that network lists it
  * - `series`: for each parameter `{key, siteId, source, param, seriesId}` or null. Its flow can be a twin's.
- * - `twinIds`, its other ids, and `formerIds`, those of them that have been on the map
+ * - `twins`: its other ids, as `twinsSchema` has them
  * - `usgsId` and `lid`: what USGS and NOAA know it as, or null
  */
 export function createGauges({ pool, responseCache, networks, readings, settings, now }) {
@@ -36,6 +36,12 @@ export function createGauges({ pool, responseCache, networks, readings, settings
     find,
     readingsOf,
 
+    /** Every id of the gauge that has this one, or else this one alone. */
+    async idsOf(siteId) {
+      const gauge = (await snapshot.peek()).bySiteId.get(siteId);
+      return gauge ? everyIdOf(gauge) : [siteId];
+    },
+
     /** Lays fields over every Gauge. `of()` gives `gauge => fields`, and is asked again when `version()` changes. */
     addFields: snapshot.addFields,
 
@@ -44,7 +50,7 @@ export function createGauges({ pool, responseCache, networks, readings, settings
       readings.onChange(async (siteIds) => {
         const { bySiteId } = await snapshot.peek();
         const changed = new Set(siteIds.flatMap((siteId) => bySiteId.get(siteId) ?? []));
-        await listener([...changed].flatMap((gauge) => [gauge.siteId, ...gauge.twinIds]));
+        await listener([...changed].flatMap(everyIdOf));
       }),
 
     /** The gauge as it read at a time in the last weeks. What it had not read in the day up to then is null. */

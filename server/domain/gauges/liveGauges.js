@@ -30,9 +30,12 @@ function withTwins(sites) {
   const groups = new Map();
   for (const site of sites.values()) if (site.twinOf === null) groups.set(site, [site]);
   for (const site of sites.values()) {
-    let shown = site;
-    for (let step = 0; step < LONGEST_CHAIN && shown?.twinOf; step++) shown = sites.get(shown.twinOf);
-    if (shown !== site) groups.get(shown)?.push(site);
+    let [shown, heightOffset] = [site, 0];
+    for (let step = 0; step < LONGEST_CHAIN && shown?.twinOf; step++) {
+      heightOffset += shown.heightOffset;
+      shown = sites.get(shown.twinOf);
+    }
+    if (shown !== site) groups.get(shown)?.push({ ...site, heightOffset });
   }
   return [...groups].map(([shown, group]) =>
     group.sort((a, b) => distanceMeters(shown, a) - distanceMeters(shown, b)),
@@ -94,8 +97,9 @@ export function createLiveGauges({ pool, networks, readings }) {
         gauges.push({
           ...{ siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, tidal },
           belowDam: group.some((one) => one.belowDam) || namesBelowDam.memo(name),
-          twinIds: twins.map((twin) => twin.siteId),
-          formerIds: twins.filter((twin) => twin.wasShown).map((twin) => twin.siteId),
+          twins: Object.fromEntries(
+            twins.map(({ siteId: id, heightOffset }) => [id, { siteId, heightOffset }]),
+          ),
           series: allSeries[at],
           fetchedAt: fetchTimes.get(source).fetchedAt,
           ...networks.idsOf(group),

@@ -7,18 +7,16 @@ import { Problem } from '../../lib/errors.js';
 import { createBoxSearch } from './boxSearch.js';
 import { createLiveGauges } from './liveGauges.js';
 
-const isSameInCatalog = (a, b) =>
-  CATALOG_FIELDS.every((field) => a[field] === b[field]) && String(a.formerIds) === String(b.formerIds);
-
 const haveSameCatalog = (a, b) =>
   a.catalogFetchedAt === b.catalogFetchedAt &&
   a.gauges.length === b.gauges.length &&
-  a.gauges.every((gauge, at) => isSameInCatalog(gauge, b.gauges[at]));
+  a.gauges.every((gauge, at) => CATALOG_FIELDS.every((field) => gauge[field] === b.gauges[at][field]));
+
+export const everyIdOf = (gauge) => [gauge.siteId, ...Object.keys(gauge.twins)];
 
 function byEveryId(gauges) {
   const bySiteId = new Map();
-  for (const gauge of gauges)
-    for (const siteId of [gauge.siteId, ...gauge.twinIds]) bySiteId.set(siteId, gauge);
+  for (const gauge of gauges) for (const siteId of everyIdOf(gauge)) bySiteId.set(siteId, gauge);
   return bySiteId;
 }
 

@@ -93,7 +93,9 @@ export async function matchTwins(sites, shown) {
       const match = bestMatch(index, site);
       if (match) matches.push(match);
       else if (site.isLive)
-        index.insert(toEntry({ ...site, gaugeId: site.siteId, gaugeSource: site.source }));
+        index.insert(
+          toEntry({ ...site, gaugeId: site.siteId, gaugeSource: site.source, gaugeHeight: site.height }),
+        );
     }
   }
   // A town can have several stations on its river. From afar, its name makes a twin only where there is no better.

@@ -1,5 +1,6 @@
 // The rivers as they stand at one moment, for judging subscriptions against.
 import pLimit from 'p-limit';
+import { asReadUnder } from '../../../rules/gauges/twins.js';
 import { describeFlood, describeRiver, FIRES_WITHIN } from '../../../rules/notifications/river.js';
 import { currentOutlook } from '../../../rules/outlook/current.js';
 import { outlookSchema } from '../../../rules/outlook/schemas.js';
@@ -32,7 +33,8 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
     const longer = await gauges.readingsOf(slowIds, { from: now - RECENT_FOR_SLOW_GAUGES });
     for (const siteId of siteIds) {
       const gauge = bySiteId.get(siteId);
-      const stored = longer.get(siteId) ?? recent.get(siteId) ?? { flow: [], height: [] };
+      const { flow, height } = longer.get(siteId) ?? recent.get(siteId) ?? { flow: [], height: [] };
+      const stored = { flow, height: asReadUnder(gauge.twins[siteId], height) };
       const flood = describeFlood(statuses.of(gauge), null, now);
       rivers.set(siteId, describeRiver({ gauge, stored, flood, alerts: alertsAt(gauge) }, now));
     }

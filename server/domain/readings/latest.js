@@ -10,6 +10,7 @@ import { deleteSeries, readListed, startSeries } from '../../db/series.js';
 import { forEachLimited, inBatches } from '../../lib/batches.js';
 import { refuseShortAnswer } from '../../lib/errors.js';
 import { isFresh } from '../../lib/freshness.js';
+import { twinChanges } from '../networks/twinChanges.js';
 import { matchTwins } from '../networks/twins.js';
 import { isSameReading } from './intake.js';
 import { lastPossibleAt, TAIL } from './spans.js';
@@ -64,6 +65,8 @@ async function withLiveSeries(sites, stored, latestById, now) {
         liveSeries(site, param, current.get(`${site.siteId} ${param}`), latestById, now);
       site.series = PARAMS.flatMap(seriesOf);
       site.isLive = site.series.some(({ param }) => PARAMETERS[param].main);
+      const height = site.series.find(({ param }) => param === 'height');
+      site.height = height?.latest ?? height?.stored?.listed;
       site.hasFlow = site.series.some(({ param }) => param === 'flow');
     }
   }
@@ -75,24 +78,6 @@ function seriesToKeep(site, twin, networks) {
   if (!twin) return site.isLive ? site.series : [];
   const bringsMedian = networks.of(site).normals && !networks.of({ source: twin.gaugeSource }).normals;
   return twin.hasFlow && !bringsMedian ? [] : site.series.filter(({ param }) => param === 'flow');
-}
-
-/** The changes to store. The id of a gauge that has fallen silent leads on to the twin that takes its place. */
-function twinChanges(sites, twins, shown) {
-  const liveIds = new Set([...shown, ...sites.filter((site) => site.isLive)].map(({ siteId }) => siteId));
-  const changes = new Map();
-  for (const site of sites) {
-    const { siteId, isLive } = site;
-    const twinOf = twins.get(siteId)?.gaugeId ?? (!isLive && site.wasShown ? site.twinOf : null);
-    const isShown = isLive && twinOf === null;
-    if (twinOf !== site.twinOf || (isShown && !site.wasShown)) {
-      changes.set(siteId, { siteId, twinOf, wasShown: isShown });
-    }
-    if (isShown && site.twinOf !== null && !liveIds.has(site.twinOf)) {
-      changes.set(site.twinOf, { siteId: site.twinOf, twinOf: siteId, wasShown: true });
-    }
-  }
-  return [...changes.values()];
 }
 
 /**

@@ -55,15 +55,23 @@ export function createReports({ pool, now, responseCache, gauges, store = create
     async post(draft, authorKey, beforeStore) {
       const authorHash = hashOf(authorKey);
       const gauge = await gaugeAsSeen(draft);
+      // Under one id, so that a gauge's twin gives no second allowance.
+      const { siteId } = gauge ?? draft;
       const { report, created } = await store.asAuthor(authorHash, (locked) =>
-        storeDraft(locked, { draft, authorHash, gauge, at: now(), beforeStore }),
+        storeDraft(locked, { draft: { ...draft, siteId }, authorHash, gauge, at: now(), beforeStore }),
       );
       writes++;
-      return { report: toWire(report), created };
+      return {
+        report: toWire(report.siteId === siteId ? { ...report, siteId: draft.siteId } : report),
+        created,
+      };
     },
 
     /** Never from memory, so that a report shows at once whichever server took it. */
-    listForSite: async (siteId) => packAnswer(toList(await store.listForSite(siteId, liveRange()))),
+    async listForSite(siteId) {
+      const found = await store.listForSites(await gauges.idsOf(siteId), liveRange());
+      return packAnswer(toList(found.map((report) => ({ ...report, siteId }))));
+    },
 
     latestClarity: (siteIds) => store.latestClarity(siteIds, liveRange()),
 

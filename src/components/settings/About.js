@@ -37,7 +37,9 @@ export function About({ version, privacyUrl }) {
       <Passage title="Data">
         Gauges and rivers from the <Link url="https://waterdata.usgs.gov">U.S. Geological Survey</Link>.
         Forecasts, flood alerts and more gauges from{' '}
-        <Link url="https://water.noaa.gov">NOAA’s National Weather Service</Link>. Weather by{' '}
+        <Link url="https://water.noaa.gov">NOAA’s National Weather Service</Link>. Colorado’s gauges from its{' '}
+        <Link url="https://dwr.state.co.us">Division of Water Resources</Link>. Dam releases from the{' '}
+        <Link url="https://water.usace.army.mil">U.S. Army Corps of Engineers</Link>. Weather by{' '}
         <Link url="https://open-meteo.com">Open-Meteo</Link> (CC BY 4.0).
       </Passage>
       <ActionRow
