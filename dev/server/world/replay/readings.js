@@ -17,6 +17,7 @@ function parameter(text) {
 class Series {
   times = [];
   values = [];
+  estimatedTimes = new Set();
 
   /** How many readings are at or before `time`. */
   countUpTo(time) {
@@ -30,7 +31,9 @@ class Series {
   }
 
   /** A later row for the same time replaces the earlier, as a revision does. */
-  add(time, value) {
+  add(time, value, isEstimated) {
+    if (isEstimated) this.estimatedTimes.add(time);
+    else this.estimatedTimes.delete(time);
     if (time <= this.times.at(-1)) {
       const at = this.countUpTo(time - 1);
       const replaced = this.times[at] === time ? 1 : 0;
@@ -46,7 +49,8 @@ class Series {
   reading(index, shiftMs) {
     const t = this.times[index] + shiftMs;
     const value = this.values[index];
-    return Number.isNaN(value) ? { t, value: null, qualifier: 'UNAVAIL' } : { t, value, qualifier: null };
+    if (Number.isNaN(value)) return { t, value: null, qualifier: 'UNAVAIL' };
+    return { t, value, qualifier: this.estimatedTimes.has(this.times[index]) ? 'ESTIMATED' : null };
   }
 }
 
@@ -55,14 +59,14 @@ export async function loadReadings(path, { listedSite, wantedIds, until }) {
   // Millions of rows share a few thousand times.
   const timeByText = new Map();
   const time = (text) => timeByText.get(text) ?? timeByText.set(text, utcTime(text)).get(text);
-  const fields = { site_no: listedSite, parameter, time, value: orBlank(number) };
+  const fields = { site_no: listedSite, parameter, time, value: orBlank(number), qualifier: String };
 
   const seriesBySite = new Map();
-  await readTable(path, { fields, wantedIds }, (row) => {
+  await readTable(path, { fields, optional: ['qualifier'], wantedIds }, (row) => {
     if (row.time > until) return;
     if (!seriesBySite.has(row.site_no)) seriesBySite.set(row.site_no, {});
     const series = (seriesBySite.get(row.site_no)[row.parameter] ??= new Series());
-    series.add(row.time, row.value ?? NaN);
+    series.add(row.time, row.value ?? NaN, row.qualifier?.endsWith(':e'));
   });
   return seriesBySite;
 }

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
+import { US_UNITS } from '../../../rules/units.js';
+import { pick, START, startGauges } from '../gauges/gaugeStack.js';
+import { createInstall, draftAt } from '../reports/install.js';
+
+const [USGS, NOAA, STATE] = ['06714000', 'NWS-DNVC2', 'CODWR-PLADENCO'];
+const HERE = { lat: 39.75, lon: -105, stateCd: 'CO' };
+const ELSEWHERE = { 12000000: { flow: 100 } };
+
+const shownIn = async (stack) => (await stack.get('/gauges?bbox=-106,39,-104,41')).gauges;
+
+test("a gauge with only a stage shows its twin's flow, in color, and the creek beside it stays", async (t) => {
+  const stack = await startGauges(t, {
+    ...ELSEWHERE,
+    [NOAA]: { ...HERE, name: 'South Platte River at Denver', height: 2.9 },
+    [STATE]: { ...HERE, name: 'SOUTH PLATTE RIVER AT DENVER', flow: 138, height: 2.9, median: 70 },
+    'CODWR-CHEDENCO': { ...HERE, lat: 39.7504, name: 'CHERRY CREEK AT DENVER', flow: 42 },
+  });
+  assert.deepEqual(
+    (await shownIn(stack)).map((gauge) => pick(gauge, 'siteId', 'latestCfs', 'latestHeightFt', 'flowClass')),
+    [
+      ['CODWR-CHEDENCO', 42, null, 'low'],
+      [NOAA, 138, 2.9, 'high'],
+    ],
+  );
+  assert.equal((await stack.get(`/gauges/${NOAA}`)).flowSiteId, STATE);
+  for (const query of ['days=14', 'days=7&end=2026-06-01']) {
+    assert.deepEqual(new Set((await stack.series(NOAA, query)).flow), new Set([138]), query);
+  }
+});
+
+test('a gauge that becomes a twin, on another datum', async (t) => {
+  const opensAt = START + HOUR;
+  const scripts = {
+    ...ELSEWHERE,
+    [NOAA]: { ...HERE, name: 'South Platte River at Denver', height: 128 },
+    [USGS]: {
+      ...HERE,
+      name: 'SOUTH PLATTE RIVER AT DENVER, CO',
+      height: (time) => (time >= opensAt ? 8 : undefined),
+    },
+  };
+  const stack = await startGauges(t, scripts);
+  const install = createInstall(stack.url);
+  const post = (siteId) => install.post(draftAt({ ...HERE, siteId }));
+  const shownIds = async () => (await shownIn(stack)).map(({ siteId }) => siteId);
+
+  assert.equal((await post(NOAA)).status, 201);
+  const watch = { siteId: NOAA, above: { param: 'height', value: 130 } };
+  const subscription = {
+    token: `ExponentPushToken[${randomUUID()}]`,
+    timeZone: 'America/Denver',
+    units: US_UNITS,
+    gauges: [watch],
+  };
+  const request = {
+    method: 'PUT',
+    headers: { 'X-Push-Key': randomUUID() },
+    body: JSON.stringify(subscription),
+  };
+  assert.ok((await fetch(`${stack.url}/subscriptions`, request)).ok);
+
+  await t.test('leaves the map as soon as the other is on it, and still answers to its id', async () => {
+    await stack.advance(HOUR - 5 * MINUTE);
+    assert.deepEqual(await shownIds(), [NOAA]);
+    await stack.advance(5 * MINUTE);
+    assert.deepEqual(await shownIds(), [USGS]);
+    const { gauge, twins } = await stack.get(`/gauges/${NOAA}`);
+    assert.deepEqual([gauge.siteId, twins[NOAA]], [NOAA, { siteId: USGS, heightOffset: -120 }]);
+    for (const path of ['series', 'outlook', 'alerts'].map((part) => `/gauges/${NOAA}/${part}`)) {
+      assert.equal((await stack.call(path)).status, 200, path);
+    }
+    assert.match(await (await fetch(`${stack.url}/gauge/${NOAA}`)).text(), /South Platte River/);
+  });
+
+  await t.test('shares its reports and their limit', async () => {
+    for (const siteId of [NOAA, USGS]) {
+      const { reports } = await stack.get(`/reports?siteId=${siteId}`);
+      assert.deepEqual(
+        reports.map((report) => pick(report, 'siteId', 'clarity')),
+        [[siteId, 'clear']],
+      );
+    }
+    assert.deepEqual([(await post(NOAA)).status, (await post(USGS)).status], [201, 429]);
+  });
+
+  await t.test('notifies at the level that was asked for', async () => {
+    const risesAt = opensAt + QUARTER_HOUR;
+    scripts[USGS].height = (time) => (time > risesAt ? undefined : time === risesAt ? 10.5 : 8);
+    scripts[NOAA].height = (time) => (time >= risesAt ? 130.5 : 128);
+    await stack.advance(QUARTER_HOUR);
+    assert.deepEqual(
+      stack.feeds.push.delivered.map(({ body }) => /130\.50? ft/.test(body)),
+      [true],
+    );
+  });
+
+  await t.test('comes back when the other falls silent, and takes over its id', async () => {
+    await stack.advance(15 * DAY);
+    await stack.advance(QUARTER_HOUR);
+    assert.deepEqual(await shownIds(), [NOAA]);
+    const { gauge, twins } = await stack.get(`/gauges/${USGS}`);
+    assert.deepEqual([gauge.latestHeightFt, twins[USGS]], [130.5, { siteId: NOAA, heightOffset: 120 }]);
+  });
+});
