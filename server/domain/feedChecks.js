@@ -16,7 +16,8 @@ const GAUGE = { siteId: '01646500', lid: 'BRKM2', lat: 38.9498, lon: -77.1276 };
 const NORMALS_REACH = 15 * DAY;
 
 // These few requests need no database to count them.
-const NO_BUDGET = { allowance: () => undefined };
+const uncounted = async () => {};
+const NO_BUDGET = { allowance: () => ({ take: uncounted, spend: uncounted, pause: uncounted }) };
 
 /** Adapters skip the rows that they cannot read, so a changed format shows as nothing found. */
 function found(value, what) {
@@ -56,7 +57,7 @@ function networkChecks(network, now) {
       return counted(sites, 'sites');
     },
     async 'latest values'() {
-      const { latestById, failure } = await network.latest(sites);
+      const { latestById, failure } = await network.latest(async () => sites);
       if (failure) throw failure;
       const isLive = (reading) => Boolean(reading) && reading.value !== null && now() - reading.t < TAIL / 2;
       live = sites.flatMap(seriesAt).filter(({ seriesId }) => isLive(latestById.get(seriesId)));

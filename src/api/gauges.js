@@ -164,8 +164,8 @@ export function useGauge(siteId, options) {
   const lastFetch = !gauge || own.data?.fetchedAt >= all.fetchedAt ? { ...own, ...own.data } : all;
   const { fetchedAt = null, notice, savedAt, error } = lastFetch;
   const status = gauge ? 'ready' : own.error?.kind === 'rejected' ? 'missing' : own.status;
-  const normals = own.data?.normals ?? NONE;
-  return { gauge, findGauge: all.find, normals, status, error, fetchedAt, savedAt, notice };
+  const { normals = NONE, flowSiteId = null } = own.data ?? {};
+  return { gauge, findGauge: all.find, normals, flowSiteId, status, error, fetchedAt, savedAt, notice };
 }
 
 export const useSeries = (siteId, window) => useResource(seriesResource(siteId, window));

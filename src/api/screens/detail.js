@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { withChartChoice } from '../../../rules/chart/choices.js';
 import { CHART_DAYS } from '../../../rules/gauges/slots.js';
+import { shownId } from '../../../rules/gauges/twins.js';
 import { distanceMeters } from '../../../rules/geo.js';
 import { RECORD_SPANS } from '../../../rules/history/chart.js';
 import { dayAt } from '../../../rules/history/days.js';
@@ -23,6 +24,7 @@ import { useWaterAt } from '../rivers.js';
 import { useCore } from '../services/context.js';
 import { useUnits } from '../settings.js';
 import { useUserStore } from '../storage/stores.js';
+import { useTwins } from '../twins.js';
 import { useBanner } from './banner.js';
 
 const CHART_HEAD_START_MS = 600;
@@ -120,6 +122,7 @@ export function useDetail(siteId, { span, ...loading }) {
     status,
     name: place?.name ?? null,
     normals,
+    flowSiteId: reading.flowSiteId,
     check,
     view,
     past,
@@ -137,7 +140,11 @@ export function useVisits(siteId) {
   const { logbook } = useCore();
   useEffect(() => void logbook.load(), [logbook]);
   const entries = useStoreInFront(logbook, (state) => state.entries);
-  return useMemo(() => entries.filter((entry) => entry.siteId === siteId), [entries, siteId]);
+  const twins = useTwins();
+  return useMemo(
+    () => entries.filter((entry) => shownId(twins, entry.siteId) === siteId),
+    [entries, twins, siteId],
+  );
 }
 
 /** Whether the user seems to be at the water near a gauge. It also loads the tiles that the sheet will need. */

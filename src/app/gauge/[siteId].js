@@ -8,6 +8,7 @@ import { openRiver, useGoBack, useOpenGauge } from '../../api/screens/navigation
 import { useBells } from '../../api/screens/notifications.js';
 import { useGaugeReports } from '../../api/screens/reports.js';
 import { showOnMap, useShareGauge } from '../../api/screens/sharing.js';
+import { useShownId } from '../../api/twins.js';
 import { Alerts } from '../../components/detail/Alerts.js';
 import { ChartCard } from '../../components/detail/ChartCard.js';
 import { ChartNotes } from '../../components/detail/ChartNotes.js';
@@ -76,7 +77,7 @@ function Reports({ view, onPosted }) {
   return <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} onPosted={onPosted} />;
 }
 
-function Sections({ view, series, check, saveRange, onPosted }) {
+function Sections({ view, series, check, flowSiteId, saveRange, onPosted }) {
   const visits = useVisits(view.gauge.siteId);
   return (
     <>
@@ -86,7 +87,7 @@ function Sections({ view, series, check, saveRange, onPosted }) {
       <RiverLink siteId={view.gauge.siteId} gauges={useGauges().gauges} onPress={openRiver} />
       <PastVisits view={view} visits={visits} series={series} />
       <GaugeLinks gauge={view.gauge} onShowOnMap={() => showOnMap(view.gauge)} />
-      <FinePrint {...view} check={check} />
+      <FinePrint {...view} check={check} flowSiteId={flowSiteId} />
     </>
   );
 }
@@ -162,6 +163,6 @@ function GaugeScreen({ siteId }) {
 
 export default function GaugeRoute() {
   // USGS's own pages, and the logbook's CSV, put the agency before the number.
-  const siteId = useLocalSearchParams().siteId.replace(/^USGS-/i, '');
+  const siteId = useShownId(useLocalSearchParams().siteId.replace(/^USGS-/i, ''));
   return <GaugeScreen key={siteId} siteId={siteId} />;
 }

@@ -5,10 +5,23 @@ import { after, test } from 'node:test';
 import { projectPath } from '../../../dev/paths.js';
 import { startFeeds } from '../../../dev/server/feeds/index.js';
 import { createSampleWorld } from '../../../dev/server/world/sample.js';
+import { scriptedWorld } from '../gauges/gaugeStack.js';
 
-const SERVICES = ['usgs', 'statistics', 'fabric', 'nldi', 'nwps', 'weather', 'nws'];
+const SERVICES = ['usgs', 'statistics', 'fabric', 'nldi', 'nwps', 'weather', 'nws', 'colorado', 'corps'];
 
-const feeds = await startFeeds({ world: createSampleWorld({ gaugeCount: 60 }) });
+const sample = createSampleWorld({ gaugeCount: 60 });
+const others = scriptedWorld({
+  'CODWR-ARKWELCO': { name: 'ARKANSAS RIVER NEAR WELLSVILLE', flow: 800, height: 4 },
+  'USACE-LRNCETT1': { district: 'LRN', code: 'CETT1', flow: 250 },
+});
+const inEither =
+  (read) =>
+  (siteId, ...rest) =>
+    (others.site(siteId) ? others : sample)[read](siteId, ...rest);
+const world = { ...sample, coloradoSites: others.coloradoSites, damSites: others.damSites };
+for (const read of ['latest', 'readings', 'normals']) world[read] = inEither(read);
+
+const feeds = await startFeeds({ world });
 after(feeds.close);
 
 /** It runs with no database and no key, in a folder that has no .env file. */
@@ -26,6 +39,8 @@ test('it times one full-size request of each kind, and says that the answers fit
   assert.match(stdout, /^ok +NOAA gauge +[\d.]+ s +floods at 10 ft$/m);
   assert.match(stdout, /^ok +USGS last hours .* of \d{3} series$/m);
   assert.match(stdout, /^ok +USGS 14 days .*readings: \d{5} of 2\d series$/m);
+  assert.match(stdout, /^ok +USACE catalog .*sites: 2$/m);
+  assert.match(stdout, /^ok +Colorado DWR 14 days .*readings: 2\d{3} of 2 series$/m);
   assert.match(stdout, /\n(\d+) of \1 answers fit/);
   const asked = new Set(feeds.requests.map(({ service }) => service));
   assert.deepEqual(
