@@ -1,5 +1,4 @@
 import memoizeOne from 'memoize-one';
-import { shallow } from 'zustand/vanilla/shallow';
 import { catchUpWithSeries } from './catchUp.js';
 import { findGauge, withNewer } from './gaugeList.js';
 
@@ -15,7 +14,12 @@ export function newerReading(first, second) {
   return secondLeads > 0 ? second : first;
 }
 
-const looksTheSame = (a, b) => shallow({ ...a, fetchedAt: 0 }, { ...b, fetchedAt: 0 });
+// These can differ between copies of one reading, since the national columns are rounded.
+const IGNORED_FIELDS = ['fetchedAt', 'lat', 'lon', 'drainageSqMi', 'medianCfsToday'];
+
+const looksTheSame = (gauge, other) =>
+  other !== null &&
+  Object.keys(gauge).every((field) => gauge[field] === other[field] || IGNORED_FIELDS.includes(field));
 
 // A new list redraws the map, so one is made only when a reading really differs.
 const mergedList = memoizeOne(

@@ -192,6 +192,14 @@ test('when the server has heard nothing from USGS for hours, the banner says tha
 
   await expect(shown(page, /^Gauge feed is delayed – showing data from /)).toBeVisible();
   await expect(potomacRow(page)).toHaveAccessibleName(/8,120 cfs, Normal, 0 ft, 3 h ago · stale$/);
+
+  for (const path of ['/week', '/favorites']) {
+    await app.goOnline();
+    await app.restart(path);
+    await expect(shown(page, /^Gauge feed is delayed – showing data from /)).toBeVisible();
+    await app.goOffline();
+    await expect(shown(page, OFFLINE_TODAY)).toBeVisible();
+  }
 });
 
 test.describe('an error while drawing', () => {
