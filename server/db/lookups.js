@@ -1,28 +1,24 @@
 // A lookup is `{value, fetchedAt, tag}`: what an outside service last said about one key of one kind.
-import DataLoader from 'dataloader';
+import { batched } from './batched.js';
 
 const toLookup = (row) => ({ value: row.value, fetchedAt: row.fetched_at.getTime(), tag: row.tag });
 
-export function createLookups(pool) {
-  // An outlook is five lookups and a list of favorites is dozens, which this reads in one query.
-  const loader = new DataLoader(
-    async (wanted) => {
-      const { rows } = await pool.query({
-        name: 'lookups',
-        text: `SELECT value, fetched_at, tag FROM unnest($1::text[], $2::text[]) WITH ORDINALITY wanted (kind, key, n)
-               LEFT JOIN LATERAL (SELECT * FROM lookups WHERE kind = wanted.kind AND key = wanted.key LIMIT 1) found
-               ON true ORDER BY n`,
-        values: [wanted.map(({ kind }) => kind), wanted.map(({ key }) => key)],
-      });
-      return rows.map((row) => (row.fetched_at ? toLookup(row) : null));
-    },
-    { cache: false, maxBatchSize: 500 },
-  );
+const readLookup = batched(async (db, wanted) => {
+  const { rows } = await db.query({
+    name: 'lookups',
+    text: `SELECT value, fetched_at, tag FROM unnest($1::text[], $2::text[]) WITH ORDINALITY wanted (kind, key, n)
+           LEFT JOIN LATERAL (SELECT * FROM lookups WHERE kind = wanted.kind AND key = wanted.key LIMIT 1) found
+           ON true ORDER BY n`,
+    values: [wanted.map(({ kind }) => kind), wanted.map(({ key }) => key)],
+  });
+  return rows.map((row) => (row.fetched_at ? toLookup(row) : null));
+});
 
+export function createLookups(pool) {
   /** The lookups of one kind. */
   const of = (kind) => ({
     /** The lookup, or null. */
-    read: (key) => loader.load({ kind, key }),
+    read: (key) => readLookup(pool, { kind, key }),
 
     /** A Map from every key to its lookup, without the value. */
     async list() {

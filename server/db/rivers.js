@@ -1,3 +1,5 @@
+import { batchedByKey } from './batched.js';
+
 // For freshness a tile counts as fetched when the feed was last asked, even if the stored one was then kept.
 const toState = (row) => ({
   fetchedAt: row.checked_at.getTime(),
@@ -8,10 +10,7 @@ const toState = (row) => ({
 const STATES = 'SELECT key, checked_at, doubts, line_count FROM river_tiles';
 
 /** What is known of a stored tile without reading its shapes, or null. */
-export async function readTileState(db, key) {
-  const { rows } = await db.query({ name: 'tileState', text: `${STATES} WHERE key = $1`, values: [key] });
-  return rows.map(toState)[0] ?? null;
-}
+export const readTileState = batchedByKey('tileStates', `${STATES} WHERE key = ANY($1)`, toState);
 
 /** A Map from every stored tile's key to its state. */
 export async function readTileStates(db) {
@@ -23,16 +22,19 @@ export async function countStoredTiles(db, keys) {
 }
 
 /** The tile, with `mouths`: by level path, the name of the river that it flows into, where that is known. */
-export async function readTile(db, key) {
-  const { rows } = await db.query({
-    name: 'tile',
-    text: `SELECT fetched_at AS "fetchedAt", partial, doubts, lines, banks, reaches,
-             (SELECT json_object_agg(level_path, into_name) FROM river_mouths WHERE level_path = ANY(level_paths)) AS mouths
-           FROM river_tiles WHERE key = $1`,
-    values: [key],
-  });
-  return rows.length === 0 ? null : { ...rows[0], key, fetchedAt: rows[0].fetchedAt.getTime() };
-}
+export const readTile = batchedByKey(
+  'tiles',
+  `SELECT key, fetched_at AS "fetchedAt", partial, doubts, lines, banks,
+     (SELECT json_object_agg(level_path, into_name) FROM river_mouths WHERE level_path = ANY(level_paths)) AS mouths
+   FROM river_tiles WHERE key = ANY($1)`,
+  (row) => ({ ...row, fetchedAt: row.fetchedAt.getTime() }),
+);
+
+export const readReaches = batchedByKey(
+  'reaches',
+  'SELECT key, reaches FROM river_tiles WHERE key = ANY($1)',
+  (row) => row.reaches,
+);
 
 export async function saveTile(db, { key, fetchedAt, partial, lines, banks, reaches }, doubts) {
   const shapes = [lines, banks, reaches].map((list) => JSON.stringify(list));

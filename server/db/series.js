@@ -1,3 +1,4 @@
+import { batchedByKey } from './batched.js';
 import { freshSpan } from '../lib/freshness.js';
 import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
 
@@ -42,10 +43,14 @@ const SERIES = `${IDS}, series.source, listed, doubted, version, ${eachTime(inMs
 const wholeSince = (since, gapMs) =>
   `(NOT doubted AND whole_from <= ${since} AND latest_at - whole_to <= ${gapMs} * interval '1 ms')`;
 
+const readOneSeries = batchedByKey(
+  'series',
+  `SELECT ${SERIES} FROM unnest($1::int[]) AS wanted, LATERAL (SELECT * FROM series WHERE key = wanted OFFSET 0) AS series`,
+  (row) => ({ ...row }),
+);
+
 export async function readSeries(db, keys) {
-  const text = `SELECT ${SERIES} FROM unnest($1::int[]) AS wanted,
-    LATERAL (SELECT * FROM series WHERE key = wanted OFFSET 0) AS series`;
-  return (await db.query({ name: 'series', text, values: [keys] })).rows;
+  return (await Promise.all(keys.map((key) => readOneSeries(db, key)))).filter(Boolean);
 }
 
 export async function readSeriesOfSites(db, siteIds) {

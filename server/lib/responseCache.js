@@ -16,24 +16,24 @@ const COMPRESS_FROM_BYTES = 512;
 // A low memLevel makes short blocks, so each column of an answer gets a code table of its own.
 const GZIP_OPTIONS = { level: 9, memLevel: 4 };
 // Handing less than this to another thread costs more than compressing it.
-const IN_BACKGROUND_FROM_BYTES = 4096;
+const IN_BACKGROUND_FROM_BYTES = 32 * 1024;
 
 const compress = (bytes) =>
   (bytes.length < IN_BACKGROUND_FROM_BYTES ? gzipSync : promisify(gzip))(bytes, GZIP_OPTIONS);
 
-/** A JSON value made ready for `sendAnswer`: `{etag, plain, gzipped}`. A small one is not compressed. */
+/** A JSON value made ready for `sendAnswer`: `{etag, body, isGzipped}`. A small one is not compressed. */
 export async function packAnswer(value, previous) {
-  // Both are exact copies, because a small Buffer keeps the whole slab that it was cut from in memory.
+  // Bodies are exact copies, because a small Buffer keeps the whole slab that it was cut from in memory.
   const plain = new TextEncoder().encode(JSON.stringify(value));
   const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
   if (etag === previous?.etag) return previous;
-  const gzipped = plain.length < COMPRESS_FROM_BYTES ? null : new Uint8Array(await compress(plain));
-  return { etag, plain, gzipped };
+  const isGzipped = plain.length >= COMPRESS_FROM_BYTES;
+  return { etag, body: isGzipped ? new Uint8Array(await compress(plain)) : plain, isGzipped };
 }
 
 const asBuilt = (built) => built;
 
-const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value.gzipped?.length ?? 0);
+const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.body.length;
 
 /**
  * A recipe is `{version, build}`. `version()` is a cheap query for a number or text that changes with the
@@ -44,8 +44,8 @@ const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.plain.length + (value
  * - `background`, if its caller waits for no outside service, so that it shares no check with one who does
  * - `outlastsOutage`, if the answer states its own age, to have it served while the database is down
  */
-export function createResponseCache({ now }) {
-  const packed = new LRUCache({ maxSize: MAX_BYTES, sizeCalculation: sizeOf });
+export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
+  const packed = new LRUCache({ maxSize: maxBytes, sizeCalculation: sizeOf });
   const values = new Map();
   const valueRecipes = new Map();
   const checks = new Map();

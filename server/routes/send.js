@@ -1,5 +1,7 @@
-/** Sends an answer from `answers.get`: compressed if the client can take it, or 304 if it has it already. */
-export function sendAnswer(req, res, { etag, plain, gzipped }) {
+import { createGunzip } from 'node:zlib';
+
+/** Sends a packed answer: compressed if the client can take it, or 304 if it has it already. */
+export function sendAnswer(req, res, { etag, body, isGzipped }) {
   res.setHeader('ETag', etag);
   res.setHeader('Cache-Control', 'no-cache');
   res.setHeader('Vary', 'Accept-Encoding');
@@ -8,9 +10,13 @@ export function sendAnswer(req, res, { etag, plain, gzipped }) {
     res.status(304).end();
     return;
   }
-  const body = gzipped && req.acceptsEncodings('gzip') ? gzipped : plain;
-  if (body === gzipped) res.setHeader('Content-Encoding', 'gzip');
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
+  // Every phone takes gzip, so no plain copy is kept.
+  if (isGzipped && !req.acceptsEncodings('gzip')) {
+    createGunzip().end(body).pipe(res);
+    return;
+  }
+  if (isGzipped) res.setHeader('Content-Encoding', 'gzip');
   res.setHeader('Content-Length', body.length);
   res.end(body);
 }

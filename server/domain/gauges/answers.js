@@ -1,18 +1,27 @@
 // The gauge answers, each built and compressed once for a snapshot.
+import memoizeOne from 'memoize-one';
 import pLimit from 'p-limit';
 import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
 import { toWireGauge } from '../../../rules/gauges/schemas.js';
 import { MAX_CHART_DAYS } from '../../../rules/gauges/slots.js';
-import { DAY, toIso } from '../../../rules/time.js';
+import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
 import { readNormals } from '../../db/normals.js';
 import { Problem } from '../../lib/errors.js';
-import { localDaysIn, onDay, zoneOf } from './localDays.js';
+import { localDaysIn, oncePerZone, onDay } from './localDays.js';
 
 // As far as a forecast is drawn.
 const NORMALS_AHEAD = 7 * DAY;
 const WIDE_FROM_DEGREES = 20;
 
 const isWide = ([west, , east]) => (west <= east ? east - west : east - west + 360) >= WIDE_FROM_DEGREES;
+
+/** Gives `gauge => [{start, monthDay}]`: the local days that its charts can show. */
+const chartDaysAt = memoizeOne((hour) =>
+  oncePerZone((zone) => {
+    const days = localDaysIn(zone, { from: hour - (MAX_CHART_DAYS + 1) * DAY, to: hour + NORMALS_AHEAD });
+    return days.map(({ start, monthDay }) => ({ start: toIso(start), monthDay }));
+  }),
+);
 
 export const noSuchGauge = (siteId) => new Problem('notFound', `There is no live gauge ${siteId}.`);
 
@@ -39,9 +48,8 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
   async function normalsOf(gauge) {
     const { siteId } = gauge.series.flow ?? gauge;
     const normals = (await readNormals(pool, [siteId])).get(siteId);
-    const span = { from: now() - (MAX_CHART_DAYS + 1) * DAY, to: now() + NORMALS_AHEAD };
-    const days = localDaysIn(zoneOf(gauge), span).map(({ start, monthDay }) => ({
-      start: toIso(start),
+    const days = chartDaysAt(floorTo(now(), HOUR))(gauge).map(({ start, monthDay }) => ({
+      start,
       ...(onDay(normals, monthDay) ?? { p25: null, p50: null, p75: null }),
     }));
     return days.some((day) => day.p50 !== null) ? days : [];

@@ -1,10 +1,10 @@
 // Every live gauge, in memory. It is built anew when a network publishes, and on the hour, when dates change.
 import pLimit from 'p-limit';
 import { CATALOG_FIELDS } from '../../../rules/gauges/columns.js';
+import { gaugesInBox } from '../../../rules/gauges/spatialIndex.js';
 import { floorTo, HOUR, SECOND } from '../../../rules/time.js';
 import { readFetchTimes, readRevision } from '../../db/networks.js';
 import { Problem } from '../../lib/errors.js';
-import { createBoxSearch } from './boxSearch.js';
 import { createLiveGauges } from './liveGauges.js';
 
 const haveSameCatalog = (a, b) =>
@@ -50,7 +50,8 @@ export function createSnapshot({ pool, responseCache, networks, readings, now })
       const gauges = base.gauges.map((gauge) =>
         Object.assign({ ...gauge }, ...fieldsOf.map((of) => of(gauge))),
       );
-      return { ...base, version, gauges, bySiteId: byEveryId(gauges), inBox: createBoxSearch(gauges) };
+      const inBox = (box) => gaugesInBox(gauges, box).sort((a, b) => (a.siteId < b.siteId ? -1 : 1));
+      return { ...base, version, gauges, bySiteId: byEveryId(gauges), inBox };
     },
   };
 

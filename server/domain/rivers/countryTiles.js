@@ -1,18 +1,25 @@
 // Which tiles hold the rivers of the lower 48, in the order in which they are filled.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { boxAround } from '../../../rules/geo.js';
+import { GAUGE_REACH_M } from '../../../rules/rivers/proximity.js';
 import {
+  FINE_ZOOM,
   parseTileKey,
   TILE_ZOOMS,
-  isCovered,
   tileAt,
   tileBox,
   tileKey,
+  tilesInBox,
 } from '../../../rules/rivers/tiles.js';
+import { tilesAround } from '../../../rules/rivers/wantedTiles.js';
+import { inBatches } from '../../lib/batches.js';
 import { STATE_OUTLINES } from '../atlas.js';
 import { clipRingsToBox, ringArea } from './shapes.js';
 
 const [COARSEST, ...FINER] = TILE_ZOOMS;
 const LAND = STATE_OUTLINES.flatMap(({ polygons }) => polygons.map(([outline]) => outline));
+const MAP_REACH_M = 160_000;
+const GAUGES_PER_TURN = 200;
 // Clipping leaves slivers along a box's edge, whose area is rounding error.
 const LEAST_SQUARE_DEGREES = 1e-7;
 
@@ -31,18 +38,27 @@ function tilesOnLand(key, land, [z, ...zooms]) {
   return [key, ...(z ? tilesWithin(key, z).flatMap((part) => tilesOnLand(part, inside, zooms)) : [])];
 }
 
-const tilesByRegion = new Map();
+/** What a phone loads around a gauge, over the sea or a border too. */
+const tilesNear = (gauge, z) =>
+  z === FINE_ZOOM ? tilesAround(gauge, GAUGE_REACH_M) : tilesInBox(boxAround(gauge, MAP_REACH_M), z);
 
-/** The land within each coarsest tile that has a gauge: coarse tiles first, and at each zoom those with gauges. */
-export async function countryTiles(gauges) {
-  const gauged = new Set(gauges.flatMap((gauge) => TILE_ZOOMS.map((z) => tileAt(gauge, z))));
-  const regions = [...gauged].filter((key) => key.startsWith(`${COARSEST}/`) && isCovered(key));
-  for (const key of regions.filter((region) => !tilesByRegion.has(region))) {
-    tilesByRegion.set(key, await nextTurn(tilesOnLand(key, LAND, FINER)));
+/**
+ * The tiles around gauges, and all land within each coarsest tile that has one. Coarse tiles come first, and at
+ * each zoom those with gauges.
+ */
+export async function countryTiles(allGauges) {
+  const gauges = allGauges.filter(({ lat, lon }) => tilesInBox([lon, lat, lon, lat], COARSEST).length > 0);
+  const wanted = new Map(TILE_ZOOMS.map((z) => [z, new Set(gauges.map((gauge) => tileAt(gauge, z)))]));
+  const add = (keys) => keys.forEach((key) => wanted.get(parseInt(key)).add(key));
+  const regions = [...wanted.get(COARSEST)];
+
+  for (const batch of inBatches(gauges, GAUGES_PER_TURN)) {
+    await nextTurn();
+    for (const gauge of batch) add(TILE_ZOOMS.flatMap((z) => tilesNear(gauge, z)));
   }
-  const keys = regions.flatMap((key) => tilesByRegion.get(key));
-  return TILE_ZOOMS.flatMap((z) => {
-    const level = keys.filter((key) => key.startsWith(`${z}/`));
-    return [...level.filter((key) => gauged.has(key)), ...level.filter((key) => !gauged.has(key))];
-  });
+  for (const region of regions) {
+    await nextTurn();
+    add(tilesOnLand(region, LAND, FINER));
+  }
+  return [...wanted.values()].flatMap((keys) => [...keys]);
 }

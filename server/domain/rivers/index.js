@@ -1,14 +1,14 @@
-import memoizeOne from 'memoize-one';
 import { isCovered, tileBox } from '../../../rules/rivers/tiles.js';
 import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
-import { countStoredTiles, readTile } from '../../db/rivers.js';
+import { countStoredTiles, readReaches, readTile } from '../../db/rivers.js';
+import { isFresh } from '../../lib/freshness.js';
 import { countryTiles } from './countryTiles.js';
 import { gaugeRivers } from './gaugeRivers.js';
 import { createTileStore } from './tileStore.js';
 
-const NO_WATER = { partial: false, lines: [], banks: [], reaches: [] };
+const NO_WATER = { partial: false, lines: [], banks: [] };
 
-const toAnswer = ({ key, fetchedAt, partial, lines, banks, reaches, mouths }, gauges) => ({
+const toAnswer = ({ key, fetchedAt, partial, lines, banks, mouths }, gauges) => ({
   key,
   fetchedAt: toIso(fetchedAt),
   partial,
@@ -19,7 +19,7 @@ const toAnswer = ({ key, fetchedAt, partial, lines, banks, reaches, mouths }, ga
     ...line,
   })),
   banks,
-  gauges: gaugeRivers(key, reaches, gauges),
+  gauges,
 });
 
 export function createRivers({
@@ -35,11 +35,14 @@ export function createRivers({
 }) {
   const tiles = createTileStore({ settings, pool, feedClient, budget, logger, now, signal });
 
-  const tilesOfCatalog = memoizeOne(
-    (catalog) => countryTiles(catalog.gauges),
-    ([a], [b]) => a.gauges.length === b.gauges.length,
-  );
-  const wantedTiles = async () => tilesOfCatalog(await gauges.snapshot());
+  let wanted = null;
+
+  /** Worked out once a day. */
+  async function wantedTiles() {
+    const { gauges: live } = await gauges.snapshot();
+    if (!isFresh(wanted?.at, DAY, now())) wanted = { at: now(), keys: countryTiles(live) };
+    return wanted.keys;
+  }
 
   const uncoveredTile = (key) => ({
     build: () => toAnswer({ ...NO_WATER, key, fetchedAt: floorTo(now(), DAY) }, []),
@@ -52,7 +55,13 @@ export function createRivers({
     const places = sites.map((site) => [site.siteId, site.lat, site.lon, site.drainageSqMi]);
     return {
       version: () => [fetchedAt, floorTo(now(), HOUR), ...places].join(),
-      build: async () => toAnswer(await readTile(pool, key), sites),
+      async build() {
+        const [tile, reaches] = await Promise.all([
+          readTile(pool, key),
+          sites.length > 0 && readReaches(pool, key),
+        ]);
+        return toAnswer(tile, gaugeRivers(key, reaches, sites));
+      },
     };
   }
 

@@ -4,6 +4,7 @@ import { isDoubtful } from '../../../rules/rivers/wire.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../rules/time.js';
 import { lockForTransaction } from '../../db/locks.js';
 import {
+  readReaches,
   readTile,
   readTileState,
   readTileStates,
@@ -56,7 +57,7 @@ export function createTileStore({ settings, pool, feedClient, budget, logger, no
     await withTransaction(pool, async (client) => {
       await lockForTransaction(client, `riverTile:${key}`);
       const stored = await readTile(client, key);
-      if (stored && isWorse(tile, stored)) {
+      if (stored && isWorse(tile, { ...stored, reaches: await readReaches(client, key) })) {
         logger.warn('Kept a stored river tile, because the feed gave less of it');
         await recordDoubt(client, key, tile.fetchedAt);
       } else {

@@ -7,7 +7,7 @@ import { DatabaseError } from '../../../server/lib/errors.js';
 
 function setUp() {
   const state = { now: 0, version: 1, checks: 0, builds: 0, failure: null };
-  const responseCache = createResponseCache({ now: () => state.now });
+  const responseCache = createResponseCache({ now: () => state.now, maxBytes: 10_000 });
   const recipe = {
     async version() {
       state.checks++;
@@ -20,7 +20,7 @@ function setUp() {
       return { version, padding: 'x'.repeat(1000) };
     },
   };
-  const read = async () => JSON.parse(gunzipSync((await responseCache.get('key', recipe)).gzipped)).version;
+  const read = async () => JSON.parse(gunzipSync((await responseCache.get('key', recipe)).body)).version;
   return { state, responseCache, recipe, read };
 }
 
@@ -78,8 +78,7 @@ test('only an answer that states its age outlasts a database outage, and it hide
 test('the least used answers give way when memory is full', async () => {
   const { state, responseCache, read } = setUp();
   await read();
-  const large = 'x'.repeat(5_200_000);
-  for (let i = 0; i < 10; i++) await responseCache.get(`large ${i}`, { build: () => large });
+  for (let i = 0; i < 10; i++) await responseCache.get(`other ${i}`, { build: () => i });
   await read();
   assert.equal(state.builds, 2);
 });

@@ -1,0 +1,22 @@
+import DataLoader from 'dataloader';
+
+/**
+ * Gives `read(db, key)`. All that are called in one turn of the event loop become one `readMany(db, keys)`, which
+ * gives a result for each key, in order. The busier the server, the fewer queries each request costs.
+ */
+export function batched(readMany) {
+  const loaders = new WeakMap();
+  const options = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
+  return (db, key) => {
+    if (!loaders.has(db)) loaders.set(db, new DataLoader((keys) => readMany(db, keys), options));
+    return loaders.get(db).load(key);
+  };
+}
+
+/** The same for a query that takes a list of keys, and gives rows with a `key`. A key with no row gives null. */
+export const batchedByKey = (name, text, toResult) =>
+  batched(async (db, keys) => {
+    const { rows } = await db.query({ name, text, values: [keys] });
+    const byKey = new Map(rows.map((row) => [row.key, row]));
+    return keys.map((key) => (byKey.has(key) ? toResult(byKey.get(key)) : null));
+  });
