@@ -2,7 +2,7 @@
 import { scaleLinear } from 'd3-scale';
 import { area } from 'd3-shape';
 import { placeRange } from '../chart/guides.js';
-import { peakOf, placeLabels, rulesAround } from '../chart/labels.js';
+import { placeLabels, rulesAround } from '../chart/labels.js';
 import { plotWithin, textSizes } from '../chart/layout.js';
 import { thin, traceRuns } from '../chart/lines.js';
 import { extremesOf, splitAtGaps } from '../chart/readings.js';
@@ -83,7 +83,7 @@ export function layOutRecord(
   const yOfShown = scaleOf(axis, plot.height);
   const scales = { x, y: (cfs) => yOfShown(toShown(cfs)), floor: plot.height };
   const placed = points.map((point) => ({ ...point, x: x(point.t), y: scales.y(point.value) }));
-  const peak = peakOf(placed, plot);
+  const peak = extremesOf(placed).highest;
   const peaks = peak ? [{ ...peak, words: formatMeasure('flow', peak.value, units) }] : [];
   const labels = placeLabels({ peaks, zones: [], points: placed }, plot, text);
   const valueTicks = axis.ticks.map((tick) => ({ ...tick, y: yOfShown(tick.value) }));

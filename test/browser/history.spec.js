@@ -71,6 +71,7 @@ test('a warm, clearing creek in a dry spell has its notes, beside my last good v
   });
   await app.open({
     path: `/gauge/${siteId}`,
+    stack,
     stored: { ...storedFavorites([stack.world.site(siteId)]), [`user:entry:${visit.id}`]: visit },
   });
 

@@ -17,7 +17,8 @@ export const paramOptions = (params) =>
 
 const styles = StyleSheet.create({
   only: { paddingLeft: 4, paddingTop: 4 },
-  spans: { alignSelf: 'stretch', marginHorizontal: -4 },
+  // Six targets need a little more than the card's inside on the smallest phones.
+  spans: { alignSelf: 'stretch', maxWidth: '110%', marginHorizontal: -5 },
 });
 
 /** The choice of quantity above the chart, and of span beneath it. */

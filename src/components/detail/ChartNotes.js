@@ -10,7 +10,7 @@ import { IconLine } from './IconLine.js';
 export const ChartNotes = memo(function ChartNotes({ series, month, history, floods, estimate, ...view }) {
   const { gauge, outlook, units } = view;
   const notes = {
-    'podium-outline': series && history ? crestLines({ ...view, series, history, floods }) : [],
+    'time-outline': series && history ? crestLines({ ...view, series, history, floods }) : [],
     'warning-outline': history
       ? impactLines({ ...view, impacts: history.impacts, forecast: outlook.forecast })
       : [],

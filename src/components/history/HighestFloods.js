@@ -11,10 +11,11 @@ const styles = StyleSheet.create({
   flood: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
+
+    columnGap: 6,
     paddingVertical: 12,
   },
+  level: { marginLeft: 'auto' },
 });
 
 function Flood({ flood, units }) {
@@ -25,7 +26,7 @@ function Flood({ flood, units }) {
   return (
     <View accessible style={styles.flood}>
       <Text>{formatRecordDate(flood.date)}</Text>
-      <Text variant="strong" tabular>
+      <Text variant="strong" tabular style={styles.level}>
         {level}
         <Text variant="caption" color="muted">
           {notes.map((note) => ` · ${note}`).join('')}
