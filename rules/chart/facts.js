@@ -9,7 +9,7 @@ import { formatAge } from '../timeText.js';
 import { formatMeasure } from '../units.js';
 import { JOIN_WITHIN, readingsOf } from './readings.js';
 
-const MOST_SWINGS = 7;
+const MOST_SWINGS = 8;
 
 /** A doubted drop has no pace. The river is more likely to be where it was just before. */
 function beforeDropFacts({ gauge, series, param, units }) {

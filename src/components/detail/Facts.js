@@ -13,7 +13,7 @@ const useStyles = makeStyles((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.line,
   },
-  fact: { flexGrow: 1 },
+  fact: { minWidth: '30%' },
 }));
 
 /** The row of `{title, value}` under a chart. */
