@@ -66,5 +66,6 @@ export function warningWords(warning, rivers, reader) {
   const county = warning.county ? ` for part of ${warning.county},` : '';
   const what = `${alertTitle(warning)} ${alertWhen(warning, reader)}${county} near ${listRivers(rivers)}`;
   const reading = headlineWords(river, reader);
-  return { title: river.fullName, body: reading ? `${what}. ${river.name}: ${reading}` : what };
+  const whose = rivers.every(({ name }) => name === river.name) ? '' : `. ${river.name}`;
+  return { title: river.fullName, body: reading ? `${what}${whose}: ${reading}` : what };
 }

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { DAY, HOUR } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import { POTOMAC, POTOMAC_ID } from '../support/potomac.js';
-import { button, untilSaved } from '../support/screens.js';
+import { button } from '../support/screens.js';
 
 const DETAIL = `/gauge/${POTOMAC_ID}`;
 const FLOODS_ON = { name: POTOMAC.name, inRange: false, above: null, floods: true, on: true };
@@ -79,7 +79,8 @@ test('nothing about notifications leaves the phone before the bell, or stays on 
   await button(page, 'Continue').click();
   await expect(page.getByText('Type a level.')).toBeVisible();
   await page.getByLabel('Level (cfs)').fill('20k');
-  await untilSaved(app, '/flowlines/');
+  // Writes go first in the sync queue, so one would have been sent by the time of its first read.
+  await expect.poll(() => app.requests.some((request) => request.headers()['x-background'])).toBe(true);
 
   const traffic = app.requests.map((request) => [request.method(), request.url(), request.headers()]);
   expect(JSON.stringify(traffic)).not.toMatch(/subscriptions|push|"(PUT|POST|DELETE)"|\b(6001|9002)\b/i);
