@@ -19,8 +19,8 @@ export function whyNoGauge({ gauges, view, complete, filter = 'all', foundId = n
   const [nearest] = gaugesNear(gauges, view);
   if (!nearest)
     return because(
-      `No gauge within ${nearbyReach(inputs.units)}. Creekword has public gauges of the United States.`,
+      `No gauge within ${nearbyReach(inputs.units)}. Creekword shows the public gauges of the United States.`,
     );
   const distance = formatDistance(distanceMeters(view, nearest), inputs.units);
-  return because(`No water in this view has a gauge. The nearest is ${distance} away.`, nearest);
+  return because(`No gauge in this view. The nearest is ${distance} away.`, nearest);
 }

@@ -74,7 +74,8 @@ function stemOf({ x, y, radius }, { left, top, width, height }) {
  * Gives each of the `marks` (`{x, y, radius, featured, required}`, most important first) the first free place around
  * it, for the fullest of `textsOf(mark)` that has one. Gives `{mark, text, box, stem}`; the stem ties a label to its
  * mark in a crowd. No label lies on another, on the round `obstacles`, or under the boxes that controls have
- * `covered`. A `featured` mark reaches farther for a place, and a `required` one covers obstacles if it must.
+ * `covered`. A `featured` mark reaches farther for a place, and a `required` one covers obstacles if it must,
+ * and one that `isVital` last of all.
  */
 export function placeLabels({ marks, obstacles, covered, textsOf, view, fontScale }) {
   const room = createOccupancy([...obstacles.map(squareAround), ...covered]);
@@ -92,10 +93,15 @@ export function placeLabels({ marks, obstacles, covered, textsOf, view, fontScal
     return null;
   }
 
-  const overObstacles = () => fitsIn(createOccupancy([...labels.map(({ box }) => box), ...covered]));
+  function forceLabel(mark) {
+    const clearOf = (kept) =>
+      fitsIn(createOccupancy([...kept.map(squareAround), ...labels.map(({ box }) => box), ...covered]));
+    return labelFor(mark, clearOf(obstacles.filter(({ isVital }) => isVital))) ?? labelFor(mark, clearOf([]));
+  }
+
   for (const mark of marks) {
     if (labels.length === MAX_LABELS) break;
-    const label = labelFor(mark, fitsIn(room)) ?? (mark.required && labelFor(mark, overObstacles()));
+    const label = labelFor(mark, fitsIn(room)) ?? (mark.required && forceLabel(mark));
     if (!label) continue;
     room.take(label.box);
     labels.push(label);

@@ -48,7 +48,12 @@ export function labelScene({ dots, pins, position, radii }, inputs) {
   const { view, fontScale, covered } = inputs;
   const isClose = view.zoom >= CLOSE_ZOOM;
   const floods = dots.filter((dot) => isFloodMarker(dot.marker));
-  const discOf = (dot) => ({ x: dot.x, y: dot.y, radius: markerRadius(dot, radii) });
+  const discOf = (dot) => ({
+    x: dot.x,
+    y: dot.y,
+    radius: markerRadius(dot, radii),
+    isVital: isFloodMarker(dot.marker),
+  });
   const gaugeMarks = (isClose ? dots : labeledFromAfar(dots, floods, inputs))
     .filter((dot) => isOnScreen(view, dot))
     .map((dot) => ({ ...dot, ...discOf(dot), ...priorityOf(dot, inputs) }))

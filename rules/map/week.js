@@ -13,7 +13,7 @@ export const LAST_STEP = PLAYBACK_STEPS - 1;
 
 // A dot's radius at each of its sizes, as a share of the zoom's, and its size at each level of its week.
 // It grows most near the top, so that the crest stands out from the high water around it.
-const SIZE_SHARES = [0.7, 0.95, 1.2, 1.55, 2];
+const SIZE_SHARES = [0.7, 0.92, 1.15, 1.45, 1.85];
 const SIZE_AT_LEVEL = [0, 0, 0, 0, 1, 1, 2, 2, 3, 4];
 
 /** The states whose weeks a view needs: none when it holds too many gauges to play. */

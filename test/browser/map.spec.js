@@ -261,10 +261,29 @@ test('a filter shows while it is on, and an empty view says why and leads to the
   await expect(page.getByTestId(/^label-/).nth(3)).toBeVisible();
 
   await app.open({ camera: { ...POTOMAC_POINT, lat: POTOMAC_POINT.lat + 0.01, zoom: 16 } });
-  await expect(
-    page.getByText('No water in this view has a gauge. The nearest is 0.7 mi away.'),
-  ).toBeVisible();
+  await expect(page.getByText('No gauge in this view. The nearest is 0.7 mi away.')).toBeVisible();
   await button(page, 'Show the nearest gauge').click();
   await expect(labelOf(page)).toContainText('Potomac River');
-  await expect(page.getByText(/^No water/)).toBeHidden();
+  await expect(page.getByText(/^No gauge in/)).toBeHidden();
+});
+
+test('a creek opens from the list, and is highlighted above its sheet until that closes', async ({
+  page,
+  app,
+}) => {
+  await app.open({ camera: { ...POTOMAC_POINT, zoom: 12 } });
+  await labelOf(page).waitFor();
+  await button(page, 'List the gauges in view').click();
+  await page.getByRole('radio', { name: 'Creeks' }).click();
+  await button(page, /^Potomac River/).click();
+
+  const sheet = page.getByRole('dialog', { name: 'Potomac River' });
+  await expect(sheet).toBeVisible();
+  await expect(page.getByTestId('creek-highlight')).toBeAttached();
+  const topOf = async (locator) => (await locator.boundingBox())?.y;
+  await expect
+    .poll(async () => (await topOf(sheet)) - (await topOf(page.getByTestId('creek-spot'))))
+    .toBeGreaterThan(40);
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByTestId('creek-highlight')).toHaveCount(0);
 });

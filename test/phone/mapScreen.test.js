@@ -1,6 +1,7 @@
-// The Map tab on the phone's own base map, through the real routes.
+// The Map and Week tabs on the phone's own base map, through the real routes.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { POTOMAC } from '../support/potomac.js';
 import { launch, layOut, tap } from './support/phone.js';
 
@@ -32,11 +33,29 @@ test('Android frees its map under a gauge or another tab, keeps it under a sheet
   await expectMaps(1);
   expectToOpenAt(-100);
 
-  await act(async () => fireEvent.changeText(screen.getByRole('searchbox'), POTOMAC.siteId));
+  fireEvent.changeText(screen.getByRole('searchbox'), POTOMAC.siteId);
   await tap(/8,120 cfs/);
   await screen.findByText(/USGS 01646500/);
   await expectMaps(WHILE_COVERED);
   await tap('Back');
   await expectMaps(1);
   expectToOpenAt(POTOMAC.lon);
+});
+
+test('a finger drags Week’s timeline, and stops at its end', async () => {
+  await launch('/week');
+  layOut(await screen.findByTestId('week-map'), 390, 760);
+  const slider = await screen.findByRole('slider', { disabled: false });
+  layOut(
+    slider.find(({ type, props }) => type === 'View' && props.onLayout),
+    334,
+    30,
+  );
+  const dragTo = (x) =>
+    act(() => fireGestureHandler(getByGestureTestId('timeline'), [{ x: 11 }, { x: 20 }, { x: 30 }, { x }]));
+
+  dragTo(211);
+  expect(slider).toHaveAccessibilityValue({ now: 100 });
+  dragTo(500);
+  expect(slider).toHaveAccessibilityValue({ now: 167 });
 });

@@ -71,7 +71,7 @@ export function LiveMap({
     list.show({
       title: `${countGauges(inView.gauges)} in view`,
       ...inView,
-      creeks: creeksInView(tiles, view),
+      isWholeView: true,
     });
   }
 
@@ -124,16 +124,30 @@ export function LiveMap({
         onPick={handlePick}
         onLayout={cover('header')}
       >
-        {status === 'ready' && <MapFilter filter={filter} onChange={changeFilter} />}
-        {noGauge && (
+        {status === 'ready' && (
+          <MapFilter
+            // A banner moves it without changing its size.
+            key={banner.warning}
+            filter={filter}
+            onChange={changeFilter}
+            onLayout={cover('filter')}
+          />
+        )}
+        {noGauge && !chosen.creek && (
           <NoGaugeNote
             {...noGauge}
+            hasCreeks={tiles.some((tile) => tile.lines.length > 0)}
             onShow={({ lat, lon }) => viewport.glideTo({ lat, lon, zoom: view.zoom })}
           />
         )}
       </MapHeader>
       {list.shown && (
-        <MapList {...list.shown} rows={rows} placeOfArea={(area) => placeOfArea(area, gauges, units)} />
+        <MapList
+          {...list.shown}
+          rows={rows}
+          findCreeks={() => creeksInView(tiles, view)}
+          placeOfArea={(area) => placeOfArea(area, gauges, units)}
+        />
       )}
     </MapCanvas>
   );

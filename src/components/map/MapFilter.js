@@ -27,10 +27,12 @@ const useStyles = makeStyles((theme) => ({
     left: 0,
     right: 0,
     borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: theme.line,
     backgroundColor: theme.card,
     boxShadow: theme.shadow,
   },
-  on: { backgroundColor: theme.accent },
+  on: { borderColor: theme.accent, backgroundColor: theme.accent },
   opener: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 12 },
   beforeClear: { paddingRight: 0 },
   choice: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 8 },
@@ -69,7 +71,7 @@ function FilterSheet({ filter, onChoose, onClose }) {
 }
 
 /** The chip that says which gauges the Map shows. It is filled in while some are hidden. */
-export function MapFilter({ filter, onChange }) {
+export function MapFilter({ filter, onChange, onLayout }) {
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   const { title, active } = FILTERS[filter];
@@ -81,7 +83,7 @@ export function MapFilter({ filter, onChange }) {
   }
 
   return (
-    <View style={styles.chip}>
+    <View onLayout={onLayout} style={styles.chip}>
       <View style={[styles.ground, active && styles.on]} />
       <Touchable
         label={`Filter: ${active ?? title}`}

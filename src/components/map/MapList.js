@@ -30,21 +30,31 @@ const styles = StyleSheet.create({
 });
 
 /** For each kind, its rows: `{key, gauge}`, or a key with the props of a PlaceRow. */
-function rowsOf({ gauges, areas, spots, creeks, placeOfArea, onOpenArea, onOpenCreek, onOpenWaterHere }) {
+function rowsOf({
+  gauges,
+  areas,
+  spots,
+  isWholeView,
+  findCreeks,
+  placeOfArea,
+  onOpenArea,
+  onOpenCreek,
+  onOpenWaterHere,
+}) {
   const creekRow = (creek, row) => ({ ...row, onPress: () => onOpenCreek(creek) });
   return {
     gauges: () => gauges.map((gauge) => ({ key: gauge.siteId, gauge })),
     creeks: () => [
-      ...(creeks ? [{ key: 'here', ...WATER_HERE, onPress: onOpenWaterHere }] : []),
+      ...(isWholeView ? [{ key: 'here', ...WATER_HERE, onPress: onOpenWaterHere }] : []),
       ...spots.map(({ id, label, creek }) =>
         creekRow(creek, { key: id, icon: 'bookmark', title: label, detail: 'Saved spot' }),
       ),
-      ...(creeks ?? []).map((creek) =>
+      ...(isWholeView ? findCreeks() : []).map((creek) =>
         creekRow(creek, {
           key: `${creek.levelPath} ${creek.name}`,
           icon: 'water-outline',
           title: creek.name,
-          detail: creek.into && `Flows into ${creek.into}`,
+          detail: creek.into && `Joins ${creek.into}`,
         }),
       ),
     ],
@@ -59,10 +69,10 @@ function rowsOf({ gauges, areas, spots, creeks, placeOfArea, onOpenArea, onOpenC
   };
 }
 
-/** A tap's list has every kind of row. A whole view's, which has `creeks` too, shows one kind at a time. */
+/** A tap's list has every kind of row. A whole view's, which has its creeks too, shows one kind at a time. */
 export function MapList({ title, note, rows: { from, units, now }, onOpenGauge, onClose, ...contents }) {
   const { height } = useWindowDimensions();
-  const [kind, setKind] = useState(contents.creeks ? KINDS[0] : null);
+  const [kind, setKind] = useState(contents.isWholeView ? KINDS[0] : null);
   const items = (kind ? [kind] : KINDS).flatMap(({ value }) => rowsOf(contents)[value]());
 
   const renderItem = ({ item: { key, gauge, ...place }, index }) => (

@@ -10,12 +10,13 @@ const styles = StyleSheet.create({
 });
 
 /** Says why the map shows no gauge, with what `whyNoGauge` gives. */
-export function NoGaugeNote({ message, nearest, onShow }) {
+export function NoGaugeNote({ message, nearest, hasCreeks, onShow }) {
   return (
     <LargestText value={LARGEST_ON_MAP}>
       <Card floating style={styles.note}>
         <Text variant="caption" color="muted" style={styles.message}>
           {message}
+          {nearest && hasCreeks && ' Tap any creek to see what is known of it.'}
         </Text>
         {nearest && (
           <Button

@@ -10,5 +10,10 @@ export function useCoveredBoxes() {
     },
     [],
   );
-  return { covered: useMemo(() => Object.values(boxes), [boxes]), cover };
+  const covered = useMemo(() => {
+    // The filter's chip lies in the header and is narrow, so there is room for labels beside it.
+    const { header, filter } = boxes;
+    return Object.values(header && filter ? { ...boxes, header: { ...header, height: filter.top } } : boxes);
+  }, [boxes]);
+  return { covered, cover };
 }

@@ -101,6 +101,10 @@ test('the gauge nearest the user gets its label in any crowd, however small it i
   const isLabeled = (inputs) => labeledIds(sceneOf([...crowd, nearest], inputs)).includes(nearest.siteId);
   assert.equal(isLabeled({}), false);
   assert.equal(isLabeled({ fix: under(195, 402) }), true);
+
+  const flooding = gaugeAt(under(225, 390), FLOODING);
+  const [{ box }] = sceneOf([...crowd, nearest, flooding], { fix: CENTER }).labels;
+  assert.ok(!overlap(box, squareAround({ x: 225, y: 390, radius: 10 })));
 });
 
 test('labels stay whole on the screen and cover no dot or other label, at any text size', () => {

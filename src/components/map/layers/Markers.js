@@ -2,6 +2,9 @@ import { Fragment, memo } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from '../../ui/theme.js';
 
+// A smaller dot's halo can hardly be seen, and there are thousands of them to paint.
+const HALO_FROM_RADIUS = 3.5;
+
 const haloOf = (radius) => Math.min(1.75, radius / 4);
 
 const Dots = memo(function Dots({ path, radius, color, testID }) {
@@ -13,7 +16,7 @@ export function Markers({ markers }) {
   const theme = useTheme();
   return markers.map(({ key, name, flowClass, hollow, radius, path }) => (
     <Fragment key={key}>
-      <Dots path={path} radius={radius + haloOf(radius)} color={theme.card} />
+      {radius >= HALO_FROM_RADIUS && <Dots path={path} radius={radius + haloOf(radius)} color={theme.card} />}
       <Dots path={path} radius={radius} color={theme.flow[flowClass]} testID={`markers-${name}`} />
       {hollow && <Dots path={path} radius={radius * 0.58} color={theme.card} />}
     </Fragment>

@@ -17,7 +17,7 @@ export function CreekHighlight({ highlight: { x, y, path } }) {
           <Path testID="creek-highlight" d={path} stroke={accent} strokeWidth={4.5 * DP} />
         </G>
       )}
-      <Circle cx={x} cy={y} r={7.5} fill={card} stroke={accent} strokeWidth={3.5} />
+      <Circle testID="creek-spot" cx={x} cy={y} r={7.5} fill={card} stroke={accent} strokeWidth={3.5} />
     </>
   );
 }
