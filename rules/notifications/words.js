@@ -12,7 +12,9 @@ import { formatGaugeMoment } from '../zoneText.js';
 function directionOf(gauge, param, [previous, newest], now) {
   const { trend, trendWord } = conditionOf(gauge, now);
   const lastStep = newest ? trendBetween(param, previous.value, newest.value) : 'steady';
-  return lastStep === 'steady' || lastStep === trend ? trendWord?.toLowerCase() : lastStep;
+  if (lastStep !== 'steady' && lastStep !== trend) return lastStep;
+  const isClimbingAgain = trend === 'falling' && newest?.value > previous.value;
+  return isClimbingAgain ? null : trendWord?.toLowerCase();
 }
 
 /** "2,150 cfs and falling at 7:15 AM", or null with no current reading. */

@@ -34,6 +34,13 @@ test('a push reads whole, in the user’s units, with the reading’s time', () 
   ]);
 });
 
+test('a river that is climbing again is never called falling', () => {
+  const watcher = createWatcher().read(1300, 1250, 1200, 1100, 1000, 950, 900, 890, 900, 930, 960, 990);
+  assert.deepEqual(watcher.subscribe({ above: ABOVE_1000 }).read(1020).bodies(), [
+    'Klickitat River has passed 1,000 cfs: 1,020 cfs at 12:00 PM',
+  ]);
+});
+
 test('a river that flaps about a level is told once, and again after it has clearly dropped', () => {
   const watcher = watching({ above: ABOVE_1000 }, 980).read(1010, 990, 1020, 940);
   watcher.skipTo(watcher.now() + 7 * HOUR).read(1010);
