@@ -16,11 +16,12 @@ const MOST_OF_THE_RAIN = 0.95;
 export const creekTitle = ({ name }) => name ?? 'Unnamed creek';
 
 /** "No gauge · drains 11 sq mi · into the Sauk River". Under a spot's own `label`, the creek's name comes first. */
-export function creekFacts({ creek, isGauged, isLoading, neighbors }, units, { label } = {}) {
+export function creekFacts({ creek, isGauged, isMapped, neighbors }, units, { label } = {}) {
   const { name, drainageSqMi, into } = creek;
   const facts = [
     label && label !== name && name,
-    isGauged === false && !isLoading && (neighbors.length > 0 ? 'no gauge near' : 'no gauge'),
+    // A missing tile could be the one that names its gauge.
+    isGauged === false && isMapped && (neighbors.length > 0 ? 'no gauge near' : 'no gauge'),
     drainageSqMi && `drains ${formatArea(drainageSqMi, units)}`,
     into && `into ${/\b(River|Rio)\b/.test(into) ? 'the ' : ''}${into}`,
   ];
@@ -53,7 +54,7 @@ function endOfRain(hours) {
   return (hours.find(({ mm }) => (fallen += mm) > most) ?? hours.at(-1)).t;
 }
 
-/** "0.90 in of rain fell in a day; 1.40 in more by Friday." An old forecast is never passed off as rain that fell. */
+/** "0.90 in of rain fell in the last day; 1.40 in more by Friday." An old forecast is never passed off as rain that fell. */
 export function rainText(rain, { units, now, timeZone }) {
   if (!rain?.hourlyMm?.length) return 'Rain couldn’t be checked.';
   const isCurrent = now - rain.fetchedAt <= RAIN_IS_CURRENT_FOR;
@@ -63,8 +64,8 @@ export function rainText(rain, { units, now, timeZone }) {
 
   function behindWords() {
     const isWhole = behind.length === DAY / HOUR;
-    if (fell === 0) return isWhole ? 'no rain in a day' : 'recent rain unknown';
-    return `${isWhole ? '' : 'at least '}${formatRain(fell, units)} of rain fell in a day`;
+    if (fell === 0) return isWhole ? 'no rain in the last day' : 'recent rain unknown';
+    return `${isWhole ? '' : 'at least '}${formatRain(fell, units)} of rain fell in the last day`;
   }
 
   function aheadWords() {

@@ -140,3 +140,7 @@ export function describeRiver(river) {
   const states = new Set(river.map(({ stateCd }) => stateCd).filter(Boolean));
   return { name: riverName(river.at(-1).name), states: [...states].join(', ') };
 }
+
+/** What a row in a river's list adds to its gauge's place: the state, if the river runs through several. */
+export const stateFacts = (river, { stateCd }) =>
+  river.some((other) => other.stateCd && other.stateCd !== stateCd) ? [stateCd] : [];

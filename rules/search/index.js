@@ -1,5 +1,6 @@
 import { splitIntoRivers } from '../gauges/rivers.js';
 import { METERS_PER_DEGREE, distanceMeters } from '../geo.js';
+import { floodOf } from '../judgment/flood.js';
 import { findMatches } from './matches.js';
 import { createNameIndex } from './nameIndex.js';
 import { parseQuery } from './query.js';
@@ -68,14 +69,17 @@ function resultsFor(namesakes, gauges, scoreAt, near) {
   });
 }
 
-/** A river with rivals shows only its best gauges at first, so that the next river is in view too. */
+const floodRank = ({ gauge }) => floodOf(gauge, gauge.fetchedAt)?.rank ?? 0;
+
+/** A river with rivals shows only its best gauges and its worst flood at first, so that the next is in view too. */
 function present({ river, matches, best, score }, rank, all) {
   const isWhole = matches.length <= SHOWN_OF_EACH + 1 || (rank === 0 && all[1]?.score !== score);
+  const worst = matches.reduce((a, b) => (floodRank(b) > floodRank(a) ? b : a), best[0]);
   const gaugesOf = (some) => some.map(({ gauge }) => gauge);
   return {
     river,
     matches: gaugesOf(matches),
-    shown: gaugesOf(matches.filter((match) => isWhole || best.includes(match))),
+    shown: gaugesOf(matches.filter((match) => isWhole || best.includes(match) || match === worst)),
   };
 }
 

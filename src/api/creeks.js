@@ -55,7 +55,8 @@ export function useSpots() {
 export function useCreek(tapped, { area = areaOf(tapped), units, now }) {
   const gaugeData = useGauges();
   const { gauges, complete } = gaugeData;
-  const { tiles, awaitedKeys } = useTiles(tilesForCreek(area));
+  const keys = tilesForCreek(area);
+  const { tiles, awaitedKeys } = useTiles(keys);
   const { data: outlook, error } = useResource(areaOutlookResource(area));
   const known = useMemo(() => {
     const creek = refineCreek(tapped, tiles);
@@ -64,8 +65,7 @@ export function useCreek(tapped, { area = areaOf(tapped), units, now }) {
 
   const failed = error !== null || outlook?.alerts === null;
   const alerts = currentAlerts(outlook?.alerts ?? outlook?.lastAlerts, { failed, checking: true, now });
-  // The tiles decide whether its own river has a gauge.
-  const isLoading = (!complete && !gaugeData.error) || (awaitedKeys.length > 0 && !known.isGauged);
+  const isLoading = (!complete && !gaugeData.error) || (tiles.length === 0 && awaitedKeys.length > 0);
   const news = creekNews({ ...known, isLoading, outlook, alerts, units, now });
-  return { ...known, ...news, isLoading, alerts, gaugeData };
+  return { ...known, ...news, isLoading, isMapped: tiles.length === keys.length, alerts, gaugeData };
 }

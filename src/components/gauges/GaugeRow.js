@@ -15,6 +15,7 @@ import { TrendArrow } from './TrendMark.js';
 const NO_FACTS = [];
 // Large text leaves no room for a name beside its reading, which then goes beneath.
 const SIDE_BY_SIDE_FROM_WIDTH = 270;
+const ACTION_WIDTH = 52;
 const DOT_COLUMN = 20;
 
 const styles = StyleSheet.create({
@@ -74,7 +75,7 @@ export const GaugeRow = memo(function GaugeRow({
   children,
 }) {
   const { width, fontScale } = useWindowDimensions();
-  const stacked = width / fontScale < SIDE_BY_SIDE_FROM_WIDTH;
+  const stacked = (width - (action ? ACTION_WIDTH : 0)) / fontScale < SIDE_BY_SIDE_FROM_WIDTH;
   const { river, place } = displayName(gauge.name);
   const condition = conditionOf(gauge, now);
   const headline = headlineOf(gauge);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { describeRiver, hasDownstreamNumber } from '../../../rules/gauges/rivers.js';
+import { describeRiver, hasDownstreamNumber, stateFacts } from '../../../rules/gauges/rivers.js';
 import { DataBanner } from '../gauges/DataBanner.js';
 import { FavoriteStar } from '../gauges/FavoriteStar.js';
 import { GaugeList } from '../gauges/GaugeList.js';
@@ -60,7 +60,7 @@ function River({ river, banner, favorites, onOpenGauge, isCovered, ...week }) {
         <GaugeRow
           {...row}
           only="place"
-          facts={[row.gauge.stateCd]}
+          facts={stateFacts(river, row.gauge)}
           action={<FavoriteStar gauge={row.gauge} {...favorites} />}
         />
       )}

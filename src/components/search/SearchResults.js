@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeRiver } from '../../../rules/gauges/rivers.js';
+import { describeRiver, stateFacts } from '../../../rules/gauges/rivers.js';
 import { distanceMeters } from '../../../rules/geo.js';
 import { closingText, guessText, NO_GAUGE_ADVICE, NOT_ALL_HERE } from '../../../rules/search/words.js';
 import { FavoriteStar } from '../gauges/FavoriteStar.js';
@@ -56,7 +56,7 @@ function itemsOf(results, openedIds) {
   return results.flatMap(({ river, matches, shown }) => {
     const id = river[0].siteId;
     const gauges = openedIds.includes(id) ? matches : shown;
-    const card = gauges.map((gauge) => ({ type: 'gauge', key: gauge.siteId, gauge }));
+    const card = gauges.map((gauge) => ({ type: 'gauge', key: gauge.siteId, gauge, river }));
     if (gauges.length < matches.length)
       card.push({ type: 'more', key: `more ${id}`, id, total: matches.length });
     const rows = card.map((row, index) => ({ ...row, index, count: card.length }));
@@ -78,7 +78,7 @@ function Matches({ search: { found, words }, complete, renderGauge, onOpenRiver,
     return (
       <CardRow index={item.index} count={item.count}>
         {item.gauge ? (
-          renderGauge(item.gauge)
+          renderGauge(item.gauge, item.river)
         ) : (
           <Button variant="plain" title={`Show all ${item.total}`} onPress={open} />
         )}
@@ -129,11 +129,11 @@ export function SearchResults({ search, complete, rows, favorites, onPick, rende
     return <StateView icon="search" title="No gauge matches" message={advice} />;
   }
 
-  const starredRow = (gauge) => (
+  const starredRow = (gauge, river) => (
     <GaugeRow
       gauge={gauge}
       only="place"
-      facts={[gauge.stateCd]}
+      facts={stateFacts(river, gauge)}
       meters={rows.from ? distanceMeters(rows.from, gauge) : null}
       units={rows.units}
       now={rows.now}

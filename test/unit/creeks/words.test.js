@@ -17,9 +17,10 @@ const HIGH_AND_RISING = { flowClass: 'high', trend: 'rising' };
 const creeks = (...states) => states.map((state) => gauge('ALDER CR', 6, 14, state));
 
 test('the facts under a creek’s name leave out what is unknown', () => {
-  const ungauged = { creek, isGauged: false, neighbors: [] };
+  const ungauged = { creek, isGauged: false, isMapped: true, neighbors: [] };
   const gauged = { creek: { ...creek, into: 'Elk Creek' }, isGauged: true };
   assert.equal(creekFacts(ungauged, units), 'No gauge · drains 11\u00a0sq\u00a0mi · into the Sauk River');
+  assert.match(creekFacts({ ...ungauged, isMapped: false }, units), /^Drains/);
   assert.match(creekFacts(ungauged, units, { label: 'Upper ford' }), /^Texas Creek · no gauge · /);
   assert.equal(creekFacts(gauged, { heightUnit: 'm' }), 'Drains 28\u00a0km² · into Elk Creek');
   assert.equal(creekFacts({ creek: { drainageSqMi: null, into: null }, isGauged: null }, units), '');
@@ -149,12 +150,12 @@ test('rain behind and ahead; an old forecast never becomes rain that fell, nor a
   });
   const words = (rain, time = now) => rainText(rain, { units, now: time, timeZone });
   const storm = rainOf((hour) => ({ '-3': 22.86, 15: 35.56 })[hour] ?? 0);
-  assert.equal(words(storm), '0.90 in of rain fell in a day; 1.40 in more forecast by Friday.');
+  assert.equal(words(storm), '0.90 in of rain fell in the last day; 1.40 in more forecast by Friday.');
   assert.equal(
     words(storm, now + 2 * DAY),
-    'As of Thu 7 PM: 0.90 in of rain fell in a day; 1.40 in more was forecast by Friday.',
+    'As of Thu 7 PM: 0.90 in of rain fell in the last day; 1.40 in more was forecast by Friday.',
   );
-  assert.equal(words(rainOf(() => 0)), 'No rain in a day; none forecast through Sunday.');
+  assert.equal(words(rainOf(() => 0)), 'No rain in the last day; none forecast through Sunday.');
   assert.equal(words(rainOf((hour) => (hour < -5 ? 0 : null))), 'Recent rain unknown; no forecast.');
   assert.equal(words(null), 'Rain couldn’t be checked.');
 });

@@ -125,6 +125,17 @@ test('two rivers in one query are both listed', () => {
   assert.ok(found.includes(skagit) && found.includes(potomac));
 });
 
+test('a river that is cut short still shows its worst flood', () => {
+  const elk = (part, floodCategories) =>
+    floodCategories.map((floodCategory, at) => ({
+      ...gauge(`${part}00000${at}`, 'ELK R AT ADA', 'OK'),
+      floodCategory,
+    }));
+  const [calm, flooded] = [elk('01', [null, null, null, null]), elk('02', [null, null, 'minor', 'major'])];
+  const shown = searchRivers([...calm, ...flooded], 'elk').results.map((result) => result.shown);
+  assert.deepEqual(shown, [calm.slice(0, 2), flooded.toSpliced(2, 1)]);
+});
+
 test('a list ends by saying what it left out', () => {
   const closing = (limit, complete) => closingText(searchRivers(GAUGES, 'skagit', { limit }), complete);
   assert.match(closing(1, true), /^1 more gauge matches/);
