@@ -97,6 +97,8 @@ export function startCore(core) {
     doDueWork();
   }
 
+  // No plan reads these two, which change at every pan and keystroke.
+  const { camera, drafts, ...plannedStores } = stores;
   const syncTimer = setTimeout(sync.start, SYNC_STARTS_AFTER);
   const stops = [
     clock.start(),
@@ -106,7 +108,7 @@ export function startCore(core) {
     connection.onReconnect(onReconnect),
     clock.ticks.subscribe(doDueWork),
     logbook.subscribe(({ status }, before) => status !== before.status && flushOutbox()),
-    ...[logbook, ...Object.values(stores)].map((store) => store.subscribe(sync.pass)),
+    ...[logbook, ...Object.values(plannedStores)].map((store) => store.subscribe(sync.pass)),
     locator.subscribe(({ fix }, before) => fix && !before.fix && sync.pass()),
     onForegroundChange((foreground) => {
       clock.tick();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 import { withOwnReadings } from '../../../rules/gauges/newer.js';
 import { DAY, MINUTE } from '../../../rules/time.js';
 import {
@@ -18,7 +19,10 @@ const gauge = (siteId, latestCfs, fetchedAt, latestAt = 1) => ({ siteId, latestC
 
 function startReadings() {
   const queryClient = new QueryClient();
-  const store = createOwnReadings(queryClient);
+  const store = createOwnReadings(
+    queryClient,
+    createStore(() => ({})),
+  );
   const answer = (resource, queryFn) =>
     queryClient.prefetchQuery({ queryKey: resource.key, meta: { resource }, queryFn });
   return {
