@@ -57,6 +57,9 @@ test("the benchmark's visit makes the requests that the app makes", async ({ pag
   await openFavorite(0);
   await untilSent({ opened: favorites.slice(0, 2) });
 
+  await page.getByRole('radio', { name: 'Year', exact: true }).click();
+  await untilSent({ opensYear: true });
+
   await button(page, 'Post report').click();
   await expect(page.getByTestId('weather-line')).toContainText('°F');
   await post(page, 'Clear');

@@ -62,18 +62,20 @@ test('a client cannot slip the limit by naming other addresses, or by roaming it
 
 test('hourly limits count only what was not stored, once half a quota is spent', async () => {
   await stack.spendQuota('Open-Meteo', 70);
+  const get = (i, client = '203.0.113.4') => forwardedFor(client)(`/weather?lat=40&lon=-9${i}`);
+  assert.deepEqual(await statusesOf(6, get), { 200: 6 });
+  assert.deepEqual(await statusesOf(7, get), { 200: 6, 429: 1 });
+  assert.equal((await get(6, '203.0.113.6')).status, 200);
+  assert.equal((await get(6)).status, 200);
+});
+
+test('an address over its limit of charts still gets the hours that are stored', async () => {
   await stack.spendQuota('USGS', 500);
-  const paths = {
-    '203.0.113.4': (i) => `/weather?lat=40&lon=-9${i}`,
-    '203.0.113.5': (i) => `/gauges/${Object.values(stack.world.examples)[i].siteId}/series?days=14`,
-  };
-  for (const [client, pathOf] of Object.entries(paths)) {
-    const get = (i) => forwardedFor(client)(pathOf(i));
-    assert.deepEqual(await statusesOf(6, get), { 200: 6 });
-    assert.deepEqual(await statusesOf(7, get), { 200: 6, 429: 1 });
-    assert.equal((await forwardedFor('203.0.113.6')(pathOf(6))).status, 200);
-    assert.equal((await get(6)).status, 200);
+  const partial = [];
+  for (const { siteId } of Object.values(stack.world.examples).slice(0, 7)) {
+    partial.push((await forwardedFor('203.0.113.5')(`/gauges/${siteId}/series`)).body.partial);
   }
+  assert.deepEqual(partial, [...Array(6).fill(false), true]);
 });
 
 test('new keys give an address no more posts or flags, and a resent post is never refused', async () => {
