@@ -1,6 +1,9 @@
 // A lookup is `{value, fetchedAt, tag}`: what an outside service last said about one key of one kind.
 import { batched } from './batched.js';
 
+/** The tag of a lookup for which the service had nothing when it was last asked. */
+export const MISSING = 'missing';
+
 const toLookup = (row) => ({ value: row.value, fetchedAt: row.fetched_at.getTime(), tag: row.tag });
 
 const readLookup = batched(async (db, wanted) => {
@@ -39,6 +42,14 @@ export function createLookups(pool) {
           column(({ fetchedAt }) => new Date(fetchedAt)),
           column(({ tag }) => tag),
         ],
+      );
+    },
+
+    /** Keeps any earlier value, since the service may only be in trouble. */
+    async markMissing(key, fetchedAt) {
+      await pool.query(
+        `INSERT INTO lookups VALUES ($1, $2, 'null', $3, $4) ON CONFLICT (kind, key) DO UPDATE SET fetched_at = $3, tag = $4`,
+        [kind, key, new Date(fetchedAt), MISSING],
       );
     },
 

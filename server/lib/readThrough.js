@@ -125,11 +125,13 @@ export function createReadThrough({
     if (isCurrent(stored, key)) return { stored, state: 'fresh', error: null };
     if ((stored && filledAhead) || caller === STORED_ONLY) return { stored, state: 'stale', error: null };
     try {
-      const { ended } = await join(key, caller);
+      const { ended, lane } = await join(key, caller);
       const milliseconds = stored && !stored.isEmpty ? staleWaitMs : waitMs;
       const waits = !caller.background && milliseconds > 0;
       const error = waits ? await pTimeout(ended, { milliseconds, message: false }) : undefined;
       if (error === undefined) return { stored, state: 'pending', error: stillLoading(caller) };
+      // The load had begun on the background's share, and a person has a larger one.
+      if (error?.kind === 'overBudget' && lane !== 'person') return get(key, caller);
       if (error) throw error;
       return { stored: await read(key), state: 'fresh', error: null };
     } catch (error) {

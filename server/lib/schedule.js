@@ -25,6 +25,7 @@ function retryDelay(job, earlierFailures, error) {
  */
 export async function startSchedule(jobs, { store, afterRun, outsideClock, logger, now, signal, startedAt }) {
   const running = new Map();
+  const beganHere = new Map();
   let registration = null;
   let warnedAt = null;
 
@@ -47,13 +48,18 @@ export async function startSchedule(jobs, { store, afterRun, outsideClock, logge
     if (job.after && states.get(job.after).succeededAt === null) return false;
     if (job.purges && outsideClock.now() === null) return false;
     const { scheduledAt, dueAt, woken, failures } = states.get(job.name);
-    return dueAt <= now() || (woken && failures === 0) || isFromFuture(scheduledAt, now());
+    // Two servers whose clocks disagree would otherwise take turns at it without a pause.
+    const ranHereLately = isFresh(beganHere.get(job.name), job.everyMs, now());
+    return (
+      dueAt <= now() || (woken && failures === 0) || (isFromFuture(scheduledAt, now()) && !ranHereLately)
+    );
   }
 
   async function runAndRecord(job, { failures }) {
     // On a database that refuses writes this fails first, so no outside request is wasted.
     await store.setWoken([job.name], false);
     const began = now();
+    beganHere.set(job.name, began);
     try {
       const result = await (job.purges ? job.run(Math.min(began, outsideClock.now())) : job.run());
       const next = result?.againInMs === undefined ? wait(began, job.everyMs) : wait(now(), result.againInMs);

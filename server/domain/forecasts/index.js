@@ -1,6 +1,8 @@
 // NOAA's word on each gauge: its flood category, its forecast, and the levels and history of its floods.
 import { FLOOD_STAGES } from '../../../rules/outlook/schemas.js';
-import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
+import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
+import { MISSING } from '../../db/lookups.js';
+import { isFresh } from '../../lib/freshness.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { createDatums } from './datum.js';
 import { toFloodLevels, toNoaaParts } from './parts.js';
@@ -9,6 +11,8 @@ import { createStatuses } from './statuses.js';
 // A new forecast nearly always has a new peak. This catches one that does not.
 const FORECAST_KEPT = 12 * HOUR;
 const LEVELS_KEPT = 7 * DAY;
+// A new server has NOAA's first lists by then.
+const STARTING_FOR = 5 * MINUTE;
 const FORECASTS_PER_MINUTE = 40;
 const LEVELS_PER_MINUTE = 18;
 
@@ -31,6 +35,7 @@ export function createForecasts({
   signal,
 }) {
   const { nwps, allowances } = noaa;
+  const startedAt = now();
   const statuses = createStatuses({ pool, responseCache, now });
   const datums = createDatums({ lookups, gauges, now });
   const stored = {
@@ -53,10 +58,11 @@ export function createForecasts({
   const forecasts = fromNoaa({
     what: 'A forecast',
     read: ({ lid }) => stored.forecasts.read(lid),
-    keepMs: ({ tag }, { crest }) => (tag === crest ? FORECAST_KEPT : 0),
+    keepMs: ({ tag }, { crest }) => ({ [crest]: FORECAST_KEPT, [MISSING]: QUARTER_HOUR })[tag] ?? 0,
     async load({ lid, crest }, { allowance }) {
       const value = await nwps.forecast(lid, allowance);
-      await stored.forecasts.save({ key: lid, value, fetchedAt: now(), tag: crest });
+      if (value) await stored.forecasts.save({ key: lid, value, fetchedAt: now(), tag: crest });
+      else await stored.forecasts.markMissing(lid, now());
     },
   });
 
@@ -66,9 +72,11 @@ export function createForecasts({
     backgroundAllowance: allowances.fill,
     staleWaitMs: 0,
     read: stored.levels.read,
-    keepMs: () => LEVELS_KEPT,
+    keepMs: ({ tag }) => (tag === MISSING ? DAY : LEVELS_KEPT),
     async load(key, { allowance }) {
-      const { crests = [], impacts = [], ...value } = (await nwps.floodRecord(key, allowance)) ?? {};
+      const record = await nwps.floodRecord(key, allowance);
+      if (!record) return stored.levels.markMissing(key, now());
+      const { crests, impacts, ...value } = record;
       await stored.crests.save({ key, value: { crests, impacts }, fetchedAt: now() });
       await stored.levels.save({ key, value, fetchedAt: now() });
     },
@@ -109,7 +117,8 @@ export function createForecasts({
         status ? levels.get(lid, caller) : NOTHING,
         status !== null && datums.isShared(gauge, status.observed),
       ]);
-      return toNoaaParts({ gauge, status, forecast, levels: foundLevels, sharesDatum }, now());
+      const isStarting = isFresh(startedAt, STARTING_FOR, now());
+      return toNoaaParts({ gauge, status, forecast, levels: foundLevels, sharesDatum, isStarting }, now());
     },
 
     /** `{floodStages, noaaStages, floodFlows, sharesDatum}` as stored. `noaaStages` are on NOAA's datum, shared or not. */
@@ -118,7 +127,7 @@ export function createForecasts({
     /** The same, with `crests` and `impacts` on NOAA's datum, and `fetchedAt`. Null if there is none yet. */
     async recordOf(gauge, caller) {
       const found = gauge.lid ? (await levels.get(gauge.lid, caller)).stored : null;
-      if (!found) return null;
+      if (!found?.value) return null;
       const { value, fetchedAt } = await stored.crests.read(gauge.lid);
       return { ...(await levelsAt(gauge, found)), ...value, fetchedAt };
     },

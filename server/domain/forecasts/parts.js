@@ -22,6 +22,18 @@ export function toFloodLevels(levels, { gauge, observed, sharesDatum }) {
   return { floodStages: isUsable ? floodStages : null, floodFlows };
 }
 
+/** Until a new forecast is fetched, the old one takes in the list's new peak, if that is above all of its own. */
+function withListedCrest(stored, status) {
+  const forecast = stored?.value;
+  if (!forecast || stored.tag === status.crest) return forecast;
+  const peak = JSON.parse(status.crest);
+  const param = peak.height === null ? 'flow' : 'height';
+  const isHigher = forecast.points.every((point) => point.t < status.fetchedAt || point[param] < peak[param]);
+  if (!isHigher) return forecast;
+  // What the old forecast says of the time after the peak no longer holds.
+  return { ...forecast, points: [...forecast.points.filter(({ t }) => t < peak.t), peak] };
+}
+
 function toForecast(forecast, { observed, sharesDatum }, now) {
   if (!forecast) return null;
   const usable = (points) =>
@@ -46,24 +58,34 @@ function toCategory(status, now) {
   };
 }
 
-/** `forecast` and `levels` are as a read-through gives them. */
-export function toNoaaParts({ gauge, status, forecast, levels, sharesDatum }, now) {
-  const station = { gauge, observed: status?.observed, sharesDatum };
-  const isListLate = gauge.lid !== null && !isFresh(status?.fetchedAt, LIST_LATE_AFTER, now);
+function toStates({ gauge, status, forecast, levels, isStarting }, now) {
+  if (gauge.lid === null) return {};
+  if (status === null) {
+    const state = isStarting ? 'pending' : 'failed';
+    return { forecast: state, floodStages: state, floodCategory: state };
+  }
+  const isListLate = !isFresh(status.fetchedAt, LIST_LATE_AFTER, now);
   const isForecastLate =
     forecast.state === 'stale' &&
     forecast.stored?.tag !== status.crest &&
     !isFresh(status.crestAt, FORECAST_LATE_AFTER, now);
   return {
+    forecast: isListLate || isForecastLate ? 'failed' : forecast.state,
+    floodStages: levels.state,
+    floodCategory: isListLate ? 'failed' : 'fresh',
+  };
+}
+
+/** `forecast` and `levels` are as a read-through gives them. */
+export function toNoaaParts(found, now) {
+  const { gauge, status, forecast, levels, sharesDatum } = found;
+  const station = { gauge, observed: status?.observed, sharesDatum };
+  return {
     parts: {
-      forecast: toForecast(forecast.stored?.value, station, now),
+      forecast: toForecast(withListedCrest(forecast.stored, status), station, now),
       ...toFloodLevels(levels.stored?.value, station),
       ...toCategory(status, now),
     },
-    states: {
-      forecast: isListLate || isForecastLate ? 'failed' : forecast.state,
-      floodStages: isListLate && !status ? 'failed' : levels.state,
-      floodCategory: isListLate ? 'failed' : 'fresh',
-    },
+    states: toStates(found, now),
   };
 }

@@ -15,15 +15,17 @@ const STATION_CLOCK_SKEW = HOUR;
 const NO_STATUS = { category: null, categoryAt: null, crest: null, crestAt: null };
 const NO_FLOOD = { floodCategory: null, floodSeenAt: null };
 
+const pointOf = ({ t, flow, height }) => ({ t, flow, height });
+
 /** A category stands until a newer reading is judged, so a flood that silences its station is not forgotten. */
 function nextStatus(last, entry, fetchedAt) {
   const observed = entry.observed?.t <= fetchedAt + STATION_CLOCK_SKEW ? entry.observed : null;
   const isJudged =
     observed !== null &&
     (observed.floodCategory !== null || (hasValue(observed) && observed.t > last.categoryAt));
-  const crest = entry.crest && [entry.crest.t, entry.crest.height, entry.crest.flow].join();
+  const crest = entry.crest && JSON.stringify(pointOf(entry.crest));
   return {
-    observed: observed && { t: observed.t, flow: observed.flow, height: observed.height },
+    observed: observed && pointOf(observed),
     category: isJudged ? observed.floodCategory : last.category,
     categoryAt: isJudged ? observed.t : last.categoryAt,
     crest,
@@ -40,8 +42,8 @@ export const showsFlood = ({ category, categoryAt }, now) =>
   FLOOD_STAGES.includes(category) && now - categoryAt <= SILENT_AFTER;
 
 /**
- * A status is `{observed, category, categoryAt, crest, crestCategory, crestAt, fetchedAt}`. `crest` is a text that
- * changes with the forecast's peak, or null without a forecast, and `crestAt` is when it last changed.
+ * A status is `{observed, category, categoryAt, crest, crestCategory, crestAt, fetchedAt}`. `crest` is the
+ * forecast's peak as JSON text, or null without a forecast, and `crestAt` is when it last changed.
  */
 export function createStatuses({ pool, responseCache, now }) {
   let held = { revision: 0, byLid: new Map() };

@@ -3,6 +3,7 @@ import { toWireGauge } from '../../../rules/gauges/schemas.js';
 import { distanceMeters } from '../../../rules/geo.js';
 import { isWorthWatching } from '../../../rules/outlook/upstream.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
+import { MISSING } from '../../db/lookups.js';
 import { createNldi, NLDI } from '../../feeds/nldi.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { isOnSameRiver } from '../networks/siteNames.js';
@@ -15,7 +16,6 @@ const LISTS_PER_FILL = Math.round((REQUESTS_PER_HOUR * BACKGROUND_SHARE * FILL_U
 const LIST_KEPT = 365 * DAY;
 // How long the service's word that it does not know a gauge is taken.
 const UNKNOWN_KEPT = 30 * DAY;
-const UNKNOWN = 'unknown';
 
 const MOST_SHOWN = 3;
 // Closer than this is a backup or a second sensor at the same station.
@@ -57,9 +57,9 @@ export function createUpstream({ settings, feedClient, budget, lookups, gauges, 
     read: store.read,
     async load(key, { allowance }) {
       const value = await nldi.sitesUpstream(key, allowance);
-      await store.save({ key, value, fetchedAt: now(), tag: value ? null : UNKNOWN });
+      await (value ? store.save({ key, value, fetchedAt: now() }) : store.markMissing(key, now()));
     },
-    keepMs: ({ tag }) => (tag === UNKNOWN ? UNKNOWN_KEPT : LIST_KEPT),
+    keepMs: ({ tag }) => (tag === MISSING ? UNKNOWN_KEPT : LIST_KEPT),
     allowance: allowanceOf(1),
     backgroundAllowance: allowanceOf(BACKGROUND_SHARE),
     filledAhead: settings.fill === 'country',

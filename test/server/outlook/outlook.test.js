@@ -29,6 +29,7 @@ test('an outlook', async (t) => {
       floodCategoryAt: START,
       lastFlood: null,
       lastAlerts: null,
+      estimate: null,
       pending: [],
       failed: [],
     });
@@ -173,6 +174,24 @@ test('a server that holds the country', async (t) => {
     assert.equal(forecastsAsked().length, 1);
     assert.equal((await stack.outlook()).forecast.points[0].flow, 9000);
   });
+
+  await t.test(
+    "shows the list's higher peak while the new forecast cannot be had, and then says so",
+    async () => {
+      const points = [
+        { t: START + DAY, flow: 9000, height: 13 },
+        { t: START + 2 * DAY, flow: 30_000, height: 18 },
+      ];
+      stack.feeds.setForecast(MAIN, { points });
+      stack.feeds.setFault('nwps', { kind: 'html', match: '/forecast' });
+      await stack.advance(QUARTER_HOUR);
+      assert.deepEqual(outlookSchema.parse(await stack.outlook()).forecast.points, points);
+      await stack.advance(2 * HOUR);
+      assert.deepEqual((await stack.outlook()).failed, ['forecast']);
+      stack.feeds.setFault('nwps', null);
+      stack.takeRequests();
+    },
+  );
 
   await t.test('gives the last of its quota to the forecast of a flood', async () => {
     const peak = (height) => ({

@@ -21,7 +21,7 @@ const pool = createPool(database.url, logger);
 const { now, advance } = createClock(() => Date.parse('2027-01-07T12:00Z'));
 after(() => pool.end().then(database.close));
 
-async function startServer(t, jobsOf) {
+async function startServer(t, jobsOf, aheadMs = 0) {
   const shutdown = new AbortController();
   const { signal } = shutdown;
   const lockSession = createSession(database.url, logger);
@@ -29,7 +29,7 @@ async function startServer(t, jobsOf) {
     store: createJobStore({ pool, lockSession }),
     afterRun: () => {},
     logger,
-    now,
+    now: () => now() + aheadMs,
     signal,
     startedAt: now(),
   };
@@ -97,6 +97,14 @@ test('a failing job is retried soon, then less often, and never before a feed al
     runsAfter.push(run.mock.callCount());
   }
   assert.deepEqual(runsAfter, [1, 1, 2, 2, 3, 3, 4, 4]);
+});
+
+test('two servers whose clocks disagree do not run a job without end', async (t) => {
+  const run = t.mock.fn();
+  const jobs = () => [{ name: 'contested', everyMs: HOUR, run }];
+  const servers = [await startServer(t, jobs, 5 * HOUR), await startServer(t, jobs)];
+  for (let turn = 0; turn < 10; turn++) await servers[turn % 2].idle();
+  assert.ok(run.mock.callCount() <= 3, `${run.mock.callCount()} runs`);
 });
 
 /** How many of 30 simultaneous requests, each from its own server, the budget lets through. */
