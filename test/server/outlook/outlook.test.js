@@ -189,6 +189,8 @@ test('a server that holds the country', async (t) => {
       await stack.advance(2 * HOUR);
       assert.deepEqual((await stack.outlook()).failed, ['forecast']);
       stack.feeds.setFault('nwps', null);
+      await stack.advance(QUARTER_HOUR);
+      assert.deepEqual((await stack.outlook()).failed, []);
       stack.takeRequests();
     },
   );
