@@ -76,12 +76,16 @@ export function floodFinding(input) {
   if (!account) return null;
   const words = CATEGORY_WORDS[account.category];
   const finding = account.isDanger ? { tone: 'danger', kind: 'flood' } : { tone: 'notice', kind: 'alert' };
-  if (!account.past) return { ...finding, stageNow: account.category, short: words, long: `${words} now.` };
+  const { gauge, recordFt = null } = input;
+  const isRecord = account.isDanger && recordFt !== null && gauge.latestHeightFt > recordFt;
+  const record = isRecord ? ', above the record' : '';
+  if (!account.past)
+    return { ...finding, stageNow: account.category, short: words, long: `${words} now${record}.` };
   const when = momentWords(account.at, input);
   return {
     ...finding,
     short: `Was ${account.isDanger ? 'flooding' : words.toLowerCase()}, ${when}`,
-    long: `${words} when last checked, ${when}.`,
+    long: `${words}${record && `${record},`} when last checked, ${when}.`,
   };
 }
 

@@ -1,7 +1,7 @@
 // An entry's snapshot, the fields of NO_SNAPSHOT, belongs to its moment, `{siteId, at}`.
 import { endOfSeries } from '../chart/readings.js';
 import { latestOf } from '../gauges/latest.js';
-import { isUnconfirmedDrop } from '../gauges/glitches.js';
+import { trustedReadings } from '../gauges/glitches.js';
 import { CHART_DAYS } from '../gauges/slots.js';
 import { dayAt, meanOn } from '../history/days.js';
 import { DAY, floorTo, HOUR, MINUTE, nearestInTime, QUARTER_HOUR, utcDate } from '../time.js';
@@ -54,17 +54,22 @@ function slotsAround(time, param, charts) {
   return slots;
 }
 
-function readingAt(time, param, charts, gauge) {
-  const slots = slotsAround(time, param, charts);
-  const readings = slots.filter(({ value }) => value !== null);
+function readingsAround(time, param, charts, gauge) {
+  const readings = slotsAround(time, param, charts).filter(({ value }) => value !== null);
   const latest = gauge && latestOf(gauge, param);
   if (latest && readings.every(({ t }) => latest.t - t > QUARTER_HOUR / 2))
     readings.push({ ...latest, settled: false });
-  // A sensor's glitch in a flood must not be logged as low water.
-  const isDoubted = param === 'flow' && readings.length > 0 && isUnconfirmedDrop(readings);
-  if (isDoubted) readings.pop();
+  return readings;
+}
 
-  const open = slots.filter(({ settled }) => !settled);
+function readingAt(time, param, charts, gauge) {
+  const around = (each) => readingsAround(time, each, charts, gauge);
+  const all = around(param);
+  // A sensor's glitch in a flood must not be logged as low water.
+  const readings = trustedReadings({ flow: around('flow'), height: around('height') })[param] ?? all;
+  const isDoubted = readings.at(-1)?.t !== all.at(-1)?.t;
+
+  const open = slotsAround(time, param, charts).filter(({ settled }) => !settled);
   const nearestPossible = nearestInTime(isDoubted ? open : [...readings, ...open], time, REACH);
   return {
     value: nearestInTime(readings, time, REACH)?.value ?? null,

@@ -50,7 +50,9 @@ function forecastStateOf(answer, forecast, { failed, now }) {
   if (!answer) return failed ? 'notChecked' : 'checking';
   if (answer.pending.includes('forecast'))
     return failed || now - answer.checkedAt > STALE_AFTER ? 'notChecked' : 'checking';
-  return answer.forecast || answer.failed.includes('forecast') ? 'notChecked' : 'none';
+  // Many gauges are forecast only at high water, so an old "none" says little.
+  const isOld = failed && now - answer.checkedAt > DAY;
+  return answer.forecast || answer.failed.includes('forecast') || isOld ? 'notChecked' : 'none';
 }
 
 /**

@@ -24,7 +24,8 @@ const styles = StyleSheet.create({
 /** The short words of a `judgeGauge` or `judgeDay`, in its tone. Nothing is drawn where it has none. */
 export function JudgmentLine({ judgment: { tone, kind, short }, style }) {
   if (!short) return null;
-  const color = tone === 'plain' ? (PLAIN_COLORS[kind] ?? 'ink') : tone;
+  // A river that is on its way into range is news to wait for, not to beware of.
+  const color = tone === 'plain' || kind === 'later' ? (PLAIN_COLORS[kind] ?? 'ink') : tone;
   return (
     <View style={[styles.line, style]}>
       {ICONS[kind] && <Icon name={ICONS[kind]} size={14} color={color} style={styles.icon} />}

@@ -43,6 +43,19 @@ test('a flood leads, with its crest, and the note holds the rest', () => {
   });
 });
 
+test('a height over the record is called that, in the past tense too', () => {
+  const given = {
+    gauge: riverAt(133_000, { latestHeightFt: 37.73, floodCategory: 'major' }),
+    recordFt: 37.37,
+  };
+  assert.equal(judge(given).long, 'Major flooding now, above the record.');
+  assert.equal(
+    judge({ ...given, now: NOW + DAY }).long,
+    'Major flooding, above the record, when last checked, Thu 2 PM.',
+  );
+  assert.equal(judge({ ...given, recordFt: 37.73 }).long, 'Major flooding now.');
+});
+
 test('it speaks in the zone and the units that it is given', () => {
   const { long, note } = judge({ ...SKAGIT, units: METRIC, zone: zoneNamed('Pacific/Guam') });
   assert.equal(long, 'Minor flooding now. Forecast to crest at 11.50 m early Saturday, a major flood.');
@@ -79,6 +92,10 @@ test('a bare gauge is judged by what it carries', () => {
     'A flood has silenced this gauge.',
   );
   assert.equal(judge({ ...bare(), outlook: {} }).note, 'No forecast for this gauge');
+  assert.equal(
+    judge({ ...bare(), outlook: { checkedAt: NOW - 2 * DAY }, failed: true }).long,
+    'Forecast not checked.',
+  );
 });
 
 test('the map’s word for a flood follows the same rules', () => {

@@ -130,3 +130,10 @@ test('a draft in the future or with too long a note says so', () => {
     blank: null,
   });
 });
+
+test('a visit at a lone dip or spike gets the flow and height beside it', () => {
+  for (const lone of [900, 9000]) {
+    const { cfs, heightFt, snapshotFinal } = at(15, [chartOf({ 0: 2600, 15: lone, 30: 2600 })]);
+    assert.deepEqual([cfs, heightFt, snapshotFinal], [2600, 26, true]);
+  }
+});
