@@ -17,11 +17,11 @@ export const PARAM_WORDS = { ...perParam((param) => PARAMETERS[param].name), hei
 export const chartedParams = (gauge, series) =>
   PARAMS.filter((param) => latestOf(gauge, param) || series?.[param].some((value) => value !== null));
 
-/** The chart to show until the user picks one: the height in a flood, else that of their range or the big number. */
+/** The chart to show until the user picks one: the height in a flood or with no flow, else that of their range or the big number. */
 export function firstParam({ gauge, outlook, range }) {
   const heights = [gauge.latestHeightFt, ...(outlook?.forecast?.points.map(({ height }) => height) ?? [])];
   const floods = Boolean(outlook) && heights.some((height) => isFlood(stageOf({ height }, outlook)));
-  return floods ? 'height' : (range?.param ?? headlineOf(gauge)?.param);
+  return floods || gauge.lead === 'height' ? 'height' : (range?.param ?? headlineOf(gauge)?.param);
 }
 
 /** Each day's percentiles with its `from` and `to`, cut to the chart's own. */

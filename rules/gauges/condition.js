@@ -18,7 +18,7 @@ const TREND_WORDS = { rising: 'Rising', falling: 'Falling', steady: 'Steady' };
 
 /** Why a value is missing or doubted: `short` for a row, `long` for Detail. */
 export const STATUS_WORDS = {
-  ice: { short: 'Ice at gauge', long: 'Ice at the gauge' },
+  ice: { short: 'Ice at the gauge', long: 'Ice at the gauge' },
   equipment: { short: 'Gauge fault', long: 'Equipment fault at the gauge' },
   seasonal: { short: 'Off season', long: 'Not measured this season' },
   flood: { short: 'Flooded out', long: 'Gauge silenced by a flood' },

@@ -45,12 +45,13 @@ function findingsOf(input) {
   const alert = alertFinding(input);
   const forecast = forecastFinding(input, flood?.stageNow);
   const missed = missedFloodFinding(input);
+  const fastRise = fastRiseFinding(input);
   const range = rangeFinding(input, forecast);
   const worstFirst = [
     ...(alert?.isEmergency ? [alert, flood] : [flood, alert]),
     silencedFinding(input),
     missed,
-    fastRiseFinding(input),
+    fastRise,
     doubtFinding(input),
     upstreamFinding(input),
     range,
@@ -60,16 +61,19 @@ function findingsOf(input) {
   ]
     .filter(Boolean)
     .sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone));
-  return { worstFirst, worst: worstFirst[0], forecast, missed, range };
+  return { worstFirst, worst: worstFirst[0], forecast, missed, fastRise, range };
 }
 
-function shortWords({ worstFirst, forecast, range }) {
+function shortWords({ worstFirst, forecast, fastRise, range }) {
   const head = worstFirst.find(({ short }) => short !== null);
   if (!head) return null;
   if (head === forecast || head.holdsForecast) return head.short;
-  const tail = forecast?.tail ?? (head.kind === 'unchecked' ? range?.tail : null);
+  const second = [forecast, fastRise, head.kind === 'unchecked' && range].find(
+    (each) => each?.tail && each !== head,
+  );
+  const tail = second?.tail;
   if (!tail) return head.short;
-  const getsWorse = isFlood(head.stageNow) && forecast.namesStage && !tail.startsWith('again');
+  const getsWorse = isFlood(head.stageNow) && second.namesStage && !tail.startsWith('again');
   return `${getsWorse ? 'Flooding' : head.short}; ${tail}`;
 }
 

@@ -10,7 +10,12 @@ export function fastRiseFinding(input) {
   if (!gauge.risingFast) return null;
   const finding = { tone: 'notice', kind: 'rising' };
   if (condition.risingFast)
-    return { ...finding, short: condition.trendWord, long: `${condition.trendWord} now.` };
+    return {
+      ...finding,
+      short: condition.trendWord,
+      tail: condition.trendWord.toLowerCase(),
+      long: `${condition.trendWord} now.`,
+    };
   const when = momentWords(readAtOf(gauge), input);
   return { ...finding, short: `Was rising fast, ${when}`, long: `Rising fast when last read, ${when}.` };
 }
@@ -59,7 +64,8 @@ function stateWords(gauge, condition) {
   if (condition.flowClass !== 'unknown')
     return word === 'Usually dry' ? 'Usually dry on this date' : `${word} for the date`;
   if (word === 'Not ranked') return 'No record to compare with';
-  return word === 'Height only' ? 'No flow reading' : word;
+  if (word !== 'Height only') return word;
+  return gauge.latestCfs === null ? 'No flow reading' : 'No recent flow reading';
 }
 
 /** "High for the date, and falling.", for when there is nothing else to say. */

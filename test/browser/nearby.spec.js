@@ -32,7 +32,7 @@ test('Nearby asks for location, notices it granted in Settings, and follows the 
   await expect(page.getByText('Finding your location')).toBeVisible();
   await app.setLocation(POTOMAC_POINT);
   await expect(button(page, /^Potomac River, .*8,120 cfs, Normal, Steady, 0 ft, \d+ min ago$/)).toBeVisible();
-  await expect(button(page, /Ice at gauge|Height only|Usually dry|stale/)).toHaveCount(0);
+  await expect(button(page, /Ice at the gauge|Height only|Usually dry|stale/)).toHaveCount(0);
 
   const smallCreeks = button(page, /, \d\d?(\.\d+)? cfs, (Normal|High|Very high)/);
   await expect(smallCreeks.first()).toBeAttached();

@@ -63,6 +63,10 @@ export function useChartChoice(siteId) {
 
   const isLonger = choice.span === LONG_CHART_DAYS;
   const usual = useSeries(siteId);
+  // The server waits for missing readings only when a person asks, and this copy may have come in the background.
+  const { refresh } = usual;
+  const isPartial = usual.data?.partial;
+  useEffect(() => void (isPartial && refresh({ cancelRefetch: false })), [isPartial, refresh]);
   // Clarity is put in words against the river's own month.
   const hasTurbidity = usual.data?.turbidity.some((value) => value !== null) ?? false;
   const longer = useResource(seriesResource(siteId, { days: LONG_CHART_DAYS }), {

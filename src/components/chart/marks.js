@@ -7,8 +7,10 @@ export const marksFor = (theme) => ({
   range: { fill: theme.accent, fillOpacity: 0.14 },
   rangeEdge: { fill: 'none', stroke: theme.accent, strokeOpacity: 0.55 },
   // Each flood zone runs to the top, so that the higher ones lie darker.
-  flood: { fill: theme.danger, fillOpacity: 0.08 },
-  floodKey: { fill: theme.danger, fillOpacity: 0.2 },
+  flood: theme.isDark
+    ? { fill: theme.dangerGround, fillOpacity: 0.55 }
+    : { fill: theme.danger, fillOpacity: 0.08 },
+  floodKey: theme.isDark ? { fill: theme.dangerGround } : { fill: theme.danger, fillOpacity: 0.2 },
   estimate: {
     fill: theme.muted,
     fillOpacity: 0.16,

@@ -100,7 +100,14 @@ export const Reading = memo(function Reading({ gauge, units, now }) {
       {first && (
         <View style={[styles.row, styles.numbers]}>
           <ExplainedNumber {...number} reading={first} variant="hero" />
-          {second && <ExplainedNumber {...number} reading={second} style={styles.second} />}
+          {second && (
+            <ExplainedNumber
+              {...number}
+              reading={second}
+              {...(gauge.lead === 'height' && { color: 'muted' })}
+              style={styles.second}
+            />
+          )}
         </View>
       )}
       <View style={styles.row}>

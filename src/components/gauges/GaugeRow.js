@@ -16,26 +16,48 @@ const NO_FACTS = [];
 // Large text leaves no room for a name beside its reading, which then goes beneath.
 const SIDE_BY_SIDE_FROM_WIDTH = 270;
 const ACTION_WIDTH = 52;
+// On a narrower phone the facts would leave nothing of the place.
+const INLINE_FROM_WIDTH = 350;
 const DOT_COLUMN = 20;
 
 const styles = StyleSheet.create({
   withAction: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
-  row: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
-  main: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   dot: { width: DOT_COLUMN, height: 24, justifyContent: 'center' },
-  columns: { flex: 1, flexDirection: 'row', columnGap: 8 },
-  stacked: { flexDirection: 'column' },
-  names: { flexGrow: 1, flexShrink: 1 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: 5, minHeight: 24 },
+  lines: { flex: 1 },
+  pair: { flexDirection: 'row', alignItems: 'flex-start', columnGap: 8 },
+  wide: { flex: 1 },
+  narrow: { maxWidth: '55%' },
+  together: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 24 },
   inline: { flexDirection: 'row' },
   shrinks: { flexShrink: 1 },
   fixed: { flexShrink: 0, maxWidth: '100%' },
-  reading: { alignItems: 'flex-end', maxWidth: '50%' },
-  word: { textAlign: 'right' },
-  number: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  foot: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: DOT_COLUMN },
-  judgment: { flex: 1 },
+  besideChild: { marginTop: 3 },
 });
+
+/** One line of a row: `end` goes to the right of the children, or beneath them if `stacked`. */
+function Pair({ stacked, end, children }) {
+  return (
+    <View style={!stacked && styles.pair}>
+      <View style={!stacked && styles.wide}>{children}</View>
+      {Boolean(end) && <View style={!stacked && styles.narrow}>{end}</View>}
+    </View>
+  );
+}
+
+function Figure({ headline, condition, units }) {
+  return (
+    <View style={styles.together}>
+      <TrendArrow condition={condition} size={16} />
+      <Measure
+        {...headline}
+        units={units}
+        color={condition.freshness === 'old' ? 'muted' : 'ink'}
+        style={styles.shrinks}
+      />
+    </View>
+  );
+}
 
 /** Where the gauge is, and `facts` such as its age: on one line if `inline`, where the place gives way. */
 function Whereabouts({ place, facts, isFresh, inline, placeLines }) {
@@ -101,51 +123,43 @@ export const GaugeRow = memo(function GaugeRow({
       onPress={() => onPress(gauge)}
       style={styles.row}
     >
-      <View style={styles.main}>
-        <View style={styles.dot}>
-          <ClassDot condition={condition} />
-        </View>
-        <View style={[styles.columns, stacked && styles.stacked]}>
-          <View style={styles.names}>
-            <View style={styles.title}>
-              <Text variant="strong" numberOfLines={2} style={styles.shrinks}>
-                {only === 'place' ? placeTitle(gauge.name) : (title ?? river)}
-              </Text>
-              {badge}
-            </View>
-            <Whereabouts
-              place={only ? '' : place}
-              facts={allFacts}
-              isFresh={condition.freshness === 'fresh'}
-              inline={children !== undefined && !stacked}
-              placeLines={stacked ? 3 : 1}
-            />
+      <View style={styles.dot}>
+        <ClassDot condition={condition} />
+      </View>
+      <View style={styles.lines}>
+        <Pair
+          stacked={stacked}
+          end={headline && <Figure headline={headline} condition={condition} units={units} />}
+        >
+          <View style={styles.together}>
+            <Text variant="strong" numberOfLines={2} style={styles.shrinks}>
+              {only === 'place' ? placeTitle(gauge.name) : (title ?? river)}
+            </Text>
+            {badge}
           </View>
-          <View style={!stacked && styles.reading}>
-            <View style={styles.number}>
-              <TrendArrow condition={condition} size={16} />
-              {headline && (
-                <Measure
-                  {...headline}
-                  units={units}
-                  color={condition.freshness === 'old' ? 'muted' : 'ink'}
-                />
-              )}
-            </View>
-            <Text variant="caption" color="muted" style={!stacked && styles.word}>
+        </Pair>
+        <Pair
+          stacked={stacked}
+          end={
+            <Text variant="caption" color="muted">
               {condition.word}
             </Text>
-          </View>
-        </View>
+          }
+        >
+          <Whereabouts
+            place={only ? '' : place}
+            facts={allFacts}
+            isFresh={condition.freshness === 'fresh'}
+            inline={children !== undefined && width / fontScale >= INLINE_FROM_WIDTH}
+            placeLines={stacked ? 3 : 1}
+          />
+        </Pair>
+        {Boolean(judgment.short || children) && (
+          <Pair stacked={stacked} end={children}>
+            <JudgmentLine judgment={judgment} style={children && styles.besideChild} />
+          </Pair>
+        )}
       </View>
-      {Boolean(judgment.short || children) && (
-        <View style={styles.foot}>
-          <View style={styles.judgment}>
-            <JudgmentLine judgment={judgment} />
-          </View>
-          {children}
-        </View>
-      )}
     </Touchable>
   );
   if (!action) return row;

@@ -77,6 +77,12 @@ test('a bare gauge is judged by what it carries', () => {
   says(bare(), 'plain', null, 'Normal for the date, and steady.');
   says(bare({ risingSlowly: true }), 'plain', null, 'Normal for the date, and rising slowly.');
   says(bare({ risingFast: true }), 'notice', 'Height rising fast', 'Height rising fast now.');
+  says(
+    bare({ floodCategory: 'minor', risingFast: true, trend: 'rising' }),
+    'danger',
+    'Minor flooding; rising fast',
+    'Minor flooding now.',
+  );
   says(bare({ floodAlert: 'watch' }), 'notice', 'Flood watch', 'Flood watch in force.');
   says(bare({ floodCategory: 'action' }), 'notice', 'Near flood stage', 'Near flood stage now.');
   says(

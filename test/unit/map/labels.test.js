@@ -35,7 +35,7 @@ test('a label gives flow, else height, else the reason, and never hides its age 
   assert.equal(wordsFor({ latestCfs: 0 }), '0 cfs');
   assert.equal(wordsFor({ latestCfs: -215000 }), '-215,000 cfs');
   assert.equal(wordsFor(NO_FLOW), '3.20 ft');
-  assert.equal(wordsFor({ ...NO_FLOW, status: 'ice' }), 'Ice at gauge');
+  assert.equal(wordsFor({ ...NO_FLOW, status: 'ice' }), 'Ice at the gauge');
   assert.equal(wordsFor({ ...NO_FLOW, latestHeightFt: null }), 'No reading');
   assert.equal(wordsFor({ latestCfs: 938, status: 'unconfirmed' }), '938 cfs · unconfirmed');
   assert.equal(wordsFor({ latestAt: NOW - 3 * HOUR }), '1,240 cfs · stale');

@@ -87,7 +87,7 @@ test('a gauge with height alone shows its height and keeps its trend', () => {
 });
 
 test('a gauge with no class says why', () => {
-  assert.equal(condition({ latestCfs: null, status: 'ice' }).word, 'Ice at gauge');
+  assert.equal(condition({ latestCfs: null, status: 'ice' }).word, 'Ice at the gauge');
   assert.equal(condition({ latestCfs: -40 }).word, 'Reverse flow');
   assert.equal(condition({ medianCfsToday: null }).word, 'Not ranked');
   const silent = { latestCfs: null, latestHeightFt: null };
