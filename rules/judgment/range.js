@@ -101,8 +101,9 @@ export function rangeFinding(input, forecast) {
 
   const change = nextChange(verdict, changes, input);
   const isLeaving = verdict === 'within' && change !== null;
+  const mayEnd = isLeaving || (verdict === 'within' && input.outlook?.forecastState === 'notChecked');
   const until = !change && through ? ` through ${dayWords(through, input)}` : '';
-  const state = (noun) => `${VERDICT_WORDS[verdict]} ${noun}${isLeaving ? ' now' : ''}`;
+  const state = (noun) => `${VERDICT_WORDS[verdict]} ${noun}${mayEnd ? ' now' : ''}`;
   const rise = forecast?.namesStage || !change?.namesRise ? forecast?.tail : null;
   const hasNone = input.outlook?.forecastState === 'none';
   const next =

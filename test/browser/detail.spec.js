@@ -1,3 +1,4 @@
+import { displayName } from '../../rules/gauges/names/index.js';
 import { DAY, QUARTER_HOUR } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import { POTOMAC_ID } from '../support/potomac.js';
@@ -132,10 +133,9 @@ test('a gauge with no ordinary reading says why', async ({ page, app, stack }) =
     [risingFast, /Rising fast/],
   ];
   await app.open({ path: '/favorites', stored: storedFavorites(cases.map(([site]) => site)) });
-  for (const [row, [site, words]] of cases.entries()) {
-    await button(page, /(ago|stale)$/)
-      .nth(row)
-      .click();
+  for (const [site, words] of cases) {
+    const { river, place } = displayName(site.name);
+    await button(page, new RegExp(`^${river}, ${place}`)).click();
     await expect(page).toHaveURL(new RegExp(site.siteId));
     await expect(page.getByTestId('reading')).toContainText(words);
     const charted = [iced, heightOnly].includes(site) ? /^Gage height chart/ : /^Flow chart/;

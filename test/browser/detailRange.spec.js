@@ -123,6 +123,9 @@ test('no screen says “in range” alone beside a forecast that ends it, offlin
   });
   const row = button(page, /^Potomac River.*In range now; above it /);
   await expect(row).toBeVisible();
+  await page.getByRole('tab', { name: 'Favorites' }).click();
+  await expect(button(page, 'Edit favorites')).toBeVisible();
+  await expect(row).toBeVisible();
   await untilSaved(app, ...COUNTRY, '/outlook', 'summaries');
 
   await app.goOffline();
