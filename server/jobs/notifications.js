@@ -16,5 +16,5 @@ export function notificationJobs({ notifications, networks }) {
   return [
     ...(notifications.isOffered ? sending : []),
     { name: 'purgePushes', everyMs: HOUR, purges: true, run: notifications.purge },
-  ].map((job) => ({ ...job, optional: true }));
+  ].map((job) => ({ ...job, optional: true, quiet: true }));
 }

@@ -17,8 +17,8 @@ function retryDelay(job, earlierFailures, error) {
 /**
  * Runs each job when it is due, once among all servers, and side by side with other jobs.
  * A job is `{name, everyMs, run}`, and optionally `atStart` (also due whenever a server starts),
- * `after` (a job that must have succeeded once), `follows` (jobs whose every run makes it due)
- * and `optional` (the map is usable without it).
+ * `after` (a job that must have succeeded once), `follows` (jobs whose every run makes it due),
+ * `optional` (the map is usable without it) and `quiet` (it changes no answer, and only its failures are logged).
  * `run()` may give `{againInMs}` to set its next time. A job that deletes by age sets `purges`, and is given
  * the earlier of our time and the outside services', so that a clock which runs ahead erases nothing.
  * A job stays due until its run is recorded, so one that dies with its server is taken up by another.
@@ -64,7 +64,7 @@ export async function startSchedule(jobs, { store, afterRun, outsideClock, logge
       const result = await (job.purges ? job.run(Math.min(began, outsideClock.now())) : job.run());
       const next = result?.againInMs === undefined ? wait(began, job.everyMs) : wait(now(), result.againInMs);
       await store.recordSuccess(job.name, { at: now(), ...next });
-      logger.info({ job: job.name, ms: now() - began }, 'Job done');
+      if (!job.quiet) logger.info({ job: job.name, ms: now() - began }, 'Job done');
     } catch (err) {
       if (signal.aborted) return;
       logger.error({ job: job.name, err }, 'Job failed');
