@@ -26,7 +26,7 @@ test('a fresh install opens at the user on labeled gauges, and afterwards where 
   await app.open({ fresh: true, location: POTOMAC_POINT });
   await button(page, 'Next').click();
   await button(page, 'Next').click();
-  await button(page, /location/i).click();
+  await button(page, 'Continue').click();
 
   await expect(labelOf(page)).toHaveText('8,120 cfs');
   await expectColor(page, CLOSE, POTOMAC_POINT, NORMAL);

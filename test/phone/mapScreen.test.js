@@ -51,6 +51,7 @@ test('a finger drags Week’s timeline, and stops at its end', async () => {
     334,
     30,
   );
+  await waitFor(() => expect(getByGestureTestId('timeline').config.enabled).toBe(true));
   const dragTo = (x) =>
     act(() => fireGestureHandler(getByGestureTestId('timeline'), [{ x: 11 }, { x: 20 }, { x: 30 }, { x }]));
 
