@@ -17,18 +17,19 @@ function directionOf(gauge, param, [previous, newest], now) {
   return isClimbingAgain ? null : trendWord?.toLowerCase();
 }
 
-/** "2,150 cfs and falling at 7:15 AM", or null with no current reading. */
-function readingWords({ gauge, readings }, param, { units, zone, now }) {
+/** "2,150 cfs and falling at 7:15 AM", or null with no current reading from `since` on. */
+function readingWords({ gauge, readings }, param, { units, zone, now }, since = 0) {
   const current = readings.level[param]?.current ?? [];
   const newest = current.at(-1);
-  if (!newest) return null;
+  if (!newest || newest.t < since) return null;
   const reading = formatReading({ param, value: newest.value, caveat: newest.caveat }, units);
   const direction = directionOf(gauge, param, current, now);
   const time = formatGaugeMoment(newest.t, now, gauge.timeZone, zone);
   return `${reading}${direction ? ` and ${direction}` : ''} at ${time}`;
 }
 
-const headlineWords = (river, reader) => readingWords(river, headlineOf(river.gauge)?.param, reader);
+const headlineWords = (river, reader, since) =>
+  readingWords(river, headlineOf(river.gauge)?.param, reader, since);
 
 /** A flood or a warning comes first, even for someone who did not ask about floods. */
 function crossingWords(river, param, what, reader) {
@@ -49,7 +50,8 @@ export const levelWords = (river, { param, value }, reader) =>
 
 export function categoryWords(river, reader) {
   const { gauge, flood } = river;
-  const reading = readingWords(river, 'height', reader) ?? headlineWords(river, reader);
+  // NOAA can be ahead of the gauge's own feed, whose last number is then still below the stage.
+  const reading = readingWords(river, 'height', reader, flood.at) ?? headlineWords(river, reader, flood.at);
   const asOf = formatGaugeMoment(flood.at, reader.now, gauge.timeZone, reader.zone);
   const what = `${river.name} has reached ${FLOOD_CATEGORIES[flood.category]} flood stage`;
   return { title: river.fullName, body: reading ? `${what}: ${reading}` : `${what}, as of ${asOf}` };

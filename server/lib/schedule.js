@@ -70,7 +70,7 @@ export async function startSchedule(jobs, { store, afterRun, outsideClock, logge
       logger.error({ job: job.name, err }, 'Job failed');
       await store.recordFailure(job.name, wait(now(), retryDelay(job, failures, err)));
     }
-    await afterRun();
+    if (!job.quiet) await afterRun();
   }
 
   /** Gives false if the job is already running, here or on another server. */

@@ -123,7 +123,8 @@ test('a flood is told at each of NOAA’s stages, and not again while the river 
   const phone = await stack.subscribed({ floods: true });
   for (const height of [9.5, 10.5, 9.95, 10.2, 12.5, 9.5, 10.1]) {
     stack.feeds.addReading(KLICKITAT, { t: stack.clock.now() + MINUTE, flow: 900, height });
-    await stack.advance(HOUR);
+    // USGS's reading comes in first, and NOAA's at its next quarter-hour.
+    for (const minutes of [5, 10]) await stack.advance(minutes * MINUTE);
     await stack.app.domain.forecasts.fillLevels();
   }
   assert.deepEqual(

@@ -55,7 +55,7 @@ test('a dead, foreign or refused token costs only itself, and no log holds a tok
   const { rows } = await stack.pool.query('SELECT token FROM subscriptions ORDER BY id');
   assert.deepEqual(
     rows,
-    [good, refused, slowed].map(({ token }) => ({ token })),
+    [good, refused, slowed, hurried].map(({ token }) => ({ token })),
   );
   assert.deepEqual([countsOf(phones), await stack.count('pushes')], [[1, 0, 1, 1, 0, 0, 0], 3]);
 

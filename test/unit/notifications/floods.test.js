@@ -102,3 +102,15 @@ test('a flood at the start is not told, nor when it comes back after a failed ch
   watcher.site.noaa = { ...watcher.site.noaa, category: 'moderate' };
   assert.deepEqual(watcher.judge(watcher.now() + 4 * HOUR).pushes, []);
 });
+
+test('a flood that NOAA sees first is not told with the gauge’s older, lower number', () => {
+  const watcher = rise(createWatcher(), 9.5).subscribe(FLOODS);
+  watcher.site.noaa = {
+    category: 'minor',
+    current: true,
+    observed: { t: at('09:45'), flow: null, height: 10.5 },
+  };
+  assert.deepEqual(watcher.judge(at('10:00')).bodies(), [
+    'Klickitat River has reached minor flood stage, as of 9:45 AM',
+  ]);
+});
