@@ -17,7 +17,7 @@ const STEP_REACH = 2 * HOUR;
 /** How far before the first step a week's readings begin: that step's reach, and then its trend's. */
 export const LEAD_IN = 6 * HOUR;
 
-export const TOP_LEVEL = 9;
+const TOP_LEVEL = 9;
 const FULL_SWING_FT = 3;
 
 /**
