@@ -83,14 +83,13 @@ export async function readIdsInUse(db) {
   return rows.map((row) => row.site_id);
 }
 
-/** Each site with its `medians` on `monthDays`, and its `series` as `{param: [key, seriesId, version, latestAt]}`. */
+/** Each site with its `medians` on `monthDays`, and its `series` as `{param: [key, seriesId]}`. */
 export async function readSitesInUse(db, siteIds, monthDays) {
   const { rows } = await db.query(
     `SELECT ${PLACE}, state_cd AS "stateCd", time_zone AS "timeZone", drainage_sq_mi AS "drainageSqMi", tidal,
        ${TWIN},
-       (SELECT coalesce(json_object_agg(
-          param, json_build_array(key, series_id, version, round(date_part('epoch', latest_at) * 1000))
-        ), '{}') FROM series WHERE site_id = wanted) AS series,
+       (SELECT coalesce(json_object_agg(param, json_build_array(key, series_id)), '{}')
+        FROM series WHERE site_id = wanted) AS series,
        (SELECT coalesce(json_object_agg(day, days -> day -> 'p50'), '{}')
         FROM normals, unnest($2::text[]) AS day WHERE site_id = wanted) AS medians
      FROM ${WANTED_SITES}, ${rowsOfSite('gauges')} AS site`,

@@ -8,7 +8,7 @@ export const withNetworkLock = (pool, source, work) =>
     return work(client);
   });
 
-/** A Map from each network's name to `{catalogFetchedAt, fetchedAt}`. The second is null until its first values. */
+/** A Map from each network's name to `{catalogFetchedAt, fetchedAt, sitesRevision}`. `fetchedAt` can be null. */
 export async function readFetchTimes(db) {
   const { rows } = await db.query('SELECT * FROM networks');
   return new Map(
@@ -17,6 +17,7 @@ export async function readFetchTimes(db) {
       {
         catalogFetchedAt: row.catalog_fetched_at.getTime(),
         fetchedAt: row.latest_fetched_at?.getTime() ?? null,
+        sitesRevision: Number(row.sites_revision),
       },
     ]),
   );
@@ -34,6 +35,11 @@ export async function markChanged(db, source, fetchedAt = null) {
      WHERE source = $1`,
     [source, fetchedAt && new Date(fetchedAt)],
   );
+}
+
+/** It shows at the next `markChanged`. */
+export async function markSitesChanged(db, source) {
+  await db.query('UPDATE networks SET sites_revision = sites_revision + 1 WHERE source = $1', [source]);
 }
 
 export async function recordCatalogFetch(db, source, fetchedAt) {

@@ -1,10 +1,10 @@
 import { CLOCK_SKEW } from '../lib/freshness.js';
 
-/** `{siteId, shortAnswers}` for a network's live flows whose normals are missing or due, the longest due first. */
+/** `{siteId, shortAnswers, isNew}` for live flows whose normals are missing or due, the longest due first. */
 export async function readSitesDueNormals(db, source, { now, longestWaitMs }) {
   // A time further ahead than any wait was set by a wrong clock.
   const { rows } = await db.query(
-    `SELECT site_id AS "siteId", coalesce(short_answers, 0) AS "shortAnswers"
+    `SELECT site_id AS "siteId", coalesce(short_answers, 0) AS "shortAnswers", due_at IS NULL AS "isNew"
      FROM series LEFT JOIN normals USING (site_id)
      WHERE source = $1 AND param = 'flow' AND coalesce(due_at <= $2 OR due_at > $3, true)
      ORDER BY due_at NULLS FIRST, site_id`,

@@ -35,9 +35,10 @@ const eachTime = (toSql) =>
     .map(([column, field]) => toSql(column, `"${field}"`))
     .join(', ');
 
-const inMs = (column, field) => `round(date_part('epoch', ${column}) * 1000) AS ${field}`;
+const inMs = (column) => `round(date_part('epoch', ${column}) * 1000)`;
 
-const SERIES = `${IDS}, series.source, listed, doubted, version, ${eachTime(inMs)}`;
+const SERIES = `${IDS}, series.source, listed, doubted, version,
+  ${eachTime((column, field) => `${inMs(column)} AS ${field}`)}`;
 
 /** As `isWhole` in domain/readings/spans.js, given the placeholders of a time and of the longest usual gap. */
 const wholeSince = (since, gapMs) =>
@@ -53,6 +54,16 @@ export async function readSeries(db, keys) {
   return (await Promise.all(keys.map((key) => readOneSeries(db, key)))).filter(Boolean);
 }
 
+/** `[version, latestAt]` for each of the keys in order, or null where there is no such series. */
+export async function readVersions(db, keys) {
+  const { rows } = await db.query(
+    `SELECT json_agg((SELECT json_build_array(version, ${inMs('latest_at')}) FROM series WHERE key = wanted) ORDER BY n)
+     FROM unnest($1::int[]) WITH ORDINALITY AS keys (wanted, n)`,
+    [keys],
+  );
+  return rows[0].json_agg;
+}
+
 export async function readSeriesOfSites(db, siteIds) {
   const sql = `SELECT ${SERIES} FROM ${WANTED_SITES}, ${rowsOfSite('series')} AS series`;
   return (await db.query(sql, [[...new Set(siteIds)]])).rows;
@@ -60,13 +71,12 @@ export async function readSeriesOfSites(db, siteIds) {
 
 /** The ids, `listed` and `latestAt` of each of a network's series. */
 export async function readListed(db, source) {
-  const sql = `SELECT ${IDS}, listed, ${inMs('latest_at', '"latestAt"')} FROM series WHERE source = $1`;
+  const sql = `SELECT ${IDS}, listed, ${inMs('latest_at')} AS "latestAt" FROM series WHERE source = $1`;
   return (await db.query(sql, [source])).rows;
 }
 
 /** Enters `[{siteId, param, seriesId, latestAt}]` with no readings. */
 export async function startSeries(db, source, list, checkedAt) {
-  if (list.length === 0) return;
   const started =
     'json_to_recordset($1) AS started ("siteId" text, param text, "seriesId" text, "latestAt" float8)';
   await db.query(

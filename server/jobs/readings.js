@@ -4,50 +4,47 @@ import { RECHECK_EVERY, SWEEP_LOOKS_EVERY } from '../domain/readings/upkeep.js';
 
 function networkJobs({ networks, readings, gauges }, network, settings) {
   const isFirst = network === networks.first;
-  const [catalog, latest] = [`${network.id}Catalog`, `${network.id}Latest`];
-  const later = (name, everyMs, run, more) => ({
-    name: network.id + name,
+  const isSwept = network.keptWhole && settings.fill === 'country';
+  const named = (kind) => network.id + kind;
+  const job = (kind, everyMs, run, more) => ({
+    name: named(kind),
     everyMs,
-    after: latest,
-    optional: true,
     run: () => run(network),
+    after: named('Latest'),
+    optional: true,
     ...more,
   });
-  const isSwept = network.keptWhole && settings.fill === 'country';
+
+  async function refreshLatest() {
+    await readings.refreshLatest(network);
+    await gauges.prepareNationalAnswers();
+  }
+  const fetchFirstMedians = () => readings.refreshNormals(network, { todayOnly: true });
 
   return [
-    {
-      name: catalog,
-      everyMs: DAY,
-      // Until the first network's gauges are in, there is no telling which of another's are twins.
-      after: isFirst ? undefined : `${networks.first.id}Latest`,
+    // Until the first network's gauges are in, there is no telling which of another's are twins.
+    job('Catalog', DAY, readings.refreshCatalog, {
+      after: isFirst ? null : `${networks.first.id}Latest`,
       optional: !isFirst,
-      run: () => readings.refreshCatalog(network),
-    },
-    {
-      name: latest,
-      everyMs: network.latestEveryMs,
+    }),
+    job('Latest', network.latestEveryMs, refreshLatest, {
+      after: named('Catalog'),
       atStart: isFirst,
-      after: catalog,
       optional: !isFirst,
-      async run() {
-        await readings.refreshLatest(network);
-        await gauges.prepareNationalAnswers();
-      },
-    },
-    // Each site's normals are due weekly. Looking more often takes in new sites and short answers.
+    }),
     // It follows the first trends, so that a sensor's dip is recognized before any gauge gets a class.
-    network.normals && later('Normals', 5 * MINUTE, readings.refreshNormals, { optional: !isFirst }),
-    later(
+    isFirst && job('Medians', DAY, fetchFirstMedians, { optional: false }),
+    // Each site's normals are due weekly. Looking more often takes in new sites and short answers.
+    network.normals &&
+      job('Normals', 5 * MINUTE, readings.refreshNormals, isFirst && { after: named('Medians') }),
+    job(
       'Fill',
       5 * MINUTE,
       readings.fill,
-      network.keptWhole && {
-        follows: [latest, `${network.id}Sweep`, `${network.id}Recheck`],
-      },
+      network.keptWhole && { follows: ['Latest', 'Sweep', 'Recheck'].map(named) },
     ),
-    isSwept && later('Sweep', SWEEP_LOOKS_EVERY, readings.sweep),
-    isSwept && later('Recheck', RECHECK_EVERY, readings.recheck),
+    isSwept && job('Sweep', SWEEP_LOOKS_EVERY, readings.sweep),
+    isSwept && job('Recheck', RECHECK_EVERY, readings.recheck),
   ].filter(Boolean);
 }
 

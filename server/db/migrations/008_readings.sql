@@ -1,7 +1,10 @@
 -- Up Migration
 
 ALTER TABLE gauge_sources RENAME TO networks;
-ALTER TABLE networks DROP COLUMN unbroken_since;
+ALTER TABLE networks
+  DROP COLUMN unbroken_since,
+  -- Grows with every change to its sites, their twins, their normals or which of their series are live.
+  ADD COLUMN sites_revision bigint NOT NULL DEFAULT 0;
 
 ALTER TABLE gauges RENAME COLUMN sensor_ids TO series_ids;
 ALTER TABLE gauges

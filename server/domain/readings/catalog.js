@@ -1,6 +1,6 @@
 import { DAY } from '../../../rules/time.js';
 import { countSitesListedAt, deleteSitesListedBefore, saveSites } from '../../db/gauges.js';
-import { readFetchTimes, recordCatalogFetch } from '../../db/networks.js';
+import { markSitesChanged, readFetchTimes, recordCatalogFetch } from '../../db/networks.js';
 import { inBatches } from '../../lib/batches.js';
 import { refuseShortAnswer } from '../../lib/errors.js';
 
@@ -20,5 +20,6 @@ export async function refreshCatalog({ intake, now }, network) {
     // Counted from the catalog before, so that one pass of a wrong clock deletes nothing.
     await deleteSitesListedBefore(db, network.name, Math.min(previousAt, fetchedAt) - KEEP_UNLISTED);
     await recordCatalogFetch(db, network.name, fetchedAt);
+    await markSitesChanged(db, network.name);
   });
 }

@@ -20,7 +20,7 @@ export function createReadings({ pool, networks, responseCache, settings, logger
   return {
     ...createUpkeep({ ...parts, networks }),
     refreshCatalog: (network) => refreshCatalog({ intake, now }, network),
-    refreshNormals: (network) => refreshNormals({ pool, logger, now }, network),
+    refreshNormals: (network, options) => refreshNormals({ pool, logger, now }, network, options),
 
     onView: (network) => onView.get(network),
 

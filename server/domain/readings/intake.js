@@ -76,7 +76,7 @@ export function createIntake({ pool, responseCache, logger }) {
       db,
       entries.map(({ series, touched }) => ({ key: series.key, ...wholeDays(touched) })),
     );
-    return entries.map((entry) => ({ ...entry, stored: stored.get(entry.series.key) }));
+    return entries.map(({ series, fetched }) => ({ series, fetched, stored: stored.get(series.key) }));
   }
 
   /**

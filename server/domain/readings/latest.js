@@ -6,6 +6,7 @@ import { isAbsent } from '../../../rules/gauges/qualifiers.js';
 import { MAIN_PARAMS, PARAMETERS, PARAMS } from '../../../rules/parameters.js';
 import { MINUTE } from '../../../rules/time.js';
 import { readShownSites, readSites, saveTwins } from '../../db/gauges.js';
+import { markSitesChanged } from '../../db/networks.js';
 import { deleteSeries, readListed, startSeries } from '../../db/series.js';
 import { forEachLimited, inBatches } from '../../lib/batches.js';
 import { refuseShortAnswer } from '../../lib/errors.js';
@@ -31,7 +32,10 @@ function refuseShortLatest(network, stored, latestById, now) {
   }
   // When a whole network seems silent it is our clock that is wrong, and believing it would erase every series.
   const isAnyRecent = [...latestById.values()].some((reading) => Math.abs(now - reading?.t) <= SILENT_AFTER);
-  refuseShortAnswer(network.name, 'recent readings', { got: Number(isAnyRecent), expected: 1 });
+  refuseShortAnswer(network.name, 'recent readings', {
+    got: Number(isAnyRecent),
+    expected: stored.length && 1,
+  });
 }
 
 /** `{siteId, param, seriesId, stored, latest}` for the live series of a site's parameter, or nothing. */
@@ -101,12 +105,12 @@ async function store(
   const kept = sites.flatMap((site) => seriesToKeep(site, twins.get(site.siteId), networks));
 
   const keptKeys = new Set(kept.map((series) => series.stored?.key));
+  const endedKeys = stored.map(({ key }) => key).filter((key) => !keptKeys.has(key));
+  const changedTwins = twinChanges(sites, twins, shown);
   await intake.write(network, async (db) => {
-    await deleteSeries(
-      db,
-      stored.map(({ key }) => key).filter((key) => !keptKeys.has(key)),
-    );
-    await saveTwins(db, twinChanges(sites, twins, shown));
+    await deleteSeries(db, endedKeys);
+    await saveTwins(db, changedTwins);
+    if (endedKeys.length + changedTwins.length > 0) await markSitesChanged(db, network.name);
   });
 
   function hasNews({ stored: series, latest }) {
@@ -120,7 +124,13 @@ async function store(
     latestAt: t > lastPossibleAt(fetchedAt) ? fetchedAt - TAIL : t,
   });
   await forEachLimited(inBatches(kept.filter(hasNews), PER_BATCH), 2, async (batch) => {
-    await startSeries(pool, network.name, batch.filter((series) => !series.stored).map(toStart), fetchedAt);
+    const started = batch.filter((series) => !series.stored).map(toStart);
+    if (started.length > 0) {
+      await intake.write(network, async (db) => {
+        await startSeries(db, network.name, started, fetchedAt);
+        await markSitesChanged(db, network.name);
+      });
+    }
     const readingsById = new Map(batch.map(({ seriesId, latest }) => [seriesId, latest ? [latest] : []]));
     await intake.takeIn(network, batch, { readingsById, fetchedAt, unbroken });
   });

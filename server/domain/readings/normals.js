@@ -1,13 +1,16 @@
-import { DAY, MINUTE } from '../../../rules/time.js';
-import { markChanged } from '../../db/networks.js';
+import { DAY, MINUTE, SECOND } from '../../../rules/time.js';
+import { markChanged, markSitesChanged } from '../../db/networks.js';
 import { putOffNormals, readNormals, readSitesDueNormals, saveNormals } from '../../db/normals.js';
 import { inBatches, forEachLimited } from '../../lib/batches.js';
+import { isFresh } from '../../lib/freshness.js';
 import { localDaysIn } from '../gauges/localDays.js';
 
 // A chart's 30 days back, and a forecast's week beyond the next refresh. One more each way is for the zones.
 const REACH = { back: 31 * DAY, ahead: 15 * DAY };
 const REFRESH_AFTER = 7 * DAY;
 const RETRY_STEP = 5 * MINUTE;
+// Showing new medians has every server read all its sites again.
+const SHOW_EVERY = 30 * SECOND;
 
 /** A good answer reaches both ends of the span, for half as many sites as had normals before. */
 function isShort(fetched, stored, monthDays) {
@@ -23,15 +26,32 @@ function nextTry({ shortAnswers }, wasShort, now) {
   return { shortAnswers: shortAnswers + 1, dueAt: now + wait };
 }
 
-/** Fetches the flow percentiles that are missing or a week old. Each batch is stored and shown as it comes. */
-export async function refreshNormals({ pool, logger, now }, network) {
+/**
+ * Fetches the flow percentiles that are missing or a week old. Each batch is stored as it comes.
+ * `todayOnly` colors a new server's map far sooner: it takes only sites that have none, and leaves them due.
+ */
+export async function refreshNormals({ pool, logger, now }, network, { todayOnly = false } = {}) {
   const startedAt = now();
-  const span = { from: startedAt - REACH.back, to: startedAt + REACH.ahead };
+  const { back, ahead } = todayOnly ? { back: DAY, ahead: DAY } : REACH;
+  const span = { from: startedAt - back, to: startedAt + ahead };
   const monthDays = localDaysIn('UTC', { ...span, from: span.from - DAY }).map((day) => day.monthDay);
   const withinSpan = (days) => Object.fromEntries(monthDays.map((monthDay) => [monthDay, days[monthDay]]));
 
-  const due = await readSitesDueNormals(pool, network.name, { now: startedAt, longestWaitMs: REFRESH_AFTER });
-  await forEachLimited(inBatches(due, network.normals.sitesPerRequest), 2, async (sites) => {
+  const allDue = await readSitesDueNormals(pool, network.name, {
+    now: startedAt,
+    longestWaitMs: REFRESH_AFTER,
+  });
+  const due = allDue.filter(({ isNew }) => isNew || !todayOnly);
+  let [shownAt, hasUnshown] = [startedAt, false];
+
+  async function show() {
+    if (!hasUnshown) return;
+    [shownAt, hasUnshown] = [now(), false];
+    await markSitesChanged(pool, network.name);
+    await markChanged(pool, network.name);
+  }
+
+  async function refresh(sites) {
     const siteIds = sites.map((site) => site.siteId);
     const fetched = await network.normals.fetch(siteIds, span).catch(async (error) => {
       // A batch that always fails would otherwise come first at every try, and keep the rest gray.
@@ -45,9 +65,12 @@ export async function refreshNormals({ pool, logger, now }, network) {
     const merged = sites.map((site) => ({
       siteId: site.siteId,
       days: withinSpan({ ...stored.get(site.siteId), ...fetched.get(site.siteId) }),
-      ...nextTry(site, wasShort, startedAt),
+      ...(todayOnly ? { shortAnswers: 0, dueAt: startedAt } : nextTry(site, wasShort, startedAt)),
     }));
     await saveNormals(pool, merged);
-    if (fetched.size > 0) await markChanged(pool, network.name);
-  });
+    hasUnshown ||= fetched.size > 0;
+    if (!isFresh(shownAt, SHOW_EVERY, now())) await show();
+  }
+
+  await forEachLimited(inBatches(due, network.normals.sitesPerRequest), 2, refresh).finally(show);
 }
