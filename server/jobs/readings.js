@@ -19,12 +19,11 @@ function networkJobs({ networks, readings, gauges }, network, settings) {
     await readings.refreshLatest(network);
     await gauges.prepareNationalAnswers();
   }
-  const fetchFirstMedians = () => readings.refreshNormals(network, { todayOnly: true });
 
   return [
-    // Until the first network's gauges are in, there is no telling which of another's are twins.
+    // The first network's map comes first. Without it there is no telling which of another's sites are twins.
     job('Catalog', DAY, readings.refreshCatalog, {
-      after: isFirst ? null : `${networks.first.id}Latest`,
+      after: isFirst ? null : `${networks.first.id}Medians`,
       optional: !isFirst,
     }),
     job('Latest', network.latestEveryMs, refreshLatest, {
@@ -33,7 +32,7 @@ function networkJobs({ networks, readings, gauges }, network, settings) {
       optional: !isFirst,
     }),
     // It follows the first trends, so that a sensor's dip is recognized before any gauge gets a class.
-    isFirst && job('Medians', DAY, fetchFirstMedians, { optional: false }),
+    isFirst && job('Medians', DAY, readings.fetchFirstMedians, { optional: false }),
     // Each site's normals are due weekly. Looking more often takes in new sites and short answers.
     network.normals &&
       job('Normals', 5 * MINUTE, readings.refreshNormals, isFirst && { after: named('Medians') }),

@@ -20,7 +20,14 @@ export function createReadings({ pool, networks, responseCache, settings, logger
   return {
     ...createUpkeep({ ...parts, networks }),
     refreshCatalog: (network) => refreshCatalog({ intake, now }, network),
-    refreshNormals: (network, options) => refreshNormals({ pool, logger, now }, network, options),
+    refreshNormals: (network) => refreshNormals({ pool, logger, now }, network),
+
+    /** Tried once, since the weekly refresh brings the same. */
+    fetchFirstMedians: (network) =>
+      refreshNormals({ pool, logger, now }, network, { todayOnly: true }).catch((err) => {
+        if (signal.aborted) throw err;
+        logger.warn({ err }, 'Some gauges have no color yet');
+      }),
 
     onView: (network) => onView.get(network),
 
