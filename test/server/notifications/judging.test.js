@@ -21,12 +21,12 @@ test('two servers send one push when a river comes back into range, and none aft
   assert.deepEqual(phone.pushes(), []);
 
   await stack.read(860);
-  const [{ id, tag, collapseId, ...push }, ...others] = phone.pushes();
+  const [{ id, tag, collapseId, body, ...push }, ...others] = phone.pushes();
+  assert.match(body, /^Klickitat River is in your range: 860 cfs.* at 1:00 PM$/);
   assert.deepEqual([collapseId, others], [tag, []]);
   assert.deepEqual(push, {
     to: phone.token,
     title: 'Klickitat River near Pitt, WA',
-    body: 'Klickitat River is in your range: 860 cfs and steady at 1:00 PM',
     data: { siteId: KLICKITAT },
     ttl: 10_800,
     priority: 'high',

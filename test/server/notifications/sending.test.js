@@ -10,6 +10,7 @@ async function phonesAbove1000(stack, count) {
 }
 
 const sends = (stack) => stack.feeds.push.requests.filter(({ name }) => name === 'send');
+const lastFailure = (stack) => stack.warnings().findLast(({ job }) => job === 'sendPushes').err.message;
 const countsOf = (phones) => phones.map((phone) => phone.pushes().length);
 
 test('pushes go 100 to a request, and only those that failed are sent again', async (t) => {
@@ -84,12 +85,12 @@ test('the operator is told of a wrong access token and of bad credentials, and n
   const [phone, android] = await phonesAbove1000(stack, 2);
   stack.feeds.push.setFault(android.token, { ticket: 'InvalidCredentials' });
   await stack.read(1100);
-  assert.match(stack.warnings().at(-1).err.message, /push service refused our key/);
+  assert.match(lastFailure(stack), /push service refused our key/);
   assert.match(JSON.stringify((await stack.get('/health')).problems), /sendPushes/);
 
   await stack.stop();
   await stack.advance(MINUTE);
   await stack.addServer({ env: { EXPO_ACCESS_TOKEN: stack.feeds.env.EXPO_ACCESS_TOKEN } });
   assert.deepEqual([countsOf([phone, android]), await stack.count('subscriptions')], [[1, 0], 2]);
-  assert.match(stack.warnings().at(-1).err.message, /InvalidCredentials/);
+  assert.match(lastFailure(stack), /InvalidCredentials/);
 });
