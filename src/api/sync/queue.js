@@ -53,13 +53,6 @@ export function createSync(core, initialPlans) {
     stop: () => queue.pause(),
     onIdle: () => queue.onIdle(),
 
-    /** Saves a resource that the user has asked for, in its turn. */
-    save: (resource, { priority, signal }) =>
-      queue.add(() => loadResource(core, resource, { isWanted: () => !signal?.aborted }), {
-        priority,
-        signal,
-      }),
-
     /** Gives a function that removes the plan again. */
     addPlan(plan) {
       plans.add(plan);

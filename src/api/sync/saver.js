@@ -1,10 +1,10 @@
 import pMap from 'p-map';
 import { createStore } from 'zustand/vanilla';
 import { MINUTE, SECOND } from '../../../rules/time.js';
-import { cacheNameOf } from '../resource.js';
-import { PRIORITY } from './queue.js';
+import { cacheNameOf, loadResource } from '../resource.js';
 
-const AT_ONCE = { concurrency: 2 };
+// The user is waiting, so this takes all the connections that a phone opens to one host.
+const AT_ONCE = { concurrency: 4 };
 const SECOND_TRY_AFTER = 2 * SECOND;
 
 /** Whether the server said that it could give only part of an answer. */
@@ -18,17 +18,18 @@ const lifeOf = ({ key, freshMs }) => (key[0] === 'rivers' ? freshMs : MINUTE);
  * `{progress: {done, total}}`, and afterwards of `{cutOff, partial, unsaved}`. The last two are resources, and
  * `cutOff` is 'stopped', 'offline', 'noRoom' or null.
  */
-export function createSaver({ sync, cache, connection }) {
+export function createSaver(core) {
+  const { cache, connection } = core;
   const store = createStore(() => ({}));
   const stoppers = new Map();
 
-  async function saveOne(resource, signal) {
+  async function saveOne(resource, isWanted) {
     const name = cacheNameOf(resource);
     if (!cache.has(name) && cache.roomForPinned() === 0) return 'noRoom';
     try {
       // A copy that is fresh in memory can have been evicted from storage.
       const wanted = cache.has(name) ? resource : { ...resource, freshMs: 0 };
-      const { value } = await sync.save(wanted, { priority: PRIORITY.favorites, signal });
+      const { value } = await loadResource(core, wanted, { isWanted });
       if (!(await cache.get(name))) return 'noRoom';
       return isPartial(value) ? 'partial' : 'whole';
     } catch {
@@ -38,27 +39,21 @@ export function createSaver({ sync, cache, connection }) {
   }
 
   async function save(id, resources) {
-    const stopper = new AbortController();
+    const stopped = new Promise((resolve) => stoppers.set(id, resolve));
     const outcomes = new Map();
     const those = (...wanted) => resources.filter((resource) => wanted.includes(outcomes.get(resource)));
     const showProgress = () =>
       store.setState({ [id]: { progress: { done: outcomes.size, total: resources.length } } });
     let cutOff = null;
 
-    function stop(why) {
-      cutOff ??= why;
-      stopper.abort();
-    }
-
     async function attempt(resource, freshMs) {
       if (cutOff) return;
-      const outcome = await saveOne({ ...resource, freshMs }, stopper.signal);
-      if (outcome === 'offline' || outcome === 'noRoom') stop(outcome);
+      const outcome = await Promise.race([stopped, saveOne({ ...resource, freshMs }, () => !cutOff)]);
+      if (['stopped', 'offline', 'noRoom'].includes(outcome)) cutOff ??= outcome;
       else if (outcome === 'whole' || !outcomes.has(resource)) outcomes.set(resource, outcome);
       showProgress();
     }
 
-    stoppers.set(id, stop);
     showProgress();
     await pMap(resources, (resource) => attempt(resource, lifeOf(resource)), AT_ONCE);
     if (those('partial').length > 0 && !cutOff) {

@@ -9,7 +9,6 @@ import { HOUR } from '../../../rules/time.js';
 import { createBackoff } from '../../../src/api/failures.js';
 import { BackendError } from '../../../src/api/services/backend.js';
 import { createCache, RANK } from '../../../src/api/storage/cache.js';
-import { createSync } from '../../../src/api/sync/queue.js';
 import { createSaver } from '../../../src/api/sync/saver.js';
 import { createAndroidStorage } from '../../support/androidStorage.js';
 import { createClock } from '../../support/clock.js';
@@ -29,13 +28,9 @@ function startSaver(answer, budget) {
   };
   const cache = createCache(createAndroidStorage(), { budget });
   const core = { cache, clock, connection, backoff: createBackoff(clock), queryClient: new QueryClient() };
-  const sync = createSync(core, [
-    () => RESOURCES.map((resource) => ({ resource, rank: RANK.pinned, refresh: false })),
-  ]);
-  sync.pass();
-  sync.start();
+  cache.protect(RESOURCES.map(({ path }) => [path, RANK.pinned]));
   async function save() {
-    const { cutOff, partial, unsaved } = await createSaver({ ...core, sync }).save('trip', RESOURCES);
+    const { cutOff, partial, unsaved } = await createSaver(core).save('trip', RESOURCES);
     return [cutOff, ...[partial, unsaved].map((resources) => resources.map(({ path }) => path).join(''))];
   }
   return { cache, save };
