@@ -4,7 +4,7 @@ import { distanceMeters } from '../geo.js';
 import { METERS_PER_MILE } from '../units.js';
 import { findGauge } from './gaugeList.js';
 import { riverName } from './names/index.js';
-import { riverKey } from './names/riverKey.js';
+import { namesakeTest } from './names/riverKey.js';
 
 // Longer numbers are made of latitude and longitude.
 const DOWNSTREAM_NUMBER = /^\d{8,10}$/;
@@ -125,13 +125,9 @@ export function splitIntoRivers(gauges, positions) {
 export function riverOf(gauges, siteId) {
   const gauge = findGauge(gauges, siteId);
   if (!gauge) return [];
-  const key = riverKey(gauge.name);
-  // Short forms keep a word's first letter, which spares working out most keys.
-  const initial = gauge.name[0].toUpperCase();
+  const isNamesake = namesakeTest(gauge.name);
   const namesakes = [];
-  gauges.forEach(({ name }, at) => {
-    if (name[0]?.toUpperCase() === initial && riverKey(name) === key) namesakes.push(at);
-  });
+  gauges.forEach((other, at) => (other === gauge || isNamesake(other.name)) && namesakes.push(at));
   return splitIntoRivers(gauges, namesakes).find((river) => river.includes(gauge));
 }
 

@@ -6,7 +6,7 @@ import { STATE_BY_CODE } from '../states.js';
 import { append, createDictionary } from './dictionary.js';
 
 // Few enough for a phone to index between two frames.
-const SLICE = 400;
+const SLICE = 300;
 
 // Names disagree about the space after these: McHenry and MC HENRY, DuPage and DU PAGE.
 const PREFIXES = wordSet('MC D O DE DU LA LE');

@@ -75,6 +75,11 @@ for (const entry of CERTAIN.split(';')) {
 /** All that a word in capitals can be short for, whatever the context. */
 export const possibleMeanings = (key) => Object.keys(ABBREVIATIONS.get(key) ?? {});
 
+const SPELLED_OUT = wordSet([...ABBREVIATIONS.values()].flatMap(Object.keys).join(' '));
+
+/** Whether a word in capitals is a short form, or has one. */
+export const hasTwoSpellings = (key) => ABBREVIATIONS.has(key) || SPELLED_OUT.has(key);
+
 const meaningOf = (key, context) =>
   possibleMeanings(key).find((meaning) => ABBREVIATIONS.get(key)[meaning](context));
 

@@ -1,6 +1,6 @@
 // One key for every way of writing a river's name: "BIG HORN R" and "Bighorn River" are both BIGHORNRIVER.
 // It ignores context, and so costs a small fraction of working out the display name.
-import { possibleMeanings } from './abbreviations.js';
+import { hasTwoSpellings, possibleMeanings } from './abbreviations.js';
 import { LOCATORS, LOCK_AND_DAM, WATERS, wordSet } from './words.js';
 
 const ENDS_RIVER = new Set([...LOCATORS, ...wordSet(', @ IN ON')]);
@@ -41,4 +41,16 @@ export function riverLength(words) {
 export function riverKey(name) {
   const words = plainTokens(name).map(keyWord);
   return words.slice(0, riverLength(words)).join('');
+}
+
+/** A test for names with the same key as `name`, which is quick to turn down all the others. */
+export function namesakeTest(name) {
+  const tokens = plainTokens(name);
+  const key = riverKey(name);
+  const word = tokens.slice(0, riverLength(tokens.map(keyWord))).find((token) => !hasTwoSpellings(token));
+  // A namesake has the start of that word too, unless an accent hides it.
+  const hint = new RegExp(`${[...keyWord(word ?? '').slice(0, 3)].join('\\W*')}|[^ -~]`, 'i');
+  // Short forms keep a word's first letter.
+  const initials = name.charAt(0).toUpperCase() + name.charAt(0).toLowerCase();
+  return (other) => initials.includes(other[0]) && hint.test(other) && riverKey(other) === key;
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { riverKey } from '../../../rules/gauges/names/riverKey.js';
+import { namesakeTest, riverKey } from '../../../rules/gauges/names/riverKey.js';
 import { describeRiver, riverOf, splitIntoRivers } from '../../../rules/gauges/rivers.js';
 import { realGauges } from '../../support/realGauges.js';
 import { needsShared } from '../../support/shared.js';
@@ -70,4 +70,13 @@ test('real rivers are whole, and namesakes are kept apart', needsShared, async (
     ['15356000', '15453500', '15564860', '15565447'],
     'the Yukon',
   );
+});
+
+test('the quick test for namesakes misses none among the real names', needsShared, async () => {
+  const firstByKey = new Map();
+  for (const { name } of await realGauges()) {
+    const first = firstByKey.get(riverKey(name)) ?? name;
+    firstByKey.set(riverKey(name), first);
+    assert.ok(namesakeTest(first)(name) && namesakeTest(name)(first), `${first}; ${name}`);
+  }
 });
