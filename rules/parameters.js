@@ -46,7 +46,6 @@ export const PARAMETERS = {
 
 export const PARAMS = Object.keys(PARAMETERS);
 export const MAIN_PARAMS = PARAMS.filter((param) => PARAMETERS[param].main);
-export const SIDE_PARAMS = PARAMS.filter((param) => !PARAMETERS[param].main);
 
 /** `{flow, height, ...}`, each from `valueOf(param)`. */
 export const perParam = (valueOf, params = PARAMS) =>

@@ -7,7 +7,7 @@ export const MAX_CHART_DAYS = 30;
 const REACH = QUARTER_HOUR / 2;
 
 /** The slots from `start` through `last`. */
-export const frameBetween = (start, last) => ({
+const frameBetween = (start, last) => ({
   start,
   count: Math.floor((last - start) / QUARTER_HOUR) + 1,
 });
@@ -39,10 +39,4 @@ export function toSlots(readings, { start, count }) {
     }
   }
   return values;
-}
-
-/** Slots that begin at `valuesStart`, seen through another frame. */
-export function reframe(values, valuesStart, { start, count }) {
-  const shift = (start - valuesStart) / QUARTER_HOUR;
-  return new Array(count).fill(null).map((_, slot) => values[slot + shift] ?? null);
 }

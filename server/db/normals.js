@@ -1,4 +1,5 @@
 import { CLOCK_SKEW } from '../lib/freshness.js';
+import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
 
 /** `{siteId, shortAnswers, isNew}` for live flows whose normals are missing or due, the longest due first. */
 export async function readSitesDueNormals(db, source, { now, longestWaitMs }) {
@@ -44,7 +45,7 @@ export async function readNormals(db, siteIds) {
 export async function readMedians(db, siteIds, monthDays) {
   const { rows } = await db.query(
     `SELECT site_id, (SELECT json_object_agg(day, days -> day -> 'p50') FROM unnest($2::text[]) AS day) AS medians
-     FROM normals WHERE site_id = ANY($1)`,
+     FROM ${WANTED_SITES}, ${rowsOfSite('normals')} AS found`,
     [siteIds, monthDays],
   );
   return new Map(rows.map((row) => [row.site_id, row.medians]));

@@ -9,7 +9,7 @@ import { isWhole } from './readings/spans.js';
 
 const WEEK_MS = PLAYBACK_STEPS * HOUR + LEAD_IN;
 // Few enough that working out their weeks does not hold up other requests.
-const GAUGES_PER_BATCH = 20;
+const GAUGES_PER_BATCH = 40;
 // With no latest values for this long, the last step may lack its readings.
 const OUTAGE_AFTER = HOUR;
 
@@ -43,9 +43,11 @@ export function createPlayback({ pool, responseCache, networks, readings, gauges
     const weeks = new Map();
     await forEachLimited(inBatches(inState, GAUGES_PER_BATCH), 2, async (batch) => {
       const siteIds = batch.map((gauge) => gauge.siteId);
-      const stored = await gauges.readingsOf(siteIds, { from: start - LEAD_IN });
       const flowSiteIds = batch.flatMap((gauge) => gauge.series.flow?.siteId ?? []);
-      const allMedians = await readMedians(pool, flowSiteIds, days);
+      const [stored, allMedians] = await Promise.all([
+        gauges.readingsOf(siteIds, { from: start - LEAD_IN }),
+        readMedians(pool, flowSiteIds, days),
+      ]);
       for (const gauge of batch) {
         const byDay = allMedians.get(gauge.series.flow?.siteId) ?? {};
         const medians = stepDaysAt(gauge).map((day) => onDay(byDay, day));

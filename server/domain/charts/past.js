@@ -42,7 +42,10 @@ export function createPastCharts({ pool, networks, logger, now, signal }) {
       load,
       keepMs: ({ slots }) => (countValues(slots) > 0 ? DAY : QUARTER_HOUR),
       waitMs: LONGEST_WAIT,
-      ...{ allowance, logger, now, signal },
+      allowance,
+      logger,
+      now,
+      signal,
     });
   const throughs = new Map(networks.all.map((network) => [network.name, throughFor(network)]));
   const read = ({ siteId, source }, frame, caller) => throughs.get(source).require({ siteId, frame }, caller);

@@ -27,7 +27,13 @@ function toSite(dam) {
   const { lat, lon, usgsNumber, lid } = dam;
   const stateCd = stateAt(dam)?.code ?? null;
   return {
-    ...{ siteId: siteIdOf(dam), lat, lon, stateCd, timeZone: null, usgsNumber, lid },
+    siteId: siteIdOf(dam),
+    lat,
+    lon,
+    stateCd,
+    timeZone: null,
+    usgsNumber,
+    lid,
     name: [`${dam.name.replace(/,? [A-Z]{2}$/, '')} Release`, stateCd].filter(Boolean).join(', '),
     belowDam: true,
     seriesIds: perParam((param) => dam.series[param].map((series) => seriesIdOf(dam, series)), MAIN_PARAMS),

@@ -85,14 +85,15 @@ function seriesToKeep(site, twin, networks) {
 }
 
 /**
- * Stores an answer of `network.latest(catalog)`, and gives how many series that began.
- * With an empty `latestById` it only matches the network's twins anew.
+ * Stores a network's latest values, and gives how many series that began. `isPartial` excuses what they lack.
+ * With none at all, it only matches the network's twins anew.
  */
-async function store(
-  { pool, intake, networks },
-  network,
-  { catalog, stored, latestById, fetchedAt, unbroken },
-) {
+async function store({ pool, intake, networks }, network, { latestById, isPartial, fetchedAt, unbroken }) {
+  const [catalog, stored] = await Promise.all([
+    readSites(pool, network.name),
+    readListed(pool, network.name),
+  ]);
+  if (!isPartial) refuseShortLatest(network, stored, latestById, fetchedAt);
   const sites = await withLiveSeries(catalog, stored, latestById, fetchedAt);
   if (network === networks.first) {
     refuseShortAnswer(network.name, 'live gauges', {
@@ -142,27 +143,25 @@ export function createLatestStore({ pool, intake, networks, now }) {
   // Twins are matched against what the other networks have stored, which must hold still meanwhile.
   const inTurn = pLimit(1);
 
-  async function storeAnswer(network, answer, check = () => {}) {
-    const [catalog, stored] = await Promise.all([
-      readSites(pool, network.name),
-      readListed(pool, network.name),
-    ]);
-    check(stored);
-    return store({ pool, intake, networks }, network, { ...answer, catalog, stored });
-  }
+  const storeAnswer = (network, answer) => store({ pool, intake, networks }, network, answer);
 
   return async function storeLatest(network, previousAt) {
     const fetchedAt = now();
     const { latestById, failure = null } = await network.latest(() => readSites(pool, network.name));
     if (failure && latestById.size === 0) throw failure;
-    const answer = { latestById, fetchedAt, unbroken: isFresh(previousAt, OUTAGE_AFTER, fetchedAt) };
-    const check = (stored) => failure || refuseShortLatest(network, stored, latestById, fetchedAt);
+    const unbroken = isFresh(previousAt, OUTAGE_AFTER, fetchedAt);
 
     await inTurn(async () => {
-      if ((await storeAnswer(network, answer, check)) === 0) return;
+      const begun = await storeAnswer(network, {
+        latestById,
+        isPartial: failure !== null,
+        fetchedAt,
+        unbroken,
+      });
       // A gauge that is new, or back, may be the twin of one that a later network shows.
-      for (const later of networks.after(network))
-        await storeAnswer(later, { latestById: new Map(), fetchedAt });
+      for (const later of begun > 0 ? networks.after(network) : []) {
+        await storeAnswer(later, { latestById: new Map(), isPartial: true, fetchedAt });
+      }
     });
     return { fetchedAt, failure };
   };

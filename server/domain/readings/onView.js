@@ -90,7 +90,9 @@ export function createOnView({ pool, intake, loader, settings, logger, now, sign
       },
       keepMs: () => Infinity,
       allowance: network.allowance,
-      ...{ now, logger, signal },
+      now,
+      logger,
+      signal,
     });
 
     /** The series as they then stand, and whether a load of them is still going on. */

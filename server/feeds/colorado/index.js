@@ -64,13 +64,8 @@ export function createColoradoFeed({ settings, feedClient }) {
 
   return {
     /** Every river station, live or not: `{abbrev, name, lat, lon, drainageSqMi, usgsNumber, latest}`. */
-    stations: (allowance, narrowing) =>
-      readRows(
-        'telemetrystations/telemetrystation',
-        { includeThirdParty: true, ...narrowing },
-        stationSchema,
-        allowance,
-      ),
+    stations: (allowance) =>
+      readRows('telemetrystations/telemetrystation', { includeThirdParty: true }, stationSchema, allowance),
 
     /** A Map from each station that has readings of `param` in the span to those Readings, in time order. */
     async readings(abbrevs, param, { from, to }, allowance) {

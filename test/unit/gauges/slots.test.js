@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { frameOf, reframe, toSlots } from '../../../rules/gauges/slots.js';
+import { frameOf, toSlots } from '../../../rules/gauges/slots.js';
 import { playWeek } from '../../../rules/playback.js';
 import { HOUR, MINUTE, nearestInTime, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 
@@ -21,11 +21,6 @@ test('a frame ends at the last quarter-hour, or with its last day', () => {
   assert.deepEqual(frame(1), { start: Date.parse('2027-01-06T12:30Z'), count: 96 });
   assert.deepEqual(frame(7, '2026-05-31'), { start: Date.parse('2026-05-25'), count: 672 });
   assert.deepEqual(frame(7, '2027-01-13'), { start: Date.parse('2027-01-07'), count: 50 });
-});
-
-test('values keep their times in another frame', () => {
-  assert.deepEqual(reframe([1, 2], 0, { start: -QUARTER_HOUR, count: 4 }), [null, 1, 2, null]);
-  assert.deepEqual(reframe([1, 2], 0, { start: QUARTER_HOUR, count: 1 }), [2]);
 });
 
 test('a playback step takes the newest reading of the 2 hours up to it, and invents none', () => {
