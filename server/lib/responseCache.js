@@ -16,7 +16,7 @@ const COMPRESS_FROM_BYTES = 512;
 // A low memLevel makes short blocks, so each column of an answer gets a code table of its own.
 const GZIP_OPTIONS = { level: 9, memLevel: 4 };
 // Handing less than this to another thread costs more than compressing it.
-const IN_BACKGROUND_FROM_BYTES = 32 * 1024;
+const IN_BACKGROUND_FROM_BYTES = 4096;
 
 const compress = (bytes) =>
   (bytes.length < IN_BACKGROUND_FROM_BYTES ? gzipSync : promisify(gzip))(bytes, GZIP_OPTIONS);
