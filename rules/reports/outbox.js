@@ -2,7 +2,7 @@
 // this shape. Each change gives a whole new outbox, so that it takes one write and cannot half happen.
 import { z } from 'zod';
 import { distanceMeters } from '../geo.js';
-import { HOUR, toIso } from '../time.js';
+import { HOUR, MINUTE, toIso } from '../time.js';
 import { QUEUE_LIFETIME } from './delay.js';
 import { REPORT_LIFETIME } from './expiry.js';
 import { limitOnPosting } from './limits.js';
@@ -11,6 +11,8 @@ import { weatherSchema } from './weather.js';
 
 const LEFT_AREA_M = 5000;
 const REMEMBERED_FOR = REPORT_LIFETIME + HOUR;
+// A post that timed out on the phone can still reach the server after its own deletion.
+const LATE_POST_WAIT = 2 * MINUTE;
 
 const time = z.iso.datetime();
 const river = z.string().nullable();
@@ -96,6 +98,19 @@ export function reasonToDiscard(post, now, fix = null) {
   // A rough fix can be miles out, and counts only when it is beyond doubt.
   const hasLeft = fix && distanceMeters(fix, post.spot) - Math.max(fix.accuracyM ?? 0, 0) > LEFT_AREA_M;
   return hasLeft ? 'leftArea' : null;
+}
+
+export function isDue(outbox, { kind, id, at, dueAt }, now) {
+  if (kind === 'weather' && !wasShared(outbox, id)) return false;
+  // One that has never been put off is due whatever has happened to the clock since.
+  return dueAt === at || Date.parse(dueAt) <= now;
+}
+
+/** When to try an action again after the server's `refusal`, or null if there is nothing left to do. */
+export function nextTry({ sentAt }, refusal, now) {
+  if (refusal.kind === 'rateLimited') return now + (refusal.retryAfterMs ?? MINUTE);
+  const certainAt = sentAt ? Date.parse(sentAt) + LATE_POST_WAIT : now;
+  return refusal.code === 'notFound' && now < certainAt ? certainAt : null;
 }
 
 /** `limitOnPosting`, counting the posts that are still on their way too. */

@@ -7,6 +7,7 @@ import { fitsLogbook } from '../../rules/logbook/limits.js';
 import { entriesToRestore } from '../../rules/logbook/merge.js';
 import { countOf, countOfEntries, listed } from '../../rules/logbook/text.js';
 import { withZone } from '../../rules/logbook/zones.js';
+import { logFault } from './failures.js';
 import { useGauges } from './gauges.js';
 import { useCore } from './services/context.js';
 import { SaveError } from './storage/userData.js';
@@ -107,8 +108,10 @@ async function outcomeOf({ perform, failure }, core) {
   try {
     return await perform(core);
   } catch (error) {
-    const isFitToShow = error instanceof BackupError || error instanceof SaveError;
-    return isFitToShow ? { ...failure, message: error.message } : failure;
+    if (error instanceof BackupError || error instanceof SaveError)
+      return { ...failure, message: error.message };
+    logFault(error);
+    return failure;
   }
 }
 

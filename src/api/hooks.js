@@ -1,6 +1,8 @@
 // Hooks that know nothing of rivers.
 import { useEffect, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { messageOf } from './failures.js';
+import { useCore } from './services/context.js';
 
 /** `list`, as the same array for as long as its items are the same. */
 export const useSameList = (list) => useShallow(() => list)();
@@ -18,26 +20,37 @@ export function useFrameAfter(isDue) {
 }
 
 /**
- * For a form that closes once one of its actions succeeds. `run(name, action)` makes it `busyWith` that name,
- * which only a failure undoes. While it is busy, `run` does nothing.
+ * For a form that closes once one of its actions succeeds. `run(name, action, close)` makes it `busyWith` that
+ * name, which only a `failure` undoes. While it is busy, `run` does nothing. An action can outlast the form, which
+ * `isOpen()` says, and its failure is then a toast.
  */
 export function useClosingAction() {
+  const { toasts } = useCore();
   const [busyWith, setBusyWith] = useState(null);
+  const [failure, setFailure] = useState(null);
   // A second tap can come before the button has been drawn as busy.
   const isBusy = useRef(false);
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
 
-  async function run(name, action) {
+  async function run(name, action, close) {
     if (isBusy.current) return;
     isBusy.current = true;
     setBusyWith(name);
+    setFailure(null);
     try {
       await action();
+      if (isOpen.current) close();
     } catch (error) {
       isBusy.current = false;
       setBusyWith(null);
-      throw error;
+      if (isOpen.current) setFailure(messageOf(error));
+      else toasts.failure(error);
     }
   }
 
-  return { busyWith, run };
+  return { busyWith, failure, setFailure, run, isOpen: () => isOpen.current };
 }

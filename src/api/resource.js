@@ -19,7 +19,7 @@ import pTimeout from 'p-timeout';
 import { useMemo } from 'react';
 import { DAY, SECOND } from '../../rules/time.js';
 import { isRetryable } from './failures.js';
-import { BackendError } from './services/backend.js';
+import { BackendError, parseAnswer } from './services/backend.js';
 import { useCore } from './services/context.js';
 
 const PENDING = 202;
@@ -59,18 +59,16 @@ async function answerTo(connection, { path, slow, timeoutMs, onPending }, { back
 }
 
 /** Asks the server, saves the answer, and gives it as `{value, savedAt}`. */
-export const download = ({ connection, cache, clock, backoff }, resource, options = {}) =>
+const download = ({ connection, cache, clock, backoff }, resource, options = {}) =>
   backoff.track(resource.path, async () => {
     const { schema, merge, saved = true } = resource;
     const answer = await answerTo(connection, resource, options);
     const before = merge && (await readSaved(cache, resource, (savedBody) => savedBody));
     const body = merge ? merge(answer.body, before?.value ?? null) : answer.body;
-    const parsed = schema.safeParse(body);
-    if (!parsed.success)
-      throw new BackendError('server', { message: 'Unexpected answer', cause: parsed.error });
+    const value = parseAnswer(schema, body);
     const savedAt = clock.now();
     if (saved) cache.set(cacheNameOf(resource), merge ? JSON.stringify(body) : answer.text, savedAt);
-    return { value: parsed.data, savedAt };
+    return { value, savedAt };
   });
 
 /**

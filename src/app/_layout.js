@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentToast, useToast } from '../api/device/toasts.js';
+import { useToast } from '../api/device/toasts.js';
 import { SHEET_ROUTES } from '../api/screens/navigation.js';
 import { usePushes } from '../api/screens/notifications.js';
 import { useOutboxNotice } from '../api/screens/reports.js';
@@ -21,7 +21,7 @@ const SHEET = {
 };
 
 const CurrentMessages = ({ children }) => (
-  <Messages toast={useCurrentToast()} onToastDone={useToast().dismiss} notice={useOutboxNotice()}>
+  <Messages {...useToast()} notice={useOutboxNotice()}>
     {children}
   </Messages>
 );

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import { messageOf } from '../failures.js';
 import { useCore } from '../services/context.js';
 
 /** The one passing message, as `{toast: {message, tone}}`. It outlives the screen that raised it. */
@@ -10,11 +11,12 @@ export function createToasts() {
     ...store,
     success: show('success'),
     notice: show('notice'),
+    failure: (error) => show('notice')(messageOf(error)),
     dismiss: () => store.setState({ toast: null }),
   };
 }
 
-/** `{success(message), notice(message), dismiss()}` */
-export const useToast = () => useCore().toasts;
-
-export const useCurrentToast = () => useStore(useCore().toasts, (state) => state.toast);
+export function useToast() {
+  const { toasts } = useCore();
+  return { ...useStore(toasts), onToastDone: toasts.dismiss };
+}

@@ -40,12 +40,15 @@ function coalesced(task) {
  * written before all else, and takes its `sharing` from the outbox, so a crash between two writes heals itself.
  */
 export function createOutbox(core) {
-  const { stores, logbook, clock, newId, authorKey } = core;
+  const { stores, logbook, clock, backoff, newId, authorKey } = core;
   const store = stores.outbox;
   const sender = createPostSender(core);
   const mutex = pLimit(1);
 
+  /** Gives the saved `{post}`, or the `{limit}` that stands in its way. */
   async function enqueue({ content, entry, river, spot }) {
+    const limit = limitOn(content, store.getState().value, clock.now());
+    if (limit) return { limit };
     const id = newId();
     const post = { draft: { ...content, id }, river, spot, at: toIso(clock.now()), sentAt: null };
     await authorKey();
@@ -56,22 +59,23 @@ export function createOutbox(core) {
       await logbook.remove(id).catch(logFault);
       throw error;
     }
-    return post;
+    return { post };
+  }
+
+  async function copySharing() {
+    const { value: outbox, unreadable } = store.getState();
+    if (unreadable) return;
+    if (outbox.shared.length + outbox.actions.length > 0) await logbook.load();
+    const { status, entries } = logbook.getState();
+    for (const entry of entries) {
+      const sharing = sharingOf(entry, outbox);
+      if (sharing !== entry.sharing) await logbook.update(entry.id, () => ({ sharing }));
+    }
+    if (status === 'ready') await store.update((latest) => withoutExpired(latest, clock.now()));
   }
 
   // Never during `enqueue`, between whose two writes an entry looks abandoned.
-  const updateLogbook = () =>
-    mutex(async () => {
-      const { value: outbox, unreadable } = store.getState();
-      if (unreadable) return;
-      if (outbox.shared.length + outbox.actions.length > 0) await logbook.load();
-      const { status, entries } = logbook.getState();
-      for (const entry of entries) {
-        const sharing = sharingOf(entry, outbox);
-        if (sharing !== entry.sharing) await logbook.update(entry.id, () => ({ sharing }));
-      }
-      if (status === 'ready') await store.update((latest) => withoutExpired(latest, clock.now()));
-    }).catch(logFault);
+  const updateLogbook = () => mutex(() => backoff.unlessFaulty('sharing', copySharing));
 
   const flushActions = coalesced(async () => {
     await updateLogbook();
@@ -81,7 +85,7 @@ export function createOutbox(core) {
 
   const flushPosts = coalesced(async () => {
     await store.load();
-    await sender.sendWaiting().catch(logFault);
+    await backoff.unlessFaulty('waiting posts', sender.sendWaiting);
     await flushActions();
   });
 
@@ -106,17 +110,9 @@ export function createOutbox(core) {
      * with the `id` of any logbook copy. Rejects with a SaveError, and then nothing is ever sent.
      */
     async post(request) {
-      const { limit, post } = await mutex(async () => {
-        const found = limitOn(request.content, store.getState().value, clock.now());
-        return found ? { limit: found } : { post: await enqueue(request) };
-      });
+      const { limit, post } = await mutex(enqueue, request);
       if (limit)
-        return {
-          kind: 'refused',
-          reason: 'rateLimited',
-          message: LIMIT_WORDS[limit.kind],
-          retryAt: limit.retryAt,
-        };
+        return { ...limit, kind: 'refused', reason: 'rateLimited', message: LIMIT_WORDS[limit.kind] };
       const outcome = await sender.sendNew(post, { onFinished: flushActions });
       return { id: post.draft.id, ...(outcome ?? { kind: 'queued', deadline: deadlineOf(post) }) };
     },

@@ -12,8 +12,9 @@ import {
 import { reportSchema } from '../../../rules/reports/schemas.js';
 import { MINUTE, SECOND } from '../../../rules/time.js';
 import { freshFix } from '../device/position.js';
-import { logFault } from '../failures.js';
+import { isRefusal } from '../failures.js';
 import { REPORTS_KEY } from '../reports.js';
+import { parseAnswer } from '../services/backend.js';
 
 // On one bar of signal, nobody should have to watch a spinner until the request times out.
 const USER_WAITS = 4 * SECOND;
@@ -24,7 +25,8 @@ const withAnswer = (outbox, id, { mayHaveArrived = true }) =>
   mayHaveArrived ? outbox : withSentAt(outbox, id, null);
 
 /** Sends the outbox's posts, and records what became of each. */
-export function createPostSender({ stores, connection, clock, authorKey, services, queryClient, toasts }) {
+export function createPostSender(core) {
+  const { stores, connection, clock, backoff, authorKey, services, queryClient, toasts } = core;
   const store = stores.outbox;
   const sendingIds = new Set();
 
@@ -32,7 +34,7 @@ export function createPostSender({ stores, connection, clock, authorKey, service
   const isIdle = (post) => isWaiting(post) && !sendingIds.has(post.draft.id);
   const isOffline = () => connection.getState().offline;
 
-  /** `{kind: 'shared', report}`, `{kind: 'refused', ...}`, or null when it is worth trying again. */
+  /** `{kind: 'shared', report}`, `{kind: 'refused', ...}`, or null if it is withdrawn. Rejects with no answer. */
   async function send({ draft, at, sentAt }) {
     try {
       await store.update((outbox) => withSentAt(outbox, draft.id, clock.now()));
@@ -40,11 +42,11 @@ export function createPostSender({ stores, connection, clock, authorKey, service
       const delaySeconds = delaySince(Date.parse(at), clock.now());
       const options = { method: 'POST', body: { ...draft, delaySeconds }, authorKey: await authorKey() };
       const { body } = await connection.request('/reports', options);
-      return reportSchema.safeParse(body).success ? { kind: 'shared', report: body } : null;
+      parseAnswer(reportSchema, body);
+      return { kind: 'shared', report: body };
     } catch (error) {
-      logFault(error);
+      if (!isRefusal(error)) throw error;
       const { kind, code, message, retryAfterMs } = error;
-      if (kind !== 'rateLimited' && kind !== 'rejected') return null;
       // The server looks for an earlier try before it refuses, unless it turns the whole address away.
       const mayHaveArrived = sentAt !== null && code === 'tooManyRequests';
       const retryAt = retryAfterMs && clock.now() + retryAfterMs;
@@ -54,11 +56,8 @@ export function createPostSender({ stores, connection, clock, authorKey, service
 
   async function whileSending({ draft }, task) {
     sendingIds.add(draft.id);
-    try {
-      return await task();
-    } finally {
-      sendingIds.delete(draft.id);
-    }
+    await backoff.unlessFaulty(`post ${draft.id}`, task);
+    sendingIds.delete(draft.id);
   }
 
   async function recordShared({ report }) {
@@ -109,7 +108,9 @@ export function createPostSender({ stores, connection, clock, authorKey, service
     sendNew: (post, { onFinished }) =>
       new Promise((resolve) => {
         if (isOffline()) return resolve(null);
-        whileSending(post, () => sendFirst(post, resolve)).then(onFinished, () => resolve(null));
+        whileSending(post, () => sendFirst(post, resolve))
+          .then(() => resolve(null))
+          .then(onFinished);
       }),
 
     async sendWaiting() {

@@ -11,7 +11,6 @@ import { deleteEntry, useLogbook } from '../logbook.js';
 import { useCore } from '../services/context.js';
 import { useSnapshot } from '../snapshots.js';
 import { useDrafts } from '../storage/drafts.js';
-import { SaveError } from '../storage/userData.js';
 import { useLeaveGuard } from './navigation.js';
 
 /** `useLogbook`, with each entry in its gauge's zone, and the `unfinished` forms as `{key, entry}`. */
@@ -72,9 +71,6 @@ export function useNewEntry({ siteId, name }) {
   return { draftKey: key, isNew: true, entry, status: 'loading' };
 }
 
-const failureWords = (error) =>
-  error instanceof SaveError ? error.message : 'That didn’t work. Please try again.';
-
 /**
  * The state and actions of an entry's form. Two forms of one entry share its draft, so neither can undo the other.
  * The screen closes only once a save or delete is done.
@@ -86,8 +82,7 @@ export function useEntryForm({ draftKey: key, isNew, entry, onDelete }) {
   const [lastShown, setLastShown] = useState({});
   const changes = unsaved ?? lastShown;
   const draft = { ...entry, ...changes };
-  const { busyWith, run } = useClosingAction();
-  const [failure, setFailure] = useState(null);
+  const { busyWith, failure, setFailure, run } = useClosingAction();
   const reading = useSnapshot(entry, draft);
   const guard = useLeaveGuard(Boolean(unsaved), '/logbook');
   const problems = problemsOf(entry, draft, useNow());
@@ -98,14 +93,11 @@ export function useEntryForm({ draftKey: key, isNew, entry, onDelete }) {
     return drafts.remove(key);
   }
 
-  const finish = (write, doneMessage) =>
-    run('write', async () => {
-      setFailure(null);
-      await write();
-      await forgetDraft();
-      toasts.success(doneMessage);
-      guard.leave();
-    }).catch((error) => setFailure(failureWords(error)));
+  async function finish(writing, doneMessage) {
+    await writing;
+    await forgetDraft();
+    toasts.success(doneMessage);
+  }
 
   // A new entry can be there already, if the app closed between saving it and forgetting its draft.
   async function store() {
@@ -134,11 +126,11 @@ export function useEntryForm({ draftKey: key, isNew, entry, onDelete }) {
       // The field at fault may be scrolled out of view.
       const problem = Object.values(problems).find(Boolean);
       if (problem) setFailure(`Not saved yet. ${problem}`);
-      else finish(store, 'Saved to your logbook');
+      else run('save', () => finish(store(), 'Saved to your logbook'), guard.leave);
     },
     remove() {
       onDelete(entry);
-      finish(() => deleteEntry(core, entry.id), 'Entry deleted');
+      run('remove', () => finish(deleteEntry(core, entry.id), 'Entry deleted'), guard.leave);
     },
   };
 }

@@ -6,7 +6,7 @@ import { bellOf, DENIED, troubleOf } from '../../../rules/notifications/status.j
 import { MAX_GAUGES } from '../../../rules/notifications/subscription.js';
 import { siteIdSchema } from '../../../rules/schemas.js';
 import { SECOND } from '../../../rules/time.js';
-import { logFault } from '../failures.js';
+import { logFault, messageOf } from '../failures.js';
 import { gaugeResource, seriesResource } from '../gauges.js';
 import { alertsResource, outlookResource } from '../outlook.js';
 import { resourceQuery } from '../resource.js';
@@ -65,7 +65,7 @@ export function useNotificationChoices(siteId) {
 
   async function change(choices, turnsOn) {
     setIsBusy(true);
-    const refused = await saveAndSend(choices, turnsOn).catch((error) => error.message);
+    const refused = await saveAndSend(choices, turnsOn).catch(messageOf);
     setRefusal(refused);
     setIsBusy(false);
     return refused === null;

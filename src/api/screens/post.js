@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { LIMIT_WORDS } from '../../../rules/reports/limits.js';
 import { queuedWords, retryWords } from '../../../rules/reports/messages.js';
 import { limitOn } from '../../../rules/reports/outbox.js';
@@ -16,6 +16,7 @@ import { useResource } from '../resource.js';
 import { useWaterAt } from '../rivers.js';
 import { useCore } from '../services/context.js';
 import { useUserStore } from '../storage/stores.js';
+import { SaveError } from '../storage/userData.js';
 
 const NO_AREA = { lat: 0, lon: 0 };
 
@@ -82,15 +83,6 @@ function useLimitWords(subject) {
   return limit && `${LIMIT_WORDS[limit.kind]} ${retryWords(limit.retryAt, now)}`;
 }
 
-function useIsOpen() {
-  const isOpen = useRef(false);
-  useEffect(() => {
-    isOpen.current = true;
-    return () => void (isOpen.current = false);
-  }, []);
-  return isOpen;
-}
-
 /** The Post Report sheet's state and its two actions. `onPosted` is given the report's subject. */
 export function useReportForm(siteId, { onPosted, onKept }) {
   const { outbox, logbook, clock, toasts } = useCore();
@@ -99,19 +91,10 @@ export function useReportForm(siteId, { onPosted, onKept }) {
   const isAtWater = eligibility.kind === 'atWater';
   const limitWords = useLimitWords(isAtWater ? subject : null);
   const [words, setWords] = useState(NO_WORDS);
-  const { busyWith, run } = useClosingAction();
-  const [problem, setProblem] = useState(null);
-  const isOpen = useIsOpen();
+  const { busyWith, failure, run, isOpen } = useClosingAction();
 
   // A long logbook is read while the user picks words.
   useEffect(() => void logbook.load(), [logbook]);
-
-  const finish = (name, save, onDone) =>
-    run(name, async () => {
-      setProblem(null);
-      await save();
-      if (isOpen.current) onDone(subject);
-    }).catch(({ message }) => (isOpen.current ? setProblem(message) : toasts.notice(message)));
 
   // Nothing waits for the weather. It joins the report when it comes.
   async function addLateWeather(id, late) {
@@ -121,7 +104,7 @@ export function useReportForm(siteId, { onPosted, onKept }) {
   }
 
   async function post() {
-    if (judgeFix(fix, Date.now()) !== 'good') throw new Error('Your location is out of date. Try again.');
+    if (judgeFix(fix, Date.now()) !== 'good') throw new SaveError('Your location is out of date. Try again.');
     const [weather, late] = [lookup.weather, lookup.whenLoaded()];
     const outcome = await outbox.post({
       content: { ...addressOf(subject), ...words, weather },
@@ -133,8 +116,8 @@ export function useReportForm(siteId, { onPosted, onKept }) {
     if (outcome.kind === 'shared') return toasts.success('Report posted');
     if (outcome.kind === 'queued') return toasts.notice(queuedWords(outcome.deadline, clock.now()));
     // An open sheet still has the words, and trying again must not leave two copies.
-    if (outcome.id && isOpen.current) await logbook.remove(outcome.id);
-    throw new Error(refusalWords(outcome, clock.now()));
+    if (outcome.id && isOpen()) await logbook.remove(outcome.id);
+    throw new SaveError(refusalWords(outcome, clock.now()));
   }
 
   async function keepPrivate() {
@@ -156,10 +139,10 @@ export function useReportForm(siteId, { onPosted, onKept }) {
     setWords,
     busyWith,
     // The post in hand counts toward the limit too, which is no news to its author.
-    notice: busyWith === 'post' ? null : (problem ?? limitWords),
+    notice: busyWith === 'post' ? null : (failure ?? limitWords),
     canPost: isAtWater && hasAnyWord(words) && !limitWords,
     canKeep: hasAnyWord(words),
-    post: () => finish('post', post, onPosted),
-    keepPrivate: () => finish('keep', keepPrivate, onKept),
+    post: () => run('post', post, () => onPosted(subject)),
+    keepPrivate: () => run('keep', keepPrivate, onKept),
   };
 }

@@ -65,12 +65,11 @@ function useReportList(resource, { enabled = true, chooseList }) {
 /** What a report's card can do. */
 function useReportActions() {
   const { outbox, toasts } = useCore();
-  const sayFailure = (error) => toasts.notice(error.message);
   return {
     flag: ({ id }) =>
-      outbox.flag(id).then(() => toasts.success('Flagged, and hidden on this phone'), sayFailure),
+      outbox.flag(id).then(() => toasts.success('Flagged, and hidden on this phone'), toasts.failure),
     withdraw: (report) =>
-      outbox.withdraw({ id: report.id, river: null, at: toIso(seenAt(report)) }).catch(sayFailure),
+      outbox.withdraw({ id: report.id, river: null, at: toIso(seenAt(report)) }).catch(toasts.failure),
   };
 }
 

@@ -44,15 +44,11 @@ export function useUnreadable() {
   if (damagedIds.length > 0) records.push(countOf(damagedIds.length, 'logbook entry', 'logbook entries'));
 
   async function startOver() {
-    try {
-      await Promise.all(Object.values(stores).map((store) => store.startOver(clock.now())));
-      await logbook.setDamagedAside();
-    } catch (error) {
-      toasts.notice(error.message);
-    }
+    await Promise.all(Object.values(stores).map((store) => store.startOver(clock.now())));
+    await logbook.setDamagedAside();
   }
 
-  return { records, startOver };
+  return { records, startOver: () => startOver().catch(toasts.failure) };
 }
 
 export function useCache() {

@@ -19,6 +19,14 @@ export class BackendError extends Error {
   }
 }
 
+/** An answer of the wrong shape counts as the server's failure. It is logged, since our schema may be at fault. */
+export function parseAnswer(schema, body) {
+  const { data, error: cause } = schema.safeParse(body);
+  if (!cause) return data;
+  console.error('Unexpected answer', cause);
+  throw new BackendError('server', { message: 'Unexpected answer', cause });
+}
+
 function kindOf(status) {
   if (status === 429) return 'rateLimited';
   return status >= 500 ? 'server' : 'rejected';

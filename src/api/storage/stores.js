@@ -18,7 +18,6 @@ import {
 } from '../../../rules/preferences.js';
 import { EMPTY_OUTBOX, OUTBOX_UPGRADES, outboxSchema } from '../../../rules/reports/outbox.js';
 import { savedAreasSchema } from '../../../rules/saved/areas.js';
-import { logFault } from '../failures.js';
 import { useCore } from '../services/context.js';
 import { createUserStore } from './userData.js';
 
@@ -71,8 +70,7 @@ export function useUserStore(name) {
         await store.update(change);
         return true;
       } catch (error) {
-        logFault(error);
-        toasts.notice(error.message);
+        toasts.failure(error);
         return false;
       }
     },

@@ -74,6 +74,16 @@ test('a fault in our own code is logged, and like a refusal is not tried again',
   assert.equal(resourceQuery(core, faulty).refetchInterval({ state: { error } }), false);
 });
 
+test('an answer of the wrong shape is logged, and asked for again by the backoff', async (t) => {
+  const { passAfter, answer, core } = startSync(t, [task('a')]);
+  await passAfter(0);
+  const log = t.mock.method(console, 'error', () => {});
+  answer('a', { signIn: true });
+  assert.deepEqual([await passAfter(19 * SECOND), await passAfter(SECOND)], ['a', 'aa']);
+  assert.match(log.mock.calls[0].arguments.join(), /Unexpected answer.*expected string/s);
+  assert.equal(core.cache.has('a'), false);
+});
+
 test('what a plan ranks outlasts the rest of the cache, and need not be renewed', async (t) => {
   const { passAfter, core } = startSync(t, [task('a', { rank: RANK.pinned, refresh: false })], {
     budget: 10,

@@ -12,6 +12,7 @@ import { createLogger } from '../../../server/logger.js';
 import { readSettings } from '../../../server/settings.js';
 import { createConnection } from '../../../src/api/device/connection.js';
 import { createToasts } from '../../../src/api/device/toasts.js';
+import { createBackoff } from '../../../src/api/failures.js';
 import { createLogbook } from '../../../src/api/logbook.js';
 import { createOutbox } from '../../../src/api/outbox/outbox.js';
 import { createBackend } from '../../../src/api/services/backend.js';
@@ -54,6 +55,7 @@ async function launch(phone) {
     clock,
     services: { location: locationOf(phone) },
     connection: createConnection({ backend }, { correct() {} }),
+    backoff: createBackoff(clock),
     toasts: createToasts(),
     queryClient: new QueryClient(),
     newId: randomUUID,

@@ -11,8 +11,9 @@ const northBy = (meters) => ({ ...CREEK, lat: CREEK.lat + meters / METERS_PER_DE
 
 async function postThrough(t, fetch) {
   const phone = await startPhone(t);
+  const log = t.mock.method(console, 'error', () => {}).mock;
   phone.fetch = fetch;
-  return { phone, outcome: await phone.outbox.post(reportFrom()) };
+  return { phone, log, outcome: await phone.outbox.post(reportFrom()) };
 }
 
 /** Resolves, once the phone's next request has left, with a function that lets it arrive. */
@@ -37,7 +38,8 @@ const FAILURES = {
 
 for (const [name, failing] of Object.entries(FAILURES)) {
   test(`after ${name} a post waits, outlives a restart and is stored once`, async (t) => {
-    const { phone, outcome } = await postThrough(t, failing);
+    const { phone, log, outcome } = await postThrough(t, failing);
+    assert.equal(log.callCount(), name.endsWith('JSON') ? 1 : 0, 'only a wrong shape is logged');
     assert.deepEqual([outcome.kind, outcome.deadline], ['queued', phone.clock.now() + 30 * MINUTE]);
     assert.deepEqual(phone.sharings(), ['waiting']);
 
@@ -258,4 +260,28 @@ test('a flag made without signal arrives later, and all is forgotten once the re
   phone.clock.advance(4 * DAY);
   await phone.outbox.flush();
   assert.deepEqual([phone.stores.outbox.getState().value, phone.sharings()], [EMPTY_OUTBOX, ['shared']]);
+});
+
+test('a write that meets a fault of ours is logged once, holds up no other, and is sent after a restart', async (t) => {
+  const { phone, log, outcome } = await postThrough(t, fetch);
+  const { request } = phone.connection;
+  const faulty = reportFrom(northBy(20_000));
+  phone.position = null;
+  phone.connection.request = async (path, options) => {
+    if (options.method === 'DELETE' || options.body.areaLat === faulty.content.areaLat)
+      throw new TypeError('Ours');
+    return request(path, options);
+  };
+  await deleteEntry(phone, outcome.id);
+  assert.equal((await phone.outbox.post(faulty)).kind, 'queued');
+  assert.equal((await phone.outbox.post(reportFrom(northBy(40_000)))).kind, 'shared');
+  for (let pass = 0; pass < 3; pass++) {
+    phone.clock.advance(6 * MINUTE);
+    await phone.outbox.flush();
+  }
+  assert.deepEqual([log.callCount(), phone.sharings().sort()], [2, ['shared', 'waiting']]);
+
+  await phone.restart();
+  await phone.outbox.flush();
+  assert.deepEqual([phone.sharings(), (await phone.onServer()).length], [['shared', 'shared'], 2]);
 });
