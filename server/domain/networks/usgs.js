@@ -10,7 +10,7 @@ import { fetchNormals, SITES_PER_REQUEST } from '../../feeds/usgs/statistics.js'
 const WITH_KEY = {
   limit: 1000,
   everyMs: 5 * MINUTE,
-  shares: { latest: 1, sweep: 0.95, view: 0.9, week: 0.85, fill: 0.75, spare: 0.5 },
+  shares: { latest: 1, sweep: 0.95, view: 0.9, week: 0.85, fill: 0.8, spare: 0.5 },
 };
 // Latest values take 8 of the 50 and weeks stop at 17, which leaves half for charts.
 // Sweeps get less, because 3 hours of latest values give a trend anyway.

@@ -1,5 +1,5 @@
 // Until the store holds what a person looks at, their request fetches it, ahead of the fill.
-import { QUARTER_HOUR, SECOND } from '../../../rules/time.js';
+import { DAY, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 import { readSeries, readSeriesNear } from '../../db/series.js';
 import { forEachLimited } from '../../lib/batches.js';
 import { isFresh } from '../../lib/freshness.js';
@@ -14,7 +14,7 @@ const REFRESH_WAIT = 2 * SECOND;
 // A full request is slow, so a person waits for one only when requests are scarce.
 const QUICK_SHARE = 1 / 3;
 const SCARCE_FROM = 0.5;
-const NEIGHBORS_CONSIDERED = 60;
+const NEIGHBORS_CONSIDERED = 150;
 const OUT_OF_QUOTA_FOR = 30 * SECOND;
 
 /** Gives `{gauge, region}`. Each takes the keys of some of the network's series, `lastMs` and a Caller. */
@@ -41,11 +41,12 @@ export function createOnView({ pool, intake, loader, settings, logger, now, sign
     if (own.length === 0) return;
     const near = { since, gapMs: LONGEST_USUAL_GAP, limit: NEIGHBORS_CONSIDERED };
     const neighbors = fillsCountry && network.keptWhole ? await readSeriesNear(pool, own[0], near) : [];
+    const lacksAsMuch = ({ wholeFrom }) => Math.abs(wholeFrom - own[0].wholeFrom) < DAY;
     const share = background || (await network.allowance.spent()) > SCARCE_FROM ? 1 : QUICK_SHARE;
     const limits = { seriesDays: network.perRequest.seriesDays * share };
     const [request] = loader.planWhole(
       network,
-      [...own, ...neighbors.filter(loader.isIdle)],
+      [...own, ...neighbors.filter((one) => loader.isIdle(one) && lacksAsMuch(one))],
       { since, sinceChecked: !network.keptWhole },
       limits,
     );
