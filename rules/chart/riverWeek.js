@@ -62,7 +62,7 @@ export function laneWords({ gauge, param, readings, peak }, units) {
   const when = `${formatWeekday(peak.t)} ${formatHour(peak.t)}${zoneSuffix(peak.t, gauge.timeZone)}`;
   return {
     place,
-    news: `${peak.isCrest ? 'Crest' : 'So far'} ${when} · ${formatMeasure(param, peak.value, units)}`,
+    news: `${peak.isCrest ? 'Crest' : 'High so far'} ${when} · ${formatMeasure(param, peak.value, units)}`,
   };
 }
 

@@ -27,8 +27,11 @@ function worryingFacts(conditions) {
   ].filter(({ gauges }) => gauges.length > 0);
 }
 
+/** A creek can flood within hours, so a stale reading vouches for nothing. */
 function calmFacts(conditions) {
-  const ranked = conditions.filter(({ flowClass }) => flowClass !== 'unknown');
+  const ranked = conditions.filter(
+    ({ flowClass, freshness }) => flowClass !== 'unknown' && freshness === 'fresh',
+  );
   const moving = conditions.filter(({ trend }) => trend !== 'unknown');
   const either = (words) => [...new Set(words)].sort().reverse().join(' or ');
   return [

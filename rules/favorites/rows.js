@@ -21,11 +21,14 @@ export function waterFact({ temperature, clarity }, { units, now, hiddenReportId
   return wordLabel(clarity.word) + (isToday(clarity.t, now) ? '' : ` ${formatWeekday(clarity.t)}`);
 }
 
-/** The dry-weather estimate stands in only for a plain "No forecast", and never without its "if". */
+/** The dry-weather estimate stands in only for "No forecast" with nothing worse than a high level, and never without its "if". */
 function withEstimate(judgment, input, { from, to }, toneNow) {
   const { outlook, range, units } = input;
   const estimate = currentEstimate(input);
-  const isCalm = judgment.tone === 'plain' && toneNow !== 'danger' && outlook.forecastState === 'none';
+  const isCalm =
+    (judgment.tone === 'plain' || judgment.kind === 'high') &&
+    toneNow !== 'danger' &&
+    outlook.forecastState === 'none';
   const day = estimate?.days.find(({ at }) => Math.abs(at - (from + to) / 2) <= DAY / 2);
   if (!isCalm || !day) return judgment;
   const ends = [day.low, day.high];

@@ -84,7 +84,10 @@ export function layOutRecord(
   const scales = { x, y: (cfs) => yOfShown(toShown(cfs)), floor: plot.height };
   const placed = points.map((point) => ({ ...point, x: x(point.t), y: scales.y(point.value) }));
   const peak = extremesOf(placed).highest;
-  const peaks = peak ? [{ ...peak, words: formatMeasure('flow', peak.value, units) }] : [];
+  const ring = latest === null ? null : { x: plot.width, y: scales.y(latest) };
+  // A lower mean's label beside the ring would be read as the ring's own.
+  const top = ring && latest > (peak?.value ?? 0) ? { ...ring, value: latest, name: 'Latest ' } : peak;
+  const peaks = top ? [{ ...top, words: (top.name ?? '') + formatMeasure('flow', top.value, units) }] : [];
   const labels = placeLabels({ peaks, zones: [], points: placed }, plot, text);
   const valueTicks = axis.ticks.map((tick) => ({ ...tick, y: yOfShown(tick.value) }));
   const edges = Object.values(placeRange(range?.param === 'flow' ? range : null, scales) ?? {});
@@ -111,7 +114,7 @@ export function layOutRecord(
     outerBand: traceBand(bands, ['p10', 'p90'], scales),
     innerBand: traceBand(bands, ['p25', 'p75'], scales),
     means: traceRuns(runs, scales),
-    latest: latest === null ? null : { x: plot.width, y: scales.y(latest) },
+    latest: ring,
     years,
     isLog: Boolean(axis.linearUnder),
     summary: summaryOf({ span, points, gaps: runs.length - 1, units }),

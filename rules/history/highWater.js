@@ -54,13 +54,16 @@ export function crestLines({ gauge, series, history, floods, units, now }) {
   const days = { day: dayAt(crest.t), highestFromDay: dayAt(crest.from) + 1 };
   const ranks = rankCrest({ history, floods, crest: { ...days, ...levels }, units });
   if (!isHigh(gauge, now) && !ranks.some(({ isRare }) => isRare)) return [];
-  return ranks.map(({ param, words }) => {
+  const lines = ranks.map(({ param, words }) => {
     const { t, value } = crest[param];
     const level = formatMeasure(param, value, units);
     return now - t <= STILL_THERE
       ? { title: words, detail: `${level} at ${formatMoment(t, now)}` }
       : { title: `Reached ${level} on ${formatDate(t, now)}`, detail: words };
   });
+  // In bold, how far a flood is below the record would read as comfort.
+  if (!ranks[1]?.isBelowRecord) return lines;
+  return [{ ...lines[0], detail: `${lines[0].detail}. ${ranks[1].words}.` }];
 }
 
 const levelOf = (impact) => (impact.height === null ? ['flow', impact.flow] : ['height', impact.height]);

@@ -93,7 +93,7 @@ function againstRecord(crest, param, record, units) {
 /**
  * How `crest`, `{day, highestFromDay, flow, height}`, ranks among the floods before it, as `[{param, words, isRare}]`,
  * the worst first. Its own readings show that nothing was higher from the day `highestFromDay` on. `isRare` marks
- * a record, or the highest for a year.
+ * a record, or the highest for a year. The last `isBelowRecord` if it only says how far off the record is.
  */
 export function rankCrest({ history, floods: all, crest, units }) {
   const floods = floodsBefore(all, crest.day);
@@ -117,5 +117,5 @@ export function rankCrest({ history, floods: all, crest, units }) {
     ranks.push({ param: rest.at(-1), words, isRare: daysSince > 365 });
   }
   const short = rest.find((param) => records[param]);
-  return short && broken.length === 0 ? [...ranks, toRecord(short)] : ranks;
+  return short && broken.length === 0 ? [...ranks, { ...toRecord(short), isBelowRecord: true }] : ranks;
 }

@@ -2,6 +2,7 @@
 import { endOfAlert } from '../outlook/alerts.js';
 import { courseOf, isFlood, stageOf } from '../outlook/course.js';
 import { CATEGORY_WORDS, STAGE_NAMES } from '../outlook/words.js';
+import { CLASS_WORDS, conditionOf } from '../gauges/condition.js';
 import { isFastRise, trendBetween } from '../gauges/trend.js';
 import { HOUR } from '../time.js';
 import { formatHour } from '../timeText.js';
@@ -9,6 +10,7 @@ import { formatMeasure } from '../units.js';
 import { alertFinding, floodFinding, silencedFinding } from './flood.js';
 import { paramToSay } from './forecast.js';
 import { forecastPath, nextChange, rangeAhead, valueAt, VERDICT_WORDS } from './range.js';
+import { fastRiseFinding, upstreamFloodFinding } from './reading.js';
 
 const NO_FORECAST_WORDS = { notChecked: 'Forecast not checked', checking: 'Checking the forecast' };
 
@@ -95,12 +97,26 @@ function alertFindingFor(input, from) {
   return { ...finding, short: `${finding.short} now` };
 }
 
+/** High water today that is short of a flood here. */
+function highWaterFinding(input) {
+  const { flowClass, freshness, risingFast } = input.condition;
+  const upstream = upstreamFloodFinding(input);
+  const finding =
+    (risingFast && fastRiseFinding(input)) ||
+    (upstream?.tail && upstream) ||
+    (flowClass === 'veryHigh' && { tone: 'notice', kind: 'high', short: CLASS_WORDS.veryHigh });
+  if (!finding) return null;
+  const isCurrent = finding === upstream || freshness === 'fresh';
+  return { ...finding, short: `${finding.short} ${isCurrent ? 'now' : 'when last read'}` };
+}
+
 function withoutForecast(input, alert) {
   const state = input.outlook?.forecastState;
   const words = NO_FORECAST_WORDS[state] ?? 'No forecast';
   const flood = floodFinding(input) ?? silencedFinding(input);
   const today = flood?.stageNow ? { ...flood, short: `${flood.short} now` } : flood;
-  const worst = [today, alert].find((finding) => finding?.tone === 'danger') ?? today ?? alert;
+  const worst =
+    [today, alert].find((finding) => finding?.tone === 'danger') ?? today ?? alert ?? highWaterFinding(input);
   if (worst) return { tone: worst.tone, kind: worst.kind, short: `${worst.short}; ${words.toLowerCase()}` };
   return state === 'notChecked'
     ? { tone: 'notice', kind: 'unchecked', short: words }
@@ -119,7 +135,8 @@ function stageFinding(stage) {
  * within, partly, above, below or null. `forecast` is `{param, low, high}`, or null where none covers half the span.
  */
 export function judgeDay(given, span) {
-  const input = { ...given, course: courseOf(given.outlook, given.gauge, given.now) };
+  const { gauge, outlook, now } = given;
+  const input = { ...given, condition: conditionOf(gauge, now), course: courseOf(outlook, gauge, now) };
   const alert = alertFindingFor(input, span.from);
   const values = { flow: valuesIn(input, 'flow', span), height: valuesIn(input, 'height', span) };
   const highOf = (param) => (values[param].length > 0 ? Math.max(...values[param]) : null);

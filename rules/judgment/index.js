@@ -6,7 +6,15 @@ import { momentWords } from '../outlook/when.js';
 import { alertFinding, floodFinding, silencedFinding } from './flood.js';
 import { forecastFinding, missedFloodFinding } from './forecast.js';
 import { rangeFinding } from './range.js';
-import { doubtFinding, fastRiseFinding, readingSentence, staleFinding, upstreamFinding } from './reading.js';
+import {
+  doubtFinding,
+  fastRiseFinding,
+  readingSentence,
+  staleFinding,
+  upstreamFloodFinding,
+  upstreamRiseFinding,
+  veryHighFinding,
+} from './reading.js';
 
 export { judgeDay } from './day.js';
 export { rangeAhead } from './range.js';
@@ -14,7 +22,7 @@ export { rangeAhead } from './range.js';
 /**
  * @typedef {object} Finding
  * @property {'danger' | 'notice' | 'plain'} tone
- * @property {string} kind Picks the icon: flood, alert, rising, above, below, within, later, unchecked or info.
+ * @property {string} kind Picks the icon: flood, alert, rising, high, above, below, within, later, unchecked or info.
  * @property {string | null} short For a row.
  * @property {string} long A sentence.
  * @property {string} [tail] The short words as they go after another finding's.
@@ -46,6 +54,7 @@ function findingsOf(input) {
   const forecast = forecastFinding(input, flood?.stageNow);
   const missed = missedFloodFinding(input);
   const fastRise = fastRiseFinding(input);
+  const upstreamFlood = upstreamFloodFinding(input, flood?.stageNow);
   const range = rangeFinding(input, forecast);
   const worstFirst = [
     ...(alert?.isEmergency ? [alert, flood] : [flood, alert]),
@@ -53,7 +62,9 @@ function findingsOf(input) {
     missed,
     fastRise,
     doubtFinding(input),
-    upstreamFinding(input),
+    upstreamFlood,
+    upstreamRiseFinding(input),
+    veryHighFinding(input),
     range,
     forecast,
     uncheckedFinding(input),
@@ -61,14 +72,16 @@ function findingsOf(input) {
   ]
     .filter(Boolean)
     .sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone));
-  return { worstFirst, worst: worstFirst[0], forecast, missed, fastRise, range };
+  return { worstFirst, worst: worstFirst[0], forecast, missed, fastRise, upstreamFlood, range };
 }
 
-function shortWords({ worstFirst, forecast, fastRise, range }) {
+function shortWords({ worstFirst, worst, forecast, fastRise, upstreamFlood, range }) {
   const head = worstFirst.find(({ short }) => short !== null);
   if (!head) return null;
+  if (worst.kind === 'high' && head.tone === 'plain')
+    return `Very high, ${head.short[0].toLowerCase()}${head.short.slice(1)}`;
   if (head === forecast || head.holdsForecast) return head.short;
-  const second = [forecast, fastRise, head.kind === 'unchecked' && range].find(
+  const second = [forecast, fastRise, !forecast && upstreamFlood, head.kind === 'unchecked' && range].find(
     (each) => each?.tail && each !== head,
   );
   const tail = second?.tail;
@@ -77,9 +90,11 @@ function shortWords({ worstFirst, forecast, fastRise, range }) {
   return `${getsWorse ? 'Flooding' : head.short}; ${tail}`;
 }
 
-function longWords({ worstFirst, worst, forecast, missed, range }, input) {
+function longWords({ worstFirst, worst, forecast, missed, upstreamFlood, range }, input) {
   const isDanger = worst?.tone === 'danger';
-  const said = worstFirst.filter((each) => [worst, forecast, missed, !isDanger && range].includes(each));
+  // With no forecast, a worse flood on its way down is the best word of what is coming.
+  const coming = forecast ?? (upstreamFlood?.tail && upstreamFlood);
+  const said = worstFirst.filter((each) => [worst, coming, missed, !isDanger && range].includes(each));
   const sentences = said.length > 0 ? said.map(({ long }) => long) : [readingSentence(input)];
   const notes = [
     forecast && `NOAA, ${momentWords(input.outlook.forecast.issuedAt, input)}`,

@@ -1,6 +1,7 @@
 // What the readings of a gauge and of those above it give reason to say.
 import { conditionOf, headlineOf, readAtOf, STATUS_WORDS } from '../gauges/condition.js';
 import { conditionWords } from '../gauges/readingWords.js';
+import { greatest, isFlood, stageRank } from '../outlook/course.js';
 import { momentWords } from '../outlook/when.js';
 import { formatDistance } from '../units.js';
 import { floodOf } from './flood.js';
@@ -20,25 +21,33 @@ export function fastRiseFinding(input) {
   return { ...finding, short: `Was rising fast, ${when}`, long: `Rising fast when last read, ${when}.` };
 }
 
-const UPSTREAM_NEWS = {
-  'Rising fast': (gauge, now) => conditionOf(gauge, now).risingFast,
-  Flooding: (gauge, now) => floodOf(gauge, now)?.flooding && !floodOf(gauge, now).past,
-  'Was flooding': (gauge, now) => floodOf(gauge, now)?.flooding,
-  'Was rising fast': (gauge) => gauge.risingFast,
-};
+const upstreamWords = (what, { distanceM }, units) => ({
+  tone: 'notice',
+  kind: 'rising',
+  short: `${what} upstream`,
+  long: `${what} ${formatDistance(distanceM, units)} upstream.`,
+});
 
-export function upstreamFinding({ outlook, units, now }) {
-  const [what, gauge] =
-    Object.entries(UPSTREAM_NEWS)
-      .map(([words, holds]) => [words, outlook?.upstream?.find((each) => holds(each, now))])
-      .find(([, found]) => found) ?? [];
-  if (!gauge) return null;
-  return {
-    tone: 'notice',
-    kind: 'rising',
-    short: `${what} upstream`,
-    long: `${what} ${formatDistance(gauge.distanceM, units)} upstream.`,
-  };
+/** The worst flood upstream. It has a `tail` if it is worse than `stageNow`, the flood level here. */
+export function upstreamFloodFinding({ outlook, units, now }, stageNow) {
+  const floods = (outlook?.upstream ?? []).map((gauge) => ({ gauge, ...floodOf(gauge, now) }));
+  const worst = greatest(
+    floods.filter(({ flooding }) => flooding),
+    ({ past, rank }) => (past ? 0 : rank),
+  );
+  if (!worst) return null;
+  const { gauge, past, word } = worst;
+  const stage = gauge.floodCategory;
+  if (past || !isFlood(stage)) return upstreamWords(past ? 'Was flooding' : 'Flooding', gauge, units);
+  const tail = `${stage}${isFlood(stageNow) ? '' : ' flood'} upstream`;
+  return { ...upstreamWords(word, gauge, units), ...(stageRank(stage) > stageRank(stageNow) && { tail }) };
+}
+
+export function upstreamRiseFinding({ outlook, units, now }) {
+  const risen = outlook?.upstream?.filter((gauge) => gauge.risingFast) ?? [];
+  if (risen.length === 0) return null;
+  const rising = risen.find((gauge) => conditionOf(gauge, now).risingFast);
+  return upstreamWords(rising ? 'Rising fast' : 'Was rising fast', rising ?? risen[0], units);
 }
 
 export function doubtFinding({ gauge }) {
@@ -76,4 +85,11 @@ export function readingSentence({ gauge, condition }) {
   const isByHeight = headlineOf(gauge)?.param === 'height' || condition.trendWord.startsWith('Height');
   if (condition.flowClass !== 'unknown' && !isByHeight) return `${state}, and ${trend}.`;
   return `${isByHeight ? 'Height' : 'Flow'} is ${trend}. ${state}.`;
+}
+
+/** Most gauges have no flood stage, so this is all that tells of their floods. A row gives the class already. */
+export function veryHighFinding(input) {
+  const { flowClass, freshness } = input.condition;
+  if (flowClass !== 'veryHigh' || freshness !== 'fresh') return null;
+  return { tone: 'notice', kind: 'high', short: null, long: readingSentence(input) };
 }

@@ -6,6 +6,7 @@ const ICONS = {
   flood: 'warning',
   alert: 'warning',
   rising: 'trending-up',
+  high: 'water',
   above: 'arrow-up',
   below: 'arrow-down',
   within: 'checkmark',

@@ -39,10 +39,10 @@ test('a crest is named with its time and flow, and a lone spike is not taken for
 });
 
 test('a river that is still rising, or went silent at its highest, has not crested', () => {
-  assert.equal(newsOf(wave(170)), 'So far Mon 12 AM · 4,600 cfs');
+  assert.equal(newsOf(wave(170)), 'High so far Mon 12 AM · 4,600 cfs');
   assert.match(
     newsOf((hour) => (hour > 75 && hour < 110 ? null : wave(79)(hour))),
-    /^So far Thu 3 AM/,
+    /^High so far Thu 3 AM/,
   );
 });
 

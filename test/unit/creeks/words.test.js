@@ -54,6 +54,7 @@ test('one sentence says what similar creeks are doing, the worst first', () => {
       {},
       { flowClass: 'unknown', trend: 'unknown' },
     ],
+    ['plain', '1 of 2 similar creeks is normal for the date and steady.', {}, { latestAt: now - 5 * HOUR }],
     [
       'notice',
       'No similar creek has a reading to go by.',
@@ -112,7 +113,7 @@ test('a gauged river speaks of both its gauges, the worse first', () => {
   };
   assert.equal(
     cardOf({}, { flowClass: 'veryHigh' }).long,
-    'Gauge upstream: Normal, steady. Gauge downstream: Very high, steady.',
+    'Gauge downstream: Very high, steady. Gauge upstream: Normal, steady.',
   );
   const flood = cardOf({}, { floodCategory: 'major' });
   assert.deepEqual(

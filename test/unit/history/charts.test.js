@@ -45,6 +45,10 @@ test('a year names the years of its bands, and makes room for a flood that no da
     'Daily means. Shaded: half of years, and 8 in 10, 2000 to 2024. Ring: the latest single reading.',
   );
   assert.ok(layout.latest.y >= 0);
+  assert.deepEqual(
+    layout.labels.map(({ words }) => words),
+    ['Latest 900 cfs'],
+  );
   assert.equal(layoutOf(historyOf({ start: '2016-01-01' }), 'year').outerBand, '');
 });
 
@@ -80,11 +84,11 @@ test('a crest is ranked while it stands, and after it has passed only if it was 
   const level = (cfs) => new Array(96).fill(cfs);
   assert.deepEqual(linesFor([...level(900), 5000, ...level(900), 1000], 'veryHigh')[0], {
     title: 'Highest since November 2021',
-    detail: '1,000 cfs at 12:00 PM',
+    detail: '1,000 cfs at 12:00 PM. 200 cfs below the record of 1,200 cfs in 2021.',
   });
   assert.deepEqual(linesFor([...level(900), 1000, ...level(600)], 'normal')[0], {
     title: 'Reached 1,000 cfs on Dec 31, 2025',
-    detail: 'Highest since November 2021',
+    detail: 'Highest since November 2021. 200 cfs below the record of 1,200 cfs in 2021.',
   });
   assert.deepEqual(linesFor(level(100), 'normal'), []);
 });

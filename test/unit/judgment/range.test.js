@@ -86,7 +86,7 @@ test('each day is judged by its own daylight', () => {
   );
 });
 
-test('a day past the forecast has none, and still tells of a flood today', () => {
+test('a day past the forecast has none, and still tells of high water today', () => {
   assert.deepEqual(judgeDay(inputOf(along([1000, 1000, 1000])), SUNDAY), {
     tone: 'plain',
     kind: 'info',
@@ -96,6 +96,14 @@ test('a day past the forecast has none, and still tells of a flood today', () =>
   });
   const flooding = inputOf({ gauge: riverAt(1000, { floodCategory: 'major' }), outlook: {}, range });
   assert.equal(lineOf(judgeDay(flooding, SUNDAY)), 'danger: Major flooding now; no forecast');
+  const sunday = (fields, outlook = {}) =>
+    lineOf(judgeDay(inputOf({ gauge: riverAt(1000, fields), outlook }), SUNDAY));
+  assert.equal(sunday({ flowClass: 'veryHigh' }), 'notice: Very high now; no forecast');
+  assert.equal(sunday({ risingFast: true, trend: 'rising' }), 'notice: Rising fast now; no forecast');
+  assert.equal(
+    sunday({}, { upstream: [riverAt(9000, { floodCategory: 'major', distanceM: 9000 })] }),
+    'notice: Major flooding upstream now; no forecast',
+  );
 });
 
 test('a day’s flood, or a warning that lasts into it, comes before my range', () => {

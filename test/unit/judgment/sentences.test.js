@@ -228,3 +228,34 @@ test('a warning with no end outlasts its message offline, until a newer check re
   const gauge = riverAt(900, { floodAlert: 'warning', fetchedAt: NOW - HOUR });
   assert.equal(judge({ gauge, alerts: [] }).tone, 'plain');
 });
+
+test('a worse flood upstream is named with its level, and no fast rise hides it', () => {
+  const above = (floodCategory) => [
+    riverAt(9000, { risingFast: true, distanceM: 8000 }),
+    riverAt(106_000, { floodCategory, risingFast: true, distanceM: 42_500 }),
+  ];
+  const skagit = (upstream) => ({ ...SKAGIT, outlook: { ...SKAGIT.outlook, forecast: null, upstream } });
+  says(
+    skagit(above('major')),
+    'danger',
+    'Minor flooding; major upstream',
+    'Minor flooding now. Major flooding 26.4 mi upstream.',
+  );
+  says(skagit(above('minor')), 'danger', 'Minor flooding', 'Minor flooding now.');
+  assert.match(judge(skagit(above('minor'))).note, /Minor flooding upstream · Rising fast upstream/);
+  says(
+    { gauge: riverAt(900), outlook: { upstream: above('major') } },
+    'notice',
+    'Major flooding upstream',
+    'Major flooding 26.4 mi upstream.',
+  );
+});
+
+test('a very high river with no flood stage is a notice, whatever my range', () => {
+  const gauge = riverAt(68_600, { flowClass: 'veryHigh', trend: 'rising' });
+  const upTo = (high) => ({ gauge, range: { param: 'flow', low: 2500, high } });
+  const reading = 'Very high for the date, and rising.';
+  says({ gauge }, 'notice', null, reading);
+  says(upTo(6000), 'notice', 'Above range', `${reading} Above your range.`);
+  says(upTo(null), 'notice', 'Very high, in range', `${reading} In your range.`);
+});
