@@ -8,8 +8,6 @@ export const settingsSchema = z.object({
   heightUnit: z.enum(['ft', 'm']),
   onboarded: z.boolean(),
   hideSmallCreeks: z.boolean().optional(),
-  // Stored by releases whose Nearby tab held the favorites too.
-  nearbyList: z.enum(['nearby', 'favorites']).optional(),
 });
 
 export const DEFAULT_SETTINGS = { ...US_UNITS, onboarded: false };

@@ -19,7 +19,7 @@ const PER_GAUGE = [alertsResource, outlookResource, seriesResource, gaugeResourc
 
 export const areaResources = (area) => [
   ...PER_GAUGE.flatMap((resourceOf) => area.siteIds.map((siteId) => resourceOf(siteId))),
-  ...tilesOfArea(area).map((key) => tileResource(key)),
+  ...tilesOfArea(area).map(tileResource),
 ];
 
 function partsOf(cache, resources, partial = null) {
@@ -32,60 +32,47 @@ function partsOf(cache, resources, partial = null) {
   });
 }
 
-/** Gives a function that adds to a saved area or spot what the phone holds of it, and how its last save went. */
-function useSavedThing() {
-  const { cache, saver } = useCore();
+const KINDS = {
+  area: { storeName: 'areas', resourcesOf: areaResources },
+  spot: { storeName: 'spots', resourcesOf: spotResources },
+};
+
+/** The saved areas or spots as `things`: what the phone holds of each, and how its last save went. */
+function useSaved(kind) {
+  const { storeName, resourcesOf } = KINDS[kind];
+  const { cache, clock, saver } = useCore();
   const saves = useStore(saver);
-  return ({ resources, partial, onSaved, ...thing }) => {
-    const { progress = null, cutOff, unsaved = [] } = saves[thing.id] ?? {};
-    const parts = partsOf(cache, resources, partial);
+  const { value: records, update } = useUserStore(storeName);
+  const resources = useMemo(() => records.map(resourcesOf), [records, resourcesOf]);
+
+  async function save(record) {
+    const result = await saver.save(record.id, resourcesOf(record));
+    // A spot is renewed in the background, which fills its gaps.
+    if (kind === 'spot') return;
+    const partial = { names: result.partial.map(cacheNameOf), at: toIso(clock.now()) };
+    await update((all) => all.map((each) => (each.id === record.id ? { ...each, partial } : each)));
+  }
+
+  const things = records.map((record, i) => {
+    const { id, label, name = label, partial } = record;
+    const { progress = null, cutOff, unsaved = [] } = saves[id] ?? {};
+    const parts = partsOf(cache, resources[i], partial);
     return {
-      ...thing,
+      kind,
+      id,
+      name,
       ...summaryOf(parts),
       progress,
       failure: failureWords(cutOff, partsOf(cache, unsaved), parts),
-      save: () => saver.save(thing.id, resources).then(onSaved),
-      stop: () => saver.stop(thing.id),
+      save: () => save(record),
+      stop: () => saver.stop(id),
+      remove: () => update((all) => all.filter((each) => each.id !== id)),
     };
-  };
+  });
+  return { things, save, update };
 }
 
-function useAreas() {
-  const { clock } = useCore();
-  const { value: areas, update } = useUserStore('areas');
-  const savedThing = useSavedThing();
-
-  function thingOf(area, resources = areaResources(area)) {
-    const { id, name, partial } = area;
-    const remove = () => update((all) => all.filter((each) => each.id !== id));
-    function onSaved(result) {
-      const gaps = { names: result.partial.map(cacheNameOf), at: toIso(clock.now()) };
-      return update((all) => all.map((each) => (each.id === id ? { ...each, partial: gaps } : each)));
-    }
-    return savedThing({ kind: 'area', id, name, resources, partial, remove, onSaved });
-  }
-  return { areas, thingOf, update };
-}
-
-/** Every saved area and spot. */
-export function useSavedThings() {
-  const { areas, thingOf } = useAreas();
-  const resources = useMemo(() => areas.map(areaResources), [areas]);
-  const { value: spots, update } = useUserStore('spots');
-  const savedThing = useSavedThing();
-
-  function thingOfSpot(spot) {
-    const remove = () => update((all) => all.filter(({ id }) => id !== spot.id));
-    return savedThing({
-      kind: 'spot',
-      id: spot.id,
-      name: spot.label,
-      resources: spotResources(spot),
-      remove,
-    });
-  }
-  return [...areas.map((area, i) => thingOf(area, resources[i])), ...spots.map(thingOfSpot)];
-}
+export const useSavedThings = () => [...useSaved('area').things, ...useSaved('spot').things];
 
 /**
  * What saving the Map's `view` would take, and any `refusal`: 'tooLarge', 'offline', 'noGauges' or 'empty'. Once `save`
@@ -94,19 +81,19 @@ export function useSavedThings() {
 export function useAreaOffer(view) {
   const { cache } = useCore();
   const { gauges, complete } = useGauges();
-  const { areas, thingOf, update } = useAreas();
+  const areas = useSaved('area');
   const [isAccepted, setAccepted] = useState(false);
   const offline = useOffline();
   const area = useMemo(() => areaInView(view, gauges), [view, gauges]);
   const resources = useMemo(() => (isFarTooLarge(area) ? null : areaResources(area)), [area]);
 
-  const stored = isAccepted && areas.find(({ id }) => id === area.id);
-  if (stored) return { thing: thingOf(stored, resources) };
+  const thing = isAccepted && areas.things.find(({ id }) => id === area.id);
+  if (thing) return { thing };
 
   async function save() {
-    if (!(await update((all) => [area, ...all.filter(({ id }) => id !== area.id)]))) return;
+    if (!(await areas.update((all) => [area, ...all.filter(({ id }) => id !== area.id)]))) return;
     setAccepted(true);
-    await thingOf(area, resources).save();
+    await areas.save(area);
   }
 
   const parts = resources && partsOf(cache, resources);

@@ -8,10 +8,11 @@ import { createToasts } from './device/toasts.js';
 import { createBackoff, logFault } from './failures.js';
 import { summaryResources } from './favorites.js';
 import { CATALOG, createOwnReadings, LATEST, localResource } from './gauges.js';
+import { stopAll } from './listening.js';
 import { createLogbook } from './logbook.js';
 import { createNotifications } from './notifications.js';
 import { createOutbox } from './outbox/outbox.js';
-import { readSaved, resourceQuery } from './resource.js';
+import { prefetch, readSaved } from './resource.js';
 import { createTileQueue } from './rivers.js';
 import { isForeground, onForegroundChange } from './services/foreground.js';
 import { createCache } from './storage/cache.js';
@@ -43,7 +44,6 @@ export function createCore(services) {
   const core = {
     services,
     cache,
-    userData,
     clock,
     stores,
     queryClient,
@@ -119,12 +119,6 @@ export function startCore(core) {
     }),
   ];
   doDueWork();
-  for (const resource of summaryResources(stores.favorites.getState().value))
-    queryClient.prefetchQuery(resourceQuery(core, resource));
-  return () => {
-    stops.forEach((stop) => stop());
-    clearTimeout(syncTimer);
-    sync.stop();
-    queryClient.clear();
-  };
+  for (const resource of summaryResources(stores.favorites.getState().value)) prefetch(core, resource);
+  return stopAll([...stops, () => clearTimeout(syncTimer), sync.stop, () => queryClient.clear()]);
 }

@@ -1,12 +1,10 @@
-import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { withToggled } from '../../rules/favorites/list.js';
 import { batchesOf, coversAll, mergeSummaries, summariesSchema } from '../../rules/favorites/summaries.js';
 import { MINUTE } from '../../rules/time.js';
 import { backoffMs } from './failures.js';
 import { SUMMARIES_KEY } from './gauges.js';
-import { useSameList } from './hooks.js';
-import { resourceQuery } from './resource.js';
+import { useResources } from './resource.js';
 import { useCore } from './services/context.js';
 import { useUserStore } from './storage/stores.js';
 
@@ -31,11 +29,7 @@ export const summaryResources = (favorites) =>
 
 /** The favorites' `summaries` by site id, the `unknownIds` that the server has no gauge for, and their freshness. */
 export function useSummaries(favorites) {
-  const core = useCore();
-  const queries = useQueries({
-    queries: summaryResources(favorites).map((resource) => resourceQuery(core, resource)),
-  });
-  const answers = useSameList(queries.flatMap(({ data }) => data?.value ?? []));
+  const { results, values: answers } = useResources(summaryResources(favorites));
   const known = useMemo(
     () => ({
       summaries: new Map(answers.flatMap(({ summaries }) => summaries).map((each) => [each.siteId, each])),
@@ -43,15 +37,15 @@ export function useSummaries(favorites) {
     }),
     [answers],
   );
-  const { value, savedAt = null } = queries[0]?.data ?? {};
+  const { value, savedAt = null } = results[0]?.data ?? {};
   return {
     ...known,
     fetchedAt: value?.fetchedAt ?? null,
     notice: value?.notice ?? null,
     savedAt,
-    error: queries.find(({ error }) => error)?.error ?? null,
-    isFetching: queries.some(({ isFetching, isStale }) => isFetching || isStale),
-    refresh: () => Promise.all(queries.map(({ refetch }) => refetch())),
+    error: results.find(({ error }) => error)?.error ?? null,
+    isFetching: results.some(({ isFetching, isStale }) => isFetching || isStale),
+    refresh: () => Promise.all(results.map(({ refetch }) => refetch())),
   };
 }
 

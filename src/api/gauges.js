@@ -20,7 +20,7 @@ const SOON = 3 * MINUTE;
 const NONE = [];
 
 /** Readings that were old when they came, as from a server that has just started, are asked for again soon. */
-export const readingsFreshMs = ({ fetchedAt }, savedAt) =>
+const readingsFreshMs = ({ fetchedAt }, savedAt) =>
   Math.max(SOON, Math.min(QUARTER_HOUR, fetchedAt + DELAYED_AFTER - savedAt));
 
 export const CATALOG = {
@@ -168,15 +168,5 @@ export function useGauge(siteId, options) {
   return { gauge, findGauge: all.find, normals, flowSiteId, status, error, fetchedAt, savedAt, notice };
 }
 
-export const useSeries = (siteId, window) => useResource(seriesResource(siteId, window));
-
 /** The line that the server puts on its gauge data, or null. */
 export const useNotice = () => useResource(LATEST).data?.notice ?? null;
-
-/** Gives a function that fetches again whatever is in use of these gauges. */
-export function useRefreshGauges(siteIds) {
-  const { queryClient } = useCore();
-  const refresh = (siteId) =>
-    queryClient.refetchQueries({ queryKey: gaugeKey(siteId), type: 'active' }, { cancelRefetch: false });
-  return () => Promise.all(siteIds.map(refresh));
-}

@@ -1,11 +1,29 @@
 // Hooks that know nothing of rivers.
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { messageOf } from './failures.js';
+import { stopAll } from './listening.js';
 import { useCore } from './services/context.js';
 
 /** `list`, as the same array for as long as its items are the same. */
 export const useSameList = (list) => useShallow(() => list)();
+
+/** What `select()` reads from several zustand stores. */
+export function useStores(stores, select) {
+  const same = useSameList(stores);
+  const subscribe = useCallback((redraw) => stopAll(same.map((store) => store.subscribe(redraw))), [same]);
+  return useSyncExternalStore(subscribe, useShallow(select));
+}
+
+/** Whether `ms` have passed since the first draw, or since `value` last changed. */
+export function useHasWaited(ms, value = true) {
+  const [waitedFor, setWaitedFor] = useState(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaitedFor(value), ms);
+    return () => clearTimeout(timer);
+  }, [ms, value]);
+  return waitedFor === value;
+}
 
 /** Turns true, for good, once a frame has been drawn since `isDue`. */
 export function useFrameAfter(isDue) {

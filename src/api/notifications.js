@@ -1,22 +1,20 @@
 // Keeps the server's copy of the user's notifications the same as their choices on the phone.
-import memoizeOne from 'memoize-one';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { watchesOf } from '../../rules/notifications/choices.js';
 import { PUSH_KEY_HEADER } from '../../rules/notifications/subscription.js';
 import { DAY } from '../../rules/time.js';
 import { logFault } from './failures.js';
+import { stopAll } from './listening.js';
 import { BackendError } from './services/backend.js';
 import { PRIORITY } from './sync/queue.js';
 
 const SOURCES = ['notifications', 'subscription', 'ranges', 'settings'];
 
-const stopAll = (stops) => () => stops.forEach((stop) => stop());
-
 export function createNotifications({ services, stores, connection, clock, newId }) {
   const device = services.notifications;
   const store = createStore(() => ({ permission: null, failure: null }));
-  const inTurn = pLimit(1);
+  const mutex = pLimit(1);
   // Not saved, so each launch sends once: the token may have changed, and the server forgets an unused install.
   let lastSent = null;
 
@@ -61,7 +59,7 @@ export function createNotifications({ services, stores, connection, clock, newId
 
   /** Sends what is due. Rejects if that fails. */
   const send = () =>
-    inTurn(async () => {
+    mutex(async () => {
       try {
         for (let change = dueChange(); change; change = dueChange()) {
           lastSent = null;
@@ -76,7 +74,7 @@ export function createNotifications({ services, stores, connection, clock, newId
 
   async function notePermission(asking) {
     const permission = await asking;
-    if (permission !== store.getState().permission) store.setState({ permission });
+    store.setState({ permission });
     return permission;
   }
 
@@ -89,23 +87,19 @@ export function createNotifications({ services, stores, connection, clock, newId
   }
 
   function resend() {
-    inTurn(() => (lastSent = null));
+    mutex(() => (lastSent = null));
     send().catch(logFault);
   }
 
-  const gather = memoizeOne((choices, ranges, subscription, own) => ({
-    choices,
-    ranges,
-    subscription,
-    ...own,
-  }));
-
   return {
+    ...store,
     /** The `state` of rules/notifications/status.js. */
-    status: () =>
-      gather(valueOf('notifications'), valueOf('ranges'), valueOf('subscription'), store.getState()),
-    subscribe: (listener) =>
-      stopAll([store, ...SOURCES.map((name) => stores[name])].map((each) => each.subscribe(listener))),
+    status: () => ({
+      ...store.getState(),
+      choices: valueOf('notifications'),
+      ranges: valueOf('ranges'),
+      subscription: valueOf('subscription'),
+    }),
     send,
     checkPermission,
     requestPermission: () => notePermission(device.requestPermission()),

@@ -1,11 +1,8 @@
-import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { joinWeeks, LAST_STEP, statesToPlay, timeOfStep } from '../../rules/map/week.js';
 import { playbackProgressSchema, playbackSchema } from '../../rules/playback.js';
 import { MINUTE, QUARTER_HOUR } from '../../rules/time.js';
-import { useSameList } from './hooks.js';
-import { resourceQuery } from './resource.js';
-import { useCore } from './services/context.js';
+import { useResources } from './resource.js';
 
 const NOTHING_IN_VIEW = { tooMany: false, states: [] };
 
@@ -23,7 +20,6 @@ export const playbackResource = (state, onProgress) => ({
  * name the others, and `progress` runs from 0 to 1 over them all. `freshness` is for `useBanner`.
  */
 export function useWeek(gaugeData, view, { enabled }) {
-  const core = useCore();
   const { gauges } = gaugeData;
   const [progressOf, setProgressOf] = useState({});
   const { tooMany, states } = useMemo(
@@ -33,10 +29,7 @@ export function useWeek(gaugeData, view, { enabled }) {
 
   const resourceOf = (state) =>
     playbackResource(state, (progress) => setProgressOf((all) => ({ ...all, [state]: progress })));
-  const queries = useQueries({
-    queries: states.map((state) => ({ ...resourceQuery(core, resourceOf(state)), enabled })),
-  });
-  const playbacks = useSameList(queries.flatMap((query) => query.data?.value ?? []));
+  const { results: queries, values: playbacks } = useResources(states.map(resourceOf), { enabled });
   const week = useMemo(() => joinWeeks(playbacks), [playbacks]);
 
   const statesThat = (test) => states.filter((_, index) => !queries[index].data && test(queries[index]));

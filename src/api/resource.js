@@ -9,16 +9,18 @@
  * @property {boolean} [slow] It can wait on an outside service, so a timeout does not mean "offline".
  * @property {number} [timeoutMs]
  * @property {unknown[]} [after] The key of queries that go first.
+ * @property {(start) => Promise} [schedule] Makes a screen's download wait its turn.
  * @property {(body, savedBody) => object} [merge] What to keep, given the answer and the saved one or null.
  * @property {(body) => object} [skim] Enough of a saved body for `freshMs`, where parsing it all is slow.
  * @property {(value, error) => object} [readingsIn] See `createOwnReadings`.
  * @property {(body) => void} [onPending] Hears each 202, which the server sends while it gathers the answer.
  */
-import { useQuery } from '@tanstack/react-query';
-import pTimeout from 'p-timeout';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { DAY, SECOND } from '../../rules/time.js';
 import { isRetryable } from './failures.js';
+import { useSameList } from './hooks.js';
+import { listenFor } from './listening.js';
 import { BackendError, parseAnswer } from './services/backend.js';
 import { useCore } from './services/context.js';
 
@@ -71,11 +73,8 @@ const download = ({ connection, cache, clock, backoff }, resource, options = {})
     return { value, savedAt };
   });
 
-/**
- * TanStack Query options whose data is `{value, savedAt}`: the saved copy at once, then a fresh one.
- * `schedule(start)` can make the download wait its turn.
- */
-export function resourceQuery(core, resource, schedule = (start) => start()) {
+/** TanStack Query options whose data is `{value, savedAt}`: the saved copy at once, then a fresh one. */
+export function resourceQuery(core, resource) {
   const { queryClient, cache, clock, backoff } = core;
   const msLeft = (copy) => freshMsLeft(resource, copy, clock.now());
   return {
@@ -88,7 +87,8 @@ export function resourceQuery(core, resource, schedule = (start) => start()) {
         if (saved) queryClient.setQueryData(resource.key, saved);
       }
       if (resource.after) await yieldTo(queryClient, { queryKey: resource.after });
-      return schedule(() => download(core, resource, { isWanted: () => !context.signal.aborted }));
+      const start = () => download(core, resource, { isWanted: () => !context.signal.aborted });
+      return resource.schedule ? resource.schedule(start) : start();
     },
     staleTime: ({ state }) => (msLeft(state.data) > 0 ? Infinity : 0),
     refetchInterval({ state: { data, error } }) {
@@ -109,6 +109,22 @@ export function useResource(resource, { enabled = true } = {}) {
   }, [data, error, refresh]);
 }
 
+/** Several resources: TanStack's result for each, and the `values` of those that have loaded. */
+export function useResources(resources, { enabled = true } = {}) {
+  const core = useCore();
+  const queries = useMemo(
+    () => resources.map((resource) => ({ ...resourceQuery(core, resource), enabled })),
+    [core, resources, enabled],
+  );
+  const results = useQueries({ queries });
+  return { results, values: useSameList(results.flatMap(({ data }) => data?.value ?? [])) };
+}
+
+/** Whether one of those results has neither loaded nor failed. */
+export const isAwaited = (result) => !result.data && !result.isFetchedAfterMount;
+
+export const prefetch = (core, resource) => core.queryClient.prefetchQuery(resourceQuery(core, resource));
+
 /** The copy in memory, else the saved one, else null. */
 export const readHeld = async ({ queryClient, cache }, resource) =>
   queryClient.getQueryData(resource.key) ?? readSaved(cache, resource);
@@ -126,9 +142,5 @@ export async function loadResource(core, resource, options) {
 export async function yieldTo(queryClient, filters) {
   const isIdle = () => queryClient.isFetching(filters) === 0;
   if (isIdle()) return;
-  let stop;
-  const idle = new Promise(
-    (done) => (stop = queryClient.getQueryCache().subscribe(() => isIdle() && done())),
-  );
-  await pTimeout(idle, { milliseconds: LONGEST_YIELD, message: false }).finally(stop);
+  await listenFor(LONGEST_YIELD, (done) => queryClient.getQueryCache().subscribe(() => isIdle() && done()));
 }

@@ -1,4 +1,3 @@
-import { useQueries } from '@tanstack/react-query';
 import PQueue from 'p-queue';
 import { useEffect, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
@@ -10,10 +9,10 @@ import { isDoubtful, tileSchema } from '../../rules/rivers/wire.js';
 import { DAY, MINUTE, SECOND } from '../../rules/time.js';
 import { METERS_PER_MILE } from '../../rules/units.js';
 import { gaugeResource, GAUGES_KEY, useGauges } from './gauges.js';
-import { useSameList } from './hooks.js';
-import { resourceQuery, useResource, yieldTo } from './resource.js';
+import { useHasWaited, useSameList } from './hooks.js';
+import { isAwaited, useResource, useResources, yieldTo } from './resource.js';
 import { useCore } from './services/context.js';
-import { PRIORITY, useSyncPlan } from './sync/queue.js';
+import { PRIORITY } from './sync/queue.js';
 
 // Each change repaints every river, so tiles that trickle in are shown a few at a time.
 const GATHER_MS = 400;
@@ -37,25 +36,21 @@ export const tileResource = (key) => ({
 export const createTileQueue = () => new PQueue({ concurrency: 3 });
 
 /** Tiles yield to gauges and charts, unless they are `urgent` because someone is waiting to post. */
-export function tileQuery(core, key, { urgent = false } = {}) {
-  const afterGauges = (start) => () => yieldTo(core.queryClient, { queryKey: GAUGES_KEY }).then(start);
+export function queuedTile({ queryClient, tileQueue }, key, urgent) {
+  const afterGauges = (start) => () => yieldTo(queryClient, { queryKey: GAUGES_KEY }).then(start);
   // Those asked for last are on screen now, so they go ahead of any that the user has panned past.
   const schedule = (start) =>
-    core.tileQueue.add(urgent ? start : afterGauges(start), { priority: urgent ? Infinity : Date.now() });
-  return resourceQuery(core, tileResource(key), schedule);
+    tileQueue.add(urgent ? start : afterGauges(start), { priority: urgent ? Infinity : Date.now() });
+  return { ...tileResource(key), schedule };
 }
 
 /** Those of the tiles that have loaded, and the keys of those that have neither loaded nor failed. */
 export function useTiles(wantedKeys, { urgent } = {}) {
   const core = useCore();
   const keys = useSameList(wantedKeys);
-  const queries = useMemo(() => keys.map((key) => tileQuery(core, key, { urgent })), [core, keys, urgent]);
-  const results = useQueries({ queries });
-  const isAwaited = (_key, i) => !results[i].data && !results[i].isFetchedAfterMount;
-  return {
-    tiles: useSameList(results.flatMap(({ data }) => data?.value ?? [])),
-    awaitedKeys: useSameList(keys.filter(isAwaited)),
-  };
+  const resources = useMemo(() => keys.map((key) => queuedTile(core, key, urgent)), [core, keys, urgent]);
+  const { results, values: tiles } = useResources(resources);
+  return { tiles, awaitedKeys: useSameList(keys.filter((_key, i) => isAwaited(results[i]))) };
 }
 
 /** The tiles to draw for a view, `{box, zoom}` or null. It is the same array until they change. */
@@ -79,11 +74,11 @@ export function useRiverTiles(view) {
 
 /** Saves the river map around an opened gauge, so that posting from its water works without signal. */
 export function useSaveRiversAround({ lat, lon }) {
-  const tasks = useMemo(() => {
+  const { sync } = useCore();
+  useEffect(() => {
     const resources = tilesAround({ lat, lon }, A_WALK_M).map(tileResource);
-    return resources.map((resource) => ({ resource, priority: PRIORITY.spots }));
-  }, [lat, lon]);
-  useSyncPlan(tasks);
+    return sync.addPlan(() => resources.map((resource) => ({ resource, priority: PRIORITY.spots })));
+  }, [sync, lat, lon]);
 }
 
 /** The gauges in reach of the fix's cell. The preferred one does not wait for the country's list. */
@@ -100,21 +95,12 @@ function useGaugesInReach(fix, preferredSiteId) {
   return { gauges, awaitsGauges: all.status === 'loading' };
 }
 
-function useIsOverdue(keys) {
-  const [overdueKeys, setOverdueKeys] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setOverdueKeys(keys), GAUGE_TIMEOUT);
-    return () => clearTimeout(timer);
-  }, [keys]);
-  return overdueKeys === keys;
-}
-
 /** Where a fix stands, as `locateWater` says it, or `{kind: 'loading'}`. */
-export function useWaterAt(fix, preferredSiteId = null) {
+export function useWaterAt(fix, preferredSiteId) {
   const { gauges, awaitsGauges } = useGaugesInReach(fix, preferredSiteId);
   const keys = useSameList(fix ? tilesForFix(fix, gauges) : []);
   const { tiles, awaitedKeys } = useTiles(keys, { urgent: true });
-  const isOverdue = useIsOverdue(keys);
+  const isOverdue = useHasWaited(GAUGE_TIMEOUT, keys);
 
   return useMemo(() => {
     if (!fix) return LOADING;

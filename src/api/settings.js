@@ -2,13 +2,8 @@ import { useMemo } from 'react';
 import { useUserStore } from './storage/stores.js';
 
 export function useSettings() {
-  const { value, unreadable, update } = useUserStore('settings');
-  return {
-    settings: value,
-    // Settings that exist but cannot be read are no first launch.
-    isFirstLaunch: !value.onboarded && !unreadable,
-    change: (changes) => update((settings) => ({ ...settings, ...changes })),
-  };
+  const { value: settings, unreadable, update } = useUserStore('settings');
+  return { settings, unreadable, change: (changes) => update((all) => ({ ...all, ...changes })) };
 }
 
 export function useUnits() {

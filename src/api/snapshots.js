@@ -18,6 +18,7 @@ import { seriesResource, useGauges } from './gauges.js';
 import { historyResource } from './history.js';
 import { loadResource, readHeld } from './resource.js';
 import { useCore } from './services/context.js';
+import { PRIORITY } from './sync/queue.js';
 
 // The server allows an address only so many past weeks an hour, and some are for the user to look at.
 const LOOKUPS_PER_QUARTER_HOUR = 10;
@@ -99,7 +100,8 @@ export function createSnapshotPlan() {
     }
   }
 
-  return (core) => (nextEntry(core) ? [{ id: 'snapshots', run: () => fill(core) }] : []);
+  return (core) =>
+    nextEntry(core) ? [{ id: 'snapshots', priority: PRIORITY.logbook, run: () => fill(core) }] : [];
 }
 
 function statusOf(snapshot, answer, offline) {

@@ -83,7 +83,7 @@ export function createAppDriver(page, defaultStack) {
       siteUrl = (stack ?? defaultStack).siteUrl;
       await openBlankPage();
       await storage.write({
-        ...(!fresh && { 'user:settings': { ...units, onboarded: true, nearbyList: 'nearby' } }),
+        ...(!fresh && { 'user:settings': { ...units, onboarded: true } }),
         ...(camera && { 'user:camera': { lat: camera.lat, lon: camera.lon, zoom: camera.zoom } }),
         ...stored,
       });

@@ -2,6 +2,7 @@
 import { useNavigation } from 'expo-router';
 import { startTransition, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { stopAll } from '../listening.js';
 import { useCore } from '../services/context.js';
 import { isForeground, onForegroundChange } from '../services/foreground.js';
 
@@ -9,13 +10,11 @@ import { isForeground, onForegroundChange } from '../services/foreground.js';
 export function useStoreInFront(store, select) {
   const navigation = useNavigation();
   const subscribe = useCallback(
-    (redraw) => {
-      const stops = [
+    (redraw) =>
+      stopAll([
         store.subscribe(() => navigation.isFocused() && redraw()),
         navigation.addListener('focus', redraw),
-      ];
-      return () => stops.forEach((stop) => stop());
-    },
+      ]),
     [store, navigation],
   );
   return useSyncExternalStore(subscribe, () => select(store.getState()));
@@ -28,11 +27,9 @@ function useIsInFront() {
 
   useEffect(() => {
     const update = () => setInFront(navigation.isFocused());
-    const stops = ['focus', 'blur'].map((event) =>
-      navigation.addListener(event, () => startTransition(update)),
-    );
+    const updateLater = () => startTransition(update);
     update();
-    return () => stops.forEach((stop) => stop());
+    return stopAll(['focus', 'blur'].map((event) => navigation.addListener(event, updateLater)));
   }, [navigation]);
 
   return inFront;
@@ -47,21 +44,14 @@ export function useIsVisible() {
 /** The corrected time, renewed a few times a minute. */
 export const useNow = () => useStoreInFront(useCore().clock.ticks, (state) => state.now);
 
-/** `{permission, ask, openSettings}`, without turning location on. `permission` is null at first. */
-export function useLocationPermission() {
-  const { locator } = useCore();
-  const permission = useStore(locator, (state) => state.permission);
-  return { permission, ask: locator.ask, openSettings: locator.openSettings };
-}
-
-/** Adds `fix`, which follows the user for as long as the screen is visible. */
+/** `permission` is null at first. `fix` follows the user for as long as the screen is visible. */
 export function useLocation({ precise = false, enabled = true } = {}) {
   const { locator } = useCore();
-  const access = useLocationPermission();
+  const permission = useStore(locator, (state) => state.permission);
   const fix = useStoreInFront(locator, (state) => state.fix);
-  const watching = useIsVisible() && enabled && access.permission?.status === 'granted';
+  const watching = useIsVisible() && enabled && permission?.status === 'granted';
 
   useEffect(() => (watching ? locator.watch({ precise }) : undefined), [locator, watching, precise]);
 
-  return { ...access, fix };
+  return { permission, fix, ask: locator.ask, openSettings: locator.openSettings };
 }

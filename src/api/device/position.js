@@ -1,7 +1,7 @@
-import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { judgeFix } from '../../../rules/rivers/proximity.js';
 import { MINUTE } from '../../../rules/time.js';
+import { listenFor } from '../listening.js';
 
 const UNAVAILABLE = { status: 'denied', canAskAgain: false, precise: false };
 const UNWATCHED_FIX_LASTS = 15 * MINUTE;
@@ -43,13 +43,6 @@ export function createLocator({ location, openSettings }) {
       return location.onPermissionChange(readPermission);
     },
   };
-}
-
-/** What `listen(resolve)` resolves with, or null after `milliseconds`. It gives a function that stops it. */
-function listenFor(milliseconds, listen) {
-  let stop;
-  const heard = new Promise((resolve) => (stop = listen(resolve)));
-  return pTimeout(heard, { milliseconds, fallback: () => null }).finally(stop);
 }
 
 /** The fix at hand or the next to arrive. Null if location is off, or if none comes in time. */

@@ -14,9 +14,9 @@ import { currentEstimate } from '../../../rules/outlook/dryWeather.js';
 import { GAUGE_REACH_M, judgeFix } from '../../../rules/rivers/proximity.js';
 import { useLocation, useNow, useStoreInFront } from '../device/hooks.js';
 import { useFavorites, useRanges } from '../favorites.js';
-import { seriesResource, useGauge, useRefreshGauges, useSeries } from '../gauges.js';
+import { gaugeKey, seriesResource, useGauge } from '../gauges.js';
 import { historyResource, savedHistory } from '../history.js';
-import { useFrameAfter } from '../hooks.js';
+import { useFrameAfter, useHasWaited } from '../hooks.js';
 import { useAlerts, useOutlook } from '../outlook.js';
 import { gaugeReportsResource } from '../reports.js';
 import { useResource } from '../resource.js';
@@ -32,13 +32,7 @@ const LONG_CHART_DAYS = 30;
 
 /** The screen is built in stages, so that nothing slows what is above it: numbers, chart, then the rest. */
 export function useStages(chartIsLoading) {
-  const [headStartIsOver, setHeadStartIsOver] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setHeadStartIsOver(true), CHART_HEAD_START_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const headStartIsOver = useHasWaited(CHART_HEAD_START_MS);
   const showsChart = useFrameAfter(true);
   const showsRest = useFrameAfter(showsChart && (headStartIsOver || !chartIsLoading));
   return { showsChart, showsRest };
@@ -62,7 +56,7 @@ export function useChartChoice(siteId) {
   );
 
   const isLonger = choice.span === LONG_CHART_DAYS;
-  const usual = useSeries(siteId);
+  const usual = useResource(seriesResource(siteId));
   // The server waits for missing readings only when a person asks, and this copy may have come in the background.
   const { refresh } = usual;
   const isPartial = usual.data?.partial;
@@ -116,7 +110,8 @@ export function useDetail(siteId, { span, ...loading }) {
   const { ranges, setRange } = useRanges();
   const favorite = favorites.find((each) => each.siteId === siteId);
   const place = gauge ?? favorite;
-  const refreshGauge = useRefreshGauges([siteId]);
+  const refreshGauge = () =>
+    queryClient.refetchQueries({ queryKey: gaugeKey(siteId), type: 'active' }, { cancelRefetch: false });
   const refreshReports = () => queryClient.refetchQueries({ queryKey: gaugeReportsResource(siteId).key });
   const estimate = gauge && currentEstimate({ gauge, outlook, alerts: check, now });
   const view = { gauge, outlook, estimate, range: ranges[siteId], units: useUnits(), now };
@@ -152,7 +147,7 @@ export function useVisits(siteId) {
 }
 
 /** Whether the user seems to be at the water near a gauge. It also loads the tiles that the sheet will need. */
-export function useIsAtWater(gauge, { enabled = true } = {}) {
+export function useIsAtWater(gauge, { enabled }) {
   const { fix } = useLocation({ enabled });
   const isNear = enabled && fix !== null && distanceMeters(fix, gauge) <= GAUGE_REACH_M;
   const place = useWaterAt(isNear ? fix : null, gauge.siteId);

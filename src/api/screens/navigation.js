@@ -1,10 +1,11 @@
-import { router, useNavigation, useRouter } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { creekParams } from '../../../rules/creeks/creek.js';
 import { seriesResource } from '../gauges.js';
-import { resourceQuery } from '../resource.js';
+import { stopAll } from '../listening.js';
+import { prefetch } from '../resource.js';
 import { useCore } from '../services/context.js';
 
 export const openSettings = () => router.navigate('/settings');
@@ -19,10 +20,7 @@ export function useIsTabCovered() {
   const tabs = useNavigation();
   const { name } = useRoute();
   const subscribe = useCallback(
-    (redraw) => {
-      const stops = [tabs, tabs.getParent()].map((navigation) => navigation.addListener('state', redraw));
-      return () => stops.forEach((stop) => stop());
-    },
+    (redraw) => stopAll([tabs, tabs.getParent()].map((each) => each.addListener('state', redraw))),
     [tabs],
   );
   return useSyncExternalStore(subscribe, () => {
@@ -37,8 +35,7 @@ export function useIsTabCovered() {
 
 /** Back, or to `home` from a screen that was opened by a link. */
 export function useGoBack(home = '/') {
-  const router = useRouter();
-  return useCallback(() => (router.canGoBack() ? router.back() : router.replace(home)), [router, home]);
+  return useCallback(() => (router.canGoBack() ? router.back() : router.replace(home)), [home]);
 }
 
 export function useOpenGauge() {
@@ -49,7 +46,7 @@ export function useOpenGauge() {
       // The second tap of a double tap would open the gauge on top of itself.
       if (!navigation.isFocused()) return;
       // The chart travels while the screen is being drawn.
-      core.queryClient.prefetchQuery(resourceQuery(core, seriesResource(siteId)));
+      prefetch(core, seriesResource(siteId));
       // By name, which spares the router a pass of its own to work out an address.
       navigation.push('gauge/[siteId]', { siteId });
     },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import pTimeout from 'p-timeout';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { switchAll } from '../../../rules/notifications/choices.js';
 import { bellOf, DENIED, troubleOf } from '../../../rules/notifications/status.js';
 import { MAX_GAUGES } from '../../../rules/notifications/subscription.js';
@@ -8,8 +8,10 @@ import { siteIdSchema } from '../../../rules/schemas.js';
 import { SECOND } from '../../../rules/time.js';
 import { logFault, messageOf } from '../failures.js';
 import { gaugeResource, seriesResource } from '../gauges.js';
+import { useStores } from '../hooks.js';
+import { stopAll } from '../listening.js';
 import { alertsResource, outlookResource } from '../outlook.js';
-import { resourceQuery } from '../resource.js';
+import { prefetch } from '../resource.js';
 import { useCore } from '../services/context.js';
 
 // After this the user is told that it is not active yet, and the sending goes on.
@@ -20,13 +22,13 @@ const DETAIL_RESOURCES = [gaugeResource, alertsResource, outlookResource, series
 const TOO_MANY = `Creekword can watch ${MAX_GAUGES} gauges. Turn another off first.`;
 
 function useStatus() {
-  const { subscribe, status } = useCore().notifications;
-  return useSyncExternalStore(subscribe, status);
+  const { notifications, stores } = useCore();
+  const sources = [notifications, stores.notifications, stores.ranges, stores.subscription];
+  return useStores(sources, notifications.status);
 }
 
 /** A saved copy can be older than what the server judges by, and than the push that has just been read. */
-const reload = (core, resource) =>
-  core.queryClient.prefetchQuery(resourceQuery(core, { ...resource, freshMs: 0 }));
+const reload = (core, resource) => prefetch(core, { ...resource, freshMs: 0 });
 
 export const openBell = (siteId) => router.navigate(`/notify?siteId=${siteId}`);
 
@@ -97,10 +99,9 @@ export function usePushes() {
       return siteId;
     }
     const device = core.services.notifications;
-    const stops = [
+    return stopAll([
       device.onReceive(renew),
       device.onTap((data) => renew(data) && router.navigate(`/gauge/${data.siteId}`)),
-    ];
-    return () => stops.forEach((stop) => stop());
+    ]);
   }, [core]);
 }

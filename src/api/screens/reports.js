@@ -62,10 +62,15 @@ function useReportList(resource, { enabled = true, chooseList }) {
   };
 }
 
-/** What a report's card can do. */
-function useReportActions() {
+/** The reports of a place in `area`, at once from what the Map has loaded, and what their cards can do. */
+function usePlaceReports(resource, area, isHere) {
   const { outbox, toasts } = useCore();
+  const list = useReportList(resource, {
+    chooseList: (queryClient, own) => bestListFor(queryClient, area, own),
+  });
   return {
+    ...list,
+    reports: list.reports.filter(isHere),
     flag: ({ id }) =>
       outbox.flag(id).then(() => toasts.success('Flagged, and hidden on this phone'), toasts.failure),
     withdraw: (report) =>
@@ -73,26 +78,20 @@ function useReportActions() {
   };
 }
 
-export const useIsOwnReport = (id) => isOwnReport(useUserStore('outbox').value, id);
-
 /** A gauge's reports: the `list` that `GaugeReports` draws. */
 export function useGaugeReports(siteId) {
   const gauge = useGauges({ enabled: false }).find(siteId);
-  const list = useReportList(gaugeReportsResource(siteId), {
-    chooseList: (queryClient, own) => bestListFor(queryClient, gauge && areaOf(gauge), own),
-  });
-  const reports = list.reports.filter((report) => report.siteId === siteId);
-  return { ...list, reports, ...useReportActions() };
+  const isHere = (report) => report.siteId === siteId;
+  return usePlaceReports(gaugeReportsResource(siteId), gauge && areaOf(gauge), isHere);
 }
 
-/** One 0.05° area's reports, at once from what the Map has loaded. */
+/** One 0.05° area's reports. */
 export function useAreaReports({ lat, lon }) {
-  const list = useReportList(boxReportsResource([lon, lat, lon, lat]), {
-    chooseList: (queryClient, own) => bestListFor(queryClient, { lat, lon }, own),
-  });
-  const reports = list.reports.filter((report) => report.areaLat === lat && report.areaLon === lon);
-  return { ...list, reports, ...useReportActions() };
+  const isHere = ({ areaLat, areaLon }) => areaLat === lat && areaLon === lon;
+  return usePlaceReports(boxReportsResource([lon, lat, lon, lat]), { lat, lon }, isHere);
 }
+
+export const useIsOwnReport = (id) => isOwnReport(useUserStore('outbox').value, id);
 
 // Panning back and forth asks for nothing twice.
 const FRESH_FOR = 30 * SECOND;

@@ -1,8 +1,7 @@
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
-import { useCallback, useReducer, useState, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useReducer, useState } from 'react';
 import { countOf } from '../../../rules/logbook/text.js';
-import { useLocationPermission } from '../device/hooks.js';
+import { useStores } from '../hooks.js';
 import { useLogbook } from '../logbook.js';
 import { useCore } from '../services/context.js';
 import { useSettings } from '../settings.js';
@@ -12,13 +11,13 @@ import { RECORDS } from '../storage/stores.js';
 export const APP_VERSION = nativeApplicationVersion && `${nativeApplicationVersion} (${nativeBuildVersion})`;
 
 export function useOnboarding() {
-  const { isFirstLaunch, change } = useSettings();
-  const { ask } = useLocationPermission();
-  // Its own state, so that a phone that cannot save still gets to the map.
-  const [showing, setShowing] = useState(isFirstLaunch);
+  const { settings, unreadable, change } = useSettings();
+  const { locator } = useCore();
+  // Its own state, so that a phone that cannot save still gets to the map. Unreadable settings are no first launch.
+  const [showing, setShowing] = useState(!settings.onboarded && !unreadable);
 
   async function finish({ askForLocation }) {
-    if (askForLocation) await ask();
+    if (askForLocation) await locator.ask();
     await change({ onboarded: true });
     setShowing(false);
   }
@@ -30,17 +29,8 @@ export function useOnboarding() {
 export function useUnreadable() {
   const { stores, logbook, clock, toasts } = useCore();
   const { damagedIds } = useLogbook();
-  const subscribe = useCallback(
-    (redraw) => {
-      const stops = Object.values(stores).map((store) => store.subscribe(redraw));
-      return () => stops.forEach((stop) => stop());
-    },
-    [stores],
-  );
-  const titles = useShallow(() =>
-    RECORDS.filter(({ name }) => stores[name].getState().unreadable).map(({ title }) => title),
-  );
-  const records = [...useSyncExternalStore(subscribe, titles)];
+  const findUnreadable = () => RECORDS.filter(({ name }) => stores[name].getState().unreadable);
+  const records = useStores(Object.values(stores), findUnreadable).map(({ title }) => title);
   if (damagedIds.length > 0) records.push(countOf(damagedIds.length, 'logbook entry', 'logbook entries'));
 
   async function startOver() {

@@ -12,7 +12,7 @@ const unlessSame = (next) => (current) => (current && isSameCamera(current, next
  * Where a `MapCanvas` last came to rest, starting at `opening` or else on the whole country. `view` is null
  * until there is a size.
  */
-export function useViewport(opening, { ready = true } = {}) {
+function useViewport(opening, { ready = true } = {}) {
   const [size, setSize] = useState(null);
   const [camera, setCamera] = useState(opening);
   const [command, setCommand] = useState(null);

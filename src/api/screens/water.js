@@ -1,5 +1,4 @@
 // The river's screen and the creek's sheet.
-import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { pickLanes, weekOf } from '../../../rules/chart/riverWeek.js';
 import { creekNear, tilesForCreek } from '../../../rules/creeks/creek.js';
@@ -8,19 +7,16 @@ import { areaOf } from '../../../rules/geo.js';
 import { useLocation } from '../device/hooks.js';
 import { seriesResource, useGauges } from '../gauges.js';
 import { useSameList } from '../hooks.js';
-import { resourceQuery } from '../resource.js';
+import { isAwaited, useResources } from '../resource.js';
 import { useTiles } from '../rivers.js';
-import { useCore } from '../services/context.js';
 import { useBanner } from './banner.js';
 
 /** Props for `RiverScreen`, for the river that a gauge stands on. */
 export function useRiver(siteId, now) {
-  const core = useCore();
   const all = useGauges({ wholeCountry: true });
   const { gauges, status } = all;
   const river = useMemo(() => (status === 'ready' ? riverOf(gauges, siteId) : []), [gauges, status, siteId]);
-  const queries = pickLanes(river).map((gauge) => resourceQuery(core, seriesResource(gauge.siteId)));
-  const results = useQueries({ queries });
+  const { results } = useResources(pickLanes(river).map((gauge) => seriesResource(gauge.siteId)));
   const series = useSameList(results.map(({ data }) => data?.value));
   return {
     river,
@@ -29,7 +25,7 @@ export function useRiver(siteId, now) {
       () => pickLanes(river).map((gauge, at) => weekOf(gauge, series[at], now)),
       [river, series, now],
     ),
-    isLoadingWeek: results.some((result) => !result.data && !result.isFetchedAfterMount),
+    isLoadingWeek: results.some(isAwaited),
     banner: useBanner(all),
     onRetry: all.refresh,
   };

@@ -65,7 +65,7 @@ export function createUserData(storage, cache) {
   }
 
   return {
-    read: (name, format) => read(name, format),
+    read,
 
     /** Every record whose name starts with `prefix`, as `{name, value}` or `{name, unreadable}`. */
     async readAll(prefix, format) {

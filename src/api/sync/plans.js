@@ -21,81 +21,58 @@ function planFor(storeName, tasksFor) {
   return ({ stores }) => tasksOf(stores[storeName].getState().value);
 }
 
+const keepFresh = (resources, priority, rank) => resources.map((resource) => ({ resource, priority, rank }));
+const keepAsIs = (resources, rank) => resources.map((resource) => ({ resource, rank, refresh: false }));
+
+/** The water at each place first, in case the signal does not last. Then as far as a gauge's reports come from. */
+function riversAround(places, priority) {
+  const keys = [0, GAUGE_REACH_M].flatMap((meters) => places.flatMap((place) => tilesAround(place, meters)));
+  return keepFresh(keys.map(tileResource), priority, RANK.nearFavorite);
+}
+
 // Screens renew the country.
-const country = () => [CATALOG, LATEST].map((resource) => ({ resource, rank: RANK.country, refresh: false }));
+const country = () => keepAsIs([CATALOG, LATEST], RANK.country);
 
 // The rows bring each favorite's alerts more often than this.
 const savedAlerts = (siteId) => ({ ...alertsResource(siteId), freshMs: QUARTER_HOUR });
 
 /** The rows of Favorites, and then what Detail shows of each. */
 const favoriteGauges = planFor('favorites', (favorites) => {
-  const details = [savedAlerts, seriesResource, outlookResource, gaugeResource].flatMap((resourceOf) =>
-    favorites.map(({ siteId }) => resourceOf(siteId)),
-  );
-  return [...summaryResources(favorites), ...details].map((resource) => ({
-    resource,
-    priority: PRIORITY.favorites,
-    rank: RANK.pinned,
-  }));
+  const ofEach = (resourceOf) => favorites.map(({ siteId }) => resourceOf(siteId));
+  const details = [savedAlerts, seriesResource, outlookResource, gaugeResource].flatMap(ofEach);
+  return [
+    ...keepFresh([...summaryResources(favorites), ...details], PRIORITY.favorites, RANK.pinned),
+    ...riversAround(favorites, PRIORITY.rivers),
+    ...keepFresh(ofEach(savedHistory), PRIORITY.history, RANK.nearFavorite),
+  ];
 });
 
-const favoriteRecords = planFor('favorites', (favorites) =>
-  favorites.map(({ siteId }) => ({
-    resource: savedHistory(siteId),
-    priority: PRIORITY.history,
-    rank: RANK.nearFavorite,
-  })),
-);
-
-/** The water at each favorite first, in case the signal does not last. Then as far as its reports come from. */
-const favoriteRivers = planFor('favorites', (favorites) =>
-  [0, GAUGE_REACH_M]
-    .flatMap((meters) => favorites.flatMap((favorite) => tilesAround(favorite, meters)))
-    .map((key) => ({ resource: tileResource(key), priority: PRIORITY.rivers, rank: RANK.nearFavorite })),
-);
-
-const riversAround = memoizeOne((lat, lon) =>
-  [0, GAUGE_REACH_M]
-    .flatMap((meters) => tilesAround({ lat, lon }, meters))
-    .map((key) => ({ resource: tileResource(key), priority: PRIORITY.spots, rank: RANK.nearFavorite })),
-);
+const riversOfArea = memoizeOne((lat, lon) => riversAround([{ lat, lon }], PRIORITY.spots));
 
 /** A wide Map draws coarse tiles, which cannot say who is at the water. Posting without signal needs fine ones. */
 function ownRivers({ locator }) {
   const { fix } = locator.getState();
-  return fix ? riversAround(areaOf(fix).lat, areaOf(fix).lon) : [];
+  return fix ? riversOfArea(areaOf(fix).lat, areaOf(fix).lon) : [];
 }
 
 /** Each spot's sheet, and then the tiles that say which gauge a report from it belongs to. */
 const savedSpots = planFor('spots', (spots) => {
   const sheets = spots.length > 0 ? [CATALOG, LATEST, ...spots.flatMap(spotResources)] : [];
-  const tiles = spots.flatMap(({ creek }) => tilesAround(creek, GAUGE_REACH_M)).map(tileResource);
-  return [
-    ...sheets.map((resource) => ({ resource, priority: PRIORITY.spots, rank: RANK.pinned })),
-    ...tiles.map((resource) => ({ resource, priority: PRIORITY.rivers, rank: RANK.nearFavorite })),
-  ];
+  const creeks = spots.map(({ creek }) => creek);
+  return [...keepFresh(sheets, PRIORITY.spots, RANK.pinned), ...riversAround(creeks, PRIORITY.rivers)];
 });
 
 // An area can be large, so it is renewed only when the user asks.
-const savedAreas = planFor('areas', (areas) =>
-  areas.flatMap(areaResources).map((resource) => ({ resource, rank: RANK.pinned, refresh: false })),
-);
+const savedAreas = planFor('areas', (areas) => keepAsIs(areas.flatMap(areaResources), RANK.pinned));
 
 // Launch does not wait for a long logbook, and its snapshots cannot be filled until it is read.
-const openLogbook = ({ logbook }) =>
-  logbook.getState().status === 'loading' ? [{ id: 'logbook', run: logbook.load }] : [];
+function openLogbook({ logbook }) {
+  const isUnread = logbook.getState().status === 'loading';
+  return isUnread ? [{ id: 'logbook', priority: PRIORITY.logbook, run: logbook.load }] : [];
+}
 
 const subscription = ({ notifications }) => notifications.plan();
 
-export const createPlans = () => [
-  subscription,
-  country,
-  favoriteGauges,
-  favoriteRivers,
-  favoriteRecords,
-  ownRivers,
-  savedSpots,
-  savedAreas,
-  openLogbook,
-  createSnapshotPlan(),
-];
+const PLANS = [subscription, country, favoriteGauges, ownRivers, savedSpots, savedAreas, openLogbook];
+
+export const createPlans = () => [...PLANS, createSnapshotPlan()];

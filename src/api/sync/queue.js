@@ -4,11 +4,9 @@
  * - `{id, priority, run}`: run this at each pass, for as long as the plan lists it.
  */
 import PQueue from 'p-queue';
-import { useEffect } from 'react';
 import { cacheNameOf, freshMsLeft, loadResource, readSaved, yieldTo } from '../resource.js';
-import { useCore } from '../services/context.js';
 
-export const PRIORITY = { logbook: 0, history: 1, areas: 2, rivers: 3, spots: 4, favorites: 5, write: 6 };
+export const PRIORITY = { logbook: 0, history: 1, rivers: 2, spots: 3, favorites: 4, write: 5 };
 
 /** The one queue for background work. It yields to what screens are loading, and backs off from failures. */
 export function createSync(core, initialPlans) {
@@ -42,7 +40,7 @@ export function createSync(core, initialPlans) {
       queuedIds.add(id);
       // The backoff has recorded any failure, and logged it if the fault is ours.
       const forget = () => queuedIds.delete(id);
-      queue.add(() => perform(task), { priority: task.priority ?? 0 }).then(forget, forget);
+      queue.add(() => perform(task), { priority: task.priority }).then(forget, forget);
     }
   }
 
@@ -53,7 +51,7 @@ export function createSync(core, initialPlans) {
     stop: () => queue.pause(),
     onIdle: () => queue.onIdle(),
 
-    /** Gives a function that removes the plan again. */
+    /** Gives a function that removes the plan again. Its tasks that are queued by then still run. */
     addPlan(plan) {
       plans.add(plan);
       pass();
@@ -66,10 +64,4 @@ export function createSync(core, initialPlans) {
       pass();
     },
   };
-}
-
-/** Adds tasks for as long as a screen is open. Those that are queued by then still run. */
-export function useSyncPlan(tasks) {
-  const { sync } = useCore();
-  useEffect(() => sync.addPlan(() => tasks), [sync, tasks]);
 }

@@ -36,7 +36,9 @@ test('records of format version 1 open whole', async () => {
     JSON.stringify({ version: 1, value }),
   ]);
   const stores = await open(createAndroidStorage({ entries: Object.fromEntries(entries) }));
-  for (const [name, value] of Object.entries(VERSION_1))
+  // Nearby no longer has two lists to choose between.
+  const { nearbyList, ...settings } = VERSION_1.settings;
+  for (const [name, value] of Object.entries({ ...VERSION_1, settings }))
     assert.deepEqual(stores[name].getState(), { value, unreadable: false });
 });
 

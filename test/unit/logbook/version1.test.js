@@ -47,6 +47,8 @@ test('all that 1.1.0 stored on a phone opens whole, and what it owed the server 
   for (const [key, text] of Object.entries(entries)) {
     const [, name, id] = key.split(':');
     const { value } = JSON.parse(text.replace('"errands"', '"actions"'));
+    // Nearby no longer has two lists to choose between.
+    if (name === 'settings') delete value.nearbyList;
     assertHolds(id ? app.logbook.find(id) : app.stores[name].getState().value, value);
   }
   const outbox = app.stores.outbox.getState().value;

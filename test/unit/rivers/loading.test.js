@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { tilesToShow } from '../../../rules/rivers/shownTiles.js';
 import { seriesResource } from '../../../src/api/gauges.js';
-import { resourceQuery } from '../../../src/api/resource.js';
-import { tileQuery } from '../../../src/api/rivers.js';
+import { prefetch } from '../../../src/api/resource.js';
+import { queuedTile } from '../../../src/api/rivers.js';
 import { startHeldCore } from '../app/heldCore.js';
 
 function startLoading(t) {
   const { core, fail, askedAfter } = startHeldCore(t);
   return {
     fail,
-    loadTile: (key, options) => core.queryClient.prefetchQuery(tileQuery(core, key, options)),
-    loadChart: (siteId) => core.queryClient.prefetchQuery(resourceQuery(core, seriesResource(siteId))),
+    loadTile: (key, { urgent } = {}) => prefetch(core, queuedTile(core, key, urgent)),
+    loadChart: (siteId) => prefetch(core, seriesResource(siteId)),
     tilesAfter: async (ms) => (await askedAfter(ms)).map((path) => path.split('/flowlines/')[1]).join(''),
   };
 }
