@@ -2,9 +2,10 @@
 import { z } from 'zod';
 import { wireTime } from '../schemas.js';
 import { toIso } from '../time.js';
-import { BACKUP_PARTS, fitsPart } from './backupParts.js';
+import { BACKUP_PARTS, countMembers, fitsPart } from './backupParts.js';
 import { entrySchema } from './entry.js';
-import { MOST_ENTRIES, REPLACEMENT_CHARACTER, toBackupJson } from './limits.js';
+import { fitsLogbook, MOST_ENTRIES, REPLACEMENT_CHARACTER, toBackupJson } from './limits.js';
+import { entriesToRestore } from './merge.js';
 import { countOf, countOfEntries, listed } from './text.js';
 
 const FORMAT = 'creekword-backup';
@@ -130,4 +131,17 @@ export function readBackup(text) {
     .filter(([name, { required }]) => required || name in backup)
     .map(([name]) => [name, readPart(name, backup[name])]);
   return { entries: backup.entries.map(readEntry), ...Object.fromEntries(parts) };
+}
+
+/** The names of a backup's parts that hold anything. */
+export const partsIn = (backup) =>
+  Object.keys(BACKUP_PARTS).filter((name) => countMembers(backup[name] ?? []) > 0);
+
+/** Two backups that each fit can be too much together, and the next backup could then not be restored. */
+export function checkRoom(onPhone, backup) {
+  const together = [...onPhone.entries, ...entriesToRestore(onPhone.entries, backup.entries)];
+  const fits =
+    fitsLogbook([...new Map(together.map((entry) => [entry.id, entry])).values()]) &&
+    partsIn(backup).every((name) => fitsPart(name, BACKUP_PARTS[name].merge(onPhone[name], backup[name])));
+  if (!fits) throw new BackupError('noRoom');
 }

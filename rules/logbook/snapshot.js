@@ -117,3 +117,9 @@ export function betterSnapshot(kept, found) {
     snapshotFinal: first.snapshotFinal,
   };
 }
+
+/** The fields that a found snapshot improves in an entry, or null. */
+export function gainsOf(entry, found) {
+  const better = betterSnapshot(entry, found);
+  return Object.keys(better).some((field) => better[field] !== entry[field]) ? better : null;
+}

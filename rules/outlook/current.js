@@ -17,6 +17,7 @@ const NO_OUTLOOK = {
 
 /** An answer, with the `saved` one's part wherever the server could not give its own. */
 export function keepSavedParts(answer, saved) {
+  if (!saved) return answer;
   const kept = { ...answer };
   for (const part of OUTLOOK_PARTS) {
     const isUnknown = answer.pending?.includes(part) || answer.failed?.includes(part);
@@ -26,6 +27,12 @@ export function keepSavedParts(answer, saved) {
     if (part === 'floodStages') kept.floodFlows = answer.floodFlows ?? saved.floodFlows;
   }
   return kept;
+}
+
+/** The same for an area's outlook, whose saved alerts last on as the last good check. */
+export function keepSavedAreaParts(answer, saved) {
+  const lastAlerts = answer.lastAlerts ?? saved?.alerts ?? saved?.lastAlerts ?? null;
+  return { ...keepSavedParts(answer, saved), lastAlerts: answer.alerts ? null : lastAlerts };
 }
 
 const newestOf = (upstreamGauge, listed) => ({ ...upstreamGauge, ...newerReading(upstreamGauge, listed) });

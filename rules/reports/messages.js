@@ -62,6 +62,9 @@ export function eligibilityWords(eligibility, units) {
 export const retryWords = (retryAt, now) =>
   retryAt ? `Try again at ${formatMoment(Math.ceil(retryAt / MINUTE) * MINUTE, now)}.` : 'Try again later.';
 
+export const refusalWords = ({ reason, message, retryAt }, now) =>
+  reason === 'rateLimited' ? `${message} ${retryWords(retryAt, now)}` : `Couldn’t post. ${message}`;
+
 export const queuedWords = (deadline, now) =>
   `Saved in your logbook. It will be shared only if Creekword is open with signal before ${formatMoment(deadline, now)}.`;
 

@@ -5,7 +5,7 @@ import { distanceMeters } from '../geo.js';
 import { HOUR, MINUTE, toIso } from '../time.js';
 import { QUEUE_LIFETIME } from './delay.js';
 import { REPORT_LIFETIME } from './expiry.js';
-import { limitOnPosting } from './limits.js';
+import { LIMIT_WORDS, limitOnPosting } from './limits.js';
 import { newReportSchema, reportSchema, uuidSchema } from './schemas.js';
 import { weatherSchema } from './weather.js';
 
@@ -113,13 +113,14 @@ export function nextTry({ sentAt }, refusal, now) {
   return refusal.code === 'notFound' && now < certainAt ? certainAt : null;
 }
 
-/** `limitOnPosting`, counting the posts that are still on their way too. */
+/** `limitOnPosting` as a refusal, or null. The posts that are still on their way count too. */
 export function limitOn(draft, { posts, shared }, now) {
   const counted = [
     ...posts.map((post) => ({ ...post.draft, createdAt: Date.parse(post.at) })),
     ...shared.map(({ report }) => ({ ...report, createdAt: Date.parse(report.createdAt) })),
   ];
-  return limitOnPosting(draft, counted, now);
+  const limit = limitOnPosting(draft, counted, now);
+  return limit && { ...limit, kind: 'refused', reason: 'rateLimited', message: LIMIT_WORDS[limit.kind] };
 }
 
 /** How a report's deletion stands: 'pending', 'refused', 'done', or null where none was needed. */

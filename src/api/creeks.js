@@ -6,7 +6,7 @@ import { creekNews } from '../../rules/creeks/news.js';
 import { withSpot } from '../../rules/creeks/spots.js';
 import { areaOf } from '../../rules/geo.js';
 import { ALERTS_KEPT } from '../../rules/outlook/alerts.js';
-import { currentAlerts, keepSavedParts } from '../../rules/outlook/current.js';
+import { currentAlerts, keepSavedAreaParts } from '../../rules/outlook/current.js';
 import { areaOutlookSchema } from '../../rules/outlook/schemas.js';
 import { QUARTER_HOUR, SECOND, toIso } from '../../rules/time.js';
 import { useGauges } from './gauges.js';
@@ -22,11 +22,7 @@ const areaOutlookResource = ({ lat, lon }, freshMs = ALERTS_KEPT) => ({
   schema: areaOutlookSchema,
   slow: true,
   freshMs: ({ pending }) => (pending.length > 0 ? 3 * SECOND : freshMs),
-  merge(outlook, saved) {
-    if (!saved) return outlook;
-    const lastAlerts = outlook.alerts ? null : (outlook.lastAlerts ?? saved.alerts ?? saved.lastAlerts);
-    return { ...keepSavedParts(outlook, saved), lastAlerts };
-  },
+  merge: keepSavedAreaParts,
 });
 
 /** All that a spot's sheet needs with no signal, besides the country's gauges. */

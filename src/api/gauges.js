@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { DELAYED_AFTER } from '../../rules/gauges/banner.js';
 import { catalogSchema, joinColumns, latestSchema } from '../../rules/gauges/columns.js';
 import { findGauge } from '../../rules/gauges/gaugeList.js';
 import { withOwnReadings } from '../../rules/gauges/newer.js';
@@ -15,7 +16,6 @@ import { useCore } from './services/context.js';
 
 export const GAUGES_KEY = ['gauges'];
 export const SUMMARIES_KEY = [...GAUGES_KEY, 'summaries'];
-export const DELAYED_AFTER = 30 * MINUTE;
 const SOON = 3 * MINUTE;
 const NONE = [];
 

@@ -17,7 +17,7 @@ export const outlookResource = (siteId) => ({
     if (pending.length > 0) return 3 * SECOND;
     return failed.length > 0 ? MINUTE : QUARTER_HOUR;
   },
-  merge: (outlook, saved) => (saved ? keepSavedParts(outlook, saved) : outlook),
+  merge: keepSavedParts,
 });
 
 export const alertsResource = (siteId) => ({
@@ -36,7 +36,7 @@ export function useOutlook(siteId, { enabled, findGauge, now }) {
 }
 
 /** A gauge's `currentAlerts`. */
-export function useAlerts(siteId, { enabled = true, now }) {
+export function useAlerts(siteId, { enabled, now }) {
   const query = useQuery({ ...resourceQuery(useCore(), alertsResource(siteId)), enabled });
   // A query with no data forgets its error while it tries again.
   const failed = query.errorUpdatedAt > query.dataUpdatedAt || query.isError;

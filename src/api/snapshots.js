@@ -2,6 +2,7 @@
 import { useQuery } from '@tanstack/react-query';
 import {
   betterSnapshot,
+  gainsOf,
   hasReading,
   isSameMoment,
   NO_SNAPSHOT,
@@ -60,12 +61,6 @@ async function lookUpSnapshot(core, moment, { gauge, background }) {
   } catch (failure) {
     return failure.kind === 'rejected' ? found : { snapshot: NO_SNAPSHOT, failure };
   }
-}
-
-/** The fields that a found snapshot improves in an entry, or null. */
-function gainsOf(entry, found) {
-  const better = betterSnapshot(entry, found);
-  return Object.keys(better).some((field) => better[field] !== entry[field]) ? better : null;
 }
 
 /** A sync plan that completes the snapshots that could not be had when their entries were saved. */

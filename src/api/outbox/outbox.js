@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
-import { LIMIT_WORDS } from '../../../rules/reports/limits.js';
 import {
   deadlineOf,
   deletionOf,
@@ -111,8 +110,7 @@ export function createOutbox(core) {
      */
     async post(request) {
       const { limit, post } = await mutex(enqueue, request);
-      if (limit)
-        return { ...limit, kind: 'refused', reason: 'rateLimited', message: LIMIT_WORDS[limit.kind] };
+      if (limit) return limit;
       const outcome = await sender.sendNew(post, { onFinished: flushActions });
       return { id: post.draft.id, ...(outcome ?? { kind: 'queued', deadline: deadlineOf(post) }) };
     },

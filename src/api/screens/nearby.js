@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
+import { DELAYED_AFTER } from '../../../rules/gauges/banner.js';
 import { nearbyLists } from '../../../rules/gauges/nearby.js';
 import { judgeGauge } from '../../../rules/judgment/index.js';
 import { useOffline } from '../device/connection.js';
 import { useNow } from '../device/hooks.js';
 import { useFavorites, useRanges } from '../favorites.js';
-import { DELAYED_AFTER } from '../gauges.js';
 import { useOutlook } from '../outlook.js';
 import { useSettings } from '../settings.js';
 

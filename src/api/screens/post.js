@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { LIMIT_WORDS } from '../../../rules/reports/limits.js';
-import { queuedWords, retryWords } from '../../../rules/reports/messages.js';
+import { queuedWords, refusalWords } from '../../../rules/reports/messages.js';
 import { limitOn } from '../../../rules/reports/outbox.js';
 import { readingsAtPosting } from '../../../rules/reports/rise.js';
 import { addressOf, eligibilityOf, subjectOf } from '../../../rules/reports/eligibility.js';
@@ -72,15 +71,12 @@ const logbookCopy = ({ gauge, river }, words, weather, now) => ({
   weather,
 });
 
-const refusalWords = ({ reason, message, retryAt }, now) =>
-  reason === 'rateLimited' ? `${message} ${retryWords(retryAt, now)}` : `Couldn’t post. ${message}`;
-
 /** Why the phone would refuse a post about `subject` now, or null. */
 function useLimitWords(subject) {
   const outbox = useUserStore('outbox').value;
   const now = useNow();
   const limit = subject && limitOn(addressOf(subject), outbox, now);
-  return limit && `${LIMIT_WORDS[limit.kind]} ${retryWords(limit.retryAt, now)}`;
+  return limit && refusalWords(limit, now);
 }
 
 /** The Post Report sheet's state and its two actions. `onPosted` is given the report's subject. */
@@ -105,10 +101,10 @@ export function useReportForm(siteId, { onPosted, onKept }) {
 
   async function post() {
     if (judgeFix(fix, Date.now()) !== 'good') throw new SaveError('Your location is out of date. Try again.');
-    const [weather, late] = [lookup.weather, lookup.whenLoaded()];
+    const late = lookup.whenLoaded();
     const outcome = await outbox.post({
-      content: { ...addressOf(subject), ...words, weather },
-      entry: logbookCopy(subject, words, weather, clock.now()),
+      content: { ...addressOf(subject), ...words, weather: lookup.weather },
+      entry: logbookCopy(subject, words, lookup.weather, clock.now()),
       river: subject.river,
       spot: { lat: fix.lat, lon: fix.lon },
     });
@@ -121,11 +117,9 @@ export function useReportForm(siteId, { onPosted, onKept }) {
   }
 
   async function keepPrivate() {
-    const [weather, late] = [lookup.weather, lookup.whenLoaded()];
-    const { id } = await logbook.add({
-      ...logbookCopy(subject, words, weather, clock.now()),
-      sharing: 'private',
-    });
+    const late = lookup.whenLoaded();
+    const copy = logbookCopy(subject, words, lookup.weather, clock.now());
+    const { id } = await logbook.add({ ...copy, sharing: 'private' });
     addLateWeather(id, late).catch(logFault);
     toasts.success('Saved to your logbook only');
   }
