@@ -32,6 +32,34 @@ const MISSING_FROM_HERMES = [
   { object: 'Array', property: 'fromAsync' },
 ].map((entry) => ({ ...entry, message: 'Hermes lacks it.' }));
 
+// Browsers have these. Node 20 does not, and they cannot be counted on in Hermes.
+const TOO_NEW = [
+  { object: 'Promise', property: 'withResolvers' },
+  { object: 'Promise', property: 'try' },
+  ...'union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom'
+    .split(' ')
+    .map((property) => ({ property, allowObjects: ['z'] })),
+].map((entry) => ({ ...entry, message: 'It is too new for a phone.' }));
+
+const SYNTAX_NOT_ON_PHONES = [
+  {
+    selector:
+      'MemberExpression[property.name!="next"] > CallExpression.object:matches([arguments.length=0][callee.property.name=/^(keys|values|entries)$/], [callee.property.name="matchAll"])',
+    message: 'Iterator helpers are too new for a phone. Spread it into an array first.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name="throwIfAborted"], CallExpression[callee.property.name=/^add(All)?$/] > ObjectExpression > Property[key.name="signal"]',
+    message: 'A phone’s AbortSignal lacks `throwIfAborted`, which p-queue calls on any `signal`.',
+  },
+  {
+    selector:
+      'CallExpression[callee.property.name=/^on[A-Z]/]:has([object.name="Gesture"]):not(:has([property.name="runOnJS"]))',
+    message:
+      'A phone runs this handler on the UI thread, where our functions crash. Call `.runOnJS(true)` first.',
+  },
+];
+
 const SLOW_IN_HERMES = [
   { object: 'Intl' },
   { property: 'localeCompare' },
@@ -40,7 +68,7 @@ const SLOW_IN_HERMES = [
   { property: 'toLocaleTimeString' },
 ].map((entry) => ({ ...entry, message: 'Hermes is slow at this, and has only part of it. See rules/.' }));
 
-const NOT_ON_PHONES = [...MISSING_FROM_HERMES, ...SLOW_IN_HERMES];
+const NOT_ON_PHONES = [...MISSING_FROM_HERMES, ...TOO_NEW, ...SLOW_IN_HERMES];
 
 const BROWSER_GLOBALS = [
   'window',
@@ -91,6 +119,7 @@ export default [
     files: ['index.js', 'src/**', 'rules/**'],
     rules: {
       'no-restricted-properties': ['error', ...NOT_ON_PHONES],
+      'no-restricted-syntax': ['error', ...SYNTAX_NOT_ON_PHONES],
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
     },
   },
