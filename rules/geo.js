@@ -4,6 +4,7 @@ const RADIANS = Math.PI / 180;
 const MERCATOR_LIMIT = 85.0511;
 const AREA_CELLS_PER_DEGREE = 20;
 
+export const CELL_DEGREES = 1 / AREA_CELLS_PER_DEGREE;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 export const wrapLon = (lon) => (Math.abs(lon) <= 180 ? lon : lon - 360 * Math.round(lon / 360));

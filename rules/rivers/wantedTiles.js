@@ -1,10 +1,9 @@
 // Which tiles the phone asks for. A tile's edge can cut a sliver off a 0.05° cell, so asking for the tile
 // under a point would give away more than the cell. Every list here is worked out from the cell alone.
-import { areaOf, boxAround, boxContains, distanceMeters, wrapLon } from '../geo.js';
+import { areaOf, boxAround, boxContains, CELL_DEGREES, distanceMeters, wrapLon } from '../geo.js';
 import { GAUGE_REACH_M } from './proximity.js';
 import { FINE_ZOOM, isCovered, TILE_ZOOMS, tileAt, tilesInBox } from './tiles.js';
 
-const CELL_DEGREES = 0.05;
 const CELL_HALF_SIDE_M = 2800;
 const CELL_HALF_DIAGONAL_M = 4000;
 const SURROUNDINGS_M = 1000;

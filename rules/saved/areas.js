@@ -1,13 +1,14 @@
 // An area of the map that the user has saved for a trip with no signal.
 import { z } from 'zod';
 import { fullName } from '../gauges/names/index.js';
-import { areaOf, boxContains, distanceMeters } from '../geo.js';
+import { areaOf, boxContains, CELL_DEGREES, distanceMeters } from '../geo.js';
 import { TILE_ZOOMS, tilesInBox } from '../rivers/tiles.js';
 import { siteIdSchema } from '../schemas.js';
 
-const CELL_DEGREES = 0.05;
 // No cache holds more, and listing the whole country's fine tiles would stall a phone.
 const MOST_COARSE_TILES = 12;
+// Each cell is a request. This many fill a large phone's screen at zoom 10.
+const MOST_CELLS = 400;
 
 /** `partial` names the answers that the server could give only in part, when the area was last saved. */
 export const savedAreasSchema = z.array(
@@ -47,3 +48,13 @@ export function areaInView(view, gauges) {
 export const isFarTooLarge = ({ box }) => tilesInBox(box, TILE_ZOOMS[0]).length > MOST_COARSE_TILES;
 
 export const tilesOfArea = ({ box }) => TILE_ZOOMS.flatMap((zoom) => tilesInBox(box, zoom));
+
+const stepsBetween = (from, to) =>
+  Array.from({ length: Math.round((to - from) / CELL_DEGREES) + 1 }, (_, step) => from + step * CELL_DEGREES);
+
+/** Every 0.05° cell, for its creeks' alerts and rain. None where no creek is mapped, or where they are too many. */
+export function cellsOfArea({ box }) {
+  const [lons, lats] = [stepsBetween(box[0], box[2]), stepsBetween(box[1], box[3])];
+  if (lons.length * lats.length > MOST_CELLS || tilesInBox(box, TILE_ZOOMS[0]).length === 0) return [];
+  return lats.flatMap((lat) => lons.map((lon) => areaOf({ lat, lon })));
+}

@@ -5,6 +5,7 @@ import { formatNumber } from '../units.js';
 
 const USUAL_BYTES = {
   alerts: 200,
+  creeks: 1500,
   outlook: 3500,
   series: 18_000,
   reading: 2200,
@@ -28,6 +29,7 @@ function partsWords(some, all) {
   const words = [
     counted(count('alerts'), 'flood alert check'),
     counted(count('outlook'), 'outlook'),
+    counted(count('creeks'), 'creek outlook'),
     // A gauge's own answer holds the usual flows that its chart shows.
     counted(Math.max(count('series'), count('reading')), 'chart'),
     count('reports') > 0 && 'reports',

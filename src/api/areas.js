@@ -1,10 +1,10 @@
 // Areas saved for a trip with no signal, and the list of all that is saved.
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { areaInView, isFarTooLarge, tilesOfArea } from '../../rules/saved/areas.js';
+import { areaInView, cellsOfArea, isFarTooLarge, tilesOfArea } from '../../rules/saved/areas.js';
 import { bytesToCome, failureWords, PART_KINDS, summaryOf } from '../../rules/saved/parts.js';
 import { toIso } from '../../rules/time.js';
-import { spotResources } from './creeks.js';
+import { areaOutlookResource, spotResources } from './creeks.js';
 import { useOffline } from './device/connection.js';
 import { gaugeResource, seriesResource, useGauges } from './gauges.js';
 import { alertsResource, outlookResource } from './outlook.js';
@@ -20,6 +20,8 @@ const PER_GAUGE = [alertsResource, outlookResource, seriesResource, gaugeResourc
 export const areaResources = (area) => [
   ...PER_GAUGE.flatMap((resourceOf) => area.siteIds.map((siteId) => resourceOf(siteId))),
   ...tilesOfArea(area).map(tileResource),
+  // A creek cannot be opened until its tile is saved.
+  ...cellsOfArea(area).map((cell) => areaOutlookResource(cell)),
 ];
 
 function partsOf(cache, resources, partial = null) {
@@ -27,7 +29,7 @@ function partsOf(cache, resources, partial = null) {
     const name = cacheNameOf(resource);
     const savedAt = cache.savedAtOf(name);
     const isPartial = partial?.names.includes(name) && savedAt <= Date.parse(partial.at);
-    const kind = PART_KINDS.find((each) => resource.key.includes(each)) ?? 'outlook';
+    const kind = PART_KINDS.find((each) => resource.key.includes(each));
     return { kind, bytes: cache.sizeOf(name), savedAt, isWhole: savedAt !== null && !isPartial };
   });
 }
@@ -106,5 +108,5 @@ export function useAreaOffer(view) {
     empty: parts?.length === 0,
   };
   const refusal = Object.keys(refusals).find((reason) => refusals[reason]) ?? null;
-  return { name: area.name, gaugeCount: area.siteIds.length, bytes, roomBytes, refusal, save };
+  return { area, bytes, roomBytes, refusal, save };
 }

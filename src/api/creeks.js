@@ -16,8 +16,8 @@ import { tileResource, useTiles } from './rivers.js';
 import { useCore } from './services/context.js';
 import { useUserStore } from './storage/stores.js';
 
-const areaOutlookResource = ({ lat, lon }, freshMs = ALERTS_KEPT) => ({
-  key: ['areas', { lat, lon }, 'outlook'],
+export const areaOutlookResource = ({ lat, lon }, freshMs = ALERTS_KEPT) => ({
+  key: ['creeks', { lat, lon }],
   path: `/outlook?lat=${lat}&lon=${lon}`,
   schema: areaOutlookSchema,
   slow: true,

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { creekAt, tilesForCreek } from '../../rules/creeks/creek.js';
+import { creekAt, creekParams, tilesForCreek } from '../../rules/creeks/creek.js';
 import { gaugesFor } from '../../rules/creeks/gaugesFor.js';
 import { creekTitle } from '../../rules/creeks/words.js';
 import { gaugeListSchema } from '../../rules/gauges/schemas.js';
@@ -154,4 +154,27 @@ test('the water that the user stands at shows its gauges, or says why it cannot 
   await expect(sheet).toContainText(/Drains [\d,]+\ssq\smi.*The nearest mapped water, \d+ ft from you/);
   await button(sheet, /^(Up|Down)stream, .*8,120 cfs/).click();
   await expect(page).toHaveURL(/gauge\/01646500/);
+});
+
+test('a saved area holds the alerts and rain of a creek that was never opened', async ({
+  app,
+  page,
+  ownStack,
+}) => {
+  const stack = await ownStack();
+  const [ford] = await fordsNear(BESIDE_THE_GAUGE, stack);
+  stack.feeds.setAlerts(ford, [{ event: 'Flash Flood Warning', ends: Date.now() + 3 * HOUR }]);
+  await stack.refreshFloods();
+  await app.open({ stack, camera: { lat: ford.lat, lon: ford.lon, zoom: 14 }, location: 'denied' });
+  await untilSaved(app, ...COUNTRY);
+  await button(page, 'Save this area').click();
+  await expect(sheetOf(page, 'Save this area')).toContainText('Alerts and rain for every creek.');
+  await button(page, 'Save').click();
+  await expect(sheetOf(page, 'Area saved')).toBeVisible({ timeout: 60_000 });
+
+  await app.goOffline();
+  await app.restart(`/creek?${new URLSearchParams(creekParams(ford))}`);
+  await expect(sheetOf(page, creekTitle(ford))).toContainText(
+    /Flash Flood Warning.*rain (fell )?in the last day/i,
+  );
 });

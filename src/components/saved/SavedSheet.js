@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { countOf } from '../../../rules/logbook/text.js';
+import { cellsOfArea, tilesOfArea } from '../../../rules/saved/areas.js';
 import { formatBytes } from '../../../rules/saved/parts.js';
 import { formatAge } from '../../../rules/timeText.js';
 import { Button } from '../ui/Button.js';
@@ -104,9 +105,18 @@ function refusalWords({ refusal, bytes, roomBytes }) {
   return `${size}. Zoom in, or remove a saved area in Settings.`;
 }
 
+function contentWords(area) {
+  const gauges =
+    area.siteIds.length === 0
+      ? 'Its rivers. It has no gauge.'
+      : `Its rivers, and the charts, outlooks and flood alerts of ${countOf(area.siteIds.length, 'gauge')}.`;
+  if (cellsOfArea(area).length > 0) return `${gauges} Alerts and rain for every creek.`;
+  return tilesOfArea(area).length > 0 ? `${gauges} Zoom in to save alerts and rain for creeks too.` : gauges;
+}
+
 /** Offers to save the Map's view, and then shows how that goes. `offer` comes from `useAreaOffer`. */
 export function SaveAreaSheet({ offer, now, onClose }) {
-  const { thing, name, gaugeCount, bytes, refusal, save } = offer;
+  const { thing, area, bytes, refusal, save } = offer;
   if (thing) {
     const whenWhole = [{ title: 'Done', onPress: onClose }];
     const title = thing.progress
@@ -117,10 +127,6 @@ export function SaveAreaSheet({ offer, now, onClose }) {
     return <ModalSheet title={title} {...savedSheet({ thing, now, whenWhole, onClose })} />;
   }
   const footer = <Button title="Save" disabled={refusal !== null} onPress={save} />;
-  const contents =
-    gaugeCount === 0
-      ? 'Its rivers. It has no gauge.'
-      : `Its rivers, and the charts, outlooks and flood alerts of ${countOf(gaugeCount, 'gauge')}.`;
   return (
     <ModalSheet title="Save this area" footer={footer} onClose={onClose}>
       {refusal ? (
@@ -128,11 +134,11 @@ export function SaveAreaSheet({ offer, now, onClose }) {
       ) : (
         <>
           <View>
-            <Text variant="strong">{name}</Text>
+            <Text variant="strong">{area.name}</Text>
             <Text color="muted">About {formatBytes(bytes)}</Text>
           </View>
           <Text variant="caption" color="muted">
-            For a trip with no signal. {contents} The base map can’t be saved.
+            For a trip with no signal. {contentWords(area)} The base map can’t be saved.
           </Text>
         </>
       )}

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { QueryClient } from '@tanstack/react-query';
 import * as fc from 'fast-check';
 import { z } from 'zod';
-import { areaInView } from '../../../rules/saved/areas.js';
+import { areaOf } from '../../../rules/geo.js';
+import { areaInView, cellsOfArea } from '../../../rules/saved/areas.js';
 import { summaryOf } from '../../../rules/saved/parts.js';
 import { HOUR } from '../../../rules/time.js';
 import { createBackoff } from '../../../src/api/failures.js';
@@ -90,4 +91,20 @@ test('an area holds the whole view, and its edges lie on the 0.05° grid', () =>
     );
   });
   fc.assert(property, { seed: 1 });
+});
+
+test('an area holds the cell of every creek in view, unless it is large or has no river map', () => {
+  const cellsIn = (box) => cellsOfArea(areaInView({ lat: box[1], lon: box[0], box }, []));
+  const share = fc.integer({ min: 0, max: 1e5 }).map((n) => n / 1e5);
+  const property = fc.property(share, share, share, share, (x, y, across, up) => {
+    const [west, south] = [-120 + 40 * x, 30 + 15 * y];
+    const cell = areaOf({ lon: west + 0.6 * across, lat: south + up });
+    assert.ok(
+      cellsIn([west, south, west + 0.6, south + 1]).some(
+        ({ lat, lon }) => lat === cell.lat && lon === cell.lon,
+      ),
+    );
+  });
+  fc.assert(property, { seed: 1 });
+  assert.deepEqual([cellsIn([-78, 38, -77, 40]), cellsIn([-150, 61, -149.9, 61.1])], [[], []]);
 });
