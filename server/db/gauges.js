@@ -10,19 +10,19 @@ export async function saveSites(db, source, sites, listedAt) {
   await db.query(
     `INSERT INTO gauges (
        site_id, name, lat, lon, state_cd, time_zone, drainage_sq_mi, series_ids, tidal, below_dam, usgs_number, lid,
-       source, listed_at
+       height_is_elevation, source, listed_at
      )
      SELECT "siteId", name, lat, lon, "stateCd", "timeZone", "drainageSqMi", "seriesIds", tidal IS TRUE,
-       "belowDam" IS TRUE, "usgsNumber", lid, $2, $3
+       "belowDam" IS TRUE, "usgsNumber", lid, "heightIsElevation" IS TRUE, $2, $3
      FROM json_to_recordset($1) AS site (
        "siteId" text, name text, lat float8, lon float8, "stateCd" text, "timeZone" text, "drainageSqMi" float8,
-       "seriesIds" json, tidal boolean, "belowDam" boolean, "usgsNumber" text, lid text
+       "seriesIds" json, tidal boolean, "belowDam" boolean, "usgsNumber" text, lid text, "heightIsElevation" boolean
      )
      ON CONFLICT (site_id) DO UPDATE SET
        name = excluded.name, lat = excluded.lat, lon = excluded.lon, state_cd = excluded.state_cd,
        time_zone = excluded.time_zone, drainage_sq_mi = excluded.drainage_sq_mi, series_ids = excluded.series_ids,
        tidal = excluded.tidal, below_dam = excluded.below_dam, usgs_number = excluded.usgs_number,
-       lid = excluded.lid, listed_at = excluded.listed_at
+       lid = excluded.lid, height_is_elevation = excluded.height_is_elevation, listed_at = excluded.listed_at
      WHERE gauges.source = excluded.source`,
     [JSON.stringify(sites), source, new Date(listedAt)],
   );
@@ -87,7 +87,7 @@ export async function readIdsInUse(db) {
 export async function readSitesInUse(db, siteIds, monthDays) {
   const { rows } = await db.query(
     `SELECT ${PLACE}, state_cd AS "stateCd", time_zone AS "timeZone", drainage_sq_mi AS "drainageSqMi", tidal,
-       ${TWIN},
+       height_is_elevation AS "heightIsElevation", ${TWIN},
        (SELECT coalesce(json_object_agg(param, json_build_array(key, series_id)), '{}')
         FROM series WHERE site_id = wanted) AS series,
        (SELECT coalesce(json_object_agg(day, days -> day -> 'p50'), '{}')

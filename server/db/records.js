@@ -1,18 +1,20 @@
 // Dates go in and out as days from 1970-01-01.
 const EPOCH = "date '1970-01-01'";
 
-const STATE = `site_id, series_ids, start - ${EPOCH} AS start_day, approved_days,
-  cardinality(provisional) AS provisional_days, described_at, fetched_at, tried_at`;
+const STATE = `site_id, series_ids, series_start - ${EPOCH} AS series_start_day, start - ${EPOCH} AS start_day,
+  approved_days, described_at, fetched_at, fetched_whole_at, tried_at, short_answers`;
 
 const toState = (row) => ({
   siteId: row.site_id,
   seriesIds: row.series_ids,
+  seriesStartDay: row.series_start_day,
   startDay: row.start_day,
   approvedDays: row.approved_days,
-  provisionalDays: row.provisional_days,
   describedAt: row.described_at.getTime(),
   fetchedAt: row.fetched_at?.getTime() ?? null,
+  fetchedWholeAt: row.fetched_whole_at?.getTime() ?? null,
   triedAt: row.tried_at?.getTime() ?? null,
+  shortAnswers: row.short_answers,
 });
 
 /** How far some records, or all, have been read, without their days. */
@@ -32,7 +34,14 @@ export async function readRecord(pool, siteId) {
   return rows.map((row) => ({ ...toState(row), peaks: row.peaks, flow: row.flow }))[0] ?? null;
 }
 
-/** A record whose series have changed is read anew. An answer with no series or no peaks erases neither. */
+/** How many of a record's days, or of its provisional ones alone, have a value. */
+export async function countValues(pool, siteId, { isWhole }) {
+  const days = isWhole ? 'approved || provisional' : 'provisional';
+  const sql = `SELECT cardinality(array_remove(${days}, NULL)) AS count FROM records WHERE site_id = $1`;
+  return (await pool.query(sql, [siteId])).rows[0].count;
+}
+
+/** A record whose series have changed is due to be read whole. An answer with no series or no peaks erases neither. */
 export async function saveDescription(pool, { siteId, seriesIds, startDay, peaks }, time) {
   await pool.query(
     `INSERT INTO records (site_id, series_ids, peaks, described_at) VALUES ($1, '{}', $2, $3)
@@ -42,22 +51,27 @@ export async function saveDescription(pool, { siteId, seriesIds, startDay, peaks
   );
   if (seriesIds.length === 0) return;
   await pool.query(
-    `UPDATE records SET series_ids = $2, start = ${EPOCH} + $3::integer, approved = '{}', approved_days = 0,
-       provisional = '{}', fetched_at = NULL, tried_at = NULL
-     WHERE site_id = $1 AND (series_ids, start) IS DISTINCT FROM ($2, ${EPOCH} + $3::integer)`,
+    `UPDATE records SET series_ids = $2, series_start = ${EPOCH} + $3::integer, fetched_whole_at = NULL, tried_at = NULL
+     WHERE site_id = $1 AND (series_ids, series_start) IS DISTINCT FROM ($2, ${EPOCH} + $3::integer)`,
     [siteId, seriesIds, startDay],
   );
 }
 
-export const markTried = (pool, siteIds, time) =>
-  pool.query('UPDATE records SET tried_at = $2 WHERE site_id = ANY($1)', [siteIds, new Date(time)]);
+export async function markTried(pool, siteIds, { at, wasShort = false }) {
+  const sql = 'UPDATE records SET tried_at = $2, short_answers = short_answers + $3 WHERE site_id = ANY($1)';
+  await pool.query(sql, [siteIds, new Date(at), Number(wasShort)]);
+}
 
-/** Adds newly `approved` days and replaces the `provisional` ones, unless another server has moved `state` on. */
-export const saveDays = (pool, state, { approved, provisional }, time) =>
+const REPLACE_APPROVED = `approved = $4, approved_days = cardinality($4::real[]), start = series_start,
+  fetched_whole_at = $6`;
+const ADD_APPROVED = `approved = CASE WHEN cardinality($4::real[]) = 0 THEN approved ELSE approved || $4::real[] END,
+  approved_days = approved_days + cardinality($4::real[])`;
+
+/** Stores a whole record, or its days from the first unapproved one, unless another server has moved `state` on. */
+export const saveDays = (pool, state, { approved, provisional, isWhole }, time) =>
   pool.query(
-    `UPDATE records SET provisional = $5, fetched_at = $6, tried_at = $6,
-       approved = CASE WHEN cardinality($4::real[]) = 0 THEN approved ELSE approved || $4::real[] END,
-       approved_days = approved_days + cardinality($4::real[])
+    `UPDATE records SET ${isWhole ? REPLACE_APPROVED : ADD_APPROVED},
+       provisional = $5, fetched_at = $6, tried_at = $6, short_answers = 0
      WHERE site_id = $1 AND series_ids = $2 AND approved_days = $3`,
     [state.siteId, state.seriesIds, state.approvedDays, approved, provisional, new Date(time)],
   );

@@ -50,6 +50,9 @@ export class FeedError extends Error {
   }
 }
 
+/** The quota is spent, which is no fault of what was asked for. */
+export const isOutOfQuota = ({ kind }) => kind === 'overBudget' || kind === 'rateLimited';
+
 /** A feed in trouble can answer 200 with little or nothing. Under half of what is expected is a failure. */
 export function refuseShortAnswer(service, what, { got, expected }) {
   if (got >= expected / 2) return;

@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import pTimeout from 'p-timeout';
 import { MINUTE, SECOND } from '../../rules/time.js';
 import { forEachLimited } from './batches.js';
-import { FeedError, Problem } from './errors.js';
+import { FeedError, isOutOfQuota, Problem } from './errors.js';
 import { isFresh } from './freshness.js';
 
 const RETRY_AFTER = 10 * SECOND;
@@ -15,8 +15,6 @@ const MAX_WAITING = { background: 200, person: 300 };
 const PRIORITY = { fill: 0, background: 1, person: 2 };
 const FILLED_LAST_FOR = 10 * MINUTE;
 const FAILURES_TO_STOP_FILL = 3;
-
-const isOutOfQuota = ({ kind }) => kind === 'overBudget' || kind === 'rateLimited';
 
 /**
  * @typedef {object} Caller Who is asking.

@@ -9,6 +9,7 @@ ALTER TABLE networks
 ALTER TABLE gauges RENAME COLUMN sensor_ids TO series_ids;
 ALTER TABLE gauges
   ADD COLUMN tidal boolean NOT NULL DEFAULT false,
+  ADD COLUMN height_is_elevation boolean NOT NULL DEFAULT false,
   ADD COLUMN below_dam boolean NOT NULL DEFAULT false,
   -- What its network says that USGS and NOAA call it. The number has no leading zeros.
   ADD COLUMN usgs_number text,

@@ -6,7 +6,7 @@ import { createSnapshot, everyIdOf } from './snapshot.js';
 
 /**
  * On the server a Gauge also has:
- * - `source`, its network's name, and `tidal`, as that network lists it
+ * - `source`, its network's name, and `tidal` and `heightIsElevation`, as that network lists it
  * - `series`: for each parameter `{key, siteId, source, param, seriesId}` or null. Its flow can be a twin's.
  * - `twins`: its other ids, as `twinsSchema` has them
  * - `usgsId` and `lid`: what USGS and NOAA know it as, or null

@@ -11,7 +11,8 @@ import { readGaugeSites } from './sites.js';
 const SITES_PER_BATCH = 200;
 
 // Copies of one object share a shape in V8. Gauges that grew field by field take ten times the time and memory.
-const FIELDS = [...Object.keys(gaugeSchema.shape), 'source', 'tidal', 'usgsId', 'lid', 'twins', 'series'];
+const SERVER_FIELDS = ['source', 'tidal', 'heightIsElevation', 'usgsId', 'lid', 'twins', 'series'];
+const FIELDS = [...Object.keys(gaugeSchema.shape), ...SERVER_FIELDS];
 const BLANK_GAUGE = Object.fromEntries(FIELDS.map((field) => [field, GAUGE_DEFAULTS[field] ?? null]));
 
 /** The dates that it can be somewhere. */

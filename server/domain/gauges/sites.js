@@ -43,7 +43,7 @@ function seriesAt({ siteId, source, series }, param) {
 
 function toGaugeSite(group, networks) {
   const [site, ...twins] = group;
-  const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, tidal } = site;
+  const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, tidal, heightIsElevation } = site;
   const { usgsId, lid } = networks.idsOf(group);
   const flowSite = flowSiteOf(group);
   return {
@@ -58,6 +58,7 @@ function toGaugeSite(group, networks) {
       timeZone,
       drainageSqMi,
       tidal,
+      heightIsElevation,
       usgsId,
       lid,
       belowDam: group.some((one) => one.belowDam),

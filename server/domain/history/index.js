@@ -6,7 +6,7 @@ import { Problem } from '../../lib/errors.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { zoneNamed } from '../../lib/zones.js';
 import { noSuchGauge } from '../gauges/answers.js';
-import { createRecords, EXTEND_EVERY } from './records.js';
+import { createRecords, EXTEND_EVERY, wasTriedLately } from './records.js';
 
 // Added to what keeps the readings whole, this stays under a third of USGS's quota.
 const BETWEEN_BATCHES = MINUTE;
@@ -36,7 +36,12 @@ function noaaParts(noaa, { timeZone }) {
   };
 }
 
-function recordParts({ startDay, flow, peaks }) {
+/** A peak's height is a stage, which cannot be set beside an elevation. */
+const withoutHeights = (peaks) =>
+  peaks.filter(({ flow }) => flow !== null).map((peak) => ({ ...peak, height: null }));
+
+function recordParts({ startDay, flow, peaks: published }, { heightIsElevation }) {
+  const peaks = heightIsElevation ? withoutHeights(published) : published;
   const first = flow.findIndex((mean) => mean !== null);
   return first < 0
     ? { start: null, flow: [], peaks }
@@ -79,7 +84,7 @@ export function createHistory({
     load: async (siteId, { background }) =>
       records.load(siteOf(await gauges.find(siteId)), background ? 'spare' : 'view'),
     // The job extends it. A view steps in only when that has fallen behind.
-    keepMs: () => 2 * EXTEND_EVERY,
+    keepMs: (state) => (wasTriedLately(state, now()) ? Infinity : 2 * EXTEND_EVERY),
     allowance: networks.first.allowance,
     waitMs: 3 * SECOND,
     staleWaitMs: 0,
@@ -112,7 +117,7 @@ export function createHistory({
         version: () => version,
         build: async () => ({
           siteId: gauge.siteId,
-          ...recordParts(site ? await readRecord(pool, site.siteId) : NO_RECORD),
+          ...recordParts(site ? await readRecord(pool, site.siteId) : NO_RECORD, gauge),
           ...noaaParts(noaa, gauge),
           fetchedAt: toIso(fetchedAt),
         }),

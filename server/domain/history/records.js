@@ -1,20 +1,27 @@
-// Keeps daily records. Reading one for the first time and extending it are the same step: read from the last
-// approved day on. A `site` is `{siteId, timeZone, flowSeriesId, network}`.
+// Keeps daily records. A `site` is `{siteId, timeZone, flowSeriesId, network}`.
 import { DAY, HOUR } from '../../../rules/time.js';
-import { markTried, readRecordStates, saveDays, saveDescription } from '../../db/records.js';
+import { countValues, markTried, readRecordStates, saveDays, saveDescription } from '../../db/records.js';
+import { isOutOfQuota } from '../../lib/errors.js';
 import { isFresh } from '../../lib/freshness.js';
 
 export const EXTEND_EVERY = DAY;
 const DESCRIBE_EVERY = 30 * DAY;
+// Approved days are revised too, if rarely, and only reading them again shows it.
+const READ_WHOLE_EVERY = 90 * DAY;
 const RETRY_AFTER = 3 * HOUR;
-const SHORT_ANSWER_BELIEVED_AFTER = 3 * DAY;
+const SHORT_ANSWERS_DOUBTED = (3 * DAY) / RETRY_AFTER;
 
-const firstUnapprovedDay = ({ startDay, approvedDays }) => startDay + approvedDays;
+export const wasTriedLately = ({ triedAt }, now) => isFresh(triedAt, RETRY_AFTER, now);
 
-/** A record's days from its first unapproved one. A later series only fills the dates that an earlier one lacks. */
-function daysOf(state, bySeries, today) {
-  const from = firstUnapprovedDay(state);
-  const rows = state.seriesIds
+/** The record's state, with the day `from` which it is to be read next, and whether that `isWhole`. */
+function withNextRead(state, now) {
+  const isWhole = !isFresh(state.fetchedWholeAt, READ_WHOLE_EVERY, now);
+  return { isWhole, from: isWhole ? state.seriesStartDay : state.startDay + state.approvedDays, ...state };
+}
+
+/** A later series only fills the dates that an earlier one lacks. */
+function daysOf({ seriesIds, from, isWhole }, bySeries, today) {
+  const rows = seriesIds
     .toReversed()
     .flatMap((id) => bySeries.get(id))
     .filter(({ day }) => day >= from && day <= today);
@@ -22,11 +29,20 @@ function daysOf(state, bySeries, today) {
   const flow = new Array(countThrough(rows)).fill(null);
   for (const { day, value } of rows) flow[day - from] = value ?? flow[day - from];
   const approvedDays = countThrough(rows.filter(({ approved }) => approved));
-  return { approved: flow.slice(0, approvedDays), provisional: flow.slice(approvedDays) };
+  return {
+    isWhole,
+    approved: flow.slice(0, approvedDays),
+    provisional: flow.slice(approvedDays),
+    valueCount: flow.filter((mean) => mean !== null).length,
+  };
 }
 
 export function createRecords({ pool, now }) {
   const today = () => Math.floor(now() / DAY);
+  const readStates = async (siteIds) =>
+    (await readRecordStates(pool, siteIds)).map((state) => withNextRead(state, now()));
+  const withSeries = (states) => states.filter(({ seriesIds }) => seriesIds.length > 0);
+  const firstDayOf = (states) => Math.min(...withSeries(states).map(({ from }) => from));
 
   async function describe(sites, priority) {
     for (const described of await sites[0].network.records.describe(sites, priority)) {
@@ -34,14 +50,28 @@ export function createRecords({ pool, now }) {
     }
   }
 
-  async function readDays(network, states, priority) {
+  async function fetchDays(network, states, priority) {
     const ids = states.flatMap(({ seriesIds }) => seriesIds);
-    const from = Math.min(...states.filter(({ seriesIds }) => seriesIds.length > 0).map(firstUnapprovedDay));
-    const bySeries = ids.length === 0 ? new Map() : await network.records.dailyMeans(ids, from, priority);
+    try {
+      return ids.length === 0
+        ? new Map()
+        : await network.records.dailyMeans(ids, firstDayOf(states), priority);
+    } catch (error) {
+      // So that a record which always fails cannot hold up the rest.
+      const siteIds = states.map(({ siteId }) => siteId);
+      if (!isOutOfQuota(error)) await markTried(pool, siteIds, { at: now() });
+      throw error;
+    }
+  }
+
+  async function readDays(network, states, priority) {
+    const bySeries = await fetchDays(network, states, priority);
     for (const state of states) {
       const days = daysOf(state, bySeries, today());
-      const isShort = days.approved.length + days.provisional.length < state.provisionalDays / 2;
-      if (!isShort || !isFresh(state.fetchedAt, SHORT_ANSWER_BELIEVED_AFTER, now())) {
+      const wasShort = days.valueCount < (await countValues(pool, state.siteId, days)) / 2;
+      if (wasShort && state.shortAnswers < SHORT_ANSWERS_DOUBTED) {
+        await markTried(pool, [state.siteId], { at: now(), wasShort });
+      } else {
         await saveDays(pool, state, days, now());
       }
     }
@@ -49,44 +79,34 @@ export function createRecords({ pool, now }) {
 
   /** The first of `states`, and as many after it as one request can hold. Each brings every day from the earliest asked. */
   function oneRequestOf(states, { sites, days }) {
-    const batch = [];
-    for (const state of states) {
-      const from = Math.min(...[...batch, state].map(firstUnapprovedDay));
-      const daysIn = ({ startDay }) => (startDay === null ? 0 : today() - Math.max(from, startDay));
-      const total = [...batch, state].reduce((sum, each) => sum + daysIn(each), 0);
-      if (batch.length > 0 && (batch.length === sites || total > days)) break;
-      batch.push(state);
+    function daysIn(batch) {
+      const from = firstDayOf(batch);
+      return withSeries(batch).reduce((sum, each) => sum + today() - Math.max(from, each.seriesStartDay), 0);
     }
-    return batch;
+    let count = 1;
+    while (count < Math.min(sites, states.length) && daysIn(states.slice(0, count + 1)) <= days) count++;
+    return states.slice(0, count);
   }
 
   return {
     async load(site, priority) {
-      const [state] = await readRecordStates(pool, [site.siteId]);
+      const [state] = await readStates([site.siteId]);
       if (!isFresh(state?.describedAt, DESCRIBE_EVERY, now())) await describe([site], priority);
-      await readDays(site.network, await readRecordStates(pool, [site.siteId]), priority);
+      await readDays(site.network, await readStates([site.siteId]), priority);
     },
 
-    /** One batch of what is due among a network's `sites`, with kept records before new ones. False if nothing was. */
+    /** One batch of what is due among a network's `sites`, the shortest reads first. False if nothing was. */
     async step(network, sites) {
-      const states = new Map((await readRecordStates(pool)).map((state) => [state.siteId, state]));
+      const states = new Map((await readStates()).map((state) => [state.siteId, state]));
       const { perRequest } = network.records;
+      const isDue = (state) =>
+        (state.isWhole || !isFresh(state.fetchedAt, EXTEND_EVERY, now())) && !wasTriedLately(state, now());
       const due = sites
         .flatMap(({ siteId }) => states.get(siteId) ?? [])
-        .filter(
-          ({ fetchedAt, triedAt }) =>
-            !isFresh(fetchedAt, EXTEND_EVERY, now()) && !isFresh(triedAt, RETRY_AFTER, now()),
-        )
-        .sort((a, b) => firstUnapprovedDay(b) - firstUnapprovedDay(a));
+        .filter(isDue)
+        .sort((a, b) => b.from - a.from);
       if (due.length > 0) {
-        const batch = oneRequestOf(due, perRequest);
-        // Marked first, so that a record which always fails cannot hold up the rest.
-        await markTried(
-          pool,
-          batch.map(({ siteId }) => siteId),
-          now(),
-        );
-        await readDays(network, batch, 'spare');
+        await readDays(network, oneRequestOf(due, perRequest), 'spare');
         return true;
       }
       const undescribed = sites.filter(

@@ -15,6 +15,7 @@ import { createUsgs } from './usgs.js';
  * @property {number | null} [drainageSqMi]
  * @property {boolean} [tidal]
  * @property {boolean} [belowDam]
+ * @property {boolean} [heightIsElevation] Its height counts from sea level, while its past peaks do not.
  * @property {string | null} [usgsNumber] What the network says that USGS calls it, without leading zeros.
  * @property {string | null} [lid] What it says that NOAA calls it.
  * @property {Object<string, string[]>} seriesIds For each parameter, ids that no other site uses, the preferred first.

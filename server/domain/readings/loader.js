@@ -1,10 +1,7 @@
 // Fetches spans of readings from a network into the store.
 import { markFailed, readSeries } from '../../db/series.js';
-import { FeedError } from '../../lib/errors.js';
+import { FeedError, isOutOfQuota } from '../../lib/errors.js';
 import { KEPT_FOR, spanToRead, toRequests } from './spans.js';
-
-/** The quota is spent, which is no fault of the series that were asked for. */
-export const isOutOfQuota = (error) => error.kind === 'overBudget' || error.kind === 'rateLimited';
 
 export function createLoader({ pool, intake, now, signal }) {
   const inFlight = new Map();

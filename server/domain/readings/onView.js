@@ -2,9 +2,9 @@
 import { DAY, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 import { readSeries, readSeriesNear } from '../../db/series.js';
 import { forEachLimited } from '../../lib/batches.js';
+import { isOutOfQuota } from '../../lib/errors.js';
 import { isFresh } from '../../lib/freshness.js';
 import { createReadThrough } from '../../lib/readThrough.js';
-import { isOutOfQuota } from './loader.js';
 import { isWhole, LONGEST_USUAL_GAP, RECENT } from './spans.js';
 
 // A phone that waits much longer takes the server for unreachable. The load goes on behind the answer.

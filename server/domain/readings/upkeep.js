@@ -6,8 +6,8 @@ import { HOUR, MINUTE, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 import { readFetchTimes } from '../../db/networks.js';
 import { countSeries, readSeriesToFill, readSeriesToSweep } from '../../db/series.js';
 import { fetchAndStore } from '../../lib/batches.js';
+import { isOutOfQuota } from '../../lib/errors.js';
 import { createLatestStore } from './latest.js';
-import { isOutOfQuota } from './loader.js';
 import {
   CHECK_WITHIN,
   isWhole,

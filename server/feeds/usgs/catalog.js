@@ -13,6 +13,7 @@ import { timeZoneOf } from './timeZones.js';
 const ROWS_PER_PAGE = 10_000;
 const RIVER_SITE_TYPE = /^ST(-|$)/;
 const TIDAL_SITE_TYPE = 'ST-TS';
+const ELEVATION_CODE = '63160';
 const PART_OF_RIVER =
   /\b(spillway|gates?|turbines?|power ?(house|plant)|canal|by-?pass|fish ?(way|ladder)|diversion|overflow|sluice\w*|lock|(left|right|side) channel)\b/i;
 const WHOLE_RIVER = /\b(total|combined)\b/i;
@@ -61,18 +62,19 @@ const byPreference = (a, b) =>
   (a.id < b.id ? -1 : 1);
 
 /** The series under the first of the parameter's codes that the site still uses. */
-function seriesIdsOf(ranked, param) {
+function seriesInUse(ranked, param) {
   const byCode = PARAMETERS[param].usgs.codes.map((code) =>
     ranked.filter((one) => one.parameter_code === code),
   );
   const lastEnd = Math.max(...byCode.flat().map(endOf));
   const inUse = byCode.find((list) => list.some((series) => endOf(series) >= lastEnd - RETIRED_AFTER));
-  return (inUse ?? []).map(({ id }) => id);
+  return inUse ?? [];
 }
 
 function toSite(rows) {
   const [{ properties: site, geometry }] = rows;
   const ranked = rows.map((row) => row.properties).sort(byPreference);
+  const inUse = perParam((param) => seriesInUse(ranked, param));
   return {
     siteId: site.monitoring_location_id,
     name: site.monitoring_location_name,
@@ -83,7 +85,8 @@ function toSite(rows) {
     drainageSqMi: site.drainage_area,
     tidal: site.site_type_code === TIDAL_SITE_TYPE,
     usgsNumber: toUsgsNumber(site.monitoring_location_id),
-    seriesIds: perParam((param) => seriesIdsOf(ranked, param)),
+    heightIsElevation: inUse.height[0]?.parameter_code === ELEVATION_CODE,
+    seriesIds: perParam((param) => inUse[param].map(({ id }) => id)),
   };
 }
 

@@ -7,7 +7,7 @@ import { historySchema } from '../../../rules/history/schemas.js';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 import { floodWorld, MOUNT_VERNON } from '../../support/replay.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
-import { copiesOf, scriptedWorld, START, startGauges } from '../gauges/gaugeStack.js';
+import { copiesOf, pick, scriptedWorld, START, startGauges } from '../gauges/gaugeStack.js';
 import { waitFor } from '../plumbing/waitFor.js';
 
 const SITE = '12000000';
@@ -15,14 +15,14 @@ const FIRST_DAY = dayOf('2025-01-01');
 const YESTERDAY = Math.floor(START / DAY) - 1;
 
 /** Gauges whose record is `source`, which a test may change. Each day's mean is its own number. */
-async function startRecords(t, { count = 1, ...options } = {}) {
+async function startRecords(t, { count = 1, script = { flow: 100 }, ...options } = {}) {
   const source = {
     firstDay: FIRST_DAY,
     meanOn: (day) => day,
     peaks: () => [{ date: '1926-12', cfs: 18_500, heightFt: 12.5, qualifiers: ['ESTIMATED'] }],
     crests: () => [],
   };
-  const world = { ...scriptedWorld(copiesOf({ flow: 100 }, count)), record: () => source };
+  const world = { ...scriptedWorld(copiesOf(script, count)), record: () => source };
   const stack = await startGauges(t, {}, { world, ...options });
   return Object.assign(stack, { source, history: (siteId = SITE) => historyOf(stack, siteId) });
 }
@@ -77,6 +77,41 @@ test('an empty or failed answer erases nothing, and a background request does no
   assert.equal(dailyRequests(stack).length, 2);
   assert.deepEqual(await stack.history(), before);
   assert.equal((await stack.call('/gauges/99999999/history')).status, 404);
+});
+
+test('a revision of approved days is found, and an answer that has lost most of them is not taken for one', async (t) => {
+  const stack = await startRecords(t);
+  const before = await stack.history();
+  stack.source.meanOn = (day) => (day % 5 === 0 ? day : undefined);
+  await stack.advance(91 * DAY);
+  await stack.app.schedule.runNow('dailyRecords');
+  dailyRequests(stack);
+  for (let views = 0; views < 3; views++) assert.deepEqual((await stack.history()).flow, before.flow);
+
+  stack.source.meanOn = (day) => 2 * day;
+  await stack.advance(4 * HOUR);
+  const { flow } = await stack.history();
+  assert.deepEqual([flow[0], flow.at(-1)], [2 * FIRST_DAY, 2 * (YESTERDAY + 91)]);
+  assert.equal(dailyRequests(stack).length, 1, 'the views asked for nothing');
+});
+
+test('a record whose series change is kept until the new one has been read', async (t) => {
+  const stack = await startRecords(t);
+  const before = await stack.history();
+  Object.assign(stack.source, { firstDay: FIRST_DAY - 10, meanOn: () => undefined });
+  await stack.advance(31 * DAY);
+  for (let runs = 0; runs < 3; runs++) await stack.app.schedule.runNow('dailyRecords');
+  assert.deepEqual((await stack.history()).flow, before.flow);
+
+  stack.source.meanOn = (day) => day;
+  await stack.advance(4 * HOUR);
+  const { start, flow } = await stack.history();
+  assert.deepEqual([start, flow[0], flow.at(-1)], [dateOf(FIRST_DAY - 10), FIRST_DAY - 10, YESTERDAY + 31]);
+});
+
+test('peak stages are left out where the gauge’s height is an elevation', async (t) => {
+  const stack = await startRecords(t, { script: { flow: 100, height: 7512.4, heightCode: '63160' } });
+  assert.deepEqual(pick((await stack.history()).peaks[0], 'flow', 'height'), [18_500, null]);
 });
 
 test('the country fills in batches, after which views cost nothing', async (t) => {

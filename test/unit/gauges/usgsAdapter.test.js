@@ -237,6 +237,7 @@ describe('recorded answers', needsShared, () => {
       drainageSqMi: null,
       seriesIds: { flow: [], height: ['02d8b2a80bec4b09840092611dd2e94f'], temperature: [], turbidity: [] },
       tidal: false,
+      heightIsElevation: false,
       usgsNumber: '204289402',
     });
     assert.deepEqual(await sitesOfType('LK'), []);
