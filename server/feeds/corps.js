@@ -14,6 +14,7 @@ const TIMEOUT = 60 * SECOND;
 // "Elevation" is the lake's, and a tailwater's elevation counts from sea level.
 const LABELS = { flow: 'Outflow', height: 'Stage Tailwater' };
 const FACTORS = { flow: { cfs: 1, kcfs: 1000 }, height: { ft: 1 } };
+const STEP_UNITS = ['Minute', 'Hour', 'Day', 'Week', 'Month'];
 const NOT_OBSERVED = /fcst|forecast|proj/i;
 
 const factorOf = (param, unit) => FACTORS[param][unit?.toLowerCase()];
@@ -32,10 +33,16 @@ const listedSeriesSchema = z.object({
   latest_value: maybe(z.number()),
 });
 
+/** The fourth part of a series' name is its step, such as "1Hour". A day's mean would hide a release of a few hours. */
+function coarsenessOf({ tsid }) {
+  const rank = STEP_UNITS.findIndex((unit) => tsid.split('.')[3]?.includes(unit));
+  return Math.max(rank, 0);
+}
+
 const seriesOf = (timeseries, param) =>
   timeseries
     .filter(({ label, unit }) => label === LABELS[param] && factorOf(param, unit))
-    .sort((a, b) => (a.tsid < b.tsid ? -1 : 1))
+    .sort((a, b) => coarsenessOf(a) - coarsenessOf(b) || (a.tsid < b.tsid ? -1 : 1))
     .map(({ tsid, unit, latest_time: t, latest_value: value }) => ({
       tsid,
       latest: t && readingOf(param, t, value, unit),
@@ -71,9 +78,10 @@ const damSchema = z
 // A bare list, though it is asked for as GeoJSON.
 const damsSchema = z.preprocess((answer) => answer?.features ?? answer, readableRows(damSchema));
 
+// Readings come hours late, so a step with no value is no reading: it would blank the latest one.
 const historySchema = z.object({
   unit: z.string(),
-  values: readableRows(z.tuple([wireTime, z.number().nullable()], z.unknown())),
+  values: readableRows(z.tuple([wireTime, z.number()], z.unknown())),
 });
 
 export function createCorpsFeed({ settings, feedClient }) {

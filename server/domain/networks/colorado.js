@@ -12,8 +12,11 @@ const KEYLESS_DAY = { requests: 1000, rows: 600_000 };
 // The state does not say how far a key raises its quota.
 const WITH_KEY = 2;
 const ROWS_PER_UNIT = 250;
-// A day of latest values takes a quarter of the rows, so all else stops short of the rest.
-const SHARES = { latest: 1, view: 0.7, normals: 0.6, fill: 0.5 };
+// A day of latest values takes a quarter of the rows, so all else stops short of the rest. A crowd can spend the
+// views' share every day, so medians have a larger one.
+const SHARES = { latest: 1, normals: 0.65, view: 0.6, fill: 0.5 };
+// Their 20 years are 4% of a day's rows.
+const NORMALS_PER_BATCH = 25;
 const NORMAL_YEARS = 20;
 
 const abbrevOf = (siteId) => siteId.slice(PREFIX.length);
@@ -85,7 +88,9 @@ export function createColorado({ settings, feedClient, budget }) {
     const years = [];
     for (let back = 1; back <= NORMAL_YEARS; back++) {
       const span = { from: yearsBefore(from - DAY, back), to: yearsBefore(to + DAY, back) };
-      years.push(await feed.dailyMeans(siteIds.map(abbrevOf), span, allowances.normals));
+      // A batch that was cut short would be lost, and its rows spent again at every try.
+      const allowance = back === 1 ? allowances.normals : allowances.latest;
+      years.push(await feed.dailyMeans(siteIds.map(abbrevOf), span, allowance));
     }
     const byStation = groupBy(years.flat(), ({ abbrev }) => PREFIX + abbrev);
     return new Map([...byStation].map(([siteId, means]) => [siteId, toNormals(means)]));
@@ -102,6 +107,6 @@ export function createColorado({ settings, feedClient, budget }) {
     perRequest: { sites: 30, seriesDays: 200 },
     keptWhole: false,
     allowance: allowances.view,
-    normals: { sitesPerRequest: 100, fetch: fetchNormals },
+    normals: { sitesPerRequest: NORMALS_PER_BATCH, fetch: fetchNormals },
   };
 }

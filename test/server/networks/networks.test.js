@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { catalogSchema, joinColumns, latestSchema } from '../../../rules/gauges/columns.js';
-import { HOUR, QUARTER_HOUR, toIso } from '../../../rules/time.js';
+import { DAY, HOUR, QUARTER_HOUR, toIso } from '../../../rules/time.js';
 import { pick, START, startGauges } from '../gauges/gaugeStack.js';
 import { OUTRIGHT_FAULTS } from '../outlook/outlookStack.js';
 import { waitFor } from '../plumbing/waitFor.js';
@@ -144,4 +144,14 @@ test("Colorado's quota of rows stops the fill and then the views, and never the 
   assert.equal((await stack.series(STATE, 'days=30')).partial, true);
   await stack.advance(QUARTER_HOUR);
   assert.equal((await stack.gauge(STATE)).latestAt, toIso(stack.clock.now()));
+});
+
+test("Colorado's medians are renewed whole, when views have spent all that they may", async (t) => {
+  const scripts = riverScripts();
+  const stack = await startGauges(t, scripts);
+  scripts[STATE].median = 800;
+  await stack.spendQuota('Colorado DWR', 640, START + 7 * DAY);
+  await stack.advance(7 * DAY);
+  assert.equal((await stack.gauge(STATE)).medianCfsToday, 800);
+  assert.equal((await stack.series(STATE)).partial, true);
 });

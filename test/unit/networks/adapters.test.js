@@ -114,6 +114,23 @@ test("an odd field in the Corps' list costs only itself, and a lake's level is n
   assert.deepEqual(values, [1001, null]);
 });
 
+test("a dam's hourly release comes before its daily mean, and hours still to come do not blank it", async () => {
+  const outflow = (tsid) => ({ tsid, label: 'Outflow', unit: 'cfs' });
+  const tsids = ['A.Flow.Inst.15Minutes.0.rev', 'A.Flow.Ave.1Hour.1Hour.rev', 'A.Flow.Ave.1Day.1Day.rev'];
+  const properties = { provider: 'LRN', code: 'A', timeseries: tsids.map(outflow) };
+  const list = [{ geometry: { coordinates: [-85.83, 36.1] }, properties }];
+  const [{ seriesIds }] = await networkOn(createCorps, () => list).catalog();
+  assert.deepEqual(
+    seriesIds.flow.map((id) => JSON.parse(id)[2]),
+    tsids,
+  );
+
+  const values = [250, 8000, null].map((cfs, hour) => [`2026-09-05T0${hour}:00:00Z`, cfs]);
+  const corps = networkOn(createCorps, () => ({ unit: 'cfs', values }));
+  const byId = await corps.readings([{ seriesId: seriesIds.flow[0], param: 'flow' }], ALWAYS, 'view');
+  assert.equal(byId.get(seriesIds.flow[0]).at(-1).value, 8000);
+});
+
 test('a name that starts with any spelling of the ʻokina keeps its capital', () => {
   for (const mark of "ʻ'`‘’ʼʽ´") {
     assert.match(displayName(`${mark}IAO STREAM AT KEPANIWAI PARK, MAUI, HI`).river, /^.Iao Stream$/, mark);
