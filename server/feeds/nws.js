@@ -54,7 +54,10 @@ function mayBeFlood(feature) {
 function toAlerts({ geometry, properties: { messageType, geocode, parameters, ...alert } }, now) {
   const codes = parameters.VTEC.flatMap((text) => VTEC.exec(text)?.groups ?? []);
   const code = codes.findLast(({ action }) => action !== 'CAN');
-  const event = alert.event ?? `${VTEC_HAZARDS[code?.hazard]} ${VTEC_KINDS[code?.kind]}`;
+  const coded = `${VTEC_HAZARDS[code?.hazard]} ${VTEC_KINDS[code?.kind]}`;
+  // A "statement" can be the message that carries a warning on.
+  const isCarriedOn = alert.event?.endsWith('Statement') && RIVER_FLOOD.test(coded);
+  const event = isCarriedOn ? coded : (alert.event ?? coded);
   if (messageType === 'Cancel' || (codes.length > 0 && !code) || !RIVER_FLOOD.test(event)) return [];
 
   const id = alert.id ?? code?.eventKey ?? `${event} ${alert.headline}`;

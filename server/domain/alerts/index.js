@@ -1,10 +1,9 @@
 // The country's flood alerts: fetched by a job, held in memory, and matched to gauges and areas here.
 import { hash } from 'node:crypto';
-import { activeAlerts, endOfAlert } from '../../../rules/outlook/alerts.js';
-import { ALERT_LEVELS } from '../../../rules/outlook/schemas.js';
+import { activeAlerts, byGravity } from '../../../rules/outlook/alerts.js';
 import { MINUTE, SECOND, toIso } from '../../../rules/time.js';
 import { createNws, NWS } from '../../feeds/nws.js';
-import { Problem, refuseShortAnswer } from '../../lib/errors.js';
+import { FeedError, Problem } from '../../lib/errors.js';
 import { isFresh } from '../../lib/freshness.js';
 import { createCoverage, hasPlace } from './coverage.js';
 
@@ -21,13 +20,10 @@ const ENOUGH_ROWS_TO_COMPARE = 20;
 
 const NO_CHECK = { alerts: [], coverage: createCoverage([]), byGauge: new Map(), fetchedAt: null };
 
-const worstFirst = (a, b) =>
-  ALERT_LEVELS.indexOf(a.level) - ALERT_LEVELS.indexOf(b.level) || endOfAlert(b) - endOfAlert(a);
-
 /** One event can come as several messages and shapes. The worst and longest of them stands for it. */
 const onePerEvent = (alerts) =>
   alerts
-    .sort(worstFirst)
+    .sort(byGravity)
     .filter((alert, index) => alerts.findIndex(({ eventKey }) => eventKey === alert.eventKey) === index);
 
 const toWireAlert = (alert) => ({
@@ -91,11 +87,19 @@ export function createAlerts({ settings, feedClient, budget, lookups, responseCa
     return toAnswer(check, check.at(gauge));
   }
 
-  function refuseShortList(rowCount, last) {
-    if (!(last?.value.rowCount >= ENOUGH_ROWS_TO_COMPARE)) return;
-    if (rowCount > 0 && !isFresh(last.fetchedAt, SHORT_LIST_DOUBTED_FOR, now())) return;
-    refuseShortAnswer(NWS, 'alerts', { got: rowCount, expected: last.value.rowCount });
+  function isShort(rowCount, last) {
+    const expected = last?.value.rowCount;
+    const isDoubted = rowCount === 0 || isFresh(last?.fetchedAt, SHORT_LIST_DOUBTED_FOR, now());
+    return expected >= ENOUGH_ROWS_TO_COMPARE && rowCount < expected / 2 && isDoubted;
   }
+
+  const save = ({ alerts, rowCount }, fetchedAt) =>
+    store.save({
+      key: KEY,
+      value: { alerts, rowCount },
+      fetchedAt,
+      tag: hash('sha1', JSON.stringify(alerts)),
+    });
 
   return {
     read,
@@ -129,11 +133,16 @@ export function createAlerts({ settings, feedClient, budget, lookups, responseCa
     async refresh() {
       const fetchedAt = now();
       const { alerts, rowCount } = await nws.floodAlerts(allowance);
-      refuseShortList(rowCount, await store.read(KEY));
+      const last = await store.read(KEY);
+      if (isShort(rowCount, last)) {
+        // It is no check, and ends no alert. But a new one in it is real.
+        const byId = new Map([...last.value.alerts, ...alerts].map((alert) => [alert.id, alert]));
+        await save({ ...last.value, alerts: [...byId.values()] }, last.fetchedAt);
+        throw new FeedError(NWS, 'malformed', { detail: `only ${rowCount} alerts` });
+      }
       const unplaced = alerts.filter((alert) => !hasPlace(alert)).map(({ eventKey }) => eventKey);
       if (unplaced.length > 0) logger.warn({ unplaced }, 'Some flood alerts have no outline or known county');
-      const tag = hash('sha1', JSON.stringify(alerts));
-      await store.save({ key: KEY, value: { alerts, rowCount }, fetchedAt, tag });
+      await save({ alerts, rowCount }, fetchedAt);
     },
   };
 }

@@ -101,4 +101,14 @@ test('flood alerts', async (t) => {
       assert.deepEqual(await at(MAIN), describe({ alerts }));
     }
   });
+
+  await t.test('that are new show at once, even from a list too short to be believed', async () => {
+    await stack.pool.query(
+      `UPDATE lookups SET value = '{"alerts": [], "rowCount": 9000}' WHERE kind = 'alerts'`,
+    );
+    const { checkedAt } = (await stack.alerts()).body;
+    issue({ event: 'Flash Flood Warning' });
+    await stack.advance(6 * MINUTE);
+    assert.deepEqual(await onGauge(MAIN), ['warning', checkedAt]);
+  });
 });

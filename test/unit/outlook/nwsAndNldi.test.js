@@ -31,6 +31,11 @@ test('an alert keeps its event, its paragraphs and its times', async () => {
   assert.deepEqual([alert.ends, alert.expires], [null, Date.parse('2027-01-07T23:00Z')]);
 });
 
+test('a statement that carries a warning on is that warning', async () => {
+  const [alert] = await alertsOf({ event: 'Flash Flood Statement' });
+  assert.deepEqual([alert.event, alert.level], ['Flash Flood Warning', 'warning']);
+});
+
 test('cancelled alerts and other hazards are left out', async () => {
   const others = ['Coastal Flood Warning', 'Hydrologic Outlook', 'Wind Advisory'].map((event) => ({ event }));
   const cancelled = [{ messageType: 'Cancel' }, { parameters: { VTEC: ['/O.CAN.KLWX.FF.W.0001/'] } }];
