@@ -26,7 +26,7 @@ async function prepareDatabase(databaseUrl) {
 }
 
 /** Migrates the database, starts the schedule and gives the HTTP handler. It opens no port. */
-export async function openApp({ settings, logger, now = Date.now, jobsOf = allJobs }) {
+export async function openApp({ settings, logger, now = Date.now, elapsed, jobsOf = allJobs }) {
   const startedAt = now();
   await prepareDatabase(settings.databaseUrl);
 
@@ -36,7 +36,7 @@ export async function openApp({ settings, logger, now = Date.now, jobsOf = allJo
 
   const pool = createPool(settings.databaseUrl, logger);
   const lockSession = createSession(settings.databaseUrl, logger);
-  const outsideClock = createOutsideClock();
+  const outsideClock = createOutsideClock({ now, elapsed });
   const feedClient = createFeedClient({ settings, signal, outsideClock });
   const budget = createBudget({ store: createBudgetStore(pool), now });
   const responseCache = createResponseCache({ now });

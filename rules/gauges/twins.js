@@ -27,13 +27,7 @@ export function withTwins(known, twins, fetchedAt) {
 
 export const shownId = (twins, siteId) => twins[siteId]?.siteId ?? siteId;
 
-const raise = (feet, by) => (feet === null ? null : Number((feet + by).toFixed(6)));
-
-/** The shown gauge's height readings, counted from the zero of a `twin`, if one is given. */
-export const asReadUnder = (twin, heights) =>
-  twin?.heightOffset
-    ? heights.map((one) => ({ ...one, value: raise(one.value, -twin.heightOffset) }))
-    : heights;
+export const raise = (feet, by) => (feet === null ? null : Number((feet + by).toFixed(6)));
 
 function shifted(quantity, fields, { heightOffset }) {
   if (quantity?.param !== 'height') return quantity;

@@ -8,7 +8,7 @@ export const withNetworkLock = (pool, source, work) =>
     return work(client);
   });
 
-/** A Map from each network's name to `{catalogFetchedAt, fetchedAt, sitesRevision}`. `fetchedAt` can be null. */
+/** A Map from each network's name to `{catalogFetchedAt, fetchedAt, revision, sitesRevision}`. `fetchedAt` can be null. */
 export async function readFetchTimes(db) {
   const { rows } = await db.query('SELECT * FROM networks');
   return new Map(
@@ -17,6 +17,7 @@ export async function readFetchTimes(db) {
       {
         catalogFetchedAt: row.catalog_fetched_at.getTime(),
         fetchedAt: row.latest_fetched_at?.getTime() ?? null,
+        revision: Number(row.revision),
         sitesRevision: Number(row.sites_revision),
       },
     ]),

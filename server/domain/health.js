@@ -7,8 +7,6 @@ import { isFresh, isFromFuture } from '../lib/freshness.js';
 const MISSED_FETCHES = 3;
 // A failing job is tried at least hourly, so one that has not been tried for longer is no longer scheduled.
 const FAILURE_SHOWN_FOR = 2 * HOUR;
-// An outside service's cache can serve an answer whose date is a few minutes old.
-const CLOCK_OFF_FROM = 10 * MINUTE;
 
 const problem = (code, message) => ({ code, message });
 
@@ -28,14 +26,10 @@ function jobProblems([name, { scheduledAt, failures }], now) {
   );
 }
 
-function clockProblems(outsideNow, now) {
-  if (outsideNow === null || Math.abs(now - outsideNow) < CLOCK_OFF_FROM) return [];
-  return [
-    problem(
-      'wrongClock',
-      `This server's clock says ${toIso(now)}, and outside services say ${toIso(outsideNow)}.`,
-    ),
-  ];
+function clockProblems(outsideClock, now) {
+  if (!outsideClock.disagrees()) return [];
+  const [ours, theirs] = [now, outsideClock.now()].map(toIso);
+  return [problem('wrongClock', `This server's clock says ${ours}, and outside services say ${theirs}.`)];
 }
 
 /**
@@ -53,7 +47,7 @@ export function createHealth({
   now,
 }) {
   async function readFilled() {
-    const isLoaded = (await gauges.summary()).fetchedAt !== null;
+    const isLoaded = (await gauges.peek()).fetchedAt !== null;
     const shareOf = async ([name, read]) => [name, isLoaded ? Math.floor((await read()) * 1000) / 1000 : 0];
     return Object.fromEntries(await Promise.all(Object.entries(fills).map(shareOf)));
   }
@@ -61,18 +55,18 @@ export function createHealth({
   // Every phone asks at its launch, so all but the database's own state comes from memory.
   const recipe = {
     async build() {
-      const { count, fetchedAt } = await gauges.summary();
+      const { gauges: live, fetchedAt } = await gauges.peek();
       const fetchTimes = (await Promise.all(feeds.map((read) => read()))).flat();
       return {
         status: fetchedAt === null ? 'loading' : 'ok',
-        gauges: count,
+        gauges: live.length,
         fetchedAt: toIso(fetchedAt),
         notifications: notifications.isOffered,
         filled: await responseCache.value('filled', { recheckMs: MINUTE, build: readFilled }),
         problems: [
           ...fetchTimes.flatMap((feed) => feedProblems(feed, now())),
           ...[...(await readJobs(pool))].flatMap((job) => jobProblems(job, now())),
-          ...clockProblems(outsideClock.now(), now()),
+          ...clockProblems(outsideClock, now()),
         ],
       };
     },

@@ -39,7 +39,7 @@ export function createDomain({
   const playback = createPlayback({ pool, now, responseCache, settings, networks, readings, gauges });
   const rivers = createRivers({ ...outside, pool, now, responseCache, gauges });
   const weather = createWeather({ ...outside, lookups, now });
-  const reports = createReports({ pool, now, responseCache, gauges });
+  const reports = createReports({ pool, now: outsideClock.correctedNow, responseCache, gauges });
   const alerts = createAlerts({ ...outside, lookups, now, responseCache });
   const forecasts = createForecasts({ ...outside, pool, lookups, now, responseCache, gauges, noaa });
   const upstream = createUpstream({ ...outside, lookups, now, gauges });

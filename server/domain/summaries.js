@@ -5,6 +5,7 @@ import { MAIN_PARAMS, perParam } from '../../rules/parameters.js';
 import { seenAt } from '../../rules/reports/delay.js';
 import { DAY, floorTo, HOUR, MINUTE, QUARTER_HOUR, toIso } from '../../rules/time.js';
 import { FeedError, Problem } from '../lib/errors.js';
+import { everyIdOf, underId } from './gauges/twinIds.js';
 
 /** The highest value in the hour up to each slot, so that no crest is missed. The latest reading ends the line. */
 function hourlyHighs(readings, start) {
@@ -57,7 +58,7 @@ export function createSummaries({ gauges, charts, outlook, alerts, reports, sett
       forEach((siteId) => isWhole(siteId, caller)),
       forEach((siteId) => outlook.read(siteId, caller)),
       forEach((siteId) => alerts.answerAt(bySiteId.get(siteId))),
-      forEach(gauges.idsOf).then((ids) => reports.latestClarity(ids.flat())),
+      reports.latestClarity(liveIds.flatMap((siteId) => everyIdOf(bySiteId.get(siteId)))),
     ]);
     const newestFirst = clarityReports.toSorted((a, b) => b.createdAt - a.createdAt);
     const params = [...MAIN_PARAMS, 'temperature'];
@@ -69,7 +70,7 @@ export function createSummaries({ gauges, charts, outlook, alerts, reports, sett
       const report = newestFirst.find((each) => bySiteId.get(each.siteId) === bySiteId.get(siteId));
       return {
         siteId,
-        gauge: toWireGauge({ ...bySiteId.get(siteId), siteId }),
+        gauge: toWireGauge(underId(siteId, bySiteId.get(siteId))),
         recent: { start: toIso(start), stepMinutes: HOUR / MINUTE, ...highs, partial: !wholes[index] },
         temperature: latestTemperature(readings.temperature),
         clarity: report ? { t: toIso(seenAt(report)), word: report.clarity, reportId: report.id } : null,

@@ -58,6 +58,7 @@ export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
     const abort = () => request.abort(new FeedError(service, shutdown.aborted ? 'aborted' : 'timeout'));
     const timer = setTimeout(abort, timeoutMs);
     shutdown.addEventListener('abort', abort);
+    const observe = outsideClock?.expectAnswer();
     try {
       const response = await fetch(url, {
         method,
@@ -67,7 +68,7 @@ export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
         redirect: 'manual',
         signal: request.signal,
       });
-      outsideClock?.observe(response.headers.get('date'));
+      observe?.(response.headers);
       return { response, body: await response.text() };
     } catch (error) {
       throw request.signal.reason ?? new FeedError(service, 'unreachable', { detail: error.cause?.code });

@@ -18,7 +18,7 @@ async function smallWorld(now) {
 }
 
 /** A server that keeps its address while it is stopped, when it cuts every connection. */
-async function createServer({ env, logger, now, jobsOf }) {
+async function createServer({ env, now, ...parts }) {
   let app = null;
 
   function handler(request, response) {
@@ -31,7 +31,7 @@ async function createServer({ env, logger, now, jobsOf }) {
   const listener = await listen(handler);
 
   async function start({ loaded = true } = {}) {
-    app = await openApp({ settings: readSettings(env, { requireUsgsKey: false }), logger, now, jobsOf });
+    app = await openApp({ settings: readSettings(env, { requireUsgsKey: false }), now, ...parts });
     if (loaded) await app.schedule.idle();
   }
 
@@ -90,6 +90,7 @@ export async function startStack({
       env: { ...stackEnv, ...options.env },
       logger,
       now: serverClock.now,
+      elapsed: clock.now,
       jobsOf,
     });
     servers.push(server);

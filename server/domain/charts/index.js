@@ -4,6 +4,7 @@ import { perParam } from '../../../rules/parameters.js';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR, toIso } from '../../../rules/time.js';
 import { Problem } from '../../lib/errors.js';
 import { noSuchGauge } from '../gauges/answers.js';
+import { readingsUnder } from '../gauges/twinIds.js';
 import { isWhole, KEPT_FOR } from '../readings/spans.js';
 import { createPastCharts } from './past.js';
 import { toChartSlots } from './slots.js';
@@ -29,7 +30,7 @@ export function createCharts({ pool, responseCache, networks, readings, gauges, 
     return (await Promise.all(loads)).flatMap((load) => load.series);
   }
 
-  async function fromStore(gauge, frame, caller) {
+  async function fromStore(siteId, gauge, frame, caller) {
     const { from, to } = spanOf(frame);
     const series = await ensureSince(gauge, from, caller);
     const partial = !series.every((one) => isWhole(one, from));
@@ -44,7 +45,8 @@ export function createCharts({ pool, responseCache, networks, readings, gauges, 
       async build() {
         const span = endsNow ? { from: Math.min(from, now() - CHANGES_REACH) } : { from, to };
         const byKey = await readings.read(series.map(({ key }) => ({ key, ...span })));
-        const stored = perParam((param) => byKey.get(gauge.series[param]?.key) ?? []);
+        const own = perParam((param) => byKey.get(gauge.series[param]?.key) ?? []);
+        const stored = readingsUnder(siteId, gauge, own);
         const changes = endsNow ? toWireChanges(changesOf(stored)) : {};
         return { ...toChartSlots(stored, frame), changes, partial, fetchedAt: toIso(fetchedAt) };
       },
@@ -70,7 +72,7 @@ export function createCharts({ pool, responseCache, networks, readings, gauges, 
         const gauge = (await gauges.snapshot()).bySiteId.get(siteId);
         if (!gauge && lastDay === null) throw noSuchGauge(siteId);
         const isKept = gauge && frame.start > now() - KEPT_FOR + 3 * HOUR;
-        chart = await (isKept ? fromStore(gauge, frame, caller) : fromPast(siteId, gauge, frame, caller));
+        chart = await (isKept ? fromStore : fromPast)(siteId, gauge, frame, caller);
         return chart.version;
       },
       async build() {

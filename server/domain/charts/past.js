@@ -8,6 +8,7 @@ import { deletePastChartsBefore, readPastChart, savePastChart } from '../../db/p
 import { refuseShortAnswer } from '../../lib/errors.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { noSuchGauge } from '../gauges/answers.js';
+import { heightUnder } from '../gauges/twinIds.js';
 import { toChartSlots } from './slots.js';
 
 const LONGEST_WAIT = 6 * SECOND;
@@ -58,7 +59,11 @@ export function createPastCharts({ pool, networks, logger, now, signal }) {
       const flow = gauge?.series.flow;
       const lender = flow && flow.siteId !== site.siteId ? [flow] : [];
       const [own, lent] = await Promise.all([site, ...lender].map((one) => read(one, frame, caller)));
-      const slots = lent ? { ...own.slots, flow: lent.slots.flow, provisional: true } : own.slots;
+      const slots = {
+        ...own.slots,
+        ...(gauge && { height: own.slots.height.map((feet) => heightUnder(siteId, gauge, feet)) }),
+        ...(lent && { flow: lent.slots.flow, provisional: true }),
+      };
       return { slots, fetchedAt: own.fetchedAt, site };
     },
 

@@ -31,10 +31,12 @@ function agreesWithLatest({ heightAt, latestHeightFt }, observed) {
   return heightsAgree(observed, [{ t: heightAt, value: latestHeightFt }]);
 }
 
+const keyOf = ({ siteId }, { lid }) => `${siteId} ${lid}`;
+
 export function createDatums({ lookups, gauges, now }) {
   const verdicts = lookups.of('datum');
 
-  /** `pairs` are `{gauge, observed}`. Stored readings are read only where the latest one cannot tell. */
+  /** `pairs` are `{key, gauge, observed}`. Stored readings are read only where the latest one cannot tell. */
   async function compare(pairs) {
     const unclear = pairs.filter(({ gauge, observed }) => agreesWithLatest(gauge, observed) === null);
     const span = { from: now() - READINGS_COMPARED, params: ['height'] };
@@ -42,8 +44,8 @@ export function createDatums({ lookups, gauges, now }) {
       unclear.map(({ gauge }) => gauge.siteId),
       span,
     );
-    const found = pairs.map(({ gauge, observed }) => ({
-      key: gauge.siteId,
+    const found = pairs.map(({ key, gauge, observed }) => ({
+      key,
       value:
         agreesWithLatest(gauge, observed) ?? heightsAgree(observed, readings.get(gauge.siteId)?.height ?? []),
       fetchedAt: now(),
@@ -53,20 +55,24 @@ export function createDatums({ lookups, gauges, now }) {
 
   return {
     /** A flood is when the two are hardest to compare, so the last clear verdict stands in for an unclear one. */
-    async isShared(gauge, observed) {
-      const verdict = agreesWithLatest(gauge, observed);
+    async isShared(gauge, status) {
+      const verdict = agreesWithLatest(gauge, status.observed);
       if (verdict !== null) return verdict;
-      const last = await verdicts.read(gauge.siteId);
+      const last = await verdicts.read(keyOf(gauge, status));
       return isFresh(last?.fetchedAt, VERDICT_KEPT, now()) && last.value;
     },
 
-    /** Renews the verdicts that are a day old. `observedAt(gauge)` is NOAA's latest reading there, if any. */
-    async refresh(observedAt) {
+    /** Renews the verdicts that are a day old. `statusOf(gauge)` is that of its NOAA station, or null. */
+    async refresh(statusOf) {
       const stored = await verdicts.list();
-      const due = (await gauges.snapshot()).gauges
-        .filter(({ siteId }) => !isFresh(stored.get(siteId)?.fetchedAt, COMPARED_EVERY, now()))
-        .map((gauge) => ({ gauge, observed: observedAt(gauge) }))
-        .filter(({ observed }) => observed && observed.height !== null);
+      const due = (await gauges.snapshot()).gauges.flatMap((gauge) => {
+        const status = statusOf(gauge);
+        if (!Number.isFinite(status?.observed?.height)) return [];
+        const key = keyOf(gauge, status);
+        return isFresh(stored.get(key)?.fetchedAt, COMPARED_EVERY, now())
+          ? []
+          : { key, gauge, observed: status.observed };
+      });
       for (const pairs of inBatches(due, GAUGES_PER_BATCH)) await compare(pairs);
     },
   };

@@ -1,12 +1,11 @@
 // NOAA's word on each gauge: its flood category, its forecast, and the levels and history of its floods.
-import { FLOOD_STAGES } from '../../../rules/outlook/schemas.js';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
 import { MISSING } from '../../db/lookups.js';
 import { isFresh } from '../../lib/freshness.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { createDatums } from './datum.js';
-import { toFloodLevels, toNoaaParts } from './parts.js';
-import { createStatuses } from './statuses.js';
+import { toNoaaParts } from './parts.js';
+import { createStatuses, urgencyOf } from './statuses.js';
 
 // A new forecast nearly always has a new peak. This catches one that does not.
 const FORECAST_KEPT = 12 * HOUR;
@@ -17,9 +16,6 @@ const FORECASTS_PER_MINUTE = 40;
 const LEVELS_PER_MINUTE = 18;
 
 const NOTHING = { stored: null, state: 'fresh' };
-
-const urgencyOf = ({ category, crestCategory }) =>
-  Math.max(FLOOD_STAGES.indexOf(category), FLOOD_STAGES.indexOf(crestCategory));
 
 const againIfUnfinished = ({ left }) => (left > 0 ? { againInMs: MINUTE } : undefined);
 
@@ -85,23 +81,14 @@ export function createForecasts({
   /** The stations of live gauges, those that flood or will first, then those with a forecast. */
   async function stationsByUrgency() {
     const { byLid } = await statuses.read();
-    const lids = new Set((await gauges.snapshot()).gauges.map(({ lid }) => lid));
+    const lids = new Set((await gauges.snapshot()).gauges.flatMap((gauge) => gauge.lids));
     return [...byLid]
       .filter(([lid]) => lids.has(lid))
       .map(([lid, status]) => ({ lid, crest: status.crest, urgency: urgencyOf(status) }))
       .sort((a, b) => b.urgency - a.urgency || (a.crest === null) - (b.crest === null));
   }
 
-  async function levelsAt(gauge, storedLevels) {
-    const observed = (await statuses.read()).of(gauge)?.observed;
-    const sharesDatum = await datums.isShared(gauge, observed);
-    const noaaStages = storedLevels?.value.floodStages ?? null;
-    return {
-      sharesDatum,
-      noaaStages,
-      ...toFloodLevels(storedLevels?.value, { gauge, observed, sharesDatum }),
-    };
-  }
+  const statusAt = async (gauge) => (await statuses.read()).of(gauge);
 
   return {
     statuses: statuses.read,
@@ -110,26 +97,25 @@ export function createForecasts({
 
     /** NOAA's `parts` of a gauge's outlook, and the `states` of those that are not up to date. */
     async partsAt(gauge, caller) {
-      const { lid } = gauge;
-      const status = (await statuses.read()).of(gauge);
+      const status = await statusAt(gauge);
       const [forecast, foundLevels, sharesDatum] = await Promise.all([
-        status?.crest ? forecasts.get({ lid, crest: status.crest }, caller) : NOTHING,
-        status ? levels.get(lid, caller) : NOTHING,
-        status !== null && datums.isShared(gauge, status.observed),
+        status?.crest ? forecasts.get({ lid: status.lid, crest: status.crest }, caller) : NOTHING,
+        status ? levels.get(status.lid, caller) : NOTHING,
+        status !== null && datums.isShared(gauge, status),
       ]);
       const isStarting = isFresh(startedAt, STARTING_FOR, now());
       return toNoaaParts({ gauge, status, forecast, levels: foundLevels, sharesDatum, isStarting }, now());
     },
 
-    /** `{floodStages, noaaStages, floodFlows, sharesDatum}` as stored. `noaaStages` are on NOAA's datum, shared or not. */
-    stationOf: async (gauge) => levelsAt(gauge, gauge.lid && (await stored.levels.read(gauge.lid))),
+    /** A station's `{floodStages, floodFlows}` as stored, on NOAA's own datum, or null. */
+    levelsOf: async (lid) => (await stored.levels.read(lid))?.value ?? null,
 
-    /** The same, with `crests` and `impacts` on NOAA's datum, and `fetchedAt`. Null if there is none yet. */
+    /** `{crests, impacts, sharesDatum, fetchedAt}`, with heights on NOAA's datum. Null if there is none yet. */
     async recordOf(gauge, caller) {
-      const found = gauge.lid ? (await levels.get(gauge.lid, caller)).stored : null;
-      if (!found?.value) return null;
-      const { value, fetchedAt } = await stored.crests.read(gauge.lid);
-      return { ...(await levelsAt(gauge, found)), ...value, fetchedAt };
+      const status = await statusAt(gauge);
+      if (!status || !(await levels.get(status.lid, caller)).stored?.value) return null;
+      const { value, fetchedAt } = await stored.crests.read(status.lid);
+      return { sharesDatum: await datums.isShared(gauge, status), fetchedAt, ...value };
     },
 
     async fillForecasts() {
@@ -146,9 +132,6 @@ export function createForecasts({
       return againIfUnfinished(await levels.fill(lids, (lid) => have.get(lid), LEVELS_PER_MINUTE));
     },
 
-    async compareDatums() {
-      const { byLid } = await statuses.read();
-      await datums.refresh(({ lid }) => byLid.get(lid)?.observed);
-    },
+    compareDatums: async () => datums.refresh((await statuses.read()).of),
   };
 }

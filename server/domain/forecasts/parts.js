@@ -1,5 +1,6 @@
 // From what is stored of NOAA's station to its parts of an outlook.
 import { forecastAhead } from '../../../rules/outlook/forecast.js';
+import { FLOOD_STAGES } from '../../../rules/outlook/schemas.js';
 import { HOUR, MINUTE, toIso } from '../../../rules/time.js';
 import { hasValue } from '../../feeds/noaa/points.js';
 import { isFresh } from '../../lib/freshness.js';
@@ -13,7 +14,7 @@ const LIST_LATE_AFTER = 40 * MINUTE;
 const FORECAST_LATE_AFTER = 2 * HOUR;
 
 /** `{floodStages, floodFlows}`. Stages are given only where they can be compared with the gauge's height. */
-export function toFloodLevels(levels, { gauge, observed, sharesDatum }) {
+function toFloodLevels(levels, { gauge, observed, sharesDatum }) {
   const { floodStages = null, floodFlows = null } = levels ?? {};
   const height = observed?.height ?? gauge.latestHeightFt;
   const isPlausible = (feet) => feet === null || Math.abs(feet - height) <= STAGES_WITHIN_FT;
@@ -22,11 +23,16 @@ export function toFloodLevels(levels, { gauge, observed, sharesDatum }) {
   return { floodStages: isUsable ? floodStages : null, floodFlows };
 }
 
-/** Until a new forecast is fetched, the old one takes in the list's new peak, if that is above all of its own. */
-function withListedCrest(stored, status) {
-  const forecast = stored?.value;
-  if (!forecast || stored.tag === status.crest) return forecast;
+/**
+ * Until a new forecast is fetched, the old one takes in the list's new peak, if that is above all of its own. Many
+ * stations have a forecast only in a flood, and there the peak stands alone.
+ */
+function withListedCrest(stored, status, now) {
+  const forecast = forecastAhead(stored?.value, now);
+  if (!status?.crest || stored?.tag === status.crest) return forecast;
   const peak = JSON.parse(status.crest);
+  const willFlood = FLOOD_STAGES.indexOf(status.crestCategory) >= FLOOD_STAGES.indexOf('minor');
+  if (!forecast) return willFlood ? { issuedAt: status.crestAt, points: [peak] } : null;
   const param = peak.height === null ? 'flow' : 'height';
   const isHigher = forecast.points.every((point) => point.t < status.fetchedAt || point[param] < peak[param]);
   if (!isHigher) return forecast;
@@ -59,7 +65,7 @@ function toCategory(status, now) {
 }
 
 function toStates({ gauge, status, forecast, levels, isStarting }, now) {
-  if (gauge.lid === null) return {};
+  if (gauge.lids.length === 0) return {};
   if (status === null) {
     const state = isStarting ? 'pending' : 'failed';
     return { forecast: state, floodStages: state, floodCategory: state };
@@ -82,7 +88,7 @@ export function toNoaaParts(found, now) {
   const station = { gauge, observed: status?.observed, sharesDatum };
   return {
     parts: {
-      forecast: toForecast(withListedCrest(forecast.stored, status), station, now),
+      forecast: toForecast(withListedCrest(forecast.stored, status, now), station, now),
       ...toFloodLevels(levels.stored?.value, station),
       ...toCategory(status, now),
     },

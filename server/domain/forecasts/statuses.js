@@ -41,6 +41,24 @@ const isCurrent = ({ category, categoryAt }, now) =>
 export const showsFlood = ({ category, categoryAt }, now) =>
   FLOOD_STAGES.includes(category) && now - categoryAt <= SILENT_AFTER;
 
+/** Action stage and up count from 0, now or at the forecast's peak. */
+export const urgencyOf = ({ category, crestCategory }) =>
+  Math.max(FLOOD_STAGES.indexOf(category), FLOOD_STAGES.indexOf(crestCategory));
+
+/** NOAA can have two stations at one gauge, and judge or forecast floods at only one. The graver comes first. */
+function byGravity(a, b, now) {
+  const floodAt = (status) => (showsFlood(status, now) ? FLOOD_STAGES.indexOf(status.category) : -1);
+  const isListed = ({ fetchedAt }) => fetchedAt > Math.max(a.fetchedAt, b.fetchedAt) - HOUR;
+  const ranks = [
+    floodAt,
+    isListed,
+    ({ crestCategory }) => FLOOD_STAGES.indexOf(crestCategory),
+    ({ crest }) => crest !== null,
+    (status) => isCurrent(status, now),
+  ];
+  return ranks.reduce((order, rank) => order || rank(b) - rank(a), 0);
+}
+
 /**
  * A status is `{observed, category, categoryAt, crest, crestCategory, crestAt, fetchedAt}`. `crest` is the
  * forecast's peak as JSON text, or null without a forecast, and `crestAt` is when it last changed.
@@ -60,34 +78,38 @@ export function createStatuses({ pool, responseCache, now }) {
     },
   };
 
-  const read = () => responseCache.value('noaaStatuses', recipe);
+  /** `byLid`, and `of(gauge)`: its station's status, with the `lid` and whether the category is `current`, or null. */
+  async function read() {
+    const { byLid, inFlood } = await responseCache.value('noaaStatuses', recipe);
+    function of({ lids }) {
+      const [lid] = lids
+        .filter((each) => byLid.has(each))
+        .sort((a, b) => byGravity(byLid.get(a), byLid.get(b), now()));
+      return lid ? { lid, current: isCurrent(byLid.get(lid), now()), ...byLid.get(lid) } : null;
+    }
+    return { byLid, inFlood, of };
+  }
 
   /** `[lid, fields]` for each station that shows a flood. */
-  async function floodFields() {
+  function floodFields({ inFlood }) {
     const toFields = (status) => ({
       floodCategory: status.category,
       floodSeenAt: isCurrent(status, now()) ? null : status.categoryAt,
     });
-    const shown = (await read()).inFlood.filter(([, status]) => showsFlood(status, now()));
+    const shown = inFlood.filter(([, status]) => showsFlood(status, now()));
     return shown.map(([lid, status]) => [lid, toFields(status)]);
   }
 
   return {
-    /** `byLid`, and `of(gauge)`: its status, with whether the category is `current`, or null. */
-    async read() {
-      const { byLid } = await read();
-      function of({ lid }) {
-        const status = byLid.get(lid);
-        return status ? { current: isCurrent(status, now()), ...status } : null;
-      }
-      return { byLid, of };
-    },
+    read,
 
     gaugeFields: {
-      version: async () => hash('sha1', JSON.stringify(await floodFields())),
+      version: async () => hash('sha1', JSON.stringify(floodFields(await read()))),
       async of() {
-        const byLid = new Map(await floodFields());
-        return ({ lid }) => byLid.get(lid) ?? NO_FLOOD;
+        const statuses = await read();
+        const flooding = new Map(floodFields(statuses));
+        return (gauge) =>
+          (gauge.lids.some((lid) => flooding.has(lid)) && flooding.get(statuses.of(gauge).lid)) || NO_FLOOD;
       },
     },
 

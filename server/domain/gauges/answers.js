@@ -8,6 +8,7 @@ import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
 import { readNormals } from '../../db/normals.js';
 import { Problem } from '../../lib/errors.js';
 import { localDaysIn, oncePerZone, onDay } from './localDays.js';
+import { underId } from './twinIds.js';
 
 // As far as a forecast is drawn.
 const NORMALS_AHEAD = 7 * DAY;
@@ -74,8 +75,7 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
         return {
           fetchedAt: toIso(gauge.fetchedAt),
           notice,
-          // A phone that holds a twin's id knows the gauge by no other.
-          gauge: toWireGauge({ ...gauge, siteId }),
+          gauge: toWireGauge(underId(siteId, gauge)),
           twins: gauge.twins,
           flowSiteId: gauge.series.flow?.siteId ?? null,
           normals: await normalsOf(gauge),

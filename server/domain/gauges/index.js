@@ -1,15 +1,16 @@
 import { withoutLoneReadings } from '../../../rules/gauges/glitches.js';
 import { describeReadings, summarizeSite, SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
 import { MAIN_PARAMS, perParam } from '../../../rules/parameters.js';
-import { createGaugeAnswers } from './answers.js';
-import { createSnapshot, everyIdOf } from './snapshot.js';
+import { createGaugeAnswers, noSuchGauge } from './answers.js';
+import { createSnapshot } from './snapshot.js';
+import { readingsUnder, underId } from './twinIds.js';
 
 /**
  * On the server a Gauge also has:
  * - `source`, its network's name, and `tidal` and `heightIsElevation`, as that network lists it
  * - `series`: for each parameter `{key, siteId, source, param, seriesId}` or null. Its flow can be a twin's.
  * - `twins`: its other ids, as `twinsSchema` has them
- * - `usgsId` and `lid`: what USGS and NOAA know it as, or null
+ * - `usgsId`, what USGS knows it as or null, and `lids`, the ids of NOAA's stations there
  */
 export function createGauges({ pool, responseCache, networks, readings, settings, now }) {
   const snapshot = createSnapshot({ pool, responseCache, networks, readings, now });
@@ -25,40 +26,34 @@ export function createGauges({ pool, responseCache, networks, readings, settings
     const keyOf = (siteId, param) => bySiteId.get(siteId).series[param]?.key;
     const keys = new Set(live.flatMap((siteId) => params.flatMap((param) => keyOf(siteId, param) ?? [])));
     const byKey = await readings.read([...keys].map((key) => ({ key, from, to })));
-    return new Map(
-      live.map((siteId) => [siteId, perParam((param) => byKey.get(keyOf(siteId, param)) ?? [], params)]),
-    );
+    const storedAt = (siteId) => perParam((param) => byKey.get(keyOf(siteId, param)) ?? [], params);
+    return new Map(live.map((id) => [id, readingsUnder(id, bySiteId.get(id), storedAt(id))]));
   }
 
   return {
     answers,
     snapshot: snapshot.read,
+    /** As `snapshot`, but empty instead of a 503 before the first load. */
+    peek: snapshot.peek,
     find,
     readingsOf,
 
-    /** Every id of the gauge that has this one, or else this one alone. */
-    async idsOf(siteId) {
-      const gauge = (await snapshot.peek()).bySiteId.get(siteId);
-      return gauge ? everyIdOf(gauge) : [siteId];
+    /** The gauge under this id, or a 404. */
+    async require(siteId) {
+      const gauge = await find(siteId);
+      if (!gauge) throw noSuchGauge(siteId);
+      return underId(siteId, gauge);
     },
 
     /** Lays fields over every Gauge. `of()` gives `gauge => fields`, and is asked again when `version()` changes. */
     addFields: snapshot.addFields,
 
-    /** `listener(siteIds)` hears of new or revised latest readings, under every id of their gauges. */
-    onChange: (listener) =>
-      readings.onChange(async (siteIds) => {
-        const { bySiteId } = await snapshot.peek();
-        const changed = new Set(siteIds.flatMap((siteId) => bySiteId.get(siteId) ?? []));
-        await listener([...changed].flatMap(everyIdOf));
-      }),
-
     /** The gauge as it read at a time in the last weeks. What it had not read in the day up to then is null. */
     async findAsOf(siteId, time) {
       const gauge = await find(siteId);
       if (!gauge) return null;
-      const stored = await readingsOf([siteId], { from: time - SUMMARY_SPAN, to: time + SUMMARY_SPAN });
-      const believed = withoutLoneReadings(stored.get(siteId) ?? {});
+      const stored = await readingsOf([gauge.siteId], { from: time - SUMMARY_SPAN, to: time + SUMMARY_SPAN });
+      const believed = withoutLoneReadings(stored.get(gauge.siteId) ?? {});
       const byThen = perParam((param) => believed[param].filter(({ t }) => t <= time), MAIN_PARAMS);
       const described = describeReadings(summarizeSite(byThen), gauge.medianCfsToday, time, gauge);
       return { ...gauge, latestCfs: null, latestHeightFt: null, ...described };
@@ -69,11 +64,6 @@ export function createGauges({ pool, responseCache, networks, readings, settings
     /** Builds what every phone asks for, so that the first to ask after a refresh does not wait for it. */
     async prepareNationalAnswers() {
       await Promise.all([answers.latest(), answers.catalog()]);
-    },
-
-    async summary() {
-      const { gauges, fetchedAt } = await snapshot.peek();
-      return { count: gauges.length, fetchedAt };
     },
   };
 }

@@ -11,7 +11,7 @@ import { readGaugeSites } from './sites.js';
 const SITES_PER_BATCH = 200;
 
 // Copies of one object share a shape in V8. Gauges that grew field by field take ten times the time and memory.
-const SERVER_FIELDS = ['source', 'tidal', 'heightIsElevation', 'usgsId', 'lid', 'twins', 'series'];
+const SERVER_FIELDS = ['source', 'tidal', 'heightIsElevation', 'usgsId', 'lids', 'twins', 'series'];
 const FIELDS = [...Object.keys(gaugeSchema.shape), ...SERVER_FIELDS];
 const BLANK_GAUGE = Object.fromEntries(FIELDS.map((field) => [field, GAUGE_DEFAULTS[field] ?? null]));
 
@@ -21,17 +21,27 @@ function possibleDays(now) {
   return days.includes('02-29') ? [...days, '02-28'] : days;
 }
 
-const mainKeysOf = ({ fields }) => MAIN_PARAMS.flatMap((param) => fields.series[param]?.key ?? []);
+const mainSeriesOf = ({ fields }) => MAIN_PARAMS.flatMap((param) => fields.series[param] ?? []);
+const mainKeysOf = (site) => mainSeriesOf(site).map(({ key }) => key);
 
 export function createLiveGauges({ pool, networks, readings }) {
   let known = { version: null, sites: [] };
   let summaries = new Map();
+  let shownTimes = new Map();
+  // `[version, latestAt]` by the key of each series.
+  const states = new Map();
+
+  /** A network that has not published since the last time may be halfway through a refresh, and is not looked at. */
+  async function updateStates(sites, fetchTimes) {
+    const isNew = ({ key, source }) =>
+      !states.has(key) || fetchTimes.get(source)?.revision !== shownTimes.get(source)?.revision;
+    const keys = sites.flatMap(mainSeriesOf).flatMap((series) => (isNew(series) ? series.key : []));
+    const found = keys.length > 0 ? await readVersions(pool, keys) : [];
+    keys.forEach((key, at) => states.set(key, found[at] ?? [null, 0]));
+  }
 
   /** `[version, summary]` for each site. */
   async function summarize(sites) {
-    const keys = sites.flatMap(mainKeysOf);
-    const found = await readVersions(pool, keys);
-    const states = new Map(keys.map((key, at) => [key, found[at] ?? [null, 0]]));
     const versions = sites.map((site) =>
       mainKeysOf(site)
         .map((key) => `${key}@${states.get(key)[0]}`)
@@ -56,6 +66,7 @@ export function createLiveGauges({ pool, networks, readings }) {
     const gauges = [];
     const current = new Map();
     for (const sites of inBatches(known.sites, SITES_PER_BATCH)) {
+      await updateStates(sites, fetchTimes);
       (await summarize(sites)).forEach(([summaryVersion, summary], at) => {
         current.set(summaryVersion, summary);
         const { fields, medians } = sites[at];
@@ -65,7 +76,7 @@ export function createLiveGauges({ pool, networks, readings }) {
         if (described) gauges.push(Object.assign({ ...BLANK_GAUGE, fetchedAt }, fields, described));
       });
     }
-    summaries = current;
+    [summaries, shownTimes] = [current, fetchTimes];
     return gauges;
   };
 }

@@ -44,7 +44,7 @@ function seriesAt({ siteId, source, series }, param) {
 function toGaugeSite(group, networks) {
   const [site, ...twins] = group;
   const { siteId, source, name, lat, lon, stateCd, timeZone, drainageSqMi, tidal, heightIsElevation } = site;
-  const { usgsId, lid } = networks.idsOf(group);
+  const { usgsId, lids } = networks.idsOf(group);
   const flowSite = flowSiteOf(group);
   return {
     medians: flowSite.medians,
@@ -60,7 +60,7 @@ function toGaugeSite(group, networks) {
       tidal,
       heightIsElevation,
       usgsId,
-      lid,
+      lids,
       belowDam: group.some((one) => one.belowDam),
       twins: Object.fromEntries(twins.map(({ siteId: id, heightOffset }) => [id, { siteId, heightOffset }])),
       series: perParam((param) => seriesAt(param === 'flow' ? flowSite : site, param)),

@@ -6,13 +6,12 @@ import { floorTo, HOUR, SECOND } from '../../../rules/time.js';
 import { readFetchTimes, readRevision } from '../../db/networks.js';
 import { Problem } from '../../lib/errors.js';
 import { createLiveGauges } from './liveGauges.js';
+import { everyIdOf } from './twinIds.js';
 
 const haveSameCatalog = (a, b) =>
   a.catalogFetchedAt === b.catalogFetchedAt &&
   a.gauges.length === b.gauges.length &&
   a.gauges.every((gauge, at) => CATALOG_FIELDS.every((field) => gauge[field] === b.gauges[at][field]));
-
-export const everyIdOf = (gauge) => [gauge.siteId, ...Object.keys(gauge.twins)];
 
 function byEveryId(gauges) {
   const bySiteId = new Map();

@@ -2,10 +2,11 @@
 import { dateOf, dayAt } from '../../../rules/history/days.js';
 import { floorTo, HOUR, MINUTE, SECOND, toIso } from '../../../rules/time.js';
 import { readRecord, readRecordStates } from '../../db/records.js';
+import { hasValue } from '../../feeds/noaa/points.js';
 import { Problem } from '../../lib/errors.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { zoneNamed } from '../../lib/zones.js';
-import { noSuchGauge } from '../gauges/answers.js';
+import { heightUnder, offsetOf } from '../gauges/twinIds.js';
 import { createRecords, EXTEND_EVERY, wasTriedLately } from './records.js';
 
 // Added to what keeps the readings whole, this stays under a third of USGS's quota.
@@ -21,7 +22,6 @@ function dateOfCrest({ date, at }, timeZone) {
 function noaaParts(noaa, { timeZone }) {
   if (!noaa) return { crests: [], impacts: [] };
   const levelOf = ({ flowCfs, heightFt }) => ({ flow: flowCfs, height: noaa.sharesDatum ? heightFt : null });
-  const hasLevel = ({ flow, height }) => flow !== null || height !== null;
   const toFlood = (crest) => ({
     date: dateOfCrest(crest, timeZone),
     ...levelOf(crest),
@@ -29,19 +29,18 @@ function noaaParts(noaa, { timeZone }) {
     otherDatum: crest.oldDatum,
   });
   return {
-    crests: noaa.crests.map(toFlood).filter(hasLevel),
+    crests: noaa.crests.map(toFlood).filter(hasValue),
     impacts: noaa.impacts
       .map((impact) => ({ ...levelOf(impact), statement: impact.statement }))
-      .filter(hasLevel),
+      .filter(hasValue),
   };
 }
 
-/** A peak's height is a stage, which cannot be set beside an elevation. */
-const withoutHeights = (peaks) =>
-  peaks.filter(({ flow }) => flow !== null).map((peak) => ({ ...peak, height: null }));
-
-function recordParts({ startDay, flow, peaks: published }, { heightIsElevation }) {
-  const peaks = heightIsElevation ? withoutHeights(published) : published;
+function recordParts({ startDay, flow, peaks: published }, gauge) {
+  // A peak's height is a stage, which cannot be set beside an elevation.
+  const heightOf = ({ height }) =>
+    gauge.heightIsElevation ? null : heightUnder(gauge.siteId, gauge, height);
+  const peaks = published.map((peak) => ({ ...peak, height: heightOf(peak) })).filter(hasValue);
   const first = flow.findIndex((mean) => mean !== null);
   return first < 0
     ? { start: null, flow: [], peaks }
@@ -104,15 +103,20 @@ export function createHistory({
 
   return {
     async answer(siteId, caller) {
-      const gauge = await gauges.find(siteId);
-      if (!gauge) throw noSuchGauge(siteId);
+      const gauge = await gauges.require(siteId);
       const site = siteOf(gauge);
       const [state, noaa] = await Promise.all([
         site && stateOf(site, caller),
         forecasts.recordOf(gauge, caller),
       ]);
       const fetchedAt = state?.fetchedAt ?? noaa?.fetchedAt ?? floorTo(now(), HOUR);
-      const version = [fetchedAt, state?.describedAt, noaa?.fetchedAt, noaa?.sharesDatum].join();
+      const version = [
+        fetchedAt,
+        state?.describedAt,
+        noaa?.fetchedAt,
+        noaa?.sharesDatum,
+        offsetOf(siteId, gauge),
+      ].join();
       return responseCache.get(`history ${gauge.siteId} ${version}`, {
         version: () => version,
         build: async () => ({

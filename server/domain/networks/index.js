@@ -36,7 +36,7 @@ import { createUsgs } from './usgs.js';
  * @property {number} [keptDays] How far back it keeps readings, if not for ever.
  * @property {boolean} keptWhole Its quota allows sweeps and rechecks. Another network is made whole on a view.
  * @property {object} allowance The quota that a view spends.
- * @property {(siteId) => object} [idsOf] What a gauge gains from having one of its sites, as itself or as a twin.
+ * @property {(siteIds) => object} [idsOf] The fields that a gauge gains from this network's sites among it and its twins.
  * @property {{sitesPerRequest: number, fetch: Function}} [normals] `fetch(siteIds, span)` gives a Map from a site id
  *   to `{'MM-DD': {p25, p50, p75}}`.
  * @property {{perRequest: {sites, days}, describe: Function, dailyMeans: Function}} [records] Its daily means and
@@ -62,11 +62,10 @@ export function createNetworks({ settings, feedClient, budget, now }) {
     after: (network) => all.slice(all.indexOf(network) + 1),
     namesBefore: (network) => all.slice(0, all.indexOf(network)).map(({ name }) => name),
 
-    /** `{usgsId, lid}` for the gauge that these sites make up. The first site to have each gives it. */
-    idsOf: (sites) =>
-      Object.assign(
-        { usgsId: null, lid: null },
-        ...sites.map((site) => of(site).idsOf?.(site.siteId)).reverse(),
-      ),
+    /** `{usgsId, lids}` for the gauge that these sites make up. */
+    idsOf(sites) {
+      const idsIn = ({ name }) => sites.filter(({ source }) => source === name).map(({ siteId }) => siteId);
+      return Object.assign({}, ...all.map((network) => network.idsOf?.(idsIn(network))));
+    },
   };
 }

@@ -88,7 +88,7 @@ export function createNoaa({ settings, feedClient, budget, now }) {
     keptDays: KEPT_DAYS,
     keptWhole: false,
     allowance: allowances.view,
-    idsOf: (siteId) => ({ lid: lidOf(siteId) }),
+    idsOf: (siteIds) => ({ lids: siteIds.map(lidOf) }),
 
     nwps,
     allowances,

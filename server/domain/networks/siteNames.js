@@ -69,3 +69,8 @@ export const namesDam = ofNames((gauge, dam) =>
 
 export const isNamedAbove = ({ name }) =>
   parsed.memo(name).all.some((word) => /^(above|upstream|inflow|headwater|pool)$/.test(word));
+
+const kindOf = ({ all }) => all.find((word) => word === 'river' || word === 'creek');
+
+/** As the Pilchuck River and Pilchuck Creek. */
+export const areRiverAndCreek = ofNames((a, b) => Boolean(kindOf(a) && kindOf(b)) && kindOf(a) !== kindOf(b));

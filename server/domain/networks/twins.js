@@ -7,6 +7,7 @@ import { boxAround, distanceMeters } from '../../../rules/geo.js';
 import { groupBy, inBatches } from '../../lib/batches.js';
 import {
   areRivals,
+  areRiverAndCreek,
   isAtSamePlace,
   isNamedAbove,
   isOnSameRiver,
@@ -46,7 +47,8 @@ function standsAt(site, other, meters) {
 function groundFor({ site, twin: other, meters }) {
   if (site.source === other.source) {
     const reach = sharesNumber(site, other) ? SAME_RIVER_WITHIN_M : SAME_SPOT_WITHIN_M;
-    return meters <= reach && isOnSameRiver(site, other) && !areRivals(site, other) && 'position';
+    if (meters > reach || areRivals(site, other) || areRiverAndCreek(site, other)) return false;
+    return isOnSameRiver(site, other) && 'position';
   }
   if (sharesNumber(site, other)) return 'number';
   if (meters > SAME_PLACE_WITHIN_M) return false;

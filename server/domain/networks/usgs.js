@@ -58,7 +58,7 @@ export function createUsgs({ settings, feedClient, budget }) {
     perRequest: { sites: IDS_PER_REQUEST, seriesDays: SERIES_DAYS_PER_REQUEST },
     keptWhole: true,
     allowance: connections.view.allowance,
-    idsOf: (siteId) => ({ usgsId: siteId }),
+    idsOf: ([usgsId = null]) => ({ usgsId }),
     records: {
       perRequest: RECORDS_PER_REQUEST,
       describe: (sites, priority) => describeRecords(connections[priority], sites),

@@ -1,12 +1,13 @@
 // The rivers as they stand at one moment, for judging subscriptions against.
 import pLimit from 'p-limit';
-import { asReadUnder } from '../../../rules/gauges/twins.js';
 import { describeFlood, describeRiver, FIRES_WITHIN } from '../../../rules/notifications/river.js';
+import { activeAlerts } from '../../../rules/outlook/alerts.js';
 import { currentOutlook } from '../../../rules/outlook/current.js';
 import { outlookSchema } from '../../../rules/outlook/schemas.js';
 import { DAY, HOUR, toIso } from '../../../rules/time.js';
 import { inBatches } from '../../lib/batches.js';
 import { STORED_ONLY } from '../../lib/readThrough.js';
+import { underId } from '../gauges/twinIds.js';
 
 // The oldest reading that can fire, and before it enough to tell a sensor's glitch.
 const RECENT = FIRES_WITHIN + 2 * HOUR;
@@ -22,7 +23,7 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
     alerts.read(),
     forecasts.statuses(),
   ]);
-  const alertsAt = (gauge) => (check.current ? check.at(gauge) : []);
+  const alertsAt = (gauge) => activeAlerts(check.at(gauge), now);
   const rivers = new Map();
   const withLevels = new Set();
   const inTurn = pLimit(1);
@@ -32,9 +33,8 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
     const slowIds = siteIds.filter((siteId) => !hasTwoReadings(recent.get(siteId)));
     const longer = await gauges.readingsOf(slowIds, { from: now - RECENT_FOR_SLOW_GAUGES });
     for (const siteId of siteIds) {
-      const gauge = bySiteId.get(siteId);
-      const { flow, height } = longer.get(siteId) ?? recent.get(siteId) ?? { flow: [], height: [] };
-      const stored = { flow, height: asReadUnder(gauge.twins[siteId], height) };
+      const gauge = underId(siteId, bySiteId.get(siteId));
+      const stored = longer.get(siteId) ?? recent.get(siteId) ?? { flow: [], height: [] };
       const flood = describeFlood(statuses.of(gauge), null, now);
       rivers.set(siteId, describeRiver({ gauge, stored, flood, alerts: alertsAt(gauge) }, now));
     }
@@ -42,8 +42,9 @@ export async function lookAtRivers({ gauges, alerts, forecasts, now }) {
 
   async function addFloodLevels(river) {
     withLevels.add(river);
-    const { noaaStages, floodFlows } = await forecasts.stationOf(river.gauge);
-    river.flood = describeFlood(statuses.of(river.gauge), { height: noaaStages, flow: floodFlows }, now);
+    const status = statuses.of(river.gauge);
+    const levels = await forecasts.levelsOf(status.lid);
+    river.flood = describeFlood(status, { height: levels?.floodStages, flow: levels?.floodFlows }, now);
   }
 
   async function addForecast(river) {

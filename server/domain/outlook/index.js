@@ -1,7 +1,6 @@
 // What is coming at a gauge or in an area. Each part has a source of its own, and fails alone.
 import { areaOf } from '../../../rules/geo.js';
 import { toIso } from '../../../rules/time.js';
-import { noSuchGauge } from '../gauges/answers.js';
 import { createDailyLows } from './dailyLows.js';
 import { estimateAt } from './estimate.js';
 
@@ -18,15 +17,9 @@ function assemble(found, now) {
 export function createOutlook({ gauges, charts, alerts, forecasts, weather, upstream, now }) {
   const dailyLows = createDailyLows({ gauges, now });
 
-  async function findGauge(siteId) {
-    const gauge = await gauges.find(siteId);
-    if (!gauge) throw noSuchGauge(siteId);
-    return gauge;
-  }
-
   return {
     async read(siteId, caller) {
-      const gauge = await findGauge(siteId);
+      const gauge = await gauges.require(siteId);
       const check = await alerts.answerAt(gauge);
       const found = await Promise.all([
         forecasts.partsAt(gauge, caller),
@@ -52,6 +45,6 @@ export function createOutlook({ gauges, charts, alerts, forecasts, weather, upst
       return assemble(found, now());
     },
 
-    readAlerts: async (siteId) => alerts.currentAt(await findGauge(siteId)),
+    readAlerts: async (siteId) => alerts.currentAt(await gauges.require(siteId)),
   };
 }

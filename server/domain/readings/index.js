@@ -12,7 +12,7 @@ import { KEPT_FOR, lastPossibleAt, LONGEST_USUAL_GAP } from './spans.js';
 import { createUpkeep } from './upkeep.js';
 
 export function createReadings({ pool, networks, responseCache, settings, logger, now, signal }) {
-  const intake = createIntake({ pool, responseCache, logger });
+  const intake = createIntake({ pool, responseCache });
   const loader = createLoader({ pool, intake, now, signal });
   const parts = { pool, intake, loader, settings, logger, now, signal };
   const onView = new Map(networks.all.map((network) => [network, createOnView(parts, network)]));
@@ -30,9 +30,6 @@ export function createReadings({ pool, networks, responseCache, settings, logger
       }),
 
     onView: (network) => onView.get(network),
-
-    /** `listener(siteIds)` hears of new or revised latest flows and heights, on the server that stored them. */
-    onChange: intake.onChange,
 
     /** A Map from the key of each of `spans`, `[{key, from, to}]`, to its Readings in time order. */
     read: (spans) =>

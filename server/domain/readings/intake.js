@@ -45,12 +45,10 @@ function hasNewLatest({ series: before, stored }, { series, readings }) {
   return PARAMETERS[series.param].main && (isNew || valueIn(stored) !== valueIn(readings));
 }
 
-export function createIntake({ pool, responseCache, logger }) {
+export function createIntake({ pool, responseCache }) {
   // Writes take turns in PostgreSQL anyway. Queuing them here leaves connections free for reads.
   const inTurn = pLimit(2);
   const write = (network, work) => inTurn(() => withNetworkLock(pool, network.name, work));
-  const listeners = [];
-  const unpublished = new Map();
 
   async function readEntries(db, wanted, { readingsById, span, fetchedAt }) {
     const ids = new Set(wanted.map(({ seriesId }) => seriesId));
@@ -112,25 +110,17 @@ export function createIntake({ pool, responseCache, logger }) {
       return results.filter(({ isNews }) => isNews).map(({ series }) => series.siteId);
     });
 
-    if (!unpublished.has(network)) unpublished.set(network, new Set());
-    for (const siteId of siteIds) unpublished.get(network).add(siteId);
     return new Set(siteIds).size;
   }
 
   /**
-   * Shows what has been taken in on every server's map, and tells the listeners. Each time, every server builds
+   * Shows what has been taken in on every server's map. Each time, every server builds
    * the national answers anew, so a job does it once. `fetchedAt` is the time of new latest values.
    */
   async function publish(network, fetchedAt) {
-    const siteIds = [...(unpublished.get(network) ?? [])];
-    unpublished.delete(network);
     await markChanged(pool, network.name, fetchedAt);
     await responseCache.renewAll();
-    if (siteIds.length === 0) return;
-    for (const listener of listeners) {
-      await listener(siteIds).catch((err) => logger.error({ err }, 'New readings could not be acted on'));
-    }
   }
 
-  return { write, takeIn, publish, onChange: (listener) => listeners.push(listener) };
+  return { write, takeIn, publish };
 }

@@ -7,6 +7,7 @@ import { toIso } from '../../../rules/time.js';
 import { createReportStore } from '../../db/reports.js';
 import { packAnswer } from '../../lib/responseCache.js';
 import { Problem } from '../../lib/errors.js';
+import { everyIdOf, reportUnder } from '../gauges/twinIds.js';
 import { storeDraft } from './posting.js';
 
 const LIST_LIMIT = 500;
@@ -37,6 +38,15 @@ export function createReports({ pool, now, responseCache, gauges, store = create
       : gauges.find(siteId);
   }
 
+  /** A phone looks for a report's gauge on the map, to tell whether the river has risen since. */
+  async function underShownIds(reports) {
+    const { bySiteId } = await gauges.peek();
+    return reports.map((report) => {
+      const gauge = bySiteId.get(report.siteId);
+      return gauge ? reportUnder(gauge.siteId, gauge, report) : report;
+    });
+  }
+
   async function findLive(anyText) {
     const id = uuidSchema.safeParse(anyText).data;
     const report = id && (await store.find(id));
@@ -62,15 +72,16 @@ export function createReports({ pool, now, responseCache, gauges, store = create
       );
       writes++;
       return {
-        report: toWire(report.siteId === siteId ? { ...report, siteId: draft.siteId } : report),
+        report: toWire(gauge && report.siteId === siteId ? reportUnder(draft.siteId, gauge, report) : report),
         created,
       };
     },
 
     /** Never from memory, so that a report shows at once whichever server took it. */
     async listForSite(siteId) {
-      const found = await store.listForSites(await gauges.idsOf(siteId), liveRange());
-      return packAnswer(toList(found.map((report) => ({ ...report, siteId }))));
+      const gauge = (await gauges.peek()).bySiteId.get(siteId);
+      const found = await store.listForSites(gauge ? everyIdOf(gauge) : [siteId], liveRange());
+      return packAnswer(toList(found.map((report) => reportUnder(siteId, gauge, report))));
     },
 
     latestClarity: (siteIds) => store.latestClarity(siteIds, liveRange()),
@@ -79,7 +90,7 @@ export function createReports({ pool, now, responseCache, gauges, store = create
       responseCache.get(`reports:${box}`, {
         localWrites: writes,
         version: () => store.versionOfBox(box, liveRange()),
-        build: async () => toList(await store.listInBox(box, liveRange())),
+        build: async () => toList(await underShownIds(await store.listInBox(box, liveRange()))),
       }),
 
     areasInBox: (box) =>

@@ -39,13 +39,15 @@ test('a filled store', async (t) => {
   });
 
   await t.test('never shows a new rating as a step or a rise', async () => {
-    const trends = [];
-    stack.app.domain.gauges.onChange(async (siteIds) => {
-      if (siteIds.includes(A)) trends.push(pick(await stack.app.domain.gauges.find(A), 'latestCfs', 'trend'));
-    });
+    const shown = new Set();
+    const note = (gauge) => void (gauge.siteId === A && shown.add(`${gauge.latestCfs} ${gauge.trend}`));
+    stack.app.domain.gauges.addFields({ version: () => '', of: () => note });
     scripts[A].flow = 140;
-    await stack.advance(QUARTER_HOUR);
-    assert.deepEqual(trends, [[140, 'steady']]);
+    let isDone = false;
+    const advancing = stack.advance(QUARTER_HOUR).finally(() => (isDone = true));
+    while (!isDone) await stack.gauge(A);
+    await advancing;
+    assert.deepEqual([...shown], ['100 steady', '140 steady']);
     stack.takeRequests();
     assert.deepEqual(distinct(await flowsOf(A)), [140]);
     assert.deepEqual(readingRequests(stack), []);

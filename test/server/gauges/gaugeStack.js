@@ -63,6 +63,7 @@ export function scriptedWorld(scripts) {
     latest,
     normals,
     upstream: () => [],
+    rainMm: () => 0,
   };
 }
 

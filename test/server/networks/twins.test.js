@@ -32,6 +32,28 @@ test("a gauge with only a stage shows its twin's flow, in color, and the creek b
   }
 });
 
+test('of two NOAA stations at one gauge, the one that knows of floods speaks for it', async (t) => {
+  const [PLAIN, FORECAST_POINT] = ['NWS-DENC2', NOAA];
+  const station = { ...HERE, name: 'South Platte River at Denver', height: 11 };
+  const stack = await startGauges(t, {
+    ...ELSEWHERE,
+    [PLAIN]: station,
+    [FORECAST_POINT]: { ...station, lat: 39.7504 },
+  });
+  const floodStages = { action: 9, minor: 10, moderate: 12, major: 14 };
+  stack.feeds.setForecast(PLAIN, { points: [], floodStages: null });
+  stack.feeds.setForecast(FORECAST_POINT, {
+    points: [{ t: START + DAY, flow: null, height: 15 }],
+    floodStages,
+  });
+  await stack.refreshFloods();
+
+  const shown = (await shownIn(stack)).map((gauge) => pick(gauge, 'siteId', 'floodCategory'));
+  assert.deepEqual(shown, [[PLAIN, 'minor']]);
+  const outlook = await stack.get(`/gauges/${PLAIN}/outlook`);
+  assert.deepEqual([outlook.floodStages, outlook.forecast.points[0].height], [floodStages, 15]);
+});
+
 test('a gauge that becomes a twin, on another datum', async (t) => {
   const opensAt = START + HOUR;
   const scripts = {
@@ -70,18 +92,21 @@ test('a gauge that becomes a twin, on another datum', async (t) => {
     assert.deepEqual(await shownIds(), [USGS]);
     const { gauge, twins } = await stack.get(`/gauges/${NOAA}`);
     assert.deepEqual([gauge.siteId, twins[NOAA]], [NOAA, { siteId: USGS, heightOffset: -120 }]);
-    for (const path of ['series', 'outlook', 'alerts'].map((part) => `/gauges/${NOAA}/${part}`)) {
+    const heights = [gauge.latestHeightFt, (await stack.series(NOAA)).height.at(-1)];
+    assert.deepEqual(heights, [128, 128], 'a range that was set under that id still means the same');
+    for (const path of ['history', 'outlook', 'alerts'].map((part) => `/gauges/${NOAA}/${part}`)) {
       assert.equal((await stack.call(path)).status, 200, path);
     }
     assert.match(await (await fetch(`${stack.url}/gauge/${NOAA}`)).text(), /South Platte River/);
   });
 
-  await t.test('shares its reports and their limit', async () => {
-    for (const siteId of [NOAA, USGS]) {
-      const { reports } = await stack.get(`/reports?siteId=${siteId}`);
+  await t.test('shares its reports, with heights that can show a rise, and their limit', async () => {
+    const lists = { [`siteId=${NOAA}`]: NOAA, [`siteId=${USGS}`]: USGS, 'bbox=-106,39,-104,41': USGS };
+    for (const [query, siteId] of Object.entries(lists)) {
+      const { reports } = await stack.get(`/reports?${query}`);
       assert.deepEqual(
-        reports.map((report) => pick(report, 'siteId', 'clarity')),
-        [[siteId, 'clear']],
+        reports.map((report) => pick(report, 'siteId', 'clarity', 'heightFt')),
+        [[siteId, 'clear', siteId === NOAA ? 128 : 8]],
       );
     }
     assert.deepEqual([(await post(NOAA)).status, (await post(USGS)).status], [201, 429]);
@@ -103,6 +128,6 @@ test('a gauge that becomes a twin, on another datum', async (t) => {
     await stack.advance(QUARTER_HOUR);
     assert.deepEqual(await shownIds(), [NOAA]);
     const { gauge, twins } = await stack.get(`/gauges/${USGS}`);
-    assert.deepEqual([gauge.latestHeightFt, twins[USGS]], [130.5, { siteId: NOAA, heightOffset: 120 }]);
+    assert.deepEqual([gauge.latestHeightFt, twins[USGS]], [10.5, { siteId: NOAA, heightOffset: 120 }]);
   });
 });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { OUTLOOK_PARTS } from '../../../rules/outlook/schemas.js';
-import { MINUTE, SECOND } from '../../../rules/time.js';
-import { FORECAST, OUTRIGHT_FAULTS, STAGES, startOutlook } from './outlookStack.js';
+import { DAY, MINUTE, QUARTER_HOUR, SECOND, toIso } from '../../../rules/time.js';
+import { FORECAST, OUTRIGHT_FAULTS, STAGES, START, startOutlook } from './outlookStack.js';
 
 const PARTS_FROM = {
   nwps: ['forecast', 'floodStages'],
@@ -82,4 +82,14 @@ test('outside services in trouble', async (t) => {
       assert.deepEqual(gapsIn(await stack.outlook(siteId)), { missing: parts, pending: parts, failed: [] });
     });
   }
+});
+
+test('a flood that the list foresees shows while its first forecast cannot be had', async (t) => {
+  const stack = await startOutlook(t);
+  const peak = { t: START + DAY, flow: 9000, height: 13 };
+  stack.feeds.setForecast('02000001', { points: [peak], floodStages: STAGES });
+  stack.feeds.setFault('nwps', { kind: 'html', match: '/forecast' });
+  await stack.advance(QUARTER_HOUR);
+  const { forecast, failed } = await stack.outlook('02000001');
+  assert.deepEqual([forecast?.points, failed], [[{ ...peak, t: toIso(peak.t) }], ['forecast']]);
 });

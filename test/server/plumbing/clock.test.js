@@ -65,7 +65,8 @@ test('an alert check from the future cannot say that there are none, across a re
     ['futureStamp', 'failingJob'],
   );
   assert.match(problems.map(({ message }) => message).join(), /Weather Service.*floodAlerts has failed once/);
-  assert.equal((await me.post(draftAt(stack.world.site(MAIN)))).status, 201);
+  const [report] = (await stack.get(`/reports?siteId=${MAIN}`)).reports;
+  assert.equal(report.createdAt, toIso(stack.clock.now()), 'a report from meanwhile has its true time');
 });
 
 test('requests and a pause from the future do not shut a service out for hours', async (t) => {

@@ -125,6 +125,8 @@ test('the real station lists', needsShared, async (t) => {
     const neighbors = [
       'South Fork Powell River at Big Stone Gap',
       'Chowchilla Bypass at Ripperdan',
+      'Pilchuck River at Menzel Lk Rd',
+      'Pilchuck Creek above Pilchuck Creek',
       'Platte River near Cozad (North Channel)',
       'Platte River near Cozad (South Channel)',
     ];
