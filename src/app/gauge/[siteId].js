@@ -23,7 +23,7 @@ import { Outlook } from '../../components/detail/Outlook.js';
 import { Reading } from '../../components/detail/Reading.js';
 import { Visits } from '../../components/detail/Visits.js';
 import { DataBanner } from '../../components/gauges/DataBanner.js';
-import { Past } from '../../components/history/Past.js';
+import { Past, PastRow } from '../../components/history/Past.js';
 import { Bell } from '../../components/notifications/Bell.js';
 import { GaugeReports } from '../../components/reports/GaugeReports.js';
 import { RiverLink } from '../../components/river/RiverLink.js';
@@ -31,6 +31,7 @@ import { Button } from '../../components/ui/Button.js';
 import { Crash } from '../../components/ui/Crash.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
 import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
 export const ErrorBoundary = ({ retry }) => <Crash retry={retry} onBack={useGoBack()} />;
@@ -77,16 +78,23 @@ function Reports({ view, onPosted }) {
   return <GaugeReports {...view} list={useGaugeReports(view.gauge.siteId)} onPosted={onPosted} />;
 }
 
-function Sections({ view, series, check, flowSiteId, saveRange, onPosted }) {
-  const visits = useVisits(view.gauge.siteId);
+function Sections({ view, series, month, past, check, flowSiteId, saveRange, onPosted }) {
+  const { gauge } = view;
+  const visits = useVisits(gauge.siteId);
   return (
     <>
+      <Section>
+        <ChartNotes {...view} series={series} month={month} history={past.record.data} floods={past.floods} />
+        <PastRow {...past} />
+        <MyRange {...view} visits={visits} onSave={saveRange} />
+      </Section>
+      <Past {...view} {...past} />
       <Reports view={view} onPosted={onPosted} />
-      <MyRange {...view} visits={visits} onSave={saveRange} />
       <Outlook {...view} onOpenGauge={useOpenGauge()} />
-      <RiverLink siteId={view.gauge.siteId} gauges={useGauges().gauges} onPress={openRiver} />
       <PastVisits view={view} visits={visits} series={series} />
-      <GaugeLinks gauge={view.gauge} onShowOnMap={() => showOnMap(view.gauge)} />
+      <GaugeLinks gauge={gauge} onShowOnMap={() => showOnMap(gauge)}>
+        <RiverLink siteId={gauge.siteId} gauges={useGauges().gauges} onPress={openRiver} />
+      </GaugeLinks>
       <FinePrint {...view} check={check} flowSiteId={flowSiteId} />
     </>
   );
@@ -143,16 +151,8 @@ function GaugeScreen({ siteId }) {
           <Judgment {...judgment} />
           {showsChart && <ChartCard {...view} {...chart} record={past.record} normals={normals} />}
           {showsRest && (
-            <ChartNotes
-              {...view}
-              series={chart.series.data}
-              month={chart.month}
-              history={past.record.data}
-              floods={past.floods}
-            />
+            <Sections {...detail} series={chart.series.data} month={chart.month} onPosted={showReports} />
           )}
-          {showsRest && <Past {...view} {...past} />}
-          {showsRest && <Sections {...detail} series={chart.series.data} onPosted={showReports} />}
         </>
       ) : (
         <WithoutReading {...detail} siteId={siteId} />

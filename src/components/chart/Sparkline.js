@@ -34,7 +34,7 @@ export function Sparkline({ gauge, recent, outlook, range, daylight, now, style 
   const { band, day, measured, forecast, last } = layout ?? {};
 
   return (
-    <Svg {...SIZE} aria-hidden style={style}>
+    <Svg {...SIZE} width={layout ? SIZE.width : 0} aria-hidden style={style}>
       {band && (
         <Rect
           testID="sparkline-range"
@@ -45,7 +45,7 @@ export function Sparkline({ gauge, recent, outlook, range, daylight, now, style 
           fillOpacity={0.14}
         />
       )}
-      {day && <Rect {...day} height={SIZE.height} rx={2} fill={theme.flow.low} fillOpacity={0.3} />}
+      {day && forecast && <Rect {...day} height={SIZE.height} rx={2} fill={theme.ink} fillOpacity={0.14} />}
       {measured && <Line testID="sparkline" {...measured} width={1.5} />}
       {forecast && <Line testID="sparkline-forecast" {...forecast} dash="1.5 3" width={1.5} />}
       {last && <Circle cx={last.x} cy={last.y} r={2.5} fill={theme.accent} />}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PARAM_WORDS, SPANS_IN_DAYS } from '../../../rules/chart/content.js';
 import { PARAMETERS } from '../../../rules/parameters.js';
 import { Segmented } from '../ui/Segmented.js';
@@ -15,14 +15,18 @@ const WITH_RECORD = [
 export const paramOptions = (params) =>
   params.map((param) => ({ value: param, title: PARAMETERS[param].shortName ?? PARAMETERS[param].name }));
 
+// Below this, six targets need a little more than the card's inside.
+const SPANS_FIT_FROM_WIDTH = 330;
+
 const styles = StyleSheet.create({
   only: { paddingLeft: 4, paddingTop: 4 },
-  // Six targets need a little more than the card's inside on the smallest phones.
-  spans: { alignSelf: 'stretch', maxWidth: '110%', marginHorizontal: -5 },
+  spans: { alignSelf: 'stretch' },
+  widened: { maxWidth: '110%', marginHorizontal: -5 },
 });
 
 /** The choice of quantity above the chart, and of span beneath it. */
 export function ChartControls({ params, param, span, hasRecord, onChoose, children }) {
+  const { width, fontScale } = useWindowDimensions();
   // Only flow has a record.
   const inDays = SPANS_IN_DAYS.includes(span) ? span : SPANS_IN_DAYS.at(-1);
   return (
@@ -46,7 +50,7 @@ export function ChartControls({ params, param, span, hasRecord, onChoose, childr
         tight
         value={span}
         onChange={(chosen) => onChoose({ span: chosen })}
-        style={styles.spans}
+        style={[styles.spans, width / fontScale < SPANS_FIT_FROM_WIDTH && styles.widened]}
       />
     </>
   );

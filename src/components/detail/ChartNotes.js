@@ -3,8 +3,8 @@ import { readingsOf } from '../../../rules/chart/readings.js';
 import { clarityLine, warmWaterLine } from '../../../rules/gauges/water.js';
 import { crestLines, impactLines } from '../../../rules/history/highWater.js';
 import { estimateLine } from '../../../rules/outlook/dryWeather.js';
-import { Section } from '../ui/Section.js';
-import { IconLine } from './IconLine.js';
+import { InfoRow } from '../ui/rows.js';
+import { Rows } from '../ui/Section.js';
 
 /** What the chart cannot show: how a flood ranks and what it reaches, a dry spell's course, warmth and clarity. */
 export const ChartNotes = memo(function ChartNotes({ series, month, history, floods, estimate, ...view }) {
@@ -19,12 +19,10 @@ export const ChartNotes = memo(function ChartNotes({ series, month, history, flo
     'eye-outline': [month && clarityLine(readingsOf(month, 'turbidity', gauge), view)],
   };
   return (
-    <Section testID="chart-notes">
+    <Rows testID="chart-notes">
       {Object.entries(notes).flatMap(([icon, lines]) =>
-        lines
-          .filter(Boolean)
-          .map((line) => <IconLine key={line.title + line.detail} icon={icon} {...line} />),
+        lines.filter(Boolean).map((line) => <InfoRow key={line.title + line.detail} icon={icon} {...line} />),
       )}
-    </Section>
+    </Rows>
   );
 });

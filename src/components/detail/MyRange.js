@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { formatRange, rangeOfGoodVisits } from '../../../rules/gauges/range.js';
 import { Button } from '../ui/Button.js';
-import { Icon } from '../ui/Icon.js';
-import { Section } from '../ui/Section.js';
-import { Touchable } from '../ui/Touchable.js';
-import { IconLine } from './IconLine.js';
+import { ActionRow, InfoRow } from '../ui/rows.js';
+import { Rows } from '../ui/Section.js';
 import { RangeSheet } from './RangeSheet.js';
 
 const UNSET = { title: 'Set my range' };
@@ -17,14 +15,15 @@ export function MyRange({ gauge, range, visits, units, onSave }) {
   const offered = offer && formatRange(offer.range, units);
   return (
     <>
-      <Section testID="my-range">
-        <Touchable label={range ? `My range, ${line.title}` : line.title} onPress={() => setEditing(true)}>
-          <IconLine icon="options-outline" {...line}>
-            <Icon name="chevron-forward" color="muted" />
-          </IconLine>
-        </Touchable>
+      <Rows testID="my-range">
+        <ActionRow
+          icon="options-outline"
+          {...line}
+          label={range ? `My range, ${line.title}` : line.title}
+          onPress={() => setEditing(true)}
+        />
         {offer && offered !== line.title && (
-          <IconLine
+          <InfoRow
             icon="star-outline"
             title={offered}
             detail={`From your ${offer.count} visits with 4 or 5 stars`}
@@ -36,9 +35,9 @@ export function MyRange({ gauge, range, visits, units, onSave }) {
               round
               onPress={() => onSave(offer.range)}
             />
-          </IconLine>
+          </InfoRow>
         )}
-      </Section>
+      </Rows>
       {editing && (
         <RangeSheet
           gauge={gauge}

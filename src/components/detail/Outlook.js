@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { floodLevelsLine, rainLine } from '../../../rules/outlook/words.js';
 import { formatMoment } from '../../../rules/timeText.js';
 import { GaugeRow } from '../gauges/GaugeRow.js';
+import { InfoRow } from '../ui/rows.js';
 import { Section } from '../ui/Section.js';
-import { IconLine } from './IconLine.js';
 
 /** The rain, the flood levels and the gauges upstream, as far as the `currentOutlook` has them. */
 export const Outlook = memo(function Outlook({ outlook, gauge, units, now, onOpenGauge }) {
@@ -17,8 +17,8 @@ export const Outlook = memo(function Outlook({ outlook, gauge, units, now, onOpe
         title="What’s coming"
         aside={checkedAt && `checked ${formatMoment(checkedAt, now)}`}
       >
-        {rain && <IconLine icon="rainy-outline" {...rainLine(outlook, view)} />}
-        {levels && <IconLine icon="water-outline" {...levels} />}
+        {rain && <InfoRow icon="rainy-outline" {...rainLine(outlook, view)} />}
+        {levels && <InfoRow icon="water-outline" {...levels} />}
       </Section>
       <Section testID="upstream" title="Upstream" aside="where a rise shows first">
         {upstream?.map((above) => (

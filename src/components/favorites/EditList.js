@@ -43,7 +43,7 @@ function EditRow({ favorite, index, count, edits, bells, units, onEdit }) {
       <IconButton
         icon="remove-circle-outline"
         label={`Remove ${name} from favorites`}
-        color="notice"
+        color="muted"
         onPress={() => edits.remove(favorite)}
       />
       <Touchable label={`Edit ${name}, ${rangeWords}`} onPress={() => onEdit(favorite)} style={styles.names}>

@@ -5,7 +5,7 @@ import { IconButton } from '../ui/IconButton.js';
 /** Each action shows only if it is given. `onDone` takes the place of the others. */
 export function FavoritesHeader({ onAdd, onEdit, onDone, onOpenSettings }) {
   return (
-    <TabHeader title="Favorites" onOpenSettings={onOpenSettings}>
+    <TabHeader title="Favorites" onOpenSettings={onDone ? null : onOpenSettings}>
       {onDone ? (
         <Button title="Done" round onPress={onDone} />
       ) : (

@@ -19,28 +19,30 @@ const ACTION_WIDTH = 52;
 // On a narrower phone the facts would leave nothing of the place.
 const INLINE_FROM_WIDTH = 350;
 const DOT_COLUMN = 20;
+const NAME_HEIGHT = 21;
 
 const styles = StyleSheet.create({
   withAction: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
   row: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
-  dot: { width: DOT_COLUMN, height: 24, justifyContent: 'center' },
+  dot: { width: DOT_COLUMN, minHeight: 24, justifyContent: 'center' },
   lines: { flex: 1 },
   pair: { flexDirection: 'row', alignItems: 'flex-start', columnGap: 8 },
   wide: { flex: 1 },
   narrow: { maxWidth: '55%' },
   together: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 24 },
+  beneath: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   inline: { flexDirection: 'row' },
   shrinks: { flexShrink: 1 },
   fixed: { flexShrink: 0, maxWidth: '100%' },
   besideChild: { marginTop: 3 },
 });
 
-/** One line of a row: `end` goes to the right of the children, or beneath them if `stacked`. */
-function Pair({ stacked, end, children }) {
+/** One line of a row: `end` goes to the right of the children. */
+function Pair({ end, children }) {
   return (
-    <View style={!stacked && styles.pair}>
-      <View style={!stacked && styles.wide}>{children}</View>
-      {Boolean(end) && <View style={!stacked && styles.narrow}>{end}</View>}
+    <View style={styles.pair}>
+      <View style={styles.wide}>{children}</View>
+      {Boolean(end) && <View style={styles.narrow}>{end}</View>}
     </View>
   );
 }
@@ -117,35 +119,38 @@ export const GaugeRow = memo(function GaugeRow({
     ...allFacts,
   ]);
 
+  const figure = headline && <Figure headline={headline} condition={condition} units={units} />;
+  const word = (
+    <Text variant="caption" color="muted">
+      {condition.word}
+    </Text>
+  );
+
   const row = (
     <Touchable
       label={[...spoken].filter(Boolean).join(', ')}
       onPress={() => onPress(gauge)}
       style={styles.row}
     >
-      <View style={styles.dot}>
+      <View style={[styles.dot, { height: NAME_HEIGHT * Math.min(fontScale, 2) }]}>
         <ClassDot condition={condition} />
       </View>
       <View style={styles.lines}>
-        <Pair
-          stacked={stacked}
-          end={headline && <Figure headline={headline} condition={condition} units={units} />}
-        >
+        <Pair end={!stacked && figure}>
           <View style={styles.together}>
-            <Text variant="strong" numberOfLines={2} style={styles.shrinks}>
+            <Text variant="strong" numberOfLines={3} style={styles.shrinks}>
               {only === 'place' ? placeTitle(gauge.name) : (title ?? river)}
             </Text>
             {badge}
           </View>
         </Pair>
-        <Pair
-          stacked={stacked}
-          end={
-            <Text variant="caption" color="muted">
-              {condition.word}
-            </Text>
-          }
-        >
+        {stacked && (
+          <View style={styles.beneath}>
+            {figure}
+            {word}
+          </View>
+        )}
+        <Pair end={!stacked && word}>
           <Whereabouts
             place={only ? '' : place}
             facts={allFacts}
@@ -155,7 +160,7 @@ export const GaugeRow = memo(function GaugeRow({
           />
         </Pair>
         {Boolean(judgment.short || children) && (
-          <Pair stacked={stacked} end={children}>
+          <Pair end={children}>
             <JudgmentLine judgment={judgment} style={children && styles.besideChild} />
           </Pair>
         )}

@@ -1,15 +1,18 @@
 import { ActivityIndicator } from 'react-native';
-import { IconLine } from '../detail/IconLine.js';
-import { ActionRow } from '../settings/SettingsGroup.js';
-import { Section } from '../ui/Section.js';
+import { ActionRow, InfoRow } from '../ui/rows.js';
 import { useTheme } from '../ui/theme.js';
 import { HighestFloods } from './HighestFloods.js';
 import { WhenItRuns } from './WhenItRuns.js';
 
 const TITLE = 'When it runs, and its highest floods';
 
-function Folded({ record, isOpen, onOpen }) {
+const isShown = ({ record: { data }, floods, isOpen }) =>
+  isOpen && Boolean(data) && (data.start !== null || floods.length > 0);
+
+/** The row that stands for `Past` while that is folded, or has nothing to show. */
+export function PastRow({ record, floods, isOpen, onOpen }) {
   const { accent } = useTheme();
+  if (isShown({ record, floods, isOpen })) return null;
   if (!isOpen) return <ActionRow icon="calendar-outline" title={TITLE} onPress={onOpen} />;
   if (record.status === 'error') {
     return (
@@ -21,24 +24,18 @@ function Folded({ record, isOpen, onOpen }) {
     );
   }
   return record.status === 'loading' ? (
-    <IconLine icon="calendar-outline" title={TITLE}>
+    <InfoRow icon="calendar-outline" title={TITLE}>
       <ActivityIndicator color={accent} aria-label="Loading its past" />
-    </IconLine>
+    </InfoRow>
   ) : (
-    <IconLine icon="calendar-outline" title="No long record is published for this gauge" />
+    <InfoRow icon="calendar-outline" title="No long record is published for this gauge" />
   );
 }
 
-/** A gauge's seasons and greatest floods, folded into one line until `isOpen`. */
-export function Past({ record, floods, isOpen, onOpen, ...view }) {
+/** A gauge's seasons and greatest floods, once it `isOpen`. */
+export function Past({ record, floods, isOpen, ...view }) {
+  if (!isShown({ record, floods, isOpen })) return null;
   const history = record.data;
-  if (!isOpen || !history || (history.start === null && floods.length === 0)) {
-    return (
-      <Section>
-        <Folded record={record} isOpen={isOpen} onOpen={onOpen} />
-      </Section>
-    );
-  }
   return (
     <>
       {history.start !== null && <WhenItRuns {...view} history={history} />}

@@ -1,5 +1,6 @@
-import { ActionRow, SettingsGroup } from '../settings/SettingsGroup.js';
 import { Button } from '../ui/Button.js';
+import { ActionRow } from '../ui/rows.js';
+import { Section } from '../ui/Section.js';
 import { ModalSheet } from '../ui/Sheet.js';
 import { Text } from '../ui/Text.js';
 
@@ -24,7 +25,7 @@ const ROWS = [
 export function BackupSettings({ running, outcome, run, dismiss }) {
   return (
     <>
-      <SettingsGroup title="Your logbook">
+      <Section title="Your logbook">
         {ROWS.map(({ task, detail, ...row }) => (
           <ActionRow
             key={task}
@@ -34,7 +35,7 @@ export function BackupSettings({ running, outcome, run, dismiss }) {
             onPress={() => run(task)}
           />
         ))}
-      </SettingsGroup>
+      </Section>
       {outcome && (
         <ModalSheet
           title={outcome.title}

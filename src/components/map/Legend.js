@@ -11,6 +11,10 @@ import { MarkerSample } from './MarkerSample.js';
 // Below this, the words need smaller type to stay on one line.
 const ROOMY_FROM_WIDTH = 360;
 
+// In that type they take this much, beside the margins. A second line would put the flood mark under a color.
+const WORDS_WIDTH = 266;
+const MARGINS = 54;
+
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', gap: 3, paddingVertical: 8 },
   entry: { flexGrow: 1, gap: 4 },
@@ -24,6 +28,7 @@ export const Legend = memo(function Legend({ topic }) {
   const { flow } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const [explaining, setExplaining] = useState(false);
+  const largest = Math.max(1, Math.min(LARGEST_ON_MAP, (width - MARGINS) / WORDS_WIDTH));
   const entry = (word, sample) => (
     <View key={word} style={styles.entry}>
       {sample}
@@ -31,7 +36,7 @@ export const Legend = memo(function Legend({ topic }) {
         variant="tiny"
         color="muted"
         center
-        maxFontSizeMultiplier={LARGEST_ON_MAP}
+        maxFontSizeMultiplier={largest}
         style={width / fontScale < ROOMY_FROM_WIDTH && styles.narrow}
       >
         {word}

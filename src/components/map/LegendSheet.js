@@ -28,7 +28,7 @@ const MARKS = {
       title: 'Was flooding',
       meaning: 'Flooding when last checked. It may still be.',
     },
-    { name: 'normal', radius: 9, title: 'Larger', meaning: 'A larger river.' },
+    { name: 'normal', radius: 9, title: 'Larger', meaning: 'The larger the river, the larger its dot.' },
     { name: 'normal-stale', title: 'Hollow', meaning: 'Stale: the reading is over 2 hours old.' },
     {
       name: 'unknown',

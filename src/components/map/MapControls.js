@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
+import { LARGEST_ON_MAP, LargestText } from '../ui/Text.js';
 import { makeStyles, MARGIN, RADIUS } from '../ui/theme.js';
 import { Legend } from './Legend.js';
 import { LocateButton } from './LocateButton.js';
@@ -10,8 +11,14 @@ const GAP = 12;
 
 const useStyles = makeStyles((theme) => ({
   controls: { justifyContent: 'flex-end', gap: GAP, paddingHorizontal: MARGIN, pointerEvents: 'box-none' },
-  tools: { alignSelf: 'flex-end', padding: 1, borderRadius: RADIUS.round },
-  report: { alignSelf: 'flex-end', minHeight: 48, boxShadow: theme.shadow },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  tools: { flexDirection: 'row', paddingHorizontal: 4, paddingVertical: 1, borderRadius: RADIUS.round },
+  report: { minHeight: 48, boxShadow: theme.shadow },
   legend: { paddingHorizontal: 10, paddingVertical: 0 },
 }));
 
@@ -20,24 +27,27 @@ export function MapControls({ logoHeight, locate, cover, onList, onSaveArea, onR
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.controls, { paddingBottom: Math.max(GAP, logoHeight) }]}>
-      <Card floating onLayout={cover('tools')} style={styles.tools}>
-        {onSaveArea && <IconButton icon="download-outline" label="Save this area" onPress={onSaveArea} />}
-        <IconButton
-          icon="list"
-          label="List the gauges in view"
-          accessibilityHint="Also lists creeks and reports"
-          onPress={onList}
-        />
-        <LocateButton {...locate} />
-      </Card>
-      <Button
-        round
-        title="Report"
-        icon="chatbubble-ellipses"
-        onPress={() => onReport()}
-        onLayout={cover('report')}
-        style={styles.report}
-      />
+      <View onLayout={cover('buttons')} style={styles.buttons}>
+        <Card floating style={styles.tools}>
+          {onSaveArea && <IconButton icon="download-outline" label="Save this area" onPress={onSaveArea} />}
+          <IconButton
+            icon="list"
+            label="List the gauges in view"
+            accessibilityHint="Also lists creeks and reports"
+            onPress={onList}
+          />
+          <LocateButton {...locate} />
+        </Card>
+        <LargestText value={LARGEST_ON_MAP}>
+          <Button
+            round
+            title="Report"
+            icon="chatbubble-ellipses"
+            onPress={() => onReport()}
+            style={styles.report}
+          />
+        </LargestText>
+      </View>
       <Card floating onLayout={cover('legend')} style={styles.legend}>
         <Legend topic="live" />
       </Card>

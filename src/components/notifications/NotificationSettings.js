@@ -1,6 +1,7 @@
 import { fullName } from '../../../rules/gauges/names/index.js';
 import { bellOf, describeChoice } from '../../../rules/notifications/status.js';
-import { ActionRow, SettingsGroup, SwitchRow } from '../settings/SettingsGroup.js';
+import { ActionRow, SwitchRow } from '../ui/rows.js';
+import { Section } from '../ui/Section.js';
 import { BELL_ICONS } from './Bell.js';
 import { Trouble } from './Trouble.js';
 
@@ -17,7 +18,7 @@ export function NotificationSettings({ notifications, units, onOpen }) {
     entries.length > 0 ? 'Kept on this phone, and not sent.' : 'Tap the bell on a gauge to add one.';
   return (
     <>
-      <SettingsGroup title="Notifications" testID="notifications">
+      <Section title="Notifications" testID="notifications">
         <SwitchRow
           title="Send notifications"
           detail={isOn ? 'Switching this off erases them all from our server.' : whenOff}
@@ -37,7 +38,7 @@ export function NotificationSettings({ notifications, units, onOpen }) {
             />
           );
         })}
-      </SettingsGroup>
+      </Section>
       {trouble && <Trouble {...trouble} />}
     </>
   );

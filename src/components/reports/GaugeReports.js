@@ -4,6 +4,9 @@ import { SectionHeader } from '../ui/headers.js';
 import { Text } from '../ui/Text.js';
 import { ReportList } from './ReportList.js';
 
+// With nothing to show or to retry, the heading says it all.
+const WITHOUT_REPORTS = { loading: 'Looking', ready: 'No reports yet' };
+
 const styles = StyleSheet.create({ section: { gap: 8 } });
 
 /**
@@ -13,6 +16,7 @@ const styles = StyleSheet.create({ section: { gap: 8 } });
 export function GaugeReports({ list, gauge, units, now, onPosted }) {
   const postedAt = list.reports.find(({ isOwn }) => isOwn)?.createdAt ?? 0;
   const hasAny = list.reports.length > 0;
+  const none = !hasAny && WITHOUT_REPORTS[list.status];
   const seenUntil = useRef(Math.max(now, postedAt));
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -24,8 +28,8 @@ export function GaugeReports({ list, gauge, units, now, onPosted }) {
 
   return (
     <View testID="reports" onLayout={handleLayout} style={styles.section}>
-      {hasAny && <SectionHeader title="Word from the water" aside="last 72 h" />}
-      <ReportList list={list} gaugeOf={() => gauge} units={units} now={now} />
+      <SectionHeader title="Word from the water" aside={none || 'last 72 h'} />
+      {!none && <ReportList list={list} gaugeOf={() => gauge} units={units} now={now} />}
       {hasAny && (
         <Text variant="caption" color="muted">
           Reports can come from up to {units.heightUnit === 'm' ? '16 km' : '10 miles'} along the river.

@@ -3,7 +3,8 @@ import { formatBytes } from '../../../rules/saved/parts.js';
 import { SavedSheet, savedWords } from '../saved/SavedSheet.js';
 import { Button } from '../ui/Button.js';
 import { Confirm } from '../ui/Confirm.js';
-import { ActionRow, SettingsGroup } from './SettingsGroup.js';
+import { ActionRow } from '../ui/rows.js';
+import { Section } from '../ui/Section.js';
 
 const SHOWN_AT_FIRST = 5;
 const ICONS = { area: 'map-outline', spot: 'location-outline' };
@@ -22,7 +23,7 @@ export function CacheSettings({ things, size, now, onClear }) {
 
   return (
     <>
-      <SettingsGroup title="Saved for offline" testID="saved">
+      <Section title="Saved for offline" testID="saved">
         {things.slice(0, shownCount).map((thing) => (
           <ActionRow
             key={thing.id}
@@ -46,7 +47,7 @@ export function CacheSettings({ things, size, now, onClear }) {
           detail={size === 0 ? 'Empty' : `${formatBytes(size)} of gauges, charts and rivers`}
           onPress={() => setAsking(true)}
         />
-      </SettingsGroup>
+      </Section>
       {open && <SavedSheet thing={open} now={now} onClose={() => setOpenId(null)} />}
       {asking && (
         <Confirm

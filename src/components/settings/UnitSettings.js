@@ -1,4 +1,5 @@
-import { ChoiceRow, SettingsGroup } from './SettingsGroup.js';
+import { ChoiceRow } from '../ui/rows.js';
+import { Section } from '../ui/Section.js';
 
 const FLOW_UNITS = [
   { value: 'cfs', title: 'CFS' },
@@ -12,7 +13,7 @@ const HEIGHT_UNITS = [
 
 export function UnitSettings({ units, onChange }) {
   return (
-    <SettingsGroup title="Units">
+    <Section title="Units">
       <ChoiceRow
         title="Flow"
         options={FLOW_UNITS}
@@ -26,6 +27,6 @@ export function UnitSettings({ units, onChange }) {
         value={units.heightUnit}
         onChange={(heightUnit) => onChange({ heightUnit })}
       />
-    </SettingsGroup>
+    </Section>
   );
 }

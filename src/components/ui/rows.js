@@ -1,25 +1,24 @@
+// The kinds of row in a Section.
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
-import { LIGHT } from '../ui/colors.js';
-import { Icon } from '../ui/Icon.js';
-import { Segmented } from '../ui/Segmented.js';
-import { Text } from '../ui/Text.js';
-import { useTheme } from '../ui/theme.js';
-import { Touchable } from '../ui/Touchable.js';
+import { LIGHT } from './colors.js';
+import { Icon } from './Icon.js';
+import { Segmented } from './Segmented.js';
+import { Text } from './Text.js';
+import { useTheme } from './theme.js';
+import { Touchable } from './Touchable.js';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   words: { flex: 1 },
   label: { flex: 1, flexDirection: 'row' },
-  choice: { alignSelf: 'center' },
+  choice: { alignSelf: 'center', marginVertical: -6 },
 });
-
-export { Section as SettingsGroup } from '../ui/Section.js';
 
 function Words({ title, detail, warning }) {
   return (
     <View style={styles.words}>
       <Text variant="strong">{title}</Text>
-      {detail && (
+      {Boolean(detail) && (
         <Text variant="caption" color="muted">
           {detail}
         </Text>
@@ -33,11 +32,23 @@ function Words({ title, detail, warning }) {
   );
 }
 
-export function ActionRow({ icon, title, detail, warning, onPress, disabled }) {
+/** A child goes at the far end. */
+export function InfoRow({ icon, title, detail, children }) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={22} color="accent" />
+      <Words title={title} detail={detail} />
+      {children}
+    </View>
+  );
+}
+
+/** `label` is spoken in place of all its words. */
+export function ActionRow({ icon, title, detail, warning, label, onPress, disabled }) {
   return (
     <Touchable
-      label={title}
-      accessibilityHint={[detail, warning].filter(Boolean).join('. ')}
+      label={label ?? title}
+      accessibilityHint={label ? undefined : [detail, warning].filter(Boolean).join('. ')}
       onPress={() => onPress()}
       disabled={disabled}
       style={styles.row}
