@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { groundAt } from '../../../dev/server/world/land.js';
 import { createSampleWorld } from '../../../dev/server/world/sample.js';
+import { DAILY_LOW_SPAN, dailyLowHour } from '../../../rules/creeks/dailyLow.js';
 import { classifyFlow } from '../../../rules/gauges/flowClass.js';
 import { isFastRise } from '../../../rules/gauges/trend.js';
-import { boxAround } from '../../../rules/geo.js';
+import { boxAround, boxContains } from '../../../rules/geo.js';
 import { DAY, HOUR } from '../../../rules/time.js';
 
 const now = Date.parse('2027-01-07T19:00:00Z');
@@ -105,4 +106,11 @@ test('a crest follows rain, and passes the head of a river before its foot', () 
     assert.ok(sum(rain) > 10, head.name);
     assert.ok(crestOf(foot, crest.t - 6 * HOUR, crest.t + 3 * DAY).t > crest.t + 6 * HOUR, foot.name);
   }
+});
+
+test('the Sierra’s creeks are lowest at about 7 AM each day', () => {
+  const lows = lower48
+    .filter((site) => boxContains([-120, 36.3, -118.2, 38.5], site))
+    .map(({ siteId }) => dailyLowHour(world.readings(siteId, 'flow', now - DAILY_LOW_SPAN, now), now));
+  assert.ok(lows.filter((hourUtc) => Math.abs(hourUtc - 15) <= 1).length >= 3, lows.join());
 });

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { boxContains } from '../../../../rules/geo.js';
 import { DAY } from '../../../../rules/time.js';
 
 const YEAR = 365.2425 * DAY;
@@ -24,3 +25,12 @@ export const seasonalFlow = (lat, time) => 1 + 0.4 * season(time, 4 * lat - 60);
 /** Water temperature in °C. Below zero, a river that can freeze is frozen. */
 export const seasonalWarmth = (lat, time) =>
   Math.max(4, 45 - 0.82 * lat) + Math.min(11, lat - 17) * season(time, 205);
+
+const HIGH_SIERRA = [-120, 36.3, -118.2, 38.5];
+const MELT_CREEKS_UP_TO_SQ_MI = 150;
+
+/** Flow over the day's mean. The Sierra's creeks melt all year, to be there to try: highest at 7 PM, lowest at 7 AM. */
+export function dailyMelt({ basin, drainageSqMi }, time) {
+  if (drainageSqMi > MELT_CREEKS_UP_TO_SQ_MI || !boxContains(HIGH_SIERRA, basin)) return 1;
+  return 1 + 0.2 * Math.cos(2 * Math.PI * (time / DAY + basin.lon / 360 - 19 / 24));
+}

@@ -1,6 +1,6 @@
 // What a sample gauge reads at any moment: its season, times a slow wet or dry spell, plus storms.
 import { DAY, floorTo, HOUR, MINUTE, QUARTER_HOUR } from '../../../../rules/time.js';
-import { seasonalFlow, seasonalWarmth } from './climate.js';
+import { dailyMelt, seasonalFlow, seasonalWarmth } from './climate.js';
 import { POTOMAC_LATEST, POTOMAC_MEDIAN_CFS, potomacFlow } from './potomac.js';
 import { createDice, noise } from './random.js';
 import { surge, travelTime } from './storms.js';
@@ -86,7 +86,8 @@ export function createHydrographs({ seed, storms, potomacCell, now }) {
     if (kind === 'release') return (time) => medianAt(gauge, floorTo(time, DAY)) * releaseShare(gauge, time);
     const rises = storms.risesAt(cell, from, to);
     if (kind === 'dry') return (time) => cell.drainageSqMi * Math.max(0, surge(rises, time) - 1);
-    return (time) => medianAt(gauge, time) * (baseRatioAt(cell, time) + surge(rises, time));
+    return (time) =>
+      medianAt(gauge, time) * (baseRatioAt(cell, time) * dailyMelt(cell, time) + surge(rises, time));
   }
 
   /** High water is muddy. */
