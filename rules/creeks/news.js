@@ -46,10 +46,14 @@ export function creekNews(input) {
   const details = [
     outlook && dailyLowText(guides, outlook, now),
     (outlook || alerts.state !== 'checking') && rainText(outlook?.rain, { units, now, timeZone }),
-    JUDGE_AT_THE_WATER,
   ];
   return {
-    card: { ...news, long: news.text, note: details.filter(Boolean).join(' ') },
+    card: {
+      ...news,
+      long: news.text,
+      note: details.filter(Boolean).join('\n') || null,
+      caution: JUDGE_AT_THE_WATER,
+    },
     line: worstFirst([
       alertFinding({ gauge: { timeZone }, alerts, now }),
       { ...news, short: news.text.slice(0, -1) },

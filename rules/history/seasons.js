@@ -96,7 +96,7 @@ function formatShare(share) {
 function restWords({ below, above }) {
   if (below + above === 0) return '';
   if (below === 0 || above === 0) return ` The rest are ${below === 0 ? 'above' : 'below'} it.`;
-  return ` Above it on ${formatShare(above)}, below on ${formatShare(below)}.`;
+  return ` That month, ${formatShare(above)} of days are above it and ${formatShare(below)} below.`;
 }
 
 /** `{title, detail}` for month number `index` of `monthsOf`. */

@@ -72,11 +72,15 @@ function findingsOf(input) {
   ]
     .filter(Boolean)
     .sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone));
-  return { worstFirst, worst: worstFirst[0], forecast, missed, fastRise, upstreamFlood, range };
+  const head = worstFirst.find(({ short }) => short !== null);
+  return { worstFirst, worst: worstFirst[0], head, forecast, missed, fastRise, upstreamFlood, range };
 }
 
-function shortWords({ worstFirst, worst, forecast, fastRise, upstreamFlood, range }) {
-  const head = worstFirst.find(({ short }) => short !== null);
+/** A very high flow has no short words of its own, so another notice's icon stays with that notice's words. */
+const kindOf = ({ worst, head }) =>
+  (worst?.kind === 'high' && head?.tone === 'notice' ? head : worst)?.kind ?? 'info';
+
+function shortWords({ worst, head, forecast, fastRise, upstreamFlood, range }) {
   if (!head) return null;
   if (worst.kind === 'high' && head.tone === 'plain')
     return `Very high, ${head.short[0].toLowerCase()}${head.short.slice(1)}`;
@@ -119,7 +123,7 @@ export function judgeGauge(given) {
   const findings = findingsOf(input);
   return {
     tone: findings.worst?.tone ?? 'plain',
-    kind: findings.worst?.kind ?? 'info',
+    kind: kindOf(findings),
     short: shortWords(findings),
     ...longWords(findings, input),
     ...(gauge.belowDam && { caution: DAM_CAUTION }),

@@ -6,7 +6,7 @@ import { formatMeasure } from '../../../rules/units.js';
 import { zoneSuffix } from '../../../rules/zoneText.js';
 import { Crosshair } from './Crosshair.js';
 import { Plot } from './Plot.js';
-import { PlotLabels } from './PlotLabels.js';
+import { AxisLabels, PlotLabels } from './PlotLabels.js';
 import { Scrubber } from './Scrubber.js';
 
 /** Draws a `chartContent` in its `layOutChart`. `timeZone` is the gauge's. */
@@ -28,9 +28,9 @@ export const Chart = memo(function Chart({ content, layout, units, timeZone, wid
   }
 
   return (
-    <Scrubber label={summary} height={height} renderAt={crosshairAt}>
+    <Scrubber label={summary} height={height} renderAt={crosshairAt} atRest={<PlotLabels layout={layout} />}>
       <Plot layout={layout} width={width} height={height} />
-      <PlotLabels layout={layout} width={width} />
+      <AxisLabels layout={layout} width={width} />
     </Scrubber>
   );
 });

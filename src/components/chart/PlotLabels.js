@@ -20,9 +20,8 @@ function Label({ color = 'muted', children, ...place }) {
   );
 }
 
-/** The text of a layout's two axes, and its `labels` if it has any. */
-export const PlotLabels = memo(function PlotLabels({ layout, width }) {
-  const { plot, text, valueTicks, timeTicks, labels = [] } = layout;
+export const AxisLabels = memo(function AxisLabels({ layout, width }) {
+  const { plot, text, valueTicks, timeTicks } = layout;
   return (
     <>
       {valueTicks.map(({ label, y }) => (
@@ -35,17 +34,15 @@ export const PlotLabels = memo(function PlotLabels({ layout, width }) {
           {label}
         </Label>
       ))}
-      {labels.map(({ words, kind, left, top, width: minWidth }) => (
-        <Label
-          key={words}
-          {...LABEL_LOOKS[kind]}
-          left={plot.left + left}
-          top={plot.top + top}
-          minWidth={minWidth}
-        >
-          {words}
-        </Label>
-      ))}
     </>
   );
 });
+
+/** The words at a layout's peaks and flood zones. */
+export function PlotLabels({ layout: { plot, labels } }) {
+  return labels.map(({ words, kind, left, top, width }) => (
+    <Label key={words} {...LABEL_LOOKS[kind]} left={plot.left + left} top={plot.top + top} minWidth={width}>
+      {words}
+    </Label>
+  ));
+}

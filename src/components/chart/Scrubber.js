@@ -37,9 +37,10 @@ function pointingGesture(setPointer) {
 
 /**
  * A chart that can be pointed at. `label` is the chart in words, and `renderAt(x)` draws over the children where
- * a finger or a mouse points. The children are not rendered again while it moves.
+ * a finger or a mouse points. The children are not rendered again while it moves. `atRest` is drawn only while
+ * nothing points, since a number that is half covered reads as another.
  */
-export function Scrubber({ label, height, renderAt, children }) {
+export function Scrubber({ label, height, renderAt, atRest, children }) {
   const [pointer, setPointer] = useState(null);
   const gesture = useMemo(() => pointingGesture(setPointer), []);
 
@@ -54,7 +55,7 @@ export function Scrubber({ label, height, renderAt, children }) {
       <View accessible role="img" aria-label={label} testID="chart" collapsable={false} style={{ height }}>
         <View style={styles.parts}>
           {children}
-          {pointer && renderAt(pointer.x)}
+          {pointer ? renderAt(pointer.x) : atRest}
         </View>
       </View>
     </GestureDetector>

@@ -6,7 +6,7 @@ const ICONS = {
   flood: 'warning',
   alert: 'warning',
   rising: 'trending-up',
-  high: 'water',
+  high: 'alert-circle-outline',
   above: 'arrow-up',
   below: 'arrow-down',
   within: 'checkmark',

@@ -4,7 +4,7 @@ import { dateOf, formatRecordDate } from '../../../rules/history/days.js';
 import { formatMeasure } from '../../../rules/units.js';
 import { Crosshair } from '../chart/Crosshair.js';
 import { marksFor } from '../chart/marks.js';
-import { PlotLabels } from '../chart/PlotLabels.js';
+import { AxisLabels, PlotLabels } from '../chart/PlotLabels.js';
 import { Scrubber } from '../chart/Scrubber.js';
 import { Line } from '../chart/Trace.js';
 import { useTheme } from '../ui/theme.js';
@@ -31,7 +31,12 @@ export const RecordChart = memo(function RecordChart({ layout, span, units, widt
   }
 
   return (
-    <Scrubber label={layout.summary} height={height} renderAt={crosshairAt}>
+    <Scrubber
+      label={layout.summary}
+      height={height}
+      renderAt={crosshairAt}
+      atRest={<PlotLabels layout={layout} />}
+    >
       <Svg width={width} height={height}>
         <G transform={`translate(${plot.left} ${plot.top})`}>
           <Path d={grid} stroke={theme.line} />
@@ -51,7 +56,7 @@ export const RecordChart = memo(function RecordChart({ layout, span, units, widt
           )}
         </G>
       </Svg>
-      <PlotLabels layout={layout} width={width} />
+      <AxisLabels layout={layout} width={width} />
     </Scrubber>
   );
 });
