@@ -16,7 +16,6 @@ const FLAGS = {
 };
 
 export const USAGE = `Usage: npm run dev -- [--live | --replay DIR [--until TIME]] [--phone]
-
   (no flag)     Sample rivers. No request leaves this computer.
   --live        Real rivers, from the real services.
   --replay DIR  Recorded readings, moved to end now.

@@ -10,12 +10,19 @@ const PROBE_EVERY = 10 * SECOND;
 export function createConnection({ backend, network }, clock) {
   const store = createStore(() => ({ offline: false, health: null }));
   let answers = 0;
+  let disconnections = 0;
 
   const setOffline = (offline) => offline !== store.getState().offline && store.setState({ offline });
 
   /** As `backend.request`. A `slow` one can wait on an outside service, so its timeout proves nothing. */
   async function request(path, { slow = false, ...options } = {}) {
-    const answersBefore = answers;
+    const [answersBefore, disconnectionsBefore] = [answers, disconnections];
+    function noteAnswer() {
+      answers += 1;
+      // An answer that was on its way when the network went says nothing of the network now.
+      if (disconnections === disconnectionsBefore) setOffline(false);
+    }
+
     const sentAt = Date.now();
     try {
       const answer = await backend.request(path, options);
@@ -30,9 +37,9 @@ export function createConnection({ backend, network }, clock) {
     }
   }
 
-  function noteAnswer() {
-    answers += 1;
-    setOffline(false);
+  function noteDisconnection() {
+    disconnections += 1;
+    setOffline(true);
   }
 
   let probing = null;
@@ -51,7 +58,7 @@ export function createConnection({ backend, network }, clock) {
     onReconnect: (listener) =>
       store.subscribe(({ offline }, before) => before.offline && !offline && listener()),
     start() {
-      const unsubscribe = network.subscribe((connected) => (connected ? probe() : setOffline(true)));
+      const unsubscribe = network.subscribe((connected) => (connected ? probe() : noteDisconnection()));
       const timer = setInterval(() => store.getState().offline && probe(), PROBE_EVERY);
       probe();
       return () => {

@@ -94,7 +94,7 @@ test('the river has risen once flow is up 25% or height 0.5 ft', () => {
   assert.equal(risen([null, null], [9000, 12]), false);
   assert.equal(hasRisenSince({ cfs: 400, heightFt: 3.6 }, null), false);
 
-  const savedTheDayBefore = { latestCfs: 900, latestHeightFt: 5, latestAt: 0 };
+  const savedTheDayBefore = { latestCfs: 900, latestHeightFt: 5, latestAt: 0, heightAt: 0 };
   assert.equal(hasRisenSince({ cfs: 400, heightFt: 3.6, createdAt: DAY }, savedTheDayBefore), false);
 });
 
