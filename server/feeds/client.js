@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, SECOND } from '../../rules/time.js';
+import { HOUR, SECOND, toIso } from '../../rules/time.js';
 import { FeedError } from '../lib/errors.js';
 
 const WORTH_RETRYING = new Set(['unreachable', 'serverError']);
@@ -7,6 +7,9 @@ const FIRST_RETRY_DELAY = 200;
 const LONGEST_PAUSE = HOUR;
 // Enough for a refusal that lists a whole batch of push tokens.
 const LONGEST_ERROR_BODY = 32_000;
+
+/** A time for a query. */
+export const toWholeSeconds = (time) => `${toIso(time).slice(0, 19)}Z`;
 
 /** An HTML page comes from a gateway or firewall, and not from the service. */
 export const isHtmlPage = ({ body }) => /^\s*</.test(body);
@@ -47,7 +50,7 @@ const failureOf = (service, response, body) =>
  * - `timeoutMs`: for each try, body included
  * - `retries`: further tries after a lost connection or a 5xx
  * - `headers`
- * - `schema` (getJson only): a zod schema that the answer must fit
+ * - `schema` (getJson only): a zod schema that the answer must fit. An empty body is null.
  */
 export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
   const userAgent = settings.contact ? `Creekword/1.0 (${settings.contact})` : 'Creekword/1.0';
@@ -101,7 +104,7 @@ export function createFeedClient({ settings, signal: shutdown, outsideClock }) {
   async function getJson(url, { schema, headers, ...options }) {
     const text = await getText(url, { ...options, headers: { Accept: 'application/json', ...headers } });
     try {
-      const answer = JSON.parse(text);
+      const answer = text === '' ? null : JSON.parse(text);
       return schema ? schema.parse(answer) : answer;
     } catch (error) {
       const detail = error.issues ? `unexpected ${error.issues[0].path.join('.') || 'shape'}` : 'not JSON';

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { toReading } from '../../rules/gauges/qualifiers.js';
 import { isPossible, MAIN_PARAMS, perParam } from '../../rules/parameters.js';
 import { wireTime } from '../../rules/schemas.js';
-import { SECOND, toIso } from '../../rules/time.js';
+import { SECOND } from '../../rules/time.js';
+import { toWholeSeconds } from './client.js';
 import { degrees, inTimeOrder, maybe, readableRows } from './rows.js';
 import { toUsgsNumber } from './usgs/ids.js';
 
@@ -100,14 +101,14 @@ export function createCorpsFeed({ settings, feedClient }) {
 
     /** One series' Readings in the span, in time order. */
     async readings({ district, tsid, param }, { from, to }, allowance) {
-      const [begin, end] = [from, to].map((time) => `${toIso(time).slice(0, 19)}Z`);
-      const query = new URLSearchParams({ name: tsid, begin, end });
-      const { unit, values } = await get(
+      const query = new URLSearchParams({ name: tsid, begin: toWholeSeconds(from), end: toWholeSeconds(to) });
+      // A series that it does not know is a 200 with no body.
+      const history = await get(
         `${district.toLowerCase()}/timeseries?${query}`,
-        historySchema,
+        historySchema.nullable(),
         allowance,
       );
-      return inTimeOrder(values.map(([t, value]) => readingOf(param, t, value, unit)));
+      return inTimeOrder(history?.values.map(([t, value]) => readingOf(param, t, value, history.unit)) ?? []);
     },
   };
 }

@@ -64,6 +64,13 @@ function toCategory(status, now) {
   };
 }
 
+/** A forecast that is left to the job must not read as there being none. */
+function forecastState({ state, stored }, { crest, crestAt }, now) {
+  if (state !== 'stale' || stored?.tag === crest) return state;
+  if (!isFresh(crestAt, FORECAST_LATE_AFTER, now)) return 'failed';
+  return forecastAhead(stored?.value, now) ? state : 'pending';
+}
+
 function toStates({ gauge, status, forecast, levels, isStarting }, now) {
   if (gauge.lids.length === 0) return {};
   if (status === null) {
@@ -71,12 +78,8 @@ function toStates({ gauge, status, forecast, levels, isStarting }, now) {
     return { forecast: state, floodStages: state, floodCategory: state };
   }
   const isListLate = !isFresh(status.fetchedAt, LIST_LATE_AFTER, now);
-  const isForecastLate =
-    forecast.state === 'stale' &&
-    forecast.stored?.tag !== status.crest &&
-    !isFresh(status.crestAt, FORECAST_LATE_AFTER, now);
   return {
-    forecast: isListLate || isForecastLate ? 'failed' : forecast.state,
+    forecast: isListLate ? 'failed' : forecastState(forecast, status, now),
     floodStages: levels.state,
     floodCategory: isListLate ? 'failed' : 'fresh',
   };

@@ -13,6 +13,12 @@ const SHORT_ANSWERS_DOUBTED = (3 * DAY) / RETRY_AFTER;
 
 export const wasTriedLately = ({ triedAt }, now) => isFresh(triedAt, RETRY_AFTER, now);
 
+/** Nearly every flow has a daily series, so an answer without one is soon checked again. */
+function isDescribed({ flowSeriesId }, state, now) {
+  const lacksSeries = flowSeriesId && state?.seriesIds.length === 0;
+  return isFresh(state?.describedAt, lacksSeries ? DAY : DESCRIBE_EVERY, now);
+}
+
 /** The record's state, with the day `from` which it is to be read next, and whether that `isWhole`. */
 function withNextRead(state, now) {
   const isWhole = !isFresh(state.fetchedWholeAt, READ_WHOLE_EVERY, now);
@@ -91,7 +97,7 @@ export function createRecords({ pool, now }) {
   return {
     async load(site, priority) {
       const [state] = await readStates([site.siteId]);
-      if (!isFresh(state?.describedAt, DESCRIBE_EVERY, now())) await describe([site], priority);
+      if (!isDescribed(site, state, now())) await describe([site], priority);
       await readDays(site.network, await readStates([site.siteId]), priority);
     },
 
@@ -109,9 +115,7 @@ export function createRecords({ pool, now }) {
         await readDays(network, oneRequestOf(due, perRequest), 'spare');
         return true;
       }
-      const undescribed = sites.filter(
-        ({ siteId }) => !isFresh(states.get(siteId)?.describedAt, DESCRIBE_EVERY, now()),
-      );
+      const undescribed = sites.filter((site) => !isDescribed(site, states.get(site.siteId), now()));
       if (undescribed.length > 0) await describe(undescribed.slice(0, perRequest.sites), 'spare');
       return undescribed.length > 0;
     },

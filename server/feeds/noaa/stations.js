@@ -31,8 +31,6 @@ const TIME_ZONES = new Map([
   ['AST4', 'America/Puerto_Rico'],
 ]);
 
-export const measuresRiver = (code) => RIVER_CODE.test(code);
-
 function namesRiver(name) {
   const water = name.replace(PLACE, '');
   return !TIDE_GAUGE.test(name) && (!STILL_WATER.test(water) || RUNNING_WATER.test(water));
@@ -55,7 +53,7 @@ const rowSchema = z
     longitude: degrees(180),
     state: cell,
     timezone: cell.optional(),
-    pedts: cell.refine(measuresRiver),
+    pedts: cell.regex(RIVER_CODE),
     'in service': cell.regex(/^true$/i),
   })
   .transform((row) => ({

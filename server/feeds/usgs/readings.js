@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { toReading } from '../../../rules/gauges/qualifiers.js';
 import { isPossible, PARAMETERS } from '../../../rules/parameters.js';
-import { toIso } from '../../../rules/time.js';
 import { groupBy } from '../../lib/batches.js';
+import { toWholeSeconds } from '../client.js';
 import { inTimeOrder } from '../rows.js';
 import { parameterCodes, toLocationId } from './ids.js';
 import { readItems, readSplitting } from './requests.js';
@@ -64,8 +64,6 @@ export async function fetchLatest(connection, params) {
     params.find((param) => params.length === 1 || PARAMETERS[param].usgs.codes.includes(row.parameter_code));
   return new Map(groupBySeries(rows, paramOf).map(([seriesId, readings]) => [seriesId, readings.at(-1)]));
 }
-
-const toWholeSeconds = (time) => `${toIso(time).slice(0, 19)}Z`;
 
 const distinct = (series, field) => [...new Set(series.map((one) => one[field]))];
 

@@ -54,6 +54,13 @@ test('a gauge’s page', async (t) => {
     assert.match(text, /No gauge here/);
   });
 
+  await t.test('does not say that there is no forecast, of one that has not been fetched', async () => {
+    assert.match((await open(12000004)).text, /No forecast/);
+    stack.feeds.setForecast('12000001', { points: [{ t: START + 12 * HOUR, flow: 500, height: 3 }] });
+    await stack.refreshFloods();
+    assert.doesNotMatch((await open(12000001)).text, /No forecast/);
+  });
+
   await t.test('keeps a warning that can no longer be checked', async () => {
     stack.feeds.setFault('nws', { kind: 'html' });
     await stack.advance(HOUR);

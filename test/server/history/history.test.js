@@ -109,6 +109,16 @@ test('a record whose series change is kept until the new one has been read', asy
   assert.deepEqual([start, flow[0], flow.at(-1)], [dateOf(FIRST_DAY - 10), FIRST_DAY - 10, YESTERDAY + 31]);
 });
 
+test('a flow gauge that is said to have no record is asked about again the next day', async (t) => {
+  const stack = await startRecords(t);
+  stack.source.firstDay = null;
+  assert.equal((await stack.history()).start, null);
+  stack.source.firstDay = FIRST_DAY;
+  await stack.advance(DAY);
+  for (let runs = 0; runs < 3; runs++) await stack.app.schedule.runNow('dailyRecords');
+  assert.equal((await stack.history()).start, '2025-01-01');
+});
+
 test('peak stages are left out where the gauge’s height is an elevation', async (t) => {
   const stack = await startRecords(t, { script: { flow: 100, height: 7512.4, heightCode: '63160' } });
   assert.deepEqual(pick((await stack.history()).peaks[0], 'flow', 'height'), [18_500, null]);

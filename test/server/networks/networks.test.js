@@ -35,6 +35,7 @@ test("Colorado's gauges and the Corps' dams", async (t) => {
   const scripts = riverScripts();
   const lastReport = START - 7 * HOUR;
   scripts[DAM].flow = hourly((time) => (time > lastReport ? undefined : time === lastReport ? 8078 : 0));
+  scripts[DAM].height = hourly((time) => (time > lastReport ? undefined : 3));
   scripts['07091300'] = { height: 7512.4, heightCode: '63160', lat: 46 };
   const stack = await startGauges(t, scripts);
 
@@ -48,7 +49,7 @@ test("Colorado's gauges and the Corps' dams", async (t) => {
         [USGS, 100, null, 'normal'],
         ['07091300', null, 7512.4, 'unknown'],
         [STATE, 800, 4, 'high'],
-        [DAM, 8078, null, 'unknown'],
+        [DAM, 8078, 3, 'unknown'],
       ]);
       assert.deepEqual(stack.warnings(), []);
     },
@@ -64,6 +65,14 @@ test("Colorado's gauges and the Corps' dams", async (t) => {
     ]);
     assert.deepEqual(distinct((await stack.series(DAM)).flow), [null, 0, 8078]);
   });
+
+  await t.test(
+    'a tailwater that the Corps keeps no past of does not cost the release its chart',
+    async () => {
+      stack.world.site(DAM).params = ['flow'];
+      assert.deepEqual(distinct((await stack.series(DAM, 'days=1&end=2026-03-10')).flow), [0, null]);
+    },
+  );
 
   await t.test("Colorado's charts are whole, of this month and of last spring", async () => {
     const chart = await stack.series(STATE, 'days=30');
