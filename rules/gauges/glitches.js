@@ -4,7 +4,7 @@ import { MINUTE } from '../time.js';
 
 const NEIGHBORS_WITHIN = 75 * MINUTE;
 const DROP_FROM_CFS = 20;
-const TIDAL_FROM_CFS = 250;
+export const TIDAL_FROM_CFS = 250;
 
 const isDip = (value, neighbor) => value < neighbor / 2;
 const isSpike = (value, neighbor) => value > neighbor * 2;

@@ -1,6 +1,5 @@
 import { CLOCK_SKEW, isFromFuture } from '../lib/freshness.js';
-import { lockForTransaction } from './locks.js';
-import { withTransaction } from './transaction.js';
+import { withLockedTransaction } from './locks.js';
 
 async function pauseEnd(db, service, at) {
   const { rows } = await db.query('SELECT began_at, ends_at FROM budget_pauses WHERE service = $1', [
@@ -28,8 +27,7 @@ async function roomAt(db, service, { ms, limit }) {
 export const createBudgetStore = (pool) => ({
   /** Counts one request if every window has room. Gives 0 when it did, else the milliseconds to wait. */
   reserve: (service, { windows, at }) =>
-    withTransaction(pool, async (client) => {
-      await lockForTransaction(client, `budget:${service}`);
+    withLockedTransaction(pool, `budget:${service}`, async (client) => {
       await restampFutureRequests(client, service, at);
       let allowedAt = await pauseEnd(client, service, at);
       for (const window of windows) allowedAt = Math.max(allowedAt, await roomAt(client, service, window));
@@ -56,8 +54,7 @@ export const createBudgetStore = (pool) => ({
 
   /** Never shortens a pause that is in force. */
   pause: (service, { at, ms }) =>
-    withTransaction(pool, async (client) => {
-      await lockForTransaction(client, `budget:${service}`);
+    withLockedTransaction(pool, `budget:${service}`, async (client) => {
       const endsAt = Math.max(at + ms, await pauseEnd(client, service, at));
       await client.query(
         `INSERT INTO budget_pauses (service, began_at, ends_at) VALUES ($1, $2, $3)

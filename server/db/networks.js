@@ -1,12 +1,7 @@
-import { lockForTransaction } from './locks.js';
-import { withTransaction } from './transaction.js';
+import { withLockedTransaction } from './locks.js';
 
 /** One transaction at a time writes a network's sites and readings, so none undoes or deadlocks another. */
-export const withNetworkLock = (pool, source, work) =>
-  withTransaction(pool, async (client) => {
-    await lockForTransaction(client, `network:${source}`);
-    return work(client);
-  });
+export const withNetworkLock = (pool, source, work) => withLockedTransaction(pool, `network:${source}`, work);
 
 /** A Map from each network's name to `{catalogFetchedAt, fetchedAt, revision, sitesRevision}`. `fetchedAt` can be null. */
 export async function readFetchTimes(db) {

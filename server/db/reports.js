@@ -1,6 +1,5 @@
 import { FLAGS_TO_HIDE } from '../../rules/reports/expiry.js';
-import { lockForTransaction } from './locks.js';
-import { withTransaction } from './transaction.js';
+import { withLockedTransaction } from './locks.js';
 
 // A post is what the limits need to know of a report, and is all that outlasts its deletion.
 const POST_COLUMNS = 'id, author_hash, site_id, area_lat, area_lon, created_at';
@@ -50,8 +49,7 @@ const list = async (db, query) => (await db.query(query)).rows.map(toReport);
 export const createReportStore = (db) => ({
   /** Runs `work(store)` in a transaction, one at a time for each author among all servers. */
   asAuthor: (authorHash, work) =>
-    withTransaction(db, async (client) => {
-      await lockForTransaction(client, `author:${authorHash}`);
+    withLockedTransaction(db, `author:${authorHash}`, async (client) => {
       return work(createReportStore(client));
     }),
 

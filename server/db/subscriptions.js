@@ -1,6 +1,5 @@
 import { utcDate } from '../../rules/time.js';
-import { lockForTransaction } from './locks.js';
-import { withTransaction } from './transaction.js';
+import { withLockedTransaction } from './locks.js';
 
 const COLUMNS = 'id, time_zone AS "timeZone", units, gauges, state, is_waiting AS "isWaiting", version';
 
@@ -10,8 +9,7 @@ const COLUMNS = 'id, time_zone AS "timeZone", units, gauges, state, is_waiting A
  */
 export async function replaceSubscription(pool, { keyHash, subscription, stateAfter, wanted, at }) {
   const { token, timeZone, units, gauges } = subscription;
-  await withTransaction(pool, async (client) => {
-    await lockForTransaction(client, `push token:${token}`);
+  await withLockedTransaction(pool, `push token:${token}`, async (client) => {
     const found = await client.query(`SELECT ${COLUMNS} FROM subscriptions WHERE key_hash = $1 FOR UPDATE`, [
       keyHash,
     ]);

@@ -23,7 +23,7 @@ const FAILURES_TO_STOP_FILL = 3;
  */
 
 /** @type {Caller} The server itself. */
-export const UNLIMITED = { background: false, charge: async () => {} };
+const UNLIMITED = { background: false, charge: async () => {} };
 
 /** @type {Caller} One who takes what is stored, and has nothing fetched. */
 export const STORED_ONLY = { background: true, charge: async () => {} };

@@ -1,5 +1,6 @@
 import { json } from 'express';
 import { z } from 'zod';
+import { uuidSchema } from '../../rules/reports/schemas.js';
 import { siteIdSchema } from '../../rules/schemas.js';
 import { Problem } from '../lib/errors.js';
 
@@ -25,7 +26,7 @@ const toNumber = (text) => (/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text.
 
 const numberWhere = (isAllowed, message) => z.string().transform(toNumber).refine(isAllowed, message);
 
-export const numberParam = (min, max) =>
+const numberParam = (min, max) =>
   numberWhere((n) => n >= min && n <= max, `must be a number from ${min} to ${max}`);
 
 export const integerParam = (min, max) =>
@@ -54,6 +55,12 @@ export const bboxParam = z
 export const pointQuery = z.object({ lat: numberParam(-90, 90), lon: numberParam(-180, 180) });
 
 export const siteParams = z.object({ siteId: siteIdSchema });
+
+/** Gives `req => key`, for the UUID in a header. */
+export function keyInHeader(name) {
+  const schema = z.object({ [name]: uuidSchema });
+  return (req) => parse(schema, { [name]: req.get(name) })[name];
+}
 
 /** Middleware that reads a JSON body into `req.body`. */
 export function jsonBodyUpTo(kilobytes) {

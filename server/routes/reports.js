@@ -1,20 +1,17 @@
 import { z } from 'zod';
-import { newReportSchema, uuidSchema } from '../../rules/reports/schemas.js';
+import { newReportSchema } from '../../rules/reports/schemas.js';
 import { weatherSchema } from '../../rules/reports/weather.js';
 import { siteIdSchema } from '../../rules/schemas.js';
 import { publicClientOf } from './address.js';
-import { bboxParam, jsonBody, parse } from './parse.js';
+import { bboxParam, jsonBody, keyInHeader, parse } from './parse.js';
 import { sendAnswer, sendJson } from './send.js';
 
-const KEY_HEADER = 'X-Author-Key';
-
-const keyHeader = z.object({ [KEY_HEADER]: uuidSchema });
 const areasQuery = z.object({ bbox: bboxParam });
 const listQuery = z
   .object({ siteId: siteIdSchema.optional(), bbox: bboxParam.optional() })
   .refine(({ siteId, bbox }) => !siteId !== !bbox, 'needs either siteId or bbox');
 
-const authorKeyOf = (req) => parse(keyHeader, { [KEY_HEADER]: req.get(KEY_HEADER) })[KEY_HEADER];
+const authorKeyOf = keyInHeader('X-Author-Key');
 
 export function reportsRoutes(router, { domain: { reports }, limits }) {
   router.get('/reports', async (req, res) => {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { PUSH_KEY_HEADER, subscriptionSchema } from '../../rules/notifications/subscription.js';
-import { uuidSchema } from '../../rules/reports/schemas.js';
-import { jsonBodyUpTo, parse } from './parse.js';
+import { jsonBodyUpTo, keyInHeader, parse } from './parse.js';
 import { sendJson } from './send.js';
 
 /** The zone's usual name, or null if there is no such zone. */
@@ -13,12 +12,11 @@ function zoneNameOf(timeZone) {
   }
 }
 
-const keyHeader = z.object({ [PUSH_KEY_HEADER]: uuidSchema });
 const bodySchema = subscriptionSchema.extend({
   timeZone: z.string().transform(zoneNameOf).refine(Boolean, 'must be a zone such as America/Denver'),
 });
 
-const pushKeyOf = (req) => parse(keyHeader, { [PUSH_KEY_HEADER]: req.get(PUSH_KEY_HEADER) })[PUSH_KEY_HEADER];
+const pushKeyOf = keyInHeader(PUSH_KEY_HEADER);
 
 export function subscriptionsRoutes(router, { domain: { notifications }, limits }) {
   router.put('/subscriptions', jsonBodyUpTo(16), async (req, res) => {

@@ -4,7 +4,7 @@ import { TREND_SPAN, trendBetween } from '../../../rules/gauges/trend.js';
 import { REPORT_LIFETIME } from '../../../rules/reports/expiry.js';
 import { DAY, floorTo, HOUR, MINUTE } from '../../../rules/time.js';
 import { createReportStore } from '../../../server/db/reports.js';
-import { withTransaction } from '../../../server/db/transaction.js';
+import { withLockedTransaction } from '../../../server/db/locks.js';
 import { placeOf } from '../../../server/domain/reports/place.js';
 import { asUuid, fraction, hexId } from '../feeds/shared/stable.js';
 import { POTOMAC } from '../world/sample/potomac.js';
@@ -63,7 +63,7 @@ export const sampleReports = (world, now = Date.now()) =>
 export async function storeReports(databaseUrl, reports) {
   const pool = new Pool({ connectionString: databaseUrl });
   try {
-    await withTransaction(pool, async (client) => {
+    await withLockedTransaction(pool, 'sample reports', async (client) => {
       const store = createReportStore(client);
       const held = new Set((await client.query('SELECT id FROM reports')).rows.map(({ id }) => id));
       for (const report of reports.filter(({ id }) => !held.has(id))) await store.insert(report);

@@ -5,8 +5,8 @@ import { inBatches } from '../../lib/batches.js';
 import { isFresh } from '../../lib/freshness.js';
 
 // USGS corrects its readings by a little, and NOAA does not.
-const AGREE_WITHIN_FT = 0.25;
-const SAME_MOMENT = 5 * MINUTE;
+export const AGREE_WITHIN_FT = 0.25;
+export const SAME_MOMENT = 5 * MINUTE;
 const NEAR_IN_TIME = 75 * MINUTE;
 const NO_RIVER_MOVES_FT = 30;
 const COMPARED_EVERY = DAY;

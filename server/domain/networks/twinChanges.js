@@ -1,9 +1,7 @@
 // What is kept of a match, so that an id that phones hold goes on working.
-import { HOUR, MINUTE } from '../../../rules/time.js';
+import { HOUR } from '../../../rules/time.js';
+import { AGREE_WITHIN_FT, SAME_MOMENT } from '../forecasts/datum.js';
 
-const SAME_MOMENT = 5 * MINUTE;
-// USGS corrects its readings by a little, and others do not.
-const AGREE_WITHIN_FT = 0.25;
 const FEW_RIVERS_MOVE = { ft: 10, ms: 2 * HOUR };
 
 /** Two agencies may count from different zeros. Nothing says so, but that they then read differently at once. */

@@ -1,5 +1,6 @@
 // What keeps the store current and whole, unasked.
 import pTimeout from 'p-timeout';
+import { TIDAL_FROM_CFS } from '../../../rules/gauges/glitches.js';
 import { SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
 import { MAIN_PARAMS, PARAMS } from '../../../rules/parameters.js';
 import { HOUR, MINUTE, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
@@ -35,7 +36,6 @@ const FOLLOW_UP_FOR = 3 * MINUTE;
 const REQUESTS_PER_RUN = 20;
 const REREADS_AT_ONCE = 3;
 const SERIES_PER_LOOK = 400;
-const TIDE_SWING_CFS = 250;
 
 const waitAtMost = (promise, milliseconds) => pTimeout(promise, { milliseconds, message: false });
 
@@ -43,7 +43,7 @@ const waitAtMost = (promise, milliseconds) => pTimeout(promise, { milliseconds, 
 function mayBeTidal(flows = []) {
   const values = flows.flatMap(({ value }) => value ?? []);
   const [least, most] = [Math.min(...values), Math.max(...values)];
-  return most - least > TIDE_SWING_CFS && least < most / 2;
+  return most - least > TIDAL_FROM_CFS && least < most / 2;
 }
 
 export function createUpkeep({ pool, intake, loader, networks, settings, logger, now, signal }) {

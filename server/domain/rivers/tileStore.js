@@ -2,7 +2,7 @@
 import { isFineTile, LEVELS, parseTileKey } from '../../../rules/rivers/tiles.js';
 import { isDoubtful } from '../../../rules/rivers/wire.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../rules/time.js';
-import { lockForTransaction } from '../../db/locks.js';
+import { withLockedTransaction } from '../../db/locks.js';
 import {
   readReaches,
   readTile,
@@ -12,7 +12,6 @@ import {
   saveMouths,
   saveTile,
 } from '../../db/rivers.js';
-import { withTransaction } from '../../db/transaction.js';
 import { createFabric, FABRIC_SERVICE } from '../../feeds/fabric.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { buildTile, fetchBox } from './buildTile.js';
@@ -54,8 +53,7 @@ export function createTileStore({ settings, pool, feedClient, budget, logger, no
   async function load(key, { allowance }) {
     const tile = await fetchTile(key, allowance);
     await saveMouths(pool, tile.mouths);
-    await withTransaction(pool, async (client) => {
-      await lockForTransaction(client, `riverTile:${key}`);
+    await withLockedTransaction(pool, `riverTile:${key}`, async (client) => {
       const stored = await readTile(client, key);
       if (stored && isWorse(tile, { ...stored, reaches: await readReaches(client, key) })) {
         logger.warn('Kept a stored river tile, because the feed gave less of it');
