@@ -10,7 +10,7 @@ test('an area says its size first, says what a stopped save lacks, and opens two
   app,
   page,
 }) => {
-  await app.open({ camera: { lat: POTOMAC.lat + 0.00123, lon: POTOMAC.lon, zoom: 10 } });
+  await app.open({ camera: { lat: POTOMAC.lat + 0.00123, lon: POTOMAC.lon, zoom: 11 } });
   await untilSaved(app, ...COUNTRY);
   await page.route('**/series?*', () => {});
   await button(page, 'Save this area').click();
