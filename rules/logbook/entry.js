@@ -1,6 +1,7 @@
 // A logbook entry, as stored on the phone and in a backup. Every later release must read this shape.
 import { z } from 'zod';
 import { surelyExpiredAt } from '../reports/expiry.js';
+import { readingsAtPosting } from '../reports/rise.js';
 import { weatherSchema } from '../reports/weather.js';
 import { NO_WORDS, wordsSchema } from '../reports/words.js';
 import { siteIdSchema } from '../schemas.js';
@@ -71,3 +72,14 @@ const descending = (a, b) => Number(a < b) - Number(a > b);
 
 export const newestFirst = (a, b) =>
   descending(a.at, b.at) || descending(a.createdAt, b.createdAt) || descending(a.id, b.id);
+
+/** The entry's fields for a report that is made now, about a `subjectOf`. */
+export const logbookCopy = ({ gauge, river }, words, weather, now) => ({
+  kind: 'report',
+  siteId: gauge?.siteId ?? null,
+  gaugeName: gauge?.name ?? river,
+  timeZone: gauge?.timeZone ?? null,
+  ...readingsAtPosting(gauge, now),
+  words,
+  weather,
+});

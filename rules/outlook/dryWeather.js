@@ -28,7 +28,7 @@ function hourlyMeans(readings, end) {
 const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** A gate moves a river from one level to another within hours. Weather rounds both corners. */
-export function hasSuddenSteps(hourly) {
+function hasSuddenSteps(hourly) {
   const change = (from, to) =>
     hourly[from] > 0 && hourly[to] > 0 ? Math.abs(Math.log(hourly[to] / hourly[from])) : NaN;
   const isStep = (from, to) =>

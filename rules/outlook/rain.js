@@ -1,7 +1,7 @@
 import { floorTo, HOUR } from '../time.js';
 
 /** The rain of `hours` hours from the whole hour `from` on, or null if any of them is unknown. */
-export function rainBetween({ start, hourlyMm }, from, hours) {
+function rainBetween({ start, hourlyMm }, from, hours) {
   const first = (from - start) / HOUR;
   const known = first < 0 ? [] : hourlyMm.slice(first, first + hours).filter((mm) => mm !== null);
   return known.length < hours ? null : Math.round(known.reduce((sum, mm) => sum + mm, 0) * 10) / 10;

@@ -167,6 +167,3 @@ export function useGauge(siteId, options) {
   const { normals = NONE, flowSiteId = null } = own.data ?? {};
   return { gauge, findGauge: all.find, normals, flowSiteId, status, error, fetchedAt, savedAt, notice };
 }
-
-/** The line that the server puts on its gauge data, or null. */
-export const useNotice = () => useResource(LATEST).data?.notice ?? null;

@@ -20,8 +20,8 @@ export function useStoreInFront(store, select) {
   return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
-/** As the router's `useIsFocused`, but what follows from it waits until the new screen is drawn. */
-function useIsInFront() {
+/** Whether this screen is in front, in an app that is in front. A change waits until the new screen is drawn. */
+export function useIsVisible() {
   const navigation = useNavigation();
   const [inFront, setInFront] = useState(navigation.isFocused);
 
@@ -32,13 +32,7 @@ function useIsInFront() {
     return stopAll(['focus', 'blur'].map((event) => navigation.addListener(event, updateLater)));
   }, [navigation]);
 
-  return inFront;
-}
-
-/** Whether this screen is the one in front, in an app that is in front. */
-export function useIsVisible() {
-  const foreground = useSyncExternalStore(onForegroundChange, isForeground);
-  return useIsInFront() && foreground;
+  return useSyncExternalStore(onForegroundChange, isForeground) && inFront;
 }
 
 /** The corrected time, renewed a few times a minute. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { logbookCopy } from '../../../rules/logbook/entry.js';
 import { queuedWords, refusalWords } from '../../../rules/reports/messages.js';
 import { limitOn } from '../../../rules/reports/outbox.js';
-import { readingsAtPosting } from '../../../rules/reports/rise.js';
 import { addressOf, eligibilityOf, subjectOf } from '../../../rules/reports/eligibility.js';
 import { hasAnyWord, NO_WORDS } from '../../../rules/reports/words.js';
 import { judgeFix } from '../../../rules/rivers/proximity.js';
@@ -60,16 +60,6 @@ function useEligibility(siteId) {
 
   return { eligibility, fix, subject: subjectOf(eligibility, fix, openedGauge), allowLocation };
 }
-
-const logbookCopy = ({ gauge, river }, words, weather, now) => ({
-  kind: 'report',
-  siteId: gauge?.siteId ?? null,
-  gaugeName: gauge?.name ?? river,
-  timeZone: gauge?.timeZone ?? null,
-  ...readingsAtPosting(gauge, now),
-  words,
-  weather,
-});
 
 /** Why the phone would refuse a post about `subject` now, or null. */
 function useLimitWords(subject) {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { placeOf } from '../../../rules/logbook/draft.js';
 import { useLocation, useNow } from '../../api/device/hooks.js';
 import { useFavorites } from '../../api/favorites.js';
-import { useGauges, useNotice } from '../../api/gauges.js';
+import { useGauges } from '../../api/gauges.js';
 import { useLogbook } from '../../api/logbook.js';
 import { useEntryForm, useNewEntry, useSavedEntry } from '../../api/screens/entry.js';
 import { useGoBack, useOpenGauge } from '../../api/screens/navigation.js';
@@ -45,7 +45,7 @@ function Form(opened) {
       isOwnReport={useIsOwnReport(opened.entry.reportId)}
       units={units}
       now={useNow()}
-      notice={useNotice()}
+      notice={useGauges().notice}
       DateTimeField={DateTimeField}
       renderPicker={(picker) => <Picker {...picker} units={units} />}
       onOpenGauge={useOpenGauge()}
