@@ -20,8 +20,20 @@ function loneAmong(readings, standsOut) {
   );
 }
 
+/** Nearly every series has none, and needs no closer look. */
+function hasJump(flow) {
+  for (let at = 0, before = null; at < flow.length; at++) {
+    const { value } = flow[at];
+    if (value === null) continue;
+    if (before !== null && (isDip(value, before) || isSpike(value, before))) return true;
+    before = value;
+  }
+  return false;
+}
+
 // Dips go first, or a good reading between two of them would look like a spike.
 function loneTimes(flow) {
+  if (!hasJump(flow)) return new Set();
   const known = flow.filter(({ value }) => value !== null);
   const times = new Set(loneAmong(known, isDip).map(({ t }) => t));
   const others = times.size === 0 ? known : known.filter(({ t }) => !times.has(t));
@@ -47,9 +59,9 @@ export const runsBothWays = (flow) =>
 export function isUnconfirmedDrop(flow) {
   const latest = flow.at(-1);
   if (!latest || latest.value === null) return false;
-  const before = flow.filter(
-    ({ t, value }) => value !== null && t < latest.t && t >= latest.t - NEIGHBORS_WITHIN,
-  );
+  const before = flow
+    .slice(flow.findLastIndex(({ t }) => t < latest.t - NEIGHBORS_WITHIN) + 1)
+    .filter(({ t, value }) => value !== null && t < latest.t);
   const hasDropped = before.some(
     ({ value }) => value >= DROP_FROM_CFS && latest.value < value / 2 && before.at(-1).value >= value / 2,
   );

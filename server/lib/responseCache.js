@@ -14,21 +14,24 @@ const ENTRY_OVERHEAD_BYTES = 1024;
 const COMPRESS_FROM_BYTES = 512;
 
 // A low memLevel makes short blocks, so each column of an answer gets a code table of its own.
-const GZIP_OPTIONS = { level: 9, memLevel: 4 };
+const MEM_LEVEL = 4;
 // Handing less than this to another thread costs more than compressing it.
 const IN_BACKGROUND_FROM_BYTES = 4096;
 
-const compress = (bytes) =>
-  (bytes.length < IN_BACKGROUND_FROM_BYTES ? gzipSync : promisify(gzip))(bytes, GZIP_OPTIONS);
+const compress = (bytes, level) =>
+  (bytes.length < IN_BACKGROUND_FROM_BYTES ? gzipSync : promisify(gzip))(bytes, {
+    level,
+    memLevel: MEM_LEVEL,
+  });
 
 /** A JSON value made ready for `sendAnswer`: `{etag, body, isGzipped}`. A small one is not compressed. */
-export async function packAnswer(value, previous) {
+export async function packAnswer(value, previous, { gzipLevel = 9 } = {}) {
   // Bodies are exact copies, because a small Buffer keeps the whole slab that it was cut from in memory.
   const plain = new TextEncoder().encode(JSON.stringify(value));
   const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
   if (etag === previous?.etag) return previous;
   const isGzipped = plain.length >= COMPRESS_FROM_BYTES;
-  return { etag, body: isGzipped ? new Uint8Array(await compress(plain)) : plain, isGzipped };
+  return { etag, body: isGzipped ? new Uint8Array(await compress(plain, gzipLevel)) : plain, isGzipped };
 }
 
 const asBuilt = (built) => built;
@@ -42,6 +45,7 @@ const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.body.length;
  * - `localWrites`, a count of this server's changes to its data, to have those show at once
  * - `recheckMs`, to be checked less often than that
  * - `background`, if its caller waits for no outside service, so that it shares no check with one who does
+ * - `gzipLevel`, where the highest would cost too much
  * - `outlastsOutage`, if the answer states its own age, to have it served while the database is down
  */
 export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
@@ -73,7 +77,7 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
         store.delete(key);
         return null;
       }
-      const value = await pack(built, held?.value);
+      const value = await pack(built, held?.value, recipe);
       store.set(key, { ...checked, version, value });
       return value;
     } catch (error) {

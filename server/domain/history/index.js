@@ -119,6 +119,8 @@ export function createHistory({
       ].join();
       return responseCache.get(`history ${gauge.siteId} ${version}`, {
         version: () => version,
+        // The highest level takes twelve times as long on a record, and saves a tenth.
+        gzipLevel: 5,
         build: async () => ({
           siteId: gauge.siteId,
           ...recordParts(site ? await readRecord(pool, site.siteId) : NO_RECORD, gauge),

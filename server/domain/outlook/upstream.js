@@ -35,13 +35,14 @@ function feeds(candidate, gauge) {
 export function worthWatching(gauge, candidates, now) {
   const nearestFirst = candidates
     .filter((candidate) => isWorthWatching(candidate, now) && feeds(candidate, gauge))
-    .map((candidate) => ({ ...candidate, distanceM: Math.round(distanceMeters(gauge, candidate)) }))
+    .map((candidate) => ({ candidate, distanceM: Math.round(distanceMeters(gauge, candidate)) }))
     .sort((a, b) => a.distanceM - b.distanceM);
 
   const chosen = [];
-  for (const candidate of nearestFirst) {
+  for (const { candidate, distanceM } of nearestFirst) {
+    if (chosen.length === MOST_SHOWN) break;
     const isApart = [gauge, ...chosen].every((other) => distanceMeters(other, candidate) >= LEAST_APART_M);
-    if (isApart && chosen.length < MOST_SHOWN) chosen.push(candidate);
+    if (isApart) chosen.push({ distanceM, ...candidate });
   }
   return chosen;
 }

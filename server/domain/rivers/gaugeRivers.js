@@ -26,8 +26,9 @@ function byDrainage({ drainageSqMi }, reaches, mostRatio) {
 
 function reachOf(gauge, reaches, hasEveryStream) {
   const nearestFirst = reaches
-    .map((reach) => ({ ...reach, meters: metersToPath(gauge, reach.coords) }))
+    .map((reach) => ({ reach, meters: metersToPath(gauge, reach.coords) }))
     .filter(({ meters }) => meters <= MATCH_WITHIN_M)
+    .map(({ reach, meters }) => ({ meters, ...reach }))
     .sort((a, b) => a.meters - b.meters);
   const river = riverIn(gauge.name);
   const mostRatio = MOST_DRAINAGE_RATIO[hasEveryStream ? 'fine' : 'coarse'];
