@@ -90,7 +90,7 @@ test('qualified, blank, tidal and refuted readings reach the country’s list as
 });
 
 test('where NOAA’s flow is not USGS’s, the forecast is a crest in feet', async (t) => {
-  const stack = await startOutlook(t, { moreScripts: { [MAIN]: { flow: 960, height: 3 } } });
+  const stack = await startOutlook(t, { moreScripts: { [MAIN]: { flow: 960, height: 3, median: 900 } } });
   // Only NOAA is asked again.
   stack.scripts[MAIN].flow = 650;
   const points = [3.6, 3.5, 3.4].map((height, step) => ({
