@@ -10,7 +10,7 @@ export function DataBanner({ offline, warning, notice, style }) {
   return (
     <View style={[styles.banner, style]}>
       {warning && <Notice message={warning} icon={offline ? 'cloud-offline-outline' : 'time-outline'} />}
-      {Boolean(notice) && <Tag title={notice} icon="information-circle-outline" tone="notice" />}
+      {Boolean(notice) && <Tag title={notice} icon="information-circle-outline" />}
     </View>
   );
 }

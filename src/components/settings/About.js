@@ -10,6 +10,8 @@ import { Text } from '../ui/Text.js';
 const DISCLAIMER =
   'Gauge data is provisional and for general information. Sensors fail, reports are one person’s view, and rivers can change in minutes. No color, range or report means that a river is safe. Verify conditions at the water.';
 
+const Source = (props) => <Link variant="body" color="accent" {...props} />;
+
 function PrivacySheet({ privacyUrl, onClose }) {
   const policy = (
     <Button
@@ -27,9 +29,12 @@ function PrivacySheet({ privacyUrl, onClose }) {
         delete it.
       </Text>
       <Text>
+        While notifications are on, our server holds your choices for them and this phone’s push address.
+      </Text>
+      <Text>
         The map under the gauges comes from Google, which sees the places you view and collects device and
         user IDs and interaction, crash and performance data. See{' '}
-        <Link url="https://policies.google.com/privacy">Google’s privacy policy</Link>.
+        <Source url="https://policies.google.com/privacy">Google’s privacy policy</Source>.
       </Text>
     </ModalSheet>
   );
@@ -39,12 +44,12 @@ function SourcesSheet({ onClose }) {
   return (
     <ModalSheet title="Data sources" onClose={onClose}>
       <Text>
-        Gauges and rivers from the <Link url="https://waterdata.usgs.gov">U.S. Geological Survey</Link>.
+        Gauges and rivers from the <Source url="https://waterdata.usgs.gov">U.S. Geological Survey</Source>.
         Forecasts, flood alerts and more gauges from{' '}
-        <Link url="https://water.noaa.gov">NOAA’s National Weather Service</Link>. Colorado’s gauges from its{' '}
-        <Link url="https://dwr.state.co.us">Division of Water Resources</Link>. Dam releases from the{' '}
-        <Link url="https://water.usace.army.mil">U.S. Army Corps of Engineers</Link>. Weather by{' '}
-        <Link url="https://open-meteo.com">Open-Meteo</Link> (CC BY 4.0).
+        <Source url="https://water.noaa.gov">NOAA’s National Weather Service</Source>. Colorado’s gauges from
+        its <Source url="https://dwr.state.co.us">Division of Water Resources</Source>. Dam releases from the{' '}
+        <Source url="https://water.usace.army.mil">U.S. Army Corps of Engineers</Source>. Weather by{' '}
+        <Source url="https://open-meteo.com">Open-Meteo</Source> (CC BY 4.0).
       </Text>
     </ModalSheet>
   );
