@@ -5,6 +5,7 @@ import { RECHECK_EVERY, SWEEP_LOOKS_EVERY } from '../domain/readings/upkeep.js';
 function networkJobs({ networks, readings, gauges }, network, settings) {
   const isFirst = network === networks.first;
   const isSwept = network.keptWhole && settings.fill === 'country';
+  const mapJob = `${networks.first.id}Latest`;
   const named = (kind) => network.id + kind;
   const job = (kind, everyMs, run, more) => ({
     name: named(kind),
@@ -24,6 +25,7 @@ function networkJobs({ networks, readings, gauges }, network, settings) {
     // The first network's map comes first. Without it there is no telling which of another's sites are twins.
     job('Catalog', DAY, readings.refreshCatalog, {
       after: isFirst ? null : `${networks.first.id}Medians`,
+      yieldsTo: isFirst ? null : mapJob,
       optional: !isFirst,
     }),
     job('Latest', network.latestEveryMs, refreshLatest, {
@@ -35,7 +37,10 @@ function networkJobs({ networks, readings, gauges }, network, settings) {
     isFirst && job('Medians', DAY, readings.fetchFirstMedians, { optional: false }),
     // Each site's normals are due weekly. Looking more often takes in new sites and short answers.
     network.normals &&
-      job('Normals', 5 * MINUTE, readings.refreshNormals, isFirst && { after: named('Medians') }),
+      job('Normals', 5 * MINUTE, readings.refreshNormals, {
+        after: named(isFirst ? 'Medians' : 'Latest'),
+        yieldsTo: mapJob,
+      }),
     job(
       'Fill',
       5 * MINUTE,

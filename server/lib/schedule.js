@@ -18,7 +18,8 @@ function retryDelay(job, earlierFailures, error) {
  * Runs each job when it is due, once among all servers, and side by side with other jobs.
  * A job is `{name, everyMs, run}`, and optionally `atStart` (also due whenever a server starts),
  * `after` (a job that must have succeeded once), `follows` (jobs whose every run makes it due),
- * `optional` (the map is usable without it) and `quiet` (it changes no answer, and only its failures are logged).
+ * `yieldsTo` (a job that goes first when both are due), `optional` (the map is usable without it) and `quiet` (it
+ * changes no answer, and only its failures are logged).
  * `run()` may give `{againInMs}` to set its next time. A job that deletes by age sets `purges`, and is given
  * the earlier of our time and the outside services', so that a clock which runs ahead erases nothing.
  * A job stays due until its run is recorded, so one that dies with its server is taken up by another.
@@ -46,6 +47,8 @@ export async function startSchedule(jobs, { store, afterRun, outsideClock, logge
 
   function isDue(job, states) {
     if (job.after && states.get(job.after).succeededAt === null) return false;
+    const first = jobs.find(({ name }) => name === job.yieldsTo);
+    if (first && isDue(first, states)) return false;
     if (job.purges && outsideClock.now() === null) return false;
     const { scheduledAt, dueAt, woken, failures } = states.get(job.name);
     // Two servers whose clocks disagree would otherwise take turns at it without a pause.
