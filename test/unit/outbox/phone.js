@@ -70,7 +70,7 @@ async function launch(phone) {
 export async function startPhone(t) {
   const clock = createClock(() => Date.UTC(2027, 4, 1, 14));
   const server = createMemoryReports({
-    gauges: { find: async () => null },
+    gauges: { find: async () => null, peek: async () => ({ bySiteId: new Map() }) },
     settings: readSettings({ DATABASE_URL: 'postgres://unused' }, { requireUsgsKey: false }),
     logger: createLogger({ level: 'silent' }),
     now: clock.now,
