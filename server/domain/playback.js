@@ -94,6 +94,7 @@ export function createPlayback({ pool, responseCache, networks, readings, gauges
       let state;
       const answer = await responseCache.get(`playback:${stateCd}:${start}`, {
         outlastsOutage: true,
+        gzipLevel: 6,
         version: async () => (state = await stateOf(stateCd, caller)).version,
         build: (version) => version && build(state.inState, start, state.partial),
       });
