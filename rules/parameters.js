@@ -48,8 +48,11 @@ export const PARAMS = Object.keys(PARAMETERS);
 export const MAIN_PARAMS = PARAMS.filter((param) => PARAMETERS[param].main);
 
 /** `{flow, height, ...}`, each from `valueOf(param)`. */
-export const perParam = (valueOf, params = PARAMS) =>
-  Object.fromEntries(params.map((param) => [param, valueOf(param)]));
+export function perParam(valueOf, params = PARAMS) {
+  const values = {};
+  for (const param of params) values[param] = valueOf(param);
+  return values;
+}
 
 export const isPossible = (param, value) =>
   value >= PARAMETERS[param].least && value <= PARAMETERS[param].most;

@@ -35,7 +35,8 @@ export function levelsOf(param, values) {
 
 /** For each step, `{t, value, caveat, earlier}` of the newest reading in the 2 hours up to it, or null if no value. */
 function stepsOf(readings, start) {
-  const known = readings.filter(({ value }) => value !== null);
+  const hasValue = ({ value }) => value !== null;
+  const known = readings.every(hasValue) ? readings : readings.filter(hasValue);
   const steps = [];
   let [newest, before] = [-1, 0];
   for (let step = 0; step < PLAYBACK_STEPS; step++) {

@@ -6,7 +6,17 @@ export const DAY = 24 * HOUR;
 
 export const floorTo = (time, step) => Math.floor(time / step) * step;
 
-export const toIso = (time) => (time === null ? null : new Date(time).toISOString());
+// Writing a date is slow, and readings and forecasts all over the country share a few hundred times.
+const isoTexts = new Map();
+const MOST_ISO_TEXTS = 4000;
+
+export function toIso(time) {
+  if (time === null) return null;
+  if (time % MINUTE !== 0) return new Date(time).toISOString();
+  if (isoTexts.size === MOST_ISO_TEXTS) isoTexts.clear();
+  if (!isoTexts.has(time)) isoTexts.set(time, new Date(time).toISOString());
+  return isoTexts.get(time);
+}
 
 /** "2027-01-07" */
 export const utcDate = (time) => toIso(time).slice(0, 10);

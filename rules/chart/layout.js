@@ -49,15 +49,19 @@ function labelsFor(content, { plot, text, units, scales, place, zones }) {
   const { param, readings, forecastLine } = content;
   const pointsOf = (run) => thin(run, scales.x).map(place);
   const believed = param === 'flow' ? withoutLoneReadings({ flow: readings }).flow : readings;
+  const points = pointsOf(readings);
   const ahead = forecastLine.map(place);
   const worded = (name, each) =>
     each && { ...each, words: `${name} ${formatMeasure(param, each.value, units)}` };
-  const peaks = [worded('Peak', peakOf(pointsOf(believed), plot)), worded('Crest', peakOf(ahead, plot))];
+  const peaks = [
+    worded('Peak', peakOf(believed === readings ? points : pointsOf(believed), plot)),
+    worded('Crest', peakOf(ahead, plot)),
+  ];
   return placeLabels(
     {
       peaks: peaks.filter(Boolean),
       zones: zones.map((zone) => worded(zone.name, zone)),
-      points: [...pointsOf(readings), ...ahead],
+      points: [...points, ...ahead],
     },
     plot,
     text,

@@ -18,6 +18,7 @@ function gradedFacts(conditions, [word, test], [worseWord, worseTest]) {
 function worryingFacts(conditions) {
   return [
     factOf('flooding', conditions, ({ flooding }) => flooding),
+    factOf('forecast to flood', conditions, ({ flooding, forecast }) => forecast && !flooding),
     ...gradedFacts(conditions, ['high', isHigh], ['very high', ({ flowClass }) => flowClass === 'veryHigh']),
     ...gradedFacts(
       conditions,
@@ -71,6 +72,7 @@ export function similarNews(gauges, now, noun = 'similar creek') {
     ...conditionOf(gauge, judgedAt(gauge)),
     siteId: gauge.siteId,
     flooding: Boolean(floodOf(gauge, now)?.flooding),
+    forecast: Boolean(floodOf(gauge, now)?.forecast),
   }));
   const checkedAt = Math.min(...gauges.map(judgedAt));
   const hasAged = (gauge, at) => freshnessOf(readAtOf(gauge), now) !== conditions[at].freshness;
@@ -92,7 +94,8 @@ export function similarNews(gauges, now, noun = 'similar creek') {
   const when = isPast ? `when last checked, ${momentWords(checkedAt, { gauge: gauges[0], now })}, ` : '';
   const text = `${when}${clauses.join('; ')}.`.replace(/^./, (first) => first.toUpperCase());
 
-  if (conditions.some(({ flooding }) => flooding)) return { tone: 'danger', kind: 'flood', text };
+  if (conditions.some(({ flooding, forecast }) => flooding || forecast))
+    return { tone: 'danger', kind: 'flood', text };
   if (worries.length > 0)
     return {
       tone: 'notice',

@@ -15,15 +15,18 @@ const MOST_OF_THE_RAIN = 0.95;
 
 export const creekTitle = ({ name }) => name ?? 'Unnamed creek';
 
-/** "No gauge · drains 11 sq mi · into the Sauk River". Under a spot's own `label`, the creek's name comes first. */
-export function creekFacts({ creek, isGauged, isMapped, neighbors }, units, { label } = {}) {
+/**
+ * "No gauge · drains 11 sq mi · into the Sauk River". Under a spot's own `label`, the creek's name comes first.
+ * `brief` keeps what a row has room for.
+ */
+export function creekFacts({ creek, isGauged, isMapped, neighbors }, units, { label, brief = false } = {}) {
   const { name, drainageSqMi, into } = creek;
   const facts = [
     label && label !== name && name,
     // A missing tile could be the one that names its gauge.
     isGauged === false && isMapped && (neighbors.length > 0 ? 'no gauge near' : 'no gauge'),
-    drainageSqMi && `drains ${formatArea(drainageSqMi, units)}`,
-    into && `into ${/\b(River|Rio)\b/.test(into) ? 'the ' : ''}${into}`,
+    !brief && drainageSqMi && `drains ${formatArea(drainageSqMi, units)}`,
+    !(brief && name) && into && `into ${/\b(River|Rio)\b/.test(into) ? 'the ' : ''}${into}`,
   ];
   return facts
     .filter(Boolean)

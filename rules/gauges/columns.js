@@ -4,7 +4,14 @@ import { z } from 'zod';
 import { noticeSchema, wireTime } from '../schemas.js';
 import { toIso } from '../time.js';
 import { fromSteps, packSiteIds, toLookup, toSteps, unpackSiteIds } from './packing.js';
-import { GAUGE_DEFAULTS, gaugeSchema, listOf, maybeNumbers, toWireField } from './schemas.js';
+import {
+  FORECAST_FIELDS,
+  GAUGE_DEFAULTS,
+  gaugeSchema,
+  listOf,
+  maybeNumbers,
+  toWireField,
+} from './schemas.js';
 
 /** Positions travel in whole hundred-thousandths of a degree, about a meter. */
 const PER_DEGREE = 1e5;
@@ -29,9 +36,11 @@ const SENT_WHEN_SET = [
   'risingSlowly',
   'floodCategory',
   'floodSeenAt',
+  ...FORECAST_FIELDS,
   'floodAlert',
   'alertSeenAt',
 ];
+const CONDITION_FIELDS = [...ALWAYS_SENT, ...SENT_WHEN_SET];
 
 const fieldsSchema = (fields) => gaugeSchema.pick(Object.fromEntries(fields.map((field) => [field, true])));
 
@@ -62,7 +71,7 @@ export const latestSchema = z
     medians: maybeNumbers,
     ages: lookupOf(z.number()),
     heightLags: maybeNumbers,
-    conditions: lookupOf(fieldsSchema([...ALWAYS_SENT, ...SENT_WHEN_SET])),
+    conditions: lookupOf(fieldsSchema(CONDITION_FIELDS)),
     fetches: z.array(z.tuple([z.number(), wireTime])).default([]),
   })
   .refine((all) =>
@@ -104,7 +113,11 @@ export function encodeCatalog({ gauges, fetchedAt }) {
     names: rows.map((gauge) => gauge.name),
     lats: toSteps(rows.map((gauge) => Math.round(gauge.lat * PER_DEGREE))),
     lons: toSteps(rows.map((gauge) => Math.round(gauge.lon * PER_DEGREE))),
-    regions: toLookup(rows.map(({ stateCd, timeZone }) => ({ stateCd, timeZone }))),
+    regions: toLookup(
+      rows,
+      ({ stateCd, timeZone }) => `${stateCd} ${timeZone}`,
+      ({ stateCd, timeZone }) => ({ stateCd, timeZone }),
+    ),
     drainages: rows.map((gauge) => toTwoFigures(gauge.drainageSqMi)),
     belowDams: toSteps(rows.flatMap((gauge, row) => (gauge.belowDam ? [row] : []))),
   };
@@ -129,9 +142,13 @@ export function encodeLatest({ gauges, fetchedAt, notice = null }) {
     flows: rows.map((gauge) => gauge.latestCfs),
     heights: rows.map((gauge) => gauge.latestHeightFt),
     medians: rows.map((gauge) => gauge.medianCfsToday),
-    ages: toLookup(rows.map((gauge) => secondsBetween(gauge.latestAt, fetchedAt))),
+    ages: toLookup(rows, (gauge) => secondsBetween(gauge.latestAt, fetchedAt)),
     heightLags: rows.map((gauge) => secondsBetween(gauge.heightAt, gauge.latestAt)),
-    conditions: toLookup(rows.map(conditionFields)),
+    conditions: toLookup(
+      rows,
+      (gauge) => CONDITION_FIELDS.map((field) => gauge[field]).join(),
+      conditionFields,
+    ),
     // Each network has its own time, and its ids sort together.
     fetches: rows.flatMap((gauge, row) => {
       const [before, own] = [rows[row - 1], gauge].map((one) => one?.fetchedAt ?? fetchedAt);
@@ -185,6 +202,9 @@ export function joinColumns(catalog, latest) {
       otherCaveat: condition.otherCaveat,
       floodCategory: condition.floodCategory,
       floodSeenAt: condition.floodSeenAt,
+      forecastCategory: condition.forecastCategory,
+      forecastPeakAt: condition.forecastPeakAt,
+      forecastSeenAt: condition.forecastSeenAt,
       floodAlert: condition.floodAlert,
       alertSeenAt: condition.alertSeenAt,
       fetchedAt: ownFetchedAt,

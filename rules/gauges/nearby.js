@@ -19,9 +19,9 @@ export function gaugesNear(gauges, point) {
 }
 
 /**
- * Nearby's two lists, each nearest first. `danger` has the gauges that are or were flooding or under a
- * warning, whatever their flow, age or size. `flowing` has the others that were flowing at `judgedAt`, and
- * `leftOut` counts the small creeks that it leaves out.
+ * Nearby's two lists, each nearest first. `danger` has the gauges that are or were flooding, forecast to
+ * flood or under a warning, whatever their flow, age or size. `flowing` has the others that were flowing at
+ * `judgedAt`, and `leftOut` counts the small creeks that it leaves out.
  */
 export function nearbyLists({ gauges, point, judgedAt, now, hideSmallCreeks = false }) {
   const near = gaugesNear(gauges, point);

@@ -26,12 +26,19 @@ export function unpackSiteIds(packed) {
   return packed.map((entry) => (typeof entry === 'string' ? entry : `${(last += entry)}`.padStart(8, '0')));
 }
 
-/** `{values, picks}`: each distinct value once, commonest first, and for each row its value's index. */
-export function toLookup(column) {
-  const keys = column.map((value) => JSON.stringify(value));
-  const counts = new Map();
-  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
-  const distinct = [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
-  const indexOf = new Map(distinct.map((key, index) => [key, index]));
-  return { values: distinct.map((key) => JSON.parse(key)), picks: keys.map((key) => indexOf.get(key)) };
+/**
+ * `{values, picks}`: each distinct value once, commonest first, and for each row its value's index. Rows with the same
+ * key have the same value.
+ */
+export function toLookup(rows, keyOf, valueOf = keyOf) {
+  const groups = new Map();
+  const groupOfRow = rows.map((row) => {
+    const key = keyOf(row);
+    const group = groups.get(key) ?? { value: valueOf(row), count: 0, index: 0 };
+    if (group.count++ === 0) groups.set(key, group);
+    return group;
+  });
+  const distinct = [...groups.values()].sort((a, b) => b.count - a.count);
+  distinct.forEach((group, index) => (group.index = index));
+  return { values: distinct.map(({ value }) => value), picks: groupOfRow.map(({ index }) => index) };
 }

@@ -30,6 +30,9 @@ export const GAUGE_DEFAULTS = {
   risingSlowly: false,
   floodCategory: null,
   floodSeenAt: null,
+  forecastCategory: null,
+  forecastPeakAt: null,
+  forecastSeenAt: null,
   floodAlert: null,
   alertSeenAt: null,
 };
@@ -38,8 +41,9 @@ const caveat = wordOr(Object.keys(CAVEAT_WORDS), null);
 
 /**
  * A Gauge. `lead` says which of flow and height is the big number; `caveat` is that number's, and `otherCaveat`
- * the other's. `floodSeenAt` and `alertSeenAt` are null while `floodCategory` and `floodAlert` are current, and
- * otherwise the time of their last good check. `timeZone` is an IANA name, such as America/Denver.
+ * the other's. `forecastCategory` is the flood level of NOAA's forecast peak, which is due at `forecastPeakAt`.
+ * `floodSeenAt`, `forecastSeenAt` and `alertSeenAt` are null while `floodCategory`, `forecastCategory` and `floodAlert`
+ * are current, and otherwise the time of their last good check. `timeZone` is an IANA name, such as America/Denver.
  */
 export const gaugeSchema = z.object({
   siteId: siteIdSchema,
@@ -65,13 +69,22 @@ export const gaugeSchema = z.object({
   otherCaveat: caveat,
   floodCategory: wordOr(FLOOD_STAGES, null),
   floodSeenAt: wireTime.nullable().default(null),
+  forecastCategory: wordOr(FLOOD_STAGES, null),
+  forecastPeakAt: wireTime.nullable().default(null),
+  forecastSeenAt: wireTime.nullable().default(null),
   floodAlert: wordOr(ALERT_LEVELS, null),
   alertSeenAt: wireTime.nullable().default(null),
   fetchedAt: wireTime,
 });
 
-const TIME_FIELDS = new Set(['latestAt', 'heightAt', 'floodSeenAt', 'alertSeenAt', 'fetchedAt']);
+/** Few gauges have these, and the others are sent without them. */
+export const FORECAST_FIELDS = ['forecastCategory', 'forecastPeakAt', 'forecastSeenAt'];
+
 const WIRE_FIELDS = [...Object.keys(gaugeSchema.shape), 'source', 'distanceM'];
+const TIME_FIELDS = new Set(WIRE_FIELDS.filter((field) => field.endsWith('At')));
+
+// An object that grows field by field is slow to make and to write out.
+const UNSENT = Object.fromEntries(WIRE_FIELDS.map((field) => [field, undefined]));
 
 /** A field of a Gauge as it is sent. */
 export function toWireField(gauge, field) {
@@ -81,8 +94,9 @@ export function toWireField(gauge, field) {
 
 /** A Gauge as it is sent, without whatever else the server keeps with it. */
 export function toWireGauge(gauge) {
-  const sent = {};
+  const sent = { ...UNSENT };
   for (const field of WIRE_FIELDS) sent[field] = toWireField(gauge, field);
+  for (const field of FORECAST_FIELDS) sent[field] ??= undefined;
   return sent;
 }
 

@@ -30,7 +30,7 @@ export function toSlots(readings, { start, count }) {
   const gaps = new Array(count).fill(Infinity);
   for (const { t, value } of readings) {
     const position = (t - start) / QUARTER_HOUR;
-    for (const slot of [Math.floor(position), Math.ceil(position)]) {
+    for (let slot = Math.max(0, Math.floor(position)); slot < position + 1; slot++) {
       const gap = Math.abs(t - start - slot * QUARTER_HOUR);
       if (gap <= REACH && gap < gaps[slot]) {
         gaps[slot] = gap;

@@ -1,29 +1,29 @@
-import KDBush from 'kdbush';
+// Gauges by place. A scan of the country takes under a millisecond, while a tree takes a tenth of a launch to build.
 import { mercatorX, mercatorY } from '../geo.js';
 import { memoizeBySites } from './gaugeList.js';
 
-// The index is built at launch and asked a few times a second at most, so large nodes suit it.
-const NODE_SIZE = 512;
-
-/** Each gauge's Mercator position, and a spatial index of them. */
+/** Each gauge's Mercator position. */
 export const positionsOf = memoizeBySites((gauges) => {
   const xs = new Float64Array(gauges.length);
   const ys = new Float64Array(gauges.length);
-  const tree = new KDBush(gauges.length, NODE_SIZE);
   gauges.forEach(({ lat, lon }, index) => {
     xs[index] = mercatorX(lon);
     ys[index] = mercatorY(lat);
-    tree.add(xs[index], ys[index]);
   });
-  return { xs, ys, tree: tree.finish() };
+  return { xs, ys };
 });
 
 /** The indexes of the gauges in a Mercator box, which can run past 180° on either side. */
 export function indexesIn(gauges, [left, top, right, bottom]) {
-  const { tree } = positionsOf(gauges);
-  const shifted = (worlds) => tree.range(left + worlds, top, right + worlds, bottom);
-  if (right - left >= 1) return tree.range(0, top, 1, bottom);
-  return shifted(0).concat(left < 0 ? shifted(1) : [], right > 1 ? shifted(-1) : []);
+  const { xs, ys } = positionsOf(gauges);
+  const indexes = [];
+  for (let index = 0, count = ys.length; index < count; index++) {
+    const y = ys[index];
+    if (y < top || y > bottom) continue;
+    const x = xs[index];
+    if ((x >= left && x <= right) || x - 1 >= left || x + 1 <= right) indexes.push(index);
+  }
+  return indexes;
 }
 
 /** The gauges in a `[west, south, east, north]`. */

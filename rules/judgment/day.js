@@ -8,9 +8,9 @@ import { HOUR } from '../time.js';
 import { formatHour } from '../timeText.js';
 import { formatMeasure } from '../units.js';
 import { alertFinding, floodFinding, silencedFinding } from './flood.js';
-import { paramToSay } from './forecast.js';
+import { paramToSay, unseenFloodFinding } from './forecast.js';
 import { forecastPath, nextChange, rangeAhead, valueAt, VERDICT_WORDS } from './range.js';
-import { fastRiseFinding, upstreamFloodFinding } from './reading.js';
+import { fastRiseFinding, upstreamFloodFinding, upstreamForecastFinding } from './reading.js';
 
 const NO_FORECAST_WORDS = { notChecked: 'Forecast not checked', checking: 'Checking the forecast' };
 
@@ -99,24 +99,34 @@ function alertFindingFor(input, from) {
 
 /** High water today that is short of a flood here. */
 function highWaterFinding(input) {
-  const { flowClass, freshness, risingFast } = input.condition;
+  const { freshness, risingFast } = input.condition;
   const upstream = upstreamFloodFinding(input);
   const finding =
     (risingFast && fastRiseFinding(input)) ||
     (upstream?.tail && upstream) ||
-    (flowClass === 'veryHigh' && { tone: 'notice', kind: 'high', short: CLASS_WORDS.veryHigh });
+    (input.gauge.flowClass === 'veryHigh' && { tone: 'notice', kind: 'high', short: CLASS_WORDS.veryHigh });
   if (!finding) return null;
   const isCurrent = finding === upstream || freshness === 'fresh';
   return { ...finding, short: `${finding.short} ${isCurrent ? 'now' : 'when last read'}` };
 }
+
+const gravestOf = (findings) =>
+  findings.find((finding) => finding?.tone === 'danger') ?? findings.find(Boolean);
 
 function withoutForecast(input, alert) {
   const state = input.outlook?.forecastState;
   const words = NO_FORECAST_WORDS[state] ?? 'No forecast';
   const flood = floodFinding(input) ?? silencedFinding(input);
   const today = flood?.stageNow ? { ...flood, short: `${flood.short} now` } : flood;
-  const worst =
-    [today, alert].find((finding) => finding?.tone === 'danger') ?? today ?? alert ?? highWaterFinding(input);
+  const unseen = unseenFloodFinding(input, flood?.stageNow);
+  const worst = gravestOf([today, alert, unseen]) ?? highWaterFinding(input);
+  if (unseen) {
+    const short = worst === unseen ? unseen.short : `${worst.short}; ${unseen.tail}`;
+    return { tone: worst.tone, kind: worst.kind, short };
+  }
+  const upstream = upstreamForecastFinding(input);
+  if (upstream && (!worst || worst.kind === 'high'))
+    return { tone: upstream.tone, kind: upstream.kind, short: upstream.short };
   if (worst) return { tone: worst.tone, kind: worst.kind, short: `${worst.short}; ${words.toLowerCase()}` };
   return state === 'notChecked'
     ? { tone: 'notice', kind: 'unchecked', short: words }
@@ -152,8 +162,8 @@ export function judgeDay(given, span) {
   const level = levelFinding(values[param], param, input);
   const range = rangeFindingFor(input, span, level);
   const usual = range ?? level;
-  const warnings = [stageFinding(stage), alert].filter(Boolean);
-  const warning = warnings.find(({ tone }) => tone === 'danger') ?? warnings[0];
+  const unseen = unseenFloodFinding(input);
+  const warning = gravestOf([unseen?.isAhead && unseen, stageFinding(stage), alert]);
   const { tone, kind } = warning ?? usual;
   return {
     tone,

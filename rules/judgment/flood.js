@@ -6,7 +6,7 @@ import { ALERT_LEVELS } from '../gauges/schemas.js';
 import { byGravity } from '../outlook/alerts.js';
 import { greatest, isFlood, stageOf, stageRank } from '../outlook/course.js';
 import { momentWords } from '../outlook/when.js';
-import { alertTitle, alertWhen, CATEGORY_WORDS, LEVEL_WORDS } from '../outlook/words.js';
+import { alertTitle, alertWhen, CATEGORY_WORDS, LEVEL_WORDS, STAGE_NAMES } from '../outlook/words.js';
 
 const alertRank = (level) => (level ? ALERT_LEVELS.length - ALERT_LEVELS.indexOf(level) : 0);
 
@@ -14,26 +14,47 @@ export const isWarning = (level) => level === 'warning' || level === 'emergency'
 
 const isPast = (gauge, seenAt, now) => Boolean(seenAt) || now - gauge.fetchedAt > STALE_AFTER;
 
-function floodWord({ floodCategory, floodAlert }, { flooding, past }) {
-  if (!flooding) return past ? `Had a ${LEVEL_WORDS[floodAlert].toLowerCase()}` : LEVEL_WORDS[floodAlert];
-  if (!isFlood(floodCategory)) return STATUS_WORDS.flood.short;
-  return past ? 'Was flooding' : CATEGORY_WORDS[floodCategory];
+/** The flood level that a bare Gauge is forecast to reach, as `{stage, past, isDue}`, or null. */
+export function peakAheadOf(gauge, now) {
+  if (!gauge.forecastCategory) return null;
+  const isDue = gauge.forecastPeakAt <= now;
+  return { stage: gauge.forecastCategory, past: isDue || isPast(gauge, gauge.forecastSeenAt, now), isDue };
+}
+
+function floodingWord(gauge, now) {
+  const past = isPast(gauge, gauge.floodSeenAt, now);
+  if (!isFlood(gauge.floodCategory)) return { past, word: STATUS_WORDS.flood.short };
+  return { past, word: past ? 'Was flooding' : CATEGORY_WORDS[gauge.floodCategory] };
+}
+
+function warningWord(gauge, now) {
+  const [past, level] = [isPast(gauge, gauge.alertSeenAt, now), LEVEL_WORDS[gauge.floodAlert]];
+  return { past, word: past ? `Had a ${level.toLowerCase()}` : level };
+}
+
+function forecastWord(gauge, now) {
+  const { stage, past } = peakAheadOf(gauge, now);
+  return { past, word: `${STAGE_NAMES[stage]} ${past ? 'was ' : ''}forecast` };
 }
 
 /**
- * What a bare Gauge says of a flood: null, or `{flooding, warned, past, rank, word}`. It is `flooding` at NOAA's
- * minor stage or above, or when a flood has silenced it, and `warned` under a warning. A higher `rank` is worse.
+ * What a bare Gauge says of a flood: null, or `{flooding, warned, forecast, past, rank, word}`. It is `flooding` at
+ * NOAA's minor stage or above, or when a flood has silenced it, `warned` under a warning, and `forecast` when NOAA
+ * expects a flood. A higher `rank` is worse.
  */
 export function floodOf(gauge, now) {
-  const { floodCategory, floodAlert, status } = gauge;
-  if (!floodCategory && !floodAlert && status !== 'flood') return null;
+  const { floodCategory, floodAlert, forecastCategory, status } = gauge;
+  if (!floodCategory && !floodAlert && !forecastCategory && status !== 'flood') return null;
   const flooding = status === 'flood' || isFlood(floodCategory);
   const warned = isWarning(floodAlert);
-  if (!flooding && !warned) return null;
-  const past = isPast(gauge, flooding ? gauge.floodSeenAt : gauge.alertSeenAt, now);
+  const forecast = isFlood(forecastCategory);
+  const wordOf = (flooding && floodingWord) || (warned && warningWord) || (forecast && forecastWord);
+  if (!wordOf) return null;
   const rank =
-    (flooding ? 10 * Math.max(stageRank(floodCategory), stageRank('minor')) : 0) + alertRank(floodAlert);
-  return { flooding, warned, past, rank, word: floodWord(gauge, { flooding, past }) };
+    (flooding ? 10 * Math.max(stageRank(floodCategory), stageRank('minor')) : 0) +
+    alertRank(floodAlert) +
+    stageRank(forecastCategory);
+  return { flooding, warned, forecast, rank, ...wordOf(gauge, now) };
 }
 
 /** Of several accounts, a danger comes before a notice, then the present before the past, then the worse. */
@@ -79,8 +100,10 @@ export function floodFinding(input) {
   const { gauge, recordFt = null } = input;
   const isRecord = account.isDanger && recordFt !== null && gauge.latestHeightFt > recordFt;
   const record = isRecord ? ', above the record' : '';
-  if (!account.past)
-    return { ...finding, stageNow: account.category, short: words, long: `${words} now${record}.` };
+  if (!account.past) {
+    const meaning = account.isDanger ? record : ': high enough to prepare for a flood';
+    return { ...finding, stageNow: account.category, short: words, long: `${words} now${meaning}.` };
+  }
   const when = momentWords(account.at, input);
   return {
     ...finding,

@@ -1,10 +1,11 @@
 // NOAA's forecast in words.
-import { headlineOf, readAtOf } from '../gauges/condition.js';
+import { headlineOf, readAtOf, STALE_AFTER } from '../gauges/condition.js';
 import { currentOf, latestOf } from '../gauges/latest.js';
 import { greatest, isFlood, stageOf, stageRank } from '../outlook/course.js';
-import { dayPartWords, dayWords } from '../outlook/when.js';
+import { dayPartWords, dayWords, momentWords } from '../outlook/when.js';
 import { STAGE_NAMES } from '../outlook/words.js';
 import { formatMeasure } from '../units.js';
+import { peakAheadOf } from './flood.js';
 
 const FLOWS_AGREE_WITHIN = 0.1;
 
@@ -28,7 +29,7 @@ function meaningOf({ stage, height }, { recordFt = null }) {
   const isRecord = recordFt !== null && height > recordFt;
   if (isFlood(stage)) return `, a ${stage} flood${isRecord ? ' above the record' : ''}`;
   if (isRecord) return ', above the record';
-  return stage ? ', near flood stage' : '';
+  return stage ? ', at flood action stage' : '';
 }
 
 function riseClause(rise, input, isSecond) {
@@ -87,7 +88,7 @@ function stageWords({ worst, rises }, input, stageNow) {
   }
   const day = dayWords(worst.t, input);
   if (!isFlood(worst.stage))
-    return { short: `Near flood stage by ${day}`, tail: `near flood stage by ${day}`, namesStage: true };
+    return { short: `Flood action stage by ${day}`, tail: `flood action stage by ${day}`, namesStage: true };
   return {
     short: `${STAGE_NAMES[worst.stage]} forecast by ${day}`,
     tail: `${worst.stage}${isFlood(stageNow) ? '' : ' flood'} by ${day}`,
@@ -117,8 +118,17 @@ export function forecastFinding(input, stageNow) {
   };
 }
 
+const wasForecast = (stage, day) => ({
+  tone: 'danger',
+  kind: 'flood',
+  stage,
+  short: `${STAGE_NAMES[stage]} was forecast for ${day}`,
+  tail: `${stage} flood was forecast`,
+  long: `A ${stage} flood was forecast for ${day}.`,
+});
+
 /** A flood in a saved forecast that has lapsed with no newer word of the river. */
-export function missedFloodFinding(input) {
+function missedFloodFinding(input) {
   const { gauge, condition, outlook, course, now } = input;
   const seenUntil = condition.freshness === 'fresh' ? now : readAtOf(gauge);
   const staged = (outlook?.lapsedPoints ?? [])
@@ -126,11 +136,47 @@ export function missedFloodFinding(input) {
     .map((point) => ({ ...point, stage: stageOf(point, outlook) }));
   const worst = greatest(staged, ({ stage }) => stageRank(stage));
   if (!isFlood(worst?.stage) || stageRank(course?.worst?.stage) >= stageRank(worst.stage)) return null;
-  const day = dayWords(worst.t, input);
-  return {
-    tone: 'danger',
-    kind: 'flood',
-    short: `${STAGE_NAMES[worst.stage]} was forecast for ${day}`,
-    long: `A ${worst.stage} flood was forecast for ${day}.`,
+  return wasForecast(worst.stage, dayWords(worst.t, input));
+}
+
+/** An outlook of about the same age says nothing new, and Detail must not be calmer than the gauge's row. */
+const isReplacedBy = (outlook, seenAt) =>
+  outlook?.checkedAt - seenAt > STALE_AFTER && ![...outlook.pending, ...outlook.failed].includes('forecast');
+
+/** The peak that the Gauge itself carries. No day is given for one ahead, since a flood begins before its peak. */
+function peakFinding(input, stageNow) {
+  const { gauge, outlook, course, now } = input;
+  const { stage, past, isDue } = peakAheadOf(gauge, now) ?? {};
+  if (stageRank(stage) <= Math.max(stageRank(stageNow), stageRank(course?.worst?.stage))) return null;
+  const seenAt = gauge.forecastSeenAt ?? gauge.fetchedAt;
+  if (isReplacedBy(outlook, seenAt)) return null;
+
+  const floods = isFlood(stage);
+  const name = floods ? STAGE_NAMES[stage] : 'Flood action stage';
+  const subject = floods ? `A ${stage} flood` : name;
+  const finding = {
+    ...(floods ? { tone: 'danger', kind: 'flood' } : { tone: 'notice', kind: 'rising' }),
+    stage,
+    isAhead: !past,
+    namesStage: true,
+    tail: `${isFlood(stageNow) ? stage : name.toLowerCase()} ${past ? 'was ' : ''}forecast`,
   };
+  if (!past) return { ...finding, short: `${name} forecast`, long: `${subject} is forecast.` };
+  if (isDue)
+    return floods ? { ...finding, ...wasForecast(stage, dayWords(gauge.forecastPeakAt, input)) } : null;
+  const when = momentWords(seenAt, input);
+  return {
+    ...finding,
+    short: `${name} forecast as of ${when}`,
+    long: `${subject} was forecast when last checked, ${when}.`,
+  };
+}
+
+/**
+ * A flood level that is or was forecast, and that the forecast's points ahead do not show: a row has none of them,
+ * they can lapse, and some cannot be compared with NOAA's stages.
+ */
+export function unseenFloodFinding(input, stageNow) {
+  const findings = [missedFloodFinding(input), peakFinding(input, stageNow)].filter(Boolean);
+  return greatest(findings, ({ stage, isAhead }) => stageRank(stage) + (isAhead ? 0.5 : 0)) ?? null;
 }

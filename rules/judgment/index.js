@@ -4,7 +4,7 @@ import { conditionOf } from '../gauges/condition.js';
 import { courseOf, isFlood } from '../outlook/course.js';
 import { momentWords } from '../outlook/when.js';
 import { alertFinding, floodFinding, silencedFinding } from './flood.js';
-import { forecastFinding, missedFloodFinding } from './forecast.js';
+import { forecastFinding, unseenFloodFinding } from './forecast.js';
 import { rangeFinding } from './range.js';
 import {
   doubtFinding,
@@ -12,6 +12,7 @@ import {
   readingSentence,
   staleFinding,
   upstreamFloodFinding,
+  upstreamForecastFinding,
   upstreamRiseFinding,
   veryHighFinding,
 } from './reading.js';
@@ -52,19 +53,20 @@ function findingsOf(input) {
   const flood = floodFinding(input);
   const alert = alertFinding(input);
   const forecast = forecastFinding(input, flood?.stageNow);
-  const missed = missedFloodFinding(input);
+  const unseen = unseenFloodFinding(input, flood?.stageNow);
   const fastRise = fastRiseFinding(input);
   const upstreamFlood = upstreamFloodFinding(input, flood?.stageNow);
   const range = rangeFinding(input, forecast);
   const worstFirst = [
     ...(alert?.isEmergency ? [alert, flood] : [flood, alert]),
     silencedFinding(input),
-    missed,
     fastRise,
     doubtFinding(input),
     upstreamFlood,
+    upstreamForecastFinding(input),
     upstreamRiseFinding(input),
     veryHighFinding(input),
+    unseen,
     range,
     forecast,
     uncheckedFinding(input),
@@ -73,39 +75,43 @@ function findingsOf(input) {
     .filter(Boolean)
     .sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone));
   const head = worstFirst.find(({ short }) => short !== null);
-  return { worstFirst, worst: worstFirst[0], head, forecast, missed, fastRise, upstreamFlood, range };
+  return { worstFirst, worst: worstFirst[0], head, forecast, unseen, fastRise, upstreamFlood, range };
 }
 
 /** A very high flow has no short words of its own, so another notice's icon stays with that notice's words. */
 const kindOf = ({ worst, head }) =>
   (worst?.kind === 'high' && head?.tone === 'notice' ? head : worst)?.kind ?? 'info';
 
-function shortWords({ worst, head, forecast, fastRise, upstreamFlood, range }) {
+function shortWords({ worst, head, forecast, unseen, fastRise, upstreamFlood, range }) {
   if (!head) return null;
   if (worst.kind === 'high' && head.tone === 'plain')
     return `Very high, ${head.short[0].toLowerCase()}${head.short.slice(1)}`;
   if (head === forecast || head.holdsForecast) return head.short;
-  const second = [forecast, fastRise, !forecast && upstreamFlood, head.kind === 'unchecked' && range].find(
-    (each) => each?.tail && each !== head,
-  );
+  const second = [
+    unseen,
+    forecast,
+    fastRise,
+    !forecast && upstreamFlood,
+    head.kind === 'unchecked' && range,
+  ].find((each) => each?.tail && each !== head);
   const tail = second?.tail;
   if (!tail) return head.short;
   const getsWorse = isFlood(head.stageNow) && second.namesStage && !tail.startsWith('again');
   return `${getsWorse ? 'Flooding' : head.short}; ${tail}`;
 }
 
-function longWords({ worstFirst, worst, forecast, missed, upstreamFlood, range }, input) {
+function longWords({ worstFirst, worst, forecast, unseen, upstreamFlood, range }, input) {
   const isDanger = worst?.tone === 'danger';
   // With no forecast, a worse flood on its way down is the best word of what is coming.
   const coming = forecast ?? (upstreamFlood?.tail && upstreamFlood);
-  const said = worstFirst.filter((each) => [worst, coming, missed, !isDanger && range].includes(each));
+  const said = worstFirst.filter((each) => [worst, coming, unseen, !isDanger && range].includes(each));
   const sentences = said.length > 0 ? said.map(({ long }) => long) : [readingSentence(input)];
   const notes = [
     forecast && `NOAA, ${momentWords(input.outlook.forecast.issuedAt, input)}`,
     ...worstFirst
       .filter((each) => !said.includes(each) && !each.isGoodNews)
       .map((each) => (each === range ? each.long.slice(0, -1) : each.short)),
-    input.outlook?.forecastState === 'none' && 'No forecast for this gauge',
+    input.outlook?.forecastState === 'none' && !unseen && 'No forecast for this gauge',
   ];
   return { long: sentences.join(' '), note: notes.filter(Boolean).join(' · ') || null };
 }

@@ -3,8 +3,9 @@ import { conditionOf, headlineOf, readAtOf, STATUS_WORDS } from '../gauges/condi
 import { conditionWords } from '../gauges/readingWords.js';
 import { greatest, isFlood, stageRank } from '../outlook/course.js';
 import { momentWords } from '../outlook/when.js';
+import { STAGE_NAMES } from '../outlook/words.js';
 import { formatDistance } from '../units.js';
-import { floodOf } from './flood.js';
+import { floodOf, peakAheadOf } from './flood.js';
 
 export function fastRiseFinding(input) {
   const { gauge, condition } = input;
@@ -41,6 +42,17 @@ export function upstreamFloodFinding({ outlook, units, now }, stageNow) {
   if (past || !isFlood(stage)) return upstreamWords(past ? 'Was flooding' : 'Flooding', gauge, units);
   const tail = `${stage}${isFlood(stageNow) ? '' : ' flood'} upstream`;
   return { ...upstreamWords(word, gauge, units), ...(stageRank(stage) > stageRank(stageNow) && { tail }) };
+}
+
+/** The worst flood forecast for a gauge upstream that is not flooding yet, unless one is forecast here too. */
+export function upstreamForecastFinding({ gauge: here, outlook, course, units, now }) {
+  if (isFlood(here.forecastCategory) || isFlood(course?.worst?.stage)) return null;
+  const peaks = (outlook?.upstream ?? [])
+    .filter((gauge) => isFlood(gauge.forecastCategory) && !floodOf(gauge, now).flooding)
+    .map((gauge) => ({ gauge, ...peakAheadOf(gauge, now) }));
+  const worst = greatest(peaks, ({ past, stage }) => (past ? 0 : stageRank(stage)));
+  if (!worst) return null;
+  return upstreamWords(`${STAGE_NAMES[worst.stage]} ${worst.past ? 'was ' : ''}forecast`, worst.gauge, units);
 }
 
 export function upstreamRiseFinding({ outlook, units, now }) {
@@ -87,9 +99,12 @@ export function readingSentence({ gauge, condition }) {
   return `${isByHeight ? 'Height' : 'Flow'} is ${trend}. ${state}.`;
 }
 
-/** Most gauges have no flood stage, so this is all that tells of their floods. A row gives the class already. */
+/** Most gauges have no flood stage, so this is all that tells of their floods. A row gives the class until it is old. */
 export function veryHighFinding(input) {
-  const { flowClass, freshness } = input.condition;
-  if (flowClass !== 'veryHigh' || freshness !== 'fresh') return null;
-  return { tone: 'notice', kind: 'high', short: null, long: readingSentence(input) };
+  const { gauge, condition } = input;
+  if (gauge.flowClass !== 'veryHigh' || condition.freshness === 'stale') return null;
+  const finding = { tone: 'notice', kind: 'high' };
+  if (condition.freshness === 'fresh') return { ...finding, short: null, long: readingSentence(input) };
+  const when = momentWords(readAtOf(gauge), input);
+  return { ...finding, short: `Was very high, ${when}`, long: `Very high when last read, ${when}.` };
 }

@@ -1,6 +1,7 @@
 import { freshnessOf, headlineOf, readAtOf, STATUS_WORDS } from '../gauges/condition.js';
 import { caveatPrefix } from '../gauges/readingWords.js';
-import { floodOf } from '../judgment/flood.js';
+import { floodOf, peakAheadOf } from '../judgment/flood.js';
+import { stageRank } from '../outlook/course.js';
 import { formatDate } from '../timeText.js';
 import { measureParts } from '../units.js';
 
@@ -24,8 +25,19 @@ function readingText(gauge, units, now) {
   return { strong: prefix + number, quiet: [unit, doubt, age].filter(Boolean).join(' · ') };
 }
 
+function dangerText(gauge, now) {
+  const flood = floodOf(gauge, now);
+  if (!flood) return '';
+  const peak = peakAheadOf(gauge, now);
+  const getsWorse =
+    peak &&
+    !peak.past &&
+    stageRank(peak.stage) > Math.max(stageRank(gauge.floodCategory), stageRank('minor'));
+  return flood.flooding && !flood.past && getsWorse ? `Flooding; ${peak.stage} forecast` : flood.word;
+}
+
 /** What a gauge's label says: `{strong: '69,400', quiet: 'cfs · stale', danger: 'Was flooding'}`. */
 export const labelTextOf = (gauge, units, now) => ({
   ...readingText(gauge, units, now),
-  danger: floodOf(gauge, now)?.word ?? '',
+  danger: dangerText(gauge, now),
 });

@@ -7,17 +7,22 @@ import { isOnScreen } from './camera.js';
 import { gaugesInView } from './dots.js';
 import { areasInView } from './reportCircles.js';
 
-/** All that a scene's view and filter hold, thinned away or not. Floods come first, then gauges nearest its center. */
+const dangerRank = (flood) => (flood ? 1 + flood.flooding : 0);
+
+/**
+ * All that a scene's view and filter hold, thinned away or not. Floods come first, then warnings and forecast floods,
+ * then gauges nearest its center.
+ */
 export function listInView({ gauges, view, rankOf, areas, pins }, now) {
   return {
     gauges: gaugesInView(gauges, view)
       .filter((gauge) => rankOf(gauge) !== null)
       .map((gauge) => ({
         gauge,
-        flooding: Boolean(floodOf(gauge, now)?.flooding),
+        danger: dangerRank(floodOf(gauge, now)),
         meters: distanceMeters(view, gauge),
       }))
-      .sort((a, b) => b.flooding - a.flooding || a.meters - b.meters)
+      .sort((a, b) => b.danger - a.danger || a.meters - b.meters)
       .map(({ gauge }) => gauge),
     areas: areasInView(areas, view),
     spots: pins.filter((pin) => isOnScreen(view, pin)).map((pin) => pin.spot),

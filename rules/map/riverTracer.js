@@ -6,7 +6,7 @@ import { placeAt } from './camera.js';
 export const RIVER_UNITS_PER_DP = 10;
 
 // Closer vertices add cost and no shape.
-const MIN_STEP_DP = 4;
+const MIN_STEP_DP = 3.6;
 
 /** `[west, south, east, north]` of a layer. Its longitudes may run past 180°, where there is no river data. */
 function boxOf(view, margin) {
@@ -18,16 +18,22 @@ function boxOf(view, margin) {
 /** Gives a test of whether a line's bounds touch a layer with that `margin`. It stops as soon as it knows. */
 export function touchesLayer(view, margin) {
   const [west, south, east, north] = boxOf(view, margin);
-  return (coords) => {
-    // A bit for each side of the box that all vertices so far lie beyond.
-    let beyond = 0b1111;
-    for (let index = 0; index < coords.length && beyond; index += 2) {
-      const lon = coords[index];
-      const lat = coords[index + 1];
-      beyond &= (lon < west ? 1 : 0) | (lon > east ? 2 : 0) | (lat < south ? 4 : 0) | (lat > north ? 8 : 0);
-    }
-    return beyond === 0;
-  };
+  // `first` is 0 for the longitudes and 1 for the latitudes.
+  function isAllUnder(coords, first, edge) {
+    for (let at = first; at < coords.length; at += 2) if (coords[at] >= edge) return false;
+    return true;
+  }
+  function isAllOver(coords, first, edge) {
+    for (let at = first; at < coords.length; at += 2) if (coords[at] <= edge) return false;
+    return true;
+  }
+  return (coords) =>
+    !(
+      isAllUnder(coords, 0, west) ||
+      isAllOver(coords, 0, east) ||
+      isAllUnder(coords, 1, south) ||
+      isAllOver(coords, 1, north)
+    );
 }
 
 export const lonScaleOf = (view) => Math.cos((view.lat * Math.PI) / 180);
@@ -43,17 +49,22 @@ export function tracerFor(view) {
 
   return (coords) => {
     const last = coords.length - 2;
-    const steps = [];
-    let [lon, lat] = coords;
+    let lon = coords[0];
+    let lat = coords[1];
     let x = Math.round((lon - westLon) * perDegree);
     let y = Math.round((mercatorY(lat) - top) * scale);
     const start = `M${x} ${y}l`;
+    const steps = [];
     for (let index = 2; index <= last; index += 2) {
-      const east = (coords[index] - lon) / lonStep;
-      const north = (coords[index + 1] - lat) / latStep;
-      if (east * east + north * north < 1 && index < last) continue;
-      lon = coords[index];
-      lat = coords[index + 1];
+      const left = lon - lonStep;
+      const right = lon + lonStep;
+      const below = lat - latStep;
+      const above = lat + latStep;
+      for (; ; index += 2) {
+        lon = coords[index];
+        lat = coords[index + 1];
+        if (lon <= left || lon >= right || lat <= below || lat >= above || index >= last) break;
+      }
       const nextX = Math.round((lon - westLon) * perDegree);
       const nextY = Math.round((mercatorY(lat) - top) * scale);
       steps.push(nextX - x, nextY - y);

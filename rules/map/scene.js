@@ -42,7 +42,9 @@ function thinningRank(inputs) {
     const { siteId } = gauge;
     if (siteId === foundId) return Infinity;
     if (!keeps(gauge, inputs)) return null;
-    if (siteId === nearestId || favoriteIds.has(siteId) || floodOf(gauge, now)?.flooding) return Infinity;
+    const flood = floodOf(gauge, now);
+    if (siteId === nearestId || favoriteIds.has(siteId) || flood?.flooding || flood?.forecast)
+      return Infinity;
     // A gauge with no flow to show ranks below zero, and so below all that have one.
     const hasFlow = gauge.latestCfs !== null && now - gauge.latestAt <= OLD_AFTER;
     return hasFlow ? riverSizeOf(gauge) : -1 / (1 + riverSizeOf(gauge));

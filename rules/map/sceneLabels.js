@@ -13,9 +13,9 @@ const NAMES_FROM_ZOOM = 11;
 const FAR_FLOOD_LABELS = 5;
 
 const CENTERED_WITHIN_DP = 12;
-const RANK = { height: 0, flow: 2, flooding: 4, found: 6, nearest: 7 };
+const RANK = { height: 0, flow: 2, threatened: 4, flooding: 6, found: 8, nearest: 9 };
 
-function priorityOf({ gauge, marker, x, y }, { view, nearestId, foundId, favoriteIds }) {
+function priorityOf({ gauge, marker, x, y }, { view, nearestId, foundId, favoriteIds, now }) {
   if (gauge.siteId === nearestId) return { rank: RANK.nearest, featured: true, required: true };
   if (gauge.siteId === foundId) return { rank: RANK.found, featured: true, required: true };
   // A favorite goes first among its kind, and so does a gauge that the map is centered on.
@@ -23,6 +23,9 @@ function priorityOf({ gauge, marker, x, y }, { view, nearestId, foundId, favorit
     favoriteIds.has(gauge.siteId) ||
     Math.hypot(x - view.width / 2, y - view.height / 2) <= CENTERED_WITHIN_DP;
   if (isFloodMarker(marker)) return { rank: RANK.flooding + isWatched, featured: true, required: false };
+  const flood = floodOf(gauge, now);
+  // A forecast flood has no mark of its own, so only its label tells of it.
+  if (flood) return { rank: RANK.threatened + isWatched, featured: true, required: flood.forecast };
   const rank = gauge.latestCfs === null ? RANK.height : RANK.flow;
   return { rank: rank + isWatched, featured: isWatched, required: false };
 }

@@ -97,6 +97,16 @@ export function startState({ gauges: watches, units }, before, { riverOf, now })
   return { gauges, warnings };
 }
 
+/** The State as if the ranges of `pushes`, `[{siteId, queuedAt}]`, had not fired. One that has changed since stays. */
+export function withRangesUntold(state, pushes) {
+  const gauges = { ...state.gauges };
+  for (const { siteId, queuedAt } of pushes) {
+    if (gauges[siteId]?.range?.firedAt !== queuedAt) continue;
+    gauges[siteId] = { ...gauges[siteId], range: { heldSince: null, firedAt: null } };
+  }
+  return { ...state, gauges };
+}
+
 // A stamp from the future has expired, so a clock that once ran ahead silences nobody.
 const isWithin = (stamp, ms, now) => stamp !== null && stamp > now - ms && stamp <= now + MINUTE;
 

@@ -77,5 +77,6 @@ export function levelNote({ gauge, units, now }, level) {
 
 export function floodNote({ gauge, now }) {
   const flood = floodOf(gauge, now);
-  return flood && !flood.past ? `${flood.word} now. You’ll hear of anything new or worse.` : null;
+  const isInForce = (flood?.flooding || flood?.warned) && !flood.past;
+  return isInForce ? `${flood.word} now. You’ll hear of anything new or worse.` : null;
 }

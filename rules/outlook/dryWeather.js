@@ -55,7 +55,13 @@ function staysDry(rain, now) {
 
 export function isQuiet(gauge, now) {
   const { freshness, trend } = conditionOf(gauge, now);
-  const isFlagged = gauge.caveat || gauge.status || gauge.belowDam || gauge.floodAlert || gauge.floodCategory;
+  const isFlagged =
+    gauge.caveat ||
+    gauge.status ||
+    gauge.belowDam ||
+    gauge.floodAlert ||
+    gauge.floodCategory ||
+    gauge.forecastCategory;
   return (
     headlineOf(gauge)?.param === 'flow' &&
     freshness === 'fresh' &&

@@ -14,7 +14,8 @@ export const STAGE_NAMES = {
 
 export const CATEGORY_WORDS = {
   no_flooding: 'Below flood stage',
-  action: 'Near flood stage',
+  // Action stage can be many feet below flood stage, or inches.
+  action: 'At flood action stage',
   minor: 'Minor flooding',
   moderate: 'Moderate flooding',
   major: 'Major flooding',
@@ -32,9 +33,9 @@ const PART_WORDS = { forecast: 'river forecast', rain: 'rain', upstream: 'upstre
 const LEVEL_NAMES = { minor: 'Flood stage', moderate: STAGE_NAMES.moderate, major: STAGE_NAMES.major };
 
 /** An outlook's flood levels in `param`, as `[{name, value}]`, lowest first. */
-export function floodLevels(outlook, param) {
+export function floodLevels(outlook, param, names = LEVEL_NAMES) {
   const levels = { height: outlook?.floodStages, flow: outlook?.floodFlows }[param];
-  return Object.entries(LEVEL_NAMES)
+  return Object.entries(names)
     .map(([stage, name]) => ({ name, value: levels?.[stage] ?? null }))
     .filter(({ value }) => value !== null);
 }
@@ -48,7 +49,7 @@ function formatAhead(time, now, gaugeZone) {
 /** NOAA's flood levels or, where those cannot be compared with the gauge, its word for the river. Null with neither. */
 export function floodLevelsLine(outlook, { units }) {
   const param = floodLevels(outlook, 'height').length > 0 ? 'height' : 'flow';
-  const levels = floodLevels(outlook, param).map(
+  const levels = floodLevels(outlook, param, { action: 'Action stage', ...LEVEL_NAMES }).map(
     ({ name, value }) => `${name.toLowerCase()} ${formatMeasure(param, value, units)}`,
   );
   const { floodCategory } = outlook;

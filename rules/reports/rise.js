@@ -40,7 +40,7 @@ export function hasRisenSince(report, gauge) {
 /** The worst thing that a gauge has against wading, as `{state, past}`, or null. */
 function worstForWading(gauge, now) {
   const flood = floodOf(gauge, now);
-  if (flood)
+  if (flood?.flooding || flood?.warned)
     return { state: flood.flooding ? 'flooding' : `under a flood ${gauge.floodAlert}`, past: flood.past };
   const states = [gauge.flowClass === 'veryHigh' && 'very high', gauge.risingFast && 'rising fast'].filter(
     Boolean,

@@ -20,3 +20,17 @@ export const batchedByKey = (name, text, toResult) =>
     const byKey = new Map(rows.map((row) => [row.key, row]));
     return keys.map((key) => (byKey.has(key) ? toResult(byKey.get(key)) : null));
   });
+
+const ROWS_PER_PAGE = 1000;
+
+/**
+ * The rows of a long query, read a page at a time so that parsing them holds up no request. It must be ordered by
+ * `field`, and take from its last placeholder the value to begin after, which is `first` at first.
+ */
+export async function readInPages(db, { text, values, field, first }) {
+  const all = [];
+  for (let rows; rows === undefined || rows.length === ROWS_PER_PAGE; all.push(...rows)) {
+    ({ rows } = await db.query(`${text} LIMIT ${ROWS_PER_PAGE}`, [...values, all.at(-1)?.[field] ?? first]));
+  }
+  return all;
+}

@@ -1,10 +1,11 @@
 import { MAIN_PARAMS } from '../../rules/parameters.js';
-import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
+import { readInPages } from './batched.js';
+import { rowsOfSite, WANTED_SITES } from './sql.js';
 
 const PLACE = 'site_id AS "siteId", source, name, lat, lon, below_dam AS "belowDam"';
 const ALIASES = 'usgs_number AS "usgsNumber", lid';
 const TWIN = 'twin_of AS "twinOf", height_offset_ft AS "heightOffset"';
-const SITE = `${PLACE}, ${ALIASES}, series_ids AS "seriesIds", ${TWIN}, was_shown AS "wasShown"`;
+const SITE = `${PLACE}, ${ALIASES}, series_ids AS "seriesIds", ${TWIN}, was_shown AS "wasShown", comparison`;
 
 export async function saveSites(db, source, sites, listedAt) {
   await db.query(
@@ -46,23 +47,25 @@ export async function readSite(db, siteId) {
   return (await db.query(`SELECT ${SITE} FROM gauges WHERE site_id = $1`, [siteId])).rows[0] ?? null;
 }
 
-export async function readSites(db, source) {
-  return (await db.query(`SELECT ${SITE} FROM gauges WHERE source = $1 ORDER BY site_id`, [source])).rows;
-}
+const bySiteId = (db, text, values) => readInPages(db, { text, values, field: 'siteId', first: '' });
 
-/** The sites of these networks that are live gauges or twins of one, with that gauge's id, source, height and `hasFlow`. */
-export async function readShownSites(db, sources) {
-  const { rows } = await db.query(
-    `SELECT ${PLACE}, ${ALIASES}, gauge.id AS "gaugeId", gauge.network AS "gaugeSource", gauge.has_flow AS "hasFlow",
-       (SELECT listed FROM series WHERE site_id = gauge.id AND param = 'height') AS "gaugeHeight"
+export const readSites = (db, source) =>
+  bySiteId(db, `SELECT ${SITE} FROM gauges WHERE source = $1 AND site_id > $2 ORDER BY site_id`, [source]);
+
+/** The sites of these networks that are live gauges or twins of one, with that gauge's id, source, `hasFlow` and `hasHeight`. */
+export function readShownSites(db, sources) {
+  return bySiteId(
+    db,
+    `SELECT ${PLACE}, ${ALIASES}, ${TWIN}, gauge.id AS "gaugeId", gauge.network AS "gaugeSource",
+       gauge.has_flow AS "hasFlow", gauge.has_height AS "hasHeight"
      FROM gauges, LATERAL (
-       SELECT site_id AS id, min(source) AS network, bool_or(param = 'flow') AS has_flow FROM series
+       SELECT site_id AS id, min(source) AS network, bool_or(param = 'flow') AS has_flow,
+         bool_or(param = 'height') AS has_height FROM series
        WHERE site_id = coalesce(twin_of, gauges.site_id) AND source = ANY($1) AND param = ANY($2) GROUP BY site_id
      ) AS gauge
-     WHERE source = ANY($1)`,
+     WHERE source = ANY($1) AND site_id > $3 ORDER BY site_id`,
     [sources, MAIN_PARAMS],
   );
-  return rows;
 }
 
 /** Stores `[{siteId, twinOf, heightOffset, wasShown}]`. */
@@ -71,6 +74,15 @@ export async function saveTwins(db, sites) {
     `UPDATE gauges SET twin_of = "twinOf", height_offset_ft = "heightOffset", was_shown = was_shown OR "wasShown"
      FROM json_to_recordset($1) AS site ("siteId" text, "twinOf" text, "heightOffset" float8, "wasShown" boolean)
      WHERE site_id = "siteId"`,
+    [JSON.stringify(sites)],
+  );
+}
+
+/** Stores `[{siteId, comparison}]`. */
+export async function saveComparisons(db, sites) {
+  await db.query(
+    `UPDATE gauges SET comparison = site.comparison
+     FROM json_to_recordset($1) AS site ("siteId" text, comparison json) WHERE site_id = "siteId"`,
     [JSON.stringify(sites)],
   );
 }

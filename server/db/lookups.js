@@ -1,20 +1,21 @@
 // A lookup is `{value, fetchedAt, tag}`: what an outside service last said about one key of one kind.
 import { batched } from './batched.js';
+import { inMs } from './sql.js';
 
 /** The tag of a lookup for which the service had nothing when it was last asked. */
 export const MISSING = 'missing';
 
-const toLookup = (row) => ({ value: row.value, fetchedAt: row.fetched_at.getTime(), tag: row.tag });
+const STAMP = `${inMs('fetched_at')} AS "fetchedAt", tag`;
 
 const readLookup = batched(async (db, wanted) => {
   const { rows } = await db.query({
     name: 'lookups',
-    text: `SELECT value, fetched_at, tag FROM unnest($1::text[], $2::text[]) WITH ORDINALITY wanted (kind, key, n)
+    text: `SELECT value, ${STAMP} FROM unnest($1::text[], $2::text[]) WITH ORDINALITY wanted (kind, key, n)
            LEFT JOIN LATERAL (SELECT * FROM lookups WHERE kind = wanted.kind AND key = wanted.key LIMIT 1) found
            ON true ORDER BY n`,
     values: [wanted.map(({ kind }) => kind), wanted.map(({ key }) => key)],
   });
-  return rows.map((row) => (row.fetched_at ? toLookup(row) : null));
+  return rows.map((row) => (row.fetchedAt === null ? null : row));
 });
 
 export function createLookups(pool) {
@@ -25,8 +26,8 @@ export function createLookups(pool) {
 
     /** A Map from every key to its lookup, without the value. */
     async list() {
-      const { rows } = await pool.query('SELECT key, fetched_at, tag FROM lookups WHERE kind = $1', [kind]);
-      return new Map(rows.map((row) => [row.key, toLookup(row)]));
+      const { rows } = await pool.query(`SELECT key, ${STAMP} FROM lookups WHERE kind = $1`, [kind]);
+      return new Map(rows.map((row) => [row.key, row]));
     },
 
     /** Takes any number of lookups, each with its `key`. */

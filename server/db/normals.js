@@ -1,5 +1,6 @@
 import { CLOCK_SKEW } from '../lib/freshness.js';
-import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
+import { batchedByKey } from './batched.js';
+import { rowsOfSite, WANTED_SITES } from './sql.js';
 
 /** `{siteId, shortAnswers, isNew}` for live flows whose normals are missing or due, the longest due first. */
 export async function readSitesDueNormals(db, source, { now, longestWaitMs }) {
@@ -35,16 +36,22 @@ export async function putOffNormals(db, siteIds, at) {
   );
 }
 
+const readDays = batchedByKey(
+  'normals',
+  `SELECT site_id AS key, days FROM ${WANTED_SITES}, ${rowsOfSite('normals')} AS found`,
+  (row) => row.days,
+);
+
 /** A Map from each site id to `{'MM-DD': {p25, p50, p75}}`, which may be empty. */
 export async function readNormals(db, siteIds) {
-  const { rows } = await db.query('SELECT site_id, days FROM normals WHERE site_id = ANY($1)', [siteIds]);
-  return new Map([...siteIds.map((siteId) => [siteId, {}]), ...rows.map((row) => [row.site_id, row.days])]);
+  const found = await Promise.all(siteIds.map((siteId) => readDays(db, siteId)));
+  return new Map(siteIds.map((siteId, at) => [siteId, found[at] ?? {}]));
 }
 
-/** A Map from each site id that has normals to `{'MM-DD': median}` on `monthDays`. */
+/** A Map from each site id that has normals to `{'MM-DD': median}` on `monthDays`, as JSON text. */
 export async function readMedians(db, siteIds, monthDays) {
   const { rows } = await db.query(
-    `SELECT site_id, (SELECT json_object_agg(day, days -> day -> 'p50') FROM unnest($2::text[]) AS day) AS medians
+    `SELECT site_id, (SELECT json_object_agg(day, days -> day -> 'p50')::text FROM unnest($2::text[]) AS day) AS medians
      FROM ${WANTED_SITES}, ${rowsOfSite('normals')} AS found`,
     [siteIds, monthDays],
   );

@@ -7,7 +7,8 @@ import { freshSpan } from '../lib/freshness.js';
  */
 export async function readDuePushes(db, { limit, lifetimeMs, now }) {
   const { rows } = await db.query(
-    `SELECT p.id, token, site_id AS "siteId", kind, title, body, queued_at AS "queuedAt"
+    `SELECT p.id, token, site_id AS "siteId", kind, title, body, queued_at AS "queuedAt",
+       subscription_id AS "subscriptionId", time_zone AS "timeZone"
      FROM pushes p JOIN subscriptions s ON s.id = subscription_id
      WHERE ticket IS NULL AND queued_at BETWEEN $1 AND $2
        AND (tries = 0 OR tried_at NOT BETWEEN $3::timestamptz - 2 ^ least(tries, 6) * interval '5 s' AND $2)

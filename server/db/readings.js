@@ -2,6 +2,8 @@
 // evenly spaced readings that share their qualifiers and approval. A usual day is one run.
 import { toReading } from '../../rules/gauges/qualifiers.js';
 import { DAY } from '../../rules/time.js';
+import { batched } from './batched.js';
+import { intArray } from './sql.js';
 
 export const dayOf = (time) => Math.floor(time / DAY);
 
@@ -39,34 +41,49 @@ export function fromRuns(day, runs, { from, to }, readings = []) {
   return readings;
 }
 
-/** A Map from the key of each of `spans`, `[{key, from, to}]`, to its Readings in time order. */
-export async function readReadings(db, spans) {
+/** Each of `spans`, `[{key, from, to}]`, with its `days` as JSON text, which is cheap to hand to another thread. */
+export const readPacked = batched(async (db, lists) => {
+  const spans = lists.flat();
   const { rows } = await db.query({
     name: 'readings',
-    text: `SELECT key, found.day, found.runs FROM unnest($1::int[], $2::int[], $3::int[]) AS wanted (key, first, last),
-      LATERAL (SELECT * FROM readings WHERE series_key = key AND day BETWEEN first AND last ORDER BY day) AS found`,
+    text: `SELECT (
+        SELECT json_agg(json_build_array(day, runs) ORDER BY day)::text FROM readings
+        WHERE series_key = key AND day BETWEEN first AND last
+      ) AS days
+      FROM unnest($1::int[], $2::int[], $3::int[]) WITH ORDINALITY AS wanted (key, first, last, n) ORDER BY n`,
     values: [
       spans.map(({ key }) => key),
       spans.map(({ from }) => dayOf(from)),
       spans.map(({ to }) => dayOf(to)),
-    ],
+    ].map(intArray),
   });
-  const spanOf = new Map(spans.map((span) => [span.key, span]));
-  const readings = new Map(spans.map(({ key }) => [key, []]));
-  rows.sort((a, b) => a.day - b.day);
-  for (const { key, day, runs } of rows) fromRuns(day, runs, spanOf.get(key), readings.get(key));
+  let next = 0;
+  const withDays = ({ key, from, to }) => ({ key, from, to, days: rows[next++].days ?? '[]' });
+  return lists.map((list) => list.map(withDays));
+});
+
+/** The Readings of one of those, in time order. */
+export function unpackReadings(packed) {
+  const readings = [];
+  for (const [day, runs] of JSON.parse(packed.days)) fromRuns(day, runs, packed, readings);
   return readings;
 }
 
-/** Replaces whole days, `[{key, day, readings}]`. */
-export async function saveDays(db, days) {
-  if (days.length === 0) return;
-  const rows = days.map(({ key, day, readings }) => ({ key, day, runs: toRuns(day, readings) }));
+/** A Map from the key of each of `spans` to its Readings. */
+export async function readReadings(db, spans) {
+  return new Map((await readPacked(db, spans)).map((packed) => [packed.key, unpackReadings(packed)]));
+}
+
+/** Whole days, `[{key, day, readings}]`, as `saveDays` takes them. */
+export const packDays = (days) =>
+  JSON.stringify(days.map(({ key, day, readings }) => ({ key, day, runs: toRuns(day, readings) })));
+
+export async function saveDays(db, packed) {
   await db.query(
     `INSERT INTO readings (series_key, day, runs)
      SELECT * FROM json_to_recordset($1) AS changed (key int, day int, runs json)
      ON CONFLICT (series_key, day) DO UPDATE SET runs = excluded.runs`,
-    [JSON.stringify(rows)],
+    [packed],
   );
 }
 

@@ -26,12 +26,21 @@ export async function readRecordStates(pool, siteIds = null) {
   return rows.map(toState);
 }
 
+/** The sites whose records have been read. */
+export async function readFetchedIds(pool) {
+  const { rows } = await pool.query(
+    'SELECT json_agg(site_id) AS ids FROM records WHERE fetched_at IS NOT NULL',
+  );
+  return rows[0].ids ?? [];
+}
+
+/** With its `peaks`, and its days as JSON in `flowText`. */
 export async function readRecord(pool, siteId) {
   const { rows } = await pool.query(
-    `SELECT ${STATE}, peaks, to_json(approved || provisional) AS flow FROM records WHERE site_id = $1`,
+    `SELECT ${STATE}, peaks, to_json(approved || provisional)::text AS flow FROM records WHERE site_id = $1`,
     [siteId],
   );
-  return rows.map((row) => ({ ...toState(row), peaks: row.peaks, flow: row.flow }))[0] ?? null;
+  return rows.map((row) => ({ ...toState(row), peaks: row.peaks, flowText: row.flow }))[0] ?? null;
 }
 
 /** How many of a record's days, or of its provisional ones alone, have a value. */

@@ -1,35 +1,17 @@
 import { FLAGS_TO_HIDE } from '../../rules/reports/expiry.js';
 import { withLockedTransaction } from './locks.js';
+import { inMs } from './sql.js';
 
 // A post is what the limits need to know of a report, and is all that outlasts its deletion.
 const POST_COLUMNS = 'id, author_hash, site_id, area_lat, area_lon, created_at';
 const POSTS = `(SELECT ${POST_COLUMNS} FROM reports UNION ALL SELECT ${POST_COLUMNS} FROM deleted_reports) posts`;
 
-const toPost = (row) => ({
-  id: row.id,
-  authorHash: row.author_hash,
-  siteId: row.site_id,
-  areaLat: row.area_lat,
-  areaLon: row.area_lon,
-  createdAt: row.created_at.getTime(),
-});
-
-// The spread comes last: adding fields after one is many times slower, and a list has 500 of these.
-const toReport = (row) => ({
-  areaLabel: row.area_label,
-  clarity: row.clarity,
-  surface: row.surface,
-  level: row.level,
-  debris: row.debris,
-  crowds: row.crowds,
-  wadeable: row.wadeable,
-  weather: row.weather,
-  cfs: row.cfs,
-  heightFt: row.height_ft,
-  flagCount: row.flag_count,
-  delaySeconds: row.delay_seconds,
-  ...toPost(row),
-});
+const PLACE_AND_TIME = `id, site_id AS "siteId", area_lat AS "areaLat", area_lon AS "areaLon",
+  ${inMs('created_at')} AS "createdAt"`;
+const AUTHOR = 'author_hash AS "authorHash"';
+const POST = `${PLACE_AND_TIME}, ${AUTHOR}`;
+const REPORT = `${PLACE_AND_TIME}, area_label AS "areaLabel", clarity, surface, level, debris, crowds, wadeable, weather,
+  cfs, height_ft AS "heightFt", flag_count AS "flagCount", delay_seconds AS "delaySeconds"`;
 
 const SHOWN = 'reports WHERE created_at >= $1 AND flag_count < $2';
 
@@ -37,13 +19,13 @@ const inBox = ([west, , east]) =>
   `${west <= east ? 'area_lon BETWEEN $3 AND $5' : '(area_lon >= $3 OR area_lon <= $5)'} AND area_lat BETWEEN $4 AND $6`;
 
 const shownWhere = (where, values, { since, limit }) => ({
-  text: `SELECT * FROM ${SHOWN} AND ${where} ORDER BY created_at DESC, id LIMIT $${values.length + 3}`,
+  text: `SELECT ${REPORT} FROM ${SHOWN} AND ${where} ORDER BY created_at DESC, id LIMIT $${values.length + 3}`,
   values: [new Date(since), FLAGS_TO_HIDE, ...values, limit],
 });
 
 const shownInBox = (box, range) => shownWhere(inBox(box), box, range);
 
-const list = async (db, query) => (await db.query(query)).rows.map(toReport);
+const list = async (db, query) => (await db.query(query)).rows;
 
 /** Reports in PostgreSQL. Lists are newest first, and take `{since, limit}`. */
 export const createReportStore = (db) => ({
@@ -54,18 +36,18 @@ export const createReportStore = (db) => ({
     }),
 
   async find(id) {
-    const { rows } = await db.query('SELECT * FROM reports WHERE id = $1', [id]);
-    return rows.map(toReport)[0] ?? null;
+    const { rows } = await db.query(`SELECT ${REPORT}, ${AUTHOR} FROM reports WHERE id = $1`, [id]);
+    return rows[0] ?? null;
   },
 
   async findPost(id) {
-    const { rows } = await db.query(`SELECT * FROM ${POSTS} WHERE id = $1`, [id]);
-    return rows.map(toPost)[0] ?? null;
+    const { rows } = await db.query(`SELECT ${POST} FROM ${POSTS} WHERE id = $1`, [id]);
+    return rows[0] ?? null;
   },
 
   async postsBy(authorHash) {
-    const { rows } = await db.query(`SELECT * FROM ${POSTS} WHERE author_hash = $1`, [authorHash]);
-    return rows.map(toPost);
+    const { rows } = await db.query(`SELECT ${POST} FROM ${POSTS} WHERE author_hash = $1`, [authorHash]);
+    return rows;
   },
 
   listForSites: (siteIds, range) => list(db, shownWhere('site_id = ANY($3)', [siteIds], range)),
@@ -84,7 +66,7 @@ export const createReportStore = (db) => ({
   /** The newest report of each gauge that says how clear it is. */
   latestClarity: (siteIds, { since }) =>
     list(db, {
-      text: `SELECT DISTINCT ON (site_id) * FROM reports
+      text: `SELECT DISTINCT ON (site_id) ${REPORT} FROM reports
              WHERE site_id = ANY($1) AND created_at >= $2 AND flag_count < $3 AND clarity IS NOT NULL
              ORDER BY site_id, created_at DESC`,
       values: [siteIds, new Date(since), FLAGS_TO_HIDE],
@@ -93,7 +75,7 @@ export const createReportStore = (db) => ({
   /** Changes whenever `listInBox` would, and costs far less to read. */
   async versionOfBox(box, range) {
     const { text, values } = shownInBox(box, range);
-    const sql = `SELECT md5(string_agg(id::text || flag_count || (weather IS NULL), '')) FROM (${text}) shown`;
+    const sql = `SELECT md5(string_agg(id::text || "flagCount" || (weather IS NULL), '')) FROM (${text}) shown`;
     return (await db.query(sql, values)).rows[0].md5;
   },
 

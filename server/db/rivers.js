@@ -18,23 +18,30 @@ export async function readTileStates(db) {
 }
 
 export async function countStoredTiles(db, keys) {
-  return (await db.query('SELECT count(*)::int FROM river_tiles WHERE key = ANY($1)', [keys])).rows[0].count;
+  const sql =
+    "SELECT count(*)::int FROM river_tiles JOIN unnest(string_to_array($1, ',')) AS key USING (key)";
+  return (await db.query(sql, [keys.join()])).rows[0].count;
 }
 
-/** The tile, with `mouths`: by level path, the name of the river that it flows into, where that is known. */
-export const readTile = batchedByKey(
+/**
+ * The tile, with `mouths`: by level path, the name of the river that it flows into, where that is known. Those and its
+ * shapes are JSON text, for `unpackTile`.
+ */
+export const readPackedTile = batchedByKey(
   'tiles',
-  `SELECT key, fetched_at AS "fetchedAt", partial, doubts, lines, banks,
-     (SELECT json_object_agg(level_path, into_name) FROM river_mouths WHERE level_path = ANY(level_paths)) AS mouths
+  `SELECT key, fetched_at, partial, doubts, lines::text, banks::text, reaches::text,
+     (SELECT json_object_agg(level_path, into_name)::text FROM river_mouths WHERE level_path = ANY(level_paths)) AS mouths
    FROM river_tiles WHERE key = ANY($1)`,
-  (row) => ({ ...row, fetchedAt: row.fetchedAt.getTime() }),
+  ({ fetched_at, ...tile }) => ({ fetchedAt: fetched_at.getTime(), ...tile }),
 );
 
-export const readReaches = batchedByKey(
-  'reaches',
-  'SELECT key, reaches FROM river_tiles WHERE key = ANY($1)',
-  (row) => row.reaches,
-);
+export const unpackTile = ({ lines, banks, reaches, mouths, ...tile }) => ({
+  lines: JSON.parse(lines),
+  banks: JSON.parse(banks),
+  reaches: JSON.parse(reaches),
+  mouths: JSON.parse(mouths),
+  ...tile,
+});
 
 export async function saveTile(db, { key, fetchedAt, partial, lines, banks, reaches }, doubts) {
   const shapes = [lines, banks, reaches].map((list) => JSON.stringify(list));

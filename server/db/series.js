@@ -1,6 +1,6 @@
-import { batchedByKey } from './batched.js';
+import { batchedByKey, readInPages } from './batched.js';
 import { freshSpan } from '../lib/freshness.js';
-import { rowsOfSite, WANTED_SITES } from './siteBySite.js';
+import { inMs, intArray, rowsOfSite, WANTED_SITES } from './sql.js';
 
 /**
  * @typedef {object} Series One parameter's readings at one site. Migration 008 explains the fields.
@@ -35,8 +35,6 @@ const eachTime = (toSql) =>
     .map(([column, field]) => toSql(column, `"${field}"`))
     .join(', ');
 
-const inMs = (column) => `round(date_part('epoch', ${column}) * 1000)`;
-
 const SERIES = `${IDS}, series.source, listed, doubted, version,
   ${eachTime((column, field) => `${inMs(column)} AS ${field}`)}`;
 
@@ -59,7 +57,7 @@ export async function readVersions(db, keys) {
   const { rows } = await db.query(
     `SELECT json_agg((SELECT json_build_array(version, ${inMs('latest_at')}) FROM series WHERE key = wanted) ORDER BY n)
      FROM unnest($1::int[]) WITH ORDINALITY AS keys (wanted, n)`,
-    [keys],
+    [intArray(keys)],
   );
   return rows[0].json_agg;
 }
@@ -70,9 +68,9 @@ export async function readSeriesOfSites(db, siteIds) {
 }
 
 /** The ids, `listed` and `latestAt` of each of a network's series. */
-export async function readListed(db, source) {
-  const sql = `SELECT ${IDS}, listed, ${inMs('latest_at')} AS "latestAt" FROM series WHERE source = $1`;
-  return (await db.query(sql, [source])).rows;
+export function readListed(db, source) {
+  const text = `SELECT ${IDS}, listed, ${inMs('latest_at')} AS "latestAt" FROM series WHERE source = $1 AND key > $2 ORDER BY key`;
+  return readInPages(db, { text, values: [source], field: 'key', first: 0 });
 }
 
 /** Enters `[{siteId, param, seriesId, latestAt}]` with no readings. */
@@ -88,7 +86,8 @@ export async function startSeries(db, source, list, checkedAt) {
   );
 }
 
-export async function saveSeries(db, list) {
+/** Takes a list of Series as JSON text. */
+export async function saveSeries(db, text) {
   await db.query(
     `INSERT INTO series (key, site_id, param, series_id, source, listed, doubted, version, ${eachTime((column) => column)})
      SELECT key, "siteId", param, "seriesId", source, listed, doubted, version,
@@ -99,7 +98,7 @@ export async function saveSeries(db, list) {
      )
      ON CONFLICT (key) DO UPDATE SET listed = excluded.listed, doubted = excluded.doubted,
        version = excluded.version, ${eachTime((column) => `${column} = excluded.${column}`)}`,
-    [JSON.stringify(list)],
+    [text],
   );
 }
 
@@ -177,6 +176,16 @@ export async function readSeriesNear(db, { siteId, source }, { since, gapMs, lim
 
 export async function countSeries(db, source) {
   return (await db.query('SELECT count(*)::int FROM series WHERE source = $1', [source])).rows[0].count;
+}
+
+/** The `share` of these series that are whole since a time, and the oldest `sweptAt`, which is 0 for none. */
+export async function readProgress(db, keys, { since, gapMs }) {
+  const { rows } = await db.query(
+    `SELECT coalesce(avg(${wholeSince('$2', '$3')}::int), 1)::float8 AS share, min(coalesce(${inMs('swept_at')}, 0)) AS "sweptAt"
+     FROM series WHERE key = ANY($1)`,
+    [intArray(keys), new Date(since), gapMs],
+  );
+  return rows[0];
 }
 
 export async function readShareWhole(db, { since, gapMs }) {

@@ -85,3 +85,17 @@ export async function saveJudgments(db, judgments, at) {
     [JSON.stringify(judgments), new Date(at)],
   );
 }
+
+/** Undoes judgments: writes each `{id, version, state, pushIds}` and deletes those pushes, both or neither. */
+export async function withdrawPushes(db, withdrawals) {
+  await db.query(
+    `WITH saved AS (
+       UPDATE subscriptions s SET state = w.state, is_waiting = true, version = s.version + 1
+       FROM json_to_recordset($1) AS w(id integer, version integer, state json, "pushIds" bigint[])
+       WHERE s.id = w.id AND s.version = w.version
+       RETURNING w."pushIds"
+     )
+     DELETE FROM pushes WHERE id IN (SELECT unnest("pushIds") FROM saved)`,
+    [JSON.stringify(withdrawals)],
+  );
+}

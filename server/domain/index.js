@@ -9,11 +9,11 @@ import { createNetworks } from './networks/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createOutlook } from './outlook/index.js';
 import { createUpstream } from './outlook/upstream.js';
-import { createPlayback } from './playback.js';
+import { createPlayback } from './playback/index.js';
 import { createReadings } from './readings/index.js';
 import { createReports } from './reports/index.js';
 import { createRivers } from './rivers/index.js';
-import { createSummaries } from './summaries.js';
+import { createSummaries } from './summaries/index.js';
 import { createWeather } from './weather/index.js';
 
 /** Builds each area from what it needs. */
@@ -43,7 +43,7 @@ export function createDomain({
   const alerts = createAlerts({ ...outside, lookups, now, responseCache });
   const forecasts = createForecasts({ ...outside, pool, lookups, now, responseCache, gauges, noaa });
   const upstream = createUpstream({ ...outside, lookups, now, gauges });
-  const outlook = createOutlook({ now, gauges, charts, alerts, forecasts, weather, upstream });
+  const outlook = createOutlook({ now, readings, gauges, charts, alerts, forecasts, weather, upstream });
   const history = createHistory({
     pool,
     now,
@@ -64,7 +64,7 @@ export function createDomain({
     alerts,
     forecasts,
   });
-  const summaries = createSummaries({ gauges, charts, outlook, alerts, reports, settings, now });
+  const summaries = createSummaries({ readings, gauges, charts, outlook, alerts, reports, settings, now });
   const health = createHealth({
     pool,
     now,

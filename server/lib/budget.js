@@ -24,14 +24,14 @@ export function createBudget({ store, now }) {
 
     function throwIfRefused() {
       if (!refusal || !isFresh(refusal.at, Math.min(refusal.waitMs, REFUSAL_KEPT), now())) return;
-      throw overBudget(refusal.at + refusal.waitMs - now());
+      throw refusal.error;
     }
 
     async function reserve(at) {
       const waitMs = await store.reserve(service, { windows: shares, at });
       if (waitMs === 0) return;
-      refusal = { at, waitMs };
-      throw overBudget(waitMs);
+      refusal = { at, waitMs, error: overBudget(waitMs) };
+      throw refusal.error;
     }
 
     return {

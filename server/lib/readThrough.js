@@ -59,6 +59,7 @@ export function createReadThrough({
 }) {
   const queue = new PQueue({ concurrency });
   const loads = new Map();
+  let queueIsFull;
   const failures = new LRUCache({ max: 10_000 });
 
   const allowanceFor = (background) => (background ? backgroundAllowance : allowance);
@@ -86,7 +87,7 @@ export function createReadThrough({
 
   function enqueue(id, key, lane) {
     if (queue.size >= MAX_WAITING[lane]) {
-      throw new FeedError(allowance.service, 'overBudget', { retryAfterMs: RETRY_AFTER });
+      throw (queueIsFull ??= new FeedError(allowance.service, 'overBudget', { retryAfterMs: RETRY_AFTER }));
     }
     const entry = { lane, isWaiting: true };
     loads.set(id, entry);

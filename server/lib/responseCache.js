@@ -1,7 +1,4 @@
 // What each server keeps in memory, so that most requests cost no query and no compression.
-import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { SECOND } from '../../rules/time.js';
 import { DatabaseError } from './errors.js';
@@ -9,32 +6,8 @@ import { isFresh } from './freshness.js';
 
 const RECHECK_AFTER = 2 * SECOND;
 const RECENTLY = 10 * SECOND;
-const MAX_BYTES = 48 * 1024 * 1024;
+const MAX_BYTES = 32 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
-const COMPRESS_FROM_BYTES = 512;
-
-// A low memLevel makes short blocks, so each column of an answer gets a code table of its own.
-const MEM_LEVEL = 4;
-// Handing less than this to another thread costs more than compressing it.
-const IN_BACKGROUND_FROM_BYTES = 4096;
-
-const compress = (bytes, level) =>
-  (bytes.length < IN_BACKGROUND_FROM_BYTES ? gzipSync : promisify(gzip))(bytes, {
-    level,
-    memLevel: MEM_LEVEL,
-  });
-
-/** A JSON value made ready for `sendAnswer`: `{etag, body, isGzipped}`. A small one is not compressed. */
-export async function packAnswer(value, previous, { gzipLevel = 9 } = {}) {
-  // Bodies are exact copies, because a small Buffer keeps the whole slab that it was cut from in memory.
-  const plain = new TextEncoder().encode(JSON.stringify(value));
-  const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
-  if (etag === previous?.etag) return previous;
-  const isGzipped = plain.length >= COMPRESS_FROM_BYTES;
-  return { etag, body: isGzipped ? new Uint8Array(await compress(plain, gzipLevel)) : plain, isGzipped };
-}
-
-const asBuilt = (built) => built;
 
 const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.body.length;
 
@@ -45,7 +18,6 @@ const sizeOf = ({ value }) => ENTRY_OVERHEAD_BYTES + value.body.length;
  * - `localWrites`, a count of this server's changes to its data, to have those show at once
  * - `recheckMs`, to be checked less often than that
  * - `background`, if its caller waits for no outside service, so that it shares no check with one who does
- * - `gzipLevel`, where the highest would cost too much
  * - `outlastsOutage`, if the answer states its own age, to have it served while the database is down
  */
 export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
@@ -63,7 +35,7 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
     return entry.revision === revision && (entry.servedMeanwhile || checkedWithin(entry, entry.recheckMs));
   }
 
-  async function recheck(store, key, recipe, pack) {
+  async function recheck(store, key, recipe) {
     const held = store.get(key);
     const { recheckMs = RECHECK_AFTER } = recipe;
     const checked = { revision: revisionOf(recipe), checkedAt: now(), recheckMs, servedMeanwhile: false };
@@ -72,13 +44,9 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
     try {
       const version = await recipe.version?.();
       if (held && recipe.version && version === held.version) return Object.assign(held, checked).value;
-      const built = await recipe.build(version);
-      if (built === null) {
-        store.delete(key);
-        return null;
-      }
-      const value = await pack(built, held?.value, recipe);
-      store.set(key, { ...checked, version, value });
+      const value = await recipe.build(version);
+      if (value === null) store.delete(key);
+      else store.set(key, { ...checked, version, value });
       return value;
     } catch (error) {
       const isKept = held && error instanceof DatabaseError && (store === values || recipe.outlastsOutage);
@@ -89,23 +57,23 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
     }
   }
 
-  function recheckOnce(store, key, recipe, pack) {
+  function recheckOnce(store, key, recipe) {
     const id = `${revisionOf(recipe)}:${recipe.background}:${key}`;
     if (!checks.has(id)) {
-      const check = recheck(store, key, recipe, pack).finally(() => checks.delete(id));
+      const check = recheck(store, key, recipe).finally(() => checks.delete(id));
       checks.set(id, check);
     }
     return checks.get(id);
   }
 
-  async function read(store, key, recipe, pack) {
+  async function read(store, key, recipe) {
     const held = store.get(key);
-    return held && isCurrent(held, revisionOf(recipe)) ? held.value : recheckOnce(store, key, recipe, pack);
+    return held && isCurrent(held, revisionOf(recipe)) ? held.value : recheckOnce(store, key, recipe);
   }
 
   return {
-    /** The recipe's JSON, packed for `sendAnswer`, or null. The least used answers give way to new ones. */
-    get: (key, recipe) => read(packed, key, recipe, packAnswer),
+    /** For a recipe that builds a packed answer, or null. The least used answers give way to new ones. */
+    get: (key, recipe) => read(packed, key, recipe),
 
     /** The packed answer if it was checked a moment ago, else undefined. Not for a recipe with `localWrites`. */
     peek(key) {
@@ -116,7 +84,7 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
     /** The recipe's value as built. It outlasts an outage and is never evicted, so this is for a few fixed keys. */
     value(key, recipe) {
       valueRecipes.set(`value:${key}`, recipe);
-      return read(values, `value:${key}`, recipe, asBuilt);
+      return read(values, `value:${key}`, recipe);
     },
 
     /** Has every next read check its version, because this server has just stored something. */
@@ -129,7 +97,7 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
       for (const [key, held] of values) {
         if (!checkedWithin(held, RECENTLY)) continue;
         // The next read meets the same failure, and reports it.
-        await recheckOnce(values, key, valueRecipes.get(key), asBuilt).catch(() => {});
+        await recheckOnce(values, key, valueRecipes.get(key)).catch(() => {});
       }
       generation++;
     },

@@ -132,7 +132,7 @@ const apology = (title, advice) => ({
     <p>${advice}</p>`,
 });
 
-const NO_GAUGE = apology('No gauge here', 'This gauge has stopped reporting, or the link is not whole.');
+const NO_GAUGE = apology('No gauge here', 'This gauge has stopped reporting, or the link was cut short.');
 const NO_DATA = apology('Gauge data is unavailable', 'Please try again in a minute.');
 
 export function gaugePageRoutes(router, { domain, limits, settings }) {

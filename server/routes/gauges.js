@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MOST_SUMMARIES } from '../../rules/favorites/summaries.js';
 import { CHART_DAYS, MAX_CHART_DAYS } from '../../rules/gauges/slots.js';
 import { siteIdSchema } from '../../rules/schemas.js';
-import { packAnswer } from '../lib/responseCache.js';
+import { packAnswer } from '../lib/packAnswer.js';
 import { bboxParam, integerParam, parse, siteParams } from './parse.js';
 import { sendAnswer } from './send.js';
 

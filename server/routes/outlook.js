@@ -1,4 +1,4 @@
-import { packAnswer } from '../lib/responseCache.js';
+import { packAnswer } from '../lib/packAnswer.js';
 import { parse, pointQuery, siteParams } from './parse.js';
 import { sendAnswer } from './send.js';
 

@@ -10,18 +10,18 @@ const STYLE = `
   :root { --ground: #0e181e; --card: #17252d; --line: #263843; --ink: #e9f0f1; --muted: #9db0b7;
     --accent: #6fd3dc; --notice: #ffc983; --danger: #ffb4a8; }
 }
-body { max-width: 36rem; margin: 0 auto; padding: 1.5rem 1rem 3rem; background: var(--ground); color: var(--ink);
+body { max-width: 36rem; margin: 0 auto; padding: 24px 16px 48px; background: var(--ground); color: var(--ink);
   font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: break-word; }
 header, a, .accent { color: var(--accent); }
 header, .big, .danger, .notice, .button { font-weight: 600; }
 h1, h2 { margin: 1.75rem 0 0.5rem; font-family: ui-serif, Georgia, serif; line-height: 1.2; }
-h1 { margin-top: 0.5rem; }
+h1 { margin-top: 0.5rem; font-size: min(2rem, 14vw); }
 h2 { font-size: 1.25rem; }
 p, li { margin: 0.5rem 0; }
 ul { padding-left: 1.25rem; }
 svg { max-width: 100%; }
-.card { margin: 1rem 0; padding: 0.5rem 1rem; border: 1px solid var(--line); border-radius: 1rem; background: var(--card); }
-.big { font-size: 3rem; line-height: 1.1; }
+.card { margin: 1rem 0; padding: 8px 16px; border: 1px solid var(--line); border-radius: 1rem; background: var(--card); }
+.big { font-size: min(3rem, 14vw); line-height: 1.1; overflow-wrap: normal; }
 .muted { color: var(--muted); }
 .notice { color: var(--notice); }
 .danger { color: var(--danger); }

@@ -1,4 +1,5 @@
 // Colorado's Division of Water Resources, for a world's `coloradoSites`.
+import { dateOf, dayAt } from '../../../rules/history/days.js';
 import { DAY, HOUR, toIso } from '../../../rules/time.js';
 import { zoneNamed } from '../../../server/lib/zones.js';
 import { json, notPlayed, Refusal, withHeaders } from './shared/replies.js';
@@ -10,6 +11,7 @@ const PARAM_BY_CODE = { DISCHRG: 'flow', GAGE_HT: 'height' };
 const FLAG_BY_QUALIFIER = { FLOOD: 'E', ICE: 'Ice', EQUIP: 'Eqp', ESTIMATED: 'e', RATINGDEV: 'M' };
 // Twenty years of these have the world's median.
 const YEAR_RATIOS = [1, 0.62, 1.6, 0.38, 2.7];
+const PUBLISHED_AFTER = 120 * DAY;
 
 const offsetAt = zoneNamed('America/Denver');
 const clockTime = (time) => toIso(time + offsetAt(time)).slice(0, 19);
@@ -128,37 +130,59 @@ export function coloradoService({ world, now }) {
     return pageOf(rows, query);
   }
 
-  function dailyMeans({ query }) {
-    const [from, to] = ['min-measDate', 'max-measDate'].map((name) => readDate(query, name));
-    const dates = Array.from(
-      { length: Math.round((to - from) / DAY) + 1 },
-      (_, n) => new Date(from + n * DAY),
-    );
-    const rows = asked(query).flatMap(({ siteId }) =>
-      dates.flatMap((date) => {
-        const year = date.getUTCFullYear();
-        const normals = world.normals(siteId, date.getUTCMonth() + 1, date.getUTCDate());
-        if (!normals || new Date(now()).getUTCFullYear() - year > normals.years) return [];
-        const value = normals.p50 * YEAR_RATIOS[year % YEAR_RATIOS.length];
-        const measDate = `${date.toISOString().slice(0, 10)}T00:00:00`;
-        return {
-          abbrev: siteId.slice(6),
-          measType: 'Streamflow',
-          measDate,
-          value,
-          flagA: 'A',
-          measUnit: 'cfs',
-        };
-      }),
-    );
+  /** A site with no record of its own has one made of its medians. */
+  function meansOf(siteId) {
+    const record = world.record?.(siteId);
+    if (record) return (day) => (day >= record.firstDay ? record.meanOn(day) : null);
+    return (day) => {
+      const date = new Date(day * DAY);
+      const year = date.getUTCFullYear();
+      const normals = world.normals(siteId, date.getUTCMonth() + 1, date.getUTCDate());
+      if (!normals || new Date(now()).getUTCFullYear() - year > normals.years) return null;
+      return normals.p50 * YEAR_RATIOS[year % YEAR_RATIOS.length];
+    };
+  }
+
+  /** A page of the days between the query's two `dates`, up to `lastAt`. */
+  function pageOfDays(query, dates, lastAt, fieldsOf) {
+    const [from, to] = dates.map((name) => readDate(query, name));
+    const [first, last] = [from, Math.min(to, lastAt)].map((time) => dayAt(time, offsetAt));
+    const rows = [];
+    for (const { siteId } of asked(query)) {
+      const meanOn = meansOf(siteId);
+      for (let day = first; day <= last; day++) {
+        const value = meanOn(day) ?? null;
+        if (value === null) continue;
+        const measDate = `${dateOf(day)}T00:00:00`;
+        rows.push({ abbrev: siteId.slice(6), measDate, measUnit: 'cfs', ...fieldsOf(value) });
+      }
+    }
     return pageOf(rows, query);
+  }
+
+  const publishedMeans = ({ query }) =>
+    pageOfDays(query, ['min-measDate', 'max-measDate'], now() - PUBLISHED_AFTER, (value) => ({
+      measType: 'Streamflow',
+      value,
+      flagA: 'A',
+    }));
+
+  function sensorMeans({ query }) {
+    const parameter = query.get('parameter');
+    if (parameter !== 'DISCHRG') throw notPlayed(`parameter=${parameter}`);
+    return pageOfDays(query, ['startDate', 'endDate'], now(), (value) => ({
+      parameter,
+      measCount: 96,
+      ...measureOf({ value }),
+    }));
   }
 
   return {
     routes: {
       [`${COLORADO_PATH}/telemetrystations/telemetrystation`]: stations,
       [`${COLORADO_PATH}/telemetrystations/telemetrytimeseriesraw`]: readings,
-      [`${COLORADO_PATH}/surfacewater/surfacewatertsday`]: dailyMeans,
+      [`${COLORADO_PATH}/telemetrystations/telemetrytimeseriesday`]: sensorMeans,
+      [`${COLORADO_PATH}/surfacewater/surfacewatertsday`]: publishedMeans,
     },
     quota: dailyQuota(now),
     rateLimited: overQuota,

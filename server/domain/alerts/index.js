@@ -60,7 +60,7 @@ export function createAlerts({ settings, feedClient, budget, lookups, responseCa
 
   /**
    * The last good check. `at(gauge)` and `inArea(center)` give the alerts in force, the worst first: now if the
-   * check is `current`, and otherwise at `checkedAt`. `version` changes whenever they would.
+   * check is `current`, and otherwise at `checkedAt`. `version()` changes whenever they would.
    */
   async function read() {
     const { alerts, coverage, byGauge, fetchedAt, tag } = await responseCache.value('alerts', recipe);
@@ -75,7 +75,7 @@ export function createAlerts({ settings, feedClient, budget, lookups, responseCa
     return {
       current,
       checkedAt: fetchedAt,
-      version: `${tag} ${current ? inForce(alerts).length : fetchedAt}`,
+      version: () => `${tag} ${current ? inForce(alerts).length : fetchedAt}`,
       at,
       inArea: (center) => onePerEvent(inForce(coverage.inArea(center))),
     };
@@ -120,7 +120,7 @@ export function createAlerts({ settings, feedClient, budget, lookups, responseCa
     fetchTime: async () => ({ name: NWS, fetchedAt: (await read()).checkedAt, everyMs: CHECK_ALERTS_EVERY }),
 
     gaugeFields: {
-      version: async () => (await read()).version,
+      version: async () => (await read()).version(),
       async of() {
         const { current, checkedAt, at } = await read();
         return (gauge) => {

@@ -1,19 +1,15 @@
-import { changesOf } from '../../../rules/gauges/pace.js';
 import { frameOf, spanOf } from '../../../rules/gauges/slots.js';
-import { perParam } from '../../../rules/parameters.js';
+import { PARAMS } from '../../../rules/parameters.js';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR, toIso } from '../../../rules/time.js';
 import { Problem } from '../../lib/errors.js';
 import { noSuchGauge } from '../gauges/answers.js';
-import { readingsUnder } from '../gauges/twinIds.js';
+import { underId } from '../gauges/twinIds.js';
 import { isWhole, KEPT_FOR } from '../readings/spans.js';
+import { packChart, toChart, toPackedChart } from './answer.js';
 import { createPastCharts } from './past.js';
-import { toChartSlots } from './slots.js';
 
 // The longest change that is given is a day's, up to a reading that may itself be a day old.
 const CHANGES_REACH = 2 * DAY + HOUR;
-
-const toWireChanges = (changes) =>
-  perParam((param) => changes[param].map((change) => ({ ...change, t: toIso(change.t) })));
 
 export function createCharts({ pool, responseCache, networks, readings, gauges, logger, now, signal }) {
   const past = createPastCharts({ pool, networks, logger, now, signal });
@@ -27,8 +23,17 @@ export function createCharts({ pool, responseCache, networks, readings, gauges, 
       const keys = own.filter((series) => networks.of(series) === network).map(({ key }) => key);
       return readings.onView(network).gauge(keys, lastMs, caller);
     });
-    return (await Promise.all(loads)).flatMap((load) => load.series);
+    return (await Promise.all(loads)).flat();
   }
+
+  const fieldsOf = ({ siteId, site, frame, partial, fetchedAt }) => ({
+    siteId,
+    start: toIso(frame.start),
+    fetchedAt: toIso(fetchedAt),
+    stepMinutes: QUARTER_HOUR / MINUTE,
+    keptDays: networks.of(site).keptDays ?? null,
+    partial,
+  });
 
   async function fromStore(siteId, gauge, frame, caller) {
     const { from, to } = spanOf(frame);
@@ -39,66 +44,52 @@ export function createCharts({ pool, responseCache, networks, readings, gauges, 
       Math.min(now(), ...series.map(({ sweptAt }) => sweptAt ?? 0)),
     );
     const endsNow = to > now() - QUARTER_HOUR;
+    async function gather() {
+      const span = endsNow ? { from: Math.min(from, now() - CHANGES_REACH) } : { from, to };
+      const [packed] = await readings.read([underId(siteId, gauge)], PARAMS, () => span);
+      return { fields: fieldsOf({ siteId, site: gauge, frame, partial, fetchedAt }), packed, frame, endsNow };
+    }
     return {
-      site: gauge,
       version: `${series.map(({ key, version }) => [key, version])} ${partial} ${fetchedAt}`,
-      async build() {
-        const span = endsNow ? { from: Math.min(from, now() - CHANGES_REACH) } : { from, to };
-        const byKey = await readings.read(series.map(({ key }) => ({ key, ...span })));
-        const own = perParam((param) => byKey.get(gauge.series[param]?.key) ?? []);
-        const stored = readingsUnder(siteId, gauge, own);
-        const changes = endsNow ? toWireChanges(changesOf(stored)) : {};
-        return { ...toChartSlots(stored, frame), changes, partial, fetchedAt: toIso(fetchedAt) };
-      },
+      read: () => gather().then(toChart),
+      pack: () => gather().then(toPackedChart),
     };
   }
 
   async function fromPast(siteId, gauge, frame, caller) {
     const { slots, fetchedAt, site } = await past.read(siteId, gauge, frame, caller);
-    const build = () => ({ ...slots, changes: {}, partial: false, fetchedAt: toIso(fetchedAt) });
-    return { site, version: fetchedAt, build };
+    const chart = { ...fieldsOf({ siteId, site, frame, partial: false, fetchedAt }), ...slots, changes: {} };
+    return { version: fetchedAt, read: () => chart, pack: () => packChart(chart) };
   }
 
-  /** `lastDay` is null for the days up to now. */
-  function recipeFor({ siteId, days, lastDay = null }, caller) {
-    const frame = frameOf({ days, lastDay }, now());
-    if (frame.count < 1) throw new Problem('badInput', 'end puts the whole window in the future.');
-    let chart;
-    return {
-      key: `series:${siteId}:${frame.start}:${frame.count}:${lastDay}`,
-      outlastsOutage: true,
-      background: caller?.background,
-      async version() {
-        const gauge = (await gauges.snapshot()).bySiteId.get(siteId);
-        if (!gauge && lastDay === null) throw noSuchGauge(siteId);
-        const isKept = gauge && frame.start > now() - KEPT_FOR + 3 * HOUR;
-        chart = await (isKept ? fromStore : fromPast)(siteId, gauge, frame, caller);
-        return chart.version;
-      },
-      async build() {
-        return {
-          siteId,
-          start: toIso(frame.start),
-          stepMinutes: QUARTER_HOUR / MINUTE,
-          keptDays: networks.of(chart.site).keptDays ?? null,
-          ...(await chart.build()),
-        };
-      },
-    };
+  async function find({ siteId, lastDay }, frame, caller) {
+    const gauge = (await gauges.snapshot()).bySiteId.get(siteId);
+    if (!gauge && lastDay === null) throw noSuchGauge(siteId);
+    const isKept = gauge && frame.start > now() - KEPT_FOR + 3 * HOUR;
+    return (isKept ? fromStore : fromPast)(siteId, gauge, frame, caller);
   }
 
   return {
-    /** A chart, packed for `sendAnswer`. */
+    /** A chart, packed for `sendAnswer`. `lastDay` is null for the days up to now. */
     async answer(query, caller) {
-      const recipe = recipeFor(query, caller);
-      return responseCache.get(recipe.key, recipe);
+      const frame = frameOf(query, now());
+      if (frame.count < 1) throw new Problem('badInput', 'end puts the whole window in the future.');
+      let chart;
+      return responseCache.get(
+        `series:${query.siteId}:${frame.start / QUARTER_HOUR}:${frame.count}:${query.lastDay}`,
+        {
+          outlastsOutage: true,
+          background: caller?.background,
+          version: async () => (chart = await find(query, frame, caller)).version,
+          build: () => chart.pack(),
+        },
+      );
     },
 
-    /** The same as an object. */
-    async read(query, caller) {
-      const recipe = recipeFor(query, caller);
-      await recipe.version();
-      return recipe.build();
+    /** The last `days` as an object. */
+    async read({ siteId, days }, caller) {
+      const query = { siteId, days, lastDay: null };
+      return (await find(query, frameOf(query, now()), caller)).read();
     },
 
     /** Fetches what the store lacks of a live gauge's last days, as a view does. Gives whether they are whole. */

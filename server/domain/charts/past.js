@@ -9,7 +9,7 @@ import { refuseShortAnswer } from '../../lib/errors.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { noSuchGauge } from '../gauges/answers.js';
 import { heightUnder } from '../gauges/twinIds.js';
-import { toChartSlots } from './slots.js';
+import { toChartSlots } from './answer.js';
 
 const LONGEST_WAIT = 6 * SECOND;
 const KEEP_UNASKED = 14 * DAY;

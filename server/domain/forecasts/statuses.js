@@ -1,5 +1,6 @@
 // What NOAA's regional lists say of every station: its reading, its flood category and its forecast's peak.
 import { hash } from 'node:crypto';
+import { STALE_AFTER } from '../../../rules/gauges/condition.js';
 import { SILENT_AFTER } from '../../../rules/gauges/readings.js';
 import { currentFloodCategory } from '../../../rules/outlook/forecast.js';
 import { FLOOD_STAGES } from '../../../rules/outlook/schemas.js';
@@ -7,6 +8,7 @@ import { HOUR } from '../../../rules/time.js';
 import { readStatusesAfter, readStatusRevision, saveStatuses } from '../../db/noaaStatuses.js';
 import { hasValue } from '../../feeds/noaa/points.js';
 import { inBatches } from '../../lib/batches.js';
+import { isFresh } from '../../lib/freshness.js';
 
 const STATIONS_PER_SAVE = 500;
 // A station's own clock may be a little fast. A reading from further ahead would never grow old.
@@ -14,6 +16,8 @@ const STATION_CLOCK_SKEW = HOUR;
 
 const NO_STATUS = { category: null, categoryAt: null, crest: null, crestAt: null };
 const NO_FLOOD = { floodCategory: null, floodSeenAt: null };
+const NO_FLOOD_AHEAD = { forecastCategory: null, forecastPeakAt: null, forecastSeenAt: null };
+const NO_FIELDS = { ...NO_FLOOD, ...NO_FLOOD_AHEAD };
 
 const pointOf = ({ t, flow, height }) => ({ t, flow, height });
 
@@ -45,6 +49,23 @@ export const showsFlood = ({ category, categoryAt }, now) =>
 export const urgencyOf = ({ category, crestCategory }) =>
   Math.max(FLOOD_STAGES.indexOf(category), FLOOD_STAGES.indexOf(crestCategory));
 
+function floodNowFields(status, now) {
+  if (!showsFlood(status, now)) return NO_FLOOD;
+  return { floodCategory: status.category, floodSeenAt: isCurrent(status, now) ? null : status.categoryAt };
+}
+
+/** A forecast peak at action stage or worse stands until NOAA withdraws it or judges a reading taken after it. */
+function floodAheadFields({ crest, crestCategory, categoryAt, fetchedAt }, now) {
+  if (!FLOOD_STAGES.includes(crestCategory)) return NO_FLOOD_AHEAD;
+  const peakAt = JSON.parse(crest).t;
+  if (categoryAt > peakAt || now - peakAt > SILENT_AFTER) return NO_FLOOD_AHEAD;
+  return {
+    forecastCategory: crestCategory,
+    forecastPeakAt: peakAt,
+    forecastSeenAt: isFresh(fetchedAt, STALE_AFTER, now) ? null : fetchedAt,
+  };
+}
+
 /** NOAA can have two stations at one gauge, and judge or forecast floods at only one. The graver comes first. */
 function byGravity(a, b, now) {
   const floodAt = (status) => (showsFlood(status, now) ? FLOOD_STAGES.indexOf(status.category) : -1);
@@ -72,7 +93,7 @@ export function createStatuses({ pool, responseCache, now }) {
       const known = revision < held.revision ? { revision: 0 } : held;
       const byLid = new Map(known.byLid);
       for (const [lid, status] of await readStatusesAfter(pool, known.revision)) byLid.set(lid, status);
-      const inFlood = [...byLid].filter(([, { category }]) => FLOOD_STAGES.includes(category));
+      const inFlood = [...byLid].filter(([, status]) => urgencyOf(status) >= 0);
       held = { revision, byLid, inFlood };
       return held;
     },
@@ -90,15 +111,12 @@ export function createStatuses({ pool, responseCache, now }) {
     return { byLid, inFlood, of };
   }
 
-  /** `[lid, fields]` for each station that shows a flood. */
-  function floodFields({ inFlood }) {
-    const toFields = (status) => ({
-      floodCategory: status.category,
-      floodSeenAt: isCurrent(status, now()) ? null : status.categoryAt,
-    });
-    const shown = inFlood.filter(([, status]) => showsFlood(status, now()));
-    return shown.map(([lid, status]) => [lid, toFields(status)]);
-  }
+  /** `[lid, fields]` for each station with a flood level, reached or forecast. */
+  const floodFields = ({ inFlood }) =>
+    inFlood.map(([lid, status]) => [
+      lid,
+      { ...floodNowFields(status, now()), ...floodAheadFields(status, now()) },
+    ]);
 
   return {
     read,
@@ -109,7 +127,7 @@ export function createStatuses({ pool, responseCache, now }) {
         const statuses = await read();
         const flooding = new Map(floodFields(statuses));
         return (gauge) =>
-          (gauge.lids.some((lid) => flooding.has(lid)) && flooding.get(statuses.of(gauge).lid)) || NO_FLOOD;
+          (gauge.lids.some((lid) => flooding.has(lid)) && flooding.get(statuses.of(gauge).lid)) || NO_FIELDS;
       },
     },
 

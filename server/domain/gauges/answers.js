@@ -1,4 +1,5 @@
 // The gauge answers, each built and compressed once for a snapshot.
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import memoizeOne from 'memoize-one';
 import pLimit from 'p-limit';
 import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
@@ -7,6 +8,7 @@ import { MAX_CHART_DAYS } from '../../../rules/gauges/slots.js';
 import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
 import { readNormals } from '../../db/normals.js';
 import { Problem } from '../../lib/errors.js';
+import { packAnswer } from '../../lib/packAnswer.js';
 import { localDaysIn, oncePerZone, onDay } from './localDays.js';
 import { underId } from './twinIds.js';
 
@@ -30,12 +32,12 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
   // A box around the country is megabytes, so hundreds built at once would fill the memory.
   const inTurn = pLimit(1);
 
-  async function answer(name, build, versionOf = ({ version }) => version) {
+  async function answer(name, build, { versionOf = ({ version }) => version, gzipLevel } = {}) {
     const current = await snapshot.read();
     const version = versionOf(current);
     return responseCache.get(`gauges:${version}:${name}`, {
       version: () => version,
-      build: () => build(current),
+      build: async () => packAnswer(await build(current), { gzipLevel }),
     });
   }
 
@@ -49,10 +51,10 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
   async function normalsOf(gauge) {
     const { siteId } = gauge.series.flow ?? gauge;
     const normals = (await readNormals(pool, [siteId])).get(siteId);
-    const days = chartDaysAt(floorTo(now(), HOUR))(gauge).map(({ start, monthDay }) => ({
-      start,
-      ...(onDay(normals, monthDay) ?? { p25: null, p50: null, p75: null }),
-    }));
+    const days = chartDaysAt(floorTo(now(), HOUR))(gauge).map(({ start, monthDay }) => {
+      const { p25 = null, p50 = null, p75 = null } = onDay(normals, monthDay) ?? {};
+      return { start, p25, p50, p75 };
+    });
     return days.some((day) => day.p50 !== null) ? days : [];
   }
 
@@ -61,10 +63,15 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
       answer(
         'catalog',
         ({ gauges, catalogFetchedAt }) => encodeCatalog({ gauges, fetchedAt: catalogFetchedAt }),
-        ({ catalogVersion }) => catalogVersion,
+        { versionOf: ({ catalogVersion }) => catalogVersion, gzipLevel: 9 },
       ),
 
-    latest: () => answer('latest', ({ gauges, fetchedAt }) => encodeLatest({ gauges, fetchedAt, notice })),
+    latest: () =>
+      answer(
+        'latest',
+        ({ gauges, fetchedAt }) => letRequestsIn(encodeLatest({ gauges, fetchedAt, notice })),
+        { gzipLevel: 9 },
+      ),
 
     inBox: (box) => (isWide(box) ? inTurn(() => boxAnswer(box)) : boxAnswer(box)),
 

@@ -1,9 +1,10 @@
 import { withoutLoneReadings } from '../../../rules/gauges/glitches.js';
 import { describeReadings, summarizeSite, SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
 import { MAIN_PARAMS, perParam } from '../../../rules/parameters.js';
+import { unpackGauge } from '../readings/packed.js';
 import { createGaugeAnswers, noSuchGauge } from './answers.js';
 import { createSnapshot } from './snapshot.js';
-import { readingsUnder, underId } from './twinIds.js';
+import { underId } from './twinIds.js';
 
 /**
  * On the server a Gauge also has:
@@ -22,12 +23,9 @@ export function createGauges({ pool, responseCache, networks, readings, settings
   /** A Map from each live gauge's id, as given, to `{flow, height}` or other `params`: its stored Readings. */
   async function readingsOf(siteIds, { from, to, params = MAIN_PARAMS }) {
     const { bySiteId } = await snapshot.read();
-    const live = siteIds.filter((siteId) => bySiteId.has(siteId));
-    const keyOf = (siteId, param) => bySiteId.get(siteId).series[param]?.key;
-    const keys = new Set(live.flatMap((siteId) => params.flatMap((param) => keyOf(siteId, param) ?? [])));
-    const byKey = await readings.read([...keys].map((key) => ({ key, from, to })));
-    const storedAt = (siteId) => perParam((param) => byKey.get(keyOf(siteId, param)) ?? [], params);
-    return new Map(live.map((id) => [id, readingsUnder(id, bySiteId.get(id), storedAt(id))]));
+    const live = siteIds.flatMap((id) => (bySiteId.has(id) ? underId(id, bySiteId.get(id)) : []));
+    const packed = await readings.read(live, params, () => ({ from, to }));
+    return new Map(live.map(({ siteId }, at) => [siteId, unpackGauge(packed[at])]));
   }
 
   return {

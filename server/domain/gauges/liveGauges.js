@@ -1,12 +1,13 @@
 // Puts every live Gauge together from the store. Sites and summaries are read again only when they have changed.
-import { describeReadings, summarizeSite, SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
+import { describeReadings, SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
 import { GAUGE_DEFAULTS, gaugeSchema } from '../../../rules/gauges/schemas.js';
-import { MAIN_PARAMS, perParam } from '../../../rules/parameters.js';
+import { MAIN_PARAMS } from '../../../rules/parameters.js';
 import { DAY } from '../../../rules/time.js';
 import { readVersions } from '../../db/series.js';
 import { inBatches } from '../../lib/batches.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
 import { readGaugeSites } from './sites.js';
+import { summarizeAll } from './summarize.js';
 
 const SITES_PER_BATCH = 200;
 
@@ -48,12 +49,11 @@ export function createLiveGauges({ pool, networks, readings }) {
         .join(),
     );
 
-    const spanOf = (key) => ({ key, from: states.get(key)[1] - SUMMARY_SPAN, to: states.get(key)[1] });
-    const changed = sites.filter((_site, at) => !summaries.has(versions[at]));
-    const byKey = changed.length > 0 ? await readings.read(changed.flatMap(mainKeysOf).map(spanOf)) : null;
-    const summaryOf = ({ fields }) =>
-      summarizeSite(perParam((param) => byKey.get(fields.series[param]?.key), MAIN_PARAMS));
-    return sites.map((site, at) => [versions[at], summaries.get(versions[at]) ?? summaryOf(site)]);
+    const spanOf = ({ key }) => ({ from: states.get(key)[1] - SUMMARY_SPAN, to: states.get(key)[1] });
+    const changed = sites.flatMap(({ fields }, at) => (summaries.has(versions[at]) ? [] : fields));
+    const renewed =
+      changed.length > 0 && (await summarizeAll(await readings.read(changed, MAIN_PARAMS, spanOf)));
+    return versions.map((version) => [version, summaries.get(version) ?? renewed.shift()]);
   }
 
   /** `fetchTimes` is what `readFetchTimes` gives. */

@@ -15,13 +15,6 @@ export const underId = (siteId, gauge) =>
     ? gauge
     : { ...gauge, siteId, latestHeightFt: heightUnder(siteId, gauge, gauge.latestHeightFt) };
 
-/** `readings` are the gauge's stored ones, by parameter. */
-export function readingsUnder(siteId, gauge, readings) {
-  if (!readings.height || offsetOf(siteId, gauge) === 0) return readings;
-  const height = readings.height.map((one) => ({ ...one, value: heightUnder(siteId, gauge, one.value) }));
-  return { ...readings, height };
-}
-
 /** A report is stored under the id that was shown when it was made. */
 export function reportUnder(siteId, gauge, report) {
   if (siteId === report.siteId) return report;

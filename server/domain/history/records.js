@@ -6,8 +6,6 @@ import { isFresh } from '../../lib/freshness.js';
 
 export const EXTEND_EVERY = DAY;
 const DESCRIBE_EVERY = 30 * DAY;
-// Approved days are revised too, if rarely, and only reading them again shows it.
-const READ_WHOLE_EVERY = 90 * DAY;
 const RETRY_AFTER = 3 * HOUR;
 const SHORT_ANSWERS_DOUBTED = (3 * DAY) / RETRY_AFTER;
 
@@ -20,8 +18,9 @@ function isDescribed({ flowSeriesId }, state, now) {
 }
 
 /** The record's state, with the day `from` which it is to be read next, and whether that `isWhole`. */
-function withNextRead(state, now) {
-  const isWhole = !isFresh(state.fetchedWholeAt, READ_WHOLE_EVERY, now);
+function withNextRead(state, { wholeEveryMs }, now) {
+  // Approved days are revised too, if rarely, and only reading them again shows it.
+  const isWhole = !isFresh(state.fetchedWholeAt, wholeEveryMs, now);
   return { isWhole, from: isWhole ? state.seriesStartDay : state.startDay + state.approvedDays, ...state };
 }
 
@@ -45,8 +44,8 @@ function daysOf({ seriesIds, from, isWhole }, bySeries, today) {
 
 export function createRecords({ pool, now }) {
   const today = () => Math.floor(now() / DAY);
-  const readStates = async (siteIds) =>
-    (await readRecordStates(pool, siteIds)).map((state) => withNextRead(state, now()));
+  const readStates = async ({ records }, siteIds) =>
+    (await readRecordStates(pool, siteIds)).map((state) => withNextRead(state, records, now()));
   const withSeries = (states) => states.filter(({ seriesIds }) => seriesIds.length > 0);
   const firstDayOf = (states) => Math.min(...withSeries(states).map(({ from }) => from));
 
@@ -96,17 +95,20 @@ export function createRecords({ pool, now }) {
 
   return {
     async load(site, priority) {
-      const [state] = await readStates([site.siteId]);
+      const [state] = await readStates(site.network, [site.siteId]);
       if (!isDescribed(site, state, now())) await describe([site], priority);
-      await readDays(site.network, await readStates([site.siteId]), priority);
+      await readDays(site.network, await readStates(site.network, [site.siteId]), priority);
     },
 
     /** One batch of what is due among a network's `sites`, the shortest reads first. False if nothing was. */
     async step(network, sites) {
-      const states = new Map((await readStates()).map((state) => [state.siteId, state]));
-      const { perRequest } = network.records;
+      const siteIds = sites.map(({ siteId }) => siteId);
+      const states = new Map((await readStates(network, siteIds)).map((state) => [state.siteId, state]));
+      const { perRequest, onlyOpened } = network.records;
+      // Records that were opened at all hours fall due together, and so share their requests.
+      const keptMs = onlyOpened ? (now() % EXTEND_EVERY) + 1 : EXTEND_EVERY;
       const isDue = (state) =>
-        (state.isWhole || !isFresh(state.fetchedAt, EXTEND_EVERY, now())) && !wasTriedLately(state, now());
+        (state.isWhole || !isFresh(state.fetchedAt, keptMs, now())) && !wasTriedLately(state, now());
       const due = sites
         .flatMap(({ siteId }) => states.get(siteId) ?? [])
         .filter(isDue)

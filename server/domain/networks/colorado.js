@@ -1,11 +1,14 @@
 // The state's own gauges, on much of Colorado's best water.
+import pLimit from 'p-limit';
 import { YEARS_FOR_A_MEDIAN } from '../../../rules/gauges/flowClass.js';
+import { dayAt, dayOf } from '../../../rules/history/days.js';
 import { percentile } from '../../../rules/history/seasons.js';
 import { MAIN_PARAMS, perParam } from '../../../rules/parameters.js';
 import { DAY, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { COLORADO, createColoradoFeed } from '../../feeds/colorado/index.js';
 import { TIME_ZONE } from '../../feeds/colorado/rows.js';
 import { groupBy } from '../../lib/batches.js';
+import { zoneNamed } from '../../lib/zones.js';
 
 const PREFIX = 'CODWR-';
 const KEYLESS_DAY = { requests: 1000, rows: 600_000 };
@@ -13,11 +16,15 @@ const KEYLESS_DAY = { requests: 1000, rows: 600_000 };
 const WITH_KEY = 2;
 const ROWS_PER_UNIT = 250;
 // A day of latest values takes a quarter of the rows, so all else stops short of the rest. A crowd can spend the
-// views' share every day, so medians have a larger one.
-const SHARES = { latest: 1, normals: 0.65, view: 0.6, fill: 0.5 };
+// views' share every day, so medians have a larger one. The longest record is 9%, and still ends inside the views'.
+const SHARES = { latest: 1, normals: 0.65, view: 0.6, record: 0.5, fill: 0.45 };
 // Their 20 years are 4% of a day's rows.
 const NORMALS_PER_BATCH = 25;
 const NORMAL_YEARS = 20;
+// Before any gauge in the state.
+const RECORDS_FROM = dayOf('1880-01-01');
+// Older days are read again only with the whole record. Waiting for their approval would cost a year of rows a day.
+const SETTLED_AFTER_DAYS = 14;
 
 const abbrevOf = (siteId) => siteId.slice(PREFIX.length);
 const seriesIdOf = (abbrev, param) => `${PREFIX}${abbrev}:${param}`;
@@ -28,6 +35,13 @@ const toSite = ({ abbrev, latest, ...station }) => ({
   stateCd: 'CO',
   timeZone: TIME_ZONE,
   seriesIds: perParam((param) => [seriesIdOf(abbrev, param)], MAIN_PARAMS),
+});
+
+const toRecord = ({ siteId }) => ({
+  siteId,
+  seriesIds: [abbrevOf(siteId)],
+  startDay: RECORDS_FROM,
+  peaks: [],
 });
 
 /** Rows are counted once they have come, so a request needs only some to be left. */
@@ -58,7 +72,7 @@ function toNormals(means) {
   return Object.fromEntries(days);
 }
 
-export function createColorado({ settings, feedClient, budget }) {
+export function createColorado({ settings, feedClient, budget, now }) {
   const feed = createColoradoFeed({ settings, feedClient });
   const times = settings.codwrApiKey ? WITH_KEY : 1;
   const allowances = Object.fromEntries(
@@ -96,6 +110,34 @@ export function createColorado({ settings, feedClient, budget }) {
     return new Map([...byStation].map(([siteId, means]) => [siteId, toNormals(means)]));
   }
 
+  /** A whole record is the published one, and the sensors' own means from where that ends. */
+  async function readDailyMeans(abbrevs, fromDay, priority) {
+    const spanFrom = (day) => ({ from: day * DAY + DAY / 2, to: now() });
+    const allowance = priority === 'view' ? allowances.record : allowances.fill;
+    const today = dayAt(now(), zoneNamed(TIME_ZONE));
+    const records = new Map(abbrevs.map((abbrev) => [abbrev, []]));
+    const nextDays = new Map(abbrevs.map((abbrev) => [abbrev, fromDay]));
+
+    function append(means) {
+      const firstDays = new Map(nextDays);
+      for (const { abbrev, date, value } of means) {
+        const day = dayOf(date);
+        if (!(day >= firstDays.get(abbrev) && day < today)) continue;
+        records.get(abbrev).push({ day, value, approved: day < today - SETTLED_AFTER_DAYS });
+        nextDays.set(abbrev, Math.max(nextDays.get(abbrev), day + 1));
+      }
+    }
+
+    const isWhole = fromDay === RECORDS_FROM;
+    if (isWhole) append(await feed.dailyMeans(abbrevs, spanFrom(fromDay), allowance));
+    const rest = spanFrom(Math.min(...nextDays.values()));
+    append(await feed.sensorMeans(abbrevs, rest, isWhole ? allowances.latest : allowance));
+    return records;
+  }
+
+  // One at a time, so that each sees what the last one has spent.
+  const inTurn = pLimit(1);
+
   return {
     id: 'colorado',
     name: COLORADO,
@@ -108,5 +150,12 @@ export function createColorado({ settings, feedClient, budget }) {
     keptWhole: false,
     allowance: allowances.view,
     normals: { sitesPerRequest: NORMALS_PER_BATCH, fetch: fetchNormals },
+    records: {
+      onlyOpened: true,
+      wholeEveryMs: 365 * DAY,
+      perRequest: { sites: 30, days: 5000 },
+      describe: async (sites) => sites.map(toRecord),
+      dailyMeans: (...request) => inTurn(readDailyMeans, ...request),
+    },
   };
 }

@@ -39,8 +39,9 @@ import { createUsgs } from './usgs.js';
  * @property {(siteIds) => object} [idsOf] The fields that a gauge gains from this network's sites among it and its twins.
  * @property {{sitesPerRequest: number, fetch: Function}} [normals] `fetch(siteIds, span)` gives a Map from a site id
  *   to `{'MM-DD': {p25, p50, p75}}`.
- * @property {{perRequest: {sites, days}, describe: Function, dailyMeans: Function}} [records] Its daily means and
- *   annual peaks, in the shapes of feeds/usgs/records.js.
+ * @property {{perRequest: {sites, days}, wholeEveryMs, onlyOpened?, describe, dailyMeans}} [records] Its daily means
+ *   and annual peaks, in the shapes of feeds/usgs/records.js. With `onlyOpened`, its quota allows only the records
+ *   that people ask for.
  */
 
 // Of twins, the one whose network comes first is shown.

@@ -1,5 +1,5 @@
 import { PARAMS } from '../../../rules/parameters.js';
-import { HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
+import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
 import { fetchCatalog } from '../../feeds/usgs/catalog.js';
 import { USGS } from '../../feeds/usgs/ids.js';
 import { fetchLatest, fetchReadings, IDS_PER_REQUEST } from '../../feeds/usgs/readings.js';
@@ -45,7 +45,8 @@ export function createUsgs({ settings, feedClient, budget }) {
       PARAMS.filter((param) => param !== 'height'),
     );
     const heights = await fetchLatest(connections.latest, ['height']);
-    return { latestById: new Map([...others, ...heights]) };
+    heights.forEach((reading, seriesId) => others.set(seriesId, reading));
+    return { latestById: others };
   }
 
   return {
@@ -60,6 +61,7 @@ export function createUsgs({ settings, feedClient, budget }) {
     allowance: connections.view.allowance,
     idsOf: ([usgsId = null]) => ({ usgsId }),
     records: {
+      wholeEveryMs: 90 * DAY,
       perRequest: RECORDS_PER_REQUEST,
       describe: (sites, priority) => describeRecords(connections[priority], sites),
       dailyMeans: (seriesIds, fromDay, priority) =>

@@ -1,10 +1,13 @@
 // Empties the outbox into Expo's push service, and reads the receipts.
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isNight, withRangesUntold } from '../../../rules/notifications/firing.js';
 import { DAY, HOUR, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
 import { deletePushes, purgePushes, readDuePushes, readDueTickets, recordTries } from '../../db/pushes.js';
-import { deleteByTokens } from '../../db/subscriptions.js';
+import { deleteByTokens, readSubscriptions, withdrawPushes } from '../../db/subscriptions.js';
 import { EXPO, MESSAGES_PER_SECOND, RECEIPTS_PER_REQUEST } from '../../feeds/expoPush.js';
+import { groupBy } from '../../lib/batches.js';
 import { FeedError } from '../../lib/errors.js';
+import { zoneNamed } from '../../lib/zones.js';
 
 const PUSH_LIFETIME = 3 * HOUR;
 const RECEIPT_READY_AFTER = QUARTER_HOUR;
@@ -63,15 +66,36 @@ export function createSender({ pool, expoPush, logger, now }) {
     if (failed) throw failed.failure;
   }
 
+  /** A range push that is still unsent when night falls is taken back, and its river is judged again at 7. */
+  async function putOffUntilMorning(pushes) {
+    const byInstall = groupBy(pushes, ({ subscriptionId }) => subscriptionId);
+    const subscriptions = await readSubscriptions(pool, [...byInstall.keys()]);
+    const withdrawals = subscriptions.map(({ id, version, state }) => ({
+      id,
+      version,
+      state: withRangesUntold(state, byInstall.get(id)),
+      pushIds: byInstall.get(id).map((push) => push.id),
+    }));
+    await withdrawPushes(pool, withdrawals);
+  }
+
+  async function sendNow(pushes) {
+    const paced = sleep((pushes.length / MESSAGES_PER_SECOND) * SECOND);
+    const outcomes = await expoPush.send(pushes.map((push) => toMessage(push, now())));
+    await settle(pushes.map((push, at) => ({ ...push, ...outcomes[at] })));
+    await paced;
+  }
+
   /** Each round gives whether it was full. */
   async function sendRound() {
     const limit = MESSAGES_PER_SECOND;
     const due = await readDuePushes(pool, { limit, lifetimeMs: PUSH_LIFETIME, now: now() });
-    if (due.length === 0) return false;
-    const paced = sleep((due.length / limit) * SECOND);
-    const outcomes = await expoPush.send(due.map((push) => toMessage(push, now())));
-    await settle(due.map((push, at) => ({ ...push, ...outcomes[at] })));
-    await paced;
+    const waits = groupBy(
+      due,
+      ({ kind, timeZone }) => kind === 'range' && isNight(now(), zoneNamed(timeZone)),
+    );
+    if (waits.has(true)) await putOffUntilMorning(waits.get(true));
+    if (waits.has(false)) await sendNow(waits.get(false));
     return due.length === limit;
   }
 

@@ -9,20 +9,13 @@ import {
 } from '../../../rules/outlook/dryWeather.js';
 import { outlookSchema } from '../../../rules/outlook/schemas.js';
 import { SECOND, toIso } from '../../../rules/time.js';
+import { threaded } from '../../lib/threads.js';
+import { unpackGauge } from '../readings/packed.js';
 
 const toWireFlow = (cfs) => Number(cfs.toPrecision(3));
 
-/** An outlook's `estimate`, or null. `answer` is the rest of that outlook, and `alerts` is null unless just checked. */
-export async function estimateAt({ gauges, charts, now }, { gauge, answer, alerts }, caller) {
-  if (answer.forecast || !answer.rain || !isQuiet(gauge, now())) return null;
-  if (!allowsEstimate({ gauge, outlook: outlookSchema.parse(answer), alerts, now: now() })) return null;
-  // Until the store is filled, this shares the load of the gauge's chart. A week that is not whole has no estimate.
-  await Promise.allSettled([
-    pTimeout(charts.ensure(gauge.siteId, { days: CHART_DAYS }, caller), { milliseconds: SECOND }),
-  ]);
-  const span = { from: gauge.latestAt - ESTIMATE_READS, to: gauge.latestAt, params: ['flow'] };
-  const { flow } = trustedReadings((await gauges.readingsOf([gauge.siteId], span)).get(gauge.siteId) ?? {});
-  const estimate = estimateFromReadings(flow, gauge.drainageSqMi);
+export const estimateFrom = threaded(import.meta.url, function estimateFrom({ packed, drainageSqMi }) {
+  const estimate = estimateFromReadings(trustedReadings(unpackGauge(packed)).flow, drainageSqMi);
   if (!estimate) return null;
   return {
     from: toIso(estimate.from),
@@ -33,4 +26,17 @@ export async function estimateAt({ gauges, charts, now }, { gauge, answer, alert
       high: toWireFlow(day.high),
     })),
   };
+});
+
+/** An outlook's `estimate`, or null. `answer` is the rest of that outlook, and `alerts` is null unless just checked. */
+export async function estimateAt({ readings, charts, now }, { gauge, answer, alerts }, caller) {
+  if (answer.forecast || !answer.rain || !isQuiet(gauge, now())) return null;
+  if (!allowsEstimate({ gauge, outlook: outlookSchema.parse(answer), alerts, now: now() })) return null;
+  // Until the store is filled, this shares the load of the gauge's chart. A week that is not whole has no estimate.
+  await Promise.allSettled([
+    pTimeout(charts.ensure(gauge.siteId, { days: CHART_DAYS }, caller), { milliseconds: SECOND }),
+  ]);
+  const span = { from: gauge.latestAt - ESTIMATE_READS, to: gauge.latestAt };
+  const [packed] = await readings.read([gauge], ['flow'], () => span);
+  return estimateFrom({ packed, drainageSqMi: gauge.drainageSqMi });
 }

@@ -14,7 +14,7 @@ function assemble(found, now) {
   });
 }
 
-export function createOutlook({ gauges, charts, alerts, forecasts, weather, upstream, now }) {
+export function createOutlook({ readings, gauges, charts, alerts, forecasts, weather, upstream, now }) {
   const dailyLows = createDailyLows({ gauges, now });
 
   return {
@@ -29,7 +29,7 @@ export function createOutlook({ gauges, charts, alerts, forecasts, weather, upst
       ]);
       const answer = assemble(found, now());
       const known = { gauge, answer, alerts: check.alerts?.alerts ?? null };
-      return { ...answer, estimate: await estimateAt({ gauges, charts, now }, known, caller) };
+      return Object.assign(answer, { estimate: await estimateAt({ readings, charts, now }, known, caller) });
     },
 
     /** For any water in the point's 0.05° area, so that the request says nothing of which. */

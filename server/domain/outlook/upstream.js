@@ -31,21 +31,25 @@ function feeds(candidate, gauge) {
   return share <= MOST_SHARE_OF_BASIN && (share >= LEAST_SHARE_OF_BASIN || isOnSameRiver(candidate, gauge));
 }
 
-/** Up to three of the `candidates`, the nearest first, each with `distanceM` in a straight line. */
+/** Up to three of the `candidates`, the nearest first, as `{candidate, distanceM}` in a straight line. */
 export function worthWatching(gauge, candidates, now) {
   const nearestFirst = candidates
-    .filter((candidate) => isWorthWatching(candidate, now) && feeds(candidate, gauge))
+    .filter((candidate) => isWorthWatching(candidate, now))
     .map((candidate) => ({ candidate, distanceM: Math.round(distanceMeters(gauge, candidate)) }))
     .sort((a, b) => a.distanceM - b.distanceM);
 
   const chosen = [];
   for (const { candidate, distanceM } of nearestFirst) {
     if (chosen.length === MOST_SHOWN) break;
-    const isApart = [gauge, ...chosen].every((other) => distanceMeters(other, candidate) >= LEAST_APART_M);
-    if (isApart) chosen.push({ distanceM, ...candidate });
+    if (!feeds(candidate, gauge)) continue;
+    const others = [gauge, ...chosen.map((each) => each.candidate)];
+    if (others.every((other) => distanceMeters(other, candidate) >= LEAST_APART_M))
+      chosen.push({ candidate, distanceM });
   }
   return chosen;
 }
+
+const toWire = ({ candidate, distanceM }) => Object.assign(toWireGauge(candidate), { distanceM });
 
 export function createUpstream({ settings, feedClient, budget, lookups, gauges, logger, now, signal }) {
   const nldi = createNldi({ settings, feedClient });
@@ -76,7 +80,7 @@ export function createUpstream({ settings, feedClient, budget, lookups, gauges, 
       const { stored, state } = gauge.usgsId ? await lists.get(gauge.usgsId, caller) : { state: 'fresh' };
       const { bySiteId } = await gauges.snapshot();
       const candidates = stored?.value?.flatMap((siteId) => bySiteId.get(siteId) ?? []);
-      const upstream = candidates ? worthWatching(gauge, candidates, now()).map(toWireGauge) : null;
+      const upstream = candidates ? worthWatching(gauge, candidates, now()).map(toWire) : null;
       return { parts: { upstream }, states: { upstream: state } };
     },
 

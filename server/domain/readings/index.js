@@ -1,13 +1,14 @@
 // The one store of readings: every reading of every live series, for 31 days.
 import { DAY } from '../../../rules/time.js';
 import { readFetchTimes } from '../../db/networks.js';
-import { dayOf, deleteReadingsBefore, readReadings } from '../../db/readings.js';
+import { dayOf, deleteReadingsBefore } from '../../db/readings.js';
 import { forgetBefore, readShareWhole } from '../../db/series.js';
 import { refreshCatalog } from './catalog.js';
 import { createIntake } from './intake.js';
 import { createLoader } from './loader.js';
 import { refreshNormals } from './normals.js';
 import { createOnView } from './onView.js';
+import { readGauges } from './packed.js';
 import { KEPT_FOR, lastPossibleAt, LONGEST_USUAL_GAP } from './spans.js';
 import { createUpkeep } from './upkeep.js';
 
@@ -31,12 +32,12 @@ export function createReadings({ pool, networks, responseCache, settings, logger
 
     onView: (network) => onView.get(network),
 
-    /** A Map from the key of each of `spans`, `[{key, from, to}]`, to its Readings in time order. */
-    read: (spans) =>
-      readReadings(
-        pool,
-        spans.map(({ key, from, to = Infinity }) => ({ key, from, to: Math.min(to, lastPossibleAt(now())) })),
-      ),
+    /** As `readGauges`. A span with no end runs up to now. */
+    read: (gauges, params, spanOf) =>
+      readGauges(pool, gauges, params, (series) => {
+        const { from, to = Infinity } = spanOf(series);
+        return { from, to: Math.min(to, lastPossibleAt(now())) };
+      }),
 
     /** The share of series whose last 14 days are whole. */
     filled: () => readShareWhole(pool, { since: now() - 14 * DAY, gapMs: LONGEST_USUAL_GAP }),

@@ -8,16 +8,16 @@ import { MINUTE } from '../../../rules/time.js';
 import { readShownSites, readSites, saveTwins } from '../../db/gauges.js';
 import { markSitesChanged } from '../../db/networks.js';
 import { deleteSeries, readListed, startSeries } from '../../db/series.js';
-import { forEachLimited, inBatches } from '../../lib/batches.js';
+import { forEachLimited, groupBy, inBatches } from '../../lib/batches.js';
 import { refuseShortAnswer } from '../../lib/errors.js';
 import { isFresh } from '../../lib/freshness.js';
+import { matchTwins } from '../networks/matchTwins.js';
 import { twinChanges } from '../networks/twinChanges.js';
-import { matchTwins } from '../networks/twins.js';
-import { isSameReading } from './intake.js';
+import { isSameReading } from './changes.js';
 import { lastPossibleAt, TAIL } from './spans.js';
 
 // Small enough that no batch holds up requests, or takes much memory.
-const PER_BATCH = 400;
+const PER_BATCH = 300;
 // Latest values fetched further apart than this may have missed readings.
 const OUTAGE_AFTER = 40 * MINUTE;
 
@@ -43,6 +43,7 @@ function liveSeries(site, param, current, latestById, now) {
   // One row missing from a catalog or an answer must not hand the gauge to a lesser series.
   const listedIds = site.seriesIds[param] ?? [];
   const ids = current && !listedIds.includes(current.seriesId) ? [current.seriesId, ...listedIds] : listedIds;
+  if (ids.length === 0) return [];
   const storedOf = (id) => (id === current?.seriesId ? current : undefined);
 
   // An absent value ends a run of values. It starts no series, and keeps none alive.
@@ -61,16 +62,15 @@ function liveSeries(site, param, current, latestById, now) {
 }
 
 async function withLiveSeries(sites, stored, latestById, now) {
-  const current = new Map(stored.map((series) => [`${series.siteId} ${series.param}`, series]));
+  const bySite = groupBy(stored, ({ siteId }) => siteId);
   for (const batch of inBatches(sites, PER_BATCH)) {
     await letRequestsIn();
     for (const site of batch) {
-      const seriesOf = (param) =>
-        liveSeries(site, param, current.get(`${site.siteId} ${param}`), latestById, now);
+      const currentOf = (param) => bySite.get(site.siteId)?.find((series) => series.param === param);
+      const seriesOf = (param) => liveSeries(site, param, currentOf(param), latestById, now);
       site.series = PARAMS.flatMap(seriesOf);
       site.isLive = site.series.some(({ param }) => PARAMETERS[param].main);
-      const height = site.series.find(({ param }) => param === 'height');
-      site.height = height?.latest ?? height?.stored?.listed;
+      site.hasHeight = site.series.some(({ param }) => param === 'height');
       site.hasFlow = site.series.some(({ param }) => param === 'flow');
     }
   }
@@ -89,11 +89,9 @@ function seriesToKeep(site, twin, networks) {
  * With none at all, it only matches the network's twins anew.
  */
 async function store({ pool, intake, networks }, network, { latestById, isPartial, fetchedAt, unbroken }) {
-  const [catalog, stored] = await Promise.all([
-    readSites(pool, network.name),
-    readListed(pool, network.name),
-  ]);
+  const stored = await readListed(pool, network.name);
   if (!isPartial) refuseShortLatest(network, stored, latestById, fetchedAt);
+  const catalog = await readSites(pool, network.name);
   const sites = await withLiveSeries(catalog, stored, latestById, fetchedAt);
   if (network === networks.first) {
     refuseShortAnswer(network.name, 'live gauges', {
@@ -102,7 +100,7 @@ async function store({ pool, intake, networks }, network, { latestById, isPartia
     });
   }
   const shown = await readShownSites(pool, networks.namesBefore(network));
-  const twins = network === networks.first ? new Map() : await matchTwins(sites, shown);
+  const twins = network === networks.first ? new Map() : await matchTwins(pool, sites, shown, fetchedAt);
   const kept = sites.flatMap((site) => seriesToKeep(site, twins.get(site.siteId), networks));
 
   const keptKeys = new Set(kept.map((series) => series.stored?.key));

@@ -15,9 +15,11 @@ export function createLoader({ pool, intake, now, signal }) {
     return { readingsById: await network.readings(series, span, priority), span, fetchedAt };
   }
 
+  const isNetworkFault = (error) => error instanceof FeedError && !isOutOfQuota(error) && !signal.aborted;
+
   /** A `catch` that sends the request's series to the back of the queue if the network has failed on them. */
   const noteFailure = (network, request, doubted) => async (error) => {
-    if (error instanceof FeedError && !isOutOfQuota(error) && !signal.aborted) {
+    if (isNetworkFault(error)) {
       const keys = request.series.map(({ key }) => key);
       await intake.write(network, (db) => markFailed(db, keys, { at: now(), doubted }));
     }
@@ -64,6 +66,7 @@ export function createLoader({ pool, intake, now, signal }) {
     load,
     plan,
     settled,
+    isNetworkFault,
     isIdle: ({ key }) => !inFlight.has(key),
 
     /** As `plan`, for making the series whole. `options` are those of `spanToRead`. */

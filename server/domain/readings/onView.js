@@ -1,6 +1,6 @@
 // Until the store holds what a person looks at, their request fetches it, ahead of the fill.
 import { DAY, QUARTER_HOUR, SECOND } from '../../../rules/time.js';
-import { readSeries, readSeriesNear } from '../../db/series.js';
+import { readProgress, readSeries, readSeriesNear } from '../../db/series.js';
 import { forEachLimited } from '../../lib/batches.js';
 import { isOutOfQuota } from '../../lib/errors.js';
 import { isFresh } from '../../lib/freshness.js';
@@ -21,8 +21,8 @@ const OUT_OF_QUOTA_FOR = 30 * SECOND;
 export function createOnView({ pool, intake, loader, settings, logger, now, signal }, network) {
   const fillsCountry = settings.fill === 'country';
   const keepMs = fillsCountry && network.keptWhole ? Infinity : QUARTER_HOUR;
-  const isCurrent = (series, since) =>
-    isWhole(series, since) && (keepMs === Infinity || isFresh(series.sweptAt, keepMs, now()));
+  const isSwept = ({ sweptAt }) => keepMs === Infinity || isFresh(sweptAt, keepMs, now());
+  const isCurrent = (series, since) => isWhole(series, since) && isSwept(series);
 
   const lacking = async (keys, since) => (await loader.settled(keys)).filter((one) => !isCurrent(one, since));
 
@@ -75,37 +75,56 @@ export function createOnView({ pool, intake, loader, settings, logger, now, sign
     await intake.publish(network);
   }
 
-  function readThrough({ load, ...options }) {
-    let outOfQuotaAt = null;
-    const through = createReadThrough({
-      ...options,
-      load: (key, lane) =>
-        load(key, lane).catch((error) => {
-          if (isOutOfQuota(error)) outOfQuotaAt = now();
-          throw error;
-        }),
-      async read({ keys, lastMs }) {
-        const series = await readSeries(pool, keys);
-        if (!series.every((one) => isWhole(one, now() - lastMs))) return null;
-        return { series, fetchedAt: series.every((one) => isCurrent(one, now() - lastMs)) ? now() : null };
-      },
-      keepMs: () => Infinity,
-      allowance: network.allowance,
-      now,
-      logger,
-      signal,
-    });
+  const shared = { keepMs: () => Infinity, allowance: network.allowance, now, logger, signal };
 
-    /** The series as they then stand, and whether a load of them is still going on. */
-    return async (keys, lastMs, caller) => {
-      const { stored, state } = await through.get({ keys, lastMs }, caller);
-      const isLoading = state === 'pending' && !isFresh(outOfQuotaAt, OUT_OF_QUOTA_FOR, now());
-      return { series: stored?.series ?? (await readSeries(pool, keys)), isLoading };
-    };
-  }
+  const gauges = createReadThrough({
+    ...shared,
+    what: 'A chart',
+    async read({ keys, lastMs }) {
+      const series = await readSeries(pool, keys);
+      if (!series.every((one) => isWhole(one, now() - lastMs))) return null;
+      return { series, fetchedAt: series.every(isSwept) ? now() : null };
+    },
+    load: loadGauge,
+    waitMs: LONGEST_WAIT,
+    staleWaitMs: REFRESH_WAIT,
+  });
+
+  const progressOf = ({ keys, lastMs }) =>
+    readProgress(pool, keys, { since: now() - lastMs, gapMs: LONGEST_USUAL_GAP });
+  let outOfQuotaAt = null;
+
+  const regions = createReadThrough({
+    ...shared,
+    what: 'A week',
+    async read(region) {
+      const progress = await progressOf(region);
+      return progress.share === 1 ? { fetchedAt: isSwept(progress) ? now() : null } : null;
+    },
+    load: (region) =>
+      loadRegion(region).catch((error) => {
+        if (isOutOfQuota(error)) outOfQuotaAt = now();
+        throw error;
+      }),
+    waitMs: 0,
+    concurrency: 2,
+  });
 
   return {
-    gauge: readThrough({ what: 'A chart', load: loadGauge, waitMs: LONGEST_WAIT, staleWaitMs: REFRESH_WAIT }),
-    region: readThrough({ what: 'A week', load: loadRegion, waitMs: 0, concurrency: 2 }),
+    /** The series as they then stand. */
+    async gauge(keys, lastMs, caller) {
+      const { stored } = await gauges.get({ keys, lastMs }, caller);
+      return stored?.series ?? readSeries(pool, keys);
+    },
+
+    /** The `share` of the series that are whole, and whether a load of the rest is still going on. */
+    async region(keys, lastMs, caller) {
+      if (keys.length === 0) return { share: 1, isLoading: false };
+      const { stored, state } = await regions.get({ keys, lastMs }, caller);
+      return {
+        share: stored ? 1 : (await progressOf({ keys, lastMs })).share,
+        isLoading: state === 'pending' && !isFresh(outOfQuotaAt, OUT_OF_QUOTA_FOR, now()),
+      };
+    },
   };
 }

@@ -1,5 +1,7 @@
 // What keeps the store current and whole, unasked.
+import { LRUCache } from 'lru-cache';
 import pTimeout from 'p-timeout';
+import { STALE_AFTER } from '../../../rules/gauges/condition.js';
 import { TIDAL_FROM_CFS } from '../../../rules/gauges/glitches.js';
 import { SUMMARY_SPAN } from '../../../rules/gauges/readings.js';
 import { MAIN_PARAMS, PARAMS } from '../../../rules/parameters.js';
@@ -8,6 +10,7 @@ import { readFetchTimes } from '../../db/networks.js';
 import { countSeries, readSeriesToFill, readSeriesToSweep } from '../../db/series.js';
 import { fetchAndStore } from '../../lib/batches.js';
 import { isOutOfQuota } from '../../lib/errors.js';
+import { isFresh } from '../../lib/freshness.js';
 import { createLatestStore } from './latest.js';
 import {
   CHECK_WITHIN,
@@ -29,6 +32,7 @@ const SWEEP_AFTER = 30 * MINUTE - SWEEP_LOOKS_EVERY / 2;
 const RECHECK_AFTER = 6 * HOUR;
 const RECHECK_ROUND = CHECK_WITHIN - RECHECK_AFTER;
 // New latest values are held back this long for the hours before them, which show up a new rating or a glitch.
+// A map that has gone stale does not wait.
 const HOLD_LATEST_FOR = 10 * SECOND;
 // The next latest values come first.
 const FOLLOW_UP_FOR = 3 * MINUTE;
@@ -36,6 +40,7 @@ const FOLLOW_UP_FOR = 3 * MINUTE;
 const REQUESTS_PER_RUN = 20;
 const REREADS_AT_ONCE = 3;
 const SERIES_PER_LOOK = 400;
+const LONGEST_REST = HOUR;
 
 const waitAtMost = (promise, milliseconds) => pTimeout(promise, { milliseconds, message: false });
 
@@ -50,6 +55,38 @@ export function createUpkeep({ pool, intake, loader, networks, settings, logger,
   const fillsCountry = settings.fill === 'country';
   const storeLatest = createLatestStore({ pool, intake, networks, now });
   const followUps = new Map();
+  // `{firstAt, lastAt}` of each series that keeps failing by itself, by its key.
+  const refusals = new LRUCache({ max: 1000 });
+
+  /** A series rests for as long as it has been failing, so a short outage costs it little. */
+  function mayAsk(series) {
+    const { firstAt, lastAt } = refusals.get(series.key) ?? {};
+    return loader.isIdle(series) && !isFresh(lastAt, Math.min(lastAt - firstAt, LONGEST_REST), now());
+  }
+
+  /** Series that failed together are asked for in halves, until the site at fault stands alone. */
+  function nextRequest(network, series, spanOf) {
+    const [request] = loader.plan(network, series, spanOf);
+    if (series[0].failedAt === null) return request;
+    return loader.plan(network, request.series, spanOf, { sites: Math.ceil(request.sites / 2) })[0];
+  }
+
+  /** False if one site has failed once more. That is no fault of the job, and the site rests. */
+  async function loadOrSetAside(network, request, priority) {
+    try {
+      await loader.load(network, request, priority);
+      for (const { key } of request.series) refusals.delete(key);
+      return true;
+    } catch (err) {
+      const [{ siteId, key, failedAt }] = request.series;
+      const hasFailedBefore = failedAt !== null || refusals.has(key);
+      if (!loader.isNetworkFault(err) || request.sites > 1 || !hasFailedBefore) throw err;
+      const refusal = { firstAt: now(), ...refusals.get(key), lastAt: now() };
+      for (const series of request.series) refusals.set(series.key, refusal);
+      logger.warn({ err, siteId }, "A site's readings could not be fetched");
+      return false;
+    }
+  }
 
   /** Makes the most needed requests, one at a time, and gives how many. `needs` are for `readSeriesToFill`. */
   async function loadNeeded(network, needsAt, { priority, requests, series = Infinity }) {
@@ -61,13 +98,14 @@ export function createUpkeep({ pool, intake, loader, networks, settings, logger,
         now: now(),
         limit: SERIES_PER_LOOK,
       });
-      const [first] = wanted.filter(loader.isIdle);
+      const [first] = wanted.filter(mayAsk);
       if (!first) break;
       const since = first.need === 'older' ? needs.older : needs.recent?.since;
       const alike = wanted.filter((one) => one.need === first.need && one.failedAt === first.failedAt);
       const spanOf = (one, at) => spanToRead(one, { since, checkWithinMs: needs.checkWithinMs }, at);
-      const [request] = loader.plan(network, alike.filter(loader.isIdle), spanOf);
-      await loader.load(network, request, priority);
+      const request = nextRequest(network, alike.filter(mayAsk), spanOf);
+      // Only series that have failed come after it, so in an outage this spares the quota.
+      if (!(await loadOrSetAside(network, request, priority))) break;
       done.requests++;
       done.series += request.series.length;
     }
@@ -146,7 +184,8 @@ export function createUpkeep({ pool, intake, loader, networks, settings, logger,
       const previousAt = (await readFetchTimes(pool)).get(network.name).fetchedAt;
       const { fetchedAt, failure } = await storeLatest(network, previousAt);
       const followed = network.keptWhole ? followUp(network) : Promise.resolve(true);
-      const isDone = previousAt !== null && (await waitAtMost(followed, HOLD_LATEST_FOR));
+      const isDone =
+        isFresh(previousAt, STALE_AFTER, fetchedAt) && (await waitAtMost(followed, HOLD_LATEST_FOR));
       await intake.publish(network, fetchedAt);
       if (!isDone) {
         await waitAtMost(followed, FOLLOW_UP_FOR);

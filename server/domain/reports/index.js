@@ -5,8 +5,8 @@ import { LIMIT_SPAN } from '../../../rules/reports/limits.js';
 import { uuidSchema } from '../../../rules/reports/schemas.js';
 import { toIso } from '../../../rules/time.js';
 import { createReportStore } from '../../db/reports.js';
-import { packAnswer } from '../../lib/responseCache.js';
 import { Problem } from '../../lib/errors.js';
+import { packAnswer } from '../../lib/packAnswer.js';
 import { everyIdOf, reportUnder } from '../gauges/twinIds.js';
 import { storeDraft } from './posting.js';
 
@@ -15,10 +15,25 @@ const LIST_LIMIT = 500;
 // Keys are random UUIDs, so a plain hash cannot be turned back into one.
 const hashOf = (text) => hash('sha256', text);
 
-const toWire = ({ authorHash, createdAt, ...report }) => ({
-  createdAt: toIso(createdAt),
-  expiresAt: toIso(createdAt + REPORT_LIFETIME),
-  ...report,
+const toWire = (report) => ({
+  id: report.id,
+  siteId: report.siteId,
+  areaLat: report.areaLat,
+  areaLon: report.areaLon,
+  areaLabel: report.areaLabel,
+  clarity: report.clarity,
+  surface: report.surface,
+  level: report.level,
+  debris: report.debris,
+  crowds: report.crowds,
+  wadeable: report.wadeable,
+  weather: report.weather,
+  cfs: report.cfs,
+  heightFt: report.heightFt,
+  flagCount: report.flagCount,
+  delaySeconds: report.delaySeconds,
+  createdAt: toIso(report.createdAt),
+  expiresAt: toIso(report.createdAt + REPORT_LIFETIME),
 });
 
 const toList = (reports) => ({
@@ -90,7 +105,7 @@ export function createReports({ pool, now, responseCache, gauges, store = create
       responseCache.get(`reports:${box}`, {
         localWrites: writes,
         version: () => store.versionOfBox(box, liveRange()),
-        build: async () => toList(await underShownIds(await store.listInBox(box, liveRange()))),
+        build: async () => packAnswer(toList(await underShownIds(await store.listInBox(box, liveRange())))),
       }),
 
     areasInBox: (box) =>
@@ -98,7 +113,7 @@ export function createReports({ pool, now, responseCache, gauges, store = create
         localWrites: writes,
         async build() {
           const areas = await store.areasInBox(box, liveRange());
-          return { areas: areas.map((area) => ({ ...area, newestAt: toIso(area.newestAt) })) };
+          return packAnswer({ areas: areas.map((area) => ({ ...area, newestAt: toIso(area.newestAt) })) });
         },
       }),
 

@@ -1,26 +1,14 @@
 import { isCovered, tileBox } from '../../../rules/rivers/tiles.js';
-import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
-import { countStoredTiles, readReaches, readTile } from '../../db/rivers.js';
+import { DAY, floorTo, HOUR } from '../../../rules/time.js';
+import { countStoredTiles, readPackedTile } from '../../db/rivers.js';
 import { isFresh } from '../../lib/freshness.js';
+import { packStoredTile, packTile } from './answer.js';
 import { countryTiles } from './countryTiles.js';
-import { gaugeRivers } from './gaugeRivers.js';
 import { createTileStore } from './tileStore.js';
 
 const NO_WATER = { partial: false, lines: [], banks: [] };
 
-const toAnswer = ({ key, fetchedAt, partial, lines, banks, mouths }, gauges) => ({
-  key,
-  fetchedAt: toIso(fetchedAt),
-  partial,
-  lines: lines.map((line) => ({
-    into: mouths?.[line.levelPath] ?? null,
-    drainageSqMi: null,
-    startSqMi: null,
-    ...line,
-  })),
-  banks,
-  gauges,
-});
+const toSite = ({ siteId, name, lat, lon, drainageSqMi }) => ({ siteId, name, lat, lon, drainageSqMi });
 
 export function createRivers({
   settings,
@@ -45,7 +33,7 @@ export function createRivers({
   }
 
   const uncoveredTile = (key) => ({
-    build: () => toAnswer({ ...NO_WATER, key, fetchedAt: floorTo(now(), DAY) }, []),
+    build: () => packTile({ ...NO_WATER, key, fetchedAt: floorTo(now(), DAY) }, []),
   });
 
   /** A stored tile learns of a new gauge at once, and within the hour of mouths that other tiles have shown. */
@@ -55,13 +43,8 @@ export function createRivers({
     const places = sites.map((site) => [site.siteId, site.lat, site.lon, site.drainageSqMi]);
     return {
       version: () => [fetchedAt, floorTo(now(), HOUR), ...places].join(),
-      async build() {
-        const [tile, reaches] = await Promise.all([
-          readTile(pool, key),
-          sites.length > 0 && readReaches(pool, key),
-        ]);
-        return toAnswer(tile, gaugeRivers(key, reaches, sites));
-      },
+      build: async () =>
+        packStoredTile({ packed: await readPackedTile(pool, key), sites: sites.map(toSite) }),
     };
   }
 

@@ -4,13 +4,13 @@ import { isDoubtful } from '../../../rules/rivers/wire.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../rules/time.js';
 import { withLockedTransaction } from '../../db/locks.js';
 import {
-  readReaches,
-  readTile,
+  readPackedTile,
   readTileState,
   readTileStates,
   recordDoubt,
   saveMouths,
   saveTile,
+  unpackTile,
 } from '../../db/rivers.js';
 import { createFabric, FABRIC_SERVICE } from '../../feeds/fabric.js';
 import { createReadThrough } from '../../lib/readThrough.js';
@@ -54,8 +54,8 @@ export function createTileStore({ settings, pool, feedClient, budget, logger, no
     const tile = await fetchTile(key, allowance);
     await saveMouths(pool, tile.mouths);
     await withLockedTransaction(pool, `riverTile:${key}`, async (client) => {
-      const stored = await readTile(client, key);
-      if (stored && isWorse(tile, { ...stored, reaches: await readReaches(client, key) })) {
+      const stored = await readPackedTile(client, key);
+      if (stored && isWorse(tile, unpackTile(stored))) {
         logger.warn('Kept a stored river tile, because the feed gave less of it');
         await recordDoubt(client, key, tile.fetchedAt);
       } else {

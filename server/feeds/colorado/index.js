@@ -11,17 +11,39 @@ import {
   PARAMETER_CODES,
   readingOf,
   readingSchema,
+  sensorMeanSchema,
   stationSchema,
 } from './rows.js';
 
 export const COLORADO = 'Colorado DWR';
 
 const PAGE_SIZE = 50_000;
-// Each request is sized to fit one page.
+// Each request is sized to fit one page, but for the oldest daily records.
 const MAX_PAGES = 3;
+const WHOLE_DAY_FROM = 0.7;
 
 const pageSchema = z.object({ PageCount: z.number(), ResultList: uncheckedRows });
 const NO_ROWS = { PageCount: 0, ResultList: [] };
+
+const telemetryQuery = (abbrevs, param, { from, to }) => ({
+  abbrev: abbrevs.join(','),
+  parameter: PARAMETER_CODES[param],
+  includeThirdParty: true,
+  startDate: formatDate(from),
+  // An end date stops at its first minute.
+  endDate: formatDate(to + DAY + HOUR),
+});
+
+const toMean = ({ abbrev, measDate, value }) => ({ abbrev, date: measDate.slice(0, 10), value });
+
+/** A day with far fewer readings than the week before it may have missed a crest, and so has no mean. */
+function wholeDaysIn(rows) {
+  const days = rows.toSorted((a, b) => a.measDate.localeCompare(b.measDate));
+  return days.filter(({ measCount }, at) => {
+    const counts = days.slice(Math.max(0, at - 7), at + 1).map((day) => day.measCount);
+    return measCount >= WHOLE_DAY_FROM * counts.sort((a, b) => a - b)[Math.floor(counts.length / 2)];
+  });
+}
 
 export function createColoradoFeed({ settings, feedClient }) {
   async function readPage(url, allowance) {
@@ -69,14 +91,7 @@ export function createColoradoFeed({ settings, feedClient }) {
 
     /** A Map from each station that has readings of `param` in the span to those Readings, in time order. */
     async readings(abbrevs, param, { from, to }, allowance) {
-      const query = {
-        abbrev: abbrevs.join(','),
-        parameter: PARAMETER_CODES[param],
-        includeThirdParty: true,
-        startDate: formatDate(from),
-        // An end date stops at its first minute.
-        endDate: formatDate(to + DAY + HOUR),
-      };
+      const query = telemetryQuery(abbrevs, param, { from, to });
       const rows = await readRows(
         'telemetrystations/telemetrytimeseriesraw',
         query,
@@ -98,7 +113,19 @@ export function createColoradoFeed({ settings, feedClient }) {
         'max-measDate': formatDate(to),
       };
       const rows = await readRows('surfacewater/surfacewatertsday', query, dailyMeanSchema, allowance);
-      return rows.map(({ abbrev, measDate, value }) => ({ abbrev, date: measDate.slice(0, 10), value }));
+      return rows.map(toMean);
+    },
+
+    /** The same from the stations' own sensors, for days that are not published yet. */
+    async sensorMeans(abbrevs, span, allowance) {
+      const query = telemetryQuery(abbrevs, 'flow', span);
+      const rows = await readRows(
+        'telemetrystations/telemetrytimeseriesday',
+        query,
+        sensorMeanSchema,
+        allowance,
+      );
+      return [...groupBy(rows, (row) => row.abbrev).values()].flatMap(wholeDaysIn).map(toMean);
     },
   };
 }

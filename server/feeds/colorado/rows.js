@@ -86,14 +86,21 @@ export const readingSchema = z.object({
   ...flags,
 });
 
+const DAY_FIELDS = {
+  abbrev,
+  measDate: z.string().regex(/^\d{4}-\d\d-\d\d/),
+  measUnit: maybe(z.string()),
+};
+
 export const dailyMeanSchema = z
-  .object({
-    abbrev,
-    measDate: z.string().regex(/^\d{4}-\d\d-\d\d/),
-    value: z.number(),
-    measUnit: maybe(z.string()),
-  })
+  .object({ ...DAY_FIELDS, value: z.number() })
   .refine(({ value, measUnit }) => valueOf('flow', value, measUnit) !== null);
+
+/** The mean of `measCount` readings that nobody has reviewed. One under ice or off the rating is left out. */
+export const sensorMeanSchema = z
+  .object({ ...DAY_FIELDS, measValue: z.number().nonnegative(), measCount: z.number(), ...flags })
+  .transform((row) => ({ ...row, ...readingOf('flow', row) }))
+  .refine(({ value, qualifiers }) => value !== null && qualifiers.every((word) => word === 'ESTIMATED'));
 
 /** A river's station, with its `latest` flow and height. USGS's own are only relayed here, and are left out. */
 export const stationSchema = z

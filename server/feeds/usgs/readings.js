@@ -44,13 +44,12 @@ const readingOf = (row, param) =>
     row.approval_status !== 'Approved',
   );
 
-/** `[seriesId, readings]` for each series to which `paramOf(row)` gives a parameter. */
-function groupBySeries(rows, paramOf) {
-  return [...groupBy(rows, ({ properties }) => properties.time_series_id)].flatMap(([seriesId, own]) => {
-    const param = paramOf(own[0].properties);
-    return param ? [[seriesId, inTimeOrder(own.map(({ properties }) => readingOf(properties, param)))]] : [];
+/** The schema of a row as `{seriesId, reading}`. It leaves out one to which `paramOf(row)` gives no parameter. */
+const entrySchema = (paramOf) =>
+  rowSchema.transform(({ properties: row }) => {
+    const param = paramOf(row);
+    return param && { seriesId: row.time_series_id, reading: readingOf(row, param) };
   });
-}
 
 /** A Map from the id of each of the country's series of `params`, dead ones included, to its newest Reading. */
 export async function fetchLatest(connection, params) {
@@ -59,10 +58,13 @@ export async function fetchLatest(connection, params) {
     skipGeometry: true,
     properties: `${PROPERTIES},parameter_code,unit_of_measure`,
   };
-  const rows = await readItems(connection, 'latest-continuous', query, rowSchema);
   const paramOf = (row) =>
     params.find((param) => params.length === 1 || PARAMETERS[param].usgs.codes.includes(row.parameter_code));
-  return new Map(groupBySeries(rows, paramOf).map(([seriesId, readings]) => [seriesId, readings.at(-1)]));
+  const entries = await readItems(connection, 'latest-continuous', query, entrySchema(paramOf));
+  const latest = new Map();
+  for (const { seriesId, reading } of entries)
+    if (!(latest.get(seriesId)?.t > reading.t)) latest.set(seriesId, reading);
+  return latest;
 }
 
 const distinct = (series, field) => [...new Set(series.map((one) => one[field]))];
@@ -79,15 +81,19 @@ function naming(series) {
 /** A Map from the id of each of `series` that has readings in the span to those Readings, in time order. */
 export async function fetchReadings(connection, series, { from, to }) {
   const time = `${toWholeSeconds(from)}/${toWholeSeconds(to)}`;
+  const params = new Map(series.map(({ seriesId, param }) => [seriesId, param]));
+  const schema = entrySchema((row) => params.get(row.time_series_id));
   const read = (some) =>
     readItems(
       connection,
       'continuous',
       { ...naming(some), properties: PROPERTIES, time, skipGeometry: true },
-      rowSchema,
+      schema,
     );
   // With no ids USGS would answer for the whole country.
-  const rows = series.length === 0 ? [] : await readSplitting(series, read);
-  const params = new Map(series.map(({ seriesId, param }) => [seriesId, param]));
-  return new Map(groupBySeries(rows, (row) => params.get(row.time_series_id)));
+  const entries = series.length === 0 ? [] : await readSplitting(series, read);
+  const bySeries = [...groupBy(entries, ({ seriesId }) => seriesId)];
+  return new Map(
+    bySeries.map(([seriesId, own]) => [seriesId, inTimeOrder(own.map(({ reading }) => reading))]),
+  );
 }

@@ -40,7 +40,10 @@ test('a filled store', async (t) => {
 
   await t.test('never shows a new rating as a step or a rise', async () => {
     const shown = new Set();
-    const note = (gauge) => void (gauge.siteId === A && shown.add(`${gauge.latestCfs} ${gauge.trend}`));
+    function note(gauge) {
+      if (gauge.siteId === A) shown.add(`${gauge.latestCfs} ${gauge.trend}`);
+      return {};
+    }
     stack.app.domain.gauges.addFields({ version: () => '', of: () => note });
     scripts[A].flow = 140;
     let isDone = false;

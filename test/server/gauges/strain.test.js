@@ -91,3 +91,21 @@ test('without a key, a week loads over the hours, and no request is made twice',
   const seriesIds = asked.flatMap((url) => new URL(url).searchParams.get('time_series_id').split(','));
   assert.deepEqual([asked.length, new Set(seriesIds).size], [16, 702]);
 });
+
+test('a site that its network always refuses holds up neither its batch nor the fill', async (t) => {
+  const sites = ['A', 'B', 'C'].map((name, n) => [`CODWR-${name}`, { flow: 100, median: null, lat: 38 + n }]);
+  const isRefused = (url) => /seriesraw.*abbrev=A/.test(url);
+  const faults = { colorado: { kind: 'html', match: isRefused } };
+  const scripts = { ...copiesOf({ flow: 100 }, 1), ...Object.fromEntries(sites) };
+  const stack = await startGauges(t, scripts, { env: { FILL: 'country' }, faults });
+  const { readings } = stack.app.domain;
+  for (let turn = 0; turn < 4; turn++) await stack.advance(5 * MINUTE);
+  stack.takeRequests();
+  await stack.app.schedule.runNow('coloradoFill');
+  assert.deepEqual(stack.takeRequests('colorado').filter(isRefused), []);
+  assert.deepEqual([await readings.filled(), (await stack.get('/health')).problems], [0.75, []]);
+
+  stack.feeds.setFault('colorado', null);
+  await stack.advance(HOUR);
+  assert.equal(await readings.filled(), 1);
+});

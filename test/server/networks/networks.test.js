@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { catalogSchema, joinColumns, latestSchema } from '../../../rules/gauges/columns.js';
+import { dayOf } from '../../../rules/history/days.js';
 import { DAY, HOUR, QUARTER_HOUR, toIso } from '../../../rules/time.js';
-import { pick, START, startGauges } from '../gauges/gaugeStack.js';
+import { pick, scriptedWorld, START, startGauges } from '../gauges/gaugeStack.js';
 import { OUTRIGHT_FAULTS } from '../outlook/outlookStack.js';
 import { waitFor } from '../plumbing/waitFor.js';
 
@@ -132,7 +133,7 @@ for (const [service, siteId] of Object.entries({ colorado: STATE, corps: DAM }))
   });
 }
 
-test("Colorado's quota of rows stops the fill and then the views, and never the latest values", async (t) => {
+test("Colorado's quota of rows stops the fill and records, then the charts, and never the latest values", async (t) => {
   const stack = await startGauges(t, riverScripts());
   const spend = (rows) =>
     stack.pool.query(`INSERT INTO budget_requests SELECT $1, $2 FROM generate_series(1, $3 / 250)`, [
@@ -147,6 +148,7 @@ test("Colorado's quota of rows stops the fill and then the views, and never the 
   await stack.start();
   await stack.advance(QUARTER_HOUR);
   assert.equal(stack.takeRequests('colorado').length, 1);
+  assert.equal((await stack.call(`/gauges/${STATE}/history`)).status, 502);
   assert.equal((await stack.series(STATE)).partial, false);
 
   await spend(120_000);
@@ -163,4 +165,27 @@ test("Colorado's medians are renewed whole, when views have spent all that they 
   await stack.advance(7 * DAY);
   assert.equal((await stack.gauge(STATE)).medianCfsToday, 800);
   assert.equal((await stack.series(STATE)).partial, true);
+});
+
+test("a Colorado gauge's record is read only once it is opened, and then extended by the day", async (t) => {
+  const { [DAM]: _dam, ...scripts } = riverScripts();
+  const firstDay = dayOf('2024-03-01');
+  const record = (siteId) => (siteId === STATE ? { firstDay, meanOn: (day) => day } : null);
+  const world = { ...scriptedWorld(scripts), record };
+  const stack = await startGauges(t, {}, { world, env: { FILL: 'country' } });
+  const recordRequests = () => stack.takeRequests('colorado').filter((url) => /seriesday|-1880/.test(url));
+  const daysThrough = (date) => Array.from({ length: dayOf(date) - firstDay + 1 }, (_, n) => firstDay + n);
+  const flow = () => waitFor(async () => (await stack.get(`/gauges/${STATE}/history`)).flow);
+
+  await stack.app.schedule.runNow('dailyRecords');
+  assert.deepEqual([recordRequests(), await stack.app.domain.history.filled()], [[], 1]);
+  assert.deepEqual(await flow(), daysThrough('2027-01-19'));
+  assert.equal(recordRequests().length, 2);
+
+  await stack.advance(DAY);
+  assert.deepEqual(
+    recordRequests().map((url) => new URL(url).searchParams.get('startDate')),
+    ['01-06-2027'],
+  );
+  assert.deepEqual(await flow(), daysThrough('2027-01-20'));
 });

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { dayOf } from '../../../rules/history/days.js';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR } from '../../../rules/time.js';
 import { US_UNITS } from '../../../rules/units.js';
-import { pick, START, startGauges } from '../gauges/gaugeStack.js';
+import { pick, scriptedWorld, START, startGauges } from '../gauges/gaugeStack.js';
+import { waitFor } from '../plumbing/waitFor.js';
 import { createInstall, draftAt } from '../reports/install.js';
 
 const [USGS, NOAA, STATE] = ['06714000', 'NWS-DNVC2', 'CODWR-PLADENCO'];
@@ -30,6 +32,23 @@ test("a gauge with only a stage shows its twin's flow, in color, and the creek b
   for (const query of ['days=14', 'days=7&end=2026-06-01']) {
     assert.deepEqual(new Set((await stack.series(NOAA, query)).flow), new Set([138]), query);
   }
+  stack.feeds.setFault('colorado', { kind: 'serverError' });
+  assert.equal((await stack.call(`/gauges/${NOAA}/history`)).status, 200, "NOAA's crests need no twin");
+});
+
+test("a gauge that borrows its flow has the twin's daily record, and keeps its own peaks", async (t) => {
+  const name = 'SOUTH PLATTE RIVER AT DENVER';
+  const scripts = { [USGS]: { ...HERE, name, height: 2.9 }, [STATE]: { ...HERE, name, flow: 138 } };
+  const peaks = () => [{ date: '1965-06-17', cfs: 40_300, heightFt: 18.66, qualifiers: [] }];
+  const record = (siteId) => ({
+    firstDay: dayOf('2027-01-18'),
+    meanOn: () => (siteId === STATE ? 140 : null),
+    peaks,
+    crests: () => [],
+  });
+  const stack = await startGauges(t, {}, { world: { ...scriptedWorld(scripts), record } });
+  const history = await waitFor(() => stack.get(`/gauges/${USGS}/history`).then((body) => body.flow && body));
+  assert.deepEqual([history.flow, history.peaks.map(({ height }) => height)], [[140, 140], [18.66]]);
 });
 
 test('of two NOAA stations at one gauge, the one that knows of floods speaks for it', async (t) => {
@@ -85,10 +104,11 @@ test('a gauge that becomes a twin, on another datum', async (t) => {
   };
   assert.ok((await fetch(`${stack.url}/subscriptions`, request)).ok);
 
-  await t.test('leaves the map as soon as the other is on it, and still answers to its id', async () => {
+  await t.test('leaves the map as soon as the two can be compared, and still answers to its id', async () => {
     await stack.advance(HOUR - 5 * MINUTE);
     assert.deepEqual(await shownIds(), [NOAA]);
     await stack.advance(5 * MINUTE);
+    await stack.advance(10 * MINUTE);
     assert.deepEqual(await shownIds(), [USGS]);
     const { gauge, twins } = await stack.get(`/gauges/${NOAA}`);
     assert.deepEqual([gauge.siteId, twins[NOAA]], [NOAA, { siteId: USGS, heightOffset: -120 }]);
@@ -129,5 +149,41 @@ test('a gauge that becomes a twin, on another datum', async (t) => {
     assert.deepEqual(await shownIds(), [NOAA]);
     const { gauge, twins } = await stack.get(`/gauges/${USGS}`);
     assert.deepEqual([gauge.latestHeightFt, twins[USGS]], [10.5, { siteId: NOAA, heightOffset: 120 }]);
+  });
+});
+
+test('readings settle what names cannot', async (t) => {
+  const [PINOS, PINE, FORK, FORK_TWIN] = ['NWS-LPVC2', 'CODWR-PINBVACO', 'NWS-ELKC2', 'CODWR-ELKOAKCO'];
+  const opensAt = START + HOUR;
+  const rising = (feet) => (time) => feet + (time - START) / HOUR;
+  const scripts = {
+    ...ELSEWHERE,
+    [PINOS]: { ...HERE, lat: 40, name: 'Los Pinos River near Bayfield', height: rising(2) },
+    [PINE]: { ...HERE, lat: 40, name: 'PINE RIVER NEAR BAYFIELD', flow: 600, height: rising(2) },
+    [FORK]: { ...HERE, lat: 40.5, name: 'Elk Creek at Oak', flow: 900 },
+    [FORK_TWIN]: { ...HERE, lat: 40.503, name: 'ELK CREEK AT OAK', flow: 90 },
+    [NOAA]: { ...HERE, name: 'South Platte River at Denver', height: rising(8) },
+    [STATE]: { ...HERE, name: 'SOUTH PLATTE RIVER AT DENVER', flow: 138, height: rising(9) },
+    [USGS]: { ...HERE, lat: 39.7504, name: 'SOUTH PLATTE R AT DENVER, CO', height: () => undefined },
+  };
+  const stack = await startGauges(t, scripts);
+  const flows = async () =>
+    Object.fromEntries((await shownIn(stack)).map((gauge) => pick(gauge, 'siteId', 'latestCfs')));
+
+  await t.test('a gauge stays on the map until the two have a height of one moment', async () => {
+    scripts[USGS].height = (time) => (time >= opensAt ? rising(5)(time) : undefined);
+    scripts[NOAA].height = (time) => (time > stack.clock.now() - HOUR / 2 ? undefined : rising(8)(time));
+    await stack.advance(HOUR);
+    assert.deepEqual(pick(await flows(), USGS, NOAA), [null, 138]);
+    await stack.advance(HOUR / 2);
+    await stack.app.schedule.runNow('coloradoLatest');
+    assert.deepEqual(pick(await flows(), USGS, NOAA), [138, undefined]);
+    const { twins } = await stack.get(`/gauges/${NOAA}`);
+    assert.deepEqual([twins[NOAA].heightOffset, twins[STATE].heightOffset], [-3, -4]);
+  });
+
+  await t.test('sites that read alike are joined, and those whose flows differ are parted', async () => {
+    for (let turn = 0; turn < 3; turn++) await stack.advance(6 * HOUR);
+    assert.deepEqual(await flows(), { [USGS]: 138, [PINOS]: 600, [FORK]: 900, [FORK_TWIN]: 90 });
   });
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '../../../rules/time.js';
-import { ABOVE_1000, startPushes } from './pushStack.js';
+import { ABOVE_1000, RANGE, startPushes } from './pushStack.js';
 
 async function phonesAbove1000(stack, count) {
   const phones = [];
@@ -78,6 +78,29 @@ test('a waiting push is dropped once it is 3 hours old, or is no longer wanted',
   await stack.advance(3 * HOUR + MINUTE);
   await stack.advance(HOUR);
   assert.deepEqual([countsOf(phones), await stack.count('pushes')], [[0, 0, 0], 0]);
+});
+
+test('a range push that fails until 22:00 waits for the morning, and a level push does not', async (t) => {
+  const stack = await startPushes(t, 700, { at: Date.parse('2027-01-20T21:15-08:00') });
+  const phone = await stack.subscribed({ range: RANGE, above: ABOVE_1000 });
+  stack.feeds.push.setFault(phone.token, { status: 503 });
+  await stack.read(900, 1100);
+  assert.equal(await stack.count('pushes'), 2);
+
+  stack.feeds.push.reset();
+  await stack.read(1100);
+  assert.deepEqual(
+    phone.pushes().map(({ channelId }) => channelId),
+    ['level'],
+  );
+
+  stack.publish(1150, Date.parse('2027-01-21T06:45-08:00'));
+  stack.publish(1150, Date.parse('2027-01-21T07:00-08:00'));
+  await stack.advance(9 * HOUR);
+  assert.match(
+    phone.bodies().slice(1).join(),
+    /^Klickitat River is in your range: 1,150 cfs[^,]* at 7:00 AM$/,
+  );
 });
 
 test('the operator is told of a wrong access token and of bad credentials, and no subscription is lost', async (t) => {

@@ -41,6 +41,7 @@ test('it times one full-size request of each kind, and says that the answers fit
   assert.match(stdout, /^ok +USGS 14 days .*readings: \d{5} of 2\d series$/m);
   assert.match(stdout, /^ok +USACE catalog .*sites: 2$/m);
   assert.match(stdout, /^ok +Colorado DWR 14 days .*readings: 2\d{3} of 2 series$/m);
+  assert.match(stdout, /^ok +Colorado DWR daily records .*daily means: \d{5},/m);
   assert.match(stdout, /\n(\d+) of \1 answers fit/);
   const asked = new Set(feeds.requests.map(({ service }) => service));
   assert.deepEqual(

@@ -142,7 +142,7 @@ test('history steps around a broken gauge, and gives way for an hour after a 429
   assert.equal((await stack.series(HEIGHT_ONLY)).partial, true);
 
   stack.feeds.setFault('nwps', { kind: 'rateLimit', match: 'stageflow', times: 1 });
-  await stack.advance(MINUTE);
+  await stack.advance(5 * MINUTE);
   await stack.advance(30 * MINUTE);
   assert.equal((await stack.gauge(HEIGHT_ONLY)).trend, 'unknown');
   await stack.advance(30 * MINUTE);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { FORECAST_FIELDS } from '../../../rules/gauges/schemas.js';
 import { outlookSchema } from '../../../rules/outlook/schemas.js';
 import { DAY, HOUR, QUARTER_HOUR, toIso } from '../../../rules/time.js';
 import { pick } from '../gauges/gaugeStack.js';
@@ -134,6 +135,34 @@ test('a flood that can no longer be checked is still said, with its time, until 
   stack.feeds.setFault('nwps', null);
   stack.scripts[MAIN].height = 8;
   assert.deepEqual(await after(QUARTER_HOUR), [null, null, 'no_flooding', null, []]);
+});
+
+test('a forecast flood is on the gauge in every answer, and outlasts a failed check', async (t) => {
+  const stack = await startOutlook(t, { loaded: false });
+  const peak = { t: START + 5 * HOUR, flow: 9000, height: 15 };
+  stack.feeds.setForecast(MAIN, { points: [peak] });
+  await stack.app.schedule.idle();
+  await stack.refreshFloods();
+  async function expectEverywhere(...expected) {
+    const { conditions } = await stack.get('/gauges/latest');
+    const { summaries } = await stack.get(`/gauges/summaries?ids=${MAIN}`);
+    for (const gauge of [
+      await stack.gauge(MAIN),
+      summaries[0].gauge,
+      conditions.values[conditions.picks[0]],
+    ]) {
+      assert.deepEqual(pick(gauge, ...FORECAST_FIELDS.filter((field) => field in gauge)), expected);
+    }
+  }
+  await expectEverywhere('major', toIso(peak.t));
+
+  stack.feeds.setFault('nwps', { kind: 'serverError' });
+  await stack.advance(6 * HOUR);
+  await expectEverywhere('major', toIso(peak.t), toIso(START));
+
+  stack.feeds.setFault('nwps', null);
+  await stack.advance(QUARTER_HOUR);
+  await expectEverywhere();
 });
 
 test('a gauge that a flood has silenced stays in the list upstream, and a broken one leaves it', async (t) => {

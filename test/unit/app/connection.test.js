@@ -23,6 +23,8 @@ const ANSWERS = {
   '/limit': problem(429, { 'Retry-After': '90' }),
   '/bad': problem(400),
   '/down': problem(502),
+  '/proxy': (res) => res.writeHead(502).end('<html>Bad Gateway</html>'),
+  '/portal-511': (res) => res.writeHead(511).end('<html>Sign in</html>'),
 };
 
 const server = createServer((req, res) => ANSWERS[req.url](res)).listen(0, '127.0.0.1');
@@ -34,7 +36,7 @@ const clockOn = (storage) => createClock(createUserData(storage, createCache(sto
 const connect = () => createConnection({ backend }, clockOn(createAndroidStorage()));
 
 test('a portal’s page, a cut-off body and a hang count as offline, until the next answer', async () => {
-  for (const path of ['/portal', '/portal-refusal', '/cut', '/hang']) {
+  for (const path of ['/portal', '/portal-refusal', '/portal-511', '/cut', '/hang']) {
     const connection = connect();
     await assert.rejects(connection.request(path, { timeoutMs: path === '/hang' ? 20 : undefined }), {
       kind: 'unreachable',
@@ -50,6 +52,7 @@ test('the server’s refusals are named, and are not offline', async () => {
   await assert.rejects(connection.request('/limit'), { kind: 'rateLimited', retryAfterMs: 90_000 });
   await assert.rejects(connection.request('/bad'), { kind: 'rejected', status: 400, message: 'The cause' });
   await assert.rejects(connection.request('/down'), { kind: 'server' });
+  await assert.rejects(connection.request('/proxy'), { kind: 'server' });
   assert.equal(connection.getState().offline, false);
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { withOwnReadings } from '../../../rules/gauges/newer.js';
@@ -24,7 +25,7 @@ function startReadings() {
     createStore(() => ({})),
   );
   const answer = (resource, queryFn) =>
-    queryClient.prefetchQuery({ queryKey: resource.key, meta: { resource }, queryFn });
+    queryClient.prefetchQuery({ queryKey: resource.key, meta: { resource }, queryFn }).then(() => sleep());
   return {
     receive: (own) => answer(gaugeResource(own.siteId), () => ({ value: { gauge: own } })),
     receiveChart: (value, window) => answer(seriesResource(value.siteId, window), () => ({ value })),

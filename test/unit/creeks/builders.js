@@ -1,12 +1,10 @@
 import { METERS_PER_DEGREE } from '../../../rules/geo.js';
 import { METERS_PER_MILE, US_UNITS } from '../../../rules/units.js';
 
-process.env.TZ = 'America/Los_Angeles';
-
 /** Thursday, 7 PM. */
 export const now = Date.parse('2026-06-04T19:00-07:00');
 export const units = US_UNITS;
-export const timeZone = process.env.TZ;
+export const timeZone = 'America/Los_Angeles';
 
 export const milesNorth = (miles) => ({ lat: 48 + (miles * METERS_PER_MILE) / METERS_PER_DEGREE, lon: -121 });
 

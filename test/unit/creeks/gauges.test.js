@@ -14,6 +14,8 @@ import { mergeSpots, readLabel, spotAt } from '../../../rules/creeks/spots.js';
 import { DAY } from '../../../rules/time.js';
 import { creek, gauge, line, milesNorth, now, tile, timeZone } from './builders.js';
 
+process.env.TZ = timeZone;
+
 const sidesOf = (...input) => gaugesFor(...input).neighbors.map(({ gauge: each, side }) => [side, each]);
 
 test('a tap gives the place on the line, and the area that drains to there', () => {

@@ -11,6 +11,8 @@ import { TONES } from '../../../rules/judgment/index.js';
 import { DAY, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { creek, gauge, now, timeZone, units } from './builders.js';
 
+process.env.TZ = timeZone;
+
 const RUNS = { seed: 16, numRuns: 300 };
 const HIGH_AND_RISING = { flowClass: 'high', trend: 'rising' };
 
@@ -41,6 +43,7 @@ test('one sentence says what similar creeks are doing, the worst first', () => {
       { risingSlowly: true },
       { floodCategory: 'minor' },
     ],
+    ['danger', '1 of 2 similar creeks is forecast to flood.', {}, { forecastCategory: 'minor' }],
     [
       'plain',
       'All 3 similar creeks are normal or low for the date and steady or falling.',

@@ -16,6 +16,7 @@ import { isNamedBelowDam } from '../../../rules/gauges/dams.js';
 import { classifyFlow, FLOW_CLASSES } from '../../../rules/gauges/flowClass.js';
 import { ALERT_LEVELS, FLOOD_STAGES } from '../../../rules/gauges/schemas.js';
 import { TRENDS } from '../../../rules/gauges/trend.js';
+import { HOUR } from '../../../rules/time.js';
 import { needsShared, sharedPath } from '../../support/shared.js';
 
 const fetchedAt = Date.parse('2012-07-11T14:00:01.234Z');
@@ -48,6 +49,9 @@ const anyGauge = fc.record(
     otherCaveat: fc.constantFrom(null, 'estimated'),
     floodCategory: fc.constantFrom(null, ...FLOOD_STAGES),
     floodSeenAt: fc.option(time),
+    forecastCategory: fc.constantFrom(null, ...FLOOD_STAGES),
+    forecastPeakAt: fc.option(time),
+    forecastSeenAt: fc.option(time),
     floodAlert: fc.constantFrom(null, ...ALERT_LEVELS),
     alertSeenAt: fc.option(time),
     fetchedAt: fc.constant(fetchedAt),
@@ -95,6 +99,7 @@ test('a national refresh takes 9 bytes a gauge, and the catalog 25', needsShared
     const latestCfs = numberIn(row.discharge_cfs);
     const latestAt = Date.parse(`${row.time_local}Z`);
     const median = latestCfs && Number((latestCfs * Math.exp(draws[index] / 2500 - 2)).toPrecision(3));
+    const forecastCategory = FLOOD_STAGES[(draws[index] + 1) % 97] ?? null;
     return {
       siteId: row.site_no,
       name,
@@ -112,6 +117,8 @@ test('a national refresh takes 9 bytes a gauge, and the catalog 25', needsShared
       risingSlowly: draws[index] % 60 === 2,
       lead: latestCfs === null ? 'height' : 'flow',
       floodCategory: FLOOD_STAGES[draws[index] % 97] ?? null,
+      forecastCategory,
+      forecastPeakAt: forecastCategory && fetchedAt + (index % 20) * 6 * HOUR,
       floodAlert: ALERT_LEVELS[draws[index] % 41] ?? null,
       drainageSqMi: numberIn(drainage),
       belowDam: isNamedBelowDam(name),

@@ -58,10 +58,11 @@ test('floods and warnings lead, with or without a flow, and still do days later'
   const warned = milesNorth(2, { floodAlert: 'warning' });
   const silenced = milesNorth(30, { ...NO_FLOW, status: 'flood' });
   const heightOnly = milesNorth(49, { ...NO_FLOW, floodCategory: 'minor' });
-  const gauges = [milesNorth(51, { floodCategory: 'major' }), heightOnly, calm, silenced, warned];
+  const forecast = milesNorth(40, { ...NO_FLOW, forecastCategory: 'minor', forecastPeakAt: NOW + DAY });
+  const gauges = [milesNorth(51, { floodCategory: 'major' }), forecast, heightOnly, calm, silenced, warned];
   for (const now of [NOW, NOW + 3 * DAY]) {
     assert.deepEqual(nearbyLists({ gauges, point: CENTER, judgedAt: NOW, now }), {
-      danger: [warned, silenced, heightOnly],
+      danger: [warned, silenced, forecast, heightOnly],
       flowing: [calm],
       leftOut: 0,
     });

@@ -33,6 +33,7 @@ const WITHOUT = {
   status: null,
   caveat: null,
   floodCategory: null,
+  forecastCategory: null,
   floodAlert: null,
 };
 

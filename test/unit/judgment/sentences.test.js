@@ -2,15 +2,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { floodOf } from '../../../rules/judgment/flood.js';
+import { judgeDay, judgeGauge } from '../../../rules/judgment/index.js';
 import { DAY, HOUR } from '../../../rules/time.js';
 import { zoneNamed } from '../../../server/lib/zones.js';
 import { METRIC } from '../chart/support.js';
-import { alertOf, forecastOf, judge, levels, NOW, riverAt } from './support.js';
+import { alertOf, forecastOf, inputOf, judge, levels, NOW, riverAt } from './support.js';
 
 function says(given, tone, short, long) {
   const judgment = judge(given);
   assert.deepEqual([judgment.tone, judgment.short, judgment.long], [tone, short, long]);
 }
+
+const PEAK = { forecastCategory: 'major', forecastPeakAt: NOW + DAY };
 
 const SKAGIT = {
   gauge: riverAt(69_400, {
@@ -66,7 +69,7 @@ test('three days offline turn a flood, its forecast and its warning to the past 
   assert.deepEqual(judge({ ...SKAGIT, failed: true, now: NOW + 3 * DAY }), {
     tone: 'danger',
     kind: 'flood',
-    short: 'Was flooding, Thu 2 PM',
+    short: 'Was flooding, Thu 2 PM; major flood was forecast',
     long: 'Minor flooding when last checked, Thu 2 PM. A major flood was forecast for Friday.',
     note: 'Flood Warning as of Thu 2 PM · Was rising fast upstream · Flood alerts not checked',
   });
@@ -84,7 +87,12 @@ test('a bare gauge is judged by what it carries', () => {
     'Minor flooding now.',
   );
   says(bare({ floodAlert: 'watch' }), 'notice', 'Flood watch', 'Flood watch in force.');
-  says(bare({ floodCategory: 'action' }), 'notice', 'Near flood stage', 'Near flood stage now.');
+  says(
+    bare({ floodCategory: 'action' }),
+    'notice',
+    'At flood action stage',
+    'At flood action stage now: high enough to prepare for a flood.',
+  );
   says(
     bare({ floodCategory: 'major', floodAlert: 'warning' }),
     'danger',
@@ -111,6 +119,48 @@ test('the map’s word for a flood follows the same rules', () => {
   assert.equal(wordOf({ floodCategory: 'moderate' }, NOW + DAY), 'Was flooding');
   assert.equal(wordOf({ floodAlert: 'warning', alertSeenAt: NOW - DAY }), 'Had a flood warning');
   assert.equal(wordOf({ status: 'flood' }), 'Flooded out');
+  assert.equal(wordOf(PEAK), 'Major flood forecast');
+  assert.equal(wordOf(PEAK, NOW + 3 * HOUR), 'Major flood was forecast');
+});
+
+test('a row says that a flood is forecast, beside whatever else is wrong, and later that it was', () => {
+  says({ gauge: riverAt(900, PEAK) }, 'danger', 'Major flood forecast', 'A major flood is forecast.');
+  for (const [fields, short, now = NOW, tone = 'danger'] of [
+    [{ floodCategory: 'minor' }, 'Flooding; major forecast'],
+    [{ floodCategory: 'major' }, 'Major flooding'],
+    [{ floodCategory: 'action', risingFast: true, trend: 'rising' }, 'Major flood forecast; rising fast'],
+    [{ floodAlert: 'warning' }, 'Flood warning; major flood forecast'],
+    [{ forecastCategory: 'action' }, 'Flood action stage forecast', NOW, 'notice'],
+    [{ forecastSeenAt: NOW - DAY }, 'Major flood forecast as of Wed 2 PM'],
+    [{}, 'Major flood forecast as of 2 PM', NOW + 3 * HOUR],
+    [{}, 'Major flood was forecast for Friday', NOW + 3 * DAY],
+  ]) {
+    const judgment = judge({ gauge: riverAt(900, { ...PEAK, ...fields }), now });
+    assert.deepEqual([judgment.tone, judgment.short], [tone, short]);
+  }
+});
+
+test('the gauge’s peak adds to an outlook only what its forecast cannot show', () => {
+  const gauge = riverAt(900, PEAK);
+  const forecast = forecastOf([
+    [900, 4],
+    [5000, 11],
+    [9000, 15],
+  ]);
+  const outlook = { forecast, floodStages: levels(9, 10, 12, 14) };
+  assert.deepEqual(judge({ gauge, outlook }), judge({ gauge: riverAt(900), outlook }));
+
+  const friday = { from: NOW + 18 * HOUR, to: NOW + 28 * HOUR };
+  for (const lacking of [{ forecast }, { failed: ['forecast'] }, {}]) {
+    const input = inputOf({ gauge, outlook: lacking });
+    for (const { tone, short, note } of [judgeGauge(input), judgeDay(input, friday)]) {
+      assert.match(`${tone}: ${short}`, /^danger: Major flood forecast/);
+      assert.doesNotMatch(`${short} ${note}`, /no forecast/i);
+    }
+  }
+  const saved = { ...gauge, fetchedAt: NOW - DAY };
+  assert.equal(judge({ gauge: saved, outlook: {} }).tone, 'plain');
+  assert.equal(judge({ gauge: saved, outlook: { failed: ['forecast'] } }).tone, 'danger');
 });
 
 test('a dip and then a rise back to the same level is never “stay near”', () => {
@@ -251,8 +301,16 @@ test('a worse flood upstream is named with its level, and no fast rise hides it'
   );
 });
 
-test('a very high river with no flood stage is a notice, whatever my range', () => {
+test('a flood forecast upstream is a notice, today and for a day ahead', () => {
+  const given = { gauge: riverAt(900), outlook: { upstream: [riverAt(800, { ...PEAK, distanceM: 8047 })] } };
+  says(given, 'notice', 'Major flood forecast upstream', 'Major flood forecast 5.0 mi upstream.');
+  const friday = judgeDay(inputOf(given), { from: NOW + 18 * HOUR, to: NOW + 28 * HOUR });
+  assert.equal(friday.short, 'Major flood forecast upstream');
+});
+
+test('a very high river with no flood stage is a notice, whatever my range or its age', () => {
   const gauge = riverAt(68_600, { flowClass: 'veryHigh', trend: 'rising' });
+  assert.match(judge({ gauge, now: NOW + 2 * DAY }).short, /^Was very high, Thu /);
   const upTo = (high) => ({ gauge, range: { param: 'flow', low: 2500, high } });
   const reading = 'Very high for the date, and rising.';
   says({ gauge }, 'notice', null, reading);

@@ -75,6 +75,14 @@ test('below zoom 9 only the five worst floods and the gauge nearest the user are
   assert.deepEqual(labeledIds(scene), idsOf([...worst, large, nearest]));
 });
 
+test('a forecast flood is neither thinned away nor left unlabeled for a larger river', () => {
+  const peak = { forecastCategory: 'major', forecastPeakAt: Infinity };
+  const creek = gaugeAt(CENTER, { ...peak, latestCfs: 9, medianCfsToday: 9 });
+  const { labels } = sceneOf([gaugeAt(CENTER), creek]);
+  assert.equal(labels[0].text.danger, 'Major flood forecast');
+  assert.match(wordsFor({ ...peak, floodCategory: 'minor' }), /Flooding; major forecast/);
+});
+
 test('a label tries all four sides before it is dropped', () => {
   const labelsUnder = (covered) => sceneOf([gaugeAt(CENTER)], { covered }).labels;
   const blocks = Object.values(BLOCKS);

@@ -19,6 +19,7 @@ const networkOn = (create, answerTo) =>
     settings: { codwrUrl: 'https://dwr.example', usaceUrl: 'https://corps.example' },
     feedClient: { getJson: async (url, { schema }) => schema.parse(answerTo(new URL(url))) },
     budget: { allowance: () => ({ spend() {} }) },
+    now: () => Date.parse('2021-12-31T20:00Z'),
   });
 
 function recording(name) {
@@ -193,6 +194,26 @@ describe('recorded answers', needsShared, () => {
       (await withYears(count).normals.fetch([CHEESMAN.siteId], span)).get(CHEESMAN.siteId)['01-01'];
     assert.deepEqual(await newYearWith(5), { p25: 99, p50: 198, p75: 297 });
     assert.equal(await newYearWith(4), undefined);
+  });
+
+  test("Colorado's record is the published one, then its sensor's whole and plain days", async () => {
+    const [published, sensor] = ['published-day', 'day'].map((kind) =>
+      recording(`cdss-${kind}-PLACHECO-2021.json`),
+    );
+    published.ResultList.length = 273;
+    Object.assign(sensor.ResultList[362], { flagB: 'Ice' });
+    Object.assign(sensor.ResultList[363], { measCount: 30 });
+    const { records } = networkOn(createColorado, ({ pathname }) =>
+      pathname.includes('telemetry') ? sensor : published,
+    );
+    const [{ seriesIds, startDay }] = await records.describe([CHEESMAN]);
+    const [days] = (await records.dailyMeans(seriesIds, startDay, 'view')).values();
+    assert.deepEqual(
+      days.map(({ value }) => value),
+      [...published.ResultList, ...sensor.ResultList.slice(273, 362)].map(
+        (row) => row.value ?? row.measValue,
+      ),
+    );
   });
 
   test("the Corps' releases are read as published, true zeros included", async () => {

@@ -62,6 +62,8 @@ test('the gauges worth watching are the three nearest that are live and carry th
     candidate('height only', 10, { latestCfs: null, latestHeightFt: 2, drainageSqMi: null }),
     candidate('second sensor', 10.2),
   ];
-  const chosen = worthWatching(GAUGE, candidates, 0).map(({ siteId, distanceM }) => `${siteId} ${distanceM}`);
+  const chosen = worthWatching(GAUGE, candidates, 0).map(
+    ({ candidate: { siteId }, distanceM }) => `${siteId} ${distanceM}`,
+  );
   assert.deepEqual(chosen, ['height only 10000', 'fork 20000', 'headwater 50000']);
 });

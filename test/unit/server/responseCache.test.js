@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { gunzipSync } from 'node:zlib';
 import { createResponseCache } from '../../../server/lib/responseCache.js';
 import { DatabaseError } from '../../../server/lib/errors.js';
 
@@ -17,10 +16,10 @@ function setUp() {
     async build(version) {
       state.builds++;
       await nextTurn();
-      return { version, padding: 'x'.repeat(1000) };
+      return { version, body: 'x' };
     },
   };
-  const read = async () => JSON.parse(gunzipSync((await responseCache.get('key', recipe)).body)).version;
+  const read = async () => (await responseCache.get('key', recipe)).version;
   return { state, responseCache, recipe, read };
 }
 
@@ -78,7 +77,7 @@ test('only an answer that states its age outlasts a database outage, and it hide
 test('the least used answers give way when memory is full', async () => {
   const { state, responseCache, read } = setUp();
   await read();
-  for (let i = 0; i < 10; i++) await responseCache.get(`other ${i}`, { build: () => i });
+  for (let i = 0; i < 10; i++) await responseCache.get(`other ${i}`, { build: () => ({ body: 'x' }) });
   await read();
   assert.equal(state.builds, 2);
 });

@@ -1,19 +1,24 @@
-import { MAIN_PARAMS } from '../../rules/parameters.js';
-import { LEAD_IN, PLAYBACK_STEPS, playbackStart, playWeek } from '../../rules/playback.js';
-import { HOUR, toIso } from '../../rules/time.js';
-import { readMedians } from '../db/normals.js';
-import { forEachLimited, inBatches } from '../lib/batches.js';
-import { isFresh } from '../lib/freshness.js';
-import { monthDayIn, oncePerZone, onDay } from './gauges/localDays.js';
-import { isWhole } from './readings/spans.js';
+import pLimit from 'p-limit';
+import { MAIN_PARAMS } from '../../../rules/parameters.js';
+import { LEAD_IN, PLAYBACK_STEPS, playbackStart } from '../../../rules/playback.js';
+import { HOUR, toIso } from '../../../rules/time.js';
+import { readMedians } from '../../db/normals.js';
+import { inBatches } from '../../lib/batches.js';
+import { isFresh } from '../../lib/freshness.js';
+import { packAnswer } from '../../lib/packAnswer.js';
+import { monthDayIn, oncePerZone } from '../gauges/localDays.js';
+import { playWeeks } from './weeks.js';
 
 const WEEK_MS = PLAYBACK_STEPS * HOUR + LEAD_IN;
-// Few enough that working out their weeks does not hold up other requests.
+// Few enough that reading them holds up no request.
 const GAUGES_PER_BATCH = 40;
 // With no latest values for this long, the last step may lack its readings.
 const OUTAGE_AFTER = HOUR;
 
 export function createPlayback({ pool, responseCache, networks, readings, gauges, settings, now }) {
+  // Two batches are read while another is played, however many states are asked for.
+  const inTurn = pLimit(3);
+
   /** Starts on what the gauges' week lacks, where a network can give it for many at once. */
   async function survey(inState, caller) {
     const loads = await Promise.all(
@@ -27,10 +32,8 @@ export function createPlayback({ pool, responseCache, networks, readings, gauges
           return readings.onView(network).region(keys, WEEK_MS, caller);
         }),
     );
-    const series = loads.flatMap((load) => load.series);
-    const lacking = series.filter((one) => !isWhole(one, now() - WEEK_MS));
     return {
-      progress: lacking.length === 0 ? 1 : 1 - lacking.length / series.length,
+      progress: Math.min(...loads.map(({ share }) => share)),
       isLoading: loads.some((load) => load.isLoading),
     };
   }
@@ -40,27 +43,28 @@ export function createPlayback({ pool, responseCache, networks, readings, gauges
       Array.from({ length: PLAYBACK_STEPS }, (_, step) => monthDayIn(zone, start + step * HOUR)),
     );
     const days = [...new Set([...new Set(inState.map(stepDaysAt))].flat()), '02-28'];
-    const weeks = new Map();
-    await forEachLimited(inBatches(inState, GAUGES_PER_BATCH), 2, async (batch) => {
-      const siteIds = batch.map((gauge) => gauge.siteId);
+
+    async function play(batch) {
       const flowSiteIds = batch.flatMap((gauge) => gauge.series.flow?.siteId ?? []);
-      const [stored, allMedians] = await Promise.all([
-        gauges.readingsOf(siteIds, { from: start - LEAD_IN }),
+      const [packed, medians] = await Promise.all([
+        readings.read(batch, MAIN_PARAMS, () => ({ from: start - LEAD_IN })),
         readMedians(pool, flowSiteIds, days),
       ]);
-      for (const gauge of batch) {
-        const byDay = allMedians.get(gauge.series.flow?.siteId) ?? {};
-        const medians = stepDaysAt(gauge).map((day) => onDay(byDay, day));
-        const week = { readings: stored.get(gauge.siteId) ?? {}, medians, start, tidal: gauge.tidal };
-        weeks.set(gauge, playWeek(week));
-      }
-    });
-    return inState.map((gauge) => weeks.get(gauge));
+      const toPlay = batch.map((gauge, at) => ({
+        packed: packed[at],
+        tidal: gauge.tidal,
+        stepDays: stepDaysAt(gauge),
+        mediansText: medians.get(gauge.series.flow?.siteId) ?? '{}',
+      }));
+      return playWeeks({ gauges: toPlay, start });
+    }
+    const batches = inBatches(inState, GAUGES_PER_BATCH);
+    return (await Promise.all(batches.map((batch) => inTurn(play, batch)))).flat();
   }
 
   async function build(inState, start, partial) {
     const weeks = await weeksOf(inState, start);
-    return {
+    return packAnswer({
       start: toIso(start),
       notice: settings.notice,
       partial,
@@ -68,12 +72,12 @@ export function createPlayback({ pool, responseCache, networks, readings, gauges
       classes: weeks.map((week) => week.classes),
       rising: weeks.map((week) => week.rising),
       levels: weeks.map((week) => week.levels),
-    };
+    });
   }
 
   async function stateOf(stateCd, caller) {
     const snapshot = await gauges.snapshot();
-    const inState = snapshot.gauges.filter((gauge) => gauge.stateCd === stateCd);
+    const inState = snapshot.inState(stateCd);
     const { progress, isLoading } = await survey(inState, caller);
     const inOutage = !isFresh(snapshot.fetchedAt, OUTAGE_AFTER, now());
     // When the network fails or its quota is spent, what is stored is played.
@@ -94,7 +98,6 @@ export function createPlayback({ pool, responseCache, networks, readings, gauges
       let state;
       const answer = await responseCache.get(`playback:${stateCd}:${start}`, {
         outlastsOutage: true,
-        gzipLevel: 6,
         version: async () => (state = await stateOf(stateCd, caller)).version,
         build: (version) => version && build(state.inState, start, state.partial),
       });

@@ -1,28 +1,12 @@
 // All that the rows of Favorites need, for many gauges in one answer.
-import { RECENT_SPAN } from '../../rules/favorites/summaries.js';
-import { toWireGauge } from '../../rules/gauges/schemas.js';
-import { MAIN_PARAMS, perParam } from '../../rules/parameters.js';
-import { seenAt } from '../../rules/reports/delay.js';
-import { DAY, floorTo, HOUR, MINUTE, QUARTER_HOUR, toIso } from '../../rules/time.js';
-import { FeedError, Problem } from '../lib/errors.js';
-import { everyIdOf, underId } from './gauges/twinIds.js';
-
-/** The highest value in the hour up to each slot, so that no crest is missed. The latest reading ends the line. */
-function hourlyHighs(readings, start) {
-  const end = (readings.at(-1)?.t ?? start) - QUARTER_HOUR;
-  const highs = new Array(Math.max(Math.floor((end - start) / HOUR) + 1, 0)).fill(null);
-  for (const { t, value } of readings) {
-    const slot = Math.ceil((t - start) / HOUR);
-    if (value !== null && slot >= 0 && slot < highs.length)
-      highs[slot] = Math.max(highs[slot] ?? value, value);
-  }
-  return highs;
-}
-
-function latestTemperature(readings) {
-  const latest = readings.findLast(({ value }) => value !== null);
-  return latest ? { t: toIso(latest.t), value: latest.value } : null;
-}
+import { RECENT_SPAN } from '../../../rules/favorites/summaries.js';
+import { toWireGauge } from '../../../rules/gauges/schemas.js';
+import { MAIN_PARAMS } from '../../../rules/parameters.js';
+import { seenAt } from '../../../rules/reports/delay.js';
+import { DAY, floorTo, HOUR, MINUTE, toIso } from '../../../rules/time.js';
+import { FeedError, Problem } from '../../lib/errors.js';
+import { everyIdOf, underId } from '../gauges/twinIds.js';
+import { recentOf } from './recent.js';
 
 // A row names an alert, and its text can be kilobytes.
 const withoutText = (check) =>
@@ -36,7 +20,16 @@ function briefOutlook({ rain, lastAlerts, ...outlook }) {
   return { ...outlook, rain: totals, lastAlerts: withoutText(lastAlerts) };
 }
 
-export function createSummaries({ gauges, charts, outlook, alerts, reports, settings: { notice }, now }) {
+export function createSummaries({
+  readings,
+  gauges,
+  charts,
+  outlook,
+  alerts,
+  reports,
+  settings: { notice },
+  now,
+}) {
   async function isWhole(siteId, caller) {
     try {
       return await charts.ensure(siteId, { days: RECENT_SPAN / DAY }, caller);
@@ -62,17 +55,20 @@ export function createSummaries({ gauges, charts, outlook, alerts, reports, sett
     ]);
     const newestFirst = clarityReports.toSorted((a, b) => b.createdAt - a.createdAt);
     const params = [...MAIN_PARAMS, 'temperature'];
-    const readingsById = await gauges.readingsOf(liveIds, { from: start - HOUR, params });
+    const live = liveIds.map((siteId) => underId(siteId, bySiteId.get(siteId)));
+    const recents = await recentOf({
+      packed: await readings.read(live, params, () => ({ from: start - HOUR })),
+      start,
+    });
 
     const summaries = liveIds.map((siteId, index) => {
-      const readings = readingsById.get(siteId) ?? perParam(() => []);
-      const highs = perParam((param) => hourlyHighs(readings[param], start), MAIN_PARAMS);
+      const { highs, temperature } = recents[index];
       const report = newestFirst.find((each) => bySiteId.get(each.siteId) === bySiteId.get(siteId));
       return {
         siteId,
-        gauge: toWireGauge(underId(siteId, bySiteId.get(siteId))),
+        gauge: toWireGauge(live[index]),
         recent: { start: toIso(start), stepMinutes: HOUR / MINUTE, ...highs, partial: !wholes[index] },
-        temperature: latestTemperature(readings.temperature),
+        temperature,
         clarity: report ? { t: toIso(seenAt(report)), word: report.clarity, reportId: report.id } : null,
         outlook: briefOutlook(outlooks[index]),
         alerts: withoutText(checks[index].alerts),

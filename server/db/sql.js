@@ -1,3 +1,11 @@
+// Pieces of SQL that several tables' queries share.
+
+/** A time as milliseconds, which are far quicker to read than a date's text. */
+export const inMs = (column) => `round(date_part('epoch', ${column}) * 1000)`;
+
+/** A parameter for a list of whole numbers. pg would quote and escape each one. */
+export const intArray = (numbers) => `{${numbers}}`;
+
 // A national job reads the country in batches. Given `site_id = ANY(batch)`, PostgreSQL scans the whole table
 // for each one, above all while a new table has no statistics. These keep it to the index.
 
