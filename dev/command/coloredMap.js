@@ -1,17 +1,26 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '../../rules/time.js';
+import { QUARTER_HOUR } from '../../rules/time.js';
+import { isFresh } from '../../server/lib/freshness.js';
 
-const WHOLE_WORLD = [-180, -90, 180, 90];
+const LOOK_EVERY_MS = 200;
 
-async function hasColors(app) {
-  // It refuses until the first gauges are stored.
-  const gauges = await app.domain.gauges.inBox(WHOLE_WORLD).catch(() => []);
-  return gauges.some((gauge) => gauge.flowClass !== 'unknown');
+/** The share of gauges that have a color. */
+async function coloredShare({ gauges }) {
+  const { gauges: all } = await gauges.peek();
+  return all.filter((gauge) => gauge.flowClass !== 'unknown').length / all.length;
 }
 
-/** Waits for the first jobs, which bring medians and trends. Calls `onDelay` if they leave the map gray. */
-export async function waitForColoredMap(app, onDelay) {
-  await app.schedule.idle({ skipOptional: true });
-  if (!(await hasColors(app))) onDelay();
-  while (!(await hasColors(app))) await sleep(SECOND);
+async function isColoredNow(domain) {
+  const [{ fetchedAt }] = await domain.readings.fetchTimes();
+  return isFresh(fetchedAt, QUARTER_HOUR, domain.now()) && (await coloredShare(domain)) > 0.5;
+}
+
+/** Waits for fresh colors on most gauges, or after the first jobs for any. Calls `onDelay` if those leave it gray. */
+export async function waitForColoredMap({ domain, schedule }, onDelay) {
+  let areJobsDone = false;
+  const noteEnd = () => (areJobsDone = true);
+  schedule.idle({ skipOptional: true }).then(noteEnd, noteEnd);
+  while (!areJobsDone && !(await isColoredNow(domain))) await sleep(LOOK_EVERY_MS);
+  if (!(await coloredShare(domain))) onDelay();
+  while (!(await coloredShare(domain))) await sleep(LOOK_EVERY_MS);
 }

@@ -65,8 +65,11 @@ export function createCore(services) {
 }
 
 /** Reads what the first screen needs. */
-export async function loadCore({ cache, clock, stores, queryClient, authorKey }) {
+export async function loadCore(core) {
+  const { cache, clock, stores, queryClient, authorKey } = core;
   await Promise.all([cache, clock, ...Object.values(stores)].map((part) => part.load()));
+  // These travel while the country is being read.
+  for (const resource of summaryResources(stores.favorites.getState().value)) prefetch(core, resource);
   // With the saved gauges in hand, the first screen is drawn once, and not first as "Loading gauges".
   const restore = async (resource) => {
     const saved = await readSaved(cache, resource);
@@ -119,6 +122,5 @@ export function startCore(core) {
     }),
   ];
   doDueWork();
-  for (const resource of summaryResources(stores.favorites.getState().value)) prefetch(core, resource);
   return stopAll([...stops, () => clearTimeout(syncTimer), sync.stop, () => queryClient.clear()]);
 }

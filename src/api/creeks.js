@@ -9,6 +9,7 @@ import { ALERTS_KEPT } from '../../rules/outlook/alerts.js';
 import { currentAlerts, keepSavedAreaParts } from '../../rules/outlook/current.js';
 import { areaOutlookSchema } from '../../rules/outlook/schemas.js';
 import { QUARTER_HOUR, SECOND, toIso } from '../../rules/time.js';
+import { messageOf } from './failures.js';
 import { useGauges } from './gauges.js';
 import { boxReportsResource } from './reports.js';
 import { useResource } from './resource.js';
@@ -38,7 +39,7 @@ export function spotResources({ creek }) {
 /** `save(creek, label)` and `remove(id)` reject with a message for the user. */
 export function useSpots() {
   const { stores, clock, newId } = useCore();
-  const { update } = stores.spots;
+  const update = (change) => stores.spots.update(change).catch((error) => Promise.reject(messageOf(error)));
   return {
     spots: useUserStore('spots').value,
     save: (creek, label) =>

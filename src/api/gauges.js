@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import memoizeOne from 'memoize-one';
 import { useCallback } from 'react';
 import { z } from 'zod';
@@ -97,15 +98,18 @@ export function createOwnReadings(queryClient, twins) {
     const all = Object.entries(store.getState());
     if (!all.every(isShown)) store.setState(Object.fromEntries(all.filter(isShown)), true);
   });
-  queryClient.getQueryCache().subscribe(({ type, query: { meta, state } }) => {
-    if (type !== 'updated' || !state.data) return;
-    const readings = meta?.resource?.readingsIn?.(state.data.value, state.error) ?? {};
+  // In the same batch as the query's own observers, so that a screen is drawn once for both.
+  const takeIn = notifyManager.batchCalls((readings) => {
     const all = store.getState();
     const changed = Object.entries(readings)
       .filter(isShown)
       .map(([siteId, parts]) => [siteId, { ...all[siteId], ...parts }])
       .filter(([siteId, own]) => !shallow(own, all[siteId]));
     if (changed.length > 0) store.setState(Object.fromEntries(changed));
+  });
+  queryClient.getQueryCache().subscribe(({ type, query: { meta, state } }) => {
+    const readingsIn = meta?.resource?.readingsIn;
+    if (type === 'updated' && state.data && readingsIn) takeIn(readingsIn(state.data.value, state.error));
   });
   return store;
 }

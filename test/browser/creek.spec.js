@@ -10,7 +10,7 @@ import { DAY, HOUR } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import { drawnMap } from '../support/drawnMap.js';
 import { BESIDE_THE_GAUGE, post, reportCards, storedReports } from '../support/reportScreens.js';
-import { button, COUNTRY, untilSaved } from '../support/screens.js';
+import { button, COUNTRY, fillTiles, untilSaved } from '../support/screens.js';
 
 const LABELS = ['First ford', 'Camp <crossing> & spring', 'Último vado'];
 const A_PAST_TIME = String.raw`(Sun|Mon|Tue|Wed|Thu|Fri|Sat) \d+(:\d\d)?\s[AP]M`;
@@ -57,6 +57,7 @@ test('three saved fords are read and reported from two days later with no signal
   const stack = await ownStack();
   const fords = (await fordsNear(BESIDE_THE_GAUGE, stack)).slice(0, 3);
   expect(fords).toHaveLength(3);
+  await fillTiles(stack, fords.flatMap(tilesForCreek));
   stack.feeds.setAlerts(fords[0], [{ event: 'Flash Flood Warning', ends: Date.now() + 3 * HOUR }]);
   await stack.refreshFloods();
 

@@ -59,7 +59,7 @@ for (const [system, shown] of Object.entries(IN_EACH_SYSTEM)) {
       /^Flash Flood Warning until .*, a minor flood\.NOAA, /,
     );
     await expect(page.getByTestId('judgment')).toContainText(`Forecast to crest at ${shown.crest}`);
-    await expect(outlook).toContainText(`Flood stage ${shown.minor}`);
+    await expect(outlook).toContainText(`flood stage ${shown.minor}`);
     await expect(outlook).toContainText(new RegExp(`(No|A trace of|\\d ${shown.rain} of) rain forecast`));
     await expect(page.getByTestId('fine-print').getByRole('link', { name: 'Open-Meteo' })).toBeVisible();
 

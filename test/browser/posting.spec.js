@@ -17,7 +17,7 @@ import {
   eligibility,
   storedReports,
 } from '../support/reportScreens.js';
-import { button, COUNTRY, untilSaved } from '../support/screens.js';
+import { button, COUNTRY, fillTiles, untilSaved } from '../support/screens.js';
 
 test('20 m from a gauge, a double tap posts once, to Detail and the logbook, with no exact spot', async ({
   app,
@@ -218,12 +218,14 @@ test('a favorite’s river takes posts 9 miles from the gauge, without signal', 
   page,
   stack,
 }) => {
+  const tiles = tilesAround(POTOMAC, GAUGE_REACH_M);
+  await fillTiles(stack, tiles);
   await app.open({
     path: '/nearby',
     location: milesAlongThePotomac(stack),
     stored: { 'user:favorites': [{ ...POTOMAC, addedAt: '2027-01-01T00:00:00.000Z' }] },
   });
-  await untilSaved(app, ...COUNTRY, ...tilesAround(POTOMAC, GAUGE_REACH_M));
+  await untilSaved(app, ...COUNTRY, ...tiles);
   await app.goOffline();
   await app.restart(POST_SHEET);
   await expect(eligibility(page)).toContainText(/Potomac River.*Little Falls/);

@@ -1,3 +1,4 @@
+import { DAY } from '../../rules/time.js';
 import { expect, test } from '../support/browser.js';
 import { floodWorld } from '../support/replay.js';
 import { button, COUNTRY, untilSaved } from '../support/screens.js';
@@ -11,11 +12,18 @@ test.use({ timezoneId: 'America/Los_Angeles' });
 test('a slip finds the river and says so, a star saves it, and Back keeps the query', async ({
   page,
   app,
+  stack,
 }) => {
+  stack.feeds.setForecast('01646500', {
+    points: [{ t: Date.now() + DAY, flow: 150_000, height: 13 }],
+    floodStages: { action: 8, minor: 10, moderate: 12, major: 14 },
+  });
+  await stack.refreshFloods();
   await app.open({ location: 'denied' });
   await page.getByRole('searchbox').fill('potomic little falls');
   await expect(page.getByText('No exact match. The closest is on Potomac River.')).toBeVisible();
   await expect(page.getByText(/^That’s every match/)).toBeVisible();
+  await expect(button(page, /^Potomac River, .*8,120 cfs/)).toContainText('Moderate flood forecast');
   await button(page, /^Add Potomac River .* to favorites$/).click();
   await expect.poll(() => app.storage.read('user:favorites')).toMatchObject([{ siteId: '01646500' }]);
 

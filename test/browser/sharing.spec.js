@@ -29,7 +29,10 @@ test('Detail shares a line and a link, whose page says the same without the app'
 test('"Show on map" goes to the gauge, from a link and from another tab', async ({ page, app, stack }) => {
   const far = { lat: 45, lon: -110, zoom: 8 };
   await app.open({ path: DETAIL, camera: far, location: stack.world.site(POTOMAC_ID) });
+  // Until the screen is whole, the button moves down.
+  for (const part of ['chart-line', 'upstream']) await expect(page.getByTestId(part).first()).toBeAttached();
   await button(page, 'Show on map').click();
+  await expect(page).toHaveURL(`${stack.siteUrl}/`);
   await expect(page.getByTestId(`label-${POTOMAC_ID}`)).toBeInViewport();
 
   await app.storage.write({ 'user:camera': far });

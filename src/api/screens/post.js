@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { logbookCopy } from '../../../rules/logbook/entry.js';
 import { queuedWords, refusalWords } from '../../../rules/reports/messages.js';
 import { limitOn } from '../../../rules/reports/outbox.js';
@@ -14,7 +15,6 @@ import { weatherResource } from '../reports.js';
 import { useResource } from '../resource.js';
 import { useWaterAt } from '../rivers.js';
 import { useCore } from '../services/context.js';
-import { useUserStore } from '../storage/stores.js';
 import { SaveError } from '../storage/userData.js';
 
 const NO_AREA = { lat: 0, lon: 0 };
@@ -63,10 +63,11 @@ function useEligibility(siteId) {
 
 /** Why the phone would refuse a post about `subject` now, or null. */
 function useLimitWords(subject) {
-  const outbox = useUserStore('outbox').value;
   const now = useNow();
-  const limit = subject && limitOn(addressOf(subject), outbox, now);
-  return limit && refusalWords(limit, now);
+  return useStore(useCore().stores.outbox, ({ value: outbox }) => {
+    const limit = subject && limitOn(addressOf(subject), outbox, now);
+    return limit && refusalWords(limit, now);
+  });
 }
 
 /** The Post Report sheet's state and its two actions. `onPosted` is given the report's subject. */
@@ -75,9 +76,10 @@ export function useReportForm(siteId, { onPosted, onKept }) {
   const { eligibility, fix, subject, allowLocation } = useEligibility(siteId);
   const lookup = useAreaWeather(subject.area);
   const isAtWater = eligibility.kind === 'atWater';
-  const limitWords = useLimitWords(isAtWater ? subject : null);
   const [words, setWords] = useState(NO_WORDS);
   const { busyWith, failure, run, isOpen } = useClosingAction();
+  // The post in hand counts toward the limit too, which is no news to its author.
+  const limitWords = useLimitWords(isAtWater && busyWith !== 'post' ? subject : null);
 
   // A long logbook is read while the user picks words.
   useEffect(() => void logbook.load(), [logbook]);
@@ -122,8 +124,7 @@ export function useReportForm(siteId, { onPosted, onKept }) {
     words,
     setWords,
     busyWith,
-    // The post in hand counts toward the limit too, which is no news to its author.
-    notice: busyWith === 'post' ? null : (failure ?? limitWords),
+    notice: failure ?? limitWords,
     canPost: isAtWater && hasAnyWord(words) && !limitWords,
     canKeep: hasAnyWord(words),
     post: () => run('post', post, () => onPosted(subject)),

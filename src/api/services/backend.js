@@ -32,6 +32,10 @@ function kindOf(status) {
   return status >= 500 ? 'server' : 'rejected';
 }
 
+// A proxy in front of a server that is down answers with a page of its own. 511 is a captive portal's.
+const isProxyFailure = ({ status }, text) =>
+  status >= 500 && status !== 511 && !text.startsWith('{"error":{');
+
 const toRequestInit = ({ method = 'GET', body, headers, authorKey, background }) => ({
   method,
   headers: {
@@ -56,6 +60,8 @@ export function createBackend({ baseUrl, fetch = globalThis.fetch }) {
     const within = (milliseconds, promise) => pTimeout(promise, { milliseconds, fallback: giveUp });
     const response = await within(timeoutMs, fetch(baseUrl + path, { ...init, signal: controller.signal }));
     const text = response.status === 204 ? 'null' : await within(BODY_TIMEOUT, response.text());
+    if (isProxyFailure(response, text))
+      return { response, problem: { message: 'The server is not answering' } };
     const json = JSON.parse(text);
     return { response, text, json, problem: response.ok ? null : problemSchema.parse(json).error };
   }

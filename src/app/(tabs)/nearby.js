@@ -12,6 +12,7 @@ import { NearbyList } from '../../components/nearby/NearbyList.js';
 import { NearbyScope } from '../../components/nearby/NearbyScope.js';
 import { TabHeader } from '../../components/ui/headers.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { PinnedText } from '../../components/ui/Text.js';
 import { MARGIN } from '../../components/ui/theme.js';
 import { usePullToRefresh } from '../../components/ui/usePullToRefresh.js';
 
@@ -35,11 +36,15 @@ export default function NearbyScreen() {
       header={<TabHeader title="Nearby" onOpenSettings={isDenied ? null : openSettings} />}
     >
       <View style={styles.controls}>
-        <NearbyScope
-          units={units}
-          hideSmallCreeks={settings.hideSmallCreeks}
-          onChange={(hideSmallCreeks) => change({ hideSmallCreeks })}
-        />
+        {Boolean(location.fix) && country.status === 'ready' && (
+          <PinnedText>
+            <NearbyScope
+              units={units}
+              hideSmallCreeks={settings.hideSmallCreeks}
+              onChange={(hideSmallCreeks) => change({ hideSmallCreeks })}
+            />
+          </PinnedText>
+        )}
         <DataBanner {...useBanner(country)} />
       </View>
       <NearbyList

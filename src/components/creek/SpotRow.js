@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 
 /** A saved spot in a list. `water` is from `useCreek`. */
 export function SpotRow({ spot, water, units, onPress }) {
-  const facts = creekFacts(water, units, { label: spot.label });
+  const facts = creekFacts(water, units, { label: spot.label, brief: true });
   return (
     <Touchable
       testID="spot"
@@ -24,9 +24,11 @@ export function SpotRow({ spot, water, units, onPress }) {
       <Icon name="location" size={16} color="accent" style={styles.pin} />
       <View style={styles.words}>
         <Text variant="strong">{spot.label}</Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {facts}
-        </Text>
+        {facts !== '' && (
+          <Text variant="caption" color="muted">
+            {facts}
+          </Text>
+        )}
         <JudgmentLine judgment={water.line} />
       </View>
     </Touchable>

@@ -30,7 +30,7 @@ export function SpotSheet({ label, onSave, onRemove, onClose }) {
   const [question, setQuestion] = useState(null);
 
   const closeAfter = (change) =>
-    change.then(onClose, ({ message }) => {
+    change.then(onClose, (message) => {
       setQuestion(null);
       setError(message);
     });

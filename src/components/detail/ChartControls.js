@@ -20,13 +20,15 @@ const SPANS_FIT_FROM_WIDTH = 330;
 
 const styles = StyleSheet.create({
   only: { paddingLeft: 4, paddingTop: 4 },
-  spans: { alignSelf: 'stretch' },
+  stretched: { alignSelf: 'stretch' },
   widened: { maxWidth: '110%', marginHorizontal: -5 },
 });
 
 /** The choice of quantity above the chart, and of span beneath it. */
 export function ChartControls({ params, param, span, hasRecord, onChoose, children }) {
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < SPANS_FIT_FROM_WIDTH;
+  const isCrowded = isNarrow && params.length > 3;
   // Only flow has a record.
   const inDays = SPANS_IN_DAYS.includes(span) ? span : SPANS_IN_DAYS.at(-1);
   return (
@@ -34,9 +36,11 @@ export function ChartControls({ params, param, span, hasRecord, onChoose, childr
       {params.length > 1 ? (
         <Segmented
           label="Chart"
+          tight={isCrowded}
           options={paramOptions(params)}
           value={param}
           onChange={(chosen) => onChoose({ param: chosen, span: chosen === 'flow' ? span : inDays })}
+          style={isCrowded && styles.stretched}
         />
       ) : (
         <Text variant="strong" style={styles.only}>
@@ -50,7 +54,7 @@ export function ChartControls({ params, param, span, hasRecord, onChoose, childr
         tight
         value={span}
         onChange={(chosen) => onChoose({ span: chosen })}
-        style={[styles.spans, width / fontScale < SPANS_FIT_FROM_WIDTH && styles.widened]}
+        style={[styles.stretched, isNarrow && styles.widened]}
       />
     </>
   );

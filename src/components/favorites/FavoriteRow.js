@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { titleOf } from '../../../rules/favorites/list.js';
 import { displayName } from '../../../rules/gauges/names/index.js';
@@ -52,10 +53,10 @@ function PlainRow({ favorite, figure, words, onPress, children }) {
 }
 
 /** One of `favoriteRows`. On a day ahead it shows the forecast's figures, and never today's. */
-export function FavoriteRow({ row, whyNoGauge, units, now, bells, onPress }) {
+export const FavoriteRow = memo(function FavoriteRow({ row, whyNoGauge, units, now, bell, onPress }) {
   const { favorite, gauge, judgment, daylight, fact } = row;
   if (!gauge) {
-    const words = WHY_NO_GAUGE[whyNoGauge(favorite)];
+    const words = WHY_NO_GAUGE[whyNoGauge];
     return (
       <PlainRow favorite={favorite} words={words} onPress={onPress}>
         <Text variant="caption" color="muted">
@@ -75,7 +76,6 @@ export function FavoriteRow({ row, whyNoGauge, units, now, bells, onPress }) {
       </PlainRow>
     );
   }
-  const bell = bells?.stateOf(favorite.siteId) ?? 'off';
   return (
     <GaugeRow
       badge={<BellMark state={bell} />}
@@ -91,4 +91,4 @@ export function FavoriteRow({ row, whyNoGauge, units, now, bells, onPress }) {
       {sparkline}
     </GaugeRow>
   );
-}
+});

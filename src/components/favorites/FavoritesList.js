@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
  * The rows of a `useFavoriteRows`, under the choice of day. `children` follow them. The rows change places, and a
  * list that recycles them would leave a screen reader with the old order.
  */
-export function FavoritesList({ list, banner, children, ...rowProps }) {
+export function FavoritesList({ list, banner, bells, children, ...rowProps }) {
   const { rows, days, date, chooseDate, whyNoGauge, refresh } = list;
   const day = days.find((each) => each.date === date);
   const options = [
@@ -40,7 +40,12 @@ export function FavoritesList({ list, banner, children, ...rowProps }) {
         keyExtractor={({ favorite }) => favorite.siteId}
         renderItem={({ item, index }) => (
           <CardRow index={index} count={rows.length}>
-            <FavoriteRow row={item} whyNoGauge={whyNoGauge} {...rowProps} />
+            <FavoriteRow
+              row={item}
+              whyNoGauge={item.gauge ? null : whyNoGauge(item.favorite)}
+              bell={bells?.stateOf(item.favorite.siteId) ?? 'off'}
+              {...rowProps}
+            />
           </CardRow>
         )}
 

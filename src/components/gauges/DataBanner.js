@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../ui/Notice.js';
 import { Tag } from '../ui/Tag.js';
+import { PinnedText } from '../ui/Text.js';
 
 const styles = StyleSheet.create({ banner: { gap: 6, pointerEvents: 'none' } });
 
@@ -9,8 +10,10 @@ export function DataBanner({ offline, warning, notice, style }) {
   if (!warning && !notice) return null;
   return (
     <View style={[styles.banner, style]}>
-      {warning && <Notice message={warning} icon={offline ? 'cloud-offline-outline' : 'time-outline'} />}
-      {Boolean(notice) && <Tag title={notice} icon="information-circle-outline" />}
+      <PinnedText>
+        {warning && <Notice message={warning} icon={offline ? 'cloud-offline-outline' : 'time-outline'} />}
+        {Boolean(notice) && <Tag title={notice} icon="information-circle-outline" />}
+      </PinnedText>
     </View>
   );
 }

@@ -126,6 +126,13 @@ export const GaugeRow = memo(function GaugeRow({
     </Text>
   );
 
+  // A stacked row can be taller than the screen has room for, so its danger goes before its whereabouts.
+  const verdict = Boolean(judgment.short || children) && (
+    <Pair end={!stacked && children}>
+      <JudgmentLine judgment={judgment} style={children && styles.besideChild} />
+    </Pair>
+  );
+
   const row = (
     <Touchable
       label={[...spoken].filter(Boolean).join(', ')}
@@ -148,8 +155,10 @@ export const GaugeRow = memo(function GaugeRow({
           <View style={styles.beneath}>
             {figure}
             {word}
+            {children}
           </View>
         )}
+        {stacked && verdict}
         <Pair end={!stacked && word}>
           <Whereabouts
             place={only ? '' : place}
@@ -159,11 +168,7 @@ export const GaugeRow = memo(function GaugeRow({
             placeLines={stacked ? 3 : 1}
           />
         </Pair>
-        {Boolean(judgment.short || children) && (
-          <Pair end={children}>
-            <JudgmentLine judgment={judgment} style={children && styles.besideChild} />
-          </Pair>
-        )}
+        {!stacked && verdict}
       </View>
     </Touchable>
   );

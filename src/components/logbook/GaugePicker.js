@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { displayName, fullName } from '../../../rules/gauges/names/index.js';
 import { distanceMeters } from '../../../rules/geo.js';
 import { pickableGauges, suggestGauges } from '../../../rules/logbook/suggestions.js';
@@ -12,13 +12,19 @@ import { MARGIN } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 import { PlaceName } from './PlaceName.js';
 
+// With less room, a distance beside a name would break its words.
+const SIDE_BY_SIDE_FROM_WIDTH = 270;
+
 const styles = StyleSheet.create({
   groups: { gap: 12, paddingHorizontal: MARGIN },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 12, paddingVertical: 10 },
+  beneath: { width: '100%' },
 });
 
 export function GaugePicker({ country, favorites, entries, fix, units, onPick, onClose }) {
   const { gauges } = country;
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < SIDE_BY_SIDE_FROM_WIDTH;
   const pickable = useMemo(() => pickableGauges(gauges, favorites), [gauges, favorites]);
   const groups = useMemo(
     () => suggestGauges({ favorites, gauges, fix, entries }),
@@ -30,7 +36,7 @@ export function GaugePicker({ country, favorites, entries, fix, units, onPick, o
     <Touchable label={fullName(gauge.name)} onPress={() => onPick(gauge)} style={styles.row}>
       <PlaceName {...displayName(gauge.name)} />
       {fix && gauge.lat !== undefined && (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={stacked && styles.beneath}>
           {formatDistance(distanceMeters(fix, gauge), units)} away
         </Text>
       )}

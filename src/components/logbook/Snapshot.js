@@ -28,6 +28,7 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.soft,
   },
   fill: { flex: 1 },
+  measure: { flexGrow: 1, maxWidth: '100%' },
   water: { width: '100%', paddingTop: 4 },
 }));
 
@@ -44,7 +45,7 @@ export function Snapshot({ snapshot, status, keptDays, units }) {
         </Text>
       )}
       {measuresOf(snapshot).map((measure) => (
-        <View key={measure.param} style={styles.fill}>
+        <View key={measure.param} style={styles.measure}>
           <Text variant="caption" color="muted">
             {snapshot.cfsIsDailyMean && measure.param === 'flow'
               ? 'Mean flow that day'

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { GaugesUnavailable } from '../gauges/GaugesUnavailable.js';
 import { Card } from '../ui/Card.js';
-import { Text } from '../ui/Text.js';
+import { PinnedText, Text } from '../ui/Text.js';
 import { MARGIN, RADIUS, useTheme } from '../ui/theme.js';
 
 const styles = StyleSheet.create({
@@ -23,7 +23,9 @@ export function GaugesPending({ status, refresh }) {
   if (status === 'ready') return null;
   return status === 'error' ? (
     <Card floating style={styles.failed}>
-      <GaugesUnavailable onRetry={refresh} />
+      <PinnedText>
+        <GaugesUnavailable onRetry={refresh} />
+      </PinnedText>
     </Card>
   ) : (
     <Card floating role="status" style={styles.loading}>

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CLASS_WORDS } from '../../../rules/gauges/condition.js';
 import { FLOW_CLASSES } from '../../../rules/gauges/flowClass.js';
-import { LARGEST_ON_MAP, Text } from '../ui/Text.js';
+import { LARGEST_PINNED, Text } from '../ui/Text.js';
 import { useTheme } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 import { LegendSheet } from './LegendSheet.js';
@@ -28,7 +28,7 @@ export const Legend = memo(function Legend({ topic }) {
   const { flow } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const [explaining, setExplaining] = useState(false);
-  const largest = Math.max(1, Math.min(LARGEST_ON_MAP, (width - MARGINS) / WORDS_WIDTH));
+  const largest = Math.max(1, Math.min(LARGEST_PINNED, (width - MARGINS) / WORDS_WIDTH));
   const entry = (word, sample) => (
     <View key={word} style={styles.entry}>
       {sample}

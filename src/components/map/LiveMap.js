@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { creekAt, creeksInView } from '../../../rules/creeks/creek.js';
 import { whyNoGauge } from '../../../rules/map/emptyView.js';
@@ -65,15 +65,17 @@ export function LiveMap({
     else if (hit) list.open(hit);
   }
 
-  function listAll() {
+  const showList = list.show;
+  const listAll = useCallback(() => {
     if (!scene.current) return;
     const inView = listInView(scene.current, now);
-    list.show({
+    showList({
       title: `${countGauges(inView.gauges)} in view`,
       ...inView,
       isWholeView: true,
     });
-  }
+  }, [showList, now]);
+  const saveArea = useCallback(() => scene.current && onSaveArea(scene.current.view), [onSaveArea]);
 
   function handlePick(gauge) {
     setFoundId(gauge.siteId);
@@ -111,7 +113,7 @@ export function LiveMap({
         locate={locate}
         cover={cover}
         onList={listAll}
-        onSaveArea={onSaveArea && (() => view && onSaveArea(view))}
+        onSaveArea={saveArea}
         onReport={onReport}
       />
       <MapHeader

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
-import { LARGEST_ON_MAP, LargestText } from '../ui/Text.js';
+import { PinnedText } from '../ui/Text.js';
 import { makeStyles, MARGIN, RADIUS } from '../ui/theme.js';
 import { Legend } from './Legend.js';
 import { LocateButton } from './LocateButton.js';
@@ -23,7 +24,14 @@ const useStyles = makeStyles((theme) => ({
 }));
 
 /** The buttons and legend within reach of the thumb. Each tells `cover` where it lies. */
-export function MapControls({ logoHeight, locate, cover, onList, onSaveArea, onReport }) {
+export const MapControls = memo(function MapControls({
+  logoHeight,
+  locate,
+  cover,
+  onList,
+  onSaveArea,
+  onReport,
+}) {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.controls, { paddingBottom: Math.max(GAP, logoHeight) }]}>
@@ -38,7 +46,7 @@ export function MapControls({ logoHeight, locate, cover, onList, onSaveArea, onR
           />
           <LocateButton {...locate} />
         </Card>
-        <LargestText value={LARGEST_ON_MAP}>
+        <PinnedText>
           <Button
             round
             title="Report"
@@ -46,11 +54,11 @@ export function MapControls({ logoHeight, locate, cover, onList, onSaveArea, onR
             onPress={() => onReport()}
             style={styles.report}
           />
-        </LargestText>
+        </PinnedText>
       </View>
       <Card floating onLayout={cover('legend')} style={styles.legend}>
         <Legend topic="live" />
       </Card>
     </View>
   );
-}
+});

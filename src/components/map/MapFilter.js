@@ -5,7 +5,7 @@ import { CardRow } from '../ui/CardRow.js';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 import { ModalSheet } from '../ui/Sheet.js';
-import { LARGEST_ON_MAP, Text } from '../ui/Text.js';
+import { LARGEST_PINNED, Text } from '../ui/Text.js';
 import { makeStyles, RADIUS } from '../ui/theme.js';
 import { Touchable } from '../ui/Touchable.js';
 
@@ -14,7 +14,11 @@ const CHOICES = [
   { name: 'favorites', icon: 'star-outline' },
   { name: 'inRange', icon: 'options-outline', detail: 'Within the range that you set for the gauge' },
   { name: 'rising', icon: 'trending-up', detail: 'Up in the last 3 hours, even slowly' },
-  { name: 'flooding', icon: 'warning-outline', detail: 'In flood, or under a flood warning' },
+  {
+    name: 'flooding',
+    icon: 'warning-outline',
+    detail: 'In flood, forecast to flood, or under a flood warning',
+  },
 ];
 
 // The chip is drawn shorter than its 44-point targets.
@@ -91,7 +95,7 @@ export function MapFilter({ filter, onChange, onLayout }) {
         style={[styles.opener, active && styles.beforeClear]}
       >
         <Icon name="filter" size={16} color={color} />
-        <Text variant="label" color={color} maxFontSizeMultiplier={LARGEST_ON_MAP}>
+        <Text variant="label" color={color} maxFontSizeMultiplier={LARGEST_PINNED}>
           {active ?? title}
         </Text>
       </Touchable>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
-import { LARGEST_ON_MAP, LargestText, Text } from '../ui/Text.js';
+import { PinnedText, Text } from '../ui/Text.js';
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12, paddingVertical: 0 },
@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
 /** Says why the map shows no gauge, with what `whyNoGauge` gives. */
 export function NoGaugeNote({ message, nearest, hasCreeks, onShow }) {
   return (
-    <LargestText value={LARGEST_ON_MAP}>
+    <PinnedText>
       <Card floating style={styles.note}>
         <Text variant="caption" color="muted" style={styles.message}>
           {message}
@@ -28,6 +28,6 @@ export function NoGaugeNote({ message, nearest, hasCreeks, onShow }) {
           />
         )}
       </Card>
-    </LargestText>
+    </PinnedText>
   );
 }

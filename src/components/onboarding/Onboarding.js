@@ -1,10 +1,10 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../ui/Button.js';
 import { Screen } from '../ui/Screen.js';
-import { Text } from '../ui/Text.js';
-import { makeStyles, RADIUS } from '../ui/theme.js';
+import { PinnedText, Text } from '../ui/Text.js';
+import { makeStyles, MARGIN, RADIUS } from '../ui/theme.js';
 import { useBackButton } from '../ui/useBackButton.js';
 import { GaugesPicture, ReportsPicture, StaffGaugePicture } from './pictures.js';
 
@@ -30,6 +30,8 @@ const PANELS = [
 ];
 
 const useStyles = makeStyles((theme) => ({
+  panel: { flexGrow: 1, gap: 12, paddingHorizontal: MARGIN },
+  controls: { gap: 12, paddingHorizontal: MARGIN, paddingTop: 12, paddingBottom: 24 },
   picture: {
     flex: 1,
     minHeight: 120,
@@ -55,6 +57,10 @@ export function Onboarding({ onFinish }) {
   const { Picture, title, message, aside } = PANELS[step];
   const goBack = () => setStep(step - 1);
   useBackButton(step > 0, goBack);
+  const scroller = useRef(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
   const isLast = step === PANELS.length - 1;
   const minor = isLast
     ? { title: 'Not now', onPress: () => onFinish({ askForLocation: false }) }
@@ -64,30 +70,36 @@ export function Onboarding({ onFinish }) {
     : { title: 'Next', onPress: () => setStep(step + 1) };
 
   return (
-    <Screen>
-      <View aria-hidden style={styles.picture}>
-        <Picture />
-      </View>
-      <View aria-live="polite" style={styles.words}>
-        <Text variant="label" color="accent">
-          Creekword
-        </Text>
-        <Text variant="display">{title}</Text>
-        <Text color="muted">{message}</Text>
-        {aside && (
-          <Text variant="caption" color="muted">
-            {aside}
+    <Screen scroll={false}>
+      <ScrollView ref={scroller} alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
+        <View aria-hidden style={styles.picture}>
+          <Picture />
+        </View>
+        <View aria-live="polite" style={styles.words}>
+          <Text variant="label" color="accent">
+            Creekword
           </Text>
-        )}
-      </View>
-      <View accessible role="img" aria-label={`Step ${step + 1} of ${PANELS.length}`} style={styles.steps}>
-        {PANELS.map((panel, i) => (
-          <View key={panel.title} style={[styles.step, i === step && styles.currentStep]} />
-        ))}
-      </View>
-      <View style={[styles.actions, { marginBottom: insets.bottom }]}>
-        {step > 0 && <Button {...minor} variant="soft" style={styles.minor} />}
-        <Button {...major} style={styles.major} />
+          <Text variant="display">{title}</Text>
+          <Text color="muted">{message}</Text>
+          {aside && (
+            <Text variant="caption" color="muted">
+              {aside}
+            </Text>
+          )}
+        </View>
+      </ScrollView>
+      <View style={styles.controls}>
+        <View accessible role="img" aria-label={`Step ${step + 1} of ${PANELS.length}`} style={styles.steps}>
+          {PANELS.map((panel, i) => (
+            <View key={panel.title} style={[styles.step, i === step && styles.currentStep]} />
+          ))}
+        </View>
+        <View style={[styles.actions, { marginBottom: insets.bottom }]}>
+          <PinnedText>
+            {step > 0 && <Button {...minor} variant="soft" style={styles.minor} />}
+            <Button {...major} style={styles.major} />
+          </PinnedText>
+        </View>
       </View>
     </Screen>
   );

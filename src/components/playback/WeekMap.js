@@ -7,7 +7,7 @@ import { GaugesPending } from '../map/GaugesPending.js';
 import { MapCanvas } from '../map/MapCanvas.js';
 import { MapList } from '../map/MapList.js';
 import { useMapList } from '../map/useMapList.js';
-import { LARGEST_ON_MAP, LargestText } from '../ui/Text.js';
+import { PinnedText } from '../ui/Text.js';
 import { MARGIN } from '../ui/theme.js';
 import { PlayerControls } from './PlayerControls.js';
 import { usePlayer } from './usePlayer.js';
@@ -56,7 +56,7 @@ export function WeekMap({
       renderScene={(drawnView) => <WeekScene ref={scene} view={drawnView} {...sceneProps} />}
       onPress={handlePress}
     >
-      <LargestText value={LARGEST_ON_MAP}>
+      <PinnedText>
         <View style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top + 12 }]}>
           <View style={styles.top}>
             <WeekHeader
@@ -73,7 +73,7 @@ export function WeekMap({
             </View>
           )}
         </View>
-      </LargestText>
+      </PinnedText>
       {list.shown && <MapList {...list.shown} note="These are their latest readings." rows={rows} />}
     </MapCanvas>
   );

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { stampWords } from '../../../rules/reports/messages.js';
 import { hasRisenSince, wadingWarning } from '../../../rules/reports/rise.js';
 import { formatMoment } from '../../../rules/timeText.js';
@@ -17,12 +19,20 @@ const styles = StyleSheet.create({
   own: { paddingVertical: 4 },
 });
 
-/** `gauge` is the report's own, as it reads now. Children go at the foot of the card. */
-export function ReportCard({ report, gauge, units, now, onFlag, onDelete, children }) {
+// Each change to a list makes new copies of its reports.
+const haveSameProps = ({ report: a, ...restOfA }, { report: b, ...restOfB }) =>
+  shallow(a, b) && shallow(restOfA, restOfB);
+
+/** `gauge` is the report's own, as it reads now. `onAsk` gets `{action, report}`. Children go at the foot. */
+export const ReportCard = memo(function ReportCard({ report, gauge, units, now, onAsk, children }) {
   const warning = wadingWarning(report, gauge, now);
   const action = report.isOwn
-    ? { icon: 'trash-outline', label: 'Delete your report', onPress: onDelete }
-    : { icon: 'flag-outline', label: 'Flag this report', onPress: onFlag };
+    ? {
+        icon: 'trash-outline',
+        label: 'Delete your report',
+        onPress: () => onAsk({ action: 'withdraw', report }),
+      }
+    : { icon: 'flag-outline', label: 'Flag this report', onPress: () => onAsk({ action: 'flag', report }) };
   return (
     <Card testID="report" style={styles.card}>
       <View style={styles.top}>
@@ -49,4 +59,4 @@ export function ReportCard({ report, gauge, units, now, onFlag, onDelete, childr
       {children}
     </Card>
   );
-}
+}, haveSameProps);

@@ -72,8 +72,7 @@ export function ReportList({ list, gaugeOf, footOf, units, now }) {
           gauge={gaugeOf(report)}
           units={units}
           now={now}
-          onFlag={() => setAsked({ action: 'flag', report })}
-          onDelete={() => setAsked({ action: 'withdraw', report })}
+          onAsk={setAsked}
         >
           {footOf?.(report)}
         </ReportCard>

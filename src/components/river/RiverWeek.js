@@ -5,13 +5,15 @@ import { laneWords, layOutRiverWeek } from '../../../rules/chart/riverWeek.js';
 import { Trace } from '../chart/Trace.js';
 import { useWidth } from '../chart/useWidth.js';
 import { Card } from '../ui/Card.js';
-import { LARGEST_ON_MAP, LargestText, Text } from '../ui/Text.js';
+import { LargestText, Text } from '../ui/Text.js';
 import { makeStyles, MARGIN, useTheme } from '../ui/theme.js';
 
 const TRACE_HEIGHT = 36;
 const TEXT_LINE = 18;
 const LABEL_PADDING = 12;
 const DAY_WIDTH = 44;
+// Any larger, a six-figure crest would wrap onto its trace on a small phone.
+const LARGEST_TEXT = 1.25;
 // Narrower than this, a lane's news goes under its place.
 const SIDE_BY_SIDE_FROM_WIDTH = 300;
 
@@ -68,7 +70,7 @@ function Picture({ layout: { lanes, links, days }, width, height }) {
 export function RiverWeek({ weeks, units, now }) {
   const styles = useStyles();
   const [width, onLayout] = useWidth(4 * MARGIN + 2);
-  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_ON_MAP);
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
   const isSideBySide = width / textScale >= SIDE_BY_SIDE_FROM_WIDTH;
   const labelHeight = LABEL_PADDING + (isSideBySide ? 1 : 2) * TEXT_LINE * textScale;
   const laneHeight = labelHeight + TRACE_HEIGHT;
@@ -79,7 +81,7 @@ export function RiverWeek({ weeks, units, now }) {
 
   return (
     <Card testID="river-week" style={styles.card}>
-      <LargestText value={LARGEST_ON_MAP}>
+      <LargestText value={LARGEST_TEXT}>
         <View onLayout={onLayout}>
           <Picture layout={layout} width={width} height={weeks.length * laneHeight} />
           {weeks.map((week, lane) => {

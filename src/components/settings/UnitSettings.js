@@ -22,7 +22,7 @@ export function UnitSettings({ units, onChange }) {
       />
       <ChoiceRow
         title="Gage height"
-        detail="Also distance, temperature, wind and rain"
+        detail="Also distance and weather"
         options={HEIGHT_UNITS}
         value={units.heightUnit}
         onChange={(heightUnit) => onChange({ heightUnit })}

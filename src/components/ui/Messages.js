@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useId, useLayoutEffect, useState 
 import { AccessibilityInfo, View } from 'react-native';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
-import { LARGEST_ON_MAP, LargestText, Text } from './Text.js';
+import { PinnedText, Text } from './Text.js';
 import { makeStyles, MARGIN, RADIUS } from './theme.js';
 
 const SHORTEST_TOAST_MS = 3500;
@@ -95,12 +95,12 @@ export function MessageSlot({ aboveSheet = false, bottomInset = 0 }) {
   const hasNotice = notice && slots.findLast((slot) => !slot.aboveSheet)?.id === id;
   if (!hasToast && !hasNotice) return null;
   return (
-    <LargestText value={LARGEST_ON_MAP}>
+    <PinnedText>
       <View style={{ marginBottom: bottomInset }}>
         {hasToast && <Toast {...toast} aboveSheet={aboveSheet} />}
         {hasNotice && <LastingNotice {...notice} />}
       </View>
-    </LargestText>
+    </PinnedText>
   );
 }
 

@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InTabs, MessageSlot } from './Messages.js';
+import { PinnedText } from './Text.js';
 import { makeStyles, MARGIN } from './theme.js';
 
 const useStyles = makeStyles((theme) => ({
@@ -29,7 +30,7 @@ export function Screen({ header, footer, scroll = true, children, ...scrollProps
   const inTabs = useContext(InTabs);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: Math.max(insets.top, 8) }]}>
-      {header}
+      <PinnedText>{header}</PinnedText>
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -43,7 +44,9 @@ export function Screen({ header, footer, scroll = true, children, ...scrollProps
       )}
       {!inTabs && <MessageSlot bottomInset={footer ? 0 : insets.bottom} />}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+          <PinnedText>{footer}</PinnedText>
+        </View>
       )}
     </KeyboardAvoidingView>
   );

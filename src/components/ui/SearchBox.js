@@ -1,11 +1,14 @@
 import { useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { FONTS } from './fonts.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { makeStyles, RADIUS, useTheme } from './theme.js';
 
 const PROMPT = 'River, gauge or site number';
+const SHORT_PROMPT = 'River or gauge';
+const PROMPT_FITS_FROM_WIDTH = 290;
+const LARGEST_TEXT = 1.3;
 
 const useStyles = makeStyles((theme) => ({
   box: {
@@ -36,6 +39,8 @@ const useStyles = makeStyles((theme) => ({
 export function SearchBox({ value, onChangeText, onFocus, floating, style, ...inputProps }) {
   const theme = useTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsPrompt = width / Math.min(fontScale, LARGEST_TEXT) >= PROMPT_FITS_FROM_WIDTH;
   const [focused, setFocused] = useState(false);
   const input = useRef(null);
 
@@ -52,7 +57,7 @@ export function SearchBox({ value, onChangeText, onFocus, floating, style, ...in
         ref={input}
         role="searchbox"
         aria-label="Search gauges"
-        placeholder={PROMPT}
+        placeholder={fitsPrompt ? PROMPT : SHORT_PROMPT}
         placeholderTextColor={theme.muted}
         value={value}
         onChangeText={onChangeText}
@@ -65,7 +70,7 @@ export function SearchBox({ value, onChangeText, onFocus, floating, style, ...in
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={120}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         style={styles.input}
         {...inputProps}
       />

@@ -1,7 +1,10 @@
 import { View } from 'react-native';
-import { Text } from './Text.js';
+import { LARGEST_PINNED, Text } from './Text.js';
 import { makeStyles } from './theme.js';
 import { Touchable } from './Touchable.js';
+
+// Six options then still fit one line on a small phone.
+const LARGEST_TIGHT = 1.2;
 
 // The track is drawn shorter than its 44-point targets.
 const useStyles = makeStyles((theme) => ({
@@ -51,7 +54,12 @@ export function Segmented({ label, options, value, onChange, tight, style }) {
             style={styles.target}
           >
             <View style={[styles.option, tight && styles.tight, chosen && styles.chosen]}>
-              <Text variant="label" color={chosen ? 'ink' : 'muted'} center>
+              <Text
+                variant="label"
+                color={chosen ? 'ink' : 'muted'}
+                center
+                maxFontSizeMultiplier={tight ? LARGEST_TIGHT : LARGEST_PINNED}
+              >
                 {option.title}
               </Text>
             </View>

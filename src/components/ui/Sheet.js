@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapShield, oncePerDoubleTap } from './DoubleTapShield.js';
 import { IconButton } from './IconButton.js';
 import { MessageSlot } from './Messages.js';
-import { Text } from './Text.js';
+import { LARGEST, LargestText, PinnedText, Text } from './Text.js';
 import { makeStyles, MARGIN } from './theme.js';
 
 const useStyles = makeStyles((theme) => ({
@@ -70,9 +70,11 @@ export function Sheet({ title, onClose, footer, scroll = true, inModal = false, 
         style={[styles.panel, size, { paddingBottom: Math.max(insets.bottom, MARGIN) }]}
       >
         <View style={styles.header}>
-          <Text variant="title" style={styles.title}>
-            {title}
-          </Text>
+          <PinnedText>
+            <Text variant="title" style={styles.title}>
+              {title}
+            </Text>
+          </PinnedText>
           <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
         </View>
         {scroll ? (
@@ -86,14 +88,18 @@ export function Sheet({ title, onClose, footer, scroll = true, inModal = false, 
         ) : (
           children
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <PinnedText>{footer}</PinnedText>
+          </View>
+        )}
       </View>
       <DoubleTapShield />
     </KeyboardAvoidingView>
   );
 }
 
-/** A Sheet over the current screen, shown for as long as it is rendered. */
+/** A Sheet over the current screen, shown for as long as it is rendered. Its text grows even if a header opened it. */
 export function ModalSheet(props) {
   return (
     <Modal
@@ -104,7 +110,9 @@ export function ModalSheet(props) {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <Sheet {...props} inModal />
+      <LargestText value={LARGEST}>
+        <Sheet {...props} inModal />
+      </LargestText>
     </Modal>
   );
 }

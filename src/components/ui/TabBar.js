@@ -33,7 +33,7 @@ export const TabBar = memo(function TabBar({ tabs, current, bottomInset, onSelec
               style={styles.tab}
             >
               <Icon name={chosen ? icon : `${icon}-outline`} size={24} color={color} />
-              <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3} style={chosen && styles.chosen}>
+              <Text variant="tiny" color={color} maxFontSizeMultiplier={1.2} style={chosen && styles.chosen}>
                 {title}
               </Text>
             </Touchable>

@@ -26,9 +26,14 @@ const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
 // Type that is already large grows less, so that it still fits a line at 200%.
 const MAX_SCALE = { hero: 1.25, display: 1.5, title: 1.6, heading: 1.8 };
 
-/** How far the text inside may grow. Controls that float on a map lower it, or they would hide the map. */
-export const LargestText = createContext(2);
-export const LARGEST_ON_MAP = 1.4;
+export const LARGEST = 2;
+export const LARGEST_PINNED = 1.4;
+
+/** How far the text inside may grow. */
+export const LargestText = createContext(LARGEST);
+
+/** Around what stays put over a map or a list: at full size its text would leave no room for either. */
+export const PinnedText = ({ children }) => <LargestText value={LARGEST_PINNED}>{children}</LargestText>;
 
 /** `color` names a theme color. Numbers that change are `tabular`. */
 export function Text({ variant = 'body', color = 'ink', tabular, center, style, ...props }) {

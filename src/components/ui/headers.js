@@ -1,7 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from './IconButton.js';
-import { Text } from './Text.js';
+import { LARGEST_PINNED, Text } from './Text.js';
 import { MARGIN, TOUCH_TARGET } from './theme.js';
+
+// On a narrower phone, a title that grew would push its buttons onto a line of their own, or be cut to a syllable.
+const TITLES_GROW_FROM_WIDTH = 375;
+
+const useLargestTitle = () => (useWindowDimensions().width < TITLES_GROW_FROM_WIDTH ? 1 : LARGEST_PINNED);
 
 const styles = StyleSheet.create({
   row: {
@@ -27,9 +32,12 @@ const styles = StyleSheet.create({
 
 /** The top of a tab: its title, its actions as children, and the gear. */
 export function TabHeader({ title, onOpenSettings, children }) {
+  const largest = useLargestTitle();
   return (
     <View style={[styles.row, styles.tab]}>
-      <Text variant="display">{title}</Text>
+      <Text variant="display" maxFontSizeMultiplier={largest}>
+        {title}
+      </Text>
       <View style={styles.actions}>
         {children}
         {onOpenSettings && (
@@ -48,13 +56,14 @@ export function TabHeader({ title, onOpenSettings, children }) {
 
 /** The top of a screen that was opened from another. A `reminder` stands for a title that has scrolled away. */
 export function BackHeader({ title, reminder, onBack, children }) {
+  const largest = useLargestTitle();
   return (
     <View style={styles.back}>
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View style={styles.backTitle}>
         {title && <Text variant="title">{title}</Text>}
         {reminder && (
-          <Text aria-hidden variant="heading" numberOfLines={1}>
+          <Text aria-hidden variant="heading" numberOfLines={1} maxFontSizeMultiplier={largest}>
             {reminder}
           </Text>
         )}
