@@ -91,8 +91,12 @@ export default [
   { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
   ...expo,
   {
-    // Parsing every package is slow. Expo's stay, since some of them load only on a phone.
-    settings: { 'import/ignore': ['node_modules/(?!expo)'] },
+    settings: {
+      // Parsing every package is slow. Expo's stay, since some of them load only on a phone.
+      'import/ignore': ['node_modules/(?!expo)'],
+      // In seconds. The default runs out in the middle of a run, which then resolves every import again.
+      'import/cache': { lifetime: 300 },
+    },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],

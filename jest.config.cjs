@@ -8,7 +8,7 @@ const TO_COMPILE = [
   'internmap',
   'p-(queue|limit|timeout|map)',
   'yocto-queue',
-  '(kd|r)bush',
+  'rbush',
   'quickselect',
 ];
 const ALREADY_COMPILED = ['/node_modules/expo-router/build/', '/node_modules/@react-native/babel-preset/'];

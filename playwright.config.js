@@ -7,6 +7,8 @@ export default defineConfig({
   globalSetup: './test/support/globalSetup.js',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // These need no compiling, and there are hundreds.
+  build: { external: ['**/{server,rules,dev,src,bench}/**'] },
   workers: 2,
   fullyParallel: true,
   // Generous, because other checks share the processor. A passing test never waits these out.

@@ -1,4 +1,4 @@
-// Each check is one Node command. `count` reads its tests from what it printed; without that it is one test.
+// A check is one or more Node commands. `count` reads a command's tests from what it printed; without that it is one test.
 // Its `needs` run once before any check starts, so that a missing program is one message and not a hundred failures.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -23,25 +23,41 @@ function testFiles(folder, words) {
   return files.sort();
 }
 
+const REPORTER = '--test-reporter=spec';
+
 const nodeTests = (folder) => ({
-  args: (words) => ['--test', '--test-reporter=spec', '--test-concurrency=2', ...testFiles(folder, words)],
+  commands: (words) => [['--test', REPORTER, '--test-concurrency=2', ...testFiles(folder, words)]],
   count: countNodeTest,
 });
 
-/** Longest first, so that the short ones fill the gaps. `args` takes words that choose files by name. */
+const inTwoProcesses = (folder) => ({
+  commands: (words) =>
+    [0, 1]
+      .map((half) => testFiles(folder, words).filter((_file, at) => at % 2 === half))
+      .filter((files) => files.length > 0)
+      .map((files) => [REPORTER, projectPath('test/runner/inOneProcess.js'), ...files]),
+  count: countNodeTest,
+});
+
+// With Node's default, a tenth of these programs' time goes on collecting garbage.
+const command =
+  (name, ...args) =>
+  (words) => [['--max-semi-space-size=64', program(name), ...args, ...words]];
+
+/** Longest first, so that the short ones fill the gaps. `commands` takes words that choose files by name. */
 export const CHECKS = {
   browser: {
     needs: [...DATABASE, findChromium],
-    args: (words) => [program('playwright'), 'test', ...words],
+    commands: command('playwright', 'test'),
     count: countPlaywright,
   },
-  server: { ...nodeTests('test/server'), needs: DATABASE },
+  server: { ...inTwoProcesses('test/server'), needs: DATABASE },
   bundles: nodeTests('test/bundles'),
-  phone: { needs: DATABASE, args: (words) => [program('jest'), '--runInBand', ...words], count: countJest },
-  unit: nodeTests('test/unit'),
-  lint: { args: () => [program('eslint'), '.', '--max-warnings', '0'] },
+  phone: { needs: DATABASE, commands: command('jest', '--runInBand'), count: countJest },
+  unit: inTwoProcesses('test/unit'),
+  lint: { commands: command('eslint', '.', '--max-warnings', '0') },
   dev: { ...nodeTests('test/dev'), needs: DATABASE },
-  format: { args: () => [program('prettier'), '--check', '.'] },
+  format: { commands: command('prettier', '--check', '.') },
   // It builds the app once more and loads the whole country.
   'first-start': { ...nodeTests('test/firstStart'), needs: [...DATABASE, findChromium], onlyByName: true },
 };

@@ -21,11 +21,8 @@ function chooseChecks(name) {
   );
 }
 
-/** Alone, a check prints as it goes. Among others it prints when it ends: its skips, or everything if it failed. */
-async function runCheck(name, { words, alone }) {
-  const { args, count } = CHECKS[name];
-  const began = Date.now();
-  const child = spawn(process.execPath, args(words), {
+async function runCommand(args, { alone }) {
+  const child = spawn(process.execPath, args, {
     cwd: PROJECT_ROOT,
     stdio: ['ignore', 'pipe', 'pipe'],
     timeout: HUNG_AFTER,
@@ -36,9 +33,16 @@ async function runCheck(name, { words, alone }) {
     if (alone) stream.pipe(process.stdout);
   }
   const [exitCode] = await once(child, 'close');
+  return { exitCode, output: stripVTControlCharacters(printed) };
+}
 
-  const output = stripVTControlCharacters(printed);
-  const counts = countCheck({ count, output, exitCode });
+/** Alone, a check prints as it goes. Among others it prints when it ends: its skips, or everything if it failed. */
+async function runCheck(name, { words, alone }) {
+  const { commands, count } = CHECKS[name];
+  const began = Date.now();
+  const ends = await Promise.all(commands(words).map((args) => runCommand(args, { alone })));
+  const output = ends.map((end) => end.output).join('\n');
+  const counts = ends.map((end) => countCheck({ count, ...end })).reduce(addCounts);
   const seconds = Math.round((Date.now() - began) / SECOND);
   const notable = output.split('\n').filter((line) => counts.failed > 0 || SKIPPED_TEST.test(line));
   if (!alone) notable.forEach((line) => console.log(line));

@@ -92,6 +92,8 @@ export function createAppDriver(page, defaultStack) {
       await goto(path);
     },
 
+    close: () => page.goto('about:blank'),
+
     /** A cold start that keeps what is stored, on the same screen unless given a path. */
     restart: (path) => (path ? goto(path) : page.reload()),
 

@@ -18,6 +18,7 @@ const SOURCES = [
   'dev/app.json',
   'dev/babel.config.cjs',
   'dev/metro.config.cjs',
+  'metro.config.cjs',
   'package-lock.json',
 ];
 
