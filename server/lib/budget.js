@@ -21,6 +21,7 @@ export function createBudget({ store, now }) {
     const spentIn = async ({ ms, limit }) => (await store.countSince(service, now() - ms)) / limit;
     const overBudget = (retryAfterMs) => new FeedError(service, 'overBudget', { retryAfterMs });
     let refusal = null;
+    let counting = null;
 
     function throwIfRefused() {
       if (!refusal || !isFresh(refusal.at, Math.min(refusal.waitMs, REFUSAL_KEPT), now())) return;
@@ -47,8 +48,11 @@ export function createBudget({ store, now }) {
 
       pause: (ms) => store.pause(service, { at: now(), ms: ms ?? pauseMs }),
 
-      /** How much of the whole quota is spent, from 0 to 1, in its fullest window. */
-      spent: async () => Math.max(...(await Promise.all(windows.map(spentIn)))),
+      /** How much of the whole quota is spent, from 0 to 1, in its fullest window. A crowd shares one count. */
+      async spent() {
+        counting ??= Promise.all(windows.map(spentIn)).finally(() => (counting = null));
+        return Math.max(...(await counting));
+      },
     };
   }
 
