@@ -26,6 +26,10 @@ export function recordOf(floods, param) {
   return param === 'height' && floods.some(mayBeHigher) ? null : record;
 }
 
+/** The highest that the river stood before `day`, in feet, or null if `recordOf` gives none. */
+export const recordHeightBefore = (floods, day) =>
+  recordOf(floodsBefore(floods, day), 'height')?.height ?? null;
+
 function overshootOf(history, floods) {
   const crests = floods.filter(({ date, caveat }) => date >= history.start && caveat !== 'dailyMean');
   const [peaks, means] = [crests, highestDays(history)].map((list) =>

@@ -1,3 +1,6 @@
+import { batchedByKey } from './batched.js';
+import { rowsOfSite, WANTED_SITES } from './sql.js';
+
 // Dates go in and out as days from 1970-01-01.
 const EPOCH = "date '1970-01-01'";
 
@@ -25,6 +28,13 @@ export async function readRecordStates(pool, siteIds = null) {
   );
   return rows.map(toState);
 }
+
+/** One of those, or null. */
+export const readRecordState = batchedByKey(
+  'recordStates',
+  `SELECT site_id AS key, ${STATE} FROM ${WANTED_SITES}, ${rowsOfSite('records')} AS found`,
+  toState,
+);
 
 /** The sites whose records have been read. */
 export async function readFetchedIds(pool) {

@@ -6,6 +6,10 @@ import { ageWords, conditionOf, headlineOf, readAtOf } from '../../rules/gauges/
 import { displayName } from '../../rules/gauges/names/index.js';
 import { conditionWords, formatReading, siteLabel } from '../../rules/gauges/readingWords.js';
 import { seriesSchema } from '../../rules/gauges/schemas.js';
+import { dayAt } from '../../rules/history/days.js';
+import { floodsOf } from '../../rules/history/floods.js';
+import { isHighOrWillBe } from '../../rules/history/highWater.js';
+import { recordHeightBefore } from '../../rules/history/ranking.js';
 import { judgeGauge } from '../../rules/judgment/index.js';
 import { agencyPageOf, APP_SCHEME, GAUGE_PATH } from '../../rules/links.js';
 import { currentAlerts, currentOutlook, withLastAlerts } from '../../rules/outlook/current.js';
@@ -135,6 +139,13 @@ const apology = (title, advice) => ({
 const NO_GAUGE = apology('No gauge here', 'This gauge has stopped reporting, or the link was cut short.');
 const NO_DATA = apology('Gauge data is unavailable', 'Please try again in a minute.');
 
+/** A record is large, so as on Detail it is read only when it may have something to say. */
+async function recordHeightOf(history, view) {
+  if (!isHighOrWillBe(view)) return null;
+  const record = await history.read(view.gauge.siteId, STORED_ONLY).catch(nullIfUnavailable);
+  return record && recordHeightBefore(floodsOf(record), dayAt(view.now, view.zone));
+}
+
 export function gaugePageRoutes(router, { domain, limits, settings }) {
   router.get(`${GAUGE_PATH}:siteId`, async (req, res) => {
     const snapshot = await domain.gauges.snapshot().catch(nullIfUnavailable);
@@ -158,6 +169,7 @@ export function gaugePageRoutes(router, { domain, limits, settings }) {
     const outlook = currentOutlook(outlookAnswer, { now, failed: true });
     const alerts = withLastAlerts(currentAlerts(alertsAnswer, { now }), outlook, now);
     const view = { gauge, outlook, alerts, units: US_UNITS, now, zone: zoneNamed(gauge.timeZone ?? 'UTC') };
-    return sendPage(res, gaugePage(view, series, settings.notice));
+    const recordFt = await recordHeightOf(domain.history, view);
+    return sendPage(res, gaugePage({ ...view, recordFt }, series, settings.notice));
   });
 }

@@ -45,11 +45,12 @@ function recordParts(records, gauge) {
     : { start: dateOf(startDay + first), flow: flow.slice(first), peaks };
 }
 
-export const packHistory = threaded(
-  import.meta.url,
-  function packHistory({ gauge, records, noaa, fetchedAt }) {
-    const parts = { ...recordParts(records, gauge), ...noaaParts(noaa, gauge) };
-    // The highest level takes twelve times as long on a record, and saves a tenth.
-    return packAnswer({ siteId: gauge.siteId, ...parts, fetchedAt: toIso(fetchedAt) }, { gzipLevel: 5 });
-  },
-);
+export function toHistory({ gauge, records, noaa, fetchedAt }) {
+  const parts = { ...recordParts(records, gauge), ...noaaParts(noaa, gauge) };
+  return { siteId: gauge.siteId, ...parts, fetchedAt: toIso(fetchedAt) };
+}
+
+export const packHistory = threaded(import.meta.url, function packHistory(stored) {
+  // The highest level takes twelve times as long on a record, and saves a tenth.
+  return packAnswer(toHistory(stored), { gzipLevel: 5 });
+});

@@ -1,10 +1,10 @@
 // A gauge's whole past: its network's daily means and annual peaks, with NOAA's crests and impact statements.
 import { floorTo, HOUR, MINUTE, SECOND } from '../../../rules/time.js';
-import { readFetchedIds, readRecord, readRecordStates } from '../../db/records.js';
+import { readFetchedIds, readRecord, readRecordState, readRecordStates } from '../../db/records.js';
 import { Problem } from '../../lib/errors.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { offsetOf } from '../gauges/twinIds.js';
-import { packHistory } from './answer.js';
+import { packHistory, toHistory } from './answer.js';
 import { createRecords, EXTEND_EVERY, wasTriedLately } from './records.js';
 
 // Added to what keeps the readings whole, this stays under a third of USGS's quota.
@@ -42,7 +42,7 @@ export function createHistory({
   const viewOptions = {
     what: 'A daily record',
     async read(siteId) {
-      const [state] = await readRecordStates(pool, [siteId]);
+      const state = await readRecordState(pool, siteId);
       return state?.fetchedAt ? state : null;
     },
     async load(siteId, { background }) {
@@ -71,30 +71,39 @@ export function createHistory({
       : new Problem('pending', 'The record is loading.', { retryAfterMs: 2 * SECOND });
   }
 
+  async function find(siteId, caller) {
+    const gauge = await gauges.require(siteId);
+    const [noaa, ...found] = await Promise.all([
+      forecasts.recordOf(gauge, caller),
+      ...sitesOf(gauge).map((site) => stateOf(site, gauge, caller)),
+    ]);
+    const states = found.filter(Boolean);
+    const fetchedAt = states[0]?.fetchedAt ?? noaa?.fetchedAt ?? floorTo(now(), HOUR);
+    const version = [
+      fetchedAt,
+      ...states.map(({ describedAt }) => describedAt),
+      noaa?.fetchedAt,
+      noaa?.sharesDatum,
+      offsetOf(siteId, gauge),
+    ].join();
+    async function gather() {
+      const stored = await Promise.all(states.map((state) => readRecord(pool, state.siteId)));
+      return { gauge, records: stored, noaa, fetchedAt };
+    }
+    return { version, gather };
+  }
+
   return {
     async answer(siteId, caller) {
-      const gauge = await gauges.require(siteId);
-      const [noaa, ...found] = await Promise.all([
-        forecasts.recordOf(gauge, caller),
-        ...sitesOf(gauge).map((site) => stateOf(site, gauge, caller)),
-      ]);
-      const states = found.filter(Boolean);
-      const fetchedAt = states[0]?.fetchedAt ?? noaa?.fetchedAt ?? floorTo(now(), HOUR);
-      const version = [
-        fetchedAt,
-        ...states.map(({ describedAt }) => describedAt),
-        noaa?.fetchedAt,
-        noaa?.sharesDatum,
-        offsetOf(siteId, gauge),
-      ].join();
-      return responseCache.get(`history ${gauge.siteId} ${version}`, {
+      const { version, gather } = await find(siteId, caller);
+      return responseCache.get(`history ${siteId} ${version}`, {
         version: () => version,
-        async build() {
-          const stored = await Promise.all(states.map((state) => readRecord(pool, state.siteId)));
-          return packHistory({ gauge, records: stored, noaa, fetchedAt });
-        },
+        build: () => gather().then(packHistory),
       });
     },
+
+    /** The same as an object. */
+    read: async (siteId, caller) => (await find(siteId, caller)).gather().then(toHistory),
 
     /** Extends the records that are kept, and with FILL=country reads every flow gauge's. */
     async upkeep() {

@@ -7,7 +7,7 @@ import { RECORD_SPANS } from '../../../rules/history/chart.js';
 import { dayAt } from '../../../rules/history/days.js';
 import { floodsOf } from '../../../rules/history/floods.js';
 import { isHighOrWillBe } from '../../../rules/history/highWater.js';
-import { floodsBefore, recordOf } from '../../../rules/history/ranking.js';
+import { recordHeightBefore } from '../../../rules/history/ranking.js';
 import { judgeGauge } from '../../../rules/judgment/index.js';
 import { withLastAlerts } from '../../../rules/outlook/current.js';
 import { currentEstimate } from '../../../rules/outlook/dryWeather.js';
@@ -84,10 +84,7 @@ function usePast(siteId, view, { enabled, span }) {
   const record = useResource(resource, { enabled: enabled && (isWanted || cache.has(resource.path)) });
   const floods = useMemo(() => record.data && floodsOf(record.data), [record.data]);
   const today = dayAt(view.now);
-  const recordFt = useMemo(
-    () => (floods && recordOf(floodsBefore(floods, today), 'height')?.height) ?? null,
-    [floods, today],
-  );
+  const recordFt = useMemo(() => (floods ? recordHeightBefore(floods, today) : null), [floods, today]);
   return { record, floods, recordFt, isOpen, onOpen: () => setIsAsked(true) };
 }
 

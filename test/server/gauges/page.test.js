@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, QUARTER_HOUR } from '../../../rules/time.js';
-import { START, startGauges } from './gaugeStack.js';
+import { DAY, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
+import { waitFor } from '../plumbing/waitFor.js';
+import { scriptedWorld, START, startGauges } from './gaugeStack.js';
 
 const PLACE = { lat: 48.4, lon: -121.6 };
 const slot = (time) => time / QUARTER_HOUR;
@@ -66,6 +67,38 @@ test('a gauge’s page', async (t) => {
     await stack.advance(HOUR);
     assert.match((await open(12189500)).text, /Flood Warning when last checked, 12 PM/);
   });
+});
+
+test('a page says when a flood is above the record, and fetches no record to find out', async (t) => {
+  const peaks = Array.from({ length: 12 }, (_, n) => ({
+    date: `${2000 + n}-12-01`,
+    cfs: 900 + n,
+    heightFt: 5 + n / 10,
+    qualifiers: [],
+  }));
+  const record = {
+    firstDay: Math.floor(START / DAY) - 10,
+    meanOn: () => 500,
+    peaks: () => peaks,
+    crests: () => [],
+  };
+  const world = { ...scriptedWorld({ 12189500: RIVERS[12189500] }), record: () => record };
+  const stack = await startGauges(t, {}, { world });
+  stack.feeds.setForecast('12189500', {
+    points: [],
+    floodStages: { action: 3, minor: 4, moderate: 5, major: 6 },
+  });
+  await stack.refreshFloods();
+  await stack.call('/gauges/12189500/outlook');
+  stack.takeRequests();
+  assert.match((await pageAt(stack, '/gauge/12189500')).text, /Major flooding now\./);
+  assert.deepEqual(
+    stack.takeRequests().filter((url) => /daily|peaks/.test(url)),
+    [],
+  );
+
+  await waitFor(async () => (await stack.call('/gauges/12189500/history')).status === 200);
+  assert.match((await pageAt(stack, '/gauge/12189500')).text, /Major flooding now, above the record\./);
 });
 
 test('the app-link files are served once their settings are given', async (t) => {
