@@ -1,1 +1,4 @@
-export { ensureWebBuild as default } from './webBuild.js';
+import { ensureWebBuild } from './webBuild.js';
+
+// Minifying is two fifths of an export, and would make a failure's stack unreadable.
+export default () => ensureWebBuild(['--no-minify']);

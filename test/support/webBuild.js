@@ -35,10 +35,10 @@ function hashSources() {
   return hash.digest('hex');
 }
 
-/** Exports the web build, unless the one on disk was made from the same sources. */
-export async function ensureWebBuild() {
-  const sources = hashSources();
+/** Exports the web build, unless the one on disk was made in the same way from the same sources. */
+export async function ensureWebBuild(options = []) {
+  const sources = [hashSources(), ...options].join(' ');
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
-  await exportBundles(projectPath('dev'), ['--platform', 'web']);
+  await exportBundles(projectPath('dev'), ['--platform', 'web', ...options]);
   writeFileSync(STAMP, sources);
 }
