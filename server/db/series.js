@@ -117,10 +117,10 @@ export async function forgetBefore(db, source, time) {
   await db.query(sql, [source, new Date(time)]);
 }
 
-/** The ids of the `params` at each site where one of them asks to be swept, or was not swept within `everyMs`. */
+/** The ids and `failedAt` of the `params` at each site where one of them asks to be swept, or was not swept within `everyMs`. */
 export async function readSeriesToSweep(db, source, { params, everyMs, now }) {
   const { rows } = await db.query(
-    `SELECT ${IDS} FROM (
+    `SELECT ${IDS}, ${inMs('failed_at')} AS "failedAt" FROM (
        SELECT *, bool_or(swept_at IS NULL OR swept_at NOT BETWEEN $3 AND $4) OVER site AS due,
          max(failed_at) OVER site AS site_failed_at
        FROM series WHERE source = $1 AND param = ANY($2) WINDOW site AS (PARTITION BY site_id)

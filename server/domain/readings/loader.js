@@ -20,7 +20,8 @@ export function createLoader({ pool, intake, now, signal }) {
   /** A `catch` that sends the request's series to the back of the queue if the network has failed on them. */
   const noteFailure = (network, request, doubted) => async (error) => {
     if (isNetworkFault(error)) {
-      const keys = request.series.map(({ key }) => key);
+      // A sweep keeps the marks by which the fill is closing in on the site at fault.
+      const keys = request.series.flatMap(({ key, failedAt }) => (request.isSweep && failedAt ? [] : key));
       await intake.write(network, (db) => markFailed(db, keys, { at: now(), doubted }));
     }
     throw error;

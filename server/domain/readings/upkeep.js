@@ -115,10 +115,15 @@ export function createUpkeep({ pool, intake, loader, networks, settings, logger,
   /** Reads the last hours of the series that ask for it, and of those not swept within `everyMs`. */
   async function sweep(network, everyMs) {
     const params = fillsCountry ? PARAMS : MAIN_PARAMS;
-    const due = await readSeriesToSweep(pool, network.name, { params, everyMs, now: now() });
+    // A site that fails by itself would fail its whole batch. It is left to the fill.
+    const due = (await readSeriesToSweep(pool, network.name, { params, everyMs, now: now() })).filter(
+      ({ key, failedAt }) => failedAt === null || !refusals.has(key),
+    );
     const swinging = [];
     await fetchAndStore(
-      loader.plan(network, due, (_series, at) => tailAt(at)),
+      loader
+        .plan(network, due, (_series, at) => tailAt(at))
+        .map((request) => ({ ...request, isSweep: true })),
       {
         fetch: (request) => loader.fetch(network, request, 'sweep'),
         async store(request, fetched) {

@@ -109,3 +109,24 @@ test('a site that its network always refuses holds up neither its batch nor the 
   await stack.advance(HOUR);
   assert.equal(await readings.filled(), 1);
 });
+
+test('a site that USGS begins to refuse leaves the sweeps, and joins them again once it is answered', async (t) => {
+  const stack = await startGauges(t, copiesOf({ flow: 100 }, 3), { env: { FILL: 'country' } });
+  const { rows } = await stack.pool.query("SELECT series_id FROM series WHERE site_id = '12000000'");
+  const isRefused = (url) => url.includes('/continuous/') && url.includes(rows[0].series_id);
+  async function sweptAfter(turns) {
+    for (let turn = 0; turn < turns; turn++) await stack.advance(30 * MINUTE);
+    const sql = 'SELECT site_id FROM series WHERE swept_at > $1 ORDER BY 1';
+    const swept = await stack.pool.query(sql, [new Date(stack.clock.now() - MINUTE)]);
+    return swept.rows.map(({ site_id }) => site_id);
+  }
+
+  stack.feeds.setFault('usgs', { kind: 'html', match: isRefused });
+  await sweptAfter(6);
+  for (let turn = 0; turn < 2; turn++) {
+    assert.deepEqual(await sweptAfter(1), ['12000001', '12000002']);
+    assert.deepEqual((await stack.get('/health')).problems, []);
+  }
+  stack.feeds.setFault('usgs', null);
+  assert.deepEqual(await sweptAfter(3), ['12000000', '12000001', '12000002']);
+});
