@@ -76,7 +76,7 @@ export function rainText(rain, { units, now, timeZone }) {
     const day = dayWords(endOfRain(ahead), { now });
     const forecast = isCurrent ? 'forecast' : 'was forecast';
     if (coming === 0) return `none ${forecast} through ${day}`;
-    return `${formatRain(coming, units)} ${fell > 0 ? 'more ' : ''}${forecast} by ${day}`;
+    return `${formatRain(coming, units)} ${fell > 0 ? 'more' : 'of rain'} ${forecast} by ${day}`;
   }
 
   const asOf = isCurrent ? '' : `as of ${momentWords(rain.fetchedAt, { gauge: { timeZone }, now })}: `;

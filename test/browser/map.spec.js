@@ -275,7 +275,7 @@ test('a creek opens from the list, and is highlighted above its sheet until that
   await labelOf(page).waitFor();
   await button(page, 'List the gauges in view').click();
   await page.getByRole('radio', { name: 'Creeks' }).click();
-  await button(page, /^Potomac River/).click();
+  await button(page.getByRole('dialog', { name: 'Creeks in view' }), /^Potomac River/).click();
 
   const sheet = page.getByRole('dialog', { name: 'Potomac River' });
   await expect(sheet).toBeVisible();

@@ -18,8 +18,8 @@ const LONG_LIST_SHARE = 0.65;
 
 const KINDS = [
   { value: 'gauges', title: 'Gauges', none: 'Zoom out or move the map to find a gauge.' },
-  { value: 'creeks', title: 'Creeks' },
-  { value: 'reports', title: 'Reports', none: 'No reports show in this view.' },
+  { value: 'creeks', title: 'Creeks', heading: 'Creeks in view' },
+  { value: 'reports', title: 'Reports', heading: 'Reports in view', none: 'No reports show in this view.' },
 ];
 
 const styles = StyleSheet.create({
@@ -92,7 +92,7 @@ export function MapList({ title, note, rows: { from, units, now }, onOpenGauge, 
   );
 
   return (
-    <ModalSheet title={title} scroll={false} onClose={onClose}>
+    <ModalSheet title={kind?.heading ?? title} scroll={false} onClose={onClose}>
       {note && (
         <Text color="muted" style={styles.above}>
           {note}

@@ -159,6 +159,10 @@ test('rain behind and ahead; an old forecast never becomes rain that fell, nor a
     words(storm, now + 2 * DAY),
     'As of Thu 7 PM: 0.90 in of rain fell in the last day; 1.40 in more was forecast by Friday.',
   );
+  assert.equal(
+    words(rainOf((hour) => (hour === 15 ? 35.56 : 0))),
+    'No rain in the last day; 1.40 in of rain forecast by Friday.',
+  );
   assert.equal(words(rainOf(() => 0)), 'No rain in the last day; none forecast through Sunday.');
   assert.equal(words(rainOf((hour) => (hour < -5 ? 0 : null))), 'Recent rain unknown; no forecast.');
   assert.equal(words(null), 'Rain couldn’t be checked.');
