@@ -30,11 +30,13 @@ function priorityOf({ gauge, marker, x, y }, { view, nearestId, foundId, favorit
   return { rank: rank + isWatched, featured: isWatched, required: false };
 }
 
-/** Below zoom 9: the gauge nearest the user, and the worst floods on the largest rivers. */
-function labeledFromAfar(dots, floods, { view, now, nearestId }) {
+/** Below zoom 9: the gauge nearest the user, and the worst floods, now or forecast, on the largest rivers. */
+function labeledFromAfar(dots, { view, now, nearestId }) {
+  const hasFlood = (dot) => isFloodMarker(dot.marker) || floodOf(dot.gauge, now)?.forecast;
   const worstFirst = ({ gauge: a }, { gauge: b }) =>
     floodOf(b, now).rank - floodOf(a, now).rank || riverSizeOf(b) - riverSizeOf(a);
-  const inSight = view.zoom < FLOOD_LABELS_FROM_ZOOM ? [] : floods.filter((dot) => isOnScreen(view, dot));
+  const inSight =
+    view.zoom < FLOOD_LABELS_FROM_ZOOM ? [] : dots.filter((dot) => hasFlood(dot) && isOnScreen(view, dot));
   const nearest = dots.filter((dot) => dot.gauge.siteId === nearestId);
   return [...new Set([...nearest, ...inSight.sort(worstFirst).slice(0, FAR_FLOOD_LABELS)])];
 }
@@ -57,7 +59,7 @@ export function labelScene({ dots, pins, position, radii }, inputs) {
     radius: markerRadius(dot, radii),
     isVital: isFloodMarker(dot.marker),
   });
-  const gaugeMarks = (isClose ? dots : labeledFromAfar(dots, floods, inputs))
+  const gaugeMarks = (isClose ? dots : labeledFromAfar(dots, inputs))
     .filter((dot) => isOnScreen(view, dot))
     .map((dot) => ({ ...dot, ...discOf(dot), ...priorityOf(dot, inputs) }))
     .sort((a, b) => b.rank - a.rank || riverSizeOf(b.gauge) - riverSizeOf(a.gauge));

@@ -83,6 +83,19 @@ test('a forecast flood is neither thinned away nor left unlabeled for a larger r
   assert.match(wordsFor({ ...peak, floodCategory: 'minor' }), /Flooding; major forecast/);
 });
 
+test('from zoom 6 a forecast flood is labeled too, after those that have begun', () => {
+  const view = viewAt(6);
+  const coming = gaugeAt(under(160, 600, view), { forecastCategory: 'major', forecastPeakAt: Infinity });
+  const begun = [100, 200, 300, 400, 500].map((y) =>
+    gaugeAt(under(160, y, view), { floodCategory: 'minor' }),
+  );
+  assert.deepEqual(
+    labeledIds(sceneOf([coming, ...begun.slice(1)], { view })),
+    idsOf([coming, ...begun.slice(1)]),
+  );
+  assert.deepEqual(labeledIds(sceneOf([coming, ...begun], { view })), idsOf(begun));
+});
+
 test('a label tries all four sides before it is dropped', () => {
   const labelsUnder = (covered) => sceneOf([gaugeAt(CENTER)], { covered }).labels;
   const blocks = Object.values(BLOCKS);
