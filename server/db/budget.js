@@ -8,38 +8,41 @@ async function pauseEnd(db, service, at) {
   return rows.length === 0 || isFromFuture(rows[0].began_at.getTime(), at) ? 0 : rows[0].ends_at.getTime();
 }
 
-/** Requests that a fast clock stamped were really sent, so they still count, as of now. */
-async function restampFutureRequests(db, service, at) {
-  const sql = 'UPDATE budget_requests SET sent_at = $2 WHERE service = $1 AND sent_at > $3';
-  await db.query(sql, [service, new Date(at), new Date(at + CLOCK_SKEW)]);
-}
-
-/** A window has room once its `limit`-th newest request has left it. */
-async function roomAt(db, service, { ms, limit }) {
-  const { rows } = await db.query(
-    'SELECT sent_at FROM budget_requests WHERE service = $1 ORDER BY sent_at DESC OFFSET $2 LIMIT 1',
-    [service, limit - 1],
-  );
-  return rows.length ? rows[0].sent_at.getTime() + ms : 0;
-}
+/**
+ * One statement, since all who want the service wait for the lock meanwhile. A window has room once its `most`-th newest
+ * request has left it. Requests that a fast clock stamped were really sent, so they still count, as of now.
+ */
+const RESERVE = `
+  WITH windows AS (SELECT ms * interval '1 ms' AS span, most FROM unnest($4::float8[], $5::int[]) AS given (ms, most)),
+  allowed AS (
+    SELECT greatest(
+      $2::timestamptz,
+      (SELECT ends_at FROM budget_pauses WHERE service = $1 AND began_at <= $3),
+      (SELECT max(span + CASE WHEN sent_at > $3 THEN $2 ELSE sent_at END) FROM windows, LATERAL (
+         SELECT sent_at FROM budget_requests WHERE service = $1 ORDER BY sent_at DESC OFFSET most - 1 LIMIT 1
+       ) AS nth)
+    ) AS at
+  ),
+  restamped AS (UPDATE budget_requests SET sent_at = $2 WHERE service = $1 AND sent_at > $3),
+  forgotten AS (
+    DELETE FROM budget_requests WHERE service = $1 AND sent_at < $2 - (SELECT coalesce(max(span), '0') FROM windows)
+  ),
+  counted AS (INSERT INTO budget_requests (service, sent_at) SELECT $1, at FROM allowed WHERE at = $2)
+  SELECT at FROM allowed`;
 
 /** The requests that all servers have sent to each outside service. */
 export const createBudgetStore = (pool) => ({
   /** Counts one request if every window has room. Gives 0 when it did, else the milliseconds to wait. */
   reserve: (service, { windows, at }) =>
     withLockedTransaction(pool, `budget:${service}`, async (client) => {
-      await restampFutureRequests(client, service, at);
-      let allowedAt = await pauseEnd(client, service, at);
-      for (const window of windows) allowedAt = Math.max(allowedAt, await roomAt(client, service, window));
-      if (allowedAt > at) return allowedAt - at;
-
-      const longest = Math.max(0, ...windows.map(({ ms }) => ms));
-      await client.query(
-        `WITH forgotten AS (DELETE FROM budget_requests WHERE service = $1 AND sent_at < $3)
-         INSERT INTO budget_requests (service, sent_at) VALUES ($1, $2)`,
-        [service, new Date(at), new Date(at - longest)],
-      );
-      return 0;
+      const { rows } = await client.query(RESERVE, [
+        service,
+        new Date(at),
+        new Date(at + CLOCK_SKEW),
+        windows.map(({ ms }) => ms),
+        windows.map(({ limit }) => limit),
+      ]);
+      return rows[0].at - new Date(at);
     }),
 
   async record(service, { at, count }) {
