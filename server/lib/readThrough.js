@@ -38,6 +38,7 @@ export const STORED_ONLY = { background: true, charge: async () => {} };
  * - `backgroundAllowance`: a smaller share of it, if `load` spends that when nobody is waiting
  * - `waitMs`, `staleWaitMs`: how long a person waits for a load, with nothing stored (or a copy that
  *   `isEmpty`) and with an old copy
+ * - `longestLine`: a person does not wait at all while more people's loads than this wait their turn
  * - `restMs`: how long a key is left alone after a failure
  * - `filledAhead`: a job renews old copies, so a request fetches only what is missing
  */
@@ -50,6 +51,7 @@ export function createReadThrough({
   backgroundAllowance = allowance,
   waitMs = USUAL_WAIT,
   staleWaitMs = waitMs,
+  longestLine = Infinity,
   restMs = RETRY_AFTER,
   filledAhead = false,
   concurrency = 4,
@@ -113,6 +115,8 @@ export function createReadThrough({
     return entry;
   }
 
+  const isLineLong = () => queue.sizeBy({ priority: PRIORITY.person }) > longestLine;
+
   const stillLoading = (caller) =>
     caller.background
       ? new Problem('pending', `${what} has not been loaded yet.`, { retryAfterMs: 5 * SECOND })
@@ -124,9 +128,9 @@ export function createReadThrough({
     if (isCurrent(stored, key)) return { stored, state: 'fresh', error: null };
     if ((stored && filledAhead) || caller === STORED_ONLY) return { stored, state: 'stale', error: null };
     try {
-      const { ended, lane } = await join(key, caller);
+      const { ended, lane, isWaiting } = await join(key, caller);
       const milliseconds = stored && !stored.isEmpty ? staleWaitMs : waitMs;
-      const waits = !caller.background && milliseconds > 0;
+      const waits = !caller.background && milliseconds > 0 && !(isWaiting && isLineLong());
       const error = waits ? await pTimeout(ended, { milliseconds, message: false }) : undefined;
       if (error === undefined) return { stored, state: 'pending', error: stillLoading(caller) };
       // The load had begun on the background's share, and a person has a larger one.

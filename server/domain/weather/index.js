@@ -58,6 +58,8 @@ export function createWeather({ settings, feedClient, budget, lookups, logger, n
   const rain = lookUp('rain', {
     what: 'Rain',
     keepMs: () => RAIN_KEPT,
+    // In a rush it would hold up the flood forecast that it is sent with.
+    longestLine: 4,
     backgroundAllowance: allowanceOf(SHARES.backgroundRain),
   });
 

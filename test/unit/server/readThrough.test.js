@@ -67,6 +67,26 @@ test('a background request never waits, and a person goes ahead of it', async ()
   assert.deepEqual(state.loads, ['a', 'c', 'd', 'b']);
 });
 
+test('a person at the end of a long line is told so at once, and their load still comes', async () => {
+  const { state, things } = setUp({ longestLine: 2 });
+  let open;
+  state.gate = new Promise((resolve) => (open = resolve));
+  const ahead = [];
+  for (const key of ['a', 'b', 'c']) ahead.push(things.get(key), await nextTurn());
+  assert.equal((await things.get('d')).state, 'pending');
+  // A load that has begun is always worth waiting for.
+  ahead.push(things.get('a'));
+  await nextTurn();
+  open();
+  const answers = (await Promise.all(ahead)).filter(Boolean);
+  assert.deepEqual(
+    answers.map((answer) => answer.state),
+    Array(4).fill('fresh'),
+  );
+  assert.equal((await things.get('d')).state, 'fresh');
+  assert.deepEqual(state.loads, ['a', 'b', 'c', 'd']);
+});
+
 test('a limit applies only past half the quota, and withholds nothing that is stored', async () => {
   const { state, things } = setUp();
   const first = await things.require('a', OVER_LIMIT);
