@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { MAIN_PARAMS } from '../../../rules/parameters.js';
 import { LEAD_IN, PLAYBACK_STEPS, playbackStart } from '../../../rules/playback.js';
-import { HOUR, toIso } from '../../../rules/time.js';
+import { HOUR, MINUTE, toIso } from '../../../rules/time.js';
 import { readMedians } from '../../db/normals.js';
 import { inBatches } from '../../lib/batches.js';
 import { isFresh } from '../../lib/freshness.js';
@@ -14,10 +14,21 @@ const WEEK_MS = PLAYBACK_STEPS * HOUR + LEAD_IN;
 const GAUGES_PER_BATCH = 40;
 // With no latest values for this long, the last step may lack its readings.
 const OUTAGE_AFTER = HOUR;
+// Networks publish far more often than this, and a week takes long to build for the little that each time changes.
+const WHOLE_WEEK_KEPT = 5 * MINUTE;
 
 export function createPlayback({ pool, responseCache, networks, readings, gauges, settings, now }) {
   // Two batches are read while another is played, however many states are asked for.
   const inTurn = pLimit(3);
+
+  const shownVersions = new Map();
+
+  /** The version of the store that a state's whole week shows. */
+  function shownVersion(stateCd, storeVersion) {
+    if (!isFresh(shownVersions.get(stateCd)?.at, WHOLE_WEEK_KEPT, now()))
+      shownVersions.set(stateCd, { storeVersion, at: now() });
+    return shownVersions.get(stateCd).storeVersion;
+  }
 
   /** Starts on what the gauges' week lacks, where a network can give it for many at once. */
   async function survey(inState, caller) {
@@ -83,12 +94,10 @@ export function createPlayback({ pool, responseCache, networks, readings, gauges
     // When the network fails or its quota is spent, what is stored is played.
     const isPlayable = progress === 1 || !isLoading || inOutage;
     const partial = progress < 1 || inOutage;
-    return {
-      inState,
-      progress,
-      partial,
-      version: isPlayable ? `${snapshot.storeVersion} ${progress} ${partial}` : null,
-    };
+    const version = partial
+      ? `${snapshot.storeVersion} ${progress}`
+      : shownVersion(stateCd, snapshot.storeVersion);
+    return { inState, progress, partial, version: isPlayable ? version : null };
   }
 
   return {

@@ -47,6 +47,20 @@ test('a week rises with a slow flood, and shows neither a glitch nor a tide', as
   assert.equal((await stack.gauge('10000005')).caveat, 'tidal');
 });
 
+test('a whole week is built anew 5 minutes after the last time, however often the store changes', async (t) => {
+  const scripts = { 10000001: { flow: 100 } };
+  const stack = await startGauges(t, scripts);
+  const lastStep = async () => (await stack.playback()).classes[0].at(-1);
+  assert.equal(await lastStep(), '2');
+
+  scripts[10000001].flow = (time) => (time < START ? 100 : 190);
+  await stack.app.schedule.runNow('usgsLatest');
+  assert.equal((await stack.gauge('10000001')).latestCfs, 190);
+  assert.equal(await lastStep(), '2');
+  await stack.advance(5 * MINUTE);
+  assert.equal(await lastStep(), '3');
+});
+
 test("a state's week", async (t) => {
   const stack = await startGauges(t, copiesOf({ flow: 100 }, 60));
   const seriesAsked = () =>
