@@ -36,6 +36,9 @@ export const readRecordState = batchedByKey(
   toState,
 );
 
+export const countFetched = async (pool) =>
+  (await pool.query('SELECT count(fetched_at)::int FROM records')).rows[0].count;
+
 /** The sites whose records have been read. */
 export async function readFetchedIds(pool) {
   const { rows } = await pool.query(

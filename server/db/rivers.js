@@ -17,6 +17,9 @@ export async function readTileStates(db) {
   return new Map((await db.query(STATES)).rows.map((row) => [row.key, toState(row)]));
 }
 
+export const countTiles = async (db) =>
+  (await db.query('SELECT count(*)::int FROM river_tiles')).rows[0].count;
+
 export async function countStoredTiles(db, keys) {
   const sql =
     "SELECT count(*)::int FROM river_tiles JOIN unnest(string_to_array($1, ',')) AS key USING (key)";

@@ -1,6 +1,12 @@
 // A gauge's whole past: its network's daily means and annual peaks, with NOAA's crests and impact statements.
 import { floorTo, HOUR, MINUTE, SECOND } from '../../../rules/time.js';
-import { readFetchedIds, readRecord, readRecordState, readRecordStates } from '../../db/records.js';
+import {
+  countFetched,
+  readFetchedIds,
+  readRecord,
+  readRecordState,
+  readRecordStates,
+} from '../../db/records.js';
 import { Problem } from '../../lib/errors.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { offsetOf } from '../gauges/twinIds.js';
@@ -127,10 +133,16 @@ export function createHistory({
     },
 
     /** The share of flow gauges whose record has been read, of those that can have one. */
-    async filled() {
-      const read = new Set(await readFetchedIds(pool));
-      const sites = read.size === 0 ? [] : (await allSites()).filter(isFilledAhead);
-      return sites.length === 0 ? 0 : sites.filter(({ siteId }) => read.has(siteId)).length / sites.length;
-    },
+    filled: () =>
+      responseCache.value('filledHistory', {
+        version: async () => `${(await gauges.snapshot()).catalogVersion} ${await countFetched(pool)}`,
+        async build() {
+          const read = new Set(await readFetchedIds(pool));
+          const sites = read.size === 0 ? [] : (await allSites()).filter(isFilledAhead);
+          return sites.length === 0
+            ? 0
+            : sites.filter(({ siteId }) => read.has(siteId)).length / sites.length;
+        },
+      }),
   };
 }

@@ -1,6 +1,6 @@
 import { isCovered, tileBox } from '../../../rules/rivers/tiles.js';
 import { DAY, floorTo, HOUR } from '../../../rules/time.js';
-import { countStoredTiles, readPackedTile } from '../../db/rivers.js';
+import { countStoredTiles, countTiles, readPackedTile } from '../../db/rivers.js';
 import { isFresh } from '../../lib/freshness.js';
 import { packStoredTile, packTile } from './answer.js';
 import { countryTiles } from './countryTiles.js';
@@ -61,9 +61,13 @@ export function createRivers({
     fill: async () => tiles.fill(await wantedTiles()),
 
     /** The share of the country's tiles that are stored. */
-    async filled() {
-      const keys = await wantedTiles();
-      return keys.length === 0 ? 1 : (await countStoredTiles(pool, keys)) / keys.length;
-    },
+    filled: () =>
+      responseCache.value('filledRivers', {
+        version: async () => `${(await wantedTiles()).length} ${wanted.at} ${await countTiles(pool)}`,
+        async build() {
+          const keys = await wantedTiles();
+          return keys.length === 0 ? 1 : (await countStoredTiles(pool, keys)) / keys.length;
+        },
+      }),
   };
 }
