@@ -7,7 +7,6 @@ import {
   estimateFromReadings,
   isQuiet,
 } from '../../../rules/outlook/dryWeather.js';
-import { outlookSchema } from '../../../rules/outlook/schemas.js';
 import { SECOND, toIso } from '../../../rules/time.js';
 import { threaded } from '../../lib/threads.js';
 import { unpackGauge } from '../readings/packed.js';
@@ -29,9 +28,16 @@ export const estimateFrom = threaded(import.meta.url, function estimateFrom({ pa
 });
 
 /** An outlook's `estimate`, or null. `answer` is the rest of that outlook, and `alerts` is null unless just checked. */
-export async function estimateAt({ readings, charts, now }, { gauge, answer, alerts }, caller) {
+export async function estimateAt({ readings, gauges, charts, now }, { gauge, answer, alerts }, caller) {
   if (answer.forecast || !answer.rain || !isQuiet(gauge, now())) return null;
-  if (!allowsEstimate({ gauge, outlook: outlookSchema.parse(answer), alerts, now: now() })) return null;
+  const { bySiteId } = await gauges.snapshot();
+  // With its times as numbers. Parsing it as a phone does would cost as much as all the rest of the answer.
+  const outlook = {
+    ...answer,
+    rain: { ...answer.rain, start: Date.parse(answer.rain.start) },
+    upstream: answer.upstream?.flatMap(({ siteId }) => bySiteId.get(siteId) ?? []),
+  };
+  if (!allowsEstimate({ gauge, outlook, alerts, now: now() })) return null;
   // Until the store is filled, this shares the load of the gauge's chart. A week that is not whole has no estimate.
   await Promise.allSettled([
     pTimeout(charts.ensure(gauge.siteId, { days: CHART_DAYS }, caller), { milliseconds: SECOND }),

@@ -29,7 +29,9 @@ export function createOutlook({ readings, gauges, charts, alerts, forecasts, wea
       ]);
       const answer = assemble(found, now());
       const known = { gauge, answer, alerts: check.alerts?.alerts ?? null };
-      return Object.assign(answer, { estimate: await estimateAt({ readings, charts, now }, known, caller) });
+      return Object.assign(answer, {
+        estimate: await estimateAt({ readings, gauges, charts, now }, known, caller),
+      });
     },
 
     /** For any water in the point's 0.05° area, so that the request says nothing of which. */

@@ -133,10 +133,19 @@ test('the country fills in batches, after which views cost nothing', async (t) =
   assert.deepEqual(stack.takeRequests(), []);
 });
 
-test('a falling river gets an estimate in dry weather, and none before rain', async (t) => {
+test('a falling river gets an estimate in dry weather, and none before rain or below a rise', async (t) => {
   const flow = (time) => Math.round(500 + 600 * 0.8 ** ((time - START) / DAY));
-  const scripts = { [SITE]: { flow, lat: 33, lon: -84 }, 12000001: { flow, lat: 31, lon: -84 } };
-  const world = { ...scriptedWorld(scripts), rainMm: ({ lat }) => (lat < 32 ? 0.1 : 0) };
+  const scripts = {
+    [SITE]: { flow, lat: 33, lon: -84 },
+    12000001: { flow, lat: 31, lon: -84 },
+    12000002: { flow, lat: 34, lon: -84 },
+    12000003: { flow: (time) => (time > START - 2 * HOUR ? 600 : 500), lat: 34.1, lon: -84 },
+  };
+  const world = {
+    ...scriptedWorld(scripts),
+    rainMm: ({ lat }) => (lat < 32 ? 0.1 : 0),
+    upstream: (siteId) => (siteId === '12000002' ? ['12000003'] : []),
+  };
   const stack = await startGauges(t, {}, { world });
   for (const siteId of Object.keys(scripts))
     stack.feeds.setForecast(siteId, { points: [], floodStages: null });
@@ -152,6 +161,9 @@ test('a falling river gets an estimate in dry weather, and none before rain', as
   for (const { at, low, high } of estimate.days)
     assert.ok(low < flow(Date.parse(at)) && flow(Date.parse(at)) < high);
   assert.equal((await outlookAt('12000001')).estimate, null);
+  await stack.series('12000002');
+  const belowRise = await outlookAt('12000002');
+  assert.deepEqual([belowRise.upstream[0].trend, belowRise.estimate], ['rising', null]);
 });
 
 test(
