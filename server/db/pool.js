@@ -1,5 +1,5 @@
 import { Pool } from 'pg';
-import { SECOND } from '../../rules/time.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
 import { DatabaseError } from '../lib/errors.js';
 
 // SQLSTATEs for a lost connection, a refused login, a missing or closed database, too many clients and a shutdown.
@@ -27,6 +27,8 @@ export function createPool(databaseUrl, logger, options) {
     connectionString: databaseUrl,
     application_name: 'creekword',
     max: 16,
+    // The request that needs a new connection waits for it, and for its statements to be prepared again.
+    idleTimeoutMillis: 10 * MINUTE,
     connectionTimeoutMillis: 5 * SECOND,
     query_timeout: 120 * SECOND,
     keepAlive: true,
