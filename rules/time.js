@@ -12,10 +12,10 @@ const MOST_ISO_TEXTS = 4000;
 
 export function toIso(time) {
   if (time === null) return null;
-  if (time % MINUTE !== 0) return new Date(time).toISOString();
+  const minute = time / MINUTE;
+  if (!Number.isInteger(minute)) return new Date(time).toISOString();
   if (isoTexts.size === MOST_ISO_TEXTS) isoTexts.clear();
-  if (!isoTexts.has(time)) isoTexts.set(time, new Date(time).toISOString());
-  return isoTexts.get(time);
+  return isoTexts.get(minute) ?? isoTexts.set(minute, new Date(time).toISOString()).get(minute);
 }
 
 /** "2027-01-07" */

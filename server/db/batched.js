@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import { letRequestsIn } from '../lib/letRequestsIn.js';
 
 /**
  * Gives `read(db, key)`. All that are called in one turn of the event loop become one `readMany(db, keys)`, which
@@ -30,6 +31,7 @@ const ROWS_PER_PAGE = 1000;
 export async function readInPages(db, { text, values, field, first }) {
   const all = [];
   for (let rows; rows === undefined || rows.length === ROWS_PER_PAGE; all.push(...rows)) {
+    if (rows) await letRequestsIn();
     ({ rows } = await db.query(`${text} LIMIT ${ROWS_PER_PAGE}`, [...values, all.at(-1)?.[field] ?? first]));
   }
   return all;

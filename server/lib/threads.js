@@ -25,5 +25,5 @@ function createThread() {
 /** For one answer. */
 export const threaded = createThread();
 
-/** For work on many gauges, which would keep answers waiting. */
+/** For work on many gauges or many years, which would keep answers waiting. */
 export const threadedInBulk = createThread();

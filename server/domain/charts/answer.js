@@ -24,7 +24,8 @@ export function toChartSlots(readings, frame) {
 const toWireChanges = (changes) =>
   perParam((param) => changes[param].map((change) => ({ ...change, t: toIso(change.t) })));
 
-export const packChart = (chart) => packAnswer(chart, { gzipLevel: 9 });
+// The highest level takes twice as long on a chart, and saves under a hundredth.
+export const packChart = (chart) => packAnswer(chart, { level: 5 });
 
 /** The chart with these `fields`, from a gauge's `packed` readings. Only one that `endsNow` has changes. */
 export function toChart({ fields, packed, frame, endsNow }) {

@@ -1,5 +1,4 @@
 // The gauge answers, each built and compressed once for a snapshot.
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import memoizeOne from 'memoize-one';
 import pLimit from 'p-limit';
 import { encodeCatalog, encodeLatest } from '../../../rules/gauges/columns.js';
@@ -8,6 +7,7 @@ import { MAX_CHART_DAYS } from '../../../rules/gauges/slots.js';
 import { DAY, floorTo, HOUR, toIso } from '../../../rules/time.js';
 import { readNormals } from '../../db/normals.js';
 import { Problem } from '../../lib/errors.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import { packAnswer } from '../../lib/packAnswer.js';
 import { localDaysIn, oncePerZone, onDay } from './localDays.js';
 import { underId } from './twinIds.js';
@@ -15,6 +15,8 @@ import { underId } from './twinIds.js';
 // As far as a forecast is drawn.
 const NORMALS_AHEAD = 7 * DAY;
 const WIDE_FROM_DEGREES = 20;
+// A low memLevel makes short blocks, so each column of an answer gets a code table of its own.
+const FOR_COLUMNS = { level: 9, memLevel: 4 };
 
 const isWide = ([west, , east]) => (west <= east ? east - west : east - west + 360) >= WIDE_FROM_DEGREES;
 
@@ -32,12 +34,12 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
   // A box around the country is megabytes, so hundreds built at once would fill the memory.
   const inTurn = pLimit(1);
 
-  async function answer(name, build, { versionOf = ({ version }) => version, gzipLevel } = {}) {
+  async function answer(name, build, { versionOf = ({ version }) => version, gzipOptions } = {}) {
     const current = await snapshot.read();
     const version = versionOf(current);
     return responseCache.get(`gauges:${version}:${name}`, {
       version: () => version,
-      build: async () => packAnswer(await build(current), { gzipLevel }),
+      build: async () => packAnswer(await build(current), gzipOptions),
     });
   }
 
@@ -63,14 +65,18 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
       answer(
         'catalog',
         ({ gauges, catalogFetchedAt }) => encodeCatalog({ gauges, fetchedAt: catalogFetchedAt }),
-        { versionOf: ({ catalogVersion }) => catalogVersion, gzipLevel: 9 },
+        { versionOf: ({ catalogVersion }) => catalogVersion, gzipOptions: FOR_COLUMNS },
       ),
 
     latest: () =>
       answer(
         'latest',
-        ({ gauges, fetchedAt }) => letRequestsIn(encodeLatest({ gauges, fetchedAt, notice })),
-        { gzipLevel: 9 },
+        async ({ gauges, fetchedAt }) => {
+          const latest = encodeLatest({ gauges, fetchedAt, notice });
+          await letRequestsIn();
+          return latest;
+        },
+        { gzipOptions: FOR_COLUMNS },
       ),
 
     inBox: (box) => (isWide(box) ? inTurn(() => boxAnswer(box)) : boxAnswer(box)),

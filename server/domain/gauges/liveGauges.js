@@ -5,6 +5,7 @@ import { MAIN_PARAMS } from '../../../rules/parameters.js';
 import { DAY } from '../../../rules/time.js';
 import { readVersions } from '../../db/series.js';
 import { inBatches } from '../../lib/batches.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import { monthDayIn, oncePerZone, onDay } from './localDays.js';
 import { readGaugeSites } from './sites.js';
 import { summarizeAll } from './summarize.js';
@@ -66,6 +67,7 @@ export function createLiveGauges({ pool, networks, readings }) {
     const gauges = [];
     const current = new Map();
     for (const sites of inBatches(known.sites, SITES_PER_BATCH)) {
+      await letRequestsIn();
       await updateStates(sites, fetchTimes);
       (await summarize(sites)).forEach(([summaryVersion, summary], at) => {
         current.set(summaryVersion, summary);

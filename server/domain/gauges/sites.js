@@ -1,10 +1,10 @@
 // The part of each Gauge that its readings do not change: a site, joined with its twins.
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { isNamedBelowDam } from '../../../rules/gauges/dams.js';
 import { distanceMeters } from '../../../rules/geo.js';
 import { perParam } from '../../../rules/parameters.js';
 import { readIdsInUse, readSitesInUse } from '../../db/gauges.js';
 import { inBatches } from '../../lib/batches.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 
 // A request that makes several queries waits for one batch at each of them.
 const SITES_PER_BATCH = 400;
@@ -72,6 +72,7 @@ function toGaugeSite(group, networks) {
 export async function readGaugeSites({ pool, networks }, monthDays) {
   const sites = new Map();
   for (const siteIds of inBatches(await readIdsInUse(pool), SITES_PER_BATCH)) {
+    await letRequestsIn();
     for (const site of await readSitesInUse(pool, siteIds, monthDays)) {
       site.belowDam ||= isNamedBelowDam(site.name);
       sites.set(site.siteId, site);
@@ -79,7 +80,8 @@ export async function readGaugeSites({ pool, networks }, monthDays) {
   }
   const gaugeSites = [];
   for (const groups of inBatches(withTwins(sites), SITES_PER_BATCH)) {
-    gaugeSites.push(...(await letRequestsIn(groups)).map((group) => toGaugeSite(group, networks)));
+    await letRequestsIn();
+    gaugeSites.push(...groups.map((group) => toGaugeSite(group, networks)));
   }
   return gaugeSites;
 }

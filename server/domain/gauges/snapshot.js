@@ -1,5 +1,4 @@
 // Every live gauge, in memory. It is built anew when a network publishes, and on the hour, when dates change.
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import memoizeOne from 'memoize-one';
 import pLimit from 'p-limit';
 import { CATALOG_FIELDS } from '../../../rules/gauges/columns.js';
@@ -8,6 +7,7 @@ import { floorTo, HOUR, SECOND } from '../../../rules/time.js';
 import { readFetchTimes, readRevision } from '../../db/networks.js';
 import { groupBy, inBatches } from '../../lib/batches.js';
 import { Problem } from '../../lib/errors.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import { createLiveGauges } from './liveGauges.js';
 import { everyIdOf } from './twinIds.js';
 

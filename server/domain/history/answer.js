@@ -3,7 +3,7 @@ import { dateOf, dayAt } from '../../../rules/history/days.js';
 import { toIso } from '../../../rules/time.js';
 import { hasValue } from '../../feeds/noaa/points.js';
 import { packAnswer } from '../../lib/packAnswer.js';
-import { threaded } from '../../lib/threads.js';
+import { threadedInBulk } from '../../lib/threads.js';
 import { zoneNamed } from '../../lib/zones.js';
 import { heightUnder } from '../gauges/twinIds.js';
 
@@ -50,7 +50,7 @@ export function toHistory({ gauge, records, noaa, fetchedAt }) {
   return { siteId: gauge.siteId, ...parts, fetchedAt: toIso(fetchedAt) };
 }
 
-export const packHistory = threaded(import.meta.url, function packHistory(stored) {
-  // The highest level takes twelve times as long on a record, and saves a tenth.
-  return packAnswer(toHistory(stored), { gzipLevel: 5 });
+export const packHistory = threadedInBulk(import.meta.url, function packHistory(stored) {
+  // The usual level takes four times as long on a record, and saves a tenth.
+  return packAnswer(toHistory(stored), { level: 4 });
 });

@@ -1,10 +1,10 @@
 // Several agencies often list one gauge, each under its own name and at a slightly different position. Those are
 // twins. A twin lends its flow and its forecast, so where the evidence is thin, two sites stay two.
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import RBush from 'rbush';
 import { isNamedBelowDam } from '../../../rules/gauges/dams.js';
 import { boxAround, distanceMeters } from '../../../rules/geo.js';
 import { groupBy, inBatches } from '../../lib/batches.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import {
   areAcrossDam,
   areRivals,

@@ -1,5 +1,4 @@
 // A network's latest values decide which of its series are live, and which of its sites are shown.
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { chooseSeries, SILENT_AFTER } from '../../../rules/gauges/readings.js';
 import { isAbsent } from '../../../rules/gauges/qualifiers.js';
@@ -11,6 +10,7 @@ import { deleteSeries, readListed, startSeries } from '../../db/series.js';
 import { forEachLimited, groupBy, inBatches } from '../../lib/batches.js';
 import { refuseShortAnswer } from '../../lib/errors.js';
 import { isFresh } from '../../lib/freshness.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import { matchTwins } from '../networks/matchTwins.js';
 import { twinChanges } from '../networks/twinChanges.js';
 import { isSameReading } from './changes.js';
@@ -123,6 +123,7 @@ async function store({ pool, intake, networks }, network, { latestById, isPartia
     latestAt: t > lastPossibleAt(fetchedAt) ? fetchedAt - TAIL : t,
   });
   await forEachLimited(inBatches(kept.filter(hasNews), PER_BATCH), 2, async (batch) => {
+    await letRequestsIn();
     const started = batch.filter((series) => !series.stored).map(toStart);
     if (started.length > 0) {
       await intake.write(network, async (db) => {

@@ -1,5 +1,4 @@
 // Which tiles hold the rivers of the lower 48, in the order in which they are filled.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { boxAround } from '../../../rules/geo.js';
 import { GAUGE_REACH_M } from '../../../rules/rivers/proximity.js';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../../../rules/rivers/tiles.js';
 import { tilesAround } from '../../../rules/rivers/wantedTiles.js';
 import { inBatches } from '../../lib/batches.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import { STATE_OUTLINES } from '../atlas.js';
 import { clipRingsToBox, ringArea } from './shapes.js';
 
@@ -53,11 +53,11 @@ export async function countryTiles(allGauges) {
   const regions = [...wanted.get(COARSEST)];
 
   for (const batch of inBatches(gauges, GAUGES_PER_TURN)) {
-    await nextTurn();
+    await letRequestsIn();
     for (const gauge of batch) add(TILE_ZOOMS.flatMap((z) => tilesNear(gauge, z)));
   }
   for (const region of regions) {
-    await nextTurn();
+    await letRequestsIn();
     add(tilesOnLand(region, LAND, FINER));
   }
   return [...wanted.values()].flatMap((keys) => [...keys]);

@@ -1,4 +1,4 @@
-import { displayName } from '../../../rules/gauges/names/index.js';
+import { riverName } from '../../../rules/gauges/names/index.js';
 import { metersToPath } from '../../../rules/rivers/geometry.js';
 import { isFineTile } from '../../../rules/rivers/tiles.js';
 import { tileGrid } from '../../../rules/rivers/wire.js';
@@ -14,8 +14,8 @@ const BUILT_CHANNEL =
 const ratioOf = (a, b) => Math.max(a / b, b / a);
 
 const riverIn = (name) =>
-  displayName(name.toUpperCase())
-    .river.toLowerCase()
+  riverName(name.toUpperCase())
+    .toLowerCase()
     .replace(/[^a-z0-9 ]/g, '');
 
 function byDrainage({ drainageSqMi }, reaches, mostRatio) {

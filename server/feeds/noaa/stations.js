@@ -1,9 +1,9 @@
 // NOAA's CSV report of all its gauges. A station is `{lid, name, lat, lon, stateCd, timeZone, usgsNumber}`.
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import { STATE_BY_CODE } from '../../../rules/states.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import { degrees, readableRows } from '../rows.js';
 import { toUsgsNumber } from '../usgs/ids.js';
 
@@ -71,7 +71,8 @@ const rowsSchema = readableRows(rowSchema);
 /** In pieces, because the whole report at once would hold up every request for half a second. */
 async function* inPieces(text) {
   for (let start = 0; start < text.length; start += PIECE_LENGTH) {
-    yield await nextTurn(text.slice(start, start + PIECE_LENGTH));
+    await letRequestsIn();
+    yield text.slice(start, start + PIECE_LENGTH);
   }
 }
 

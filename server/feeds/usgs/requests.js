@@ -1,9 +1,9 @@
 // What every request to USGS needs: the key, paging that ends, and splitting of what is too much.
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { z } from 'zod';
 import { SECOND } from '../../../rules/time.js';
 import { isHtmlPage } from '../client.js';
 import { FeedError } from '../../lib/errors.js';
+import { letRequestsIn } from '../../lib/letRequestsIn.js';
 import { rowsThatFit, uncheckedRows } from '../rows.js';
 
 const TIMEOUT = 90 * SECOND;
