@@ -24,10 +24,12 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
   const packed = new LRUCache({ maxSize: maxBytes, sizeCalculation: sizeOf });
   const values = new Map();
   const valueRecipes = new Map();
+  const valueRevisions = new Map();
   const checks = new Map();
-  let generation = 0;
+  let packedRevision = 0;
 
-  const revisionOf = (recipe) => generation + (recipe.localWrites ?? 0);
+  const revisionOf = (key, recipe) => valueRevisions.get(key) ?? packedRevision + (recipe.localWrites ?? 0);
+  const checkIdOf = (key, recipe) => `${revisionOf(key, recipe)}:${recipe.background}:${key}`;
 
   const checkedWithin = (entry, ms) => entry.checkedAt <= now() && isFresh(entry.checkedAt, ms, now());
 
@@ -38,7 +40,12 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
   async function recheck(store, key, recipe) {
     const held = store.get(key);
     const { recheckMs = RECHECK_AFTER } = recipe;
-    const checked = { revision: revisionOf(recipe), checkedAt: now(), recheckMs, servedMeanwhile: false };
+    const checked = {
+      revision: revisionOf(key, recipe),
+      checkedAt: now(),
+      recheckMs,
+      servedMeanwhile: false,
+    };
     // One request waits for the check. For an answer in steady use, the others need not.
     if (held) held.servedMeanwhile = checkedWithin(held, RECENTLY);
     try {
@@ -58,7 +65,7 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
   }
 
   function recheckOnce(store, key, recipe) {
-    const id = `${revisionOf(recipe)}:${recipe.background}:${key}`;
+    const id = checkIdOf(key, recipe);
     if (!checks.has(id)) {
       const check = recheck(store, key, recipe).finally(() => checks.delete(id));
       checks.set(id, check);
@@ -68,7 +75,17 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
 
   async function read(store, key, recipe) {
     const held = store.get(key);
-    return held && isCurrent(held, revisionOf(recipe)) ? held.value : recheckOnce(store, key, recipe);
+    return held && isCurrent(held, revisionOf(key, recipe)) ? held.value : recheckOnce(store, key, recipe);
+  }
+
+  const isInSteadyUse = (held) => held && (held.servedMeanwhile || checkedWithin(held, RECENTLY));
+  const expire = (key) => valueRevisions.set(key, valueRevisions.get(key) + 1);
+
+  async function renew(key) {
+    const recipe = valueRecipes.get(key);
+    // A check that is under way may have missed the change.
+    await checks.get(checkIdOf(key, recipe));
+    await recheckOnce(values, key, recipe);
   }
 
   return {
@@ -78,28 +95,28 @@ export function createResponseCache({ now, maxBytes = MAX_BYTES }) {
     /** The packed answer if it was checked a moment ago, else undefined. Not for a recipe with `localWrites`. */
     peek(key) {
       const held = packed.get(key);
-      return held && isCurrent(held, generation) ? held.value : undefined;
+      return held && isCurrent(held, packedRevision) ? held.value : undefined;
     },
 
     /** The recipe's value as built. It outlasts an outage and is never evicted, so this is for a few fixed keys. */
-    value(key, recipe) {
-      valueRecipes.set(`value:${key}`, recipe);
-      return read(values, `value:${key}`, recipe);
+    value(name, recipe) {
+      const key = `value:${name}`;
+      valueRecipes.set(key, recipe);
+      if (!valueRevisions.has(key)) valueRevisions.set(key, 0);
+      return read(values, key, recipe);
     },
 
-    /** Has every next read check its version, because this server has just stored something. */
-    recheckAll() {
-      generation++;
-    },
-
-    /** The same, after building the values in steady use anew, so that no request has to wait for that. */
+    /**
+     * Has every later read show what this server has stored. Values in steady use are built anew first, and served as
+     * they were meanwhile, so that no request waits for them.
+     */
     async renewAll() {
-      for (const [key, held] of values) {
-        if (!checkedWithin(held, RECENTLY)) continue;
-        // The next read meets the same failure, and reports it.
-        await recheckOnce(values, key, valueRecipes.get(key)).catch(() => {});
-      }
-      generation++;
+      // In the order of their first builds, which is each after those that it reads.
+      const inUse = [...values.keys()].filter((key) => isInSteadyUse(values.get(key)));
+      for (const key of valueRecipes.keys()) if (!inUse.includes(key)) expire(key);
+      // The next read meets the same failure, and reports it.
+      for (const key of inUse) await renew(key).catch(() => expire(key));
+      packedRevision++;
     },
   };
 }

@@ -74,7 +74,7 @@ export function createNotifications({
     async judge() {
       if (!(await hasSubscriptions(pool))) return;
       // Another server may have stored the news a moment ago.
-      responseCache.recheckAll();
+      await responseCache.renewAll();
       const at = now();
       const { riverOf, load, fingerprints } = await lookAtRivers({ gauges, alerts, forecasts, now: at });
       const prints = fingerprints();

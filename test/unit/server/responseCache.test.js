@@ -47,7 +47,7 @@ test("this server's own change shows at once, even during an older build", async
   const { state, responseCache, read } = setUp();
   const older = read();
   state.version = 2;
-  responseCache.recheckAll();
+  await responseCache.renewAll();
   assert.deepEqual(await Promise.all([older, read()]), [1, 2]);
   assert.equal(await read(), 2);
 });
@@ -61,6 +61,37 @@ test('no read waits for a value that is being renewed, and every later one sees 
   assert.equal(await read(), 1);
   await renewed;
   assert.deepEqual([await read(), state.builds], [2, 2]);
+});
+
+test('a change during a renewal holds up no read either, and is not missed', async () => {
+  const { state, responseCache, recipe } = setUp();
+  const read = async () => (await responseCache.value('key', recipe)).version;
+  await read();
+  state.version = 2;
+  const first = responseCache.renewAll();
+  await nextTurn();
+  state.version = 3;
+  const second = responseCache.renewAll();
+  await first;
+  assert.equal(await read(), 2);
+  await second;
+  assert.equal(await read(), 3);
+});
+
+test('a value that is seldom read, or not yet built, shows a change at its next read', async () => {
+  const { state, responseCache, recipe } = setUp();
+  const read = async () => (await responseCache.value('key', recipe)).version;
+  const first = read();
+  state.version = 2;
+  await responseCache.renewAll();
+  assert.deepEqual([await first, await read()], [1, 2]);
+
+  recipe.recheckMs = 120_000;
+  Object.assign(state, { now: 60_000, version: 3 });
+  assert.equal(await read(), 3);
+  Object.assign(state, { now: 120_000, version: 4 });
+  await responseCache.renewAll();
+  assert.deepEqual([state.builds, await read()], [3, 4]);
 });
 
 test('only an answer that states its age outlasts a database outage, and it hides no other failure', async () => {
