@@ -7,14 +7,10 @@ const toState = (row) => ({
   isEmpty: row.line_count === 0,
 });
 
-const STATES = 'SELECT key, checked_at, doubts, line_count FROM river_tiles';
-
-/** What is known of a stored tile without reading its shapes, or null. */
-export const readTileState = batchedByKey('tileStates', `${STATES} WHERE key = ANY($1)`, toState);
-
 /** A Map from every stored tile's key to its state. */
 export async function readTileStates(db) {
-  return new Map((await db.query(STATES)).rows.map((row) => [row.key, toState(row)]));
+  const { rows } = await db.query('SELECT key, checked_at, doubts, line_count FROM river_tiles');
+  return new Map(rows.map((row) => [row.key, toState(row)]));
 }
 
 export const countTiles = async (db) =>
@@ -27,15 +23,21 @@ export async function countStoredTiles(db, keys) {
 }
 
 /**
- * The tile, with `mouths`: by level path, the name of the river that it flows into, where that is known. Those and its
- * shapes are JSON text, for `unpackTile`.
+ * The tile's state with the tile itself, `packed`, or null. It has `mouths`: by level path, the name of the river that it
+ * flows into, where that is known. Those and its shapes are JSON text, for `unpackTile`.
  */
-export const readPackedTile = batchedByKey(
+export const readTile = batchedByKey(
   'tiles',
-  `SELECT key, fetched_at, partial, doubts, lines::text, banks::text, reaches::text,
+  `SELECT key, checked_at, doubts, line_count, fetched_at, partial, lines::text, banks::text, reaches::text,
      (SELECT json_object_agg(level_path, into_name)::text FROM river_mouths WHERE level_path = ANY(level_paths)) AS mouths
    FROM river_tiles WHERE key = ANY($1)`,
-  ({ fetched_at, ...tile }) => ({ fetchedAt: fetched_at.getTime(), ...tile }),
+  (row) => {
+    const { key, fetched_at, partial, lines, banks, reaches, mouths } = row;
+    return {
+      packed: { key, fetchedAt: fetched_at.getTime(), partial, lines, banks, reaches, mouths },
+      ...toState(row),
+    };
+  },
 );
 
 export const unpackTile = ({ lines, banks, reaches, mouths, ...tile }) => ({

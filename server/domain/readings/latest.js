@@ -90,6 +90,7 @@ function seriesToKeep(site, twin, networks) {
  */
 async function store({ pool, intake, networks }, network, { latestById, isPartial, fetchedAt, unbroken }) {
   const stored = await readListed(pool, network.name);
+  await letRequestsIn();
   if (!isPartial) refuseShortLatest(network, stored, latestById, fetchedAt);
   const catalog = await readSites(pool, network.name);
   const sites = await withLiveSeries(catalog, stored, latestById, fetchedAt);
@@ -103,6 +104,7 @@ async function store({ pool, intake, networks }, network, { latestById, isPartia
   const twins = network === networks.first ? new Map() : await matchTwins(pool, sites, shown, fetchedAt);
   const kept = sites.flatMap((site) => seriesToKeep(site, twins.get(site.siteId), networks));
 
+  await letRequestsIn();
   const keptKeys = new Set(kept.map((series) => series.stored?.key));
   const endedKeys = stored.map(({ key }) => key).filter((key) => !keptKeys.has(key));
   const changedTwins = twinChanges(sites, twins, shown);

@@ -1,6 +1,6 @@
 import { isCovered, tileBox } from '../../../rules/rivers/tiles.js';
 import { DAY, floorTo, HOUR } from '../../../rules/time.js';
-import { countStoredTiles, countTiles, readPackedTile } from '../../db/rivers.js';
+import { countStoredTiles, countTiles } from '../../db/rivers.js';
 import { isFresh } from '../../lib/freshness.js';
 import { packStoredTile, packTile } from './answer.js';
 import { countryTiles } from './countryTiles.js';
@@ -39,12 +39,11 @@ export function createRivers({
   /** A stored tile learns of a new gauge at once, and within the hour of mouths that other tiles have shown. */
   async function storedTile(key, caller) {
     const sites = await gauges.inBox(tileBox(key));
-    const { fetchedAt } = await tiles.require(key, caller);
+    const { fetchedAt, packed } = await tiles.require(key, caller);
     const places = sites.map((site) => [site.siteId, site.lat, site.lon, site.drainageSqMi]);
     return {
       version: () => [fetchedAt, floorTo(now(), HOUR), ...places].join(),
-      build: async () =>
-        packStoredTile({ packed: await readPackedTile(pool, key), sites: sites.map(toSite) }),
+      build: () => packStoredTile({ packed, sites: sites.map(toSite) }),
     };
   }
 

@@ -3,15 +3,7 @@ import { isFineTile, LEVELS, parseTileKey } from '../../../rules/rivers/tiles.js
 import { isDoubtful } from '../../../rules/rivers/wire.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../rules/time.js';
 import { withLockedTransaction } from '../../db/locks.js';
-import {
-  readPackedTile,
-  readTileState,
-  readTileStates,
-  recordDoubt,
-  saveMouths,
-  saveTile,
-  unpackTile,
-} from '../../db/rivers.js';
+import { readTile, readTileStates, recordDoubt, saveMouths, saveTile, unpackTile } from '../../db/rivers.js';
 import { createFabric, FABRIC_SERVICE } from '../../feeds/fabric.js';
 import { createReadThrough } from '../../lib/readThrough.js';
 import { buildTile, fetchBox } from './buildTile.js';
@@ -54,8 +46,8 @@ export function createTileStore({ settings, pool, feedClient, budget, logger, no
     const tile = await fetchTile(key, allowance);
     await saveMouths(pool, tile.mouths);
     await withLockedTransaction(pool, `riverTile:${key}`, async (client) => {
-      const stored = await readPackedTile(client, key);
-      if (stored && isWorse(tile, unpackTile(stored))) {
+      const stored = await readTile(client, key);
+      if (stored && isWorse(tile, unpackTile(stored.packed))) {
         logger.warn('Kept a stored river tile, because the feed gave less of it');
         await recordDoubt(client, key, tile.fetchedAt);
       } else {
@@ -67,7 +59,7 @@ export function createTileStore({ settings, pool, feedClient, budget, logger, no
   const createQueue = (share) =>
     createReadThrough({
       what: 'A river tile',
-      read: (key) => readTileState(pool, key),
+      read: (key) => readTile(pool, key),
       load,
       keepMs: ({ doubts }) => KEPT_AFTER_DOUBTS[doubts - 1] ?? KEPT,
       allowance: allowanceOf(share),
@@ -86,7 +78,7 @@ export function createTileStore({ settings, pool, feedClient, budget, logger, no
   const coarse = createQueue(SHARES.coarse);
 
   return {
-    /** Sees to it that the tile is stored, and gives its state. */
+    /** Sees to it that the tile is stored, and gives it as `readTile` does. */
     require: (key, caller) => (isFineTile(key) ? fine : coarse).require(key, caller),
 
     /** Spends one run's part of the quota on those of the `keys` that are missing or old. */
