@@ -1,7 +1,6 @@
 import express from 'express';
 import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { appLinksRoutes } from './appLinks.js';
-import { gatherBackground } from './background.js';
 import { handleErrors, unknownRoute } from './errors.js';
 import { gaugePageRoutes } from './gaugePage.js';
 import { gaugesRoutes } from './gauges.js';
@@ -49,7 +48,7 @@ export function createHandler({ domain, settings, logger, areas = AREAS }) {
   app.disable('x-powered-by');
   app.set('trust proxy', settings.trustProxy);
   app.use(logRequests(logger), secureHeaders);
-  app.use((req, _res, next) => limits.request(req).then(next), gatherBackground());
+  app.use((req, _res, next) => limits.request(req).then(next));
   // All on one router: passing through a nested one that has no match costs a turn of the event loop.
   for (const addRoutes of areas) addRoutes(app, { domain, limits, settings });
   app.use(unknownRoute, handleErrors);

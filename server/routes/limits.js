@@ -2,12 +2,12 @@ import { MemoryStore } from 'express-rate-limit';
 import { HOUR, MINUTE } from '../../rules/time.js';
 import { Problem } from '../lib/errors.js';
 import { clientOf } from './address.js';
-import { isBackground } from './background.js';
 
 const USUAL_REQUESTS_PER_MINUTE = 600;
 const READS_PER_REQUEST = 10;
 
 export const isRead = (req) => req.method === 'GET' || req.method === 'HEAD';
+const isBackground = (req) => req.headers['x-background'] === '1';
 
 /** Gives `count(key, times)`, which throws a 429 once the key is past its limit. */
 function counter(what, limit, windowMs) {
