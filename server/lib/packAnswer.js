@@ -6,7 +6,7 @@ import { gzip, gzipSync } from 'node:zlib';
 // Less than this travels in one packet either way.
 const COMPRESS_FROM_BYTES = 1000;
 // Handing less than this to another thread costs more than compressing it.
-const IN_BACKGROUND_FROM_BYTES = 8192;
+const IN_BACKGROUND_FROM_BYTES = 32 * 1024;
 
 const gzipInBackground = promisify(gzip);
 

@@ -72,6 +72,7 @@ export function createGaugeAnswers({ pool, responseCache, settings: { notice }, 
       answer(
         'latest',
         async ({ gauges, fetchedAt }) => {
+          await letRequestsIn();
           const latest = encodeLatest({ gauges, fetchedAt, notice });
           await letRequestsIn();
           return latest;

@@ -38,6 +38,7 @@ export function createSnapshot({ pool, responseCache, networks, readings, now })
     const { fetchedAt = null, catalogFetchedAt = null } = fetchTimes.get(networks.first.name) ?? {};
     const gauges = fetchedAt === null ? [] : await readLiveGauges(fetchTimes, now());
     const built = { storeVersion, fetchedAt, catalogFetchedAt, gauges };
+    await letRequestsIn();
     const catalogVersion = stored && haveSameCatalog(stored, built) ? stored.catalogVersion : storeVersion;
     return (stored = { ...built, catalogVersion });
   }

@@ -46,20 +46,24 @@ export function createSummaries({
     const liveIds = siteIds.filter((siteId) => bySiteId.has(siteId));
     const forEach = (find) => Promise.all(liveIds.map(find));
     const start = floorTo(now() - RECENT_SPAN, HOUR) + HOUR;
+    const live = liveIds.map((siteId) => underId(siteId, bySiteId.get(siteId)));
 
-    const [wholes, outlooks, checks, clarityReports] = await Promise.all([
-      forEach((siteId) => isWhole(siteId, caller)),
+    async function readRecents() {
+      // First, so that no row is called whole for readings that came after its own were read.
+      const wholes = await forEach((siteId) => isWhole(siteId, caller));
+      const packed = await readings.read(live, [...MAIN_PARAMS, 'temperature'], () => ({
+        from: start - HOUR,
+      }));
+      return { wholes, recents: await recentOf({ packed, start }) };
+    }
+
+    const [{ wholes, recents }, outlooks, checks, clarityReports] = await Promise.all([
+      readRecents(),
       forEach((siteId) => outlook.read(siteId, caller)),
       forEach((siteId) => alerts.answerAt(bySiteId.get(siteId))),
       reports.latestClarity(liveIds.flatMap((siteId) => everyIdOf(bySiteId.get(siteId)))),
     ]);
     const newestFirst = clarityReports.toSorted((a, b) => b.createdAt - a.createdAt);
-    const params = [...MAIN_PARAMS, 'temperature'];
-    const live = liveIds.map((siteId) => underId(siteId, bySiteId.get(siteId)));
-    const recents = await recentOf({
-      packed: await readings.read(live, params, () => ({ from: start - HOUR })),
-      start,
-    });
 
     const summaries = liveIds.map((siteId, index) => {
       const { highs, temperature } = recents[index];
