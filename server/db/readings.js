@@ -5,6 +5,9 @@ import { DAY } from '../../rules/time.js';
 import { batched } from './batched.js';
 import { intArray } from './sql.js';
 
+// A longer list has a query of its own, so that no chart waits for a state's week or a refresh.
+const MOST_SPANS_SHARED = 32;
+
 export const dayOf = (time) => Math.floor(time / DAY);
 
 export const haveSameQualifiers = (a, b) => a.length === b.length && a.every((word, at) => word === b[at]);
@@ -41,8 +44,7 @@ export function fromRuns(day, runs, { from, to }, readings = []) {
   return readings;
 }
 
-/** Each of `spans`, `[{key, from, to}]`, with its `days` as JSON text, which is cheap to hand to another thread. */
-export const readPacked = batched(async (db, lists) => {
+async function readLists(db, lists) {
   const spans = lists.flat();
   const { rows } = await db.query({
     name: 'readings',
@@ -60,7 +62,13 @@ export const readPacked = batched(async (db, lists) => {
   let next = 0;
   const withDays = ({ key, from, to }) => ({ key, from, to, days: rows[next++].days ?? '[]' });
   return lists.map((list) => list.map(withDays));
-});
+}
+
+const readList = batched(readLists);
+
+/** Each of `spans`, `[{key, from, to}]`, with its `days` as JSON text, which is cheap to hand to another thread. */
+export const readPacked = async (db, spans) =>
+  spans.length > MOST_SPANS_SHARED ? (await readLists(db, [spans]))[0] : readList(db, spans);
 
 /** The Readings of one of those, in time order. */
 export function unpackReadings(packed) {

@@ -18,8 +18,8 @@ const OUTAGE_AFTER = HOUR;
 const WHOLE_WEEK_KEPT = 5 * MINUTE;
 
 export function createPlayback({ pool, responseCache, networks, readings, gauges, settings, now }) {
-  // Two batches are read while another is played, however many states are asked for.
-  const inTurn = pLimit(3);
+  // One batch is read while another is played, however many states are asked for.
+  const inTurn = pLimit(2);
 
   const shownVersions = new Map();
 
