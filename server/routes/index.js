@@ -11,7 +11,7 @@ import { outlookRoutes } from './outlook.js';
 import { playbackRoutes } from './playback.js';
 import { privacyRoutes } from './privacy.js';
 import { reportsRoutes } from './reports.js';
-import { logRequests } from './requestLog.js';
+import { logWhenAnswered } from './requestLog.js';
 import { riversRoutes } from './rivers.js';
 import { subscriptionsRoutes } from './subscriptions.js';
 import { weatherRoutes } from './weather.js';
@@ -47,8 +47,12 @@ export function createHandler({ domain, settings, logger, areas = AREAS }) {
   const app = express();
   app.disable('x-powered-by');
   app.set('trust proxy', settings.trustProxy);
-  app.use(logRequests(logger), secureHeaders);
-  app.use((req, _res, next) => limits.request(req).then(next));
+  // As one layer, because passing through each costs a stored read more than its work does.
+  app.use((req, res, next) => {
+    logWhenAnswered(logger, req, res);
+    for (const setHeader of secureHeaders) setHeader(req, res, () => {});
+    return limits.request(req).then(next);
+  });
   // All on one router: passing through a nested one that has no match costs a turn of the event loop.
   for (const addRoutes of areas) addRoutes(app, { domain, limits, settings });
   app.use(unknownRoute, handleErrors);

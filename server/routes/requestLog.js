@@ -1,7 +1,7 @@
 import { isRead } from './limits.js';
 
 /** Logs writes and failures by route pattern. A URL, address, key or position is never logged. */
-export const logRequests = (logger) => (req, res, next) => {
+export function logWhenAnswered(logger, req, res) {
   res.on('finish', () => {
     const status = res.statusCode;
     if (isRead(req) && status < 400) return;
@@ -9,5 +9,4 @@ export const logRequests = (logger) => (req, res, next) => {
     if (status < 500) logger.info(line, 'Request');
     else logger[status === 500 ? 'error' : 'warn']({ ...line, err: res.locals.error }, 'Request failed');
   });
-  next();
-};
+}
