@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createResponseCache } from '../../../server/lib/responseCache.js';
 import { DatabaseError } from '../../../server/lib/errors.js';
 
-function setUp() {
+function setUp(method = 'get') {
   const state = { now: 0, version: 1, checks: 0, builds: 0, failure: null };
   const responseCache = createResponseCache({ now: () => state.now, maxBytes: 10_000 });
   const recipe = {
@@ -19,7 +19,7 @@ function setUp() {
       return { version, body: 'x' };
     },
   };
-  const read = async () => (await responseCache.get('key', recipe)).version;
+  const read = async () => (await responseCache[method]('key', recipe)).version;
   return { state, responseCache, recipe, read };
 }
 
@@ -53,8 +53,7 @@ test("this server's own change shows at once, even during an older build", async
 });
 
 test('no read waits for a value that is being renewed, and every later one sees it', async () => {
-  const { state, responseCache, recipe } = setUp();
-  const read = async () => (await responseCache.value('key', recipe)).version;
+  const { state, responseCache, read } = setUp('value');
   await read();
   state.version = 2;
   const renewed = responseCache.renewAll();
@@ -64,8 +63,7 @@ test('no read waits for a value that is being renewed, and every later one sees 
 });
 
 test('a change during a renewal holds up no read either, and is not missed', async () => {
-  const { state, responseCache, recipe } = setUp();
-  const read = async () => (await responseCache.value('key', recipe)).version;
+  const { state, responseCache, read } = setUp('value');
   await read();
   state.version = 2;
   const first = responseCache.renewAll();
@@ -79,8 +77,7 @@ test('a change during a renewal holds up no read either, and is not missed', asy
 });
 
 test('a value that is seldom read, or not yet built, shows a change at its next read', async () => {
-  const { state, responseCache, recipe } = setUp();
-  const read = async () => (await responseCache.value('key', recipe)).version;
+  const { state, responseCache, recipe, read } = setUp('value');
   const first = read();
   state.version = 2;
   await responseCache.renewAll();
